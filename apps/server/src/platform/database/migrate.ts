@@ -1,0 +1,62 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { PoolClient } from 'pg';
+import { MIGRATIONS_FOLDER } from '../installation';
+import { type Connection, withClient } from './pool';
+
+export interface Migration {
+  name: string;
+  sql: string;
+}
+
+export class NewerDatabaseError extends Error {
+  constructor(unknown: string[]) {
+    super(
+      `This database was last used by a newer release of Clubmatch (it has ${unknown.join(', ')}). ` +
+        'Nothing was changed. Run that release or a later one.',
+    );
+    this.name = 'NewerDatabaseError';
+  }
+}
+
+export function readMigrations(): Migration[] {
+  return readdirSync(MIGRATIONS_FOLDER)
+    .filter((name) => name.endsWith('.sql'))
+    .sort()
+    .map((name) => ({ name, sql: readFileSync(join(MIGRATIONS_FOLDER, name), 'utf8') }));
+}
+
+async function applyMissing(client: PoolClient, migrations: Migration[]): Promise<void> {
+  await client.query(`select pg_advisory_xact_lock(hashtext('clubmatch migrations'))`);
+  await client.query('create table if not exists migration (name text primary key)');
+  const { rows } = await client.query<{ name: string }>('select name from migration order by name');
+  const applied = rows.map((row) => row.name);
+
+  const unknown = applied.filter((name) => !migrations.some((known) => known.name === name));
+  if (unknown.length > 0) throw new NewerDatabaseError(unknown);
+
+  for (const { name, sql } of migrations.filter(({ name }) => !applied.includes(name))) {
+    await client.query(sql).catch((cause: Error) => {
+      throw new Error(`Migration ${name} failed: ${cause.message}`, { cause });
+    });
+    await client.query('insert into migration (name) values ($1)', [name]);
+  }
+}
+
+/** One transaction for all of them: a failed upgrade leaves a database the old release can run. */
+export async function migrate(
+  connection: Connection,
+  migrations: Migration[] = readMigrations(),
+): Promise<void> {
+  await withClient(connection.pool, async (client) => {
+    await client.query('begin');
+    try {
+      await applyMissing(client, migrations);
+      await client.query('commit');
+    } catch (error) {
+      await client.query('rollback');
+      throw error;
+    }
+  });
+  await connection.learnTypes();
+}

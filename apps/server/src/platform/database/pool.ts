@@ -1,0 +1,33 @@
+import type { PoolClient } from 'pg';
+
+export interface ClientPool {
+  connect(): Promise<PoolClient>;
+  end(): Promise<void>;
+}
+
+/** The same face on PostgreSQL and on embedded Postgres. */
+export interface Connection {
+  /** The embedded pool has one client, so never ask for a second while holding the first. */
+  pool: ClientPool;
+  /** `onRecovered` runs after the link was down, when payloads may have been missed. */
+  listen(
+    channel: string,
+    onPayload: (payload: string) => void,
+    onRecovered: () => void,
+  ): Promise<void>;
+  /** Reads the database's own types again, after a migration may have added some. */
+  learnTypes(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function withClient<T>(
+  pool: ClientPool,
+  work: (client: PoolClient) => Promise<T>,
+): Promise<T> {
+  const client = await pool.connect();
+  try {
+    return await work(client);
+  } finally {
+    client.release();
+  }
+}
