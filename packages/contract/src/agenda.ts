@@ -1,0 +1,3 @@
+export const agendaRefusals = {} as const;
+
+export const agenda = {};

@@ -1,0 +1,3 @@
+export const availabilityRefusals = {} as const;
+
+export const availability = {};

@@ -1,0 +1,3 @@
+export const calendarRefusals = {} as const;
+
+export const calendar = {};

@@ -1,0 +1,3 @@
+export const challengesRefusals = {} as const;
+
+export const challenges = {};

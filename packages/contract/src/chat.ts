@@ -1,0 +1,3 @@
+export const chatRefusals = {} as const;
+
+export const chat = {};

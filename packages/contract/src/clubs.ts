@@ -1,0 +1,3 @@
+export const clubsRefusals = {} as const;
+
+export const clubs = {};

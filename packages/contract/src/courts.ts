@@ -1,0 +1,3 @@
+export const courtsRefusals = {} as const;
+
+export const courts = {};

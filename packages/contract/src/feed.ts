@@ -1,0 +1,3 @@
+export const feedRefusals = {} as const;
+
+export const feed = {};

@@ -1,0 +1,3 @@
+export const findRefusals = {} as const;
+
+export const find = {};

@@ -1,0 +1,3 @@
+export const importsRefusals = {} as const;
+
+export const imports = {};

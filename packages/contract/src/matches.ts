@@ -1,0 +1,3 @@
+export const matchesRefusals = {} as const;
+
+export const matches = {};

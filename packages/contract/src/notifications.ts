@@ -1,0 +1,3 @@
+export const notificationsRefusals = {} as const;
+
+export const notifications = {};

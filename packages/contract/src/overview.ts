@@ -1,0 +1,3 @@
+export const overviewRefusals = {} as const;
+
+export const overview = {};

@@ -1,0 +1,3 @@
+export const ratingsRefusals = {} as const;
+
+export const ratings = {};

@@ -1,0 +1,60 @@
+import { accountsRefusals } from './accounts';
+import { agendaRefusals } from './agenda';
+import { availabilityRefusals } from './availability';
+import { calendarRefusals } from './calendar';
+import { challengesRefusals } from './challenges';
+import { chatRefusals } from './chat';
+import { clubsRefusals } from './clubs';
+import { courtsRefusals } from './courts';
+import { duosRefusals } from './duos';
+import { feedRefusals } from './feed';
+import { findRefusals } from './find';
+import { importsRefusals } from './imports';
+import { matchesRefusals } from './matches';
+import { membersRefusals } from './members';
+import { notificationsRefusals } from './notifications';
+import { overviewRefusals } from './overview';
+import { partnersRefusals } from './partners';
+import { ratingsRefusals } from './ratings';
+import { resultsRefusals } from './results';
+import type { FieldProblem } from './problems';
+
+/** Every way in which the API says no, with its HTTP status. Clients branch on the code alone. */
+export const refusals = {
+  invalid_input: 400,
+  signed_out: 401,
+  membership_inactive: 403,
+  admins_only: 403,
+  not_found: 404,
+  too_large: 413,
+  too_many_tries: 429,
+  server_error: 500,
+  ...clubsRefusals,
+  ...membersRefusals,
+  ...accountsRefusals,
+  ...notificationsRefusals,
+  ...chatRefusals,
+  ...courtsRefusals,
+  ...availabilityRefusals,
+  ...ratingsRefusals,
+  ...duosRefusals,
+  ...matchesRefusals,
+  ...importsRefusals,
+  ...resultsRefusals,
+  ...findRefusals,
+  ...challengesRefusals,
+  ...partnersRefusals,
+  ...agendaRefusals,
+  ...calendarRefusals,
+  ...feedRefusals,
+  ...overviewRefusals,
+} as const;
+export type RefusalCode = keyof typeof refusals;
+
+/** The `data` of a refusal. */
+export interface RefusalDetails {
+  /** With `invalid_input`: what is wrong with each field. */
+  fields?: Record<string, FieldProblem>;
+  /** What the wording of the code needs, such as a limit or a name. */
+  values?: Record<string, string | number>;
+}

@@ -1,0 +1,3 @@
+export const resultsRefusals = {} as const;
+
+export const results = {};

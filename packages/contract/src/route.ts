@@ -1,0 +1,18 @@
+import { oc } from '@orpc/contract';
+
+export interface RouteMeta {
+  /** Who may call the route. The server enforces it before any handler runs. */
+  access: 'anyone' | 'member' | 'admin';
+  /** A write that cannot change who or what is free need not wait for the club's lock. */
+  unlocked?: true;
+}
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+const routeFor =
+  (access: RouteMeta['access']) => (method: Method, path: `/${string}`, summary: string) =>
+    oc.$meta<RouteMeta>({ access }).route({ method, path, summary });
+
+export const publicRoute = routeFor('anyone');
+export const memberRoute = routeFor('member');
+export const adminRoute = routeFor('admin');
