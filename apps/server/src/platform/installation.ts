@@ -12,3 +12,4 @@ function findServerFolder(from: string): string {
 const serverFolder = findServerFolder(dirname(fileURLToPath(import.meta.url)));
 
 export const MIGRATIONS_FOLDER = join(serverFolder, 'migrations');
+export const WEB_APP_FOLDER = join(serverFolder, 'dist/web');

@@ -26,6 +26,7 @@ export async function openPostgres(databaseUrl: string): Promise<Connection> {
     max: POOL_SIZE,
     // A client keeps its prepared statements and plans, so it is worth keeping through a lull.
     idleTimeoutMillis: 10 * 60_000,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, whatever its types say
     onConnect: (client) => client.on('error', leaveToTheQuery).query(SESSION_SETTINGS),
   }).on('error', leaveToTheQuery);
 

@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import * as codegen from 'kysely-codegen';
-import { createTestDatabase } from '../apps/server/src/testing/database';
+import { createTestDatabase } from '../src/testing/database';
 
 const FILE = 'apps/server/src/platform/database/schema.generated.ts';
 

@@ -1,0 +1,83 @@
+/** A server feature imports only the features before it. */
+const FEATURES = [
+  'clubs',
+  'members',
+  'accounts',
+  'notifications',
+  'chat',
+  'courts',
+  'availability',
+  'ratings',
+  'duos',
+  'matches',
+  'imports',
+  'results',
+  'find',
+  'challenges',
+  'partners',
+  'agenda',
+  'calendar',
+  'feed',
+  'overview',
+];
+
+const SERVER = '^apps/server/src';
+const APP = '^apps/mobile/src';
+const TEST_CODE = ['\\.test\\.tsx?$', '/testing/', '[/.-]testing\\.tsx?$'];
+const DEMO_CODE = ['/demo/', '[/.-]demo\\.ts$'];
+
+function forbid(name, from, to) {
+  return {
+    name,
+    severity: 'error',
+    from: { path: from, pathNot: [...TEST_CODE, ...DEMO_CODE] },
+    to,
+  };
+}
+
+export default {
+  forbidden: [
+    forbid('domain-stands-alone', '^packages/domain', { path: '^(apps|packages/contract)' }),
+    forbid('packages-know-no-app', '^packages', { path: '^apps' }),
+    forbid('packages-run-on-phones', '^packages', { dependencyTypes: ['core'] }),
+    forbid('app-knows-no-server', APP, { path: '^apps/server' }),
+    forbid('server-knows-no-app', SERVER, { path: '^apps/mobile' }),
+
+    forbid('platform-knows-no-feature', `${SERVER}/platform`, {
+      path: SERVER,
+      pathNot: `${SERVER}/platform`,
+    }),
+    forbid('features-know-no-workflow', `${SERVER}/features`, {
+      path: SERVER,
+      pathNot: `${SERVER}/(features|platform)/`,
+    }),
+    ...FEATURES.map((feature, index) =>
+      forbid(`feature-order-${feature}`, `${SERVER}/features/${feature}/`, {
+        path: `${SERVER}/features/`,
+        pathNot: `${SERVER}/features/(${FEATURES.slice(0, index + 1).join('|')})/`,
+      }),
+    ),
+    forbid(
+      'feature-has-no-place-in-the-order',
+      `${SERVER}/features/(?!(${FEATURES.join('|')})/)`,
+      {},
+    ),
+
+    forbid('app-foundation-knows-no-screen', `${APP}/(ui|client|platform)/`, {
+      path: `${APP}/(features|app)/`,
+    }),
+    forbid('nothing-imports-a-route', `${APP}/features/`, { path: `${APP}/app/` }),
+
+    forbid('product-has-no-test-code', '^(apps|packages)/[^/]+/src', { path: TEST_CODE }),
+    forbid('no-cycles', '^(apps|packages)', {
+      circular: true,
+      viaOnly: { dependencyTypesNot: ['type-only'] },
+    }),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '^apps/[^/]+/(dist|\\.cache|\\.expo)/' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
+  },
+};

@@ -1,0 +1,108 @@
+// Plain JavaScript, so that the clubmatch command can run it without a compiler. Progress goes to
+// stderr, because a command's own output may be JSON.
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const dist = join(root, 'apps/server/dist');
+
+const SHARED_SOURCES = ['package-lock.json', 'scripts/build.js', 'packages'];
+const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|expo-env\.d\.ts)$|\.test\.|\.tsbuildinfo$/;
+const COMPRESSIBLE = /\.(html|js|css|json|webmanifest|svg|ttf|ico)$/;
+
+export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO = createRequire(join(root, 'apps/mobile/')).resolve('expo/bin/cli');
+
+/** @returns {string[]} */
+function filesIn(/** @type {string} */ path, skip = /^$/) {
+  if (!fs.statSync(path).isDirectory()) return [path];
+  return fs
+    .readdirSync(path)
+    .filter((name) => !skip.test(name))
+    .flatMap((name) => filesIn(join(path, name), skip));
+}
+
+/**
+ * Builds `dist/NAME` beside its place and swaps it in, unless it was built from these very sources.
+ * @param {string} name
+ * @param {string[]} sources
+ * @param {(folder: string) => Promise<unknown>} build
+ */
+async function whenStale(name, sources, build) {
+  const hash = createHash('sha256');
+  for (const source of [...SHARED_SOURCES, ...sources]) {
+    for (const file of filesIn(join(root, source), NOT_SOURCE)) {
+      hash.update(file.slice(root.length)).update(fs.readFileSync(file));
+    }
+  }
+  const fingerprint = hash.digest('hex');
+  const folder = join(dist, name);
+  const stamp = `${folder}.fingerprint`;
+  const isCurrent = () =>
+    [folder, stamp].every(fs.existsSync) && fs.readFileSync(stamp, 'utf8') === fingerprint;
+  if (isCurrent()) return;
+
+  const draft = `${folder}.${process.pid}`;
+  try {
+    await build(draft);
+    // Another command may have built the same thing meanwhile, and be running from it.
+    if (isCurrent()) return;
+    fs.rmSync(folder, { recursive: true, force: true });
+    fs.renameSync(draft, folder);
+    fs.writeFileSync(stamp, fingerprint);
+  } finally {
+    fs.rmSync(draft, { recursive: true, force: true });
+  }
+}
+
+export function buildServer() {
+  return whenStale('cli', ['apps/server/src'], async (outdir) => {
+    const { build } = await import('esbuild');
+    const { dependencies } = createRequire(root)('./apps/server/package.json');
+    await build({
+      absWorkingDir: root,
+      entryPoints: ['apps/server/src/cli/main.ts', 'apps/server/src/**/*-process.ts'],
+      entryNames: '[name]',
+      outdir,
+      bundle: true,
+      splitting: true,
+      sourcemap: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      external: Object.keys(dependencies).filter((name) => !name.startsWith('@clubmatch/')),
+    });
+  });
+}
+
+async function precompress(/** @type {string} */ file) {
+  const content = fs.readFileSync(file);
+  fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(content));
+  // Browsers only accept Brotli over HTTPS and from localhost.
+  fs.writeFileSync(`${file}.gz`, await promisify(zlib.gzip)(content));
+}
+
+export function buildWebApp() {
+  return whenStale('web', ['apps/mobile'], async (folder) => {
+    console.error('Building the web app. The first time takes a minute or so…');
+    const { status, stdout, stderr } = spawnSync(
+      process.execPath,
+      [EXPO, 'export', '--platform', 'web', '--output-dir', folder],
+      { cwd: join(root, 'apps/mobile'), env: EXPO_ENV, encoding: 'utf8' },
+    );
+    if (status !== 0) throw new Error(`The web app did not build:\n${stdout}${stderr}`);
+    const compressible = filesIn(folder).filter((file) => COMPRESSIBLE.test(file));
+    await Promise.all(compressible.map(precompress));
+  });
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  await buildServer();
+  await buildWebApp();
+}

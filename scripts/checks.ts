@@ -1,0 +1,88 @@
+import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { resolve } from 'node:path';
+import { findChromium, findPostgres } from '../apps/server/src/testing/programs';
+
+export interface Tally {
+  passed: number;
+  failed: number;
+}
+
+export interface Check {
+  name: string;
+  command: string;
+  cwd?: string;
+  /** Why this machine cannot run it. */
+  missing?: string | undefined;
+  /** A suite counts as its tests; anything else counts as one. */
+  tally?: () => Tally;
+}
+
+export const REPORTS = resolve('.cache/reports');
+export const CHECKS_AT_ONCE = Math.min(availableParallelism(), 4);
+const workers = Math.ceil(availableParallelism() / 2);
+
+const reportOf = (name: string) => resolve(REPORTS, `${name}.json`);
+const readReport = (name: string): unknown => JSON.parse(readFileSync(reportOf(name), 'utf8'));
+
+function jestTally(name: string): Tally {
+  const report = readReport(name) as { numPassedTests: number; numTotalTests: number };
+  return { passed: report.numPassedTests, failed: report.numTotalTests - report.numPassedTests };
+}
+
+function playwrightTally(): Tally {
+  const { stats } = readReport('browser') as {
+    stats: { expected: number; unexpected: number; skipped: number };
+  };
+  return { passed: stats.expected, failed: stats.unexpected + stats.skipped };
+}
+
+function vitest(project: string) {
+  return {
+    command:
+      `vitest run --project=${project} --maxWorkers=${workers} --reporter=dot ` +
+      `--reporter=json --outputFile="${reportOf(project)}"`,
+    tally: () => jestTally(project),
+  };
+}
+
+const build: Check = { name: 'server and web builds', command: 'node scripts/build.js' };
+
+const browser: Check = {
+  name: 'browser tests',
+  command: `playwright test --workers=${workers}`,
+  missing: findChromium() ? undefined : 'Chromium was not found (install it or set CHROMIUM_BIN)',
+  tally: playwrightTally,
+};
+
+const independent: Check[] = [
+  { name: 'server tests on embedded Postgres', ...vitest('embedded') },
+  {
+    name: 'server tests on PostgreSQL',
+    ...vitest('postgres'),
+    missing: findPostgres()
+      ? undefined
+      : 'PostgreSQL was not found (install it or set POSTGRES_BIN)',
+  },
+  {
+    name: 'app tests, iOS and Android presets',
+    command: `jest --maxWorkers=${workers} --json --outputFile="${reportOf('app')}"`,
+    cwd: 'apps/mobile',
+    tally: () => jestTally('app'),
+  },
+  { name: 'lint', command: 'npm run -s lint' },
+  {
+    name: 'iOS and Android bundles',
+    command: `expo export -p ios -p android --no-bytecode --max-workers ${workers} --output-dir .cache/native`,
+    cwd: 'apps/mobile',
+  },
+  { name: 'types', command: 'npm run -s typecheck' },
+  { name: 'unit tests', ...vitest('unit') },
+  { name: 'formatting', command: 'prettier --check --cache .' },
+  { name: 'import direction', command: 'npm run -s lint:imports' },
+  { name: 'dead code', command: 'knip --no-progress' },
+  { name: 'database types', command: 'npm run -s db:types -- --check' },
+];
+
+/** The checks of one group run in order. Longest first, so that short ones fill the gaps. */
+export const groups: Check[][] = [[build, browser], ...independent.map((check) => [check])];
