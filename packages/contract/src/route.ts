@@ -5,6 +5,8 @@ export interface RouteMeta {
   access: 'anyone' | 'member' | 'admin';
   /** A write that cannot change who or what is free need not wait for the club's lock. */
   unlocked?: true;
+  /** For a route that takes a file, in base64. Any other body is at most 64 KiB. */
+  maxBodyBytes?: number;
 }
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -1,0 +1,28 @@
+import type { Me } from '@clubmatch/contract/members';
+import { toClubIso } from '@clubmatch/domain/zone';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { MemberScope } from '../../platform/database/scopes';
+
+export async function readMe({
+  db,
+  now,
+  zone,
+  clubId,
+  memberId,
+  isAdmin,
+}: MemberScope): Promise<Me> {
+  const sports = db
+    .selectFrom('sportProfile')
+    .select(['sport', 'selfLevel'])
+    .where('memberId', '=', memberId)
+    .where('playing', '=', true);
+  const { displayName, name, contactEmail, bookingUrl, ...member } = await db
+    .selectFrom(['member', 'club'])
+    .select(['displayName', 'photoId', 'language', 'club.name', 'contactEmail', 'bookingUrl'])
+    .select(jsonArrayFrom(sports).as('sports'))
+    .where('member.id', '=', memberId)
+    .$narrowType<{ displayName: string }>()
+    .executeTakeFirstOrThrow();
+  const club = { id: clubId, name, contactEmail, bookingUrl, now: toClubIso(zone, now) };
+  return { ...member, id: memberId, name: displayName, isAdmin, club };
+}

@@ -1,0 +1,111 @@
+/** Every query runs in a scope: one transaction, under a role that limits what it can see. */
+import { type RawBuilder, sql } from 'kysely';
+import { Refusal, notFound } from '../refusal';
+import type { Services } from '../services';
+import type { Db } from './query-builder';
+
+export interface Scope {
+  db: Db;
+  now: Date;
+  services: Services;
+}
+
+/** Sees one club. Its queries need no filter on `club_id`, and its inserts get that by default. */
+export interface ClubScope extends Scope {
+  clubId: string;
+  zone: string;
+  /** The club's version when the scope began. */
+  version: number;
+}
+
+export interface MemberScope extends ClubScope {
+  accountId: string;
+  memberId: string;
+  sessionId: string;
+  isAdmin: boolean;
+}
+
+/**
+ * `read` sees one snapshot and cannot write. `write` takes the club's lock first, so a club's
+ * writes happen one at a time. `unlocked` is for writes that cannot change who or what is free.
+ */
+export type Mode = 'read' | 'write' | 'unlocked';
+
+const begin = (mode: Mode) =>
+  sql.raw(mode === 'read' ? 'begin isolation level repeatable read read only' : 'begin');
+
+/** Beginning and choosing the role share one round trip, which is why `opening` has no parameters. */
+function transaction<Opened, T>(
+  services: Services,
+  mode: Mode,
+  opening: RawBuilder<unknown>,
+  work: (scope: Scope, opened: Opened | undefined) => Promise<T>,
+): Promise<T> {
+  return services.database.connection().execute(async (db) => {
+    try {
+      const { rows } = await sql<Opened>`${begin(mode)}; ${opening}`.execute(db);
+      const result = await work({ db, now: services.now(), services }, rows[0]);
+      // Postgres answers a commit after a failed statement with a rollback, and no error.
+      const ending = await sql<{ command: string }>`commit`.execute(db);
+      if (ending.rows[0]?.command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+      return result;
+    } catch (error) {
+      // On a broken link the rollback fails too, and the first error says more.
+      await sql`rollback`.execute(db).catch(() => undefined);
+      throw error;
+    }
+  });
+}
+
+/** Across clubs: for sign-in, registration, jobs and the operator. */
+export function inSystem<T>(services: Services, work: (scope: Scope) => Promise<T>): Promise<T> {
+  return transaction(services, 'unlocked', sql`set local role clubmatch_system`, work);
+}
+
+type Entered = Pick<ClubScope, 'zone' | 'version'>;
+
+const entering = (clubId: string, mode: Mode) =>
+  sql<Entered>`select * from enter_club(${sql.lit(clubId)}, ${sql.lit(mode === 'write')})`;
+
+/** In one club, on nobody's behalf: for jobs and the operator. */
+export function inClub<T>(
+  services: Services,
+  clubId: string,
+  mode: Mode,
+  work: (scope: ClubScope) => Promise<T>,
+): Promise<T> {
+  return transaction<Entered, T>(services, mode, entering(clubId, mode), (scope, entered) => {
+    if (!entered) throw notFound();
+    return work({ ...scope, ...entered, clubId });
+  });
+}
+
+/** Takes a club's lock and does part of a system transaction inside that club. */
+export async function visitClub<T>(
+  scope: Scope,
+  clubId: string,
+  work: (scope: ClubScope) => Promise<T>,
+): Promise<T> {
+  const [entered] = (await entering(clubId, 'write').execute(scope.db)).rows;
+  if (!entered) throw notFound();
+  const result = await work({ ...scope, ...entered, clubId });
+  await sql`set local role clubmatch_system; set local clubmatch.club_id = ''`.execute(scope.db);
+  return result;
+}
+
+type Admitted = Omit<MemberScope, keyof Scope | 'sessionId'> & { active: boolean };
+
+/** On behalf of a signed-in member. Refuses an ended session and an inactive member. */
+export function inSession<T>(
+  services: Services,
+  sessionId: string,
+  mode: Mode,
+  work: (scope: MemberScope) => Promise<T>,
+): Promise<T> {
+  const opening = sql`select * from admit(${sql.lit(sessionId)}, ${sql.lit(mode === 'write')})`;
+  return transaction<Admitted, T>(services, mode, opening, (scope, admitted) => {
+    if (!admitted) throw new Refusal('signed_out');
+    if (!admitted.active) throw new Refusal('membership_inactive');
+    return work({ ...scope, ...admitted, sessionId });
+  });
+}

@@ -1,0 +1,56 @@
+import type { AnyRouter } from '@orpc/server';
+import fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from 'fastify';
+import { sql } from 'kysely';
+import { inSystem } from '../database/scopes';
+import { notFound } from '../refusal';
+import type { Services } from '../services';
+import type { AccessTokens } from './access-tokens';
+import { mountApi } from './api';
+import { toRefusal } from './errors';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+function refuse(error: unknown, reply: FastifyReply) {
+  const refusal = toRefusal(error, reply.log);
+  void reply.status(refusal.status).send(refusal.toJSON());
+}
+
+export function createHttpServer(
+  router: AnyRouter,
+  services: Services,
+  tokens: AccessTokens,
+): FastifyInstance {
+  const app = fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 120_000,
+    frameworkErrors: (error, _request, reply) => refuse(error, reply as FastifyReply),
+  });
+  // JSON only, which a form on another site cannot send.
+  app.removeContentTypeParser('text/plain');
+  app.setErrorHandler((error, _request, reply) => refuse(error, reply));
+  app.setNotFoundHandler((_request, reply) => refuse(notFound(), reply));
+
+  // The route's pattern, not its address, which may hold a private token.
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    const ms = Math.round(reply.elapsedTime);
+    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
+    done();
+  });
+
+  app.get('/api/health', async () => {
+    await inSystem(services, ({ db }) => sql`select 1`.execute(db));
+    return { status: 'ok' };
+  });
+
+  let description: Promise<object> | undefined;
+  app.get(
+    '/api/openapi.json',
+    () => (description ??= import('./openapi').then(({ describeApi }) => describeApi())),
+  );
+
+  mountApi(app, router, services, tokens);
+  return app;
+}

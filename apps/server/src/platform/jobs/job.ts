@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+import type { Scope } from '../database/scopes';
+import type { Services } from '../services';
+
+export const JOB_CHANNEL = 'clubmatch_job';
+
+/**
+ * A job runs at least once: again after it throws, and again if its process dies. So it checks
+ * that its work still needs doing. It opens the scopes that it needs.
+ */
+export interface Job {
+  kind: string;
+  /** Milliseconds between the runs of a recurring job. */
+  every?: number;
+  run(services: Services, payload: never): Promise<void>;
+}
+
+export function defineJob<Payload extends object>(
+  kind: string,
+  run: (services: Services, payload: Payload) => Promise<void>,
+) {
+  return {
+    kind,
+    run,
+    /** Part of the scope's transaction: the job exists only if its cause does. */
+    async enqueue({ db, now }: Scope, payload: Payload, runAt = now): Promise<void> {
+      await db
+        .insertInto('job')
+        .values({ kind, payload: JSON.stringify(payload), runAt })
+        .returning(sql`pg_notify(${JOB_CHANNEL}, '')`.as('woken'))
+        .execute();
+    },
+  };
+}
+
+/** One of all the processes runs it, at the first start and then at this interval. */
+export function defineRecurringJob(
+  kind: string,
+  every: number,
+  run: (services: Services) => Promise<void>,
+): Job {
+  return { kind, every, run };
+}

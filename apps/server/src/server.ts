@@ -1,0 +1,17 @@
+import { jobs } from './jobs';
+import { loadAccessTokens } from './platform/http/access-tokens';
+import { createHttpServer } from './platform/http/http-server';
+import { createJobRunner } from './platform/jobs/job-runner';
+import type { Services } from './platform/services';
+import { router } from './router';
+
+export type Server = Awaited<ReturnType<typeof createServer>>;
+
+/** The whole product on a migrated database. The caller starts `http` and `jobs`. */
+export async function createServer(services: Services) {
+  const tokens = await loadAccessTokens(services);
+  const http = createHttpServer(router, services, tokens);
+  const jobRunner = await createJobRunner(services, jobs);
+  http.addHook('onClose', () => jobRunner.stop());
+  return { services, tokens, http, jobs: jobRunner };
+}
