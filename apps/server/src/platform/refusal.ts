@@ -1,6 +1,5 @@
 import { type RefusalCode, type RefusalDetails, refusals } from '@clubmatch/contract/refusals';
 import { ORPCError } from '@orpc/server';
-import { DatabaseError } from 'pg';
 
 /** A "no" that the caller can act on. Throwing it rolls the transaction back. */
 export class Refusal extends ORPCError<RefusalCode, RefusalDetails> {
@@ -21,6 +20,6 @@ export const notFound = () => new Refusal('not_found');
 export const refuseOn =
   (codes: Record<string, RefusalCode>) =>
   (error: unknown): never => {
-    const code = error instanceof DatabaseError ? codes[error.constraint ?? ''] : undefined;
+    const code = error instanceof Error && 'constraint' in error && codes[String(error.constraint)];
     throw code ? new Refusal(code) : error;
   };

@@ -1,5 +1,10 @@
 import type { AnyRouter } from '@orpc/server';
-import fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from 'fastify';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  LogController,
+} from 'fastify';
 import { sql } from 'kysely';
 import { inSystem } from '../database/scopes';
 import { notFound } from '../refusal';
@@ -22,7 +27,7 @@ export function createHttpServer(
 ): FastifyInstance {
   const app = fastify({
     loggerInstance: services.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
     frameworkErrors: (error, _request, reply) => refuse(error, reply as FastifyReply),
