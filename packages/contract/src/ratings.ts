@@ -1,3 +1,56 @@
+import { rankings } from '@clubmatch/domain/ratings';
+import { type } from 'arktype';
+import { ById, Format, Id, NextCursor, Paging, Person, Sport, text } from './fields';
+import { memberRoute } from './route';
+
 export const ratingsRefusals = {} as const;
 
-export const ratings = {};
+export const Ranking = type.enumerated(...rankings);
+const WhichRanking = type({ sport: Sport, ranking: Ranking });
+
+export const RankingRow = type({
+  holderId: 'string',
+  players: Person.array(),
+  rating: 'number',
+  /** Shared by equal ratings, and null until the first result. */
+  position: 'number | null',
+});
+export type RankingRow = typeof RankingRow.infer;
+
+export const Standing = WhichRanking.merge({
+  holderId: 'string',
+  players: Person.array(),
+  rating: 'number',
+  level: 'number',
+  matchesPlayed: 'number',
+  /** The rating over the latest results, oldest first and ending with the present one. */
+  history: 'number[]',
+});
+export type Standing = typeof Standing.infer;
+
+export const Place = Standing.merge({
+  position: 'number | null',
+  /** How many in this ranking have a position. */
+  of: 'number',
+  /** Opens the ranking a few rows above this place. */
+  cursor: 'string',
+});
+export type Place = typeof Place.infer;
+
+export const ratings = {
+  ranking: memberRoute('GET', '/rankings/{sport}/{ranking}', 'A ranking, from the top')
+    .input(WhichRanking.merge(Paging).merge({ 'search?': text(80, 0) }))
+    .output(type({ items: RankingRow.array(), next: NextCursor })),
+
+  place: memberRoute('GET', '/rankings/{sport}/{ranking}/place', 'Where I or my duo stand')
+    .input(WhichRanking)
+    .output(type({ place: Place.or('null') })),
+
+  standings: memberRoute('GET', '/members/{id}/standings', "A member's ratings and levels")
+    .input(ById)
+    .output(type({ member: Person, standings: Standing.array() })),
+
+  stakes: memberRoute('GET', '/ratings/stakes', 'What a win and a loss would do to my rating')
+    .input(type({ sport: Sport, format: Format, opponentId: Id }))
+    .output(type({ win: 'number', loss: 'number', winChance: 'number' })),
+};
