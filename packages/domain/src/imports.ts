@@ -1,0 +1,113 @@
+/** What a club's files may hold, and the words in which a reader reports on them. */
+
+const MEGABYTE = 1024 * 1024;
+
+export const FILE_LIMITS = {
+  bytes: 10 * MEGABYTE,
+  unpackedBytes: 100 * MEGABYTE,
+  rows: 100_000,
+  columns: 200,
+  textLength: 100,
+  readSeconds: 15,
+  readMegabytes: 512,
+  /** How far ahead an import looks, which is also where an endless recurrence stops. */
+  daysAhead: 366,
+} as const;
+
+export const FEED_LIMITS = { seconds: 20, redirects: 5, daysAhead: 60, urlLength: 2000 } as const;
+
+export const MEMBER_FIELDS = [
+  'number',
+  'name',
+  'firstName',
+  'infix',
+  'lastName',
+  'email',
+  'birthDate',
+  'active',
+] as const;
+export type MemberField = (typeof MEMBER_FIELDS)[number];
+
+export const BOOKING_FIELDS = [
+  'court',
+  'start',
+  'end',
+  'date',
+  'endDate',
+  'duration',
+  'sport',
+  'status',
+] as const;
+export type BookingField = (typeof BOOKING_FIELDS)[number];
+
+export const DATE_ORDERS = ['day-first', 'month-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** Problems with one row. All but `number_padded` leave the row out. */
+export const ROW_PROBLEMS = [
+  'number_padded',
+  'number_missing',
+  'number_invalid',
+  'number_rounded',
+  'number_repeated',
+  'name_missing',
+  'email_invalid',
+  'birth_date_invalid',
+  'active_invalid',
+  'court_missing',
+  'time_invalid',
+  'time_skipped',
+  'time_repeated',
+  'ends_before_start',
+  'zone_unknown',
+  'repeat_invalid',
+  'repeats_too_often',
+  'text_too_long',
+  'cells_extra',
+] as const;
+export type RowProblemCode = (typeof ROW_PROBLEMS)[number];
+
+/** Problems that stop a whole file. The first four are questions that a choice answers. */
+export const FILE_PROBLEMS = [
+  'column_missing',
+  'column_unclear',
+  'date_order_unclear',
+  'sheet_unclear',
+  'file_empty',
+  'file_too_large',
+  'too_many_rows',
+  'too_many_columns',
+  'workbook_too_large',
+  'workbook_unreadable',
+  'format_unsupported',
+  'quote_unclosed',
+  'json_invalid',
+  'calendar_invalid',
+  'file_too_complex',
+] as const;
+export type FileProblemCode = (typeof FILE_PROBLEMS)[number];
+
+export interface RowProblem {
+  code: RowProblemCode;
+  /** Counts from 1 in the file as saved. */
+  line: number;
+  /** The text at fault. */
+  value: string;
+}
+
+export interface FileProblem {
+  code: FileProblemCode;
+  line: number | null;
+  /** The text at fault, or the field that a question is about. */
+  value: string;
+}
+
+/** Answers to a reader's questions, and corrections to what it recognised. */
+export interface FileChoices<Field extends string> {
+  /** Column positions from 0; null for a field that the file does not have. */
+  columns?: Partial<Record<Field, number | null>>;
+  dateOrder?: DateOrder;
+  sheet?: string;
+}
+
+export const leavesRowOut = (problem: { code: RowProblemCode }) => problem.code !== 'number_padded';
