@@ -1,0 +1,81 @@
+import type { Place, RankingRow } from '@clubmatch/contract/ratings';
+import type { Ranking } from '@clubmatch/domain/ratings';
+import type { Sport } from '@clubmatch/domain/sports';
+import { sql } from 'kysely';
+import type { MemberScope } from '../../platform/database/scopes';
+import { Refusal } from '../../platform/refusal';
+import { holdersOfRating, selectStandings, withHistory } from './standings';
+
+const PAGE_SIZE = 30;
+const ROWS_ABOVE_PLACE = 3;
+
+interface WhichRanking {
+  sport: Sport;
+  ranking: Ranking;
+}
+
+/** A cursor is a number of rows to skip, which lets the app open the list at the member's own row. */
+export async function readRanking(
+  { db }: MemberScope,
+  {
+    sport,
+    ranking,
+    cursor = '0',
+    search = '',
+  }: WhichRanking & { cursor?: string; search?: string },
+): Promise<{ items: RankingRow[]; next: string | null }> {
+  if (!/^\d{1,9}$/.test(cursor)) {
+    throw new Refusal('invalid_input', { fields: { cursor: { code: 'invalid' } } });
+  }
+  const { rows } = await sql<RankingRow>`
+    select holder_id, ${holdersOfRating} as players, position,
+           coalesce(ranked_rating, (
+             select unranked.rating from rating unranked
+             where (unranked.holder_id, unranked.sport, unranked.ranking)
+                 = (rating.holder_id, ${sport}, rating.ranking))) as rating
+    from (
+      select * from (
+        select holder_id, ranking, ranked_rating, listed_as,
+               case when ranked_rating is not null then rank() over (
+                 order by ranked_rating desc nulls last rows unbounded preceding) end as position
+        from (
+          select holder_id, ranking, ranked_rating, listed_as from rating
+          where sport = ${sport} and ranking = ${ranking} and listed_as is not null
+          order by ranked_rating desc nulls last, listed_as, holder_id
+        ) listed
+      ) placed
+      where strpos(listed_as, (select searchable(${search}))) > 0
+      order by ranked_rating desc nulls last, listed_as, holder_id
+      offset ${Number(cursor)} limit ${sql.lit(PAGE_SIZE + 1)}
+    ) rating`.execute(db);
+  const next = rows.length > PAGE_SIZE ? String(Number(cursor) + PAGE_SIZE) : null;
+  return { items: rows.slice(0, PAGE_SIZE), next };
+}
+
+/** Null for a member who does not play the sport, or who has no duo in it. */
+export async function readPlace(
+  scope: MemberScope,
+  { sport, ranking }: WhichRanking,
+): Promise<Place | null> {
+  const counts = sql<{ higher: number; above: number; of: number }>`(
+    select count(*) filter (where other.ranked_rating > rating.ranked_rating) as higher,
+           count(*) filter (where
+             (-coalesce(other.ranked_rating, -1e6::integer), other.listed_as, other.holder_id)
+             < (-coalesce(rating.ranked_rating, -1e6::integer), rating.listed_as, rating.holder_id)
+           ) as above,
+           count(other.ranked_rating) as of
+    from rating other
+    where other.sport = ${sport} and other.ranking = ${ranking} and other.listed_as is not null)`;
+  const mine = await selectStandings(scope, scope.memberId)
+    .crossJoinLateral(counts.as('counts'))
+    .selectAll('counts')
+    .where('sport', '=', sport)
+    .where('ranking', '=', ranking)
+    .executeTakeFirst();
+  if (!mine) return null;
+  return {
+    ...withHistory(mine),
+    position: mine.matchesPlayed > 0 ? mine.higher + 1 : null,
+    cursor: String(Math.max(0, mine.above - ROWS_ABOVE_PLACE)),
+  };
+}
