@@ -1,0 +1,31 @@
+import { Command } from '@commander-js/extra-typings';
+import { version } from '../../package.json';
+import { demoCommand } from './demo';
+import { explain } from './explain';
+import { serveCommand } from './serve';
+
+const commands = [demoCommand, serveCommand];
+
+const program = new Command('clubmatch')
+  .description('Find a clubmate of your level who is free when you are, with a free court.')
+  .version(version)
+  .addHelpText(
+    'after',
+    `
+Settings are environment variables. The main ones:
+  DATA_DIR      where the embedded database lives (default: ./data)
+  DATABASE_URL  a PostgreSQL to use instead
+  HOST, PORT    where to listen (default: 127.0.0.1, 3000)
+  PUBLIC_URL    the address that members use, for links in mail
+  SMTP_URL      the server that sends mail
+
+Commands work whether or not the server is running. For more: clubmatch COMMAND --help`,
+  );
+for (const command of commands) program.addCommand(command);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(process.env.LOG_LEVEL === 'debug' ? error : `error: ${explain(error)}`);
+  process.exit(1);
+}

@@ -1,0 +1,20 @@
+import { openConnection } from '../platform/database/connection';
+import { migrate } from '../platform/database/migrate';
+import { createServices, type Services } from '../platform/services';
+import type { Settings } from '../platform/settings';
+import { explain } from './explain';
+
+/** Opens the database that the settings name, and brings it up to date. */
+export async function openServices(settings: Settings): Promise<Services> {
+  const connection = await openConnection(settings).catch((cause: unknown) => {
+    if (!settings.databaseUrl) throw cause;
+    throw new Error(`Cannot use the database in DATABASE_URL: ${explain(cause)}`, { cause });
+  });
+  try {
+    await migrate(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return createServices(settings, connection);
+}

@@ -1,0 +1,47 @@
+/** Runs the `clubmatch` command as an operator would: in a process of its own. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+
+const MAIN = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
+
+type Environment = Record<string, string | undefined>;
+
+// Only the given settings count, so that a developer's own DATABASE_URL is never touched.
+const launch = (args: string[], env: Environment) =>
+  spawn(process.execPath, ['--import=tsx', MAIN, ...args], {
+    env: { PATH: process.env.PATH, ...env },
+  });
+
+export async function clubmatch(args: string[], env: Environment = {}) {
+  const child = launch(args, env);
+  const [stdout, stderr] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'close'),
+  ]);
+  return { exitCode: child.exitCode, stdout, stderr };
+}
+
+/** `clubmatch serve`, on a free port unless `env` names one. */
+export async function serveInOwnProcess(env: Environment) {
+  const child = launch(['serve'], { PORT: '0', ...env });
+  const closed = once(child, 'close');
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      if (line.includes('"serving"')) resolve((JSON.parse(line) as { address: string }).address);
+    });
+    void text(child.stderr).then((stderr) => reject(new Error(stderr)));
+  });
+  return {
+    url,
+    /** Resolves to the exit code. */
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      await closed;
+      return child.exitCode;
+    },
+  };
+}
