@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#F5F5EF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0D1512" media="(prefers-color-scheme: dark)" />
+    <title>Clubmatch</title>
+    <style id="expo-reset">
+      :root {
+        color-scheme: light dark;
+        --focus: #0f4a36;
+        background: #f5f5ef;
+      }
+      @media (prefers-color-scheme: dark) {
+        :root {
+          --focus: #d8f35a;
+          background: #0d1512;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: 1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Clubmatch needs JavaScript. Clubmatch heeft JavaScript nodig.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

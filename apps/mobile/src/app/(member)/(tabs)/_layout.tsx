@@ -1,0 +1,5 @@
+import { HomeTabs } from '@/navigation/tabs';
+
+export default function TabsLayout() {
+  return <HomeTabs />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/ui/screen';
+
+export default function Route() {
+  return <Screen tab title="ranking" />;
+}

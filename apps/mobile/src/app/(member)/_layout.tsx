@@ -1,0 +1,13 @@
+import { MemberGate } from '@/navigation/gates';
+import { ScreenStack } from '@/navigation/screen-stack';
+
+/** A screen opened from a link has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MemberLayout() {
+  return (
+    <MemberGate>
+      <ScreenStack />
+    </MemberGate>
+  );
+}

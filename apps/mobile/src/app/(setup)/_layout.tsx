@@ -1,0 +1,1 @@
+export { SetupGate as default } from '@/navigation/gates';

@@ -1,0 +1,1 @@
+export { SignedOutGate as default } from '@/navigation/gates';

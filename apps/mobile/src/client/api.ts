@@ -1,0 +1,33 @@
+import { isRefusal, Unreachable } from './failure';
+import { accessOf, type Input, type InputArgs, type Output, type Route } from './routes';
+import { accessToken, endSession, memberIdOf, session } from './session';
+import { send } from './transport';
+
+/** Calls a route as the signed-in member. Screens use the hooks that are built on it. */
+export async function call<R extends Route>(route: R, ...args: InputArgs<R>): Promise<Output<R>> {
+  const input = args[0] as Input<R>;
+  if (accessOf(route) === 'anyone') return send(route, input);
+
+  const member = memberIdOf(session.get());
+  const stillHere = () => memberIdOf(session.get()) === member;
+  const sendWith = (token: string) => {
+    if (!stillHere()) throw new Unreachable('Another member signed in');
+    return send(route, input, token);
+  };
+  try {
+    const token = await accessToken();
+    return await sendWith(token).catch(async (error: unknown) => {
+      if (!isRefusal(error, 'signed_out')) throw error;
+      return sendWith(await accessToken(token));
+    });
+  } catch (error) {
+    if (isRefusal(error, 'membership_inactive') && stillHere()) {
+      await endSession('membership_inactive');
+    }
+    throw error;
+  }
+}
+
+/** For a route that is only known while the app runs, such as one read back from the outbox. */
+export const callAny = (route: Route, input: unknown): Promise<unknown> =>
+  call(route, ...([input] as InputArgs<Route>));

@@ -1,0 +1,99 @@
+import { topics } from '@clubmatch/contract/live';
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { watchOtherTabs } from '@/platform/device';
+import { storage } from '@/platform/storage';
+import { lastUpdated, online } from './connection';
+import { invalidate } from './invalidate';
+import { inForeground, live } from './live';
+import { outbox } from './outbox';
+import { OUTBOX_PREFIX } from './outbox-queue';
+import { serverUrl } from './server-address';
+import {
+  endSession,
+  forgetAccessToken,
+  memberIdOf,
+  session,
+  SESSION_KEY,
+  type SignedIn,
+} from './session';
+import { finishSignOut, resumeSession } from './sign-in';
+
+const PROBE_INTERVAL = 4000;
+
+async function probe() {
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), PROBE_INTERVAL * 2);
+  const response = await fetch(serverUrl('/api/health'), { signal: abort.signal }).catch(
+    () => null,
+  );
+  clearTimeout(timer);
+  if (response?.ok) online.set(true);
+}
+
+function catchUp() {
+  live.wake();
+  void outbox.flush();
+  void invalidate(topics);
+  if (session.get().status === 'signedOut') void finishSignOut();
+}
+
+/** Another tab signed out or in, and the cookie that both share went with it. */
+async function followOtherTab() {
+  const theirs = await storage.get<SignedIn>(SESSION_KEY);
+  if ((theirs?.me.id ?? null) === memberIdOf(session.get())) return;
+  forgetAccessToken();
+  await (theirs ? resumeSession() : endSession('left'));
+}
+
+/** Ties the session, socket, outbox and queries to the network and the app's state. */
+export function keepCurrent() {
+  let member: string | null = null;
+  const prober = setInterval(() => {
+    if (!online.get() && inForeground.get()) void probe();
+  }, PROBE_INTERVAL);
+  // Left alone, NetInfo would keep calling a Google host to see if the internet is there.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const appState = AppState.addEventListener('change', (state) =>
+    inForeground.set(state === 'active'),
+  );
+
+  const subscriptions = [
+    NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === false) online.set(false);
+      else if (!online.get()) void probe();
+    }),
+    online.subscribe((isOnline) => isOnline && catchUp()),
+    inForeground.subscribe((isInFront) => isInFront && catchUp()),
+    session.subscribe((next) => {
+      if (memberIdOf(next) === member) return;
+      member = memberIdOf(next);
+      void outbox.open(member);
+      if (member) live.start();
+      else live.stop();
+    }),
+    live.subscribe((frame) => {
+      lastUpdated.set(Date.now());
+      if (frame.type === 'changed') void invalidate(frame.topics);
+      if (frame.type !== 'ready') return;
+      // Whatever changed while there was no connection went unannounced.
+      if (online.get()) void invalidate(topics);
+      void outbox.flush();
+      online.set(true);
+    }),
+    watchOtherTabs((key) => {
+      if (key === SESSION_KEY) void followOtherTab();
+      if (key.startsWith(OUTBOX_PREFIX)) void outbox.open(member);
+    }),
+  ];
+  void resumeSession()
+    .catch(() => endSession(undefined))
+    .then(() => (member ? invalidate(['members']) : finishSignOut()));
+
+  return () => {
+    clearInterval(prober);
+    appState.remove();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    live.stop();
+  };
+}

@@ -1,0 +1,22 @@
+import type { Me } from '@clubmatch/contract/members';
+import { storage } from '@/platform/storage';
+import { call } from './api';
+import { restoreSaved } from './cache';
+import { memberIdOf, session, SESSION_KEY, type SignedIn } from './session';
+
+export async function enter(me: Me, clockSkew = Date.parse(me.club.now) - Date.now()) {
+  const next: SignedIn = { status: 'signedIn', me, clockSkew };
+  if (memberIdOf(session.get()) !== me.id) await restoreSaved(me.id);
+  session.set(next);
+  await storage.set(SESSION_KEY, next);
+}
+
+let latest = 0;
+
+export async function reloadMe() {
+  const member = memberIdOf(session.get());
+  if (!member) return;
+  const mine = ++latest;
+  const me = await call('members.me');
+  if (mine === latest && memberIdOf(session.get()) === member) await enter(me);
+}

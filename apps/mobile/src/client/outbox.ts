@@ -1,0 +1,88 @@
+import type { Topic } from '@clubmatch/contract/live';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { storage } from '@/platform/storage';
+import { unshownFailures, useBusy } from './action';
+import { callAny } from './api';
+import { online, useIsOnline } from './connection';
+import { invalidate } from './invalidate';
+import { createOutbox, type Queued } from './outbox-queue';
+import { topicOf, type Input, type Output, type Route } from './routes';
+import { useStore } from './store';
+
+export const outbox = createOutbox(storage, ({ route, input }) => callAny(route, input));
+
+/** Entries whose form is still open, and shows a refusal itself. */
+const awaited = new Set<string>();
+
+outbox.outcomes.subscribe((outcome) => {
+  if (outcome.kind === 'delayed' || awaited.has(outcome.entry.id)) return;
+  void invalidate(outcome.entry.invalidates);
+  if (outcome.kind === 'refused') unshownFailures.emit(outcome.error);
+});
+
+/** Queues a write under its client-made id. It resolves once the write would survive a restart. */
+export function enqueue<R extends Route>(
+  route: R,
+  id: string,
+  input: Input<R>,
+  invalidates: readonly Topic[] = [topicOf(route)],
+) {
+  return outbox.add({ id, route, input, invalidates });
+}
+
+export type QueuedWrite<R extends Route> = Queued & { input: Input<R> };
+
+/** A route's writes that are waiting or were refused, oldest first. */
+export function useQueued<R extends Route>(route: R) {
+  const entries = useStore(outbox.entries);
+  return useMemo(
+    () => entries.filter((entry) => entry.route === route) as QueuedWrite<R>[],
+    [entries, route],
+  );
+}
+
+/** Hears each reply to a route's queued writes, just before the entry leaves the outbox. */
+export function onDelivered<R extends Route>(
+  route: R,
+  listener: (output: Output<R>, input: Input<R>) => void,
+) {
+  return outbox.outcomes.subscribe((outcome) => {
+    if (outcome.kind !== 'sent' || outcome.entry.route !== route) return;
+    listener(outcome.output as Output<R>, outcome.entry.input as Input<R>);
+  });
+}
+
+/** A write from a form that is sent now if it can be, and otherwise when the network is back. */
+export function useQueuedAction<R extends Route>(route: R, options?: { invalidates?: Topic[] }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { busy, during } = useBusy();
+  const stale = [topicOf(route), ...(options?.invalidates ?? [])];
+
+  /** An immediate refusal is thrown and leaves the outbox, since the form still has the text. */
+  const run = (id: string, input: Input<R>) =>
+    during(async (): Promise<'sent' | 'queued'> => {
+      if (!online.get()) return enqueue(route, id, input, stale).then(() => 'queued');
+      let stop = () => {};
+      const first = new Promise<Parameters<typeof outbox.outcomes.emit>[0]>((resolve) => {
+        stop = outbox.outcomes.subscribe((outcome) => {
+          if (outcome.kind === 'delayed' || outcome.entry.id === id) resolve(outcome);
+        });
+      });
+      awaited.add(id);
+      const outcome = await enqueue(route, id, input, stale)
+        .then(() => first)
+        .finally(() => {
+          stop();
+          awaited.delete(id);
+        });
+      if (outcome.kind === 'delayed') return 'queued';
+      await invalidate(stale);
+      if (outcome.kind === 'sent') return 'sent';
+      await outbox.discard(id);
+      throw outcome.error;
+    });
+
+  return { run, busy, offlineNote: isOnline ? undefined : t('offline.queued') };
+}

@@ -1,0 +1,125 @@
+import { useMemo, useRef, useState } from 'react';
+import useSWR from 'swr';
+import { callAny } from './api';
+import { recall, remember, type QueryKey } from './cache';
+import { isFinal, isUnreachable } from './failure';
+import type { Input, Output, Route } from './routes';
+import { memberIdOf, useSession } from './session';
+
+export type Query<Data> = {
+  /** The latest known answer, which may be one saved earlier. */
+  data: Data | undefined;
+  error: unknown;
+  refresh: () => Promise<unknown>;
+};
+
+export type Paging = { hasMore: boolean; isLoadingMore: boolean; loadMore: () => void };
+
+/** Keeps showing the previous input's answer while the next loads, as a search box wants. */
+type Options = { keepPrevious?: boolean };
+
+/** An input of `null` holds the query back. */
+type Args<In> = undefined extends In ? [(In | null)?, Options?] : [In | null, Options?];
+
+type Page = { items: unknown[]; next: string | null };
+
+const fetchPage = async ([, route, input]: QueryKey, cursor: string) =>
+  (await callAny(route, { ...(input as object), cursor })) as Page;
+
+/** Fetches as many pages as were shown, so that a list keeps its length when it is refreshed. */
+async function fetchReplies(key: QueryKey) {
+  const [, route, input, paged] = key;
+  try {
+    const replies = [await callAny(route, input)];
+    while (paged && replies.length < (recall(key)?.length ?? 1)) {
+      const { next } = replies.at(-1) as Page;
+      if (!next) break;
+      replies.push(await fetchPage(key, next));
+    }
+    remember(key, replies);
+    return replies;
+  } catch (error) {
+    if (isFinal(error)) remember(key, undefined);
+    throw error;
+  }
+}
+
+function useReplies(route: Route, paged: boolean, input: unknown, options?: Options) {
+  const member = memberIdOf(useSession());
+  const key: QueryKey | null = input === null ? null : [member, route, input ?? undefined, paged];
+  const { data, error, mutate, isValidating } = useSWR<unknown[], unknown>(key, fetchReplies, {
+    fallbackData: key ? recall(key) : undefined,
+    keepPreviousData: options?.keepPrevious,
+    dedupingInterval: 0,
+    // The socket and the connection watch say when to fetch again.
+    revalidateOnFocus: false,
+    revalidateOnReconnect: false,
+    shouldRetryOnError: (failure) => !isFinal(failure) && !isUnreachable(failure),
+  });
+  const change = (next: (replies: unknown[]) => unknown[], revalidate: boolean) =>
+    mutate(
+      (current = data) => {
+        const replies = current && next(current);
+        if (key) remember(key, replies);
+        return replies;
+      },
+      { revalidate },
+    );
+  // What the server now refuses to show must not linger from an earlier answer.
+  const replies = isFinal(error) ? undefined : data;
+  return { key, replies, change, isValidating, query: { error, refresh: () => mutate() } };
+}
+
+/** Reads a route, and again whenever its topic is invalidated. */
+export function useQuery<R extends Route>(route: R, ...[input, options]: Args<Input<R>>) {
+  const { replies, change, query } = useReplies(route, false, input, options);
+  return {
+    ...query,
+    data: replies?.[0] as Output<R> | undefined,
+    /** Shows a change before the server has confirmed it. The next fetch overrules it. */
+    patch: (edit: (data: Output<R>) => Output<R>) =>
+      void change(([data]) => [edit(data as Output<R>)], false),
+  };
+}
+
+type PagedRoute = { [R in Route]: Output<R> extends Page ? R : never }[Route];
+type ItemOf<Reply> = Reply extends { items: (infer Item)[] } ? Item : never;
+
+/** Reads a route that answers with `items` and a `next` cursor. `data` is the first page. */
+export function usePagedQuery<R extends PagedRoute>(route: R, ...[input, options]: Args<Input<R>>) {
+  type Item = ItemOf<Output<R>>;
+  const { key, replies, change, isValidating, query } = useReplies(route, true, input, options);
+  const pages = replies as Page[] | undefined;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) as Item[] | undefined, [pages]);
+  const [isLoadingMore, setLoadingMore] = useState(false);
+  const loading = useRef(false);
+  const next = pages?.at(-1)?.next;
+
+  async function loadMore() {
+    if (!key || !next || loading.current) return;
+    loading.current = true;
+    setLoadingMore(true);
+    // After a failure the list keeps its "Show more" button, which is the retry.
+    const page = await fetchPage(key, next).catch(() => null);
+    const follows = (shown: unknown[]) => page && (shown.at(-1) as Page).next === next;
+    await change((shown) => (follows(shown) ? [...shown, page] : shown), isValidating);
+    loading.current = false;
+    setLoadingMore(false);
+  }
+
+  const editPage = (page: Page, edit: (item: Item) => Item) => ({
+    ...page,
+    items: (page.items as Item[]).map(edit),
+  });
+  return {
+    ...query,
+    data: replies?.[0] as Output<R> | undefined,
+    items,
+    hasMore: Boolean(next),
+    isLoadingMore,
+    loadMore: () => void loadMore(),
+    /** Shows a change to items before the server has confirmed it. */
+    patchItems: (edit: (item: Item) => Item) =>
+      void change((shown) => (shown as Page[]).map((page) => editPage(page, edit)), false),
+  };
+}

@@ -1,0 +1,39 @@
+import { contract, type Contract } from '@clubmatch/contract';
+import type { Topic } from '@clubmatch/contract/live';
+import type {
+  AnyContractProcedure,
+  InferContractRouterInputs,
+  InferContractRouterOutputs,
+} from '@orpc/contract';
+
+/** A route of the contract by name, such as `'members.me'`. */
+export type Route = { [Group in Topic]: `${Group}.${keyof Contract[Group] & string}` }[Topic];
+
+type At<Tree, R> = R extends `${infer Group extends keyof Tree & string}.${infer Name}`
+  ? Tree[Group][Name & keyof Tree[Group]]
+  : never;
+
+export type Input<R extends Route> = At<InferContractRouterInputs<Contract>, R>;
+export type Output<R extends Route> = At<InferContractRouterOutputs<Contract>, R>;
+
+/** The input may be left out where the route takes none. */
+export type InputArgs<R extends Route> =
+  undefined extends Input<R> ? [input?: Input<R>] : [Input<R>];
+
+export const topicOf = (route: Route) => route.slice(0, route.indexOf('.')) as Topic;
+
+const procedures = new Map(
+  Object.entries(contract).flatMap(([group, routes]) =>
+    Object.entries<AnyContractProcedure>(routes).map(
+      ([name, procedure]) => [`${group}.${name}`, procedure['~orpc']] as const,
+    ),
+  ),
+);
+
+export const accessOf = (route: Route): unknown => procedures.get(route)?.meta.access;
+
+/** False for data that an older version of the app saved in another shape. */
+export async function isReplyOf(route: Route, data: unknown) {
+  const result = await procedures.get(route)?.outputSchema?.['~standard'].validate(data);
+  return result !== undefined && !result.issues;
+}

@@ -1,0 +1,3 @@
+export const en = {
+  refusals: { wrong_credentials: 'Wrong e-mail address or password' },
+};

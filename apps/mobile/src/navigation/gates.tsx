@@ -1,0 +1,45 @@
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { Fragment, useEffect, useState, type ReactNode } from 'react';
+import { useMe, useSession } from '@/client/session';
+import { createStore } from '@/client/store';
+import { ScreenStack } from './screen-stack';
+
+/** The link that somebody followed before they had signed in. */
+const wanted = createStore<string | null>(null);
+
+/** Welcome, Register and Sign in. */
+export function SignedOutGate() {
+  if (useSession().status !== 'signedIn') return <ScreenStack />;
+  return <Redirect href={wanted.get() ?? '/find'} withAnchor />;
+}
+
+/** For a member who has yet to say which sports they play. */
+export function SetupGate() {
+  const session = useSession();
+  if (session.status !== 'signedIn') return <Redirect href="/welcome" />;
+  if (session.me.sports.length === 0) return <ScreenStack />;
+  return <Redirect href="/availability?first=1" withAnchor />;
+}
+
+export function MemberGate({ children }: { children: ReactNode }) {
+  const session = useSession();
+  const signedIn = session.status === 'signedIn';
+  useEffect(() => {
+    if (signedIn) wanted.set(null);
+  }, [signedIn]);
+
+  if (!signedIn) return <ToWelcome comeBack={session.status === 'signedOut' && !session.reason} />;
+  if (session.me.sports.length === 0) return <Redirect href="/setup" />;
+  // Nothing that one membership had on screen carries over to the next.
+  return <Fragment key={session.me.id}>{children}</Fragment>;
+}
+
+function ToWelcome({ comeBack }: { comeBack: boolean }) {
+  const [href] = useState(useUnstableGlobalHref());
+  useEffect(() => wanted.set(comeBack ? href : null), [comeBack, href]);
+  return <Redirect href="/welcome" />;
+}
+
+export function AdminGate() {
+  return useMe().isAdmin ? <ScreenStack /> : <Redirect href="/find" />;
+}

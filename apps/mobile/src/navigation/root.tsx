@@ -1,0 +1,34 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { keepCurrent } from '@/client/keep-current';
+import { session, SessionContext } from '@/client/session';
+import { useStore } from '@/client/store';
+import { restoreLanguage } from '@/i18n/language';
+import { Overlays } from '@/ui/overlays';
+import { ScreenStack } from './screen-stack';
+
+export function Root() {
+  const current = useStore(session);
+  const [fontsLoaded, fontError] = useFonts({
+    Figtree_400Regular,
+    Figtree_600SemiBold,
+    Figtree_800ExtraBold,
+  });
+  useEffect(() => {
+    void restoreLanguage();
+    return keepCurrent();
+  }, []);
+
+  if (current.status === 'starting' || !(fontsLoaded || fontError)) return null;
+  return (
+    <SessionContext value={current}>
+      <StatusBar style="auto" />
+      <ScreenStack />
+      <Overlays root />
+    </SessionContext>
+  );
+}

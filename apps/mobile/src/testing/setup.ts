@@ -1,0 +1,52 @@
+import type { ComponentType, ReactNode } from 'react';
+import type * as Native from 'react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
+jest.mock('expo-secure-store', () => {
+  const values = new Map<string, string>();
+  return {
+    getItemAsync: (key: string) => Promise.resolve(values.get(key) ?? null),
+    setItemAsync: (key: string, value: string) => Promise.resolve(void values.set(key, value)),
+    deleteItemAsync: (key: string) => Promise.resolve(void values.delete(key)),
+  };
+});
+
+// Legend List draws nothing until it is measured, and Jest measures nothing.
+jest.mock('@legendapp/list/react-native', () => {
+  const { createElement } = jest.requireActual<typeof import('react')>('react');
+  const { FlatList } = jest.requireActual<typeof Native>('react-native');
+  const Rows = FlatList as unknown as ComponentType<{ initialNumToRender: number }>;
+  return {
+    LegendList: (props: object) => createElement(Rows, { initialNumToRender: 100, ...props }),
+  };
+});
+
+jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
+jest.mock('expo-router', () => {
+  const { useEffect } = jest.requireActual<typeof import('react')>('react');
+  const moves = ['push', 'replace', 'navigate', 'back', 'dismiss', 'dismissTo', 'setParams'];
+  const router = Object.fromEntries(moves.map((move) => [move, jest.fn()]));
+  router.canGoBack = jest.fn(() => true);
+  return {
+    router,
+    useRouter: () => router,
+    useNavigation: () => ({}),
+    useLocalSearchParams: jest.fn(() => ({})),
+    useIsFocused: () => true,
+    useFocusEffect: (effect: () => void) => useEffect(effect, [effect]),
+    Link: ({ children }: { children: ReactNode }) => children,
+    Redirect: jest.fn(() => null),
+  };
+});
+
+jest.mock('@/client/transport', () => ({ send: jest.fn() }));

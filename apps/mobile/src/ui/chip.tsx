@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Row } from './layout';
+import { Press, type PressProps } from './press';
+import { Text } from './text';
+import { radius, space, touchTarget, useColors } from './theme';
+
+export type Option<Value> = { value: Value; label: string };
+
+type Props = Omit<PressProps, 'children'> & {
+  label: string;
+  /** Given, the chip is a toggle; left out, a small button. */
+  selected?: boolean;
+  icon?: Glyph;
+  trailingIcon?: Glyph;
+};
+
+export function Chip({ label, selected, icon, trailingIcon, style, ...rest }: Props) {
+  const colors = useColors();
+  const color = selected ? 'onPrimary' : 'text';
+  const surface = selected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.card, borderColor: colors.line };
+  return (
+    <Press
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={label}
+      {...rest}
+      style={[styles.target, style]}
+    >
+      <View style={[styles.chip, surface]}>
+        {icon && <Icon glyph={icon} size={16} color={color} />}
+        <Text variant="label" color={color} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon glyph={trailingIcon} size={16} color={color} />}
+      </View>
+    </Press>
+  );
+}
+
+export type ChoiceProps<Value> = {
+  /** Names the choice for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: NoInfer<Value> | null | undefined;
+  onChange: (value: Value) => void;
+};
+
+/** One out of a few, as a row of chips. */
+export function ChipChoice<Value extends string | number>(props: ChoiceProps<Value>) {
+  return (
+    <Row role="radiogroup" aria-label={props.label} wrap style={styles.choice}>
+      {props.options.map(({ value, label }) => (
+        <Chip
+          key={value}
+          role="radio"
+          label={label}
+          selected={value === props.value}
+          onPress={() => props.onChange(value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  chip: {
+    minHeight: 36,
+    minWidth: touchTarget,
+    paddingHorizontal: 13,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs + 2,
+  },
+  label: { fontSize: 14, flexShrink: 1 },
+  choice: { rowGap: 0, columnGap: 6, flexShrink: 1 },
+});

@@ -1,0 +1,143 @@
+import { router, useIsFocused, type Href } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { OfflineBanner } from './offline-banner';
+import { usePullToRefresh } from './pull-to-refresh';
+import { Text } from './text';
+import { space, useColors } from './theme';
+
+type Props = {
+  title: string;
+  overline?: string;
+  /** One of the five tabs: a large title and no way back. */
+  tab?: boolean;
+  /** Where Back leads when the screen was opened from a link; false for no Back. */
+  back?: Href | false;
+  /** Beside the title. */
+  action?: ReactNode;
+  /** Stays under the title while the content scrolls. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself, as a List or Table does. */
+  scroll?: boolean;
+  /** Uses more of a laptop's width, for tables. */
+  wide?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children?: ReactNode;
+};
+
+const Frame = createContext<{ column: ViewStyle; bottom: number }>({ column: {}, bottom: 0 });
+
+/** The centred column with its gutters, and the room to leave under scrolling content. */
+export const useScreenFrame = () => use(Frame);
+
+export function Screen(props: Props) {
+  const { title, tab, header, footer, scroll = true, wide, onRefresh, children } = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const pull = usePullToRefresh(onRefresh);
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (Platform.OS === 'web' && focused) document.title = `${title} · Clubmatch`;
+  }, [focused, title]);
+
+  const column = { ...styles.column, maxWidth: wide ? 1080 : 640 };
+  const homeBar = tab ? 0 : insets.bottom;
+  const bottom = space.xl + (footer ? 0 : homeBar);
+  const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -homeBar : 0}
+      style={[styles.fill, { backgroundColor: colors.background }, edges, !focused && covered]}
+    >
+      <Column gap="sm" style={[column, styles.head]}>
+        <TitleBar {...props} />
+        <OfflineBanner />
+        {header}
+      </Column>
+      <Frame value={{ column, bottom }}>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <RefreshControl {...pull} tintColor={colors.muted} />}
+            contentContainerStyle={[column, styles.content, { paddingBottom: bottom }]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+      </Frame>
+      {footer ? (
+        <View style={[styles.footer, { backgroundColor: colors.card, borderColor: colors.line }]}>
+          <Column gap="sm" style={[column, { paddingBottom: space.md + homeBar }]}>
+            {footer}
+          </Column>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function goBack(fallback: Href = '/') {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+function TitleBar({ title, overline, tab, back, action }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" style={styles.titleBar}>
+      {!tab && back !== false && (
+        <IconButton
+          icon={ChevronLeft}
+          label={t('app.back')}
+          onPress={() => goBack(back)}
+          style={styles.back}
+        />
+      )}
+      <View style={styles.fill}>
+        {overline ? <Text variant="caption">{overline}</Text> : null}
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={tab ? 'display' : 'title'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+      </View>
+      {action}
+    </Row>
+  );
+}
+
+// A browser keeps the other tabs in the page, where the Tab key would wander into them.
+const covered = Platform.select<object>({ web: { visibility: 'hidden' } });
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
+  head: { paddingTop: space.lg, paddingBottom: space.xs },
+  titleBar: { minHeight: 44 },
+  back: { marginLeft: -10, marginRight: -2 },
+  content: { flexGrow: 1, paddingTop: space.xs, gap: space.md },
+  footer: { borderTopWidth: 1, paddingTop: space.md },
+});

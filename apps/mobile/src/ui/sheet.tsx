@@ -1,0 +1,48 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { ModalSurface } from './modal-surface';
+import { Overlays } from './overlays';
+import { Text } from './text';
+import { space } from './theme';
+
+type Props = {
+  title: string;
+  /** Leave it out to render the sheet conditionally instead. */
+  open?: boolean;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+export function Sheet({ title, open = true, onClose, footer, children }: Props) {
+  const { t } = useTranslation();
+  if (!open) return null;
+  return (
+    <ModalSurface label={title} onClose={onClose}>
+      <Row style={styles.head}>
+        <Text role="heading" aria-level={2} variant="title" grow>
+          {title}
+        </Text>
+        <IconButton icon={X} label={t('app.close')} onPress={onClose} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? (
+        <Column gap="sm" style={styles.content}>
+          {footer}
+        </Column>
+      ) : null}
+      <Overlays />
+    </ModalSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md },
+  content: { padding: space.lg, paddingTop: space.sm, gap: space.md },
+});

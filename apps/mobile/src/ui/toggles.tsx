@@ -1,0 +1,53 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { ListRow } from './list-row';
+import { radius, useColors } from './theme';
+
+type Props = {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+  disabled?: boolean;
+};
+
+const asRow = ({ label, hint, value, onChange, disabled }: Props) => ({
+  title: label,
+  subtitle: hint,
+  disabled,
+  'aria-checked': value,
+  onPress: () => onChange(!value),
+});
+
+export function Checkbox({ trailing = null, ...props }: Props & { trailing?: ReactNode }) {
+  const box = props.value ? (
+    <Icon glyph={SquareCheckBig} size={24} color="primary" />
+  ) : (
+    <Icon glyph={Square} size={24} color="muted" />
+  );
+  return <ListRow role="checkbox" {...asRow(props)} leading={box} trailing={trailing} />;
+}
+
+export function Switch(props: Props) {
+  const colors = useColors();
+  const on = props.value;
+  const track = (
+    <View style={[styles.track, { backgroundColor: on ? colors.primary : colors.outline }]}>
+      <View
+        style={[
+          styles.thumb,
+          { backgroundColor: colors.card, alignSelf: on ? 'flex-end' : 'flex-start' },
+        ]}
+      />
+    </View>
+  );
+  return <ListRow role="switch" {...asRow(props)} trailing={track} />;
+}
+
+const styles = StyleSheet.create({
+  track: { width: 48, padding: 3, borderRadius: radius.pill },
+  thumb: { width: 22, height: 22, borderRadius: radius.pill },
+});
