@@ -9,6 +9,9 @@
     <meta name="theme-color" content="#F5F5EF" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0D1512" media="(prefers-color-scheme: dark)" />
     <title>Clubmatch</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="icon" href="/icons/icon.svg" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <style id="expo-reset">
       :root {
         color-scheme: light dark;

@@ -3,9 +3,11 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { watchOtherTabs } from '@/platform/device';
 import { storage } from '@/platform/storage';
+import { versions } from '@/platform/versions';
 import { lastUpdated, online } from './connection';
 import { invalidate } from './invalidate';
 import { inForeground, live } from './live';
+import { lookForNewerVersion } from './newer-version';
 import { outbox } from './outbox';
 import { OUTBOX_PREFIX } from './outbox-queue';
 import { serverUrl } from './server-address';
@@ -35,6 +37,7 @@ function catchUp() {
   live.wake();
   void outbox.flush();
   void invalidate(topics);
+  void lookForNewerVersion();
   if (session.get().status === 'signedOut') void finishSignOut();
 }
 
@@ -79,6 +82,7 @@ export function keepCurrent() {
       // Whatever changed while there was no connection went unannounced.
       if (online.get()) void invalidate(topics);
       void outbox.flush();
+      void lookForNewerVersion();
       online.set(true);
     }),
     watchOtherTabs((key) => {
@@ -86,6 +90,7 @@ export function keepCurrent() {
       if (key.startsWith(OUTBOX_PREFIX)) void outbox.open(member);
     }),
   ];
+  versions.keepForOffline();
   void resumeSession()
     .catch(() => endSession(undefined))
     .then(() => (member ? invalidate(['members']) : finishSignOut()));

@@ -1,10 +1,7 @@
 import { contract, type Contract } from '@clubmatch/contract';
 import type { Topic } from '@clubmatch/contract/live';
-import type {
-  AnyContractProcedure,
-  InferContractRouterInputs,
-  InferContractRouterOutputs,
-} from '@orpc/contract';
+import type { RouteMeta } from '@clubmatch/contract/route';
+import type { Schema, InferContractRouterInputs, InferContractRouterOutputs } from '@orpc/contract';
 
 /** A route of the contract by name, such as `'members.me'`. */
 export type Route = { [Group in Topic]: `${Group}.${keyof Contract[Group] & string}` }[Topic];
@@ -22,15 +19,17 @@ export type InputArgs<R extends Route> =
 
 export const topicOf = (route: Route) => route.slice(0, route.indexOf('.')) as Topic;
 
+type Procedure = { '~orpc': { meta: RouteMeta; outputSchema?: Schema<unknown, unknown> } };
+
 const procedures = new Map(
   Object.entries(contract).flatMap(([group, routes]) =>
-    Object.entries<AnyContractProcedure>(routes).map(
+    Object.entries<Procedure>(routes).map(
       ([name, procedure]) => [`${group}.${name}`, procedure['~orpc']] as const,
     ),
   ),
 );
 
-export const accessOf = (route: Route): unknown => procedures.get(route)?.meta.access;
+export const accessOf = (route: Route) => procedures.get(route)?.meta.access;
 
 /** False for data that an older version of the app saved in another shape. */
 export async function isReplyOf(route: Route, data: unknown) {

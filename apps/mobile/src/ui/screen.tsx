@@ -14,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { NewVersionBanner } from './new-version-banner';
 import { OfflineBanner } from './offline-banner';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
@@ -69,6 +70,7 @@ export function Screen(props: Props) {
       <Column gap="sm" style={[column, styles.head]}>
         <TitleBar {...props} />
         <OfflineBanner />
+        {tab && <NewVersionBanner />}
         {header}
       </Column>
       <Frame value={{ column, bottom }}>
