@@ -1,0 +1,46 @@
+import type { CourtDay, DayBooking } from '@clubmatch/contract/courts';
+import { knownUntil } from '@clubmatch/domain/courts';
+import { type ClubDate, DAY, MINUTE } from '@clubmatch/domain/dates';
+import { instantAt, toClubIso } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import type { ClubScope } from '../../platform/database/scopes';
+import { listCourts } from './courts';
+import { loadCourtPlan } from './plan';
+
+type Row = Omit<DayBooking, 'start' | 'end'> & { startsAt: Date; endsAt: Date };
+
+/** What an admin sees of one day: the club's bookings, the matches, and which courts are known. */
+export async function readCourtDay(scope: ClubScope, date: ClubDate): Promise<CourtDay> {
+  const { db, zone, now } = scope;
+  const day = { start: instantAt(zone, date, 0), end: instantAt(zone, date, DAY / MINUTE) };
+  const onDay = sql<boolean>`ends_at > ${new Date(day.start)} and starts_at < ${new Date(day.end)}`;
+
+  const { rows } = await sql<Row>`
+    select id, court_id, starts_at, ends_at, source::text, note, exists (
+      select from court_booking later
+      where later.entry_id = booking.entry_id and later.court_id = booking.court_id and later.starts_at > booking.starts_at
+    ) as repeats
+    from court_booking booking where ${onDay}
+    union all
+    select match_id, court_id, starts_at, ends_at, 'app', '', false from court_hold where court_id is not null and ${onDay}
+    order by starts_at, ends_at`.execute(db);
+  const { updatedAt } = await db
+    .selectFrom('courtCoverage')
+    .select(({ fn }) => fn.max<Date | null>('notedAt').as('updatedAt'))
+    .where(onDay)
+    .executeTakeFirstOrThrow();
+
+  const plan = await loadCourtPlan(scope, day);
+  const fresh = new Set(
+    plan.courts.filter((court) => knownUntil(court, day) >= +now).map(({ id }) => id),
+  );
+  return {
+    courts: (await listCourts(scope)).map((court) => ({ ...court, fresh: fresh.has(court.id) })),
+    bookings: rows.map(({ startsAt, endsAt, ...row }) => ({
+      ...row,
+      start: toClubIso(zone, startsAt),
+      end: toClubIso(zone, endsAt),
+    })),
+    updatedAt: updatedAt && toClubIso(zone, updatedAt),
+  };
+}
