@@ -61,24 +61,32 @@ async function whenStale(name, sources, build) {
   }
 }
 
-export function buildServer() {
-  return whenStale('cli', ['apps/server/src'], async (outdir) => {
-    const { build } = await import('esbuild');
-    const { dependencies } = createRequire(root)('./apps/server/package.json');
-    await build({
-      absWorkingDir: root,
-      entryPoints: ['apps/server/src/cli/main.ts', 'apps/server/src/**/*-process.ts'],
-      entryNames: '[name]',
-      outdir,
-      bundle: true,
-      splitting: true,
-      sourcemap: true,
-      platform: 'node',
-      format: 'esm',
-      target: 'node20',
-      external: Object.keys(dependencies).filter((name) => !name.startsWith('@clubmatch/')),
-    });
+/**
+ * @param {string} main
+ * @param {string} outdir
+ */
+export async function bundleServer(main, outdir) {
+  const { build } = await import('esbuild');
+  const { dependencies } = createRequire(root)('./apps/server/package.json');
+  await build({
+    absWorkingDir: root,
+    entryPoints: [main, 'apps/server/src/**/*-process.ts'],
+    entryNames: '[name]',
+    outdir,
+    bundle: true,
+    splitting: true,
+    sourcemap: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies).filter((name) => !name.startsWith('@clubmatch/')),
   });
+}
+
+export function buildServer() {
+  return whenStale('cli', ['apps/server/src'], (folder) =>
+    bundleServer('apps/server/src/cli/main.ts', folder),
+  );
 }
 
 async function precompress(/** @type {string} */ file) {
