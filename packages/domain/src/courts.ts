@@ -98,7 +98,7 @@ export function planCourts(facts: CourtFacts, zone: string, period: Span): Court
   return { courts, holds: facts.holds, unheld: facts.holds.filter(({ courtId }) => !courtId) };
 }
 
-/** Until when a court's bookings are known for the whole span; 0 if some of it never was. */
+/** Until when a court's bookings are known for the whole span, or -Infinity if they never were. */
 export function knownUntil({ known }: PlannedCourt, span: Span): number {
   let until = Infinity;
   for (
@@ -107,7 +107,7 @@ export function knownUntil({ known }: PlannedCourt, span: Span): number {
     index++
   ) {
     const stretch = known[index];
-    if (!stretch || stretch.start > from) return 0;
+    if (!stretch || stretch.start > from) return -Infinity;
     until = Math.min(until, stretch.until);
     from = stretch.end;
   }

@@ -1,0 +1,135 @@
+import { type Court, CourtForm } from '@clubmatch/contract/courts';
+import { DEFAULT_OPENING_HOURS, MAX_COURT_NAME } from '@clubmatch/domain/court-limits';
+import { sports } from '@clubmatch/domain/sports';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
+import { TimeField } from '@/ui/date-fields';
+import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { Column, Row } from '@/ui/layout';
+import { OfflineNote } from '@/ui/offline-banner';
+import { Segmented } from '@/ui/segmented';
+import { Sheet } from '@/ui/sheet';
+import { toast } from '@/ui/toast';
+import { CourtChoice } from './court-choice';
+import { useRemoveCourt, useSaveCourt } from './queries';
+
+/** Courts come in rows, so after "Baan 3" the likely one is "Baan 4" with the same hours. */
+function courtAfter({ name, sport, opens, closes }: CourtForm): CourtForm {
+  const next = /\d+$/.test(name)
+    ? name.replace(/\d+$/, (number) => String(Number(number) + 1))
+    : '';
+  return { name: next, sport, opens, closes, linkedIds: [] };
+}
+
+type Props = { court?: Court; courts: Court[]; onClose: () => void };
+
+export function CourtSheet({ court, courts, onClose }: Props) {
+  const { t } = useTranslation();
+  const [id, setId] = useState(() => court?.id ?? randomUUID());
+  const [save, remove] = [useSaveCourt(), useRemoveCourt()];
+  const last = courts.at(-1);
+  const first: CourtForm = {
+    name: t('courts.admin.firstName'),
+    sport: 'tennis',
+    ...DEFAULT_OPENING_HOURS,
+    linkedIds: [],
+  };
+  const form = useSchemaForm(CourtForm, court ?? (last ? courtAfter(last) : first));
+  const others = courts.filter((other) => other.id !== id);
+
+  const saveThen = (next: (saved: CourtForm) => void) =>
+    form.submit(
+      async (values) => {
+        await save.run({ ...values, id });
+        next(values);
+      },
+      { court_name_taken: 'name', closes_before_opening: 'closes' },
+    );
+
+  function startNext(saved: CourtForm) {
+    toast(t('courts.admin.added', { court: saved.name }));
+    setId(randomUUID());
+    form.reset(courtAfter(saved));
+  }
+
+  async function askToRemove() {
+    const title = t('courts.admin.removeTitle', { court: court?.name });
+    const question = {
+      title,
+      message: t('courts.admin.removeMessage'),
+      confirmLabel: t('app.remove'),
+      danger: true,
+    };
+    if (await confirm(question)) await remove.attempt({ id }, onClose);
+  }
+
+  const disabled = save.blocked;
+  return (
+    <Sheet
+      title={court ? t('courts.admin.edit', { court: court.name }) : t('courts.admin.add')}
+      onClose={onClose}
+      footer={
+        <>
+          <OfflineNote action={save} />
+          <Button
+            label={t('app.save')}
+            busy={form.busy}
+            disabled={disabled}
+            onPress={saveThen(onClose)}
+          />
+          {court ? (
+            <Button
+              variant="danger"
+              label={t('app.remove')}
+              disabled={disabled}
+              onPress={askToRemove}
+            />
+          ) : (
+            <Button
+              variant="secondary"
+              label={t('courts.admin.addAnother')}
+              disabled={disabled || form.busy}
+              onPress={saveThen(startNext)}
+            />
+          )}
+        </>
+      }
+    >
+      <FormText form={form} name="name" label={t('courts.admin.name')} maxLength={MAX_COURT_NAME} />
+      <FormValue form={form} name="sport">
+        {(field) => (
+          <Segmented
+            {...field}
+            label={t('courts.admin.sport')}
+            options={sports.map((value) => ({ value, label: t(`sport.${value}`) }))}
+          />
+        )}
+      </FormValue>
+      <Row align="flex-start">
+        {(['opens', 'closes'] as const).map((name) => (
+          <Column key={name} grow>
+            <FormValue form={form} name={name}>
+              {(field) => <TimeField {...field} label={t(`courts.admin.${name}`)} step={30} />}
+            </FormValue>
+          </Column>
+        ))}
+      </Row>
+      {others.length > 0 && (
+        <FormValue form={form} name="linkedIds">
+          {(field) => (
+            <CourtChoice
+              {...field}
+              courts={others}
+              label={t('courts.admin.linked')}
+              hint={t('courts.admin.linkedHint')}
+            />
+          )}
+        </FormValue>
+      )}
+      <FormFailure form={form} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,98 @@
+import { BookingForm, type Court } from '@clubmatch/contract/courts';
+import { MAX_BOOKING_NOTE, MAX_WEEKLY_REPEATS } from '@clubmatch/domain/court-limits';
+import { addDays, isDate } from '@clubmatch/domain/dates';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/format';
+import { Button } from '@/ui/button';
+import { DateField, TimeField } from '@/ui/date-fields';
+import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { Column, Row } from '@/ui/layout';
+import { OfflineNote } from '@/ui/offline-banner';
+import { Select } from '@/ui/select';
+import { Sheet } from '@/ui/sheet';
+import { CourtChoice } from './court-choice';
+import { useBook } from './queries';
+
+type Props = {
+  date: string;
+  courts: Court[];
+  onBooked: (date: string) => void;
+  onClose: () => void;
+};
+
+export function NewBookingSheet({ date, courts, onBooked, onClose }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [id] = useState(randomUUID);
+  const book = useBook();
+  const form = useSchemaForm(BookingForm, {
+    courtIds: [],
+    date,
+    from: '19:00',
+    to: '20:00',
+    weeks: 1,
+    note: '',
+  });
+
+  const typedDate = useWatch({ control: form.control, name: 'date' });
+  const lastDate = (week: number) =>
+    format.date(addDays(isDate(typedDate) ? typedDate : date, 7 * week));
+  const repeats = Array.from({ length: MAX_WEEKLY_REPEATS }, (_, week) => ({
+    value: week + 1,
+    label:
+      week === 0
+        ? t('courts.bookings.once')
+        : t('courts.bookings.weekly', { date: lastDate(week) }),
+  }));
+
+  const submit = form.submit(
+    async ({ to, ...values }) => {
+      // A clock has no 24:00, so that is how the end of the day is entered.
+      await book.run({ ...values, id, to: to === '00:00' ? '24:00' : to });
+      onBooked(values.date);
+    },
+    { booking_ends_before_start: 'to' },
+  );
+
+  return (
+    <Sheet
+      title={t('courts.bookings.add')}
+      onClose={onClose}
+      footer={
+        <>
+          <OfflineNote action={book} />
+          <Button label={t('app.save')} busy={form.busy} disabled={book.blocked} onPress={submit} />
+        </>
+      }
+    >
+      <FormValue form={form} name="courtIds">
+        {(field) => <CourtChoice {...field} courts={courts} label={t('courts.bookings.courts')} />}
+      </FormValue>
+      <FormValue form={form} name="date">
+        {(field) => <DateField {...field} label={t('courts.bookings.date')} />}
+      </FormValue>
+      <Row align="flex-start">
+        {(['from', 'to'] as const).map((name) => (
+          <Column key={name} grow>
+            <FormValue form={form} name={name}>
+              {(field) => <TimeField {...field} label={t(`courts.bookings.${name}`)} />}
+            </FormValue>
+          </Column>
+        ))}
+      </Row>
+      <FormValue form={form} name="weeks">
+        {(field) => <Select {...field} label={t('courts.bookings.repeat')} options={repeats} />}
+      </FormValue>
+      <FormText
+        form={form}
+        name="note"
+        label={t('courts.bookings.note')}
+        maxLength={MAX_BOOKING_NOTE}
+      />
+      <FormFailure form={form} />
+    </Sheet>
+  );
+}
