@@ -1,4 +1,5 @@
 import { isRefusal, Unreachable } from './failure';
+import { finishSignOut } from './leaving';
 import { accessOf, type Input, type InputArgs, type Output, type Route } from './routes';
 import { accessToken, endSession, memberIdOf, session } from './session';
 import { send } from './transport';
@@ -6,7 +7,11 @@ import { send } from './transport';
 /** Calls a route as the signed-in member. Screens use the hooks that are built on it. */
 export async function call<R extends Route>(route: R, ...args: InputArgs<R>): Promise<Output<R>> {
   const input = args[0] as Input<R>;
-  if (accessOf(route) === 'anyone') return send(route, input);
+  if (accessOf(route) === 'anyone') {
+    // A new sign-in would replace the token that is needed to end the previous one.
+    await finishSignOut();
+    return send(route, input);
+  }
 
   const member = memberIdOf(session.get());
   const stillHere = () => memberIdOf(session.get()) === member;

@@ -6,6 +6,7 @@ import { storage } from '@/platform/storage';
 import { versions } from '@/platform/versions';
 import { lastUpdated, online } from './connection';
 import { invalidate } from './invalidate';
+import { finishSignOut } from './leaving';
 import { inForeground, live } from './live';
 import { lookForNewerVersion } from './newer-version';
 import { outbox } from './outbox';
@@ -19,7 +20,7 @@ import {
   SESSION_KEY,
   type SignedIn,
 } from './session';
-import { finishSignOut, resumeSession } from './sign-in';
+import { resumeSession } from './sign-in';
 
 const PROBE_INTERVAL = 4000;
 
@@ -38,7 +39,7 @@ function catchUp() {
   void outbox.flush();
   void invalidate(topics);
   void lookForNewerVersion();
-  if (session.get().status === 'signedOut') void finishSignOut();
+  finishSignOut().catch(() => {});
 }
 
 /** Another tab signed out or in, and the cookie that both share went with it. */
@@ -93,7 +94,7 @@ export function keepCurrent() {
   versions.keepForOffline();
   void resumeSession()
     .catch(() => endSession(undefined))
-    .then(() => (member ? invalidate(['members']) : finishSignOut()));
+    .then(() => Promise.allSettled([invalidate(['members']), finishSignOut()]));
 
   return () => {
     clearInterval(prober);

@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { mutate } from 'swr';
+import { mutate, SWRConfig } from 'swr';
 import { online } from '@/client/connection';
 import { refusalError, Unreachable, type Refusal } from '@/client/failure';
 import { enter } from '@/client/me';
@@ -54,10 +54,12 @@ export function refuse(code: Refusal['code'], details?: Omit<Refusal, 'code'>): 
 
 export const setOnline = (isOnline: boolean) => act(() => online.set(isOnline));
 
+const noRetries = { onErrorRetry() {}, loadingTimeout: 0 };
+
 function Providers({ children }: { children: ReactNode }) {
   return (
     <SessionContext value={useStore(session)}>
-      {children}
+      <SWRConfig value={noRetries}>{children}</SWRConfig>
       <Overlays root />
     </SessionContext>
   );

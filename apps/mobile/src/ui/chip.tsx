@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
-import { Row } from './layout';
 import { Press, type PressProps } from './press';
 import { Text } from './text';
 import { radius, space, touchTarget, useColors } from './theme';
@@ -49,19 +48,22 @@ export type ChoiceProps<Value> = {
 };
 
 /** One out of a few, as a row of chips. */
-export function ChipChoice<Value extends string | number>(props: ChoiceProps<Value>) {
+export function ChipChoice<Value extends string | number>(
+  props: ChoiceProps<Value> & { grid?: boolean },
+) {
   return (
-    <Row role="radiogroup" aria-label={props.label} wrap style={styles.choice}>
+    <View role="radiogroup" aria-label={props.label} style={styles.choice}>
       {props.options.map(({ value, label }) => (
         <Chip
           key={value}
           role="radio"
+          style={props.grid && styles.cell}
           label={label}
           selected={value === props.value}
           onPress={() => props.onChange(value)}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
     gap: space.xs + 2,
   },
   label: { fontSize: 14, flexShrink: 1 },
-  choice: { rowGap: 0, columnGap: 6, flexShrink: 1 },
+  choice: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, flexShrink: 1 },
+  cell: { minWidth: '23%' },
 });

@@ -136,7 +136,7 @@ const covered = Platform.select<object>({ web: { visibility: 'hidden' } });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
+  column: { width: '100%', marginHorizontal: 'auto', paddingHorizontal: space.lg },
   head: { paddingTop: space.lg, paddingBottom: space.xs },
   titleBar: { minHeight: 44 },
   back: { marginLeft: -10, marginRight: -2 },

@@ -45,7 +45,7 @@ export function Select<Value extends string | number>(props: Props<Value>) {
       )}
       <Sheet title={label} open={open} onClose={() => setOpen(false)}>
         {dense ? (
-          <ChipChoice label={label} options={options} value={value} onChange={choose} />
+          <ChipChoice grid label={label} options={options} value={value} onChange={choose} />
         ) : (
           <View role="radiogroup" aria-label={label}>
             <RowGroup>

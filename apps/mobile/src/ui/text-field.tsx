@@ -46,7 +46,13 @@ export function TextField(props: TextFieldProps) {
           secureTextEntry={secret && !revealed}
           {...kinds[kind]}
           {...input}
-          style={[box, text, input.multiline && styles.multiline, secret && styles.secret, style]}
+          style={[
+            box,
+            text,
+            input.multiline && variants.multiline,
+            secret && variants.secret,
+            style,
+          ]}
         />
         {secret && (
           <IconButton
@@ -77,7 +83,7 @@ export function SearchField({ label, ...input }: SearchProps) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
-        style={[box, text, styles.search, { borderColor: colors.line }]}
+        style={[box, text, variants.search, { borderColor: colors.line }]}
       />
       <View style={styles.lens}>
         <Icon glyph={Search} size={18} color="muted" />
@@ -86,11 +92,15 @@ export function SearchField({ label, ...input }: SearchProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { justifyContent: 'center' },
+// Not in the style sheet: on the web its sides would lose to the box's inline `paddingHorizontal`.
+const variants = {
   multiline: { minHeight: 84, paddingVertical: space.md, textAlignVertical: 'top' },
   secret: { paddingRight: touchTarget + space.xs },
-  reveal: { position: 'absolute', right: 2 },
   search: { minHeight: touchTarget, paddingLeft: 40, borderRadius: radius.pill },
+} as const;
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  reveal: { position: 'absolute', right: 2 },
   lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
 });

@@ -1,0 +1,48 @@
+import { tom } from '@/testing/render-screen';
+import { online } from './connection';
+import { refusalOf, Unreachable } from './failure';
+
+const { send } = jest.requireActual('./transport');
+
+const answers = (status: number, body: unknown) =>
+  (globalThis.fetch = jest.fn(async () => {
+    const headers = { 'content-type': 'application/json' };
+    return new Response(JSON.stringify(body), { status, headers });
+  }));
+
+beforeEach(() => online.set(true));
+
+test('a request carries the token, and any answer means that we are online', async () => {
+  online.set(false);
+  const fetch = answers(200, tom);
+  expect(await send('members.me', undefined, 'secret')).toEqual(tom);
+  expect(fetch.mock.calls[0][0].headers.get('authorization')).toBe('Bearer secret');
+  expect(online.get()).toBe(true);
+});
+
+test('a reply that breaks the contract is not passed on', async () => {
+  answers(200, { ...tom, sports: 'tennis' });
+  await expect(send('members.me')).rejects.toThrow('does not match');
+});
+
+test('a refusal arrives with its code and values', async () => {
+  const data = { values: { minutes: 5 } };
+  answers(429, { defined: false, code: 'too_many_tries', status: 429, message: '', data });
+  expect(await send('members.me').catch(refusalOf)).toEqual({ code: 'too_many_tries', ...data });
+});
+
+test('a proxy whose server is down counts as offline', async () => {
+  answers(502, 'Bad Gateway');
+  await expect(send('members.me')).rejects.toBeInstanceOf(Unreachable);
+  expect(online.get()).toBe(false);
+});
+
+test('a request that hangs is given up', async () => {
+  jest.useFakeTimers();
+  globalThis.fetch = ({ signal }) =>
+    new Promise((_, reject) => signal.addEventListener('abort', reject));
+  const failure = send('members.me').catch((error) => error);
+  await jest.advanceTimersByTimeAsync(10_000);
+  jest.useRealTimers();
+  expect(await failure).toBeInstanceOf(Unreachable);
+});
