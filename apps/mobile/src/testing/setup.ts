@@ -1,5 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
-import type * as Native from 'react-native';
+import type { ReactNode } from 'react';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -22,14 +21,7 @@ jest.mock('expo-secure-store', () => {
 });
 
 // Legend List draws nothing until it is measured, and Jest measures nothing.
-jest.mock('@legendapp/list/react-native', () => {
-  const { createElement } = jest.requireActual<typeof import('react')>('react');
-  const { FlatList } = jest.requireActual<typeof Native>('react-native');
-  const Rows = FlatList as unknown as ComponentType<{ initialNumToRender: number }>;
-  return {
-    LegendList: (props: object) => createElement(Rows, { initialNumToRender: 100, ...props }),
-  };
-});
+jest.mock('@legendapp/list/react-native', () => jest.requireActual<object>('./whole-list'));
 
 jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
 jest.mock('expo-router', () => {
