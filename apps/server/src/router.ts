@@ -17,6 +17,7 @@ import { overviewRoutes } from './features/overview/routes';
 import { partnersRoutes } from './features/partners/routes';
 import { ratingsRoutes } from './features/ratings/routes';
 import { resultsRoutes } from './features/results/routes';
+import { memberImportRoutes } from './workflows/member-import';
 
 export const router = {
   clubs: clubsRoutes,
@@ -29,7 +30,7 @@ export const router = {
   ratings: ratingsRoutes,
   duos: duosRoutes,
   matches: matchesRoutes,
-  imports: importsRoutes,
+  imports: { ...importsRoutes, ...memberImportRoutes },
   results: resultsRoutes,
   find: findRoutes,
   challenges: challengesRoutes,

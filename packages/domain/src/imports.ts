@@ -8,6 +8,8 @@ export const FILE_LIMITS = {
   rows: 100_000,
   columns: 200,
   textLength: 100,
+  /** Different names for courts that a preview or a feed lists for mapping. */
+  courtNames: 200,
   readSeconds: 15,
   readMegabytes: 512,
   /** How far ahead an import looks, which is also where an endless recurrence stops. */
@@ -87,6 +89,20 @@ export const FILE_PROBLEMS = [
 ] as const;
 export type FileProblemCode = (typeof FILE_PROBLEMS)[number];
 
+/** Why a feed could not be fetched. What was fetched can still have a file problem. */
+export const FEED_FAILURES = [
+  'feed_address_refused',
+  'feed_unreachable',
+  'feed_timeout',
+  'feed_status',
+  'feed_redirects',
+  'feed_cut_short',
+] as const;
+
+export interface FeedFailure extends Omit<FileProblem, 'code'> {
+  code: (typeof FEED_FAILURES)[number] | FileProblemCode;
+}
+
 export interface RowProblem {
   code: RowProblemCode;
   /** Counts from 1 in the file as saved. */
@@ -102,10 +118,12 @@ export interface FileProblem {
   value: string;
 }
 
+/** Positions from 0; null for a field that the file does not have. */
+export type ChosenColumns<Field extends string> = Partial<Record<Field, number | null>>;
+
 /** Answers to a reader's questions, and corrections to what it recognised. */
 export interface FileChoices<Field extends string> {
-  /** Column positions from 0; null for a field that the file does not have. */
-  columns?: Partial<Record<Field, number | null>>;
+  columns?: ChosenColumns<Field>;
   dateOrder?: DateOrder;
   sheet?: string;
 }

@@ -2,7 +2,12 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { isDate } from '@clubmatch/domain/dates';
-import { DATE_ORDERS, FILE_LIMITS, type FileChoices } from '@clubmatch/domain/imports';
+import {
+  DATE_ORDERS,
+  FILE_LIMITS,
+  type ChosenColumns,
+  type FileChoices,
+} from '@clubmatch/domain/imports';
 import { Command, InvalidArgumentError, Option } from '@commander-js/extra-typings';
 
 export function dateArgument(text: string): string {
@@ -11,7 +16,7 @@ export function dateArgument(text: string): string {
 }
 
 export function fileCommand<Field extends string>(name: string, fields: readonly Field[]) {
-  const noColumns: FileChoices<Field>['columns'] & object = {};
+  const noColumns: ChosenColumns<Field> = {};
   const addColumn = (text: string, columns: typeof noColumns) => {
     const [, fieldName, position] = /^(\w+)=([1-9]\d*|none)$/.exec(text) ?? [];
     const field = fields.find((each) => each === fieldName);
@@ -30,7 +35,7 @@ export function fileCommand<Field extends string>(name: string, fields: readonly
 }
 
 export const choicesOf = <Field extends string>(options: {
-  column: FileChoices<Field>['columns'];
+  column: ChosenColumns<Field>;
   dates?: FileChoices<Field>['dateOrder'];
   sheet?: string;
 }): FileChoices<Field> => ({

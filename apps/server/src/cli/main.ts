@@ -1,10 +1,11 @@
 import { Command } from '@commander-js/extra-typings';
 import { version } from '../../package.json';
+import { checkCommand } from './check';
 import { demoCommand } from './demo';
 import { explain } from './explain';
 import { serveCommand } from './serve';
 
-const commands = [demoCommand, serveCommand];
+const commands = [demoCommand, serveCommand, checkCommand];
 
 const program = new Command('clubmatch')
   .description('Find a clubmate of your level who is free when you are, with a free court.')

@@ -16,6 +16,9 @@ const Environment = type({
   'PUBLIC_URL?': address('https', 'http'),
   'SMTP_URL?': address('smtp', 'smtps'),
   'MAIL_FROM?': 'string',
+  'FEED_ALLOWED_ADDRESSES?': type(/^[\da-f.:/]+(?:, ?[\da-f.:/]+)*$/)
+    .as<string>()
+    .configure({ expected: 'IP addresses or ranges, with commas between' }),
   'LOG_LEVEL?': "'debug' | 'info' | 'warn' | 'error' | 'silent'",
 });
 
@@ -41,6 +44,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     publicUrl: publicUrl.origin,
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM ?? `Clubmatch <clubmatch@${publicUrl.hostname}>`,
+    /** Non-public addresses that a club's booking feed may have all the same. */
+    feedAllowedAddresses: given.FEED_ALLOWED_ADDRESSES?.split(/, ?/) ?? [],
     logLevel: given.LOG_LEVEL ?? 'info',
   };
 }

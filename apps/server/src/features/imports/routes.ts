@@ -1,1 +1,56 @@
-export const importsRoutes = {};
+import { forMember, forSlowWork } from '../../platform/http/implement';
+import { importBookings, planBookingImport } from './booking-import';
+import { rememberMapping } from './court-names';
+import { describeFeed, removeFeed, setFeedAddress } from './feed';
+import { syncFeed } from './feed-sync';
+import { exportMembers } from './member-export';
+import { planMemberImport } from './member-import';
+import { readBookingUpload, readMemberUpload } from './uploads';
+
+const slow = forSlowWork.imports;
+
+export const importsRoutes = {
+  previewMembers: slow.previewMembers.handler(async ({ context: { caller, transact }, input }) => {
+    const reading = await readMemberUpload(caller, input);
+    return (await transact('read', (scope) => planMemberImport(scope, reading))).report;
+  }),
+
+  exportMembers: forMember.imports.exportMembers.handler(async ({ context: { scope }, input }) => ({
+    csv: await exportMembers(scope, input.language ?? 'en'),
+  })),
+
+  previewBookings: slow.previewBookings.handler(
+    async ({ context: { caller, transact }, input }) => {
+      const reading = await readBookingUpload(caller, input);
+      return (await transact('read', (scope) => planBookingImport(scope, reading, input))).report;
+    },
+  ),
+
+  importBookings: slow.importBookings.handler(async ({ context: { caller, transact }, input }) => {
+    const reading = await readBookingUpload(caller, input);
+    return transact('write', async (scope) => {
+      const report = await importBookings(scope, reading, input);
+      return report;
+    });
+  }),
+
+  feed: forMember.imports.feed.handler(({ context: { scope } }) => describeFeed(scope)),
+
+  setFeed: slow.setFeed.handler(async ({ context: { caller, transact }, input }) => {
+    await transact('write', async (scope) => {
+      await setFeedAddress(scope, input.url);
+    });
+    await syncFeed(caller.services, caller.clubId);
+    return transact('read', describeFeed);
+  }),
+
+  syncFeed: slow.syncFeed.handler(async ({ context: { caller, transact }, input }) => {
+    await transact('write', (scope) => rememberMapping(scope, input.mapping));
+    await syncFeed(caller.services, caller.clubId);
+    return transact('read', describeFeed);
+  }),
+
+  removeFeed: forMember.imports.removeFeed.handler(async ({ context: { scope } }) => {
+    await removeFeed(scope);
+  }),
+};

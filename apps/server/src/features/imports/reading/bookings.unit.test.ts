@@ -98,6 +98,7 @@ test.each([
   ['column_missing', 'court', 'start,end\n2027-03-27 19:00,20:00'],
   ['json_invalid', '', '[{"court":"A","start":"2027-03-27T19:00Z"'],
   ['json_invalid', '', '{"errors":[]}'],
+  ['json_invalid', '', '{"data":[],"links":{"next":"?page=2"}}'],
 ])('stops with %s (%s)', async (code, value, file) => {
   expect(await read(file)).toMatchObject({ rows: [], refusal: { code, value } });
 });

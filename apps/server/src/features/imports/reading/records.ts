@@ -9,6 +9,15 @@ const LIST_KEYS = ['bookings', 'reservations', 'reserveringen', 'records', 'item
 const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
+/** One page of several would leave the courts on the others looking free. */
+const hasNextPage = (json: unknown): boolean =>
+  isObject(json) &&
+  Object.entries(json).some(([key, value]) =>
+    /^(links|meta|pagination|paging)$/.test(key)
+      ? hasNextPage(value)
+      : /^(next|has_?(more|next))/i.test(key) && Boolean(value),
+  );
+
 function parse(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -47,7 +56,7 @@ export function readRecords(text: string): Table {
   const json = parse(text);
   const listKey = LIST_KEYS.find((key) => isObject(json) && Array.isArray(json[key]));
   const list = listKey && isObject(json) ? json[listKey] : json;
-  if (!Array.isArray(list)) throw new FileRefused('json_invalid');
+  if (!Array.isArray(list) || hasNextPage(json)) throw new FileRefused('json_invalid');
   if (list.length > FILE_LIMITS.rows) throw new FileRefused('too_many_rows');
 
   const records = list.map((item: unknown) => (isObject(item) ? item : {}));

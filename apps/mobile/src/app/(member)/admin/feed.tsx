@@ -1,0 +1,1 @@
+export { BookingFeedScreen as default } from '@/features/imports/booking-feed-screen';

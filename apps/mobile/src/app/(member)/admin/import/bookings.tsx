@@ -1,0 +1,1 @@
+export { BookingImportScreen as default } from '@/features/imports/booking-import-screen';

@@ -1,0 +1,1 @@
+export { MemberImportScreen as default } from '@/features/imports/member-import-screen';

@@ -1,0 +1,160 @@
+import type { BookingImport } from '@clubmatch/contract/imports';
+import { addDays } from '@clubmatch/domain/dates';
+import { BOOKING_FIELDS, FILE_LIMITS } from '@clubmatch/domain/imports';
+import { useTranslation } from 'react-i18next';
+import type { Input } from '@/client/routes';
+import { useFormat } from '@/i18n/format';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { DateField } from '@/ui/date-fields';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { OfflineNote } from '@/ui/offline-banner';
+import { goBack } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { CourtMapping, toggled } from './court-mapping';
+import { FileReading } from './file-reading';
+import { ImportFrame } from './import-frame';
+import { ProblemList } from './problem-list';
+import { previewBookings, useImportBookings } from './queries';
+import { ShortList } from './short-list';
+import { Tally } from './tally';
+import { useUpload } from './upload';
+
+type Choices = Input<'imports.previewBookings'>;
+
+const BACK = '/admin/bookings';
+
+export function BookingImportScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const upload = useUpload<Choices, BookingImport>(previewBookings);
+  const action = useImportBookings();
+  const { input } = upload;
+  const report = upload.query.data;
+
+  function done({ bookings }: BookingImport) {
+    toast(t('imports.bookings.done', { count: bookings.count }));
+    goBack(BACK);
+  }
+  const footer = input && report && !report.refusal && (
+    <>
+      <OfflineNote action={action} />
+      <Button
+        label={t('imports.bookings.save', { count: report.bookings.count })}
+        busy={action.busy || upload.isBehind}
+        disabled={action.blocked || report.coverage.courtIds.length === 0}
+        onPress={() => action.attempt(input, done)}
+      />
+    </>
+  );
+
+  return (
+    <ImportFrame kind="bookings" back={BACK} upload={upload} footer={footer}>
+      {(shown) => (
+        <>
+          {!shown.refusal && (
+            <Tally
+              figures={[
+                [shown.bookings.count, t('imports.bookings.count')],
+                [shown.outside, t('imports.bookings.outside')],
+                [shown.problems.rowsLeftOut, t('imports.leftOut')],
+              ]}
+            />
+          )}
+          <FileReading
+            report={shown}
+            fields={BOOKING_FIELDS}
+            choices={input ?? {}}
+            onChoose={upload.choose}
+          />
+          <CourtMapping
+            names={shown.names}
+            courts={shown.courts}
+            onMap={(entry) => {
+              const others = input?.mapping?.filter(({ name }) => name !== entry.name) ?? [];
+              upload.choose({ mapping: [...others, entry] });
+            }}
+          />
+          {!shown.refusal && (
+            <Coverage
+              report={shown}
+              chosen={input?.coverage}
+              onChange={(change) => upload.choose({ coverage: { ...input?.coverage, ...change } })}
+            />
+          )}
+          <ProblemList problems={shown.problems} />
+          <ShortList
+            title={t('imports.bookings.count')}
+            list={shown.bookings}
+            row={({ courtId, start, end }, key) => (
+              <ListRow
+                key={key}
+                title={shown.courts.find(({ id }) => id === courtId)?.name ?? ''}
+                subtitle={`${format.day(start)} · ${format.range(start, end)}`}
+              />
+            )}
+          />
+        </>
+      )}
+    </ImportFrame>
+  );
+}
+
+type CoverageProps = {
+  report: BookingImport;
+  chosen: Choices['coverage'];
+  onChange: (change: Choices['coverage']) => void;
+};
+
+function Coverage({ report, chosen, onChange }: CoverageProps) {
+  const { t } = useTranslation();
+  const today = useFormat().today();
+  // What was just chosen shows at once, before the preview has caught up.
+  const { courtIds, from, to } = { ...report.coverage, ...chosen };
+  const lastDay = addDays(today, FILE_LIMITS.daysAhead);
+  const setDate = (end: 'from' | 'to') => (date: string) => date && onChange({ [end]: date });
+  return (
+    <Section title={t('imports.coverage.title')}>
+      <Card gap="md">
+        <Text color="muted">{t('imports.coverage.explain')}</Text>
+        <Row wrap gap="xs" role="group" aria-label={t('imports.coverage.courts')}>
+          {report.courts.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              selected={courtIds.includes(id)}
+              onPress={() => onChange({ courtIds: toggled(courtIds, id) })}
+            />
+          ))}
+        </Row>
+        <Row align="flex-start">
+          <DateField
+            grow
+            label={t('imports.coverage.from')}
+            value={from}
+            min={today}
+            max={to}
+            onChange={setDate('from')}
+          />
+          <DateField
+            grow
+            label={t('imports.coverage.to')}
+            value={to}
+            min={from}
+            max={lastDay}
+            onChange={setDate('to')}
+          />
+        </Row>
+        {courtIds.length === 0 && <Banner message={t('refusals.import_covers_nothing')} />}
+        {report.unknownDays > 0 && (
+          <Banner message={t('imports.coverage.unknown', { count: report.unknownDays })} />
+        )}
+      </Card>
+    </Section>
+  );
+}

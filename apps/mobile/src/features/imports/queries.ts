@@ -1,0 +1,21 @@
+import { useAction } from '@/client/action';
+import { call } from '@/client/api';
+import { useQuery } from '@/client/query';
+import type { Input } from '@/client/routes';
+
+const courtsChange = { invalidates: ['courts', 'find', 'agenda', 'clubs'] } as const;
+
+export const previewMembers = (input: Input<'imports.previewMembers'>) =>
+  call('imports.previewMembers', input);
+export const useImportMembers = () =>
+  useAction('imports.importMembers', { invalidates: ['members', 'clubs'] });
+export const useExportMembers = () => useAction('imports.exportMembers');
+
+export const previewBookings = (input: Input<'imports.previewBookings'>) =>
+  call('imports.previewBookings', input);
+export const useImportBookings = () => useAction('imports.importBookings', courtsChange);
+
+export const useBookingFeed = () => useQuery('imports.feed');
+export const useSetFeed = () => useAction('imports.setFeed', courtsChange);
+export const useSyncFeed = () => useAction('imports.syncFeed', courtsChange);
+export const useRemoveFeed = () => useAction('imports.removeFeed', courtsChange);

@@ -1,0 +1,67 @@
+import type { FileReport } from '@clubmatch/contract/imports';
+import { FILE_LIMITS } from '@clubmatch/domain/imports';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pickFile } from '@/platform/files';
+import { toast } from '@/ui/toast';
+import { LIMITS } from './problem-words';
+
+interface Draft<Input> {
+  name: string;
+  input: Input;
+}
+
+type Content = { content: string };
+
+/** A chosen file, the admin's choices about it, and the server's preview of the two together. */
+export function useUpload<Input extends Content, Report extends FileReport>(
+  preview: (input: Input | Content) => Promise<Report>,
+) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState<Draft<Partial<Input> & Content>>();
+  const [answer, setAnswer] = useState<{ to?: object; report?: Report; error?: unknown }>({});
+  // Coming back from adding a court asks again.
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    if (!draft || !focused) return;
+    let wanted = true;
+    preview(draft.input).then(
+      (report) => wanted && setAnswer({ to: draft, report }),
+      (error: unknown) => wanted && setAnswer({ to: draft, error }),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [draft, focused, preview]);
+
+  async function pick() {
+    try {
+      // Systems disagree on the types of .csv and .ics, and the server goes by content.
+      const file = await pickFile(['*/*']);
+      if (!file) return;
+      if (file.size > FILE_LIMITS.bytes) {
+        return toast(t('imports.problem.file_too_large', LIMITS), 'danger');
+      }
+      const content = await file.readBase64();
+      setAnswer({});
+      setDraft({ name: file.name, input: { content } as Partial<Input> & Content });
+    } catch {
+      toast(t('imports.file.unopened'), 'danger');
+    }
+  }
+
+  const choose = (choices: Partial<Input>) =>
+    setDraft((last) => last && { ...last, input: { ...last.input, ...choices } });
+
+  return {
+    fileName: draft?.name,
+    input: draft?.input,
+    pick,
+    choose,
+    /** The preview on screen is of earlier choices, so it cannot be imported yet. */
+    isBehind: answer.to !== draft,
+    query: { data: answer.report, error: answer.error, refresh: async () => choose({}) },
+  };
+}

@@ -1,0 +1,93 @@
+import { HOUR, MINUTE } from '@clubmatch/domain/dates';
+import { FEED_LIMITS, type FeedFailure } from '@clubmatch/domain/imports';
+import { inClub, inSystem, type ClubScope } from '../../platform/database/scopes';
+import { defineRecurringJob } from '../../platform/jobs/job';
+import { announce } from '../../platform/live/announce';
+import type { Services } from '../../platform/services';
+import { replaceBookings } from '../courts/bookings';
+import { loadCourtFinder, namesIn } from './court-names';
+import { rangeAhead, toDelivery } from './delivery';
+import { download } from './download';
+import type { FeedSummary } from './feed';
+import type { BookingOptions, BookingReading } from './reading/booking';
+import { readBookingFile } from './reading/isolated';
+import { problemsReport } from './report';
+
+type Fetched = { reading: BookingReading } | { failure: FeedFailure };
+
+async function fetchFeed(services: Services, url: string, range: BookingOptions): Promise<Fetched> {
+  const downloaded = await download(url, services.settings.feedAllowedAddresses);
+  if ('failure' in downloaded) return downloaded;
+  const reading = await readBookingFile(downloaded.bytes, { ...range, wholeOnly: true });
+  if (reading.refusal) return { failure: reading.refusal };
+  return { reading };
+}
+
+async function takeIn(scope: ClubScope, reading: BookingReading, range: BookingOptions) {
+  const { courts, courtsOf } = await loadCourtFinder(scope);
+  const coverage = { ...range, courtIds: courts.map(({ id }) => id) };
+  const delivery = toDelivery(reading, courtsOf, coverage, range.zone);
+  await replaceBookings(scope, { source: 'feed', ...delivery });
+  return {
+    bookings: delivery.bookings.length,
+    names: namesIn(reading, courtsOf),
+    problems: problemsReport(reading.problems),
+  } satisfies FeedSummary;
+}
+
+/** Fetches a club's feed, outside any transaction, and records how that went. */
+export async function syncFeed(services: Services, clubId: string): Promise<void> {
+  const feed = await inClub(services, clubId, 'read', async (scope) => {
+    const row = await scope.db.selectFrom('bookingFeed').select('url').executeTakeFirst();
+    return row && { ...row, triedAt: scope.now, range: rangeAhead(scope, FEED_LIMITS.daysAhead) };
+  });
+  if (!feed) return;
+  const { url, triedAt, range } = feed;
+  const fetched = await fetchFeed(services, url, range);
+
+  await inClub(services, clubId, 'write', async (scope) => {
+    const failure = 'failure' in fetched ? JSON.stringify(fetched.failure) : null;
+    // Meanwhile the address may have changed, or a later sync may have finished first.
+    const current = await scope.db
+      .updateTable('bookingFeed')
+      .set({ triedAt, failure, dueAt: new Date(triedAt.getTime() + HOUR) })
+      .where('url', '=', url)
+      .where((row) => row('triedAt', 'is', null).or('triedAt', '<=', triedAt))
+      .returning('url')
+      .executeTakeFirst();
+    if (current && 'reading' in fetched) {
+      const summary = JSON.stringify(await takeIn(scope, fetched.reading, range));
+      await scope.db.updateTable('bookingFeed').set({ syncedAt: triedAt, summary }).execute();
+    }
+    await announce(scope, ['imports']);
+  });
+}
+
+const claimDueFeed = (services: Services) =>
+  inSystem(services, ({ db, now }) => {
+    const due = db
+      .selectFrom('bookingFeed')
+      .select('clubId')
+      .where('dueAt', '<=', now)
+      .where('clubId', 'in', db.selectFrom('club').select('id').where('affiliated', '=', true))
+      .orderBy('dueAt')
+      .limit(1)
+      .forUpdate()
+      .skipLocked();
+    return db
+      .updateTable('bookingFeed')
+      .set({ dueAt: new Date(now.getTime() + HOUR) })
+      .where('clubId', '=', due)
+      .returning('clubId')
+      .executeTakeFirst();
+  });
+
+/** One feed at a time and a minute at most, so that slow feeds never hold up pushes and mail. */
+export const syncDueFeeds = defineRecurringJob('sync-feeds', MINUTE, async (services) => {
+  const until = services.now().getTime() + MINUTE;
+  while (services.now().getTime() < until) {
+    const feed = await claimDueFeed(services);
+    if (!feed) return;
+    await syncFeed(services, feed.clubId);
+  }
+});

@@ -1,0 +1,38 @@
+import type { FileReport } from '@clubmatch/contract/imports';
+import { leavesRowOut, type RowProblem } from '@clubmatch/domain/imports';
+import { Refusal } from '../../platform/refusal';
+import type { Reading } from './reading/reading';
+
+/** More than anybody reads in a preview, and few enough for a phone to show. */
+const LISTED = 500;
+
+export const firstOf = <Item>(items: Item[]) => ({
+  count: items.length,
+  items: items.slice(0, LISTED),
+});
+
+/** Rows that are left out come first, so that notices never crowd them off the list. */
+export function problemsReport(problems: RowProblem[]): FileReport['problems'] {
+  const leftOut = problems.filter(leavesRowOut);
+  const { count, items } = firstOf([...leftOut, ...problems.filter((each) => !leavesRowOut(each))]);
+  return {
+    count,
+    rowsLeftOut: leftOut.length,
+    items: items.map(({ line, code, value }) => ({ line, code, value })),
+  };
+}
+
+export function fileReport({ refusal, layout, problems }: Reading<unknown, RowProblem, string>) {
+  const columns = Object.entries(layout?.columns ?? {}).flatMap(([field, position]) =>
+    position === undefined ? [] : { field, position },
+  );
+  return {
+    refusal,
+    layout: layout && { ...layout, columns },
+    problems: problemsReport(problems),
+  } satisfies FileReport;
+}
+
+export function refuseUnread({ refusal }: Pick<FileReport, 'refusal'>): void {
+  if (refusal) throw new Refusal('file_refused', { values: { code: refusal.code } });
+}
