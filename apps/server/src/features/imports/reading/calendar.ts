@@ -1,4 +1,4 @@
-import { addDays, daysBetween, isDate, MINUTE } from '@clubmatch/domain/dates';
+import { addDays, DAY, daysBetween, isDate, MINUTE } from '@clubmatch/domain/dates';
 import { FILE_LIMITS } from '@clubmatch/domain/imports';
 import ICAL from 'ical.js';
 import { checkCourtName, Findings, type BookingOptions, type DateRange } from './booking';
@@ -122,7 +122,8 @@ function addEvent(
   findings: Findings,
 ): void {
   const first = startOf(event);
-  if (endOf(event, first) <= instantOf(first)) {
+  const length = endOf(event, first) - instantOf(first);
+  if (length <= 0) {
     throw new RowFault('ends_before_start', textOf(event, 'dtend'));
   }
   const replaced = edits.flatMap((edit) => {
@@ -135,7 +136,11 @@ function addEvent(
     .filter(({ edit }) => edit.component.getFirstProperty('recurrence-id')?.getParameter('range'))
     .sort((a, b) => instantOf(b.at) - instantOf(a.at));
 
+  const earliest = addDays(range.from, -2 - Math.ceil(length / DAY));
+
   for (const { start, end } of occurrences(event, range)) {
+    // A series may have run for years, and placing a time in its zone is the slow part.
+    if (start.date < earliest && end === undefined && onward.length === 0) continue;
     const instant = instantOf(start);
     if (done.has(instant) || done.has(start.date)) continue;
     done.add(instant);

@@ -45,7 +45,8 @@ async function startReader(): Promise<ChildProcess> {
       ...(isSource ? ['--import=tsx'] : []),
     ],
     serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    // Its errors come back as messages; running out of memory would only print a native trace.
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
   if (!(await reply(child))) throw new Error('The process that reads files did not start.');
   return child;
@@ -61,9 +62,10 @@ async function readInChild<Reading>(request: ReadRequest): Promise<Reading | und
   child.unref();
   child.channel?.unref();
   child.send(request);
-  const reading = await reply<Reading>(child);
+  const reading = await reply<Reading | Error>(child);
   clearTimeout(deadline);
   idleTimer = setTimeout(stop, IDLE_MS).unref();
+  if (reading instanceof Error) throw reading;
   return reading;
 }
 

@@ -35,7 +35,7 @@ export type MemberReading = Reading<MemberRow, MemberProblem, MemberField>;
 const NUMBER_LENGTH = 8;
 /** Shorter than this is a club's own number, not a federation number that lost its zeros. */
 const SHORTEST_NUMBER = 6;
-const NOT_FILLED_IN = /^([-–?.x0]*|n\.?v\.?t\.?|n\/?a|geen|none|onbekend|unknown|null)$/i;
+const NOT_FILLED_IN = /^([-–?.:x0]*|n\.?v\.?t\.?|n\/?a|geen|none|onbekend|unknown|null)$/i;
 const EMAIL = /^[^\s@<>(),;:"]{1,64}@([\p{L}\p{N}-]+\.)+\p{L}{2,}$/u;
 const LONGEST_EMAIL = 254;
 

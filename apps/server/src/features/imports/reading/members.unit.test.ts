@@ -141,6 +141,17 @@ test.each([
   expect(await read(file)).toMatchObject({ rows: [], refusal: { code } });
 });
 
+test.each(['utf8', 'latin1'] as const)(
+  'reads an accent that comes late in a long %s list',
+  async (encoding) => {
+    const plain = Array.from({ length: 15_000 }, (_, i) => `${10_000_000 + i};Jan Jansen\n`).join(
+      '',
+    );
+    const { rows } = await read(Buffer.from(`${plain}23456789;Zoë`, encoding));
+    expect(rows.at(-1)?.name).toBe('Zoë');
+  },
+);
+
 test('any names survive any separator and line end', async () => {
   const name = fc.stringMatching(/^[A-Zé][a-zë,;|"']{0,8}( [a-z,;]{1,5})?$/);
   const layout = fc.record({

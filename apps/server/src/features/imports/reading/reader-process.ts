@@ -9,6 +9,7 @@ const read = (request: ReadRequest) =>
     : readBookings(request.bytes, request.options);
 
 process.on('message', (request: ReadRequest) => {
-  void read(request).then((reading) => process.send?.(reading));
+  const answer = (reply: unknown) => process.send?.(reply);
+  read(request).then(answer, answer);
 });
 process.send?.('ready');

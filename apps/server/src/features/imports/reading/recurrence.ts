@@ -31,7 +31,9 @@ export function* ruleStarts(
   if (/SECONDLY|MINUTELY/.test(rule.freq)) throw new RowFault('repeats_too_often', rule.toString());
   const last = until ? times.read(until, undefined, first.clock) : undefined;
   const isPastUntil = (start: CalendarTime) =>
-    last?.allDay ? start.date > last.date : last && instantOf(start) > instantOf(last);
+    last?.allDay
+      ? start.date > last.date
+      : last && start.date >= addDays(last.date, -1) && instantOf(start) > instantOf(last);
 
   const iterator = new BoundedIterator({ rule, dtstart: floatingTime(first.date, first.minutes) });
   // The event's zone may be a day ahead of the club's.

@@ -1,12 +1,16 @@
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import { FileRefused } from './reading';
 
 const ENCODINGS = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 
 /** The text of a file, with every kind of line end as `\n`. */
 export function decodeText(bytes: Uint8Array): string {
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  // The whole file counts: its first accent may be near the end.
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: Math.max(1, bytes.length),
+  });
   if (!encoding) throw new FileRefused('format_unsupported');
   return iconv.decode(Buffer.from(bytes), encoding).replace(/\r\n?/g, '\n');
 }
