@@ -19,6 +19,8 @@ const Environment = type({
   'FEED_ALLOWED_ADDRESSES?': type(/^[\da-f.:/]+(?:, ?[\da-f.:/]+)*$/)
     .as<string>()
     .configure({ expected: 'IP addresses or ranges, with commas between' }),
+  'PUSH?': "'send' | 'record'",
+  'EXPO_ACCESS_TOKEN?': 'string',
   'LOG_LEVEL?': "'debug' | 'info' | 'warn' | 'error' | 'silent'",
 });
 
@@ -46,6 +48,9 @@ export function readSettings(environment: Record<string, string | undefined>) {
     mailFrom: given.MAIL_FROM ?? `Clubmatch <clubmatch@${publicUrl.hostname}>`,
     /** Non-public addresses that a club's booking feed may have all the same. */
     feedAllowedAddresses: given.FEED_ALLOWED_ADDRESSES?.split(/, ?/) ?? [],
+    /** With `record`, no push leaves the server. */
+    push: given.PUSH ?? 'send',
+    expoAccessToken: given.EXPO_ACCESS_TOKEN,
     logLevel: given.LOG_LEVEL ?? 'info',
   };
 }

@@ -31,7 +31,11 @@ export async function startTestServer(
   connection: Connection,
   { clock = movableClock(), env, prepare }: TestServerOptions = {},
 ) {
-  const settings = readSettings({ LOG_LEVEL: process.env.LOG_LEVEL ?? 'error', ...env });
+  const settings = readSettings({
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    PUSH: 'record',
+    ...env,
+  });
   const server = await createServer(createServices(settings, connection, clock.now));
   await prepare?.(server);
   const url = await server.http.listen({ host: '127.0.0.1', port: 0 });

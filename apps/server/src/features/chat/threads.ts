@@ -1,0 +1,56 @@
+import type { SubjectKind } from '@clubmatch/domain/chat';
+import type { Sport } from '@clubmatch/domain/sports';
+import { sql } from 'kysely';
+import type { ClubScope } from '../../platform/database/scopes';
+import { announce } from '../../platform/live/announce';
+
+/** What a thread is about. A match has a start. */
+export interface Subject {
+  kind: SubjectKind;
+  id: string;
+  sport: Sport;
+  startsAt?: Date;
+}
+
+const columnsOf = ({ kind, id, sport, startsAt }: Subject) => ({
+  subjectKind: kind,
+  subjectId: id,
+  sport,
+  startsAt: startsAt ?? null,
+});
+
+/** Answers with the thread's id. It joins the participants' conversations with its first message. */
+export async function openThread(
+  { db }: ClubScope,
+  { memberIds, about }: { memberIds: string[]; about: Subject },
+): Promise<string> {
+  const { threadId } = await db
+    .with('opened', (query) => query.insertInto('thread').values(columnsOf(about)).returning('id'))
+    .insertInto('participant')
+    .columns(['threadId', 'memberId'])
+    .expression((query) =>
+      query.selectFrom('opened').select(['id', sql`unnest(${memberIds}::uuid[])`.as('memberId')]),
+    )
+    .returning('threadId')
+    .executeTakeFirstOrThrow();
+  return threadId;
+}
+
+/** For when a challenge becomes a match. */
+export async function setThreadSubject(scope: ClubScope, threadId: string, about: Subject) {
+  const participants = await scope.db
+    .with('changed', (query) =>
+      query.updateTable('thread').set(columnsOf(about)).where('id', '=', threadId),
+    )
+    .selectFrom('participant')
+    .select('memberId')
+    .where('threadId', '=', threadId)
+    .execute();
+  const memberIds = participants.map(({ memberId }) => memberId);
+  await announce(scope, ['chat'], memberIds);
+}
+
+/** For a deleted account. The others keep the conversation, without these words. */
+export async function eraseMessagesOf({ db }: ClubScope, memberId: string): Promise<void> {
+  await db.updateTable('message').set({ body: null }).where('senderId', '=', memberId).execute();
+}
