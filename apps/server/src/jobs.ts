@@ -1,6 +1,7 @@
+import { pushMessage } from './features/chat/message-push';
 import { syncDueFeeds } from './features/imports/feed-sync';
 import { checkReceipts, deliverNotice } from './features/notifications/delivery';
 import type { Job } from './platform/jobs/job';
 
 /** Every kind of job that a server runs. */
-export const jobs: Job[] = [deliverNotice, checkReceipts, syncDueFeeds];
+export const jobs: Job[] = [deliverNotice, checkReceipts, pushMessage, syncDueFeeds];

@@ -1,7 +1,9 @@
+import { threadRooms } from './features/chat/rooms';
 import { jobs } from './jobs';
 import { loadAccessTokens } from './platform/http/access-tokens';
 import { createHttpServer } from './platform/http/http-server';
 import { createJobRunner } from './platform/jobs/job-runner';
+import { mountLive } from './platform/live/endpoint';
 import type { Services } from './platform/services';
 import { router } from './router';
 
@@ -11,6 +13,7 @@ export type Server = Awaited<ReturnType<typeof createServer>>;
 export async function createServer(services: Services) {
   const tokens = await loadAccessTokens(services);
   const http = createHttpServer(router, services, tokens);
+  await mountLive(http, services, tokens, threadRooms);
   const jobRunner = await createJobRunner(services, jobs);
   http.addHook('onClose', () => jobRunner.stop());
   return { services, tokens, http, jobs: jobRunner };

@@ -1,3 +1,69 @@
+import { MAX_MESSAGE_LENGTH, subjectKinds } from '@clubmatch/domain/chat';
+import { type } from 'arktype';
+import { ById, ClubTime, Id, NextCursor, Paging, Person, Sport, queryNumber, text } from './fields';
+import { memberRoute } from './route';
+
 export const chatRefusals = {} as const;
 
-export const chat = {};
+const MAX_SEQ = 2 ** 31 - 1;
+
+/** `seq` numbers a thread's messages from 1, without gaps. An erased message has no body. */
+export const Message = type({
+  id: 'string',
+  seq: 'number',
+  senderId: 'string',
+  body: 'string | null',
+  sentAt: ClubTime,
+});
+export type Message = typeof Message.infer;
+
+export const Conversation = type({
+  id: 'string',
+  about: {
+    kind: type.enumerated(...subjectKinds),
+    id: 'string',
+    sport: Sport,
+    startsAt: ClubTime.or('null'),
+  },
+  others: Person.array(),
+  unread: 'number',
+  last: Message.or('null'),
+});
+export type Conversation = typeof Conversation.infer;
+
+export const MessagePage = type({
+  /** Oldest first. */
+  items: Message.array(),
+  /** The newest message of the thread, which may be beyond this page. */
+  lastSeq: 'number',
+  /** How far each participant has read. */
+  reads: type({ memberId: 'string', seq: 'number' }).array(),
+});
+export type MessagePage = typeof MessagePage.infer;
+
+export const NewMessage = type({ threadId: Id, id: Id, body: text(MAX_MESSAGE_LENGTH) });
+export type NewMessage = typeof NewMessage.infer;
+
+export const chat = {
+  conversations: memberRoute('GET', '/threads', 'Threads with messages, the latest first')
+    .input(Paging)
+    .output(type({ items: Conversation.array(), next: NextCursor })),
+  unread: memberRoute('GET', '/unread-messages', 'The threads with unread messages').output(
+    type({ items: type({ threadId: 'string', unread: 'number' }).array() }),
+  ),
+  thread: memberRoute('GET', '/threads/{id}', 'One thread').input(ById).output(Conversation),
+  messages: memberRoute(
+    'GET',
+    '/threads/{id}/messages',
+    'A page of messages: those after a number, those before one, or else the newest',
+  )
+    .input(ById.merge({ 'after?': queryNumber(0, MAX_SEQ), 'before?': queryNumber(1, MAX_SEQ) }))
+    .output(MessagePage),
+  send: memberRoute('POST', '/threads/{threadId}/messages', 'Send; the same id is one message')
+    .meta({ access: 'member', unlocked: true })
+    .input(NewMessage)
+    .output(Message),
+  markRead: memberRoute('PUT', '/threads/{id}/read', 'Say how far you have read')
+    .meta({ access: 'member', unlocked: true })
+    .input(ById.merge({ seq: type('number.integer >= 0').atMost(MAX_SEQ) })),
+};

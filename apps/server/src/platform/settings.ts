@@ -8,6 +8,10 @@ const address = (...schemes: string[]) =>
     )
     .configure({ expected: `an address that starts with ${schemes.join(':// or ')}://` });
 
+const IpAddresses = type(/^[\da-f.:/]+(?:, ?[\da-f.:/]+)*$/)
+  .as<string>()
+  .configure({ expected: 'IP addresses or ranges, with commas between' });
+
 const Environment = type({
   'PORT?': type('string.integer.parse').to('0 <= number <= 65535'),
   'HOST?': 'string',
@@ -16,10 +20,10 @@ const Environment = type({
   'PUBLIC_URL?': address('https', 'http'),
   'SMTP_URL?': address('smtp', 'smtps'),
   'MAIL_FROM?': 'string',
-  'FEED_ALLOWED_ADDRESSES?': type(/^[\da-f.:/]+(?:, ?[\da-f.:/]+)*$/)
-    .as<string>()
-    .configure({ expected: 'IP addresses or ranges, with commas between' }),
+  'FEED_ALLOWED_ADDRESSES?': IpAddresses,
   'PUSH?': "'send' | 'record'",
+  'PUSH_ALLOWED_ADDRESSES?': IpAddresses,
+  'EXPO_PUSH_URL?': address('https', 'http'),
   'EXPO_ACCESS_TOKEN?': 'string',
   'LOG_LEVEL?': "'debug' | 'info' | 'warn' | 'error' | 'silent'",
 });
@@ -50,6 +54,9 @@ export function readSettings(environment: Record<string, string | undefined>) {
     feedAllowedAddresses: given.FEED_ALLOWED_ADDRESSES?.split(/, ?/) ?? [],
     /** With `record`, no push leaves the server. */
     push: given.PUSH ?? 'send',
+    /** Non-public addresses that a browser's push service may have all the same. */
+    pushAllowedAddresses: given.PUSH_ALLOWED_ADDRESSES?.split(/, ?/) ?? [],
+    expoPushUrl: given.EXPO_PUSH_URL ?? 'https://exp.host',
     expoAccessToken: given.EXPO_ACCESS_TOKEN,
     logLevel: given.LOG_LEVEL ?? 'info',
   };

@@ -1,1 +1,20 @@
-export const chatRoutes = {};
+import { forMember } from '../../platform/http/implement';
+import { listConversations, readConversation, unreadThreads } from './conversations';
+import { markRead, readMessages, sendMessage } from './messages';
+
+const { chat } = forMember;
+
+export const chatRoutes = {
+  conversations: chat.conversations.handler(({ context: { scope }, input }) =>
+    listConversations(scope, input.cursor),
+  ),
+  unread: chat.unread.handler(async ({ context: { scope } }) => ({
+    items: await unreadThreads(scope),
+  })),
+  thread: chat.thread.handler(({ context: { scope }, input }) => readConversation(scope, input.id)),
+  messages: chat.messages.handler(({ context: { scope }, input }) => readMessages(scope, input)),
+  send: chat.send.handler(({ context: { scope }, input }) => sendMessage(scope, input)),
+  markRead: chat.markRead.handler(({ context: { scope }, input }) =>
+    markRead(scope, input.id, input.seq),
+  ),
+};

@@ -1,7 +1,6 @@
-import http, { type IncomingMessage } from 'node:http';
-import https from 'node:https';
+import type { IncomingMessage } from 'node:http';
 import { FEED_LIMITS, FILE_LIMITS, type FeedFailure } from '@clubmatch/domain/imports';
-import { useAgent as filteringAgent } from 'request-filtering-agent';
+import { isAddressRefused, requestPublic } from '../../platform/http/public-request';
 
 export type Download = { bytes: Buffer } | { failure: FeedFailure };
 
@@ -9,17 +8,7 @@ const failed = (code: FeedFailure['code'], value = ''): Download => ({
   failure: { code, value, line: null },
 });
 
-/** Not `fetch`, which ignores the agent that checks each address as it is connected to. */
-function get(url: URL, allowIPAddressList: string[], signal: AbortSignal) {
-  const options = {
-    agent: filteringAgent(url.href, { allowIPAddressList }),
-    headers: { accept: 'application/json, text/calendar, */*;q=0.1', 'user-agent': 'Clubmatch' },
-    signal,
-  };
-  return new Promise<IncomingMessage>((resolve, reject) => {
-    (url.protocol === 'https:' ? https : http).get(url, options, resolve).on('error', reject);
-  });
-}
+const HEADERS = { accept: 'application/json, text/calendar, */*;q=0.1' };
 
 async function readBody(response: IncomingMessage): Promise<Download> {
   const chunks: Buffer[] = [];
@@ -44,7 +33,7 @@ export async function download(address: string, allowed: string[]): Promise<Down
     let url = new URL(address.replace(/^webcals?:/i, 'https:'));
     for (let redirects = 0; redirects <= FEED_LIMITS.redirects; redirects += 1) {
       if (!/^https?:$/.test(url.protocol)) return failed('feed_address_refused');
-      const response = await get(url, allowed, stop.signal);
+      const response = await requestPublic(url, { allowed, headers: HEADERS, signal: stop.signal });
       const { statusCode = 0, headers } = response;
       inBody = statusCode === 200;
       if (inBody) return await readBody(response);
@@ -57,10 +46,7 @@ export async function download(address: string, allowed: string[]): Promise<Down
   } catch (error) {
     if (stop.signal.aborted) return failed('feed_timeout');
     if (inBody) return failed('feed_cut_short');
-    // The agent's refusal has no code to go by.
-    return failed(
-      /is not allowed/.test(String(error)) ? 'feed_address_refused' : 'feed_unreachable',
-    );
+    return failed(isAddressRefused(error) ? 'feed_address_refused' : 'feed_unreachable');
   } finally {
     clearTimeout(deadline);
   }

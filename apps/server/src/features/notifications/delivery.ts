@@ -56,6 +56,12 @@ function devicesFor({ db }: Scope, { clubId, memberIds, kind, retry }: Delivery)
     .execute();
 }
 
+/** Keeps a push under the 4,096 bytes that both services take, whatever its characters. */
+function shorten(text: string) {
+  const characters = [...text];
+  return characters.length > 240 ? `${characters.slice(0, 239).join('')}…` : text;
+}
+
 type Result = Outcome & { address: string };
 
 /** Forgets the devices that are gone, and tries again later on those that were busy. */
@@ -82,11 +88,12 @@ export async function deliver(services: Services, delivery: Delivery): Promise<v
   const devices = await inSystem(services, (scope) => devicesFor(scope, delivery));
   if (devices.length === 0) return;
   const pushes = devices.map(({ address, p256dh, auth, language }) => ({
-    ...delivery.words[language],
+    title: shorten(delivery.words[language].title),
+    body: shorten(delivery.words[language].body),
     path: delivery.path,
     device: { address, keys: p256dh && auth ? { p256dh, auth } : null },
   }));
-  const outcomes = await (await pushSender(services)).send(pushes);
+  const outcomes = await pushSender(services).send(pushes);
   const results = devices.flatMap(({ address }, index) => {
     const outcome = outcomes[index];
     return outcome ? [{ ...outcome, address }] : [];
@@ -117,7 +124,7 @@ export const deliverNotice = defineJob('deliver notice', deliver);
 export const checkReceipts = defineJob<Receipts>(
   'check push receipts',
   async (services, { delivery, tickets, checks }) => {
-    const receipts = await (await pushSender(services)).receipts(tickets.map(({ id }) => id));
+    const receipts = await pushSender(services).receipts(tickets.map(({ id }) => id));
     const results = tickets.flatMap(({ id, address }) => {
       const outcome = receipts.get(id);
       return outcome ? [{ ...outcome, address }] : [];

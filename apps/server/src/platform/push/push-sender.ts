@@ -1,3 +1,8 @@
+export const PUSH_TIMEOUT_MS = 15_000;
+
+/** A phone that was off for longer than a day finds the news in its Agenda. */
+export const PUSH_TTL_SECONDS = 24 * 60 * 60;
+
 /** A phone has an Expo token for an address. A browser has an endpoint, and keys to encrypt with. */
 export interface Device {
   address: string;
@@ -19,7 +24,7 @@ export type Outcome =
   | { status: 'gone' | 'refused' };
 
 export interface PushSender {
-  /** One outcome per push, in order. It does not throw: one device's failure is not another's. */
+  /** One outcome per push, in order. One device's failure is not another's. */
   send(pushes: Push[]): Promise<Outcome[]>;
   /** What became of accepted pushes, by receipt id. Those not known yet are left out. */
   receipts(ids: string[]): Promise<Map<string, Outcome>>;

@@ -1,0 +1,77 @@
+import type { Conversation, Message } from '@clubmatch/contract/chat';
+import { Id, type Person } from '@clubmatch/contract/fields';
+import { toClubIso } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import type { MemberScope } from '../../platform/database/scopes';
+import { Refusal, notFound } from '../../platform/refusal';
+import { personIn } from '../members/people';
+import { toMessage } from './messages';
+
+const PAGE_SIZE = 20;
+
+const others = sql<Person[]>`(
+  select coalesce(json_agg(${personIn('other.memberId')} order by other.member_id), '[]')
+  from participant other where other.thread_id = thread.id and other.member_id <> own.member_id
+)`;
+
+const last = sql<Message | null>`(
+  select json_build_object('id', id, 'seq', seq, 'senderId', sender_id, 'body', body, 'sentAt', sent_at)
+  from message where thread_id = thread.id and seq = thread.last_seq
+)`;
+
+const selectConversations = ({ db, memberId }: MemberScope) =>
+  db
+    .selectFrom('participant as own')
+    .innerJoin('thread', 'thread.id', 'own.threadId')
+    .select(['thread.id', 'subjectKind', 'subjectId', 'sport', 'startsAt', 'unread'])
+    .select([others.as('others'), last.as('last')])
+    .where('own.memberId', '=', memberId);
+
+type Row = Awaited<ReturnType<ReturnType<typeof selectConversations>['executeTakeFirstOrThrow']>>;
+
+function toConversation(scope: MemberScope, row: Row): Conversation {
+  const { id, subjectKind, subjectId, sport, startsAt, others, unread, last } = row;
+  const start = startsAt && toClubIso(scope.zone, startsAt);
+  return {
+    id,
+    about: { kind: subjectKind, id: subjectId, sport, startsAt: start },
+    others,
+    unread,
+    last: last && toMessage(scope, { ...last, sentAt: new Date(last.sentAt) }),
+  };
+}
+
+export async function readConversation(scope: MemberScope, id: string): Promise<Conversation> {
+  const query = selectConversations(scope).where('own.threadId', '=', id);
+  return toConversation(scope, await query.executeTakeFirstOrThrow(notFound));
+}
+
+function olderThan(cursor: string) {
+  const [, time, id] = /^(\d{1,13}) (.+)$/.exec(cursor) ?? [];
+  if (!Id.allows(id)) throw new Refusal('invalid_input');
+  return sql<boolean>`(own.last_message_at, own.thread_id) < (${new Date(Number(time))}, ${id})`;
+}
+
+export async function listConversations(scope: MemberScope, cursor: string | undefined) {
+  const rows = await selectConversations(scope)
+    .where('own.lastMessageAt', 'is not', null)
+    .where(cursor ? olderThan(cursor) : sql.lit(true))
+    .orderBy('own.lastMessageAt', 'desc')
+    .orderBy('own.threadId', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1))
+    .execute();
+  const page = rows.slice(0, PAGE_SIZE);
+  const oldest = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
+  return {
+    items: page.map((row) => toConversation(scope, row)),
+    next: oldest?.last ? `${Date.parse(oldest.last.sentAt)} ${oldest.id}` : null,
+  };
+}
+
+export const unreadThreads = ({ db, memberId }: MemberScope) =>
+  db
+    .selectFrom('participant')
+    .select(['threadId', 'unread'])
+    .where('memberId', '=', memberId)
+    .where('unread', '>', sql.lit(0))
+    .execute();

@@ -1,0 +1,91 @@
+import type { Message, MessagePage, NewMessage } from '@clubmatch/contract/chat';
+import { roomOf } from '@clubmatch/contract/live';
+import { toClubIso } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { announce, tellRoom } from '../../platform/live/announce';
+import { pushUnlessRead } from './message-push';
+import { participantsOf } from './participants';
+
+const PAGE_SIZE = 50;
+
+export const selectMessages = ({ db }: ClubScope) =>
+  db.selectFrom('message').select(['id', 'seq', 'senderId', 'body', 'sentAt']);
+
+export const toMessage = (
+  { zone }: ClubScope,
+  row: Omit<Message, 'sentAt'> & { sentAt: Date },
+): Message => ({ ...row, sentAt: toClubIso(zone, row.sentAt) });
+
+export async function readMessages(
+  scope: MemberScope,
+  { id, after, before }: { id: string; after?: number; before?: number },
+): Promise<MessagePage> {
+  const { lastSeq, reads } = await participantsOf(scope, id);
+  const newest = Math.min(lastSeq, (before ?? Infinity) - 1);
+  const from = after ?? Math.max(0, newest - PAGE_SIZE);
+  const rows = await selectMessages(scope)
+    .where('threadId', '=', id)
+    .where('seq', '>', from)
+    .where('seq', '<=', Math.min(newest, from + PAGE_SIZE))
+    .orderBy('seq')
+    .execute();
+  return { items: rows.map((row) => toMessage(scope, row)), lastSeq, reads };
+}
+
+export async function sendMessage(
+  scope: MemberScope,
+  { threadId, id, body }: NewMessage,
+): Promise<Message> {
+  const { db, memberId: senderId, now: sentAt } = scope;
+  // The thread's lock makes the order of the numbers the order of the commits.
+  const { memberIds, lastSeq } = await participantsOf(scope, threadId, true);
+  const message = { id, seq: lastSeq + 1, senderId, body, sentAt };
+
+  const { rows: stored } = await sql`
+    with stored as (
+      insert into message (thread_id, seq, id, sender_id, body, sent_at)
+      values (${threadId}, ${message.seq}, ${id}, ${senderId}, ${body}, ${sentAt})
+      on conflict (club_id, sender_id, id) do nothing
+      returning *
+    ), numbered as (
+      update thread set last_seq = stored.seq from stored where thread.id = stored.thread_id
+    )
+    update participant
+    set last_message_at = stored.sent_at, unread = unread + (member_id <> stored.sender_id)::int
+    from stored where participant.thread_id = stored.thread_id
+    returning member_id`.execute(db);
+
+  if (stored.length === 0) {
+    const earlier = selectMessages(scope).where('senderId', '=', senderId).where('id', '=', id);
+    return toMessage(scope, await earlier.executeTakeFirstOrThrow());
+  }
+  await tellRoom(scope, memberIds, { type: 'message', room: roomOf(threadId), seq: message.seq });
+  await announce(scope, ['chat'], memberIds);
+  await pushUnlessRead(scope, threadId, message.seq);
+  return toMessage(scope, message);
+}
+
+/** Only ever moves forward, and no further than the last message. */
+export async function markRead(scope: MemberScope, threadId: string, upTo: number): Promise<void> {
+  const { db, memberId } = scope;
+  const { memberIds, lastSeq } = await participantsOf(scope, threadId, true);
+  const seq = Math.min(upTo, lastSeq);
+  const stillUnread = db
+    .selectFrom('message')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('threadId', '=', threadId)
+    .where('seq', '>', seq)
+    .where('senderId', '<>', memberId);
+  const moved = await db
+    .updateTable('participant')
+    .set({ readSeq: seq, unread: stillUnread })
+    .where('threadId', '=', threadId)
+    .where('memberId', '=', memberId)
+    .where('readSeq', '<', seq)
+    .returning('memberId')
+    .executeTakeFirst();
+  if (!moved) return;
+  await tellRoom(scope, memberIds, { type: 'read', room: roomOf(threadId), memberId, seq });
+  await announce(scope, ['chat'], [memberId]);
+}

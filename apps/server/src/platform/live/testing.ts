@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import { LIVE_PATH, type ServerFrame } from '@clubmatch/contract/live';
+import { WebSocket } from 'ws';
+
+type FrameOf<Type> = Extract<ServerFrame, { type: Type }>;
+
+export type TestSocket = Awaited<ReturnType<typeof openSocket>>;
+
+export const liveUrl = (url: string) => url.replace(/^http/, 'ws') + LIVE_PATH;
+
+/** A socket that has said nothing yet. */
+export async function openSocket(url: string) {
+  const socket = new WebSocket(liveUrl(url));
+  /** What has come in, and was not taken by `next`. */
+  const frames: ServerFrame[] = [];
+  socket.on('message', (data: Buffer) => frames.push(JSON.parse(data.toString()) as ServerFrame));
+  /** Resolves to the close code. */
+  const closed = new Promise<number>((resolve) => socket.on('close', resolve));
+  await once(socket, 'open');
+
+  async function next<Type extends ServerFrame['type']>(type: Type): Promise<FrameOf<Type>> {
+    for (;;) {
+      const index = frames.findIndex((frame) => frame.type === type);
+      if (index >= 0) return frames.splice(index, 1)[0] as FrameOf<Type>;
+      await once(socket, 'message');
+    }
+  }
+
+  const send = (frame: unknown) => socket.send(JSON.stringify(frame));
+  return { socket, frames, closed, next, send };
+}
+
+/** A member's socket, ready and in these rooms. */
+export async function listenAs(url: string, token: string, ...rooms: string[]) {
+  const socket = await openSocket(url);
+  socket.send({ type: 'hello', token });
+  await socket.next('ready');
+  for (const room of rooms) {
+    socket.send({ type: 'join', room });
+    await socket.next('joined');
+  }
+  return socket;
+}
