@@ -1,5 +1,7 @@
 // Lets the app start with no network. Its data is saved by the app, not here.
 
+self.importScripts('/push-worker.js');
+
 const CACHE = 'app';
 const PAGE = '/';
 

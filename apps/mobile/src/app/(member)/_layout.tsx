@@ -1,3 +1,4 @@
+import { PushLink } from '@/features/notifications/push-link';
 import { MemberGate } from '@/navigation/gates';
 import { ScreenStack } from '@/navigation/screen-stack';
 
@@ -8,6 +9,7 @@ export default function MemberLayout() {
   return (
     <MemberGate>
       <ScreenStack />
+      <PushLink />
     </MemberGate>
   );
 }

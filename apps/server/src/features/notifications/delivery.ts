@@ -48,7 +48,7 @@ function devicesFor({ db }: Scope, { clubId, memberIds, kind, retry }: Delivery)
     .select(['address', 'p256dh', 'auth', 'member.language'])
     .where('member.clubId', '=', clubId)
     .where('member.id', '=', sql<string>`any(${memberIds})`)
-    .where(({ not, exists }) => not(exists(muted)))
+    .where((row) => row.not(row.exists(muted)))
     .$if(retry !== undefined, (query) =>
       query.where('address', '=', sql<string>`any(${retry?.addresses})`),
     )

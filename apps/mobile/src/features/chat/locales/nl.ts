@@ -1,5 +1,28 @@
 import type { en } from './en';
 
 export const nl: typeof en = {
+  title: 'Chats',
+  chat: 'Chat',
+  messages: 'Berichten',
+  message: 'Bericht',
+  send: 'Verstuur',
+  sending: 'Versturen…',
+  notSent: 'Niet verstuurd. {{reason}}',
+  tooLong_one: 'Dit bericht is 1 teken te lang',
+  tooLong_other: 'Dit bericht is {{count}} tekens te lang',
+  read: 'Gelezen',
+  readBy: 'Gelezen door {{names}}',
+  unread_one: '1 ongelezen bericht',
+  unread_other: '{{count}} ongelezen berichten',
+  typing_one: '{{names}} typt…',
+  typing_other: '{{names}} typen…',
+  earlier: 'Eerdere berichten',
+  erased: 'Bericht verwijderd',
+  empty: 'Nog geen berichten',
+  emptyHint: 'Spreek hier de tijd of de baan af. Alleen wie in deze chat zit, kan meelezen.',
+  none: 'Nog geen chats',
+  noneHint: 'Elke uitdaging en wedstrijd heeft een chat. Die staat hier na het eerste bericht.',
+  findAGame: 'Zoek een potje',
+  about: { challenge: 'Uitdaging', match: 'Wedstrijd', post: 'Partnerbord' },
   refusals: {},
 };

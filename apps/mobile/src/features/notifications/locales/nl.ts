@@ -1,5 +1,41 @@
 import type { en } from './en';
 
 export const nl: typeof en = {
+  title: 'Meldingen',
+  invitation: 'Hoor het meteen bij een uitdaging of bericht',
+  turnOn: 'Aanzetten',
+  off: 'Meldingen staan uit, dus je kunt een uitdaging missen',
+  settings: 'Instellen',
+  openSettings: 'Open telefooninstellingen',
+  onHere: 'Aan op dit apparaat',
+  offHere: 'Uit op dit apparaat',
+  device: {
+    granted: 'Ze stoppen als je hier uitlogt.',
+    undecided: 'Zet ze aan en je hoort het meteen als iemand wil spelen.',
+    denied: 'Sta meldingen van Clubmatch toe in de instellingen van je telefoon.',
+    blocked:
+      'Je browser blokkeert ze. Tik op het pictogram naast het webadres en sta meldingen toe.',
+    installFirst: 'Tik in Safari op Deel en dan op Zet op beginscherm. Open Clubmatch daarvandaan.',
+    unavailable: 'Deze browser of app kan geen meldingen tonen.',
+    failed: 'Dit apparaat aanmelden is niet gelukt. We proberen het weer als je de app opent.',
+  },
+  tellMeAbout: 'Stuur me een melding bij',
+  kinds: {
+    challenges: 'Uitdagingen',
+    matches: 'Wijzigingen in wedstrijden',
+    reminders: 'Herinneringen',
+    messages: 'Berichten',
+    results: 'Uitslagen',
+    duos: "Duo's",
+  },
+  hints: {
+    challenges: 'Nieuw, aangenomen of afgeslagen',
+    matches: 'Afgezegd, of geen baan vrij',
+    reminders: 'Voor een wedstrijd, en voordat een uitslag vanzelf vaststaat',
+    messages: 'Behalve als je de chat open hebt',
+    results: 'Om te bevestigen, of betwist',
+    duos: 'Uitnodigingen en antwoorden',
+  },
+  footnote: 'Dit geldt voor al je apparaten. Wat op je antwoord wacht, staat altijd in je Agenda.',
   refusals: {},
 };

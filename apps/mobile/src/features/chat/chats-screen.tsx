@@ -1,0 +1,84 @@
+import type { Conversation } from '@clubmatch/contract/chat';
+import { router } from 'expo-router';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '@/i18n/format';
+import { Count } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { openChat } from './chat-button';
+import { Faces } from './faces';
+import { useConversations } from './queries';
+import { useConversationWords } from './wording';
+
+export function ChatsScreen() {
+  const { t } = useTranslation();
+  const conversations = useConversations();
+  return (
+    <Screen title={t('chat.title')} back="/agenda" scroll={false}>
+      <List
+        query={conversations}
+        items={conversations.items}
+        gap="sm"
+        keyOf={({ id }) => id}
+        renderItem={(conversation) => <ConversationCard conversation={conversation} />}
+        empty={
+          <EmptyState
+            icon={MessagesSquare}
+            title={t('chat.none')}
+            message={t('chat.noneHint')}
+            action={{ label: t('chat.findAGame'), onPress: () => router.navigate('/find') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function ConversationCard({ conversation }: { conversation: Conversation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useConversationWords();
+  const { id, about, others, last, unread } = conversation;
+  const when = (iso: string) =>
+    iso.startsWith(format.today()) ? format.time(iso) : format.relativeDay(iso);
+  return (
+    <Card onPress={() => openChat(id)}>
+      <Row gap="md">
+        <Faces people={others} />
+        <Column gap="none" grow>
+          <Row>
+            <Text variant="heading" numberOfLines={1} grow>
+              {words.names(conversation)}
+            </Text>
+            {last && <Text variant="caption">{when(last.sentAt)}</Text>}
+          </Row>
+          <Text variant="caption">
+            {t(`sport.${about.sport}`)} · {words.subject(conversation)}
+          </Text>
+          <Row>
+            <Text
+              variant="label"
+              weight={unread > 0 ? 'semibold' : 'regular'}
+              color={unread > 0 ? 'text' : 'muted'}
+              numberOfLines={1}
+              grow
+            >
+              {words.lastMessage(conversation)}
+            </Text>
+            {unread > 0 && (
+              <View role="img" aria-label={t('chat.unread', { count: unread })}>
+                <Count value={unread} />
+              </View>
+            )}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

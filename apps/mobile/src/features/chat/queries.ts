@@ -1,0 +1,64 @@
+import type { MessagePage } from '@clubmatch/contract/chat';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect, useMemo } from 'react';
+import { call } from '@/client/api';
+import { recall, remember, type QueryKey } from '@/client/cache';
+import { isFinal } from '@/client/failure';
+import { inForeground, live } from '@/client/live';
+import { outbox, useQueued } from '@/client/outbox';
+import { usePagedQuery, useQuery } from '@/client/query';
+import { useMe } from '@/client/session';
+import { useStore } from '@/client/store';
+import { createSocketTransport } from './socket-transport';
+import { createThread } from './thread';
+import { toPage } from './thread-state';
+
+const SAVED_MESSAGES = 50;
+
+export const TransportContext = createContext(createSocketTransport({ live, outbox, call }));
+
+export const useConversations = () => usePagedQuery('chat.conversations', {});
+
+export const useConversation = (id: string) => useQuery('chat.thread', { id });
+
+/** In one thread, or in all. */
+export function useUnread(threadId?: string) {
+  const threads = useQuery('chat.unread').data?.items ?? [];
+  return threads
+    .filter((thread) => !threadId || thread.threadId === threadId)
+    .reduce((total, { unread }) => total + unread, 0);
+}
+
+/** Messages that wait in the outbox, or were refused. */
+export function useUnsent(threadId: string) {
+  const queued = useQueued('chat.send');
+  return useMemo(
+    () => queued.filter(({ input }) => input.threadId === threadId),
+    [queued, threadId],
+  );
+}
+
+export function useThread(threadId: string) {
+  const transport = use(TransportContext);
+  const memberId = useMe().id;
+  const { thread, key } = useMemo(() => {
+    const key: QueryKey = [memberId, 'chat.messages', { id: threadId }, false];
+    const saved = recall(key)?.[0] as MessagePage | undefined;
+    return { key, thread: createThread({ transport, threadId, memberId, saved }) };
+  }, [transport, threadId, memberId]);
+  useEffect(() => thread.open(), [thread]);
+
+  const isFocused = useIsFocused();
+  const isInFront = useStore(inForeground);
+  useEffect(() => thread.watch(isFocused && isInFront), [thread, isFocused, isInFront]);
+
+  useEffect(
+    () =>
+      thread.state.subscribe((next) => {
+        if (isFinal(next.error)) remember(key, undefined);
+        else if (next.messages && !next.error) remember(key, [toPage(next, SAVED_MESSAGES)]);
+      }),
+    [thread, key],
+  );
+  return { thread, ...useStore(thread.state) };
+}

@@ -1,0 +1,26 @@
+import type { Conversation } from '@clubmatch/contract/chat';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '@/client/session';
+import { useFormat } from '@/i18n/format';
+
+/** The words for a conversation, wherever it shows. */
+export function useConversationWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  return {
+    names: ({ others }: Conversation) =>
+      format.list(others.map(others.length > 1 ? format.firstName : format.name)),
+
+    subject: ({ about }: Conversation) =>
+      about.startsAt ? format.moment(about.startsAt) : t(`chat.about.${about.kind}`),
+
+    lastMessage({ last, others }: Conversation) {
+      if (!last) return t('chat.empty');
+      const body = last.body?.replace(/\s+/g, ' ') ?? t('chat.erased');
+      if (last.senderId === me.id) return `${t('app.you')}: ${body}`;
+      const sender = others.length > 1 && others.find(({ id }) => id === last.senderId);
+      return sender ? `${format.firstName(sender)}: ${body}` : body;
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { useAction } from '@/client/action';
+import { call } from '@/client/api';
+import { useQuery } from '@/client/query';
+import { push } from '@/platform/push';
+
+export const useNotificationSettings = () => useQuery('notifications.settings');
+
+export const useSwitchKind = () => useAction('notifications.switchKind');
+
+export async function registerThisDevice() {
+  const { webPushKey } = await call('notifications.pushService');
+  // No key means that this server sends no pushes, to phones either.
+  const device = webPushKey && (await push.address(webPushKey));
+  if (device) await call('notifications.registerDevice', { device });
+}
