@@ -15,7 +15,10 @@ export function Faces({ people }: { people: Person[] }) {
   return (
     <View style={styles.frame}>
       {people.slice(0, places.length).map((person, index) => (
-        <View key={person.id} style={[styles.face, places[index]]}>
+        <View
+          key={person.id}
+          style={[styles.face, places[index], people.length === 3 && index === 1 && styles.centred]}
+        >
           <Avatar person={person} size={size} />
         </View>
       ))}
@@ -26,4 +29,5 @@ export function Faces({ people }: { people: Person[] }) {
 const styles = StyleSheet.create({
   frame: { width: 44, height: 44 },
   face: { position: 'absolute' },
+  centred: { right: 10.5 },
 });
