@@ -7,7 +7,7 @@ import { callAny } from './api';
 import { online, useIsOnline } from './connection';
 import { invalidate } from './invalidate';
 import { createOutbox, type Queued } from './outbox-queue';
-import { topicOf, type Input, type Output, type Route } from './routes';
+import { topicOf, type Input, type Route } from './routes';
 import { useStore } from './store';
 
 export const outbox = createOutbox(storage, ({ route, input }) => callAny(route, input));
@@ -40,17 +40,6 @@ export function useQueued<R extends Route>(route: R) {
     () => entries.filter((entry) => entry.route === route) as QueuedWrite<R>[],
     [entries, route],
   );
-}
-
-/** Hears each reply to a route's queued writes, just before the entry leaves the outbox. */
-export function onDelivered<R extends Route>(
-  route: R,
-  listener: (output: Output<R>, input: Input<R>) => void,
-) {
-  return outbox.outcomes.subscribe((outcome) => {
-    if (outcome.kind !== 'sent' || outcome.entry.route !== route) return;
-    listener(outcome.output as Output<R>, outcome.entry.input as Input<R>);
-  });
 }
 
 /** A write from a form that is sent now if it can be, and otherwise when the network is back. */
