@@ -18,6 +18,8 @@ create table list_entry (
   active boolean not null default true,
   -- On the entry, so that a club can name an admin who has yet to register.
   is_admin boolean not null default false,
+  -- An admin took the number from whoever had claimed it, so the next claim needs a code.
+  released boolean not null default false,
   primary key (club_id, federation_no)
 );
 create index list_entry_by_number on list_entry (federation_no);
@@ -34,11 +36,12 @@ create table member (
   photo_id uuid,
   language language not null,
   hidden boolean not null default false,
+  claimed_with_code boolean not null default false,
   created_at timestamptz not null,
   -- The row outlives the membership, because past matches point at it.
   ended_at timestamptz,
   primary key (club_id, id),
-  foreign key (club_id, federation_no) references list_entry,
+  constraint claimed_entry foreign key (club_id, federation_no) references list_entry,
   check (ended_at is not null or (account_id is not null and display_name is not null))
 );
 create unique index member_claims_entry on member (club_id, federation_no) where ended_at is null;
@@ -66,6 +69,31 @@ create table sport_profile (
 );
 call protect_club_table('sport_profile');
 call track_changes('sport_profile');
+
+-- A new picture gets a new id, so a copy of one never goes stale.
+create table photo (
+  club_id uuid not null default current_club(),
+  id uuid not null default gen_random_uuid(),
+  member_id uuid not null,
+  jpeg bytea not null,
+  primary key (club_id, id),
+  unique (club_id, member_id),
+  foreign key (club_id, member_id) references member
+);
+call protect_club_table('photo');
+
+create table admin_action (
+  club_id uuid not null default current_club() references club,
+  id bigint generated always as identity,
+  -- Null for the operator.
+  admin_id uuid,
+  action text not null,
+  details text not null,
+  created_at timestamptz not null,
+  primary key (club_id, id),
+  foreign key (club_id, admin_id) references member
+);
+call protect_club_table('admin_action');
 
 -- One sign-in on one device.
 create table session (

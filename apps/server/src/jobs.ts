@@ -1,7 +1,18 @@
+import { mailClaimCode } from './features/accounts/claim-mail';
+import { mailResetLink } from './features/accounts/password-reset';
+import { tidyAccounts } from './features/accounts/tidy';
 import { pushMessage } from './features/chat/message-push';
 import { syncDueFeeds } from './features/imports/feed-sync';
 import { checkReceipts, deliverNotice } from './features/notifications/delivery';
 import type { Job } from './platform/jobs/job';
 
 /** Every kind of job that a server runs. */
-export const jobs: Job[] = [deliverNotice, checkReceipts, pushMessage, syncDueFeeds];
+export const jobs: Job[] = [
+  mailClaimCode,
+  mailResetLink,
+  tidyAccounts,
+  deliverNotice,
+  checkReceipts,
+  pushMessage,
+  syncDueFeeds,
+];

@@ -18,10 +18,11 @@ import { partnersRoutes } from './features/partners/routes';
 import { ratingsRoutes } from './features/ratings/routes';
 import { resultsRoutes } from './features/results/routes';
 import { memberImportRoutes } from './workflows/member-import';
+import { memberLeavesRoutes } from './workflows/member-leaves';
 
 export const router = {
   clubs: clubsRoutes,
-  members: membersRoutes,
+  members: { ...membersRoutes, ...memberLeavesRoutes },
   accounts: accountsRoutes,
   notifications: notificationsRoutes,
   chat: chatRoutes,

@@ -1,3 +1,103 @@
-export const clubsRefusals = {} as const;
+import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
+import { type } from 'arktype';
+import { ClubTime, Email, Id, NextCursor, Person, optional, text } from './fields';
+import { adminRoute, publicRoute } from './route';
 
-export const clubs = {};
+export const clubsRefusals = { unknown_time_zone: 400 } as const;
+
+const Name = text(MAX_NAME_LENGTH);
+
+export const InterestForm = type({ clubName: Name, city: Name, email: Email });
+
+/** People leave out the https:// when they type an address. */
+const WebAddress = type('string <= 2000')
+  .pipe((typed) => typed.trim().replace(/^(?:(https?):\/\/)?/i, withScheme))
+  .to(
+    type(/^https?:\/\/[\w-]+(?:\.[\w-]+)+(?::\d+)?(?:[/?#][!-~]*)?$/)
+      .as<string>()
+      .configure({ problem: 'web_address' }),
+  );
+
+function withScheme(_: string, scheme = 'https') {
+  return `${scheme.toLowerCase()}://`;
+}
+
+export const ClubForm = type({
+  name: Name,
+  city: Name,
+  zone: text(100),
+  contactEmail: optional(Email),
+  bookingUrl: optional(WebAddress),
+});
+export type ClubSettings = typeof ClubForm.infer;
+
+export const adminActions = [
+  'settings_changed',
+  'member_added',
+  'member_edited',
+  'member_removed',
+  'member_deactivated',
+  'member_reactivated',
+  'members_imported',
+  'number_released',
+  'code_issued',
+  'admin_appointed',
+  'admin_removed',
+  'court_saved',
+  'court_removed',
+  'booking_added',
+  'booking_removed',
+  'bookings_vouched',
+  'bookings_imported',
+  'feed_set',
+  'feed_removed',
+  'result_voided',
+  'result_upheld',
+] as const;
+export type AdminAction = (typeof adminActions)[number];
+
+export const clubs = {
+  registerInterest: publicRoute('POST', '/interest', 'Ask for a club to be affiliated').input(
+    InterestForm.merge({ id: Id }),
+  ),
+
+  progress: adminRoute('GET', '/admin/progress', 'How far the club has been set up').output(
+    type({
+      hasContact: 'boolean',
+      hasBookings: 'boolean',
+      courts: 'number',
+      listed: 'number',
+      registered: 'number',
+    }),
+  ),
+  invitation: adminRoute('GET', '/admin/invitation', 'The link and QR code for members').output(
+    type({ url: 'string', qrSvg: 'string' }),
+  ),
+  settings: adminRoute('GET', '/admin/settings', "The club's settings, and all time zones").output(
+    type({
+      name: 'string',
+      city: 'string',
+      zone: 'string',
+      contactEmail: 'string | null',
+      bookingUrl: 'string | null',
+      zones: 'string[]',
+    }),
+  ),
+  saveSettings: adminRoute('PUT', '/admin/settings', "Change the club's settings").input(ClubForm),
+
+  log: adminRoute('GET', '/admin/log', 'What admins did, newest first')
+    .input(type({ 'cursor?': type(/^\d{1,15}$/).as<string>() }))
+    .output(
+      type({
+        items: type({
+          id: 'number',
+          at: ClubTime,
+          /** Null for the operator. */
+          admin: Person.or('null'),
+          action: type.enumerated(...adminActions),
+          details: 'string',
+        }).array(),
+        next: NextCursor,
+      }),
+    ),
+};

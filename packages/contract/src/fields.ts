@@ -3,7 +3,7 @@ import { isDate } from '@clubmatch/domain/dates';
 import { languages } from '@clubmatch/domain/languages';
 import { durations } from '@clubmatch/domain/moments';
 import { formats, sides, sports } from '@clubmatch/domain/sports';
-import { type } from 'arktype';
+import { type ArkErrors, type Out, type Type, type } from 'arktype';
 import type {} from './problems';
 
 export const Id = type(/^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/).as<string>();
@@ -29,6 +29,19 @@ export const Email = type('string <= 254')
       .as<string>()
       .configure({ problem: 'email' }),
   );
+
+/** Text, since a leading zero counts. Spaces, dots and dashes are how people copy it from a card. */
+export const FederationNo = type('string <= 40')
+  .pipe((typed) => typed.replace(/[\s.-]/g, ''))
+  .to(
+    type(/^\d{8}$/)
+      .as<string>()
+      .configure({ problem: 'federation_no' }),
+  );
+
+/** For a field that may be left empty, which makes it null. */
+export const optional = (schema: Type<(In: string) => Out<string>>) =>
+  type('string').pipe((typed): string | null | ArkErrors => (typed.trim() ? schema(typed) : null));
 
 export const ClubDate = type('string').narrow(isDate).describe('a date as YYYY-MM-DD');
 

@@ -1,8 +1,30 @@
+import { MAX_NAME_LENGTH, PHOTO, selfLevels } from '@clubmatch/domain/joining';
+import { sports } from '@clubmatch/domain/sports';
 import { type } from 'arktype';
-import { ClubTime, Language, Sport } from './fields';
-import { memberRoute } from './route';
+import {
+  ById,
+  ClubDate,
+  ClubTime,
+  Email,
+  FederationNo,
+  Language,
+  NextCursor,
+  Person,
+  Sport,
+  optional,
+  text,
+} from './fields';
+import { adminRoute, memberRoute } from './route';
 
-export const membersRefusals = {} as const;
+export const membersRefusals = {
+  level_locked: 409,
+  photo_unreadable: 400,
+  number_listed: 409,
+  born_in_future: 400,
+  entry_has_history: 409,
+  entry_inactive: 409,
+  last_admin: 409,
+} as const;
 
 export const Me = type({
   id: 'string',
@@ -23,6 +45,94 @@ export const Me = type({
 });
 export type Me = typeof Me.infer;
 
+export const ProfileForm = type({
+  name: text(MAX_NAME_LENGTH),
+  sports: type({ sport: Sport, selfLevel: type.enumerated(...selfLevels) })
+    .array()
+    .atLeastLength(1)
+    .atMostLength(sports.length)
+    .narrow((chosen) => new Set(chosen.map(({ sport }) => sport)).size === chosen.length),
+});
+export type ProfileForm = typeof ProfileForm.infer;
+
+const PHOTO_IN_BASE64 = Math.ceil(PHOTO.maxBytes / 3) * 4;
+
+export const EntryForm = type({
+  federationNo: FederationNo,
+  fullName: text(MAX_NAME_LENGTH),
+  email: optional(Email),
+  birthDate: optional(type('string.trim').to(ClubDate)),
+});
+export type EntryForm = typeof EntryForm.infer;
+
+/** A line of the club's member list, as its admins see it. */
+export const Entry = type({
+  federationNo: 'string',
+  fullName: 'string',
+  email: 'string | null',
+  birthDate: 'string | null',
+  active: 'boolean',
+  isAdmin: 'boolean',
+  needsCode: 'boolean',
+  /** Null until somebody has registered with the number. */
+  claim: type({ person: Person, at: ClubTime, withCode: 'boolean' }).or('null'),
+});
+export type Entry = typeof Entry.infer;
+
+export const entryFilters = [
+  'all',
+  'registered',
+  'unregistered',
+  'without_code',
+  'admins',
+  'inactive',
+] as const;
+
+const EntrySearch = type({
+  'search?': text(MAX_NAME_LENGTH, 0),
+  'filter?': type.enumerated(...entryFilters),
+  'cursor?': FederationNo,
+});
+export type EntrySearch = typeof EntrySearch.infer;
+
+const ByNumber = type({ federationNo: FederationNo });
+const ENTRY = '/admin/members/{federationNo}';
+
 export const members = {
   me: memberRoute('GET', '/me', 'The signed-in member and their club').output(Me),
+  levels: memberRoute('GET', '/me/levels', 'Self-rated levels, of dropped sports too').output(
+    type({ items: type({ sport: Sport, selfLevel: 'number', locked: 'boolean' }).array() }),
+  ),
+  saveProfile: memberRoute('PUT', '/me', 'Set the name, the sports and their levels').input(
+    ProfileForm,
+  ),
+  setLanguage: memberRoute('PUT', '/me/language', 'Choose the language of notifications').input(
+    type({ language: Language }),
+  ),
+  setPhoto: memberRoute('PUT', '/me/photo', 'Set the profile photo, given in base64')
+    .meta({ access: 'member', maxBodyBytes: PHOTO_IN_BASE64 + 1024 })
+    .input(type({ content: type.string.atMostLength(PHOTO_IN_BASE64) })),
+  removePhoto: memberRoute('DELETE', '/me/photo', 'Remove the profile photo'),
+  photo: memberRoute('GET', '/photos/{id}', "A clubmate's photo: a JPEG in base64")
+    .input(ById)
+    .output(type({ jpeg: 'string' })),
+
+  list: adminRoute('GET', '/admin/members', 'The member list, by name')
+    .input(EntrySearch)
+    .output(type({ items: Entry.array(), next: NextCursor })),
+  entry: adminRoute('GET', ENTRY, 'One entry of the list').input(ByNumber).output(Entry),
+  add: adminRoute('POST', '/admin/members', 'Add an entry').input(EntryForm),
+  edit: adminRoute('PUT', ENTRY, 'Change an entry').input(EntryForm),
+  remove: adminRoute('DELETE', ENTRY, 'Remove an entry that was never claimed').input(ByNumber),
+  setAdmin: adminRoute('PUT', `${ENTRY}/admin`, 'Appoint an admin, or end that role').input(
+    ByNumber.merge({ isAdmin: 'boolean' }),
+  ),
+  setActive: adminRoute('PUT', `${ENTRY}/active`, 'Deactivate or reactivate a member').input(
+    ByNumber.merge({ active: 'boolean' }),
+  ),
+  release: adminRoute(
+    'DELETE',
+    '/admin/claims/{id}',
+    'End this membership, so that its number can be claimed again',
+  ).input(ById),
 };

@@ -18,6 +18,7 @@ const Environment = type({
   'DATA_DIR?': 'string',
   'DATABASE_URL?': address('postgres', 'postgresql'),
   'PUBLIC_URL?': address('https', 'http'),
+  'TRUSTED_PROXIES?': IpAddresses,
   'SMTP_URL?': address('smtp', 'smtps'),
   'MAIL_FROM?': 'string',
   'FEED_ALLOWED_ADDRESSES?': IpAddresses,
@@ -48,6 +49,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     databaseUrl: given.DATABASE_URL,
     /** Links in mail and calendars are built from this, never from a request's Host header. */
     publicUrl: publicUrl.origin,
+    /** Whose X-Forwarded-For says where a request came from, which is what throttles count by. */
+    trustedProxies: given.TRUSTED_PROXIES?.split(/, ?/) ?? [],
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM ?? `Clubmatch <clubmatch@${publicUrl.hostname}>`,
     /** Non-public addresses that a club's booking feed may have all the same. */

@@ -1,1 +1,23 @@
-export const clubsRoutes = {};
+import { forAnyone, forMember } from '../../platform/http/implement';
+import { readAdminLog } from './admin-log';
+import { registerInterest } from './interest';
+import { invitation, readProgress } from './set-up';
+import { readSettings, saveSettings } from './settings';
+
+const route = forMember.clubs;
+
+export const clubsRoutes = {
+  registerInterest: forAnyone.clubs.registerInterest.handler(({ context, input }) =>
+    registerInterest(context.services, context.request.ip, input),
+  ),
+  progress: route.progress.handler(({ context }) => readProgress(context.scope)),
+  invitation: route.invitation.handler(({ context }) => invitation(context.services)),
+  settings: route.settings.handler(async ({ context }) => ({
+    ...(await readSettings(context.scope)),
+    zones: Intl.supportedValuesOf('timeZone'),
+  })),
+  saveSettings: route.saveSettings.handler(({ context, input }) =>
+    saveSettings(context.scope, input),
+  ),
+  log: route.log.handler(({ context, input }) => readAdminLog(context.scope, input.cursor)),
+};

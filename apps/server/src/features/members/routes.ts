@@ -1,6 +1,39 @@
-import { forMember } from '../../platform/http/implement';
+import { forMember, forSlowWork } from '../../platform/http/implement';
+import { readEntry, searchEntries } from './entries';
+import { addEntry, editEntry, removeEntry, setAdmin } from './list';
 import { readMe } from './me';
+import { readPhoto, savePhoto, shrinkPhoto } from './photos';
+import { readLevels, saveProfile, setLanguage } from './profile';
+
+const route = forMember.members;
 
 export const membersRoutes = {
-  me: forMember.members.me.handler(({ context }) => readMe(context.scope)),
+  me: route.me.handler(({ context }) => readMe(context.scope)),
+  levels: route.levels.handler(async ({ context }) => ({ items: await readLevels(context.scope) })),
+  saveProfile: route.saveProfile.handler(({ context, input }) => saveProfile(context.scope, input)),
+  setLanguage: route.setLanguage.handler(({ context, input }) =>
+    setLanguage(context.scope, input.language),
+  ),
+
+  setPhoto: forSlowWork.members.setPhoto.handler(async ({ context, input }) => {
+    const jpeg = await shrinkPhoto(Buffer.from(input.content, 'base64'));
+    await context.transact('write', (scope) => savePhoto(scope, jpeg));
+  }),
+  removePhoto: route.removePhoto.handler(({ context }) => savePhoto(context.scope, null)),
+  photo: route.photo.handler(async ({ context, input }) => {
+    const jpeg = await readPhoto(context.scope, input.id);
+    context.reply.header('cache-control', 'private, max-age=86400, immutable');
+    return { jpeg: jpeg.toString('base64') };
+  }),
+
+  list: route.list.handler(({ context, input }) => searchEntries(context.scope, input)),
+  entry: route.entry.handler(({ context, input }) => readEntry(context.scope, input.federationNo)),
+  add: route.add.handler(({ context, input }) => addEntry(context.scope, input)),
+  edit: route.edit.handler(({ context, input }) => editEntry(context.scope, input)),
+  remove: route.remove.handler(({ context, input }) =>
+    removeEntry(context.scope, input.federationNo),
+  ),
+  setAdmin: route.setAdmin.handler(({ context, input }) =>
+    setAdmin(context.scope, input.federationNo, input.isAdmin),
+  ),
 };

@@ -29,6 +29,7 @@ export function createHttpServer(
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    trustProxy: services.settings.trustedProxies,
     requestTimeout: 120_000,
     frameworkErrors: (error, _request, reply) => refuse(error, reply as FastifyReply),
   });

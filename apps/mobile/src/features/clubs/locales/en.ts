@@ -1,3 +1,5 @@
 export const en = {
-  refusals: {},
+  refusals: {
+    unknown_time_zone: 'Choose a time zone from the list',
+  },
 };

@@ -1,5 +1,7 @@
 import type { en } from './en';
 
 export const nl: typeof en = {
-  refusals: {},
+  refusals: {
+    unknown_time_zone: 'Kies een tijdzone uit de lijst',
+  },
 };

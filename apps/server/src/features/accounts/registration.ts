@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import type { Registration } from '@clubmatch/contract/accounts';
+import { MINUTE } from '@clubmatch/domain/dates';
+import { type ClubScope, inSystem, visitClub } from '../../platform/database/scopes';
+import { Refusal, refuseOn } from '../../platform/refusal';
+import type { Services } from '../../platform/services';
+import { defineThrottle } from '../../platform/throttle';
+import { tellAdmins } from '../clubs/admin-log';
+import { spendCodes } from './claim-codes';
+import { type Credentials, authenticate, hashPassword } from './passwords';
+import { type Grant, liveMemberships, openSession } from './sessions';
+import { entryKey, listingsOf, lookUp, theUnclaimed } from './verify-member';
+
+const guesses = defineThrottle('claim code guesses', { tries: 10, per: 15 * MINUTE });
+
+/** A new account, or the one of somebody who has no club left: a released number, or a move. */
+async function accountFor(services: Services, from: string, credentials: Credentials) {
+  const { taken, inUse } = await inSystem(services, async (scope) => {
+    const taken = await scope.db
+      .selectFrom('account')
+      .select('id')
+      .where('email', '=', credentials.email)
+      .executeTakeFirst();
+    const inUse =
+      taken && (await liveMemberships(scope).where('accountId', '=', taken.id).executeTakeFirst());
+    return { taken, inUse };
+  });
+  if (!taken) {
+    return {
+      id: randomUUID(),
+      passwordHash: await hashPassword(credentials.password),
+      isNew: true,
+    };
+  }
+  const account = !inUse && (await authenticate(services, from, credentials));
+  if (!account) throw new Refusal('email_taken');
+  return { ...account, isNew: false };
+}
+
+async function claimEntry(scope: ClubScope, accountId: string, form: Registration): Promise<void> {
+  // Again, now that the club is locked.
+  const listing = theUnclaimed(await listingsOf(scope, form));
+  const claimedWithCode = await spendCodes(scope, listing, form.code ?? '');
+  if (!claimedWithCode && (listing.needsCode || form.code)) throw new Refusal('wrong_claim_code');
+  await scope.db
+    .insertInto('member')
+    .values({
+      accountId,
+      federationNo: listing.federationNo,
+      displayName: listing.fullName,
+      language: form.language,
+      claimedWithCode,
+      createdAt: scope.now,
+    })
+    .execute()
+    .catch(refuseOn({ member_of_club_once: 'email_taken' }));
+  await tellAdmins(scope);
+}
+
+export async function register(
+  services: Services,
+  from: string,
+  form: Registration,
+): Promise<Grant> {
+  const listing = theUnclaimed(await lookUp(services, from, form));
+  if (listing.needsCode || form.code) await guesses.take(services, entryKey(listing));
+  const account = await accountFor(services, from, form);
+
+  return inSystem(services, async (scope) => {
+    const { id, passwordHash } = account;
+    if (account.isNew) {
+      await scope.db
+        .insertInto('account')
+        .values({ id, email: form.email, passwordHash, createdAt: scope.now })
+        .execute()
+        .catch(refuseOn({ account_email_key: 'email_taken' }));
+    }
+    await visitClub(scope, listing.clubId, (club) => claimEntry(club, id, form));
+    return openSession(scope, account);
+  });
+}

@@ -1,0 +1,131 @@
+/** Sign-ins and their rotating refresh tokens. */
+import { randomBytes } from 'node:crypto';
+import { DAY, MINUTE } from '@clubmatch/domain/dates';
+import { sql } from 'kysely';
+import { type Scope, inSystem } from '../../platform/database/scopes';
+import { digest } from '../../platform/digest';
+import { Refusal } from '../../platform/refusal';
+import type { Services } from '../../platform/services';
+import { type Credentials, authenticate } from './passwords';
+
+/** A sign-in that goes unused for this long ends: more than a winter without play. */
+export const IDLE_LIFETIME = 270 * DAY;
+/** For a request that was under way when another tab moved on. */
+const GRACE = 2 * MINUTE;
+const TOKENS_KEPT = 50;
+
+export interface Grant {
+  sessionId: string;
+  refreshToken: string;
+}
+
+export const newToken = () => randomBytes(32).toString('base64url');
+
+async function grant({ db, now }: Scope, sessionId: string, generation: number): Promise<Grant> {
+  const refreshToken = newToken();
+  await db
+    .insertInto('refreshToken')
+    .values({ hash: digest(refreshToken), sessionId, generation, issuedAt: now })
+    .execute();
+  return { sessionId, refreshToken };
+}
+
+/** The memberships with which somebody can use the app. */
+export const liveMemberships = ({ db }: Scope) =>
+  db
+    .selectFrom('member')
+    .innerJoin('listEntry as entry', (join) =>
+      join
+        .onRef('entry.clubId', '=', 'member.clubId')
+        .onRef('entry.federationNo', '=', 'member.federationNo'),
+    )
+    .innerJoin('club', 'club.id', 'member.clubId')
+    .select(['member.clubId', 'member.id as memberId'])
+    .where(sql<boolean>`member.ended_at is null and entry.active and club.affiliated`);
+
+/** Signs an account in to its newest membership, unless its password was reset since it was checked. */
+export async function openSession(
+  scope: Scope,
+  account: { id: string; passwordHash: string },
+): Promise<Grant> {
+  const { db, now } = scope;
+  await db
+    .selectFrom('account')
+    .select('id')
+    .where('id', '=', account.id)
+    .where('passwordHash', '=', account.passwordHash)
+    .forShare()
+    .executeTakeFirstOrThrow(() => new Refusal('wrong_credentials'));
+  const membership = await liveMemberships(scope)
+    .where('member.accountId', '=', account.id)
+    .orderBy('member.createdAt', 'desc')
+    .executeTakeFirstOrThrow(() => new Refusal('membership_inactive'));
+  const session = await db
+    .insertInto('session')
+    .values({ ...membership, accountId: account.id, createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return grant(scope, session.id, 0);
+}
+
+export async function signIn(
+  services: Services,
+  from: string,
+  credentials: Credentials,
+): Promise<Grant> {
+  const account = await authenticate(services, from, credentials);
+  if (!account) throw new Refusal('wrong_credentials');
+  return inSystem(services, (scope) => openSession(scope, account));
+}
+
+export async function endSession({ db }: Scope, sessionId: string): Promise<void> {
+  await db.deleteFrom('session').where('id', '=', sessionId).execute();
+}
+
+/**
+ * A token stays good until one of a later generation has been used, which proves that the reply
+ * arrived. So two tabs, or a retry after a lost reply, sign nobody out. A token that turns up
+ * after that is a copy in other hands, and ends the sign-in for both.
+ */
+export async function refreshSession(services: Services, refreshToken: string): Promise<Grant> {
+  const hash = digest(refreshToken);
+  // A refusal is handed out of the transaction, since throwing would undo the end of the sign-in.
+  const outcome = await inSystem(services, async (scope) => {
+    const { db, now } = scope;
+    const token = await db
+      .selectFrom('refreshToken')
+      .innerJoin('session', 'session.id', 'sessionId')
+      .select(['sessionId', 'clubId', 'memberId', 'generation', 'issuedAt', 'overtakenAt'])
+      .where('hash', '=', hash)
+      .forUpdate('session')
+      .executeTakeFirst();
+    if (!token) return new Refusal('signed_out');
+
+    const { sessionId, generation } = token;
+    const age = (time: Date | null) => now.getTime() - (time ?? now).getTime();
+    const spent = age(token.issuedAt) >= IDLE_LIFETIME || age(token.overtakenAt) >= GRACE;
+    const live = await liveMemberships(scope)
+      .where('member.clubId', '=', token.clubId)
+      .where('member.id', '=', token.memberId)
+      .executeTakeFirst();
+    if (spent || !live) {
+      await endSession(scope, sessionId);
+      return new Refusal(spent ? 'signed_out' : 'membership_inactive');
+    }
+
+    await sql`
+      delete from refresh_token where hash in (
+        select hash from refresh_token where session_id = ${sessionId} and hash <> ${hash}
+        order by generation desc, issued_at desc offset ${TOKENS_KEPT})`.execute(db);
+    await db
+      .updateTable('refreshToken')
+      .set({ overtakenAt: now })
+      .where('sessionId', '=', sessionId)
+      .where('generation', '<', generation)
+      .where('overtakenAt', 'is', null)
+      .execute();
+    return grant(scope, sessionId, generation + 1);
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

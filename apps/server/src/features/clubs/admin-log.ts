@@ -1,0 +1,60 @@
+import type { AdminAction } from '@clubmatch/contract/clubs';
+import { toClubIso } from '@clubmatch/domain/zone';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { ClubScope } from '../../platform/database/scopes';
+import { announce } from '../../platform/live/announce';
+
+const PAGE = 50;
+
+/**
+ * Part of every admin's write. In a scope with no member, it is the operator who acts. `details`
+ * is shown as it is, in any language, so it holds names, numbers and dates, and no sentence.
+ */
+export async function logAdminAction(
+  scope: ClubScope & { memberId?: string },
+  action: AdminAction,
+  details = '',
+): Promise<void> {
+  const { db, now, memberId } = scope;
+  await db
+    .insertInto('adminAction')
+    .values({ adminId: memberId ?? null, action, details, createdAt: now })
+    .execute();
+  await tellAdmins(scope);
+}
+
+/** Makes the admins' open screens load the list, the checklist and the log again. */
+export async function tellAdmins(scope: ClubScope): Promise<void> {
+  const admins = await scope.db
+    .selectFrom('activeMember')
+    .select('id')
+    .where('isAdmin', '=', true)
+    .$narrowType<{ id: string }>()
+    .execute();
+  await announce(
+    scope,
+    ['clubs', 'members'],
+    admins.map(({ id }) => id),
+  );
+}
+
+export async function readAdminLog({ db, zone }: ClubScope, cursor: string | undefined) {
+  const rows = await db
+    .selectFrom('adminAction')
+    .select(['id', 'action', 'details', 'createdAt'])
+    .select((row) =>
+      jsonObjectFrom(
+        row
+          .selectFrom('member')
+          .select(['member.id', 'displayName as name', 'photoId'])
+          .whereRef('member.id', '=', 'adminAction.adminId'),
+      ).as('admin'),
+    )
+    .where('id', '<', Number(cursor ?? Number.MAX_SAFE_INTEGER))
+    .orderBy('id', 'desc')
+    .limit(PAGE + 1)
+    .$narrowType<{ action: AdminAction }>()
+    .execute();
+  const items = rows.slice(0, PAGE).map((row) => ({ ...row, at: toClubIso(zone, row.createdAt) }));
+  return { items, next: rows.length > PAGE ? String(items.at(-1)?.id) : null };
+}

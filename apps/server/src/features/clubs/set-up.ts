@@ -1,0 +1,25 @@
+/** What takes a club from its first admin to members who play. */
+import { sql } from 'kysely';
+import { renderSVG } from 'uqr';
+import type { ClubScope } from '../../platform/database/scopes';
+import type { Services } from '../../platform/services';
+
+export const readProgress = ({ db }: ClubScope) =>
+  db
+    .selectFrom('club')
+    .select([
+      sql<boolean>`contact_email is not null`.as('hasContact'),
+      sql<boolean>`exists (select from court_coverage)`.as('hasBookings'),
+      sql<number>`(select count(*) from court)`.as('courts'),
+      sql<number>`(select count(*) from list_entry where active)`.as('listed'),
+      sql<number>`(select count(*) from active_member)`.as('registered'),
+    ])
+    .executeTakeFirstOrThrow();
+
+export const registerUrl = ({ settings }: Services) => `${settings.publicUrl}/register`;
+
+export function invitation(services: Services) {
+  const url = registerUrl(services);
+  // Scanners need a quiet border of four modules.
+  return { url, qrSvg: renderSVG(url, { ecc: 'M', border: 4 }) };
+}

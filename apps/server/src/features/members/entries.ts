@@ -1,0 +1,83 @@
+/** The member list as admins read it. */
+import type { Entry, EntrySearch } from '@clubmatch/contract/members';
+import { needsClaimCode } from '@clubmatch/domain/joining';
+import { toClubIso, wallTime } from '@clubmatch/domain/zone';
+import { type InferResult, sql } from 'kysely';
+import type { ClubScope } from '../../platform/database/scopes';
+import { canMail } from '../../platform/mail/mailer';
+import { notFound } from '../../platform/refusal';
+
+const PAGE = 50;
+
+const filters = {
+  all: sql<boolean>`true`,
+  registered: sql<boolean>`active and member.id is not null`,
+  unregistered: sql<boolean>`active and member.id is null`,
+  without_code: sql<boolean>`active and not claimed_with_code`,
+  admins: sql<boolean>`is_admin`,
+  inactive: sql<boolean>`not active`,
+};
+
+const selectEntries = ({ db }: ClubScope) =>
+  db
+    .selectFrom('listEntry as entry')
+    .leftJoin('member', (join) =>
+      join.onRef('member.federationNo', '=', 'entry.federationNo').on('endedAt', 'is', null),
+    )
+    .select([
+      'entry.federationNo',
+      'fullName',
+      'email',
+      'birthDate',
+      'active',
+      'isAdmin',
+      'released',
+    ])
+    .select(['member.id', 'displayName', 'photoId', 'member.createdAt', 'claimedWithCode']);
+
+type Row = InferResult<ReturnType<typeof selectEntries>>[number];
+
+function toEntry({ zone, now, services }: ClubScope, row: Row): Entry {
+  const { id, displayName: name, photoId, createdAt, claimedWithCode, ...entry } = row;
+  const claim =
+    id && createdAt
+      ? {
+          person: { id, name, photoId },
+          at: toClubIso(zone, createdAt),
+          withCode: claimedWithCode === true,
+        }
+      : null;
+  const needsCode = needsClaimCode(entry, wallTime(zone, now).date, canMail(services));
+  return { ...entry, needsCode, claim };
+}
+
+export async function readEntry(scope: ClubScope, federationNo: string): Promise<Entry> {
+  const row = await selectEntries(scope)
+    .where('entry.federationNo', '=', federationNo)
+    .executeTakeFirstOrThrow(notFound);
+  return toEntry(scope, row);
+}
+
+/** Every word of the search is part of the number, the listed name, the address or the name in the app. */
+export async function searchEntries(
+  scope: ClubScope,
+  { search, filter = 'all', cursor }: EntrySearch,
+) {
+  let query = selectEntries(scope).where(filters[filter]);
+  if (search) {
+    query = query.where(sql<boolean>`0 < all (
+      select strpos(concat_ws(' ', entry.federation_no, search_name, email, searchable(display_name)), word)
+      from unnest(regexp_split_to_array(searchable(${search}), '[\\s,]+')) word)`);
+  }
+  if (cursor) {
+    query = query.where(sql<boolean>`(search_name, entry.federation_no) >
+      ((select search_name from list_entry where federation_no = ${cursor}), ${cursor})`);
+  }
+  const rows = await query
+    .orderBy('searchName')
+    .orderBy('entry.federationNo')
+    .limit(PAGE + 1)
+    .execute();
+  const items = rows.slice(0, PAGE).map((row) => toEntry(scope, row));
+  return { items, next: (rows.length > PAGE && items.at(-1)?.federationNo) || null };
+}

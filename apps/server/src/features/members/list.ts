@@ -1,0 +1,124 @@
+/** Changes to a club's member list. */
+import type { EntryForm } from '@clubmatch/contract/members';
+import { wallTime } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import type { ClubScope } from '../../platform/database/scopes';
+import { announce } from '../../platform/live/announce';
+import { Refusal, notFound, refuseOn } from '../../platform/refusal';
+import { logAdminAction } from '../clubs/admin-log';
+import { readEntry } from './entries';
+
+type Named = Pick<EntryForm, 'federationNo' | 'fullName'>;
+
+/** An entry in the log of admin actions. */
+export const nameAndNumber = ({ fullName, federationNo }: Named) => `${fullName} (${federationNo})`;
+
+/** Refuses a change that leaves nobody who can run the club. An admin who has yet to register cannot. */
+async function keepingAnAdmin<T>({ db }: ClubScope, change: () => Promise<T>): Promise<T> {
+  const anAdmin = db.selectFrom('activeMember').select('id').where('isAdmin', '=', true).limit(1);
+  const hadOne = await anAdmin.executeTakeFirst();
+  const result = await change();
+  if (hadOne && !(await anAdmin.executeTakeFirst())) throw new Refusal('last_admin');
+  return result;
+}
+
+/**
+ * Adds and changes any number of entries. An inactive one is no admin any more. Answers with the
+ * members who became inactive, whose departure the caller settles.
+ */
+export function saveEntries(
+  scope: ClubScope,
+  entries: (EntryForm & { active: boolean })[],
+): Promise<string[]> {
+  return keepingAnAdmin(scope, async () => {
+    // The last select sees the list as it was before the insert.
+    const { rows } = await sql<{ id: string }>`
+      with saved as (
+        insert into list_entry (federation_no, full_name, email, birth_date, active)
+        select * from json_to_recordset(${JSON.stringify(entries)})
+          as entry ("federationNo" text, "fullName" text, email text, "birthDate" date, active boolean)
+        on conflict (club_id, federation_no) do update set
+          full_name = excluded.full_name, email = excluded.email, birth_date = excluded.birth_date,
+          active = excluded.active, is_admin = list_entry.is_admin and excluded.active
+        returning federation_no, active
+      )
+      select member.id
+      from saved join list_entry before using (federation_no) join member using (federation_no)
+      where before.active and not saved.active and member.ended_at is null`.execute(scope.db);
+    return rows.map(({ id }) => id);
+  });
+}
+
+function detailsOf({ zone, now }: ClubScope, { fullName, email, birthDate }: EntryForm) {
+  if (birthDate && birthDate > wallTime(zone, now).date) throw new Refusal('born_in_future');
+  return { fullName, email, birthDate };
+}
+
+export async function addEntry(scope: ClubScope, form: EntryForm): Promise<void> {
+  await scope.db
+    .insertInto('listEntry')
+    .values({ federationNo: form.federationNo, ...detailsOf(scope, form) })
+    .execute()
+    .catch(refuseOn({ list_entry_pkey: 'number_listed' }));
+  await logAdminAction(scope, 'member_added', nameAndNumber(form));
+}
+
+export async function editEntry(scope: ClubScope, form: EntryForm): Promise<void> {
+  await scope.db
+    .updateTable('listEntry')
+    .set(detailsOf(scope, form))
+    .where('federationNo', '=', form.federationNo)
+    .returning('federationNo')
+    .executeTakeFirstOrThrow(notFound);
+  await logAdminAction(scope, 'member_edited', nameAndNumber(form));
+}
+
+export async function removeEntry(scope: ClubScope, federationNo: string): Promise<void> {
+  const entry = await scope.db
+    .deleteFrom('listEntry')
+    .where('federationNo', '=', federationNo)
+    .returning(['federationNo', 'fullName'])
+    .executeTakeFirstOrThrow(notFound)
+    .catch(refuseOn({ claimed_entry: 'entry_has_history' }));
+  await logAdminAction(scope, 'member_removed', nameAndNumber(entry));
+}
+
+export async function setAdmin(
+  scope: ClubScope,
+  federationNo: string,
+  isAdmin: boolean,
+): Promise<void> {
+  const entry = await readEntry(scope, federationNo);
+  if (entry.isAdmin === isAdmin) return;
+  if (!entry.active) throw new Refusal('entry_inactive');
+  await keepingAnAdmin(scope, () =>
+    scope.db
+      .updateTable('listEntry')
+      .set({ isAdmin })
+      .where('federationNo', '=', federationNo)
+      .execute(),
+  );
+  if (entry.claim) await announce(scope, ['members'], [entry.claim.person.id]);
+  await logAdminAction(scope, isAdmin ? 'admin_appointed' : 'admin_removed', nameAndNumber(entry));
+}
+
+/** Makes a former member of whoever claimed a number. Their account is not the club's, and stays. */
+export function releaseClaim(scope: ClubScope, memberId: string): Promise<Named> {
+  const { db, now } = scope;
+  return keepingAnAdmin(scope, async () => {
+    const { federationNo } = await db
+      .updateTable('member')
+      .set({ endedAt: now, displayName: null, photoId: null })
+      .where('id', '=', memberId)
+      .where('endedAt', 'is', null)
+      .returning('federationNo')
+      .executeTakeFirstOrThrow(notFound);
+    await db.deleteFrom('photo').where('memberId', '=', memberId).execute();
+    return db
+      .updateTable('listEntry')
+      .set({ released: true, isAdmin: false })
+      .where('federationNo', '=', federationNo)
+      .returning(['federationNo', 'fullName'])
+      .executeTakeFirstOrThrow();
+  });
+}

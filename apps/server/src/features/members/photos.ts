@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { PHOTO } from '@clubmatch/domain/joining';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { Refusal, notFound } from '../../platform/refusal';
+import { announceProfile } from './profile';
+
+/** A small, upright, square JPEG. Encoding it anew leaves the place and all other metadata behind. */
+export async function shrinkPhoto(upload: Buffer): Promise<Buffer> {
+  // On first use, since it is large and most processes never see a photo.
+  const { default: sharp } = await import('sharp');
+  // An SVG is a program for a renderer, and the other formats are more code than a photo needs.
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({
+    operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
+  });
+  try {
+    return await sharp(upload, { limitInputPixels: PHOTO.maxPixels, autoOrient: true })
+      .resize(PHOTO.side, PHOTO.side)
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer();
+  } catch {
+    throw new Refusal('photo_unreadable');
+  }
+}
+
+/** Replaces the member's photo. Without a new one, they have none. */
+export async function savePhoto(scope: MemberScope, jpeg: Buffer | null): Promise<void> {
+  const { db, memberId } = scope;
+  const id = randomUUID();
+  await db.deleteFrom('photo').where('memberId', '=', memberId).execute();
+  if (jpeg) await db.insertInto('photo').values({ id, memberId, jpeg }).execute();
+  await db
+    .updateTable('member')
+    .set({ photoId: jpeg && id })
+    .where('id', '=', memberId)
+    .execute();
+  await announceProfile(scope);
+}
+
+export async function readPhoto({ db }: ClubScope, id: string): Promise<Buffer> {
+  const photo = await db
+    .selectFrom('photo')
+    .select('jpeg')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return photo.jpeg;
+}

@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export type Mailbox = Awaited<ReturnType<typeof openMailbox>>;
+
+/** A real SMTP server on loopback that keeps what it is sent. */
+export async function openMailbox() {
+  const received: { to: string; subject: string; text: string }[] = [];
+  const mailbox = { refusing: false };
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onMailFrom: (_from, _session, done) => done(mailbox.refusing ? new Error('Not now') : null),
+    onData(stream, { envelope }, done) {
+      simpleParser(stream).then(({ subject = '', text = '' }) => {
+        for (const { address } of envelope.rcptTo) received.push({ to: address, subject, text });
+        done();
+      }, done);
+    },
+  });
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  return Object.assign(mailbox, {
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    /** What has arrived since the last time. */
+    take: () => received.splice(0),
+    close: () => new Promise<void>((closed) => server.close(closed)),
+  });
+}

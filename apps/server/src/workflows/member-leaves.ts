@@ -1,0 +1,35 @@
+/** Every way of leaving a club settles what the member still had coming. */
+import { logAdminAction } from '../features/clubs/admin-log';
+import { readEntry } from '../features/members/entries';
+import { nameAndNumber, releaseClaim, saveEntries } from '../features/members/list';
+import { SHOWS_PEOPLE } from '../features/members/profile';
+import type { ClubScope } from '../platform/database/scopes';
+import { forMember } from '../platform/http/implement';
+import { announce } from '../platform/live/announce';
+
+/** For members who were just deactivated, or whose membership has ended. Their history stays. */
+export async function settleDeparture(scope: ClubScope, memberIds: string[]): Promise<void> {
+  if (memberIds.length === 0) return;
+  await announce(scope, SHOWS_PEOPLE);
+}
+
+export const memberLeavesRoutes = {
+  setActive: forMember.members.setActive.handler(async ({ context: { scope }, input }) => {
+    const { federationNo, active } = input;
+    const entry = await readEntry(scope, federationNo);
+    if (entry.active === active) return;
+    await settleDeparture(scope, await saveEntries(scope, [{ ...entry, active }]));
+    if (active) await announce(scope, SHOWS_PEOPLE);
+    await logAdminAction(
+      scope,
+      active ? 'member_reactivated' : 'member_deactivated',
+      nameAndNumber(entry),
+    );
+  }),
+
+  release: forMember.members.release.handler(async ({ context: { scope }, input }) => {
+    const entry = await releaseClaim(scope, input.id);
+    await settleDeparture(scope, [input.id]);
+    await logAdminAction(scope, 'number_released', nameAndNumber(entry));
+  }),
+};
