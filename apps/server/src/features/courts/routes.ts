@@ -1,4 +1,7 @@
+import { clockTime } from '@clubmatch/domain/dates';
+import { wallTime } from '@clubmatch/domain/zone';
 import { forMember } from '../../platform/http/implement';
+import { logAdminAction } from '../clubs/admin-log';
 import { vouchForBookings } from './bookings';
 import { listCourts, removeCourt, saveCourt } from './courts';
 import { readCourtDay } from './day';
@@ -11,23 +14,29 @@ export const courtsRoutes = {
 
   save: route.save.handler(async ({ context: { scope }, input }) => {
     await saveCourt(scope, input.id, input);
+    await logAdminAction(scope, 'court_saved', input.name);
   }),
 
   remove: route.remove.handler(async ({ context: { scope }, input }) => {
-    await removeCourt(scope, input.id);
+    await logAdminAction(scope, 'court_removed', await removeCourt(scope, input.id));
   }),
 
   day: route.day.handler(({ context, input }) => readCourtDay(context.scope, input.date)),
 
   book: route.book.handler(async ({ context: { scope }, input }) => {
-    await enterBooking(scope, input.id, input);
+    if (await enterBooking(scope, input.id, input)) {
+      await logAdminAction(scope, 'booking_added', `${input.date} ${input.from}`);
+    }
   }),
 
   unbook: route.unbook.handler(async ({ context: { scope }, input }) => {
-    await removeBooking(scope, input.id, input.laterWeeksToo ?? false);
+    const start = await removeBooking(scope, input.id, input.laterWeeksToo ?? false);
+    const { date, minutes } = wallTime(scope.zone, start);
+    await logAdminAction(scope, 'booking_removed', `${date} ${clockTime(minutes)}`);
   }),
 
   vouch: route.vouch.handler(async ({ context: { scope } }) => {
     await vouchForBookings(scope);
+    await logAdminAction(scope, 'bookings_vouched');
   }),
 };

@@ -67,7 +67,7 @@ test('the absent are deactivated only on request: never an admin, or somebody on
   await imports.importMembers(
     upload(`number,name,active\n${gone.federationNo},Gone,\n${admin.federationNo},Marijke,no`),
   );
-  await Promise.all([admin, gone].map(({ api }) => api.members.me()));
+  expect(await admin.api.members.list({ filter: 'inactive' })).toMatchObject({ items: [] });
 });
 
 test('a file with an open question imports nothing until it is answered', async () => {

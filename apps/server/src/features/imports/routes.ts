@@ -1,4 +1,5 @@
 import { forMember, forSlowWork } from '../../platform/http/implement';
+import { logAdminAction } from '../clubs/admin-log';
 import { importBookings, planBookingImport } from './booking-import';
 import { rememberMapping } from './court-names';
 import { describeFeed, removeFeed, setFeedAddress } from './feed';
@@ -30,6 +31,7 @@ export const importsRoutes = {
     const reading = await readBookingUpload(caller, input);
     return transact('write', async (scope) => {
       const report = await importBookings(scope, reading, input);
+      await logAdminAction(scope, 'bookings_imported', String(report.bookings.count));
       return report;
     });
   }),
@@ -39,6 +41,7 @@ export const importsRoutes = {
   setFeed: slow.setFeed.handler(async ({ context: { caller, transact }, input }) => {
     await transact('write', async (scope) => {
       await setFeedAddress(scope, input.url);
+      await logAdminAction(scope, 'feed_set');
     });
     await syncFeed(caller.services, caller.clubId);
     return transact('read', describeFeed);
@@ -52,5 +55,6 @@ export const importsRoutes = {
 
   removeFeed: forMember.imports.removeFeed.handler(async ({ context: { scope } }) => {
     await removeFeed(scope);
+    await logAdminAction(scope, 'feed_removed');
   }),
 };
