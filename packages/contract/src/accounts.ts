@@ -25,12 +25,14 @@ const Password = type.string.atMostLength(PASSWORD_LENGTH.max);
 const NewPassword = Password.atLeastLength(PASSWORD_LENGTH.min);
 
 export const SignInForm = type({ email: Email, password: Password.atLeastLength(1) });
-export const RegisterForm = type({
+const NewAccount = type({
   email: Email,
   password: NewPassword,
   federationNo: FederationNo,
 });
-export const ClaimCodeForm = type({ code: text(40) });
+const MAX_CODE_LENGTH = 40;
+/** The code stays empty until the server asks for one. */
+export const RegisterForm = NewAccount.merge({ code: text(MAX_CODE_LENGTH, 0) });
 export const ForgotPasswordForm = type({ email: Email });
 export const NewPasswordForm = type({ password: NewPassword });
 
@@ -38,8 +40,8 @@ export const NewPasswordForm = type({ password: NewPassword });
 const Claim = type({ federationNo: FederationNo, 'clubId?': Id });
 export type Claim = typeof Claim.infer;
 
-const Registration = RegisterForm.merge(Claim).merge({
-  'code?': text(40),
+const Registration = NewAccount.merge(Claim).merge({
+  'code?': text(MAX_CODE_LENGTH, 0),
   language: Language,
   device: Device,
 });

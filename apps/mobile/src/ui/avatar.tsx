@@ -1,5 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { serverUrl } from '@/client/server-address';
+import { usePhoto } from '@/client/photos';
 import { Text } from './text';
 import { pastels } from './theme';
 
@@ -20,6 +20,7 @@ type Props = { person: { name: string | null; photoId?: string | null }; size?: 
 /** The initials stay under the photo, so they show while it loads and when there is no network. */
 export function Avatar({ person, size = 44 }: Props) {
   const name = person.name?.trim() || '?';
+  const uri = usePhoto(person.photoId);
   const circle = { width: size, height: size, borderRadius: size / 2 };
   return (
     <View aria-hidden style={[styles.avatar, circle, { backgroundColor: fillFor(name) }]}>
@@ -31,12 +32,7 @@ export function Avatar({ person, size = 44 }: Props) {
       >
         {initials(name)}
       </Text>
-      {person.photoId ? (
-        <Image
-          source={{ uri: serverUrl(`/api/photos/${person.photoId}`) }}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

@@ -1,5 +1,1 @@
-import { Screen } from '@/ui/screen';
-
-export default function Route() {
-  return <Screen tab title="setup" />;
-}
+export { SetupScreen as default } from '@/features/members/setup-screen';

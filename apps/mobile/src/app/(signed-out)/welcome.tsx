@@ -1,5 +1,1 @@
-import { Screen } from '@/ui/screen';
-
-export default function Route() {
-  return <Screen tab title="welcome" />;
-}
+export { WelcomeScreen as default } from '@/features/accounts/welcome-screen';

@@ -1,5 +1,1 @@
-import { Screen } from '@/ui/screen';
-
-export default function Route() {
-  return <Screen tab title="profile" />;
-}
+export { ProfileScreen as default } from '@/features/members/profile-screen';

@@ -1,5 +1,1 @@
-import { Screen } from '@/ui/screen';
-
-export default function Route() {
-  return <Screen tab title="index" />;
-}
+export { AdminScreen as default } from '@/features/admin/admin-screen';

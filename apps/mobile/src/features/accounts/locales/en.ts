@@ -1,4 +1,60 @@
 export const en = {
+  email: 'E-mail address',
+  password: 'Password',
+  passwordHint: 'At least {{limit}} characters',
+  unreachable: "Can't reach sign-in, try again",
+  welcome: {
+    promise: 'Find your next game at your own club',
+    explanation:
+      'A clubmate of your level who is free when you are, with a free court. For tennis, padel and pickleball.',
+  },
+  demo: {
+    title: 'Try the demo club {{club}}',
+    signInAs: 'Tap a name to sign in',
+    admin: '{{name}} (admin)',
+    registerWith: 'Or register with a free number',
+  },
+  signIn: {
+    title: 'Sign in',
+  },
+  register: {
+    title: 'Register',
+    intro: "Clubmatch is for members. Your federation number finds you on your club's list.",
+    numberHint: 'The 8 digits on your membership card',
+    submit: 'Create account',
+    haveAccount: 'I already have an account',
+    club: 'Club',
+    severalClubs: 'You are a member of more than one club. Which one do you want to use?',
+    notFoundHint:
+      'Check the number, or ask your club to add you to its list. Your club may also not have joined yet.',
+    registeredHint:
+      "Was that you? Then sign in. If it wasn't, ask an admin of {{club}} to release your number.",
+  },
+  code: {
+    label: 'Claim code',
+    byHand: 'This number needs a claim code. An admin of your club can give you one.',
+    byMail:
+      'We have e-mailed a claim code to the address that your club has for you. An admin of your club can also give you one.',
+    again: 'Send a new code',
+    sent: 'A new code is on its way',
+  },
+  forgot: {
+    title: 'Forgot your password?',
+    intro: 'We will e-mail you a link with which to choose a new one.',
+    send: 'Send the link',
+    sent: 'Check your e-mail',
+    sentHint: 'If {{email}} has an account, a link is on its way. Look in your spam folder too.',
+    noMail: 'This server cannot send e-mail',
+    noMailHint: 'Ask your club. Whoever runs Clubmatch for it can give you a reset link.',
+    back: 'Back to sign in',
+  },
+  reset: {
+    title: 'New password',
+    intro: 'Saving it signs you out on your other devices.',
+    save: 'Save and sign in',
+    done: 'Your password has been changed',
+    again: 'Ask for a new link',
+  },
   refusals: {
     wrong_credentials: 'Wrong e-mail address or password',
     number_not_found: 'Number not found at an affiliated club',

@@ -1,4 +1,41 @@
 export const en = {
+  name: 'Club name',
+  city: 'City',
+  copied: 'Copied',
+  notCopied: 'Copying failed. Select the text instead.',
+  interest: {
+    title: "My club isn't listed",
+    intro: 'Tell us which club you play at, and we will see whether it can join.',
+    email: 'Your e-mail address',
+    send: 'Send',
+    thanks: 'Thank you!',
+    thanksHint: 'We have noted {{club}}, and that we can reach you at {{email}}.',
+  },
+  invite: {
+    title: 'Invite members',
+    online: 'For the newsletter or group chat',
+    message:
+      '{{club}} is on Clubmatch! Find a clubmate of your level who is free when you are. Register with your federation number: {{url}}',
+    copy: 'Copy invitation',
+    clubhouse: 'For the clubhouse',
+    qr: 'QR code of the link to register',
+    saveQr: 'Save QR code',
+    notSaved: 'The QR code could not be saved',
+  },
+  settings: {
+    title: 'Club settings',
+    contact: 'Contact address',
+    contactHint:
+      'An e-mail address. Members see it, and so does anyone whose number is already registered.',
+    booking: 'Booking link',
+    bookingHint: 'Where members reserve a court',
+    zone: 'Time zone',
+    zoneHint: 'Every time in the app is on this clock',
+    zoneSearch: 'Search a large city',
+    noZone: 'No zone found. Try your capital, by its English name.',
+    appoint: 'Appoint an admin',
+    appointHint: 'Choose a member from the list',
+  },
   refusals: {
     unknown_time_zone: 'Choose a time zone from the list',
   },

@@ -1,0 +1,1 @@
+export { InterestScreen as default } from '@/features/clubs/interest-screen';

@@ -1,0 +1,44 @@
+import { DEMO_PATH, type DemoGuide } from '@clubmatch/contract/demo';
+import useSWR from 'swr';
+import { useAction } from '@/client/action';
+import { call } from '@/client/api';
+import { isUnreachable } from '@/client/failure';
+import { useQuery } from '@/client/query';
+import { serverUrl } from '@/client/server-address';
+import { session } from '@/client/session';
+import { startSession } from '@/client/sign-in';
+import { i18n, setLanguage } from '@/i18n/language';
+import { device } from '@/platform/device';
+
+export const useMailClaimCode = () => useAction('accounts.mailClaimCode');
+export const useResetOptions = () => useQuery('accounts.resetOptions');
+export const useRequestReset = () => useAction('accounts.requestReset');
+
+async function fetchGuide(path: string) {
+  const response = await fetch(serverUrl(path));
+  return response.ok ? ((await response.json()) as DemoGuide) : null;
+}
+
+/** Nothing on a real server. */
+export const useDemoGuide = () => useSWR(DEMO_PATH, fetchGuide, { revalidateOnFocus: false }).data;
+
+type Credentials = { email: string; password: string };
+
+export async function signIn(credentials: Credentials) {
+  await startSession(await call('accounts.signIn', { ...credentials, device }));
+}
+
+/** A member gets the language that they chose, whatever this device speaks. */
+export async function signInAsMyself(credentials: Credentials) {
+  await signIn(credentials);
+  const current = session.get();
+  if (current.status === 'signedIn') await setLanguage(current.me.language);
+}
+
+type Form = { setError: (name: 'root', error: { message: string }) => void };
+
+/** For `.catch`. Signing in is tried even when the app thinks it is offline, and has its own words for that. */
+export const showUnreachable = (form: Form) => (error: unknown) => {
+  if (!isUnreachable(error)) throw error;
+  form.setError('root', { message: i18n.t('accounts.unreachable') });
+};

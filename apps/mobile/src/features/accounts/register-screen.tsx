@@ -1,0 +1,140 @@
+import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { match } from 'ts-pattern';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { ChipChoice } from '@/ui/chip';
+import { FormFailure, FormText } from '@/ui/form';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { writeTo } from '../clubs/write-to';
+import { useRegistration } from './registration';
+import { typedEmail } from './typed-email';
+
+type Registration = ReturnType<typeof useRegistration>;
+
+export function RegisterScreen() {
+  const { t } = useTranslation();
+  const { number = '' } = useLocalSearchParams<{ number?: string }>();
+  const registration = useRegistration(number);
+  const { form, clubs, clubId, chooseClub, submit } = registration;
+  const toSignIn = () => {
+    typedEmail.set(form.getValues('email'));
+    router.push('/sign-in');
+  };
+
+  return (
+    <Screen
+      title={t('accounts.register.title')}
+      back="/welcome"
+      footer={
+        <>
+          <FormFailure form={form} />
+          <Button
+            label={t('accounts.register.submit')}
+            busy={form.busy}
+            disabled={clubs && !clubId}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Text color="muted">{t('accounts.register.intro')}</Text>
+      <FormText
+        form={form}
+        name="federationNo"
+        kind="digits"
+        autoComplete="off"
+        label={t('members.federationNo')}
+        hint={t('accounts.register.numberHint')}
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      {clubs && (
+        <Card>
+          <Text role="status">{t('accounts.register.severalClubs')}</Text>
+          <ChipChoice
+            label={t('accounts.register.club')}
+            options={clubs.map(({ id, name, city }) => ({ value: id, label: `${name}, ${city}` }))}
+            value={clubId}
+            onChange={chooseClub}
+          />
+        </Card>
+      )}
+      <NextStep {...registration} />
+      <FormText
+        form={form}
+        name="email"
+        kind="email"
+        label={t('accounts.email')}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormText
+        form={form}
+        name="password"
+        kind="newPassword"
+        label={t('accounts.password')}
+        hint={t('accounts.passwordHint', { limit: PASSWORD_LENGTH.min })}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <Button variant="plain" label={t('accounts.register.haveAccount')} onPress={toSignIn} />
+    </Screen>
+  );
+}
+
+/** What the member can do about the server's answer on their number. */
+function NextStep({ form, verdict, mailAgain, submit }: Registration) {
+  const { t } = useTranslation();
+  return match(verdict)
+    .with({ status: 'not_found' }, () => (
+      <Card>
+        <Text>{t('accounts.register.notFoundHint')}</Text>
+        <Button
+          role="link"
+          variant="secondary"
+          label={t('clubs.interest.title')}
+          onPress={() => router.push('/interest')}
+        />
+      </Card>
+    ))
+    .with({ status: 'registered' }, ({ clubName, contactEmail }) => (
+      <Card>
+        <Text>{t('accounts.register.registeredHint', { club: clubName })}</Text>
+        {contactEmail ? (
+          <Button
+            role="link"
+            variant="secondary"
+            label={contactEmail}
+            onPress={() => writeTo(contactEmail)}
+          />
+        ) : null}
+      </Card>
+    ))
+    .with({ status: 'needs_code' }, ({ byMail }) => (
+      <Card>
+        <Text role="status">{t(byMail ? 'accounts.code.byMail' : 'accounts.code.byHand')}</Text>
+        <FormText
+          form={form}
+          name="code"
+          label={t('accounts.code.label')}
+          autoFocus
+          autoCapitalize="characters"
+          autoComplete="one-time-code"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+        {byMail && (
+          <Button
+            variant="plain"
+            label={t('accounts.code.again')}
+            onPress={() => mailAgain(() => toast(t('accounts.code.sent')))}
+          />
+        )}
+      </Card>
+    ))
+    .otherwise(() => null);
+}

@@ -1,0 +1,51 @@
+import { SignInForm } from '@clubmatch/contract/accounts';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/button';
+import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
+import { Screen } from '@/ui/screen';
+import { showUnreachable, signInAsMyself } from './queries';
+import { typedEmail } from './typed-email';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const form = useSchemaForm(SignInForm, { email: typedEmail.get(), password: '' });
+  const submit = form.submit((values) => signInAsMyself(values).catch(showUnreachable(form)), {
+    wrong_credentials: 'password',
+  });
+  const forgot = () => {
+    typedEmail.set(form.getValues('email'));
+    router.push('/forgot-password');
+  };
+
+  return (
+    <Screen
+      title={t('accounts.signIn.title')}
+      back="/welcome"
+      footer={
+        <>
+          <FormFailure form={form} />
+          <Button label={t('accounts.signIn.title')} busy={form.busy} onPress={submit} />
+        </>
+      }
+    >
+      <FormText
+        form={form}
+        name="email"
+        kind="email"
+        label={t('accounts.email')}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormText
+        form={form}
+        name="password"
+        kind="password"
+        label={t('accounts.password')}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <Button variant="plain" label={t('accounts.forgot.title')} onPress={forgot} />
+    </Screen>
+  );
+}

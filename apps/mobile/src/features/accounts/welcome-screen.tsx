@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@/client/session';
+import { setLanguage } from '@/i18n/language';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { LanguageChoice } from '../members/language-choice';
+import { DemoCard } from './demo-card';
+import { Hero } from './hero';
+import { useDemoGuide } from './queries';
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const session = useSession();
+  const guide = useDemoGuide();
+  const reason = session.status === 'signedOut' ? session.reason : undefined;
+
+  return (
+    <Screen
+      title="Clubmatch"
+      back={false}
+      action={<LanguageChoice onChange={setLanguage} />}
+      footer={
+        <>
+          <Row>
+            <Button
+              grow
+              variant="secondary"
+              label={t('accounts.signIn.title')}
+              onPress={() => router.push('/sign-in')}
+            />
+            <Button
+              grow
+              label={t('accounts.register.title')}
+              onPress={() => router.push('/register')}
+            />
+          </Row>
+          <Button
+            variant="plain"
+            label={t('clubs.interest.title')}
+            onPress={() => router.push('/interest')}
+          />
+        </>
+      }
+    >
+      {reason && reason !== 'left' ? <Banner message={t(`refusals.${reason}`)} /> : null}
+      <Hero />
+      {guide ? <DemoCard guide={guide} /> : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useTranslation } from 'react-i18next';
+import type { Output } from '@/client/routes';
+import { capitalize, useFormat } from '@/i18n/format';
+import { Column } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { Table } from '@/ui/table';
+import { Text } from '@/ui/text';
+import { useAdminLog } from './queries';
+
+type Line = Output<'clubs.log'>['items'][number];
+
+export function LogScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = useAdminLog();
+  const when = ({ at }: Line) => capitalize(`${format.relativeDay(at)} ${format.time(at)}`);
+  const who = ({ admin }: Line) => (admin ? format.name(admin) : t('admin.log.operator'));
+  const what = ({ action }: Line) => t(`admin.actions.${action}`);
+
+  return (
+    <Screen wide scroll={false} title={t('admin.pages.log')} back="/admin">
+      <Table
+        query={query}
+        items={query.items}
+        keyOf={({ id }) => String(id)}
+        columns={[
+          { title: t('admin.log.when'), flex: 2, cell: when },
+          { title: t('admin.log.who'), flex: 2, cell: who },
+          { title: t('admin.log.what'), flex: 3, cell: what },
+          { title: t('admin.log.details'), flex: 4, cell: ({ details }) => details },
+        ]}
+        renderCompact={(line) => (
+          <Column gap="none">
+            <Text variant="label">{what(line)}</Text>
+            {line.details ? <Text>{line.details}</Text> : null}
+            <Text variant="caption">{`${when(line)} · ${who(line)}`}</Text>
+          </Column>
+        )}
+        empty={
+          <EmptyState
+            icon={ScrollText}
+            title={t('admin.log.empty')}
+            message={t('admin.log.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { usePagedQuery, useQuery } from '@/client/query';
+
+export const useProgress = () => useQuery('clubs.progress');
+export const useAdminLog = () => usePagedQuery('clubs.log', {});

@@ -1,0 +1,69 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { useMe } from '@/client/session';
+import { saveFile } from '@/platform/files';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { copy } from './copy';
+import { useInvitation } from './queries';
+
+const QR_SIZE = 220;
+
+export function InviteScreen() {
+  const { t } = useTranslation();
+  const { club } = useMe();
+  const query = useInvitation();
+  const message = (url: string) => t('clubs.invite.message', { club: club.name, url });
+  const saveQr = (text: string) =>
+    saveFile({ name: 'clubmatch-qr.svg', mimeType: 'image/svg+xml', text }).catch(() =>
+      toast(t('clubs.invite.notSaved'), 'danger'),
+    );
+
+  return (
+    <Screen title={t('clubs.invite.title')} back="/admin">
+      <Loaded query={query}>
+        {({ url, qrSvg }) => (
+          <>
+            <Section title={t('clubs.invite.online')}>
+              <Card gap="md">
+                <Text selectable>{message(url)}</Text>
+                <Button
+                  icon={Copy}
+                  label={t('clubs.invite.copy')}
+                  onPress={() => copy(message(url))}
+                />
+              </Card>
+            </Section>
+            <Section title={t('clubs.invite.clubhouse')}>
+              <Card gap="md">
+                <Column gap="xs" align="center">
+                  <View accessible role="img" aria-label={t('clubs.invite.qr')}>
+                    <SvgXml xml={qrSvg} width={QR_SIZE} height={QR_SIZE} />
+                  </View>
+                  <Text selectable variant="caption" center>
+                    {url}
+                  </Text>
+                </Column>
+                <Button
+                  variant="secondary"
+                  icon={Download}
+                  label={t('clubs.invite.saveQr')}
+                  onPress={() => saveQr(qrSvg)}
+                />
+              </Card>
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import { ClubForm } from '@clubmatch/contract/clubs';
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import type { Output } from '@/client/routes';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { RowGroup } from '@/ui/card';
+import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { useLeaveGuard } from '@/ui/leave-guard';
+import { ListRow } from '@/ui/list-row';
+import { OfflineNote } from '@/ui/offline-banner';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Loaded } from '@/ui/states';
+import { toast } from '@/ui/toast';
+import { openEntry, personOf } from '../members/entry';
+import { useEntries } from '../members/queries';
+import { useSaveSettings, useSettings } from './queries';
+import { ZoneField } from './zone-field';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const query = useSettings();
+  if (query.data) return <SettingsForm settings={query.data} />;
+  return (
+    <Screen title={t('clubs.settings.title')} back="/admin">
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function SettingsForm({
+  settings: { zones, ...settings },
+}: {
+  settings: Output<'clubs.settings'>;
+}) {
+  const { t } = useTranslation();
+  const save = useSaveSettings();
+  const form = useSchemaForm(ClubForm, {
+    ...settings,
+    contactEmail: settings.contactEmail ?? '',
+    bookingUrl: settings.bookingUrl ?? '',
+  });
+  useLeaveGuard(form.formState.isDirty);
+  const submit = form.submit(
+    async () => {
+      const typed = form.getValues();
+      await save.run(typed);
+      form.reset(typed, { keepValues: true });
+      toast(t('app.saved'));
+    },
+    { unknown_time_zone: 'zone' },
+  );
+
+  return (
+    <Screen
+      title={t('clubs.settings.title')}
+      back="/admin"
+      footer={
+        <>
+          <FormFailure form={form} />
+          <OfflineNote action={save} />
+          <Button label={t('app.save')} busy={form.busy} disabled={save.blocked} onPress={submit} />
+        </>
+      }
+    >
+      <FormText form={form} name="name" label={t('clubs.name')} />
+      <FormText form={form} name="city" label={t('clubs.city')} />
+      <FormText
+        form={form}
+        name="contactEmail"
+        kind="email"
+        label={t('clubs.settings.contact')}
+        hint={t('clubs.settings.contactHint')}
+      />
+      <FormText
+        form={form}
+        name="bookingUrl"
+        kind="url"
+        label={t('clubs.settings.booking')}
+        hint={t('clubs.settings.bookingHint')}
+      />
+      <FormValue form={form} name="zone">
+        {(field) => <ZoneField {...field} zones={zones} />}
+      </FormValue>
+      <Admins />
+    </Screen>
+  );
+}
+
+function Admins() {
+  const { t } = useTranslation();
+  const query = useEntries({ filter: 'admins' });
+  return (
+    <Section title={t('members.filters.admins')}>
+      <Loaded query={query}>
+        {({ items }) => (
+          <RowGroup>
+            {items.map((entry) => (
+              <ListRow
+                key={entry.federationNo}
+                leading={<Avatar person={personOf(entry)} size={36} />}
+                title={entry.fullName}
+                subtitle={entry.claim ? undefined : t('members.standing.unregistered')}
+                onPress={() => openEntry(entry)}
+              />
+            ))}
+            <ListRow
+              icon={UserPlus}
+              title={t('clubs.settings.appoint')}
+              subtitle={t('clubs.settings.appointHint')}
+              onPress={() => router.push('/admin/members?filter=registered')}
+            />
+          </RowGroup>
+        )}
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Entry } from '@clubmatch/contract/members';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Unlink from 'lucide-react-native/icons/unlink';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
+import type { Glyph } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
+import { OfflineNote } from '@/ui/offline-banner';
+import { goBack } from '@/ui/screen';
+import { useRelease, useRemoveEntry, useSetActive, useSetAdmin } from './queries';
+
+type Act = 'appoint' | 'dismiss' | 'reactivate' | 'deactivate' | 'release' | 'remove';
+const DANGEROUS: Act[] = ['deactivate', 'release', 'remove'];
+
+/** What an admin can do to an entry as it stands. Each says what follows, and asks first. */
+export function EntryActions({ entry }: { entry: Entry }) {
+  const { t } = useTranslation();
+  const { federationNo, fullName: name, active, isAdmin, claim } = entry;
+  const setAdmin = useSetAdmin();
+  const setActive = useSetActive();
+  const release = useRelease();
+  const remove = useRemoveEntry();
+  const disabled = [setAdmin, setActive, release, remove].some(
+    ({ busy, blocked }) => busy || blocked,
+  );
+
+  function row(act: Act, icon: Glyph, carryOut: () => Promise<unknown>) {
+    const label = t(`members.acts.${act}.label`);
+    const danger = DANGEROUS.includes(act);
+    const question = {
+      title: t(`members.acts.${act}.question`, { name }),
+      message: t(`members.acts.${act}.effect`),
+      confirmLabel: label,
+      danger,
+    };
+    const ask = async () => (await confirm(question)) && carryOut();
+    return (
+      <ListRow
+        icon={icon}
+        title={label}
+        danger={danger}
+        trailing={null}
+        disabled={disabled}
+        onPress={ask}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {active &&
+          row(isAdmin ? 'dismiss' : 'appoint', isAdmin ? ShieldOff : ShieldCheck, () =>
+            setAdmin.attempt({ federationNo, isAdmin: !isAdmin }),
+          )}
+        {row(active ? 'deactivate' : 'reactivate', active ? UserX : UserCheck, () =>
+          setActive.attempt({ federationNo, active: !active }),
+        )}
+        {claim
+          ? row('release', Unlink, () => release.attempt({ id: claim.person.id }))
+          : row('remove', Trash2, () =>
+              remove.attempt({ federationNo }, () => goBack('/admin/members')),
+            )}
+      </RowGroup>
+      <OfflineNote action={setActive} />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Entry } from '@clubmatch/contract/members';
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/format';
+import { Avatar } from '@/ui/avatar';
+import { Banner } from '@/ui/banner';
+import { Card, RowGroup } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { ClaimCodeCard } from './claim-code-card';
+import { EntryBadges, personOf } from './entry';
+import { EntryActions } from './entry-actions';
+import { EntrySheet } from './entry-sheet';
+import { useEntry } from './queries';
+
+export function EntryScreen() {
+  const { t } = useTranslation();
+  const { federationNo } = useLocalSearchParams<{ federationNo: string }>();
+  const query = useEntry(federationNo);
+  const [editing, setEditing] = useState(false);
+
+  return (
+    <Screen
+      title={t('members.entry.title')}
+      back="/admin/members"
+      action={
+        query.data && <Chip icon={Pencil} label={t('app.edit')} onPress={() => setEditing(true)} />
+      }
+      onRefresh={query.refresh}
+    >
+      <Loaded query={query}>
+        {(entry) => (
+          <>
+            <Card>
+              <Row gap="md">
+                <Avatar person={personOf(entry)} size={56} />
+                <Column gap="xs" grow>
+                  <Text variant="heading">{entry.fullName}</Text>
+                  <EntryBadges entry={entry} />
+                </Column>
+              </Row>
+            </Card>
+            {entry.claim?.withCode === false && <Banner message={t('members.entry.withoutCode')} />}
+            {entry.active && !entry.claim && <ClaimCodeCard entry={entry} />}
+            <Facts entry={entry} />
+            <EntryActions entry={entry} />
+            {editing && <EntrySheet entry={entry} onClose={() => setEditing(false)} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Facts({ entry: { federationNo, email, birthDate, claim } }: { entry: Entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fact = (label: string, value: string | null | undefined) =>
+    value ? (
+      <Column gap="none">
+        <Text variant="caption">{label}</Text>
+        <Text selectable>{value}</Text>
+      </Column>
+    ) : null;
+  return (
+    <RowGroup>
+      {fact(t('members.federationNo'), federationNo)}
+      {fact(t('accounts.email'), email)}
+      {fact(t('members.entry.birthDate'), birthDate && format.date(birthDate))}
+      {fact(t('members.entry.nameInApp'), claim?.person.name)}
+      {fact(t('members.entry.registeredOn'), claim && format.date(claim.at))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,94 @@
+import { EntryForm, type Entry } from '@clubmatch/contract/members';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/format';
+import { Button } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
+import { DateField } from '@/ui/date-fields';
+import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { OfflineNote } from '@/ui/offline-banner';
+import { Sheet } from '@/ui/sheet';
+import { toast } from '@/ui/toast';
+import { useSaveEntry } from './queries';
+
+/** Adds to the club's list or, given an entry, changes it. */
+export function EntrySheet({ entry, onClose }: { entry?: Entry; onClose: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const save = useSaveEntry(!entry);
+  const form = useSchemaForm(EntryForm, {
+    federationNo: entry?.federationNo ?? '',
+    fullName: entry?.fullName ?? '',
+    email: entry?.email ?? '',
+    birthDate: entry?.birthDate ?? '',
+  });
+  const { isDirty } = form.formState;
+  const submit = form.submit(
+    async ({ fullName }) => {
+      await save.run(form.getValues());
+      onClose();
+      toast(entry ? t('app.saved') : t('members.list.added', { name: fullName }));
+    },
+    { number_listed: 'federationNo', born_in_future: 'birthDate' },
+  );
+  async function close() {
+    const question = {
+      title: t('app.leaveTitle'),
+      confirmLabel: t('app.leave'),
+      cancelLabel: t('app.stay'),
+      danger: true,
+    };
+    if (!isDirty || (await confirm(question))) onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(entry ? 'members.entry.edit' : 'members.list.add')}
+      onClose={() => void close()}
+      footer={
+        <>
+          <FormFailure form={form} />
+          <OfflineNote action={save} />
+          <Button label={t('app.save')} busy={form.busy} disabled={save.blocked} onPress={submit} />
+        </>
+      }
+    >
+      {!entry && (
+        <FormText form={form} name="federationNo" kind="digits" label={t('members.federationNo')} />
+      )}
+      <FormText
+        form={form}
+        name="fullName"
+        label={t('members.entry.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <FormText
+        form={form}
+        name="email"
+        kind="email"
+        autoComplete="off"
+        label={t('accounts.email')}
+        hint={t('members.entry.emailHint')}
+      />
+      <FormValue form={form} name="birthDate">
+        {(field) => (
+          <>
+            <DateField
+              {...field}
+              label={t('members.entry.birthDate')}
+              hint={t('members.entry.birthDateHint')}
+              max={format.today()}
+            />
+            {field.value ? (
+              <Button
+                variant="plain"
+                label={t('members.entry.clearBirthDate')}
+                onPress={() => field.onChange('')}
+              />
+            ) : null}
+          </>
+        )}
+      </FormValue>
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Entry } from '@clubmatch/contract/members';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Badge, type Tone } from '@/ui/badge';
+import { Row } from '@/ui/layout';
+
+export const openEntry = ({ federationNo }: Entry) => router.push(`/admin/members/${federationNo}`);
+
+export const personOf = ({ fullName, claim }: Entry) => ({
+  name: fullName,
+  photoId: claim?.person.photoId,
+});
+
+const tones = {
+  inactive: 'danger',
+  unregistered: 'neutral',
+  without_code: 'caution',
+  registered: 'good',
+} satisfies Record<string, Tone>;
+
+function standingOf({ active, claim }: Entry): keyof typeof tones {
+  if (!active) return 'inactive';
+  if (!claim) return 'unregistered';
+  return claim.withCode ? 'registered' : 'without_code';
+}
+
+export function EntryBadges({ entry }: { entry: Entry }) {
+  const { t } = useTranslation();
+  const standing = standingOf(entry);
+  return (
+    <Row wrap gap="xs" style={{ flexShrink: 1 }}>
+      <Badge tone={tones[standing]} label={t(`members.standing.${standing}`)} />
+      {entry.isAdmin && <Badge tone="accent" label={t('members.standing.admin')} />}
+    </Row>
+  );
+}

@@ -1,0 +1,108 @@
+import type { Language } from '@clubmatch/domain/languages';
+import { sports } from '@clubmatch/domain/sports';
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Languages from 'lucide-react-native/icons/languages';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { invalidate } from '@/client/invalidate';
+import { useMe } from '@/client/session';
+import { setLanguage } from '@/i18n/language';
+import { Avatar } from '@/ui/avatar';
+import { Card, RowGroup } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { useSignOut } from '@/ui/sign-out';
+import { Text } from '@/ui/text';
+import { writeTo } from '../clubs/write-to';
+import { NotificationsRow } from '../notifications/notifications-row';
+import { LanguageChoice } from './language-choice';
+import { useSaveLanguage } from './queries';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { contactEmail } = me.club;
+  const signOut = useSignOut();
+  const saveLanguage = useSaveLanguage();
+  const played = sports.filter((sport) => me.sports.some((mine) => mine.sport === sport));
+  // The server words notifications, so the app only changes once it has heard.
+  const changeLanguage = (language: Language) =>
+    saveLanguage.attempt({ language }, () => setLanguage(language));
+
+  return (
+    <Screen
+      tab
+      title={t('tabs.profile')}
+      action={
+        <Chip
+          icon={Pencil}
+          label={t('app.edit')}
+          aria-label={t('members.editProfile')}
+          onPress={() => router.push('/profile/edit')}
+        />
+      }
+      onRefresh={() => invalidate(['members', 'ratings', 'results', 'duos'])}
+    >
+      <Card brand>
+        <Row gap="md">
+          <Avatar person={me} size={72} />
+          <Column gap="none" grow>
+            <Text variant="title">{me.name}</Text>
+            <Text color="muted">{me.club.name}</Text>
+            <Text variant="tag" color="primary">
+              {played.map((sport) => t(`sport.${sport}`)).join(' · ')}
+            </Text>
+          </Column>
+        </Row>
+      </Card>
+      {me.isAdmin && (
+        <RowGroup>
+          <ListRow
+            icon={ShieldCheck}
+            title={t('admin.title')}
+            onPress={() => router.push('/admin')}
+          />
+        </RowGroup>
+      )}
+      <Section title={t('members.settings')}>
+        <RowGroup>
+          <ListRow
+            icon={Clock}
+            title={t('members.myTimes')}
+            onPress={() => router.push('/availability')}
+          />
+          <NotificationsRow />
+          <ListRow
+            icon={Languages}
+            title={t('members.language')}
+            trailing={<LanguageChoice onChange={changeLanguage} />}
+          />
+        </RowGroup>
+      </Section>
+      <RowGroup>
+        {contactEmail ? (
+          <ListRow
+            icon={Mail}
+            title={t('members.contactClub')}
+            subtitle={contactEmail}
+            onPress={() => writeTo(contactEmail)}
+          />
+        ) : null}
+        <ListRow
+          icon={LogOut}
+          title={t('members.signOut')}
+          trailing={null}
+          disabled={signOut.busy}
+          onPress={signOut.run}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
