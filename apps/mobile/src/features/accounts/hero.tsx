@@ -26,7 +26,7 @@ export function Hero() {
 function Court() {
   const { line, accent, card } = useColors();
   return (
-    <Svg viewBox="0 0 360 240" style={StyleSheet.absoluteFill}>
+    <Svg width="100%" height="100%" viewBox="0 0 360 240" style={StyleSheet.absoluteFill}>
       <G
         fill="none"
         strokeWidth={3}

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Scale from 'lucide-react-native/icons/scale';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -24,7 +22,6 @@ const groups = [
     pages: [
       ['members', Users],
       ['invite', QrCode],
-      ['disputes', Scale],
     ],
   },
   {
@@ -38,7 +35,6 @@ const groups = [
   {
     name: 'club',
     pages: [
-      ['overview', ChartColumn],
       ['settings', Settings],
       ['log', ScrollText],
     ],

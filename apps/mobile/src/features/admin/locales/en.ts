@@ -35,11 +35,9 @@ export const en = {
   pages: {
     members: 'Members',
     invite: 'Invite members',
-    disputes: 'Disputes',
     courts: 'Courts',
     bookings: 'Bookings',
     feed: 'Booking feed',
-    overview: 'Overview',
     settings: 'Club settings',
     log: 'Admin log',
   },

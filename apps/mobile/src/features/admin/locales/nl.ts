@@ -37,11 +37,9 @@ export const nl: typeof en = {
   pages: {
     members: 'Leden',
     invite: 'Leden uitnodigen',
-    disputes: 'Geschillen',
     courts: 'Banen',
     bookings: 'Reserveringen',
     feed: 'Reserveringsfeed',
-    overview: 'Overzicht',
     settings: 'Clubinstellingen',
     log: 'Logboek',
   },

@@ -1,0 +1,83 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import picker from 'react-native-image-crop-picker';
+import { refuse, renderScreen } from '@/testing/render-screen';
+import { AdminScreen } from '../admin/admin-screen';
+import { EditProfileScreen } from './edit-profile-screen';
+import { EntryScreen } from './entry-screen';
+import { SetupScreen } from './setup-screen';
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-image-crop-picker', () => ({
+  __esModule: true,
+  default: { openPicker: jest.fn() },
+}));
+
+async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+test('a cropped photo is sent, and a refused permission is explained', async () => {
+  const setPhoto = jest.fn();
+  await renderScreen(<SetupScreen />, {
+    me: { sports: [] },
+    api: { 'members.setPhoto': setPhoto },
+  });
+  jest
+    .mocked(picker.openPicker)
+    .mockRejectedValueOnce({ code: 'E_NO_LIBRARY_PERMISSION' })
+    .mockResolvedValueOnce({ data: 'anBlZw==' });
+  await press(/Add a photo/);
+  expect(await screen.findByText(/Allow access to your photos/)).toBeOnTheScreen();
+  await press(/Add a photo/);
+  await waitFor(() => expect(setPhoto).toHaveBeenCalledWith({ content: 'anBlZw==' }));
+});
+
+test('a rated sport offers no level, and a dropped one comes back at its own', async () => {
+  const save = jest.fn();
+  const items = [
+    { sport: 'tennis', selfLevel: 3, locked: true },
+    { sport: 'padel', selfLevel: 3, locked: false },
+    { sport: 'pickleball', selfLevel: 5, locked: true },
+  ];
+  await renderScreen(<EditProfileScreen />, {
+    api: { 'members.levels': () => ({ items }), 'members.saveProfile': save },
+  });
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Pickleball/ }));
+  fireEvent.press(screen.getByRole('radio', { name: '2' }));
+  await press('Save');
+  await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
+  expect(save.mock.calls[0][0].sports).toEqual([
+    { sport: 'tennis', selfLevel: 3 },
+    { sport: 'pickleball', selfLevel: 5 },
+    { sport: 'padel', selfLevel: 2 },
+  ]);
+});
+
+test('releasing a number asks first, and a refusal is explained', async () => {
+  const person = { id: 'marijke', name: 'Marijke', photoId: null };
+  const entry = {
+    ...{ federationNo: '12345678', fullName: 'Marijke Smit', email: null, birthDate: null },
+    ...{ active: true, isAdmin: true, needsCode: true },
+    claim: { person, at: '2027-01-01T12:00:00+01:00', withCode: false },
+  };
+  const release = jest.fn(() => refuse('last_admin'));
+  await renderScreen(<EntryScreen />, {
+    params: { federationNo: '12345678' },
+    api: { 'members.entry': () => entry, 'members.release': release },
+  });
+  await press('Release number');
+  await screen.findByText("Release Marijke Smit's number?");
+  expect(release).not.toHaveBeenCalled();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Release number' }).at(-1));
+  expect(await screen.findByText(/The club needs an admin/)).toBeOnTheScreen();
+});
+
+test('the checklist counts what is done, and leads to the next step', async () => {
+  const progress = { hasContact: true, hasBookings: false, courts: 0, listed: 240, registered: 1 };
+  await renderScreen(<AdminScreen />, { api: { 'clubs.progress': () => progress } });
+  expect(await screen.findByText('2 of 5 done')).toBeOnTheScreen();
+  await press(/Add your courts/);
+  expect(router.push).toHaveBeenCalledWith('/admin/courts');
+});
