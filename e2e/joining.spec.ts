@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
 import { putOnList } from '../apps/server/src/features/accounts/testing';
 import { listInterest } from '../apps/server/src/features/clubs/interest';
 import { inSystem } from '../apps/server/src/platform/database/scopes';
@@ -37,12 +36,7 @@ test('check 1: a listed number reaches Profile setup, which shows the club', asy
 
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add a photo (optional)').click();
-  const buffer = await sharp({
-    create: { width: 900, height: 600, channels: 3, background: 'red' },
-  })
-    .png()
-    .toBuffer();
-  await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
+  await (await chooser).setFiles('apps/mobile/assets/icon.png');
   await page.getByRole('slider', { name: 'Zoom' }).fill('2');
   await button(page, 'Use photo').click();
   await expect(page.locator('img[src^="data:image/jpeg"]')).toHaveJSProperty('naturalWidth', 256);

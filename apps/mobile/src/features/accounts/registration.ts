@@ -60,7 +60,7 @@ export function useRegistration(firstNumber: string) {
     verdict,
     clubs,
     clubId,
-    chooseClub(chosen: string) {
+    chooseClub: (chosen: string) => {
       form.clearErrors('federationNo');
       setProgress({ typed, clubs, clubId: chosen });
     },

@@ -3,8 +3,6 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export type Mailbox = Awaited<ReturnType<typeof openMailbox>>;
-
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function openMailbox() {
   const received: { to: string; subject: string; text: string }[] = [];
