@@ -78,7 +78,7 @@ export default {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^apps/[^/]+/(dist|\\.cache|\\.expo)/' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: `${import.meta.dirname}/apps/mobile/tsconfig.json` },
+    tsConfig: { fileName: 'tsconfig.json' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
   },
 };

@@ -11,8 +11,10 @@ create table match (
   starts_at timestamptz not null,
   ends_at timestamptz not null,
   status match_status not null default 'scheduled',
+  thread_id uuid,
   created_at timestamptz not null,
   primary key (club_id, id),
+  foreign key (club_id, thread_id) references thread,
   unique (club_id, id, starts_at, ends_at, status),
   check (starts_at < ends_at),
   check (sport <> 'padel' or format = 'doubles')

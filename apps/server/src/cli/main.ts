@@ -1,11 +1,15 @@
 import { Command } from '@commander-js/extra-typings';
 import { version } from '../../package.json';
 import { checkCommand } from './check';
+import { clubCommand } from './club';
+import { courtCommand } from './court';
 import { demoCommand } from './demo';
 import { explain } from './explain';
+import { importCommand } from './import';
+import { memberCommand } from './member';
 import { serveCommand } from './serve';
 
-const commands = [demoCommand, serveCommand, checkCommand];
+const commands = [demoCommand, serveCommand, clubCommand, memberCommand, courtCommand, importCommand, checkCommand];
 
 const program = new Command('clubmatch')
   .description('Find a clubmate of your level who is free when you are, with a free court.')

@@ -1,1 +1,14 @@
-export const challengesRoutes = {};
+import { forMember } from '../../platform/http/implement';
+import { acceptChallenge, closeChallenge } from './answering';
+import { readChallenge } from './own-challenges';
+import { sendChallenge } from './sending';
+
+const route = forMember.challenges;
+
+export const challengesRoutes = {
+  send: route.send.handler(({ context, input }) => sendChallenge(context.scope, input)),
+  get: route.get.handler(({ context, input }) => readChallenge(context.scope, input.id)),
+  accept: route.accept.handler(async ({ context, input }) => ({ matchId: await acceptChallenge(context.scope, input.id, Date.parse(input.start)) })),
+  decline: route.decline.handler(({ context, input }) => closeChallenge(context.scope, input.id, 'declined')),
+  withdraw: route.withdraw.handler(({ context, input }) => closeChallenge(context.scope, input.id, 'withdrawn')),
+};

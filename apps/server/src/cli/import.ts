@@ -1,0 +1,149 @@
+import type { BookingImport, FileReport } from '@clubmatch/contract/imports';
+import {
+  BOOKING_FIELDS,
+  MEMBER_FIELDS,
+  type BookingField,
+  type MemberField,
+} from '@clubmatch/domain/imports';
+import { Command, InvalidArgumentError, Option } from '@commander-js/extra-typings';
+import { listCourts } from '../features/courts/courts';
+import { importBookings, planBookingImport } from '../features/imports/booking-import';
+import { nameKey } from '../features/imports/court-names';
+import { fileReport } from '../features/imports/report';
+import { readBookingUpload, readMemberUpload, type Upload } from '../features/imports/uploads';
+import { inClub, type ClubScope } from '../platform/database/scopes';
+import { importMembers } from '../workflows/member-import';
+import { clubOption, findClub } from './club-option';
+import { choicesOf, dateArgument, fileCommand, loadFile } from './file-options';
+import { problemLine } from './file-problems';
+import { defineOperation } from './operation';
+
+interface Order<Field extends string> extends Upload<Field> {
+  club: string | undefined;
+  skipBadRows: boolean | undefined;
+}
+
+interface BookingOrder extends Order<BookingField> {
+  /** A name in the file, and the name of its court; none to ignore it. */
+  map: [string, string][];
+  coverage: { from?: string; to?: string };
+}
+
+const clockOf = ({ zone, now }: ClubScope) => Promise.resolve({ zone, now });
+
+function problemLines({ problems }: FileReport): string[] {
+  const unlisted = problems.count - problems.items.length;
+  return [...problems.items.map(problemLine), ...(unlisted > 0 ? [`And ${unlisted} more.`] : [])];
+}
+
+/** There is no preview to agree to, so a bad row stops the import unless the operator said so. */
+function requireReadable(report: FileReport, { skipBadRows }: Order<string>): void {
+  if (report.refusal) throw new Error(problemLine(report.refusal));
+  if (report.problems.rowsLeftOut === 0 || skipBadRows) return;
+  const advice = 'Nothing was imported. Correct these lines, or add --skip-bad-rows.';
+  throw new Error([advice, ...problemLines(report)].join('\n'));
+}
+
+const importMemberFile = defineOperation(
+  'import members',
+  async (services, order: Order<MemberField> & { deactivateAbsent: boolean | undefined }) => {
+    const clubId = await findClub(services, order.club);
+    const reading = await readMemberUpload(await inClub(services, clubId, 'read', clockOf), order);
+    requireReadable(fileReport(reading), order);
+    return inClub(services, clubId, 'write', (scope) => importMembers(scope, reading, order));
+  },
+);
+
+async function mappingOf(scope: ClubScope, map: BookingOrder['map']) {
+  const courts = await listCourts(scope);
+  return map.map(([name, courtName]) => {
+    const court = courts.find((each) => nameKey(each.name) === nameKey(courtName));
+    if (courtName && !court) throw new Error(`The club has no court "${courtName}".`);
+    return { name, courtIds: court ? [court.id] : [] };
+  });
+}
+
+function requireCourts({ names, coverage }: BookingImport, today: string): void {
+  const unmapped = names.filter(({ courtIds }) => !courtIds).map(({ name }) => `"${name}"`);
+  if (unmapped.length > 0) {
+    throw new Error(
+      `Nothing was imported: the club has no court ${unmapped.join(', ')}. Add it with ` +
+        '"clubmatch court add", name it with --map "NAME=COURT", or ignore it with --map "NAME=".',
+    );
+  }
+  if (coverage.courtIds.length === 0) {
+    throw new Error(`Nothing was imported: the file has no bookings of courts from ${today} on.`);
+  }
+}
+
+const importBookingFile = defineOperation(
+  'import bookings',
+  async (services, order: BookingOrder) => {
+    const clubId = await findClub(services, order.club);
+    const reading = await readBookingUpload(await inClub(services, clubId, 'read', clockOf), order);
+    requireReadable(fileReport(reading), order);
+    return inClub(services, clubId, 'write', async (scope) => {
+      const choices = { mapping: await mappingOf(scope, order.map), coverage: order.coverage };
+      const { report } = await planBookingImport(scope, reading, choices);
+      requireCourts(report, report.coverage.from);
+      return importBookings(scope, reading, choices);
+    });
+  },
+);
+
+function addMapping(text: string, map: BookingOrder['map']): BookingOrder['map'] {
+  const [, name, court] = /^(.+)=(.*)$/.exec(text) ?? [];
+  if (!name) throw new InvalidArgumentError('Write "NAME=COURT", or "NAME=" to ignore it.');
+  return [...map, [name, court ?? '']];
+}
+
+const skipOption = () => new Option('--skip-bad-rows', 'import the rows that can be read');
+
+const members = fileCommand('members', MEMBER_FIELDS)
+  .description("add to and update a club's member list")
+  .addOption(clubOption())
+  .addOption(skipOption())
+  .option('--deactivate-absent', 'deactivate the members who are not in the file')
+  .action(async (file, { club, skipBadRows, deactivateAbsent, ...options }, command) => {
+    const content = (await loadFile(file, command)).toString('base64');
+    const order = { ...choicesOf(options), content, club, skipBadRows, deactivateAbsent };
+    const report = await importMemberFile(order);
+    const { added, changed, unchanged, absent, adminsKept } = report;
+    for (const line of problemLines(report)) console.log(line);
+    console.log(`Added: ${added.count}. Changed: ${changed.count}. Unchanged: ${unchanged}.`);
+    if (absent.count > 0) {
+      const fate = deactivateAbsent ? 'deactivated' : 'left as they are (see --deactivate-absent)';
+      console.log(`Not in the file, and ${fate}: ${absent.count}.`);
+    }
+    if (adminsKept.length > 0) console.log(`Admins stay active: ${adminsKept.join(', ')}.`);
+  });
+
+const bookings = fileCommand('bookings', BOOKING_FIELDS)
+  .description("replace a club's imported bookings, for the sports and dates in the file")
+  .addOption(clubOption())
+  .addOption(skipOption())
+  .addOption(
+    new Option('--map <name=court>', 'which court a name in the file is; remembered')
+      .argParser(addMapping)
+      .default([] as BookingOrder['map'], 'by name'),
+  )
+  .option('--from <date>', 'the first date that the file covers (default: today)', dateArgument)
+  .option('--to <date>', "the last date that it covers (default: the file's last)", dateArgument)
+  .action(async (file, { club, skipBadRows, map, from, to, ...options }, command) => {
+    const content = (await loadFile(file, command)).toString('base64');
+    const order = { ...choicesOf(options), content, club, skipBadRows, map };
+    const report = await importBookingFile({ ...order, coverage: { from, to } });
+    const { coverage, courts, outside, unknownDays } = report;
+    const names = courts.filter(({ id }) => coverage.courtIds.includes(id)).map(({ name }) => name);
+    for (const line of problemLines(report)) console.log(line);
+    console.log(`Bookings imported: ${report.bookings.count}. Not covered: ${outside}.`);
+    console.log(
+      `For 24 hours this covers ${names.join(', ')}, ${coverage.from} to ${coverage.to}.`,
+    );
+    if (unknownDays > 0) console.log(`Days on which a court's status is unknown: ${unknownDays}.`);
+  });
+
+export const importCommand = new Command('import')
+  .description("import a club's members or bookings from a file")
+  .addCommand(members)
+  .addCommand(bookings);

@@ -1,0 +1,36 @@
+import { MINUTE } from './dates';
+import { NOTICE, START_STEP_MINUTES } from './moments';
+
+export const MAX_DAYS_AHEAD = 14;
+export const MAX_MOMENTS = 3;
+export const MAX_NOTE = 200;
+export const MAX_PENDING = 5;
+
+/** A match without a result leaves the Agenda after this many days. */
+export const AGENDA_DAYS_BACK = 14;
+
+export const startsOnQuarter = (start: number) => start % (START_STEP_MINUTES * MINUTE) === 0;
+
+/** Whether there is still time to offer a moment, or to cancel its match. */
+export const givesNotice = (start: number, now: number) => start - now >= NOTICE;
+
+interface Start {
+  start: string;
+  freeCourts: number | null;
+}
+
+const courtRank = ({ freeCourts }: Start) => (freeCourts === null ? 1 : freeCourts > 0 ? 0 : 2);
+const byMerit = (one: Start, other: Start) => courtRank(one) - courtRank(other) || one.start.localeCompare(other.start);
+
+/** A free court first, then an unknown one, and then the soonest. */
+export const bestStart = <Choice extends Start>(starts: readonly Choice[]) => [...starts].sort(byMerit)[0];
+
+/** Up to three of the best starts, each on a different day. */
+export function bestMoments<Choice extends Start>(starts: readonly Choice[]): Choice[] {
+  const byDay = new Map<string, Choice>();
+  for (const choice of [...starts].sort(byMerit)) {
+    const day = choice.start.slice(0, 10);
+    if (!byDay.has(day)) byDay.set(day, choice);
+  }
+  return [...byDay.values()].slice(0, MAX_MOMENTS);
+}
