@@ -1,5 +1,1 @@
-import { Screen } from '@/ui/screen';
-
-export default function Route() {
-  return <Screen tab title="agenda" />;
-}
+export { AgendaScreen as default } from '@/features/agenda/agenda-screen';

@@ -1,5 +1,1 @@
-import { Screen } from '@/ui/screen';
-
-export default function Route() {
-  return <Screen tab title="find" />;
-}
+export { FindScreen as default } from '@/features/find/find-screen';

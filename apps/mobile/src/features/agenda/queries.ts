@@ -1,0 +1,3 @@
+import { useQuery } from '@/client/query';
+
+export const useAgenda = () => useQuery('agenda.get');

@@ -1,0 +1,41 @@
+import type { Match } from '@clubmatch/contract/matches';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useMe } from '@/client/session';
+import { useFormat } from '@/i18n/format';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { ChatButton } from '../chat/chat-button';
+import { MatchCourtStatus } from '../courts/court-badge';
+
+export function MatchCard({ match, linked }: { match: Match; linked?: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { bookingUrl } = useMe().club;
+  const against = t('matches.against', { names: format.list(match.opponents.map(format.name)) });
+  return (
+    <Card brand>
+      <Row>
+        <Column grow>
+          <ListRow
+            prominent
+            title={`${format.day(match.start)} · ${format.range(match.start, match.minutes)}`}
+            subtitle={`${format.game(match.sport, match.format)} · ${against}`}
+            trailing={null}
+            onPress={linked ? () => router.push(`/match/${match.id}`) : undefined}
+          />
+        </Column>
+        {linked && match.threadId && <ChatButton threadId={match.threadId} />}
+      </Row>
+      {match.status === 'scheduled' && (
+        <Row wrap justify="space-between">
+          <MatchCourtStatus court={match.court} />
+          {bookingUrl && match.court.state !== 'booked' && <Button variant="plain" label={t('matches.book')} onPress={() => Linking.openURL(bookingUrl)} />}
+        </Row>
+      )}
+    </Card>
+  );
+}
