@@ -21,8 +21,22 @@ const Exception = ExceptionForm.merge(ById);
 export type Exception = typeof Exception.infer;
 
 export const availability = {
-  get: memberRoute('GET', '/availability', 'When the member can play').output(type({ weeks: Week.array(), exceptions: Exception.array() })),
-  saveWeek: memberRoute('PUT', '/availability/weeks/{sport}', 'Replace the usual week of a sport').input(Week),
-  saveException: memberRoute('PUT', '/availability/exceptions/{id}', 'Add or change an exception').input(Exception),
-  removeException: memberRoute('DELETE', '/availability/exceptions/{id}', 'Remove an exception').input(ById),
+  get: memberRoute('GET', '/availability', 'When the member can play').output(
+    type({ weeks: Week.array(), exceptions: Exception.array() }),
+  ),
+  saveWeek: memberRoute(
+    'PUT',
+    '/availability/weeks/{sport}',
+    'Replace the usual week of a sport',
+  ).input(Week),
+  saveException: memberRoute(
+    'PUT',
+    '/availability/exceptions/{id}',
+    'Add or change an exception',
+  ).input(Exception),
+  removeException: memberRoute(
+    'DELETE',
+    '/availability/exceptions/{id}',
+    'Remove an exception',
+  ).input(ById),
 };

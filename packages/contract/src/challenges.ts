@@ -37,8 +37,14 @@ const NewChallenge = type({
 export type NewChallenge = typeof NewChallenge.infer;
 
 export const challenges = {
-  send: memberRoute('POST', '/challenges', 'Challenge a clubmate; the same id has one effect').input(NewChallenge),
-  get: memberRoute('GET', '/challenges/{id}', 'A challenge to or from the member').input(ById).output(Challenge),
+  send: memberRoute(
+    'POST',
+    '/challenges',
+    'Challenge a clubmate; the same id has one effect',
+  ).input(NewChallenge),
+  get: memberRoute('GET', '/challenges/{id}', 'A challenge to or from the member')
+    .input(ById)
+    .output(Challenge),
   accept: memberRoute('POST', '/challenges/{id}/accept', 'Pick one of the moments')
     .input(ById.merge({ start: Instant }))
     .output(type({ matchId: 'string' })),

@@ -21,7 +21,13 @@ const Start = type({ start: ClubTime, freeCourts: FreeCourts });
 
 export const find = {
   singles: memberRoute('GET', '/find/singles', 'Clubmates who are free when the member is')
-    .input(type({ sport: Sport, days: queryNumber(1, MAX_DAYS_AHEAD), 'cursor?': type(/^\d{1,7}$/).as<string>() }))
+    .input(
+      type({
+        sport: Sport,
+        days: queryNumber(1, MAX_DAYS_AHEAD),
+        'cursor?': type(/^\d{1,7}$/).as<string>(),
+      }),
+    )
     .output(type({ items: Candidate.array(), next: NextCursor, total: 'number' })),
   moments: memberRoute('GET', '/find/singles/{id}/moments', 'Every start shared with one clubmate')
     .input(ById.merge({ sport: Sport }))

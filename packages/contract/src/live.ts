@@ -11,17 +11,11 @@ export const topics = [
   'courts',
   'availability',
   'ratings',
-  'duos',
   'matches',
   'imports',
-  'results',
   'find',
   'challenges',
-  'partners',
   'agenda',
-  'calendar',
-  'feed',
-  'overview',
 ] as const;
 export type Topic = (typeof topics)[number];
 

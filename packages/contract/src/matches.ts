@@ -3,7 +3,11 @@ import { MatchCourt } from './courts';
 import { ById, ClubTime, Format, Id, Person, Sport } from './fields';
 import { memberRoute } from './route';
 
-export const matchesRefusals = { player_busy: 409, match_closed: 409, too_late_to_cancel: 409 } as const;
+export const matchesRefusals = {
+  player_busy: 409,
+  match_closed: 409,
+  too_late_to_cancel: 409,
+} as const;
 
 /** A match as one of its players sees it. */
 export const Match = type({
@@ -12,7 +16,8 @@ export const Match = type({
   format: Format,
   start: ClubTime,
   minutes: 'number',
-  status: "'scheduled' | 'cancelled' | 'not_played' | 'awaiting_confirmation' | 'confirmed' | 'disputed' | 'void'",
+  status:
+    "'scheduled' | 'cancelled' | 'not_played' | 'awaiting_confirmation' | 'confirmed' | 'disputed' | 'void'",
   opponents: Person.array(),
   court: MatchCourt,
   threadId: 'string | null',
@@ -22,6 +27,12 @@ export type Match = typeof Match.infer;
 export const matches = {
   get: memberRoute('GET', '/matches/{id}', "One of the member's matches").input(ById).output(Match),
   cancel: memberRoute('POST', '/matches/{id}/cancel', 'Cancel, up to two hours ahead').input(ById),
-  callOff: memberRoute('POST', '/matches/{id}/not-played', "Say that one can't make it, or that it was not played").input(ById),
-  recordCourt: memberRoute('PUT', '/matches/{id}/court', 'Record the court that was booked').input(ById.merge({ courtId: Id.or('null') })),
+  callOff: memberRoute(
+    'POST',
+    '/matches/{id}/not-played',
+    "Say that one can't make it, or that it was not played",
+  ).input(ById),
+  recordCourt: memberRoute('PUT', '/matches/{id}/court', 'Record the court that was booked').input(
+    ById.merge({ courtId: Id.or('null') }),
+  ),
 };

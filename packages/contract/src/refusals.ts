@@ -1,22 +1,16 @@
 import { accountsRefusals } from './accounts';
 import { agendaRefusals } from './agenda';
 import { availabilityRefusals } from './availability';
-import { calendarRefusals } from './calendar';
 import { challengesRefusals } from './challenges';
 import { chatRefusals } from './chat';
 import { clubsRefusals } from './clubs';
 import { courtsRefusals } from './courts';
-import { duosRefusals } from './duos';
-import { feedRefusals } from './feed';
 import { findRefusals } from './find';
 import { importsRefusals } from './imports';
 import { matchesRefusals } from './matches';
 import { membersRefusals } from './members';
 import { notificationsRefusals } from './notifications';
-import { overviewRefusals } from './overview';
-import { partnersRefusals } from './partners';
 import { ratingsRefusals } from './ratings';
-import { resultsRefusals } from './results';
 import type { FieldProblem } from './problems';
 
 /** Every way in which the API says no, with its HTTP status. Clients branch on the code alone. */
@@ -37,17 +31,11 @@ export const refusals = {
   ...courtsRefusals,
   ...availabilityRefusals,
   ...ratingsRefusals,
-  ...duosRefusals,
   ...matchesRefusals,
   ...importsRefusals,
-  ...resultsRefusals,
   ...findRefusals,
   ...challengesRefusals,
-  ...partnersRefusals,
   ...agendaRefusals,
-  ...calendarRefusals,
-  ...feedRefusals,
-  ...overviewRefusals,
 } as const;
 export type RefusalCode = keyof typeof refusals;
 

@@ -20,10 +20,12 @@ interface Start {
 }
 
 const courtRank = ({ freeCourts }: Start) => (freeCourts === null ? 1 : freeCourts > 0 ? 0 : 2);
-const byMerit = (one: Start, other: Start) => courtRank(one) - courtRank(other) || one.start.localeCompare(other.start);
+const byMerit = (one: Start, other: Start) =>
+  courtRank(one) - courtRank(other) || one.start.localeCompare(other.start);
 
 /** A free court first, then an unknown one, and then the soonest. */
-export const bestStart = <Choice extends Start>(starts: readonly Choice[]) => [...starts].sort(byMerit)[0];
+export const bestStart = <Choice extends Start>(starts: readonly Choice[]) =>
+  [...starts].sort(byMerit)[0];
 
 /** Up to three of the best starts, each on a different day. */
 export function bestMoments<Choice extends Start>(starts: readonly Choice[]): Choice[] {

@@ -16,10 +16,12 @@ const position = (minutes: number) => (minutes - FIRST_MINUTE) / SLOT_MINUTES;
 export const slotRange = (first: number, end: number) => below(end) & ~below(first);
 
 /** The half hours that lie wholly between two wall times. Free time rounds this way. */
-export const slotsWithin = (from: number, to: number) => slotRange(Math.ceil(position(from)), Math.floor(position(to)));
+export const slotsWithin = (from: number, to: number) =>
+  slotRange(Math.ceil(position(from)), Math.floor(position(to)));
 
 /** The half hours that two wall times touch. Busy time rounds this way. */
-export const slotsTouching = (from: number, to: number) => slotRange(Math.floor(position(from)), Math.ceil(position(to)));
+export const slotsTouching = (from: number, to: number) =>
+  slotRange(Math.floor(position(from)), Math.ceil(position(to)));
 
 /** The slots at which a free hour starts. */
 export const hourStarts = (mask: number) => mask & (mask >>> 1);
@@ -29,7 +31,7 @@ export const firstSlot = (mask: number) => 31 - Math.clz32(mask & -mask);
 /** Each unbroken run of slots, as `[first, end)`. */
 export function runsOf(mask: number): [number, number][] {
   const runs: [number, number][] = [];
-  for (let rest = mask; rest !== 0; ) {
+  for (let rest = mask; rest !== 0;) {
     const first = firstSlot(rest);
     const gaps = ~rest & ~below(first);
     const end = gaps === 0 ? SLOTS : firstSlot(gaps);
@@ -56,5 +58,7 @@ export function weekOf(blocks: readonly Block[]): number[] {
 
 export function blocksOf(week: readonly number[]): Block[] {
   const time = (slot: number) => clockTime(slotMinutes(slot));
-  return week.flatMap((mask, weekday) => runsOf(mask).map(([first, end]) => ({ weekday, from: time(first), to: time(end) })));
+  return week.flatMap((mask, weekday) =>
+    runsOf(mask).map(([first, end]) => ({ weekday, from: time(first), to: time(end) })),
+  );
 }

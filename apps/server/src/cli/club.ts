@@ -1,4 +1,4 @@
-import { ClubSettings } from '@clubmatch/contract/clubs';
+import { ClubForm, type ClubSettings } from '@clubmatch/contract/clubs';
 import { EntryForm } from '@clubmatch/contract/members';
 import { DEFAULT_ZONE } from '@clubmatch/domain/zone';
 import { Command } from '@commander-js/extra-typings';
@@ -11,19 +11,23 @@ import { clubOption, findClub } from './club-option';
 import { printCode } from './member';
 import { defineOperation } from './operation';
 
-const create = defineOperation('club create', (services, { settings, admin }: { settings: ClubSettings; admin: EntryForm }) =>
-  inSystem(services, async (system) =>
-    visitClub(system, await createClub(system, settings), async (scope) => {
-      await addEntry(scope, admin);
-      await setAdmin(scope, admin.federationNo, true);
-      return handOverCode(scope, admin.federationNo);
-    }),
-  ),
+const create = defineOperation(
+  'club create',
+  (services, { settings, admin }: { settings: ClubSettings; admin: EntryForm }) =>
+    inSystem(services, async (system) =>
+      visitClub(system, await createClub(system, settings), async (scope) => {
+        await addEntry(scope, admin);
+        await setAdmin(scope, admin.federationNo, true);
+        return handOverCode(scope, admin.federationNo);
+      }),
+    ),
 );
 const list = defineOperation('club list', (services) => inSystem(services, listClubs));
 const interest = defineOperation('club interest', (services) => inSystem(services, listInterest));
-const affiliate = defineOperation('club affiliate', async (services, { club, on }: { club?: string; on: boolean }) =>
-  inClub(services, await findClub(services, club), 'write', (scope) => setAffiliated(scope, on)),
+const affiliate = defineOperation(
+  'club affiliate',
+  async (services, { club, on }: { club?: string; on: boolean }) =>
+    inClub(services, await findClub(services, club), 'write', (scope) => setAffiliated(scope, on)),
 );
 
 export const clubCommand = new Command('club').description('affiliate and list clubs');
@@ -37,20 +41,33 @@ clubCommand
   .requiredOption('--admin-name <name>', "the first admin's name")
   .option('--zone <zone>', "the club's time zone", DEFAULT_ZONE)
   .action(async ({ name, city, zone, adminNumber, adminName }) => {
-    const settings = ClubSettings.assert({ name, city, zone, contactEmail: null, bookingUrl: null });
-    const admin = EntryForm.assert({ federationNo: adminNumber, fullName: adminName, email: null, birthDate: null });
+    const settings = ClubForm.assert({ name, city, zone, contactEmail: null, bookingUrl: null });
+    const admin = EntryForm.assert({
+      federationNo: adminNumber,
+      fullName: adminName,
+      email: null,
+      birthDate: null,
+    });
     const code = await create({ settings, admin });
     console.log(`${settings.name} is affiliated.`);
     printCode(admin.federationNo, code);
   });
 
-clubCommand.command('list').description('list the clubs').action(async () => console.table(await list(undefined)));
-clubCommand.command('interest').description('list the requests from members of other clubs').action(async () => console.table(await interest(undefined)));
+clubCommand
+  .command('list')
+  .description('list the clubs')
+  .action(async () => console.table(await list(undefined)));
+clubCommand
+  .command('interest')
+  .description('list the requests from members of other clubs')
+  .action(async () => console.table(await interest(undefined)));
 clubCommand
   .command('end')
   .description('end an affiliation: the data stays, and nobody can sign in')
   .addOption(clubOption())
-  .action(async ({ club }) => console.log(`${await affiliate({ club, on: false })} is no longer affiliated.`));
+  .action(async ({ club }) =>
+    console.log(`${await affiliate({ club, on: false })} is no longer affiliated.`),
+  );
 clubCommand
   .command('resume')
   .description('affiliate such a club again')

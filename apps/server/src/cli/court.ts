@@ -8,10 +8,12 @@ import { inClub } from '../platform/database/scopes';
 import { clubOption, findClub } from './club-option';
 import { defineOperation } from './operation';
 
-const add = defineOperation('court add', async (services, { club, courts }: { club?: string; courts: CourtForm[] }) =>
-  inClub(services, await findClub(services, club), 'write', async (scope) => {
-    for (const court of courts) await saveCourt(scope, randomUUID(), court);
-  }),
+const add = defineOperation(
+  'court add',
+  async (services, { club, courts }: { club?: string; courts: CourtForm[] }) =>
+    inClub(services, await findClub(services, club), 'write', async (scope) => {
+      for (const court of courts) await saveCourt(scope, randomUUID(), court);
+    }),
 );
 
 export const courtCommand = new Command('court').description("enter a club's courts");
@@ -19,11 +21,16 @@ export const courtCommand = new Command('court').description("enter a club's cou
 courtCommand
   .command('add <names...>')
   .description('add one or more courts')
-  .addOption(new Option('--sport <sport>', 'what is played on them').choices(sports).makeOptionMandatory())
+  .addOption(
+    new Option('--sport <sport>', 'what is played on them').choices(sports).makeOptionMandatory(),
+  )
   .option('--opens <HH:MM>', 'when they open', DEFAULT_OPENING_HOURS.opens)
   .option('--closes <HH:MM>', 'when they close', DEFAULT_OPENING_HOURS.closes)
   .addOption(clubOption())
   .action(async (names, { club, ...shared }) => {
-    await add({ club, courts: names.map((name) => CourtForm.assert({ ...shared, name, linkedIds: [] })) });
+    await add({
+      club,
+      courts: names.map((name) => CourtForm.assert({ ...shared, name, linkedIds: [] })),
+    });
     console.log(`Added ${names.join(', ')}.`);
   });

@@ -9,7 +9,15 @@ import { importCommand } from './import';
 import { memberCommand } from './member';
 import { serveCommand } from './serve';
 
-const commands = [demoCommand, serveCommand, clubCommand, memberCommand, courtCommand, importCommand, checkCommand];
+const commands = [
+  demoCommand,
+  serveCommand,
+  clubCommand,
+  memberCommand,
+  courtCommand,
+  importCommand,
+  checkCommand,
+];
 
 const program = new Command('clubmatch')
   .description('Find a clubmate of your level who is free when you are, with a free court.')

@@ -13,14 +13,21 @@ interface Listed {
 }
 
 const appoint = defineOperation('member appoint', async (services, { club, number }: Listed) =>
-  inClub(services, await findClub(services, club), 'write', (scope) => setAdmin(scope, number, true)),
+  inClub(services, await findClub(services, club), 'write', (scope) =>
+    setAdmin(scope, number, true),
+  ),
 );
 const claimCode = defineOperation('member code', async (services, { club, number }: Listed) =>
   inClub(services, await findClub(services, club), 'write', (scope) => handOverCode(scope, number)),
 );
-const resetLink = defineOperation('member reset-link', (services, email: string) => inSystem(services, (scope) => makeResetLink(scope, email)));
+const resetLink = defineOperation('member reset-link', (services, email: string) =>
+  inSystem(services, (scope) => makeResetLink(scope, email)),
+);
 
-export function printCode(number: string, { code, expiresAt }: { code: string; expiresAt: string }) {
+export function printCode(
+  number: string,
+  { code, expiresAt }: { code: string; expiresAt: string },
+) {
   console.log(`Claim code for ${number}: ${code} (valid until ${expiresAt.slice(0, 10)})`);
 }
 

@@ -13,7 +13,8 @@ import { MatchCard } from '../matches/match-card';
 import { NotificationBanner } from '../notifications/notification-banner';
 import { useAgenda } from './queries';
 
-const Part = ({ title, cards }: { title: string; cards: ReactElement[] }) => cards.length > 0 && <Section title={title}>{cards}</Section>;
+const Part = ({ title, cards }: { title: string; cards: ReactElement[] }) =>
+  cards.length > 0 && <Section title={title}>{cards}</Section>;
 
 export function AgendaScreen() {
   const { t } = useTranslation();
@@ -22,8 +23,19 @@ export function AgendaScreen() {
   const { challenges = [], matches = [] } = query.data ?? {};
 
   const challengeCards = (incoming: boolean) =>
-    challenges.filter((each) => each.incoming === incoming).map((each) => <ChallengeCard key={each.id} challenge={each} onPress={() => router.push(`/challenge/${each.id}`)} />);
-  const matchCards = (over: boolean) => matches.filter((each) => spanOf(each).end <= now === over).map((each) => <MatchCard key={each.id} match={each} linked />);
+    challenges
+      .filter((each) => each.incoming === incoming)
+      .map((each) => (
+        <ChallengeCard
+          key={each.id}
+          challenge={each}
+          onPress={() => router.push(`/challenge/${each.id}`)}
+        />
+      ));
+  const matchCards = (over: boolean) =>
+    matches
+      .filter((each) => spanOf(each).end <= now === over)
+      .map((each) => <MatchCard key={each.id} match={each} linked />);
 
   return (
     <Screen tab title={t('agenda.title')} action={<ChatsButton />} onRefresh={query.refresh}>
@@ -31,7 +43,12 @@ export function AgendaScreen() {
       <Loaded query={query}>
         {() =>
           challenges.length + matches.length === 0 ? (
-            <EmptyState icon={CalendarDays} title={t('agenda.emptyTitle')} message={t('agenda.emptyMessage')} action={{ label: t('availability.toFind'), onPress: () => router.navigate('/find') }} />
+            <EmptyState
+              icon={CalendarDays}
+              title={t('agenda.emptyTitle')}
+              message={t('agenda.emptyMessage')}
+              action={{ label: t('availability.toFind'), onPress: () => router.navigate('/find') }}
+            />
           ) : (
             <>
               <Part title={t('agenda.incoming')} cards={challengeCards(true)} />

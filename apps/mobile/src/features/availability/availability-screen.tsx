@@ -33,11 +33,15 @@ export function AvailabilityScreen() {
   const [entering, setEntering] = useState(false);
   useLeaveGuard(status === 'failed');
 
-  const weekFor = (wanted: Sport) => drafts[wanted] ?? weekOf(query.data?.weeks.find((saved) => saved.sport === wanted)?.blocks ?? []);
+  const weekFor = (wanted: Sport) =>
+    drafts[wanted] ??
+    weekOf(query.data?.weeks.find((saved) => saved.sport === wanted)?.blocks ?? []);
   const week = weekFor(sport.value);
   const setWeek = (changed: number[]) => change(sport.value, changed);
   const add = (blocks: Block[]) => setWeek(weekOf([...blocksOf(week), ...blocks]));
-  const sources = week.some(Boolean) ? [] : sport.options.filter((other) => weekFor(other).some(Boolean));
+  const sources = week.some(Boolean)
+    ? []
+    : sport.options.filter((other) => weekFor(other).some(Boolean));
 
   return (
     <Screen
@@ -46,11 +50,27 @@ export function AvailabilityScreen() {
       header={
         <>
           <SportPicker {...sport} />
-          {status === 'failed' && <Banner tone="danger" message={t('availability.notSaved')} action={{ label: t('app.retry'), onPress: retry }} />}
+          {status === 'failed' && (
+            <Banner
+              tone="danger"
+              message={t('availability.notSaved')}
+              action={{ label: t('app.retry'), onPress: retry }}
+            />
+          )}
         </>
       }
-      action={status === 'saved' ? <Badge tone="good" label={t('app.saved')} /> : status === 'saving' && <Badge label={t('availability.saving')} />}
-      footer={first && <Button label={t('availability.toFind')} onPress={() => router.dismissTo('/find')} />}
+      action={
+        status === 'saved' ? (
+          <Badge tone="good" label={t('app.saved')} />
+        ) : (
+          status === 'saving' && <Badge label={t('availability.saving')} />
+        )
+      }
+      footer={
+        first && (
+          <Button label={t('availability.toFind')} onPress={() => router.dismissTo('/find')} />
+        )
+      }
     >
       <Loaded query={query}>
         {({ exceptions }) => (
@@ -64,7 +84,11 @@ export function AvailabilityScreen() {
               <WeekGrid week={week} onChange={setWeek} />
               <Text variant="caption">{t('availability.hint')}</Text>
               {sources.map((other) => (
-                <Chip key={other} label={t('availability.copy', { sport: t(`sport.${other}`) })} onPress={() => setWeek(weekFor(other))} />
+                <Chip
+                  key={other}
+                  label={t('availability.copy', { sport: t(`sport.${other}`) })}
+                  onPress={() => setWeek(weekFor(other))}
+                />
               ))}
             </Card>
             <Exceptions exceptions={exceptions} />

@@ -30,17 +30,30 @@ export function Exceptions({ exceptions }: { exceptions: Exception[] }) {
         {exceptions.map(({ id, available, firstDate, lastDate, from, to, sport }) => {
           const dates = [...new Set([firstDate, lastDate])].map(format.day).join(' – ');
           const what = `${t(available ? 'availability.extra' : 'availability.away')} · ${dates}`;
-          const hours = from <= DAY_HOURS.from && to >= DAY_HOURS.to ? t('availability.wholeDay') : `${from}–${to}`;
+          const hours =
+            from <= DAY_HOURS.from && to >= DAY_HOURS.to
+              ? t('availability.wholeDay')
+              : `${from}–${to}`;
           return (
             <ListRow
               key={id}
               title={what}
               subtitle={`${hours} · ${sport ? t(`sport.${sport}`) : t('availability.allSports')}`}
-              trailing={<IconButton icon={Trash} label={t('availability.removeThis', { what })} onPress={() => remove.attempt({ id })} />}
+              trailing={
+                <IconButton
+                  icon={Trash}
+                  label={t('availability.removeThis', { what })}
+                  onPress={() => remove.attempt({ id })}
+                />
+              }
             />
           );
         })}
-        <ListRow icon={CalendarOff} title={t('availability.addException')} onPress={() => setAdding(true)} />
+        <ListRow
+          icon={CalendarOff}
+          title={t('availability.addException')}
+          onPress={() => setAdding(true)}
+        />
       </Card>
       {adding && <ExceptionSheet onClose={() => setAdding(false)} />}
     </Section>
@@ -53,30 +66,76 @@ function ExceptionSheet({ onClose }: { onClose: () => void }) {
   const [id] = useState(randomUUID);
   const [hours, setHours] = useState(DAY_HOURS);
   const save = useSaveException();
-  const form = useSchemaForm(ExceptionForm, { available: false, firstDate: today, lastDate: today, sport: null, ...DAY_HOURS });
-  const submit = form.submit((values) => save.run({ ...values, ...hours, id }).then(onClose), { ends_before_start: 'lastDate' });
+  const form = useSchemaForm(ExceptionForm, {
+    available: false,
+    firstDate: today,
+    lastDate: today,
+    sport: null,
+    ...DAY_HOURS,
+  });
+  const submit = form.submit((values) => save.run({ ...values, ...hours, id }).then(onClose), {
+    ends_before_start: 'lastDate',
+  });
 
   function startOn(date: string) {
     form.setValue('firstDate', date);
     if (form.getValues('lastDate') < date) form.setValue('lastDate', date);
   }
 
-  const kinds = (['away', 'extra'] as const).map((value) => ({ value, label: t(`availability.${value}`) }));
-  const scopes = [{ value: 'all' as const, label: t('availability.allSports') }, ...sports.map((value) => ({ value, label: t(`sport.${value}`) }))];
+  const kinds = (['away', 'extra'] as const).map((value) => ({
+    value,
+    label: t(`availability.${value}`),
+  }));
+  const scopes = [
+    { value: 'all' as const, label: t('availability.allSports') },
+    ...sports.map((value) => ({ value, label: t(`sport.${value}`) })),
+  ];
   return (
-    <Sheet title={t('availability.addException')} onClose={onClose} footer={<Button label={t('app.save')} busy={form.busy} disabled={hours.to <= hours.from} onPress={submit} />}>
+    <Sheet
+      title={t('availability.addException')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('app.save')}
+          busy={form.busy}
+          disabled={hours.to <= hours.from}
+          onPress={submit}
+        />
+      }
+    >
       <FormValue form={form} name="available">
-        {({ value, onChange }) => <Segmented label={t('availability.exceptions')} options={kinds} value={value ? 'extra' : 'away'} onChange={(kind) => onChange(kind === 'extra')} />}
+        {({ value, onChange }) => (
+          <Segmented
+            label={t('availability.exceptions')}
+            options={kinds}
+            value={value ? 'extra' : 'away'}
+            onChange={(kind) => onChange(kind === 'extra')}
+          />
+        )}
       </FormValue>
       <FormValue form={form} name="firstDate">
-        {(field) => <DateField {...field} onChange={startOn} min={today} label={t('availability.firstDate')} />}
+        {(field) => (
+          <DateField
+            {...field}
+            onChange={startOn}
+            min={today}
+            label={t('availability.firstDate')}
+          />
+        )}
       </FormValue>
       <FormValue form={form} name="lastDate">
         {(field) => <DateField {...field} min={today} label={t('availability.lastDate')} />}
       </FormValue>
       <HoursFields value={hours} onChange={setHours} />
       <FormValue form={form} name="sport">
-        {({ value, onChange }) => <ChipChoice label={t('app.sport')} options={scopes} value={value ?? 'all'} onChange={(sport) => onChange(sport === 'all' ? null : sport)} />}
+        {({ value, onChange }) => (
+          <ChipChoice
+            label={t('app.sport')}
+            options={scopes}
+            value={value ?? 'all'}
+            onChange={(sport) => onChange(sport === 'all' ? null : sport)}
+          />
+        )}
       </FormValue>
       <FormFailure form={form} />
     </Sheet>

@@ -5,14 +5,31 @@ import { Row } from '@/ui/layout';
 
 type Hours = { from: string; to: string };
 
-export function HoursFields({ value, onChange }: { value: Hours; onChange: (hours: Hours) => void }) {
+export function HoursFields({
+  value,
+  onChange,
+}: {
+  value: Hours;
+  onChange: (hours: Hours) => void;
+}) {
   const { t } = useTranslation();
   const range = { grow: true, step: SLOT_MINUTES, min: DAY_HOURS.from, max: DAY_HOURS.to };
   const error = value.to <= value.from ? t('refusals.ends_before_start') : undefined;
   return (
     <Row align="flex-start">
-      <TimeField {...range} label={t('availability.from')} value={value.from} onChange={(from) => onChange({ ...value, from })} />
-      <TimeField {...range} label={t('availability.to')} value={value.to} error={error} onChange={(to) => onChange({ ...value, to })} />
+      <TimeField
+        {...range}
+        label={t('availability.from')}
+        value={value.from}
+        onChange={(from) => onChange({ ...value, from })}
+      />
+      <TimeField
+        {...range}
+        label={t('availability.to')}
+        value={value.to}
+        error={error}
+        onChange={(to) => onChange({ ...value, to })}
+      />
     </Row>
   );
 }

@@ -20,13 +20,34 @@ export function TimesSheet({ week, onChange, onClose }: Props) {
   const blocks = blocksOf(week);
   return (
     <Sheet title={t('availability.enter')} onClose={onClose}>
-      <ChipChoice label={t('availability.day')} options={week.map((_, value) => ({ value, label: format.weekdayShort(value) }))} value={weekday} onChange={setWeekday} />
+      <ChipChoice
+        label={t('availability.day')}
+        options={week.map((_, value) => ({ value, label: format.weekdayShort(value) }))}
+        value={weekday}
+        onChange={setWeekday}
+      />
       <HoursFields value={hours} onChange={setHours} />
-      <Button label={t('availability.add')} disabled={hours.to <= hours.from} onPress={() => onChange(weekOf([...blocks, { weekday, ...hours }]))} />
+      <Button
+        label={t('availability.add')}
+        disabled={hours.to <= hours.from}
+        onPress={() => onChange(weekOf([...blocks, { weekday, ...hours }]))}
+      />
       {blocks.map((block) => {
         const what = `${format.weekday(block.weekday)} ${block.from}–${block.to}`;
         const remove = () => onChange(weekOf(blocks.filter((other) => other !== block)));
-        return <ListRow key={what} title={what} trailing={<IconButton icon={Trash} label={t('availability.removeThis', { what })} onPress={remove} />} />;
+        return (
+          <ListRow
+            key={what}
+            title={what}
+            trailing={
+              <IconButton
+                icon={Trash}
+                label={t('availability.removeThis', { what })}
+                onPress={remove}
+              />
+            }
+          />
+        );
       })}
     </Sheet>
   );

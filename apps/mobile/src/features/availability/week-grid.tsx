@@ -24,7 +24,13 @@ function painted(week: number[], { from, to }: Stroke): number[] {
   });
 }
 
-export function WeekGrid({ week, onChange }: { week: number[]; onChange: (week: number[]) => void }) {
+export function WeekGrid({
+  week,
+  onChange,
+}: {
+  week: number[];
+  onChange: (week: number[]) => void;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
@@ -33,8 +39,12 @@ export function WeekGrid({ week, onChange }: { week: number[]; onChange: (week: 
 
   function cellAt({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): Cell {
     const { x, y, width } = frame.current;
-    const within = (value: number, count: number) => Math.min(Math.max(Math.floor(value), 0), count - 1);
-    return { day: within(((pageX - x) / width) * 7, 7), slot: within((pageY - y) / SLOT_HEIGHT, SLOTS) };
+    const within = (value: number, count: number) =>
+      Math.min(Math.max(Math.floor(value), 0), count - 1);
+    return {
+      day: within(((pageX - x) / width) * 7, 7),
+      slot: within((pageY - y) / SLOT_HEIGHT, SLOTS),
+    };
   }
 
   function begin(event: GestureResponderEvent) {
@@ -69,7 +79,17 @@ export function WeekGrid({ week, onChange }: { week: number[]; onChange: (week: 
           {shown.map((mask, day) => (
             <View key={day} style={styles.day}>
               {runsOf(mask).map(([first, end]) => (
-                <View key={first} style={[styles.block, { top: first * SLOT_HEIGHT, height: (end - first) * SLOT_HEIGHT, backgroundColor: colors.primary }]} />
+                <View
+                  key={first}
+                  style={[
+                    styles.block,
+                    {
+                      top: first * SLOT_HEIGHT,
+                      height: (end - first) * SLOT_HEIGHT,
+                      backgroundColor: colors.primary,
+                    },
+                  ]}
+                />
               ))}
             </View>
           ))}
@@ -93,7 +113,9 @@ export function WeekGrid({ week, onChange }: { week: number[]; onChange: (week: 
   );
 }
 
-const noScrolling = Platform.select<object>({ web: { touchAction: 'none', userSelect: 'none', cursor: 'pointer' } });
+const noScrolling = Platform.select<object>({
+  web: { touchAction: 'none', userSelect: 'none', cursor: 'pointer' },
+});
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', marginLeft: GUTTER },

@@ -15,7 +15,13 @@ import { CourtBadge, describeFreeCourts } from '../courts/court-badge';
 import { useAccept, useClose } from './queries';
 
 /** The same in the Agenda and on its own screen: one tap on a moment accepts it. */
-export function ChallengeCard({ challenge, onPress }: { challenge: Challenge; onPress?: () => void }) {
+export function ChallengeCard({
+  challenge,
+  onPress,
+}: {
+  challenge: Challenge;
+  onPress?: () => void;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, sport, status, incoming, opponent, note, moments } = challenge;
@@ -24,7 +30,14 @@ export function ChallengeCard({ challenge, onPress }: { challenge: Challenge; on
   const disabled = accept.blocked || accept.busy || close.busy;
 
   async function askToClose() {
-    if (await confirm({ title: t(`challenges.${how}Title`), confirmLabel: t(`challenges.${how}`), danger: true })) await close.attempt({ id });
+    if (
+      await confirm({
+        title: t(`challenges.${how}Title`),
+        confirmLabel: t(`challenges.${how}`),
+        danger: true,
+      })
+    )
+      await close.attempt({ id });
   }
 
   return (
@@ -32,9 +45,15 @@ export function ChallengeCard({ challenge, onPress }: { challenge: Challenge; on
       <ListRow
         prominent
         leading={<Avatar person={opponent} />}
-        title={incoming ? t('challenges.challengesYou', { name: format.firstName(opponent) }) : format.name(opponent)}
+        title={
+          incoming
+            ? t('challenges.challengesYou', { name: format.firstName(opponent) })
+            : format.name(opponent)
+        }
         subtitle={format.game(sport, 'singles')}
-        trailing={status === 'pending' ? undefined : <Badge label={t(`challenges.status.${status}`)} />}
+        trailing={
+          status === 'pending' ? undefined : <Badge label={t(`challenges.status.${status}`)} />
+        }
         onPress={onPress}
       />
       {note ? <Text>{`“${note}”`}</Text> : null}
@@ -50,15 +69,27 @@ export function ChallengeCard({ challenge, onPress }: { challenge: Challenge; on
               </Row>
             );
             if (!incoming) return row;
-            const pick = () => disabled || accept.attempt({ id, start }, ({ matchId }) => router.push(`/match/${matchId}`));
+            const pick = () =>
+              disabled ||
+              accept.attempt({ id, start }, ({ matchId }) => router.push(`/match/${matchId}`));
             return (
-              <Card key={start} aria-label={`${t('challenges.accept', { moment })}, ${describeFreeCourts(t, freeCourts)}`} aria-disabled={disabled} onPress={pick}>
+              <Card
+                key={start}
+                aria-label={`${t('challenges.accept', { moment })}, ${describeFreeCourts(t, freeCourts)}`}
+                aria-disabled={disabled}
+                onPress={pick}
+              >
                 {row}
               </Card>
             );
           })}
           <OfflineNote action={accept} />
-          <Button variant="plain" label={t(`challenges.${how}`)} disabled={disabled} onPress={askToClose} />
+          <Button
+            variant="plain"
+            label={t(`challenges.${how}`)}
+            disabled={disabled}
+            onPress={askToClose}
+          />
         </>
       )}
     </Card>

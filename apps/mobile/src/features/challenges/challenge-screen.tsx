@@ -12,7 +12,19 @@ export function ChallengeScreen() {
   const query = useChallenge(useLocalSearchParams<{ id: string }>().id);
   const matchId = query.data?.matchId;
   return (
-    <Screen title={t('challenges.title')} back="/agenda" onRefresh={query.refresh} footer={matchId && <Button label={t('challenges.toMatch')} onPress={() => router.push(`/match/${matchId}`)} />}>
+    <Screen
+      title={t('challenges.title')}
+      back="/agenda"
+      onRefresh={query.refresh}
+      footer={
+        matchId && (
+          <Button
+            label={t('challenges.toMatch')}
+            onPress={() => router.push(`/match/${matchId}`)}
+          />
+        )
+      }
+    >
       <Loaded query={query}>
         {(challenge) => (
           <>

@@ -38,11 +38,20 @@ export function ComposeScreen() {
   const [note, setNote] = useState('');
   const [choice, setChoice] = useState<{ minutes: Duration; starts?: string[] }>();
 
-  const windowsFor = (length: Duration) => query.data?.choices.find((each) => each.minutes === length)?.windows ?? [];
+  const windowsFor = (length: Duration) =>
+    query.data?.choices.find((each) => each.minutes === length)?.windows ?? [];
   // An hour and a half is the usual game, unless that would cost the free court.
-  const minutes = choice?.minutes ?? (windowsFor(90).flat().some(({ freeCourts }) => freeCourts !== 0) ? 90 : 60);
+  const minutes =
+    choice?.minutes ??
+    (windowsFor(90)
+      .flat()
+      .some(({ freeCourts }) => freeCourts !== 0)
+      ? 90
+      : 60);
   const offered = windowsFor(minutes).flat();
-  const chosen = choice?.starts ? offered.filter(({ start }) => choice.starts?.includes(start)) : bestMoments(offered);
+  const chosen = choice?.starts
+    ? offered.filter(({ start }) => choice.starts?.includes(start))
+    : bestMoments(offered);
   const starts = chosen.map(({ start }) => start);
 
   function submit() {
@@ -56,12 +65,22 @@ export function ComposeScreen() {
 
   return (
     <Screen
-      title={query.data ? t('challenges.compose', { name: format.firstName(query.data.member) }) : t('challenges.title')}
+      title={
+        query.data
+          ? t('challenges.compose', { name: format.firstName(query.data.member) })
+          : t('challenges.title')
+      }
       back="/find"
       footer={
         <>
           <OfflineNote action={send} />
-          <Button icon={Send} label={t('challenges.send')} busy={send.busy} disabled={send.blocked || starts.length === 0} onPress={submit} />
+          <Button
+            icon={Send}
+            label={t('challenges.send')}
+            busy={send.busy}
+            disabled={send.blocked || starts.length === 0}
+            onPress={submit}
+          />
         </>
       }
     >
@@ -78,15 +97,34 @@ export function ComposeScreen() {
                 <Avatar person={member} />
               </Row>
             </Card>
-            <Segmented label={t('challenges.duration')} options={durations.map((value) => ({ value, label: format.minutes(value) }))} value={minutes} onChange={(length) => setChoice({ minutes: length })} />
+            <Segmented
+              label={t('challenges.duration')}
+              options={durations.map((value) => ({ value, label: format.minutes(value) }))}
+              value={minutes}
+              onChange={(length) => setChoice({ minutes: length })}
+            />
             {offered.length === 0 ? (
               <EmptyState icon={Clock} title={t('challenges.noMoments')} />
             ) : (
-              <Section title={t('challenges.picked')} aside={t('challenges.count', { count: starts.length, limit: MAX_MOMENTS })}>
-                <MomentChoice windows={windowsFor(minutes)} minutes={minutes} value={starts} onChange={(picked) => setChoice({ minutes, starts: picked })} />
+              <Section
+                title={t('challenges.picked')}
+                aside={t('challenges.count', { count: starts.length, limit: MAX_MOMENTS })}
+              >
+                <MomentChoice
+                  windows={windowsFor(minutes)}
+                  minutes={minutes}
+                  value={starts}
+                  onChange={(picked) => setChoice({ minutes, starts: picked })}
+                />
               </Section>
             )}
-            <TextField multiline label={t('challenges.note')} maxLength={MAX_NOTE} value={note} onChangeText={setNote} />
+            <TextField
+              multiline
+              label={t('challenges.note')}
+              maxLength={MAX_NOTE}
+              value={note}
+              onChangeText={setNote}
+            />
           </>
         )}
       </Loaded>

@@ -34,10 +34,23 @@ export function MomentChoice({ windows, minutes, value, onChange }: Props) {
         return (
           <Column key={starts[0]?.start} gap="xs">
             {index > 0 && <Divider />}
-            <Checkbox label={format.day(shown.start)} hint={format.range(shown.start, minutes)} value={Boolean(picked)} onChange={() => toggle(shown.start)} trailing={<CourtBadge free={shown.freeCourts} />} />
+            <Checkbox
+              label={format.day(shown.start)}
+              hint={format.range(shown.start, minutes)}
+              value={Boolean(picked)}
+              onChange={() => toggle(shown.start)}
+              trailing={<CourtBadge free={shown.freeCourts} />}
+            />
             {picked && starts.length > 1 && (
               <Row>
-                <Select chip dense label={t('challenges.start')} options={starts.map(({ start }) => ({ value: start, label: format.time(start) }))} value={picked.start} onChange={(start) => onChange([...others, start])} />
+                <Select
+                  chip
+                  dense
+                  label={t('challenges.start')}
+                  options={starts.map(({ start }) => ({ value: start, label: format.time(start) }))}
+                  value={picked.start}
+                  onChange={(start) => onChange([...others, start])}
+                />
               </Row>
             )}
           </Column>

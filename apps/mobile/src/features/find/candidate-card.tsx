@@ -17,11 +17,21 @@ export function LevelBadge({ difference }: { difference: number }) {
   return <Badge label={t('find.level', { difference: format.signed(difference, 1) })} />;
 }
 
-export function CandidateCard({ candidate, onPress }: { candidate: Candidate; onPress: () => void }) {
+export function CandidateCard({
+  candidate,
+  onPress,
+}: {
+  candidate: Candidate;
+  onPress: () => void;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const { member, rating, matchesPlayed, windows, moreWindows } = candidate;
-  const standing = [t(`tier.${tierOf(rating)}`), format.number(rating), isNew(matchesPlayed) && t('find.new')];
+  const standing = [
+    t(`tier.${tierOf(rating)}`),
+    format.number(rating),
+    isNew(matchesPlayed) && t('find.new'),
+  ];
   return (
     <Card onPress={onPress}>
       <Row gap="md">

@@ -23,7 +23,10 @@ export function FindScreen() {
   const sport = useSport();
   const [days, setDays] = useState(7);
   const query = useSingles(sport.value, days);
-  const periods = [1, 3, 7, MAX_DAYS_AHEAD].map((count) => ({ value: count, label: t('find.days', { count }) }));
+  const periods = [1, 3, 7, MAX_DAYS_AHEAD].map((count) => ({
+    value: count,
+    label: t('find.days', { count }),
+  }));
   const myTimes = { label: t('find.myTimes'), onPress: () => router.push('/availability') };
   const total = query.data?.total;
 
@@ -41,7 +44,13 @@ export function FindScreen() {
             <Text variant="tag" color="muted" grow>
               {total ? t('find.total', { count: total }) : ''}
             </Text>
-            <Select chip label={t('find.period')} options={periods} value={days} onChange={setDays} />
+            <Select
+              chip
+              label={t('find.period')}
+              options={periods}
+              value={days}
+              onChange={setDays}
+            />
           </Row>
         </>
       }
@@ -51,9 +60,20 @@ export function FindScreen() {
         items={query.items}
         keyOf={({ member }) => member.id}
         renderItem={(candidate) => (
-          <CandidateCard candidate={candidate} onPress={() => router.push(`/challenge/new?sport=${sport.value}&opponent=${candidate.member.id}`)} />
+          <CandidateCard
+            candidate={candidate}
+            onPress={() =>
+              router.push(`/challenge/new?sport=${sport.value}&opponent=${candidate.member.id}`)
+            }
+          />
         )}
-        empty={formatsOf(sport.value).includes('singles') ? <EmptyState icon={Clock} title={t('find.empty')} action={myTimes} /> : <EmptyState icon={Users} title={t('find.doublesOnly')} />}
+        empty={
+          formatsOf(sport.value).includes('singles') ? (
+            <EmptyState icon={Clock} title={t('find.empty')} action={myTimes} />
+          ) : (
+            <EmptyState icon={Users} title={t('find.doublesOnly')} />
+          )
+        }
       />
     </Screen>
   );

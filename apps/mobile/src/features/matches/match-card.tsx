@@ -33,7 +33,13 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
       {match.status === 'scheduled' && (
         <Row wrap justify="space-between">
           <MatchCourtStatus court={match.court} />
-          {bookingUrl && match.court.state !== 'booked' && <Button variant="plain" label={t('matches.book')} onPress={() => Linking.openURL(bookingUrl)} />}
+          {bookingUrl && match.court.state !== 'booked' && (
+            <Button
+              variant="plain"
+              label={t('matches.book')}
+              onPress={() => Linking.openURL(bookingUrl)}
+            />
+          )}
         </Row>
       )}
     </Card>

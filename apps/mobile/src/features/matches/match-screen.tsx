@@ -20,7 +20,19 @@ export function MatchScreen() {
   const query = useMatch(useLocalSearchParams<{ id: string }>().id);
   const status = query.data?.status;
   return (
-    <Screen title={t('matches.title')} back="/agenda" onRefresh={query.refresh} action={status && <Badge tone={status === 'scheduled' ? 'good' : 'neutral'} label={t(`matches.status.${status}`)} />}>
+    <Screen
+      title={t('matches.title')}
+      back="/agenda"
+      onRefresh={query.refresh}
+      action={
+        status && (
+          <Badge
+            tone={status === 'scheduled' ? 'good' : 'neutral'}
+            label={t(`matches.status.${status}`)}
+          />
+        )
+      }
+    >
       <Loaded query={query}>
         {(match) => (
           <>
@@ -44,9 +56,14 @@ function BookedCourt({ match: { id, sport, court } }: { match: Match }) {
     <Select
       label={t('matches.bookedCourt')}
       hint={court.state === 'held' ? t('matches.held', { court: court.name }) : undefined}
-      options={[{ value: 'none', label: t('matches.noCourt') }, ...courts.map((each) => ({ value: each.id, label: each.name }))]}
+      options={[
+        { value: 'none', label: t('matches.noCourt') },
+        ...courts.map((each) => ({ value: each.id, label: each.name })),
+      ]}
       value={court.state === 'booked' ? court.id : 'none'}
-      onChange={(courtId) => void record.attempt({ id, courtId: courtId === 'none' ? null : courtId })}
+      onChange={(courtId) =>
+        void record.attempt({ id, courtId: courtId === 'none' ? null : courtId })
+      }
     />
   );
 }
@@ -56,16 +73,32 @@ function CallOff({ match }: { match: Match }) {
   const [now, start] = [useNow(), Date.parse(match.start)];
   const inTime = givesNotice(start, now);
   const callOff = useCallOff(inTime ? 'cancel' : 'callOff');
-  const label = t(inTime ? 'matches.cancel' : start > now ? 'matches.cantMakeIt' : 'matches.notPlayed');
+  const label = t(
+    inTime ? 'matches.cancel' : start > now ? 'matches.cantMakeIt' : 'matches.notPlayed',
+  );
 
   async function ask() {
-    if (await confirm({ title: t('matches.offTitle'), message: t('matches.offMessage'), confirmLabel: label, danger: true })) await callOff.attempt({ id: match.id });
+    if (
+      await confirm({
+        title: t('matches.offTitle'),
+        message: t('matches.offMessage'),
+        confirmLabel: label,
+        danger: true,
+      })
+    )
+      await callOff.attempt({ id: match.id });
   }
 
   return (
     <>
       <OfflineNote action={callOff} />
-      <Button variant="secondary" label={label} busy={callOff.busy} disabled={callOff.blocked} onPress={ask} />
+      <Button
+        variant="secondary"
+        label={label}
+        busy={callOff.busy}
+        disabled={callOff.blocked}
+        onPress={ask}
+      />
     </>
   );
 }

@@ -3,5 +3,8 @@ import { pendingChallenges } from '../challenges/own-challenges';
 import { scheduledMatches } from '../matches/own-matches';
 
 export const agendaRoutes = {
-  get: forMember.agenda.get.handler(async ({ context: { scope } }) => ({ challenges: await pendingChallenges(scope), matches: await scheduledMatches(scope) })),
+  get: forMember.agenda.get.handler(async ({ context: { scope } }) => ({
+    challenges: await pendingChallenges(scope),
+    matches: await scheduledMatches(scope),
+  })),
 };

@@ -18,10 +18,18 @@ const exceptionsToCome = ({ db, memberId, zone, now }: MemberScope) =>
 
 export const availabilityRoutes = {
   get: route.get.handler(async ({ context: { scope } }) => {
-    const weeks = await scope.db.selectFrom('availabilityWeek').select(['sport', 'days']).where('memberId', '=', scope.memberId).execute();
+    const weeks = await scope.db
+      .selectFrom('availabilityWeek')
+      .select(['sport', 'days'])
+      .where('memberId', '=', scope.memberId)
+      .execute();
     return {
       weeks: weeks.map(({ sport, days }) => ({ sport, blocks: blocksOf(days) })),
-      exceptions: (await exceptionsToCome(scope)).map(({ fromMinute, toMinute, ...rest }) => ({ ...rest, from: clockTime(fromMinute), to: clockTime(toMinute) })),
+      exceptions: (await exceptionsToCome(scope)).map(({ fromMinute, toMinute, ...rest }) => ({
+        ...rest,
+        from: clockTime(fromMinute),
+        to: clockTime(toMinute),
+      })),
     };
   }),
 
@@ -31,19 +39,31 @@ export const availabilityRoutes = {
     await scope.db
       .insertInto('availabilityWeek')
       .values({ memberId: scope.memberId, sport, days })
-      .onConflict((conflict) => conflict.columns(['clubId', 'memberId', 'sport']).doUpdateSet({ days }))
+      .onConflict((conflict) =>
+        conflict.columns(['clubId', 'memberId', 'sport']).doUpdateSet({ days }),
+      )
       .execute();
   }),
 
   saveException: route.saveException.handler(async ({ context: { scope }, input }) => {
     const { id, sport, available, firstDate, lastDate } = input;
     const others = (await exceptionsToCome(scope)).filter((other) => other.id !== id);
-    if (others.length >= MAX_EXCEPTIONS) throw new Refusal('too_many_exceptions', { values: { limit: MAX_EXCEPTIONS } });
-    const exception = { sport, available, firstDate, lastDate, fromMinute: minutesOf(input.from), toMinute: minutesOf(input.to) };
+    if (others.length >= MAX_EXCEPTIONS)
+      throw new Refusal('too_many_exceptions', { values: { limit: MAX_EXCEPTIONS } });
+    const exception = {
+      sport,
+      available,
+      firstDate,
+      lastDate,
+      fromMinute: minutesOf(input.from),
+      toMinute: minutesOf(input.to),
+    };
     await scope.db
       .insertInto('availabilityException')
       .values({ ...exception, id, memberId: scope.memberId })
-      .onConflict((conflict) => conflict.columns(['clubId', 'memberId', 'id']).doUpdateSet(exception))
+      .onConflict((conflict) =>
+        conflict.columns(['clubId', 'memberId', 'id']).doUpdateSet(exception),
+      )
       .execute()
       .catch(refuseOn({ exception_in_order: 'ends_before_start' }));
   }),

@@ -17,16 +17,29 @@ const challengeFor = (scope: MemberScope, id: string, answer: Answer) =>
     .where(answer === 'withdrawn' ? 'challengerId' : 'recipientId', '=', scope.memberId)
     .executeTakeFirstOrThrow(notFound);
 
-async function record(scope: MemberScope, challenge: Awaited<ReturnType<typeof challengeFor>>, status: Answer, matchId?: string) {
+async function record(
+  scope: MemberScope,
+  challenge: Awaited<ReturnType<typeof challengeFor>>,
+  status: Answer,
+  matchId?: string,
+) {
   const { id, challenger, recipient } = challenge;
   await scope.db.updateTable('challenge').set({ status, matchId }).where('id', '=', id).execute();
   const to = [challenger.id, recipient.id];
   const name = (status === 'withdrawn' ? challenger : recipient).name ?? '';
-  await notify(scope, challengeNotices[status], { to, values: name, path: matchId ? `/match/${matchId}` : `/challenge/${id}` });
+  await notify(scope, challengeNotices[status], {
+    to,
+    values: name,
+    path: matchId ? `/match/${matchId}` : `/challenge/${id}`,
+  });
   await announce(scope, ['challenges', 'agenda', 'find'], to);
 }
 
-export async function closeChallenge(scope: MemberScope, id: string, answer: 'declined' | 'withdrawn'): Promise<void> {
+export async function closeChallenge(
+  scope: MemberScope,
+  id: string,
+  answer: 'declined' | 'withdrawn',
+): Promise<void> {
   const challenge = await challengeFor(scope, id, answer);
   if (challenge.status === answer) return;
   if (challenge.status !== 'pending') throw new Refusal('challenge_closed');
@@ -34,11 +47,19 @@ export async function closeChallenge(scope: MemberScope, id: string, answer: 'de
 }
 
 /** Answers with the match's id, also when the same pick is sent again. */
-export async function acceptChallenge(scope: MemberScope, id: string, start: number): Promise<string> {
+export async function acceptChallenge(
+  scope: MemberScope,
+  id: string,
+  start: number,
+): Promise<string> {
   const challenge = await challengeFor(scope, id, 'accepted');
   const { sport, threadId, challenger, recipient } = challenge;
   if (challenge.matchId) {
-    const same = scope.db.selectFrom('match').select('id').where('id', '=', challenge.matchId).where('startsAt', '=', new Date(start));
+    const same = scope.db
+      .selectFrom('match')
+      .select('id')
+      .where('id', '=', challenge.matchId)
+      .where('startsAt', '=', new Date(start));
     return (await same.executeTakeFirstOrThrow(() => new Refusal('challenge_closed'))).id;
   }
   if (challenge.status !== 'pending') throw new Refusal('challenge_closed');
@@ -46,7 +67,12 @@ export async function acceptChallenge(scope: MemberScope, id: string, start: num
   if (!span) throw notFound();
   if (start <= +scope.now) throw new Refusal('moment_passed');
 
-  const matchId = await scheduleMatch(scope, { sport, span, threadId, players: { a: [challenger.id], b: [recipient.id] } });
+  const matchId = await scheduleMatch(scope, {
+    sport,
+    span,
+    threadId,
+    players: { a: [challenger.id], b: [recipient.id] },
+  });
   await record(scope, challenge, 'accepted', matchId);
   return matchId;
 }

@@ -11,6 +11,12 @@ const about = (nl: [title: string, deed: string], en: [title: string, deed: stri
 export const challengeNotices = {
   pending: about(['Nieuwe uitdaging', 'daagt je uit.'], ['New challenge', 'challenges you.']),
   accepted: about(['Jullie spelen', 'heeft een moment gekozen.'], ['Game on', 'picked a moment.']),
-  declined: about(['Deze keer niet', 'heeft je uitdaging afgeslagen.'], ['Not this time', 'declined your challenge.']),
-  withdrawn: about(['Uitdaging ingetrokken', 'heeft de uitdaging ingetrokken.'], ['Challenge withdrawn', 'withdrew the challenge.']),
+  declined: about(
+    ['Deze keer niet', 'heeft je uitdaging afgeslagen.'],
+    ['Not this time', 'declined your challenge.'],
+  ),
+  withdrawn: about(
+    ['Uitdaging ingetrokken', 'heeft de uitdaging ingetrokken.'],
+    ['Challenge withdrawn', 'withdrew the challenge.'],
+  ),
 };

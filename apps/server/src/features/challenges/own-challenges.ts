@@ -16,13 +16,25 @@ export const ownChallenges = ({ db, now, memberId }: MemberScope) =>
     .selectFrom('challenge')
     .select(['id', 'sport', 'note', 'matchId', 'threadId', sql<Moment[]>`moments`.as('moments')])
     .select([personIn('challengerId').as('challenger'), personIn('recipientId').as('recipient')])
-    .select(sql<Challenge['status']>`case when status = 'pending' and expires_at <= ${now} then 'expired' else status::text end`.as('status'))
+    .select(
+      sql<
+        Challenge['status']
+      >`case when status = 'pending' and expires_at <= ${now} then 'expired' else status::text end`.as(
+        'status',
+      ),
+    )
     .where((row) => row('challengerId', '=', memberId).or('recipientId', '=', memberId));
 
-async function withCourts(scope: MemberScope, rows: InferResult<ReturnType<typeof ownChallenges>>): Promise<Challenge[]> {
+async function withCourts(
+  scope: MemberScope,
+  rows: InferResult<ReturnType<typeof ownChallenges>>,
+): Promise<Challenge[]> {
   if (rows.length === 0) return [];
   const now = +scope.now;
-  const end = Math.max(now, ...rows.flatMap(({ moments }) => moments.map((moment) => spanOf(moment).end)));
+  const end = Math.max(
+    now,
+    ...rows.flatMap(({ moments }) => moments.map((moment) => spanOf(moment).end)),
+  );
   const plan = await loadCourtPlan(scope, { start: now, end });
   return rows.map(({ challenger, recipient, moments, ...challenge }) => {
     const incoming = recipient.id === scope.memberId;
@@ -42,10 +54,16 @@ async function withCourts(scope: MemberScope, rows: InferResult<ReturnType<typeo
 }
 
 export async function readChallenge(scope: MemberScope, id: string): Promise<Challenge> {
-  const [challenge] = await withCourts(scope, await ownChallenges(scope).where('id', '=', id).execute());
+  const [challenge] = await withCourts(
+    scope,
+    await ownChallenges(scope).where('id', '=', id).execute(),
+  );
   if (!challenge) throw notFound();
   return challenge;
 }
 
 export const pendingChallenges = async (scope: MemberScope) =>
-  withCourts(scope, await ownChallenges(scope).where(isPending(scope.now)).orderBy('expiresAt').execute());
+  withCourts(
+    scope,
+    await ownChallenges(scope).where(isPending(scope.now)).orderBy('expiresAt').execute(),
+  );

@@ -8,7 +8,13 @@ const route = forMember.challenges;
 export const challengesRoutes = {
   send: route.send.handler(({ context, input }) => sendChallenge(context.scope, input)),
   get: route.get.handler(({ context, input }) => readChallenge(context.scope, input.id)),
-  accept: route.accept.handler(async ({ context, input }) => ({ matchId: await acceptChallenge(context.scope, input.id, Date.parse(input.start)) })),
-  decline: route.decline.handler(({ context, input }) => closeChallenge(context.scope, input.id, 'declined')),
-  withdraw: route.withdraw.handler(({ context, input }) => closeChallenge(context.scope, input.id, 'withdrawn')),
+  accept: route.accept.handler(async ({ context, input }) => ({
+    matchId: await acceptChallenge(context.scope, input.id, Date.parse(input.start)),
+  })),
+  decline: route.decline.handler(({ context, input }) =>
+    closeChallenge(context.scope, input.id, 'declined'),
+  ),
+  withdraw: route.withdraw.handler(({ context, input }) =>
+    closeChallenge(context.scope, input.id, 'withdrawn'),
+  ),
 };

@@ -3,7 +3,12 @@ import type { Moment } from '@clubmatch/contract/fields';
 import type { TestMember } from '../../testing/scenario';
 
 /** Challenges to tennis at these ISO times, and answers with the challenge's id. */
-export async function challenge(from: TestMember, to: TestMember, starts: string[], minutes: Moment['minutes'] = 90) {
+export async function challenge(
+  from: TestMember,
+  to: TestMember,
+  starts: string[],
+  minutes: Moment['minutes'] = 90,
+) {
   const id = randomUUID();
   const moments = starts.map((start) => ({ start, minutes }));
   await from.api.challenges.send({ id, sport: 'tennis', opponentId: to.id, moments, note: '' });

@@ -6,11 +6,20 @@ import { defineNotice, notify } from '../notifications/notices';
 
 const courtLost = defineNotice<{ start: Date; zone: string }>({
   kind: 'matches',
-  nl: (when) => ({ title: 'Geen baan meer', body: `De baan voor ${sayMoment('nl', when)} is bezet, en we weten geen andere die vrij is.` }),
-  en: (when) => ({ title: 'No court any more', body: `The court for ${sayMoment('en', when)} is taken, and we know of no other that is free.` }),
+  nl: (when) => ({
+    title: 'Geen baan meer',
+    body: `De baan voor ${sayMoment('nl', when)} is bezet, en we weten geen andere die vrij is.`,
+  }),
+  en: (when) => ({
+    title: 'No court any more',
+    body: `The court for ${sayMoment('en', when)} is taken, and we know of no other that is free.`,
+  }),
 });
 
-export async function tellOfMovedHolds(scope: ClubScope, holds: { matchId: string; lost: boolean }[]): Promise<void> {
+export async function tellOfMovedHolds(
+  scope: ClubScope,
+  holds: { matchId: string; lost: boolean }[],
+): Promise<void> {
   if (holds.length === 0) return;
   const matches = await scope.db
     .selectFrom('matchPlayer')
@@ -21,6 +30,10 @@ export async function tellOfMovedHolds(scope: ClubScope, holds: { matchId: strin
   for (const { matchId, startsAt: start, players } of matches) {
     await announce(scope, ['matches', 'agenda'], players);
     if (!holds.some((hold) => hold.matchId === matchId && hold.lost)) continue;
-    await notify(scope, courtLost, { to: players, values: { start, zone: scope.zone }, path: `/match/${matchId}` });
+    await notify(scope, courtLost, {
+      to: players,
+      values: { start, zone: scope.zone },
+      path: `/match/${matchId}`,
+    });
   }
 }

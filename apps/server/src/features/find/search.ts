@@ -32,8 +32,15 @@ function windowsWith(snapshot: Snapshot, mine: number[], other: Player): Span[] 
 
 function startsIn({ plan, sport }: Snapshot, window: Span, minutes: number, now: Date) {
   const starts = [];
-  for (let start = window.start; start + minutes * MINUTE <= window.end; start += START_STEP_MINUTES * MINUTE) {
-    starts.push({ start, freeCourts: countFreeCourts(plan, sport, { start, end: start + minutes * MINUTE }, +now) });
+  for (
+    let start = window.start;
+    start + minutes * MINUTE <= window.end;
+    start += START_STEP_MINUTES * MINUTE
+  ) {
+    starts.push({
+      start,
+      freeCourts: countFreeCourts(plan, sport, { start, end: start + minutes * MINUTE }, +now),
+    });
   }
   return starts;
 }
@@ -62,17 +69,25 @@ export function searchSingles(snapshot: Snapshot, asker: Asker, days: number, of
     }
   }
   const end = offset + PAGE_SIZE;
-  const page = [...keys.subarray(0, found.length).sort().subarray(offset, end)].flatMap((key) => found[key % keys.length] ?? []);
+  const page = [...keys.subarray(0, found.length).sort().subarray(offset, end)].flatMap(
+    (key) => found[key % keys.length] ?? [],
+  );
 
   const described = new Map<string, Candidate['windows'][number]>();
   function describe(window: Span) {
     const key = `${window.start} ${window.end}`;
     let known = described.get(key);
     if (!known) {
-      const counts = startsIn(snapshot, window, durations[0], asker.now).map(({ freeCourts }) => freeCourts);
+      const counts = startsIn(snapshot, window, durations[0], asker.now).map(
+        ({ freeCourts }) => freeCourts,
+      );
       const most = Math.max(...counts.map(Number));
       const freeCourts = most === 0 && counts.includes(null) ? null : most;
-      known = { start: toClubIso(asker.zone, window.start), end: toClubIso(asker.zone, window.end), freeCourts };
+      known = {
+        start: toClubIso(asker.zone, window.start),
+        end: toClubIso(asker.zone, window.end),
+        freeCourts,
+      };
       described.set(key, known);
     }
     return known;
@@ -99,7 +114,12 @@ export function momentsWith(snapshot: Snapshot, asker: Asker, otherId: string) {
   const choices = durations.map((minutes) => ({
     minutes,
     windows: windows
-      .map((window) => startsIn(snapshot, window, minutes, asker.now).map(({ start, freeCourts }) => ({ start: toClubIso(asker.zone, start), freeCourts })))
+      .map((window) =>
+        startsIn(snapshot, window, minutes, asker.now).map(({ start, freeCourts }) => ({
+          start: toClubIso(asker.zone, start),
+          freeCourts,
+        })),
+      )
       .filter((starts) => starts.length > 0),
   }));
   return { member: other.member, levelDifference: levelGap(me, other) / 10, choices };

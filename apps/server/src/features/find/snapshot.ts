@@ -34,16 +34,29 @@ export interface Snapshot {
   plan: CourtPlan;
 }
 
-export const slotSpan = (edges: number[] | undefined, first: number, end: number): Span => ({ start: edges?.[first] ?? NaN, end: edges?.[end] ?? NaN });
+export const slotSpan = (edges: number[] | undefined, first: number, end: number): Span => ({
+  start: edges?.[first] ?? NaN,
+  end: edges?.[end] ?? NaN,
+});
 
 function openSlots(open: Span[] | null, edges: number[]): number {
   if (!open) return -1;
   let mask = 0;
-  for (let slot = 0; slot < SLOTS; slot++) if (covers(open, slotSpan(edges, slot, slot + 1))) mask |= 1 << slot;
+  for (let slot = 0; slot < SLOTS; slot++)
+    if (covers(open, slotSpan(edges, slot, slot + 1))) mask |= 1 << slot;
   return mask;
 }
 
-type PlayerRow = [id: string, name: string, photoId: string | null, hidden: boolean, level: number, rating: number, played: number, week: number[] | null];
+type PlayerRow = [
+  id: string,
+  name: string,
+  photoId: string | null,
+  hidden: boolean,
+  level: number,
+  rating: number,
+  played: number,
+  week: number[] | null,
+];
 
 async function readPlayers({ db }: ClubScope, sport: Sport, dates: ClubDate[]) {
   const { rows } = await sql<{ players: string }>`
@@ -54,7 +67,9 @@ async function readPlayers({ db }: ClubScope, sport: Sport, dates: ClubDate[]) {
     left join availability_week week on week.member_id = id and week.sport = ${sport}`.execute(db);
   const weekdays = dates.map(weekdayOf);
   const players = new Map<string, Player>();
-  for (const [id, name, photoId, hidden, level, rating, matchesPlayed, week] of JSON.parse(rows[0]?.players ?? '[]') as PlayerRow[]) {
+  for (const [id, name, photoId, hidden, level, rating, matchesPlayed, week] of JSON.parse(
+    rows[0]?.players ?? '[]',
+  ) as PlayerRow[]) {
     const free = weekdays.map((weekday) => week?.[weekday] ?? 0);
     players.set(id, { member: { id, name, photoId }, hidden, level, rating, matchesPlayed, free });
   }
@@ -64,8 +79,13 @@ async function readPlayers({ db }: ClubScope, sport: Sport, dates: ClubDate[]) {
 async function build(scope: ClubScope, sport: Sport, today: ClubDate): Promise<Snapshot> {
   const { db, zone } = scope;
   const dates = Array.from({ length: MAX_DAYS_AHEAD }, (_, day) => addDays(today, day));
-  const edges = dates.map((date) => Array.from({ length: SLOTS + 1 }, (_, slot) => instantAt(zone, date, slotMinutes(slot))));
-  const period = { start: instantAt(zone, today, 0), end: instantAt(zone, addDays(today, MAX_DAYS_AHEAD), 0) };
+  const edges = dates.map((date) =>
+    Array.from({ length: SLOTS + 1 }, (_, slot) => instantAt(zone, date, slotMinutes(slot))),
+  );
+  const period = {
+    start: instantAt(zone, today, 0),
+    end: instantAt(zone, addDays(today, MAX_DAYS_AHEAD), 0),
+  };
   const players = await readPlayers(scope, sport, dates);
   function change(memberId: string, day: number, how: (mask: number) => number) {
     const free = players.get(memberId)?.free;
@@ -80,10 +100,19 @@ async function build(scope: ClubScope, sport: Sport, today: ClubDate): Promise<S
     // Unavailable wins, so it comes last.
     .orderBy('available', 'desc')
     .execute();
-  for (const { memberId, available, firstDate, lastDate, fromMinute: from, toMinute: to } of exceptions) {
+  for (const {
+    memberId,
+    available,
+    firstDate,
+    lastDate,
+    fromMinute: from,
+    toMinute: to,
+  } of exceptions) {
     dates.forEach((date, day) => {
       if (date < firstDate || date > lastDate) return;
-      change(memberId, day, (mask) => (available ? mask | slotsWithin(from, to) : mask & ~slotsTouching(from, to)));
+      change(memberId, day, (mask) =>
+        available ? mask | slotsWithin(from, to) : mask & ~slotsTouching(from, to),
+      );
     });
   }
 
@@ -102,7 +131,8 @@ async function build(scope: ClubScope, sport: Sport, today: ClubDate): Promise<S
   const plan = await loadCourtPlan(scope, period);
   const open = openSpans(plan, sport);
   const openByDay = edges.map((day) => openSlots(open, day));
-  for (const player of players.values()) player.free = player.free.map((mask, day) => mask & (openByDay[day] ?? 0));
+  for (const player of players.values())
+    player.free = player.free.map((mask, day) => mask & (openByDay[day] ?? 0));
   return { sport, players, edges, plan };
 }
 

@@ -9,7 +9,10 @@ import { notFound } from '../../platform/refusal';
 import { courtOf } from '../courts/holds';
 import { personIn } from '../members/people';
 
-async function ownMatches({ db, now, zone, memberId }: MemberScope, which: Expression<boolean>): Promise<Match[]> {
+async function ownMatches(
+  { db, now, zone, memberId }: MemberScope,
+  which: Expression<boolean>,
+): Promise<Match[]> {
   const opponents = sql<Person[]>`(
     select json_agg(${personIn('other.memberId')}) from match_player other
     where other.match_id = me.match_id and other.side <> me.side)`;
@@ -22,7 +25,11 @@ async function ownMatches({ db, now, zone, memberId }: MemberScope, which: Expre
     .where(which)
     .orderBy('me.startsAt')
     .execute();
-  return rows.map(({ startsAt, endsAt, ...match }) => ({ ...match, start: toClubIso(zone, startsAt), minutes: (+endsAt - +startsAt) / MINUTE }));
+  return rows.map(({ startsAt, endsAt, ...match }) => ({
+    ...match,
+    start: toClubIso(zone, startsAt),
+    minutes: (+endsAt - +startsAt) / MINUTE,
+  }));
 }
 
 export async function readMatch(scope: MemberScope, id: string): Promise<Match> {
@@ -32,4 +39,7 @@ export async function readMatch(scope: MemberScope, id: string): Promise<Match> 
 }
 
 export const scheduledMatches = (scope: MemberScope) =>
-  ownMatches(scope, sql`me.status = 'scheduled' and me.starts_at > ${new Date(+scope.now - AGENDA_DAYS_BACK * DAY)}`);
+  ownMatches(
+    scope,
+    sql`me.status = 'scheduled' and me.starts_at > ${new Date(+scope.now - AGENDA_DAYS_BACK * DAY)}`,
+  );

@@ -17,14 +17,25 @@ interface NewMatch {
 }
 
 /** Answers with the match's id. The database refuses a player who has another match then. */
-export async function scheduleMatch(scope: ClubScope, { sport, span, players, threadId }: NewMatch): Promise<string> {
+export async function scheduleMatch(
+  scope: ClubScope,
+  { sport, span, players, threadId }: NewMatch,
+): Promise<string> {
   const { db, now } = scope;
   const times = { startsAt: new Date(span.start), endsAt: new Date(span.end) };
   const format = players.a.length === 1 ? 'singles' : 'doubles';
-  const { id } = await db.insertInto('match').values({ sport, format, threadId, createdAt: now, ...times }).returning('id').executeTakeFirstOrThrow();
+  const { id } = await db
+    .insertInto('match')
+    .values({ sport, format, threadId, createdAt: now, ...times })
+    .returning('id')
+    .executeTakeFirstOrThrow();
   await db
     .insertInto('matchPlayer')
-    .values(sides.flatMap((side) => players[side].map((memberId) => ({ matchId: id, memberId, side, ...times }))))
+    .values(
+      sides.flatMap((side) =>
+        players[side].map((memberId) => ({ matchId: id, memberId, side, ...times })),
+      ),
+    )
     .execute()
     .catch(refuseOn({ one_match_at_a_time: 'player_busy' }));
   await holdCourt(scope, { id, sport, span });
@@ -34,17 +45,34 @@ export async function scheduleMatch(scope: ClubScope, { sport, span, players, th
 
 /** Tells a match's players that it changed, and answers with who they are. */
 export async function announceMatch(scope: ClubScope, id: string): Promise<string[]> {
-  const rows = await scope.db.selectFrom('matchPlayer').select('memberId').where('matchId', '=', id).execute();
+  const rows = await scope.db
+    .selectFrom('matchPlayer')
+    .select('memberId')
+    .where('matchId', '=', id)
+    .execute();
   const players = rows.map(({ memberId }) => memberId);
   await announce(scope, ['matches', 'agenda', 'find'], players);
   return players;
 }
 
-export async function callOffMatch(scope: ClubScope, id: string, status: 'cancelled' | 'not_played'): Promise<void> {
-  const { startsAt: start } = await scope.db.updateTable('match').set({ status }).where('id', '=', id).returning('startsAt').executeTakeFirstOrThrow();
+export async function callOffMatch(
+  scope: ClubScope,
+  id: string,
+  status: 'cancelled' | 'not_played',
+): Promise<void> {
+  const { startsAt: start } = await scope.db
+    .updateTable('match')
+    .set({ status })
+    .where('id', '=', id)
+    .returning('startsAt')
+    .executeTakeFirstOrThrow();
   await releaseCourt(scope, id);
   const to = await announceMatch(scope, id);
-  await notify(scope, matchIsOff, { to, values: { start, zone: scope.zone }, path: `/match/${id}` });
+  await notify(scope, matchIsOff, {
+    to,
+    values: { start, zone: scope.zone },
+    path: `/match/${id}`,
+  });
 }
 
 export async function cancelFutureMatches(scope: ClubScope, memberIds: string[]): Promise<void> {

@@ -1,10 +1,10 @@
 export const en = {
-  "title": "Agenda",
-  "incoming": "Needs your answer",
-  "coming": "Coming up",
-  "outgoing": "Waiting for an answer",
-  "played": "Played",
-  "emptyTitle": "Nothing planned",
-  "emptyMessage": "Challenge a clubmate who is free when you are.",
-  "refusals": {}
+  title: 'Agenda',
+  incoming: 'Needs your answer',
+  coming: 'Coming up',
+  outgoing: 'Waiting for an answer',
+  played: 'Played',
+  emptyTitle: 'Nothing planned',
+  emptyMessage: 'Challenge a clubmate who is free when you are.',
+  refusals: {},
 };

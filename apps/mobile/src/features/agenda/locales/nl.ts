@@ -1,12 +1,12 @@
 import type { en } from './en';
 
 export const nl: typeof en = {
-  "title": "Agenda",
-  "incoming": "Wacht op jouw antwoord",
-  "coming": "Binnenkort",
-  "outgoing": "Wacht op antwoord",
-  "played": "Gespeeld",
-  "emptyTitle": "Niets gepland",
-  "emptyMessage": "Daag een clubgenoot uit die kan wanneer jij kunt.",
-  "refusals": {}
+  title: 'Agenda',
+  incoming: 'Wacht op jouw antwoord',
+  coming: 'Binnenkort',
+  outgoing: 'Wacht op antwoord',
+  played: 'Gespeeld',
+  emptyTitle: 'Niets gepland',
+  emptyMessage: 'Daag een clubgenoot uit die kan wanneer jij kunt.',
+  refusals: {},
 };

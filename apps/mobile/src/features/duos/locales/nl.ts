@@ -1,5 +1,0 @@
-import type { en } from './en';
-
-export const nl: typeof en = {
-  refusals: {},
-};

@@ -1,0 +1,173 @@
+import { HOUR } from '@clubmatch/domain/dates';
+import { expect, test } from 'vitest';
+import { setUpWorld } from '../../testing/world';
+import { addBooking, addCourt, markBookingsUpToDate } from '../courts/testing';
+import { givePhones } from '../notifications/testing';
+import { arrangeMatch, challenge } from './testing';
+
+const world = setUpWorld();
+const tuesday = (time: string) => `2027-01-05T${time}:00+01:00`;
+const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
+
+async function clubWith(memberCount: number, ...courtNames: string[]) {
+  const club = await world.club();
+  const members = await Promise.all(Array.from({ length: memberCount }, () => club.member()));
+  const courts = [];
+  for (const name of courtNames) courts.push(await addCourt(club, name));
+  await markBookingsUpToDate(club);
+  return { club, members, courts };
+}
+
+test('accepting makes one match for both, however often the pick is sent', async () => {
+  const {
+    members: [sanne, daan, other],
+  } = await clubWith(3, 'Baan 1');
+  const pushesTo = await givePhones(world, sanne, daan);
+  const id = await challenge(sanne, daan, [tuesday('19:00'), tuesday('10:15')]);
+  expect(await pushesTo(daan)).toMatchObject([{ title: 'New challenge' }]);
+  await refused(sanne.api.challenges.accept({ id, start: tuesday('19:00') }), 'not_found');
+  await refused(other.api.challenges.get({ id }), 'not_found');
+
+  const { matchId } = await daan.api.challenges.accept({ id, start: tuesday('19:00') });
+  expect(await daan.api.challenges.accept({ id, start: tuesday('19:00') })).toEqual({ matchId });
+  await refused(daan.api.challenges.accept({ id, start: tuesday('10:15') }), 'challenge_closed');
+  await refused(other.api.matches.cancel({ id: matchId }), 'not_found');
+  expect(await pushesTo(sanne)).toMatchObject([{ path: `/match/${matchId}` }]);
+  for (const { api } of [sanne, daan]) {
+    expect(await api.agenda.get()).toMatchObject({
+      challenges: [],
+      matches: [{ id: matchId, start: tuesday('19:00'), court: { state: 'held' } }],
+    });
+  }
+});
+
+test('a challenge needs distinct moments two hours away, a free pair and room among five', async () => {
+  const {
+    members: [sanne, daan, ...others],
+  } = await clubWith(7);
+  await refused(challenge(sanne, daan, ['2027-01-04T10:45:00+01:00']), 'moment_too_soon');
+  await refused(
+    challenge(sanne, daan, [tuesday('19:00'), '2027-01-05T18:00:00Z']),
+    'moments_invalid',
+  );
+  await refused(challenge(sanne, daan, [tuesday('19:10')]), 'moments_invalid');
+  await refused(challenge(sanne, sanne, [tuesday('19:00')]), 'opponent_unavailable');
+  for (const other of others) await challenge(sanne, other, ['2027-01-04T11:00:00+01:00']);
+  await refused(challenge(others[0], sanne, [tuesday('19:00')]), 'already_challenged');
+  await refused(challenge(sanne, daan, [tuesday('19:00')]), 'too_many_challenges');
+});
+
+test('a moment that has started cannot be picked, and the last one ends the challenge', async () => {
+  const {
+    members: [sanne, daan],
+  } = await clubWith(2);
+  const id = await challenge(sanne, daan, [tuesday('10:00'), tuesday('11:00')]);
+  world.clock.set(tuesday('10:00'));
+  await refused(daan.api.challenges.accept({ id, start: tuesday('10:00') }), 'moment_passed');
+  world.clock.advance(HOUR);
+  expect(await daan.api.challenges.get({ id })).toMatchObject({ status: 'expired' });
+  expect((await sanne.api.agenda.get()).challenges).toEqual([]);
+});
+
+test('of a simultaneous accept, decline and withdrawal exactly one wins', async () => {
+  const {
+    members: [sanne, daan],
+  } = await clubWith(2);
+  const id = await challenge(sanne, daan, [tuesday('19:00')]);
+  const outcomes = await Promise.allSettled([
+    daan.api.challenges.accept({ id, start: tuesday('19:00') }),
+    daan.api.challenges.decline({ id }),
+    sanne.api.challenges.withdraw({ id }),
+  ]);
+  expect(outcomes.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+});
+
+test('50 simultaneous accepts of clashing moments leave nobody in two matches and no court held twice', async () => {
+  const { club, members } = await clubWith(20, 'Baan 1', 'Baan 2', 'Baan 3');
+  const picks = [];
+  for (let index = 0; index < 50; index++) {
+    const [from, to] = [members[index % 10], members[10 + ((index + Math.floor(index / 10)) % 10)]];
+    const start = tuesday(['19:00', '19:15', '20:00'][index % 3]);
+    picks.push({ to, start, id: await challenge(from, to, [start]) });
+  }
+  const outcomes = await Promise.allSettled(
+    picks.map(({ to, ...pick }) => to.api.challenges.accept(pick)),
+  );
+  expect(new Set(outcomes.map((outcome) => outcome.reason?.code))).toEqual(
+    new Set([undefined, 'player_busy']),
+  );
+
+  const players = await club.act(({ db }) =>
+    db.selectFrom('matchPlayer').select('memberId').execute(),
+  );
+  expect(new Set(players.map(({ memberId }) => memberId)).size).toBe(players.length);
+  const held = await club.act(({ db }) =>
+    db.selectFrom('courtHold').select('courtId').where('courtId', 'is not', null).execute(),
+  );
+  expect([held.length, new Set(held.map(({ courtId }) => courtId)).size]).toEqual([3, 3]);
+});
+
+test('a hold moves for a booking of the club, and the players hear when no court is left', async () => {
+  const {
+    club,
+    members: [sanne, daan],
+    courts,
+  } = await clubWith(2, 'Baan 1', 'Baan 2');
+  const id = await arrangeMatch(sanne, daan, tuesday('19:00'));
+  const pushesTo = await givePhones(world, daan);
+  await pushesTo(daan);
+  const court = async () => (await sanne.api.matches.get({ id })).court;
+
+  await addBooking(club, courts[0], tuesday('20:15'), tuesday('21:00'));
+  expect(await court()).toMatchObject({ state: 'held', name: 'Baan 2' });
+  await addBooking(club, courts[1], tuesday('19:00'), tuesday('20:30'));
+  expect(await court()).toMatchObject({ state: 'none' });
+  expect(await pushesTo(daan)).toMatchObject([{ title: 'No court any more' }]);
+  await daan.api.matches.recordCourt({ id, courtId: courts[1] });
+  expect(await court()).toMatchObject({ state: 'booked', name: 'Baan 2' });
+});
+
+test('a booked court displaces a hold, cancelling frees it, and removing it loses no match', async () => {
+  const {
+    club,
+    members: [a, b, c, d],
+    courts: [courtId],
+  } = await clubWith(4, 'Baan 1');
+  const [first, second] = [
+    await arrangeMatch(a, b, tuesday('19:00')),
+    await arrangeMatch(c, d, tuesday('19:30')),
+  ];
+  const state = async () => (await a.api.matches.get({ id: first })).court.state;
+  await c.api.matches.recordCourt({ id: second, courtId });
+  expect(await state()).toBe('none');
+  await refused(a.api.matches.recordCourt({ id: first, courtId }), 'court_booked_by_others');
+  await d.api.matches.cancel({ id: second });
+  expect(await state()).toBe('held');
+  await (await club.member({ admin: true })).api.courts.remove({ id: courtId });
+  expect(await state()).toBe('unknown');
+});
+
+test('within two hours a match is not cancelled but called off', async () => {
+  const {
+    members: [sanne, daan],
+  } = await clubWith(2);
+  const id = await arrangeMatch(sanne, daan, tuesday('19:00'));
+  world.clock.set(tuesday('17:01'));
+  await refused(sanne.api.matches.cancel({ id }), 'too_late_to_cancel');
+  await sanne.api.matches.callOff({ id });
+  expect(await daan.api.matches.get({ id })).toMatchObject({ status: 'not_played' });
+});
+
+test('deactivating a member ends their challenges and matches, and they cannot be challenged', async () => {
+  const {
+    club,
+    members: [sanne, daan],
+  } = await clubWith(2);
+  await arrangeMatch(sanne, daan, tuesday('19:00'));
+  await challenge(daan, sanne, [tuesday('10:00')]);
+  await (
+    await club.member({ admin: true })
+  ).api.members.setActive({ federationNo: daan.federationNo, active: false });
+  expect(await sanne.api.agenda.get()).toEqual({ challenges: [], matches: [] });
+  await refused(challenge(sanne, daan, [tuesday('12:00')]), 'opponent_unavailable');
+});

@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HOUR, MINUTE, addDays, clockTime } from '@clubmatch/domain/dates';
+import { instantAt, toClubIso } from '@clubmatch/domain/zone';
+import { expect, test } from 'vitest';
+import { seededRandom } from '../../testing/seeded-random';
+import { setUpWorld } from '../../testing/world';
+import { arrangeMatch } from '../challenges/testing';
+import { addBooking, addCourt, markBookingsUpToDate } from '../courts/testing';
+import { findInSql } from './oracle.testing';
+
+const world = setUpWorld();
+const DAYS = 7;
+const upTo = (count: number) => [...Array(count).keys()];
+
+async function everyPage(member) {
+  const items = [];
+  for (let cursor = '0'; cursor;) {
+    const page = await member.api.find.singles({ sport: 'tennis', days: DAYS, cursor });
+    items.push(...page.items);
+    cursor = page.next;
+  }
+  return items;
+}
+
+test.each([
+  [1, '2027-03-26', 'Europe/Amsterdam'],
+  [2, '2027-10-29', 'Europe/Amsterdam'],
+  [3, '2027-03-12', 'America/St_Johns'],
+])(
+  'club %i, around the clock change after %s in %s, equals the SQL oracle after every kind of write',
+  async (seed, today, zone) => {
+    const { pick } = seededRandom(seed);
+    world.clock.set(toClubIso(zone, instantAt(zone, today, 617)));
+    const club = await world.club({ zone });
+    const members = [];
+    for (const _ of upTo(26))
+      members.push(await club.member({ sports: { tennis: pick([2, 3, 4]) } }));
+    const [asker] = members;
+    const hours = () => {
+      const from = 420 + 15 * pick(upTo(40));
+      return { from: clockTime(from), to: clockTime(from + 15 * pick([5, 8, 16, 24])) };
+    };
+    const someStart = (day = 1 + pick(upTo(DAYS - 1))) =>
+      instantAt(zone, addDays(today, day), 540 + 15 * pick(upTo(44)));
+    const saveWeek = (member) =>
+      member.api.availability.saveWeek({
+        sport: 'tennis',
+        blocks: upTo(7).map((weekday) => ({ weekday, ...hours() })),
+      });
+    const courtIds = [];
+    const matches = [];
+    const seen = new Set();
+
+    const writes = [
+      () => Promise.all(members.map(saveWeek)),
+      async () =>
+        courtIds.push(
+          await addCourt(club, 'Early', { opens: '08:00', closes: '15:10' }),
+          await addCourt(club, 'Late', { opens: '12:45', closes: '21:00' }),
+        ),
+      async () =>
+        matches.push(await arrangeMatch(members[1], members[2], toClubIso(zone, someStart()))),
+      () => markBookingsUpToDate(club),
+      async () => {
+        for (const start of upTo(40).map(() => someStart()))
+          await addBooking(
+            club,
+            pick(courtIds),
+            toClubIso(zone, start),
+            toClubIso(zone, start + 45 * MINUTE),
+          );
+      },
+      async () => {
+        for (const member of [asker, asker, ...members, ...members]) {
+          const firstDate = addDays(today, pick(upTo(DAYS)));
+          const lastDate = addDays(firstDate, pick([0, 2]));
+          await member.api.availability.saveException({
+            id: randomUUID(),
+            available: pick([true, false]),
+            sport: pick([null, 'tennis', 'padel']),
+            firstDate,
+            lastDate,
+            ...hours(),
+          });
+        }
+      },
+      async () => {
+        for (const day of [1, 2, 3])
+          matches.push(
+            await arrangeMatch(asker, members[day + 2], toClubIso(zone, someStart(day))),
+          );
+      },
+      () => asker.api.matches.cancel({ id: matches[1] }),
+      () => saveWeek(asker),
+      () =>
+        club.act(({ db }) =>
+          db.updateTable('member').set({ hidden: true }).where('id', '=', members[7].id).execute(),
+        ),
+      () =>
+        club.act(({ db }) =>
+          db
+            .updateTable('listEntry')
+            .set({ active: false })
+            .where('federationNo', '=', members[8].federationNo)
+            .execute(),
+        ),
+      () =>
+        club.act(({ db }) =>
+          db
+            .updateTable('sportProfile')
+            .set({ selfLevel: 5 })
+            .where('memberId', '=', members[9].id)
+            .execute(),
+        ),
+      () => world.clock.advance(3 * HOUR),
+      () => world.clock.advance(DAY),
+    ];
+    for (const write of writes) {
+      await write();
+      const expected = await asker.act((scope) => findInSql(scope, 'tennis', DAYS));
+      const found = (await everyPage(asker)).map(
+        ({ member, levelDifference, windows, moreWindows }) => ({
+          id: member.id,
+          gap: levelDifference * 10,
+          count: windows.length + moreWindows,
+          windows: windows.map(({ start, end, freeCourts }) => [
+            Date.parse(start),
+            Date.parse(end),
+            freeCourts,
+          ]),
+        }),
+      );
+      expect(found).toEqual(
+        expected.map(({ windows, ...rest }) => ({
+          ...rest,
+          count: windows.length,
+          windows: windows.slice(0, 2),
+        })),
+      );
+      for (const { windows } of found) for (const window of windows) seen.add(window[2]);
+    }
+    expect([...seen]).toEqual(expect.arrayContaining([null, 1]));
+  },
+);

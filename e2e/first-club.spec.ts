@@ -1,0 +1,89 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { addDays } from '@clubmatch/domain/dates';
+import { DEFAULT_ZONE, wallTime } from '@clubmatch/domain/zone';
+import { clubmatch, serveInOwnProcess } from '../apps/server/src/testing/command-line';
+import { expect, PASSWORD, test } from './support/test';
+
+const MEMBERS = 'apps/server/src/features/imports/fixtures/members/dutch-excel.csv';
+
+test('journey: first club, from the first command to an accepted challenge', async ({
+  open,
+}, info) => {
+  test.setTimeout(240_000);
+  mkdirSync(info.outputDir, { recursive: true });
+  const env = { DATA_DIR: mkdtempSync(join(tmpdir(), 'first-club-')) };
+  const server = await serveInOwnProcess(env);
+  try {
+    const run = async (...args: string[]) => (await clubmatch(args, env)).stdout;
+    const created = await run(
+      'club',
+      'create',
+      '--name',
+      'TV De Smash',
+      '--city',
+      'Utrecht',
+      '--admin-number',
+      '12345678',
+      '--admin-name',
+      'Sanne de Vries',
+    );
+    await run('court', 'add', 'Baan 1', 'Baan 2', 'Baan 3', '--sport', 'tennis');
+    expect(await run('import', 'members', MEMBERS)).toContain('Added: 3');
+
+    // The real command reads the real clock, so one court is taken on every evening to come.
+    const today = wallTime(DEFAULT_ZONE, Date.now()).date;
+    const lessons = Array.from(
+      { length: 16 },
+      (_, day) => `"Les","18:45:00","22:15:00","${addDays(today, day)}","4","Baan 2"`,
+    );
+    const header =
+      '"Reserveringstype","Tijd vanaf","Tijd t/m","Vanaf datum","Aantal","Locatiecode"';
+    writeFileSync(info.outputPath('bookings.csv'), [header, ...lessons].join('\r\n'));
+    expect(await run('import', 'bookings', info.outputPath('bookings.csv'))).toContain(
+      'Bookings imported: 16',
+    );
+
+    async function register(number: string, code?: string) {
+      const phone = await open(`${server.url}/register`);
+      const button = (name: string) => phone.getByRole('button', { name, exact: true });
+      const field = (name: string) => phone.getByRole('textbox', { name, exact: true });
+      await field('Federation number').fill(number);
+      await field('E-mail address').fill(`${number}@example.org`);
+      await field('Password').fill(PASSWORD);
+      await button('Create account').click();
+      if (code) {
+        await field('Claim code').fill(code);
+        await button('Create account').click();
+      }
+      await phone.getByRole('checkbox', { name: 'Tennis' }).click();
+      await phone.getByRole('radio', { name: '3' }).click();
+      await button('Continue').click();
+      await button('+ Evenings').click();
+      await expect(phone.getByText('Saved')).toBeVisible();
+      await button('Find a game').click();
+      return phone;
+    }
+    const sanne = await register('12345678', /\w{4}-\w{4}/.exec(created)[0]);
+    await expect(sanne.getByText('No overlaps. Widen your availability.')).toBeVisible();
+    const daan = await register('34567890');
+
+    const candidate = daan.getByRole('button', { name: /Sanne de Vries/ });
+    await expect(candidate.getByText('2 courts free')).toHaveCount(2);
+    await candidate.click();
+    await daan.getByRole('button', { name: 'Send challenge' }).click();
+
+    await sanne.getByRole('tab', { name: /Agenda/ }).click();
+    await sanne
+      .getByRole('button', { name: /^Accept .*2 courts free/ })
+      .last()
+      .click();
+    await expect(sanne.getByText('Scheduled')).toBeVisible();
+    await expect(daan.getByText('You vs Sanne de Vries')).toBeVisible();
+    await Promise.all([sanne, daan].map((phone) => phone.close()));
+  } finally {
+    await server.stop();
+    rmSync(env.DATA_DIR, { recursive: true });
+  }
+});

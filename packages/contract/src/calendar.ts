@@ -1,3 +1,0 @@
-export const calendarRefusals = {} as const;
-
-export const calendar = {};

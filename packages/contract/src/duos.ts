@@ -1,3 +1,0 @@
-export const duosRefusals = {} as const;
-
-export const duos = {};

@@ -1,3 +1,0 @@
-export const overviewRefusals = {} as const;
-
-export const overview = {};

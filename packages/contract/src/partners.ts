@@ -1,3 +1,0 @@
-export const partnersRefusals = {} as const;
-
-export const partners = {};
