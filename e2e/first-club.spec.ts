@@ -16,7 +16,11 @@ test('journey: first club, from the first command to an accepted challenge', asy
   const env = { DATA_DIR: mkdtempSync(join(tmpdir(), 'first-club-')) };
   const server = await serveInOwnProcess(env);
   try {
-    const run = async (...args: string[]) => (await clubmatch(args, env)).stdout;
+    async function run(...args: string[]) {
+      const { exitCode, stdout, stderr } = await clubmatch(args, env);
+      expect(exitCode, stderr).toBe(0);
+      return stdout;
+    }
     const created = await run(
       'club',
       'create',

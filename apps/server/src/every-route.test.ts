@@ -12,10 +12,22 @@ import { SOME_ID, sampleInput } from './testing/sample-input';
 import { setUpWorld } from './testing/world';
 
 /** Opening a route to everyone is a decision, so it is written down twice. */
-const PUBLIC_ROUTES = [];
+const PUBLIC_ROUTES = [
+  'accounts.mailClaimCode',
+  'accounts.refresh',
+  'accounts.register',
+  'accounts.requestReset',
+  'accounts.resetOptions',
+  'accounts.resetPassword',
+  'accounts.signIn',
+  'accounts.verifyMember',
+  'clubs.registerInterest',
+];
 
 /** For routes whose rules span several fields, which `sampleInput` cannot guess. */
-const INPUTS = {};
+const INPUTS = {
+  'notifications.registerDevice': { device: { via: 'expo', token: 'ExponentPushToken[walk]' } },
+};
 
 const routes = [];
 traverseContractProcedures({ router: contract, path: [] }, ({ contract: procedure, path }) => {

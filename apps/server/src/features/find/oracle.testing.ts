@@ -10,15 +10,15 @@ export async function findInSql(
   const at = (minutes: string) =>
     sql`((date + make_interval(mins => ${sql.raw(minutes)})) at time zone ${zone})`;
   const { rows } = await sql<{ found: string }>`
-    with dates as (
+    with dates as materialized (
       select (${now}::timestamptz at time zone ${zone})::date + ahead as date from generate_series(0, ${days}::int - 1) ahead
-    ), slots as (
+    ), slots as materialized (
       select date, slot, tstzrange(${at('420 + 30 * slot')}, ${at('450 + 30 * slot')}) as span,
              int4range(420 + 30 * slot, 450 + 30 * slot) as minutes
       from dates, generate_series(0, 31) slot
-    ), opening as (
+    ), opening as materialized (
       select court.id, range_agg(tstzrange(${at('opens')}, ${at('closes')})) as open from court, dates where sport = ${sport} group by court.id
-    ), free as (
+    ), free as materialized (
       select member.id, level, hidden, range_agg(span) as time
       from active_member member
       join sport_profile profile on profile.member_id = member.id and profile.sport = ${sport} and playing
@@ -35,14 +35,14 @@ export async function findInSql(
         and coalesce((select range_agg(open) from opening) @> span, true)
         and not exists (select from match_player where member_id = member.id and status = 'scheduled' and tstzrange(starts_at, ends_at) && span)
       group by member.id, level, hidden
-    ), windows as (
+    ), windows as materialized (
       select other.id, round((other.level - me.level) * 10) as gap, shared
       from free me, free other, unnest(me.time * other.time) shared
       where me.id = ${memberId} and other.id <> me.id and not other.hidden and upper(shared) - lower(shared) >= interval '1 hour'
-    ), hours as (
+    ), hours as materialized (
       select shared, tstzrange(start, start + interval '1 hour') as hour
       from (select distinct shared from windows) each_window, generate_series(lower(shared), upper(shared) - interval '1 hour', '15 minutes') start
-    ), counts as (
+    ), counts as materialized (
       select shared, coalesce(bool_or(not known), not exists (select from opening)) as unsure,
         count(*) filter (where known and not taken)
           - (select count(*) from court_hold where court_id is null and sport = ${sport} and tstzrange(starts_at, ends_at) && hour) as free
@@ -53,7 +53,7 @@ export async function findInSql(
                   where court_id = opening.id and tstzrange(starts_at, ends_at) && hour) as taken
         from opening where open @> hour) court on true
       group by shared, hour
-    ), badges as (
+    ), badges as materialized (
       select shared, case when max(free) > 0 then max(free) when not bool_or(unsure) then 0 end as courts from counts group by shared
     )
     select json_build_object('id', id, 'gap', gap + 0, 'windows', json_agg(json_build_array(
