@@ -141,12 +141,6 @@ export function countFreeCourts(
   return free === 0 && (unsure || !hasCourts) ? null : free;
 }
 
-/** The last instant at which the plan's counts are still those of `now`. */
-export function countsHoldUntil(plan: CourtPlan, now: number): number {
-  const expiries = plan.courts.flatMap(({ known }) => known.map(({ until }) => until));
-  return Math.min(...expiries.filter((until) => until >= now));
-}
-
 /** When any court of the sport is open, or null if the club has entered none. */
 export function openSpans(plan: CourtPlan, sport: Sport): Span[] | null {
   const courts = plan.courts.filter((court) => court.sport === sport);

@@ -11,7 +11,3 @@ export type Side = (typeof sides)[number];
 export function formatsOf(sport: Sport): readonly Format[] {
   return sport === 'padel' ? ['doubles'] : formats;
 }
-
-export function otherSide(side: Side): Side {
-  return side === 'a' ? 'b' : 'a';
-}

@@ -41,12 +41,12 @@ clubCommand
   .requiredOption('--admin-name <name>', "the first admin's name")
   .option('--zone <zone>', "the club's time zone", DEFAULT_ZONE)
   .action(async ({ name, city, zone, adminNumber, adminName }) => {
-    const settings = ClubForm.assert({ name, city, zone, contactEmail: null, bookingUrl: null });
+    const settings = ClubForm.assert({ name, city, zone, contactEmail: '', bookingUrl: '' });
     const admin = EntryForm.assert({
       federationNo: adminNumber,
       fullName: adminName,
-      email: null,
-      birthDate: null,
+      email: '',
+      birthDate: '',
     });
     const code = await create({ settings, admin });
     console.log(`${settings.name} is affiliated.`);
