@@ -4,5 +4,3 @@ export type Ranking = (typeof rankings)[number];
 
 /** With so few results, a level is still mostly what its holder said it was. */
 export const isNew = (matchesPlayed: number) => matchesPlayed < 3;
-
-export type Outlook = 'underdog' | 'close' | 'favourite';

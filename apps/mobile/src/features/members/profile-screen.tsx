@@ -48,7 +48,7 @@ export function ProfileScreen() {
           onPress={() => router.push('/profile/edit')}
         />
       }
-      onRefresh={() => invalidate(['members', 'ratings', 'results', 'duos'])}
+      onRefresh={() => invalidate(['members', 'ratings'])}
     >
       <Card brand>
         <Row gap="md">

@@ -33,7 +33,7 @@ test.each([
     world.clock.set(toClubIso(zone, instantAt(zone, today, 617)));
     const club = await world.club({ zone });
     const members = [];
-    for (const _ of upTo(26))
+    while (members.length < 26)
       members.push(await club.member({ sports: { tennis: pick([2, 3, 4]) } }));
     const [asker] = members;
     const hours = () => {

@@ -18,12 +18,15 @@ export async function findInSql(
       from dates, generate_series(0, 31) slot
     ), opening as materialized (
       select court.id, range_agg(tstzrange(${at('opens')}, ${at('closes')})) as open from court, dates where sport = ${sport} group by court.id
+    ), players as materialized (
+      select member.id, hidden,
+        (select level from rating where holder_id = member.id and sport = ${sport} and ranking = 'singles') as level,
+        (select days from availability_week where member_id = member.id and sport = ${sport}) as days
+      from active_member member
+      where (select playing from sport_profile where member_id = member.id and sport = ${sport})
     ), free as materialized (
       select member.id, level, hidden, range_agg(span) as time
-      from active_member member
-      join sport_profile profile on profile.member_id = member.id and profile.sport = ${sport} and playing
-      join rating on holder_id = member.id and rating.sport = ${sport} and ranking = 'singles'
-      left join availability_week week on week.member_id = member.id and week.sport = ${sport}
+      from players member
       cross join slots
       cross join lateral (
         select bool_or(available and int4range(from_minute, to_minute) @> minutes) as extra,

@@ -58,13 +58,19 @@ type PlayerRow = [
   week: number[] | null,
 ];
 
+// Key look-ups, not joins: without statistics the planner would join whole tables row by row.
 async function readPlayers({ db }: ClubScope, sport: Sport, dates: ClubDate[]) {
   const { rows } = await sql<{ players: string }>`
-    select coalesce(json_agg(json_build_array(id, display_name, photo_id, hidden, level, rating, matches_played, days) order by id), '[]')::text as players
-    from active_member
-    join sport_profile profile on profile.member_id = id and profile.sport = ${sport} and playing
-    join rating on holder_id = id and rating.sport = ${sport} and ranking = 'singles'
-    left join availability_week week on week.member_id = id and week.sport = ${sport}`.execute(db);
+    select coalesce(json_agg(json_build_array(
+      id, display_name, photo_id, hidden, level, rating, matches_played,
+      (select days from availability_week where member_id = id and sport = ${sport})
+    ) order by id), '[]')::text as players
+    from active_member, lateral (
+      select level, rating, matches_played from rating
+      where holder_id = id and sport = ${sport} and ranking = 'singles' limit 1) standing
+    where (select playing from sport_profile where member_id = id and sport = ${sport})`.execute(
+    db,
+  );
   const weekdays = dates.map(weekdayOf);
   const players = new Map<string, Player>();
   for (const [id, name, photoId, hidden, level, rating, matchesPlayed, week] of JSON.parse(

@@ -23,9 +23,9 @@ export function mountApi(
 ): void {
   const handler = new OpenAPIHandler<RequestContext>(router, {
     clientInterceptors: [
-      ({ next, context }) =>
-        next().catch((error: unknown) => {
-          throw toRefusal(error, context.request.log);
+      (call) =>
+        call.next().catch((error: unknown) => {
+          throw toRefusal(error, call.context.request.log);
         }),
     ],
   });

@@ -1,10 +1,5 @@
 import type { AnyRouter } from '@orpc/server';
-import fastify, {
-  type FastifyBaseLogger,
-  type FastifyInstance,
-  type FastifyReply,
-  LogController,
-} from 'fastify';
+import fastify, { type FastifyInstance, type FastifyReply, LogController } from 'fastify';
 import { sql } from 'kysely';
 import { inSystem } from '../database/scopes';
 import { notFound } from '../refusal';
@@ -26,12 +21,12 @@ export function createHttpServer(
   tokens: AccessTokens,
 ): FastifyInstance {
   const app = fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
+    loggerInstance: services.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: services.settings.trustedProxies,
     requestTimeout: 120_000,
-    frameworkErrors: (error, _request, reply) => refuse(error, reply as FastifyReply),
+    frameworkErrors: (error, _request, reply) => refuse(error, reply),
   });
   // JSON only, which a form on another site cannot send.
   app.removeContentTypeParser('text/plain');

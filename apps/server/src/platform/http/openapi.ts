@@ -1,5 +1,6 @@
 import { contract } from '@clubmatch/contract';
 import { refusals } from '@clubmatch/contract/refusals';
+import type { RouteMeta } from '@clubmatch/contract/route';
 import { experimental_ArkTypeToJsonSchemaConverter as ArkTypeConverter } from '@orpc/arktype';
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { traverseContractProcedures } from '@orpc/server';
@@ -33,7 +34,8 @@ export async function describeApi() {
     content: { 'application/json': { schema: { $ref: '#/components/schemas/Refusal' } } },
   };
   traverseContractProcedures({ router: contract, path: [] }, ({ contract: procedure, path }) => {
-    const { route, meta } = procedure['~orpc'];
+    const { route } = procedure['~orpc'];
+    const meta = procedure['~orpc'].meta as RouteMeta;
     const operation = document.paths?.[route.path ?? '']?.[route.method?.toLowerCase() as 'get'];
     if (!operation) return;
     Object.assign(operation, {
