@@ -9,8 +9,8 @@ import { forgetAccessToken, session } from './session';
 import { beforeSignOut, resumeSession, signOut, startSession } from './sign-in';
 import { send } from './transport';
 
-const feedKey = [tom.id, 'feed.list', {}, true];
-const emptyFeed = [{ items: [], next: null }];
+const chatsKey = [tom.id, 'chat.conversations', {}, true];
+const noChats = [{ items: [], next: null }];
 const callsTo = (route) => send.mock.calls.filter(([called]) => called === route);
 let server;
 
@@ -49,41 +49,41 @@ test('many requests with an expired token cause one refresh, and all succeed', a
 });
 
 test('the app starts signed in with no network, and with what it showed before', async () => {
-  remember(feedKey, emptyFeed);
+  remember(chatsKey, noChats);
   await jest.advanceTimersByTimeAsync(0);
   server.down = true;
   await restartApp();
   await expect(call('members.me')).rejects.toBeInstanceOf(Unreachable);
 
   expect(session.get()).toMatchObject({ status: 'signedIn', me: tom });
-  expect(recall(feedKey)).toEqual(emptyFeed);
+  expect(recall(chatsKey)).toEqual(noChats);
 });
 
 test("saved data is not restored in an older version's shape, nor for another member", async () => {
-  const oldKey = [tom.id, 'feed.list', { cursor: 'old' }, true];
-  remember(feedKey, emptyFeed);
+  const oldKey = [tom.id, 'chat.conversations', { cursor: 'old' }, true];
+  remember(chatsKey, noChats);
   remember(oldKey, [{ entries: [] }]);
   await jest.advanceTimersByTimeAsync(0);
   await restartApp();
   expect(recall(oldKey)).toBeUndefined();
 
   await restoreSaved('somebody else');
-  expect(recall(feedKey)).toBeUndefined();
+  expect(recall(chatsKey)).toBeUndefined();
 });
 
 test.each(['membership_inactive', 'signed_out'])(
   '%s ends the sign-in, and says why',
   async (code) => {
-    remember(feedKey, emptyFeed);
+    remember(chatsKey, noChats);
     server.refusal = code;
     await expect(call('members.me')).rejects.toMatchObject({ code });
     expect(session.get()).toEqual({ status: 'signedOut', reason: code });
-    expect(recall(feedKey)).toBeUndefined();
+    expect(recall(chatsKey)).toBeUndefined();
   },
 );
 
 test('signing out leaves nothing on the device', async () => {
-  remember(feedKey, emptyFeed);
+  remember(chatsKey, noChats);
   server.down = true;
   await enqueue('members.me', 'unsent', undefined);
   await jest.advanceTimersByTimeAsync(0);

@@ -7,7 +7,7 @@ import { Screen } from './screen';
 import { Text } from './text';
 
 function Names() {
-  const query = usePagedQuery('feed.list', {});
+  const query = usePagedQuery('chat.conversations', {});
   return (
     <Screen title="Names" scroll={false}>
       <List
@@ -28,7 +28,7 @@ function showNames(answer, options = {}) {
     const [names, end] = [answer(), Number(cursor) + 2];
     return { items: names.slice(end - 2, end), next: end < names.length ? String(end) : null };
   };
-  return renderScreen(<Names />, { api: { 'feed.list': twoAtATime }, ...options });
+  return renderScreen(<Names />, { api: { 'chat.conversations': twoAtATime }, ...options });
 }
 
 test('a list keeps the pages it has when its topic changes, and ignores other topics', async () => {
@@ -40,7 +40,7 @@ test('a list keeps the pages it has when its topic changes, and ignores other to
   names = ['Anna', ...names];
   await act(() => invalidate(['agenda']));
   expect(shown()[0]).toBe('Bram');
-  await act(() => invalidate(['feed']));
+  await act(() => invalidate(['chat']));
   expect(shown()).toEqual(['Anna', 'Bram', 'Daan', 'Henk']);
 });
 
@@ -48,7 +48,7 @@ test('offline, a list stays and says how old it is', async () => {
   await showNames(() => ['Bram']);
   await screen.findByText('Bram');
   await setOnline(false);
-  await act(() => invalidate(['feed']));
+  await act(() => invalidate(['chat']));
   expect(shown()).toEqual(['Bram']);
   expect(screen.getByText('Offline · last updated 12:00')).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ test('what the server no longer allows disappears', async () => {
   await showNames(answer);
   await screen.findByText('Bram');
   answer.mockImplementation(() => refuse('not_found'));
-  await act(() => invalidate(['feed']));
+  await act(() => invalidate(['chat']));
   expect(shown()).toEqual([]);
   expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
 });

@@ -34,7 +34,13 @@ export function WeekGrid({
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
-  const [stroke, setStroke] = useState<Stroke>();
+  const [stroke, showStroke] = useState<Stroke>();
+  // A finger can lift before its last move has been drawn.
+  const latest = useRef<Stroke>(undefined);
+  function setStroke(next: Stroke | undefined) {
+    latest.current = next;
+    showStroke(next);
+  }
   const frame = useRef({ x: 0, y: 0, width: 1 });
 
   function cellAt({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): Cell {
@@ -101,10 +107,12 @@ export function WeekGrid({
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
           onResponderGrant={begin}
-          onResponderMove={(event) => stroke && setStroke({ from: stroke.from, to: cellAt(event) })}
+          onResponderMove={(event) =>
+            latest.current && setStroke({ from: latest.current.from, to: cellAt(event) })
+          }
           onResponderTerminate={() => setStroke(undefined)}
           onResponderRelease={() => {
-            if (stroke) onChange(shown);
+            if (latest.current) onChange(painted(week, latest.current));
             setStroke(undefined);
           }}
         />

@@ -56,7 +56,7 @@ export function BookingsScreen() {
         />
         <Column grow>
           <DateField
-            label={format.day(date)}
+            label={t('courts.bookings.date')}
             value={date}
             onChange={(typed) => isDate(typed) && setDate(typed)}
           />

@@ -1,5 +1,10 @@
 import type { AnyRouter } from '@orpc/server';
-import fastify, { type FastifyInstance, type FastifyReply, LogController } from 'fastify';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  LogController,
+} from 'fastify';
 import { sql } from 'kysely';
 import { inSystem } from '../database/scopes';
 import { notFound } from '../refusal';
@@ -20,8 +25,9 @@ export function createHttpServer(
   services: Services,
   tokens: AccessTokens,
 ): FastifyInstance {
+  const loggerInstance: FastifyBaseLogger = services.log;
   const app = fastify({
-    loggerInstance: services.log,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: services.settings.trustedProxies,
