@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { DAY } from '@clubmatch/domain/dates';
+import { expect, test } from 'vitest';
+import { setUpWorld } from '../../testing/world';
+import { addCourt } from './testing';
+
+const world = setUpWorld();
+
+test('a weekly booking keeps its time over a clock change, counts once, and can be cut short', async () => {
+  const club = await world.club();
+  const { courts } = (await club.member({ admin: true })).api;
+  const courtIds = [await addCourt(club, 'Baan 1')];
+  const entry = {
+    id: randomUUID(),
+    courtIds,
+    date: '2027-03-22',
+    from: '19:00',
+    to: '19:45',
+    weeks: 3,
+    note: 'Les',
+  };
+  const on = async (date: string) => (await courts.day({ date })).bookings;
+  await expect(courts.book({ ...entry, to: '18:00' })).rejects.toMatchObject({
+    code: 'booking_ends_before_start',
+  });
+  await courts.book(entry);
+  await courts.book(entry);
+
+  const second = await on('2027-03-29');
+  expect(second).toMatchObject([
+    { start: '2027-03-29T19:00:00+02:00', note: 'Les', repeats: true },
+  ]);
+  await courts.unbook({ id: second[0].id, laterWeeksToo: true });
+  expect(await on('2027-03-22')).toMatchObject([
+    { start: '2027-03-22T19:00:00+01:00', repeats: false },
+  ]);
+  expect(await on('2027-04-05')).toEqual([]);
+});
+
+test('"Bookings are up to date" lasts 24 hours', async () => {
+  const club = await world.club();
+  const { courts } = (await club.member({ admin: true })).api;
+  await addCourt(club, 'Baan 1');
+  const isFresh = async () => (await courts.day({ date: '2027-01-08' })).courts[0].fresh;
+  expect(await isFresh()).toBe(false);
+  await courts.vouch();
+  world.clock.advance(DAY);
+  expect(await isFresh()).toBe(true);
+  world.clock.advance(1);
+  expect(await isFresh()).toBe(false);
+});
