@@ -28,21 +28,14 @@ export async function readRanking(
     throw new Refusal('invalid_input', { fields: { cursor: { code: 'invalid' } } });
   }
   const { rows } = await sql<RankingRow>`
-    select holder_id, ${holdersOfRating} as players, position,
-           coalesce(ranked_rating, (
-             select unranked.rating from rating unranked
-             where (unranked.holder_id, unranked.sport, unranked.ranking)
-                 = (rating.holder_id, ${sport}, rating.ranking))) as rating
+    select holder_id, rating, position, ${holdersOfRating} as players
     from (
       select * from (
-        select holder_id, ranking, ranked_rating, listed_as,
-               case when ranked_rating is not null then rank() over (
-                 order by ranked_rating desc nulls last rows unbounded preceding) end as position
-        from (
-          select holder_id, ranking, ranked_rating, listed_as from rating
-          where sport = ${sport} and ranking = ${ranking} and listed_as is not null
-          order by ranked_rating desc nulls last, listed_as, holder_id
-        ) listed
+        select holder_id, ranking, rating, ranked_rating, listed_as,
+               case when ranked_rating is not null
+                 then rank() over (order by ranked_rating desc nulls last) end as position
+        from rating
+        where sport = ${sport} and ranking = ${ranking} and listed_as is not null
       ) placed
       where strpos(listed_as, (select searchable(${search}))) > 0
       order by ranked_rating desc nulls last, listed_as, holder_id

@@ -1,5 +1,1 @@
-import { Screen } from '@/ui/screen';
-
-export default function Route() {
-  return <Screen tab title="feed" />;
-}
+export { FeedScreen as default } from '@/features/feed/feed-screen';

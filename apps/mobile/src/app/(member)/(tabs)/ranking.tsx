@@ -1,5 +1,1 @@
-import { Screen } from '@/ui/screen';
-
-export default function Route() {
-  return <Screen tab title="ranking" />;
-}
+export { RankingScreen as default } from '@/features/ratings/ranking-screen';

@@ -1,5 +1,20 @@
 export const en = {
-  refusals: {
-    kudos_own_match: "You can't give kudos to your own match",
-  },
+  empty: 'No confirmed matches yet',
+  emptyHint: "The club's results appear here. Play the first one.",
+  up_one: '{{name}} reached {{tier}}',
+  up_other: '{{name}} reached {{tier}}',
+  down_one: '{{name}} is back at {{tier}}',
+  down_other: '{{name}} are back at {{tier}}',
+  giveKudos: 'Give kudos',
+  kudos_one: '1 kudos',
+  kudos_other: '{{count}} kudos',
+  recent: 'Recent matches',
+  headToHead: 'Head to head',
+  neverMet: "You haven't played each other yet",
+  lead: '{{sport}}: you lead {{won}}–{{lost}}',
+  trail: '{{sport}}: you trail {{won}}–{{lost}}',
+  level: '{{sport}}: level at {{won}}–{{lost}}',
+  challenge: 'Challenge',
+  rematch: 'Rematch',
+  refusals: { kudos_own_match: "You can't give kudos to your own match" },
 };
