@@ -20,11 +20,15 @@ create table list_entry (
   is_admin boolean not null default false,
   -- An admin took the number from whoever had claimed it, so the next claim needs a code.
   released boolean not null default false,
+  -- On the entry, so that registering again does not escape it.
+  suspended boolean not null default false,
   primary key (club_id, federation_no)
 );
 create index list_entry_by_number on list_entry (federation_no);
 call protect_club_table('list_entry');
 call track_changes('list_entry');
+
+create domain consent as text check (value in ('juniors', 'everyone'));
 
 create table member (
   club_id uuid not null default current_club(),
@@ -36,6 +40,8 @@ create table member (
   photo_id uuid,
   language language not null,
   hidden boolean not null default false,
+  -- Whom a junior's guardian lets them meet.
+  consent consent,
   claimed_with_code boolean not null default false,
   created_at timestamptz not null,
   -- The row outlives the membership, because past matches point at it.
@@ -52,9 +58,9 @@ call track_changes('member');
 -- The members who may use the app, and be found, challenged and invited.
 create view active_member with (security_invoker) as
 select member.club_id, member.id, member.account_id, member.display_name, member.photo_id,
-       member.language, member.hidden, list_entry.is_admin
+       member.language, member.hidden, list_entry.is_admin, list_entry.birth_date, member.consent
 from member join list_entry using (club_id, federation_no)
-where member.ended_at is null and list_entry.active;
+where member.ended_at is null and list_entry.active and not list_entry.suspended;
 grant select on active_member to clubmatch_member, clubmatch_system;
 
 create table sport_profile (

@@ -12,9 +12,15 @@ create table match (
   ends_at timestamptz not null,
   status match_status not null default 'scheduled',
   thread_id uuid,
+  called_off_by uuid,
+  -- Another time that a player suggested. The match stands until the other side agrees.
+  proposed_start timestamptz,
+  proposed_by uuid,
   created_at timestamptz not null,
   primary key (club_id, id),
   foreign key (club_id, thread_id) references thread,
+  foreign key (club_id, called_off_by) references member,
+  foreign key (club_id, proposed_by) references member,
   unique (club_id, id, starts_at, ends_at, status),
   check (starts_at < ends_at),
   check (sport <> 'padel' or format = 'doubles')
@@ -30,6 +36,8 @@ create table match_player (
   member_id uuid not null,
   side side not null,
   duo_id uuid,
+  -- They keep the seat until a substitute takes it, so that a match always has all its players.
+  dropped_out boolean not null default false,
   starts_at timestamptz not null,
   ends_at timestamptz not null,
   status match_status not null default 'scheduled',

@@ -2,7 +2,7 @@
 import { isDate } from '@clubmatch/domain/dates';
 import { languages } from '@clubmatch/domain/languages';
 import { durations } from '@clubmatch/domain/moments';
-import { formats, sports } from '@clubmatch/domain/sports';
+import { formats, sides, sports } from '@clubmatch/domain/sports';
 import { type ArkErrors, type Out, type Type, type } from 'arktype';
 import type {} from './problems';
 
@@ -11,6 +11,7 @@ export const ById = type({ id: Id });
 
 export const Sport = type.enumerated(...sports);
 export const Format = type.enumerated(...formats);
+export const Side = type.enumerated(...sides);
 export const Language = type.enumerated(...languages);
 
 // Postgres stores neither a NUL nor half of a surrogate pair.

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { MatchCourt } from './courts';
-import { ById, ClubTime, Format, Id, Person, Sport } from './fields';
+import { ById, ClubTime, Format, Id, Person, Side, Sport } from './fields';
 import { memberRoute } from './route';
 
 export const matchesRefusals = {
@@ -18,7 +18,8 @@ export const Match = type({
   minutes: 'number',
   status:
     "'scheduled' | 'cancelled' | 'not_played' | 'awaiting_confirmation' | 'confirmed' | 'disputed' | 'void'",
-  opponents: Person.array(),
+  sides: { a: Person.array(), b: Person.array() },
+  mySide: Side,
   court: MatchCourt,
   threadId: 'string | null',
 });

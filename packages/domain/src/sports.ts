@@ -7,6 +7,8 @@ export type Format = (typeof formats)[number];
 export const sides = ['a', 'b'] as const;
 export type Side = (typeof sides)[number];
 
+export const otherSide = (side: Side): Side => (side === 'a' ? 'b' : 'a');
+
 /** Padel is always played with four. */
 export function formatsOf(sport: Sport): readonly Format[] {
   return sport === 'padel' ? ['doubles'] : formats;

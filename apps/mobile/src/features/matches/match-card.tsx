@@ -1,4 +1,5 @@
 import type { Match } from '@clubmatch/contract/matches';
+import { otherSide } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -15,7 +16,9 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
   const { t } = useTranslation();
   const format = useFormat();
   const { bookingUrl } = useMe().club;
-  const against = t('matches.against', { names: format.list(match.opponents.map(format.name)) });
+  const against = t('matches.against', {
+    names: format.list(match.sides[otherSide(match.mySide)].map(format.name)),
+  });
   return (
     <Card brand>
       <Row>

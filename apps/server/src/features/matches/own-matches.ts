@@ -2,6 +2,7 @@ import type { Person } from '@clubmatch/contract/fields';
 import type { Match } from '@clubmatch/contract/matches';
 import { AGENDA_DAYS_BACK } from '@clubmatch/domain/challenges';
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
+import type { Side } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { type Expression, sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
@@ -9,18 +10,25 @@ import { notFound } from '../../platform/refusal';
 import { courtOf } from '../courts/holds';
 import { personIn } from '../members/people';
 
+/** The players of the match in this column, for use in a select. */
+export const sidesOf = (matchIdColumn: string) => sql<Record<Side, Person[]>>`(
+  select json_object_agg(side, players) from (
+    select side, json_agg(${personIn('player.memberId')} order by member_id) as players
+    from match_player player where player.match_id = ${sql.ref(matchIdColumn)} group by side) sides)`;
+
 async function ownMatches(
   { db, now, zone, memberId }: MemberScope,
   which: Expression<boolean>,
 ): Promise<Match[]> {
-  const opponents = sql<Person[]>`(
-    select json_agg(${personIn('other.memberId')}) from match_player other
-    where other.match_id = me.match_id and other.side <> me.side)`;
   const rows = await db
     .selectFrom('matchPlayer as me')
     .innerJoin('match', 'match.id', 'me.matchId')
     .select(['id', 'sport', 'format', 'me.status', 'threadId', 'me.startsAt', 'me.endsAt'])
-    .select([opponents.as('opponents'), courtOf('match.id', now).as('court')])
+    .select([
+      sidesOf('me.matchId').as('sides'),
+      'me.side as mySide',
+      courtOf('match.id', now).as('court'),
+    ])
     .where('me.memberId', '=', memberId)
     .where(which)
     .orderBy('me.startsAt')

@@ -13,13 +13,15 @@ interface NewMatch {
   sport: Sport;
   span: Span;
   players: Record<Side, string[]>;
+  /** For a side that plays as a duo. */
+  duos?: Partial<Record<Side, string>>;
   threadId: string;
 }
 
 /** Answers with the match's id. The database refuses a player who has another match then. */
 export async function scheduleMatch(
   scope: ClubScope,
-  { sport, span, players, threadId }: NewMatch,
+  { sport, span, players, duos, threadId }: NewMatch,
 ): Promise<string> {
   const { db, now } = scope;
   const times = { startsAt: new Date(span.start), endsAt: new Date(span.end) };
@@ -33,7 +35,13 @@ export async function scheduleMatch(
     .insertInto('matchPlayer')
     .values(
       sides.flatMap((side) =>
-        players[side].map((memberId) => ({ matchId: id, memberId, side, ...times })),
+        players[side].map((memberId) => ({
+          matchId: id,
+          memberId,
+          side,
+          duoId: duos?.[side],
+          ...times,
+        })),
       ),
     )
     .execute()
@@ -56,13 +64,13 @@ export async function announceMatch(scope: ClubScope, id: string): Promise<strin
 }
 
 export async function callOffMatch(
-  scope: ClubScope,
+  scope: ClubScope & { memberId?: string },
   id: string,
   status: 'cancelled' | 'not_played',
 ): Promise<void> {
   const { startsAt: start } = await scope.db
     .updateTable('match')
-    .set({ status })
+    .set({ status, calledOffBy: scope.memberId, proposedStart: null, proposedBy: null })
     .where('id', '=', id)
     .returning('startsAt')
     .executeTakeFirstOrThrow();

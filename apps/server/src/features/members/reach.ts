@@ -1,0 +1,38 @@
+/** Blocks and a junior's consent keep members apart. Neither is ever given as the reason. */
+import { wallTime } from '@clubmatch/domain/zone';
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { notFound } from '../../platform/refusal';
+
+/** A former member counts as an adult, since no name of theirs is left to protect. */
+const circlesOf = ({ zone, now }: ClubScope, memberId: Expression<unknown>) => sql`coalesce((
+  select circles_of(
+    (select birth_date from list_entry entry where entry.federation_no = reached.federation_no),
+    consent, ${wallTime(zone, now).date})
+  from member reached where reached.id = ${memberId} and ended_at is null), 1)`;
+
+/** Whether the member may see the one in this column, for use in a query. They see themselves. */
+export function mayMeet(scope: MemberScope, memberIdColumn: string): RawBuilder<boolean> {
+  const [own, other] = [sql`${scope.memberId}::uuid`, sql.ref(memberIdColumn)];
+  return sql`(${other} = ${own} or ${other} <> all ((select blocked_with(${own}))::uuid[])
+    and ${circlesOf(scope, own)} & ${circlesOf(scope, other)} <> 0)`;
+}
+
+/** Whether all of these members are active, and each may meet each of the others. */
+export async function canMeet(scope: ClubScope, memberIds: string[]): Promise<boolean> {
+  const { rows } = await sql<{ circles: number; blocked: boolean }>`
+    select circles_of(birth_date, consent, ${wallTime(scope.zone, scope.now).date}) as circles,
+      blocked_with(id) && ${memberIds}::uuid[] as blocked
+    from unnest(${memberIds}::uuid[]) wanted,
+      lateral (select * from active_member where id = wanted limit 1) member`.execute(scope.db);
+  return (
+    rows.length === memberIds.length &&
+    rows.every((one) => !one.blocked && rows.every((other) => one.circles & other.circles))
+  );
+}
+
+/** To the signed-in member, somebody out of reach does not exist. */
+export async function requireReach(scope: MemberScope, memberIds: string[]): Promise<void> {
+  const everybody = [...new Set([scope.memberId, ...memberIds])];
+  if (everybody.length > 1 && !(await canMeet(scope, everybody))) throw notFound();
+}
