@@ -15,6 +15,7 @@ const FEATURES = [
   'find',
   'challenges',
   'partners',
+  'games',
   'agenda',
   'calendar',
   'feed',

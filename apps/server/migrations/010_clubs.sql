@@ -31,21 +31,40 @@ end $$;
 create trigger start_version after insert on club
   for each row execute function start_club_version();
 
-create function bump_club_version() returns trigger language plpgsql as $$
-begin
-  update club_version set version = version + 1 where club_id in (select club_id from changed);
-  return null;
-end $$;
+-- The version at which each thing last changed, so that a cache reads only those again. A subject
+-- is the id of a member or a duo, 'courts' or 'everyone'.
+create table club_change (
+  club_id uuid not null references club on delete cascade,
+  subject text not null,
+  version bigint not null,
+  primary key (club_id, subject)
+);
+create index club_change_since on club_change (club_id, version);
+call protect_club_table('club_change');
 
 -- For a table that says who or what is free: no way of writing to it can leave a cache stale.
-create procedure track_changes(name regclass) language plpgsql as $$
+-- `subject` is an expression over its columns.
+create procedure track_changes(name regclass, subject text) language plpgsql as $$
 declare
   event text;
 begin
+  execute format($function$
+    create function track_%s() returns trigger language plpgsql as $body$
+    begin
+      with bumped as (
+        update club_version set version = version + 1
+        where club_id = any (array(select distinct club_id from changed))
+        returning club_id, version
+      )
+      insert into club_change
+      select distinct club_id, (%s)::text, version from changed join bumped using (club_id)
+      on conflict (club_id, subject) do update set version = excluded.version;
+      return null;
+    end $body$ $function$, name, subject);
   foreach event in array array['insert', 'update', 'delete'] loop
     execute format(
       'create trigger bump_on_%s after %1$s on %s referencing %s table as changed
-       for each statement execute function bump_club_version()',
+       for each statement execute function track_%2$s()',
       event, name, case event when 'delete' then 'old' else 'new' end);
   end loop;
 end $$;

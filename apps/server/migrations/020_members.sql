@@ -26,7 +26,7 @@ create table list_entry (
 );
 create index list_entry_by_number on list_entry (federation_no);
 call protect_club_table('list_entry');
-call track_changes('list_entry');
+call track_changes('list_entry', '''everyone''');
 
 create domain consent as text check (value in ('juniors', 'everyone'));
 
@@ -53,7 +53,7 @@ create table member (
 create unique index member_claims_entry on member (club_id, federation_no) where ended_at is null;
 create unique index member_of_club_once on member (account_id, club_id) where ended_at is null;
 call protect_club_table('member');
-call track_changes('member');
+call track_changes('member', 'id');
 
 -- The members who may use the app, and be found, challenged and invited.
 create view active_member with (security_invoker) as
@@ -74,7 +74,7 @@ create table sport_profile (
   foreign key (club_id, member_id) references member
 );
 call protect_club_table('sport_profile');
-call track_changes('sport_profile');
+call track_changes('sport_profile', 'member_id');
 
 -- A new picture gets a new id, so a copy of one never goes stale.
 create table photo (

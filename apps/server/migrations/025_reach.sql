@@ -11,7 +11,7 @@ create table block (
 );
 create index block_against on block (club_id, blocked_no);
 call protect_club_table('block');
-call track_changes('block');
+call track_changes('block', 'blocker_id');
 
 -- Whom a member has blocked, and who has blocked them.
 create function blocked_with(one uuid) returns uuid[] language plpgsql stable as $$

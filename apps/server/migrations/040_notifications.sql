@@ -1,5 +1,5 @@
 create domain notice_kind as text check (value in (
-  'challenges', 'matches', 'reminders', 'messages', 'results', 'duos'));
+  'challenges', 'matches', 'reminders', 'messages', 'results', 'duos', 'games'));
 
 create table muted_notice (
   club_id uuid not null default current_club(),

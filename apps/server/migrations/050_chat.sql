@@ -1,4 +1,4 @@
-create domain subject_kind as text check (value in ('challenge', 'match', 'post'));
+create domain subject_kind as text check (value in ('challenge', 'match', 'post', 'game'));
 
 -- Challenges, matches and posts point at their thread. It keeps a copy of what it is about, so
 -- that the list of conversations needs none of them.

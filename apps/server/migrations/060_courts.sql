@@ -11,7 +11,7 @@ create table court (
 );
 create unique index court_name_once on court (club_id, lower(name));
 call protect_club_table('court');
-call track_changes('court');
+call track_changes('court', '''courts''');
 
 -- Courts that share their ground. A link is stored in both directions.
 create table court_link (
@@ -24,7 +24,7 @@ create table court_link (
   check (court_id <> linked_id)
 );
 call protect_club_table('court_link');
-call track_changes('court_link');
+call track_changes('court_link', '''courts''');
 
 create domain booking_source as text check (value in ('manual', 'import', 'feed'));
 
@@ -46,7 +46,7 @@ create table court_booking (
 create index court_booking_by_end on court_booking (club_id, ends_at, starts_at);
 create index court_booking_by_entry on court_booking (club_id, entry_id) where entry_id is not null;
 call protect_club_table('court_booking');
-call track_changes('court_booking');
+call track_changes('court_booking', '''courts''');
 
 -- When a source last vouched for a court's bookings, or had a row for it that could not be read.
 create table court_coverage (
@@ -63,4 +63,4 @@ create table court_coverage (
   check (starts_at < ends_at)
 );
 call protect_club_table('court_coverage');
-call track_changes('court_coverage');
+call track_changes('court_coverage', '''courts''');

@@ -8,7 +8,7 @@ create table availability_week (
   foreign key (club_id, member_id) references member
 );
 call protect_club_table('availability_week');
-call track_changes('availability_week');
+call track_changes('availability_week', 'member_id');
 
 create table availability_exception (
   club_id uuid not null default current_club(),
@@ -27,4 +27,4 @@ create table availability_exception (
 );
 create index availability_exception_by_end on availability_exception (club_id, last_date);
 call protect_club_table('availability_exception');
-call track_changes('availability_exception');
+call track_changes('availability_exception', 'member_id');

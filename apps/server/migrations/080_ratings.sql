@@ -28,7 +28,7 @@ create index rating_in_order
   on rating (club_id, sport, ranking, ranked_rating desc nulls last, listed_as, holder_id)
   where listed_as is not null;
 call protect_club_table('rating');
-call track_changes('rating');
+call track_changes('rating', 'holder_id');
 
 -- The ledger. A rating is its start plus the changes here that were not voided.
 create table rating_change (

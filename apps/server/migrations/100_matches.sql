@@ -53,4 +53,4 @@ create table match_player (
 create index match_player_by_member on match_player (club_id, member_id, starts_at);
 create index match_player_scheduled on match_player (club_id, ends_at) where status = 'scheduled';
 call protect_club_table('match_player');
-call track_changes('match_player');
+call track_changes('match_player', 'member_id');

@@ -21,4 +21,4 @@ create table court_hold (
 );
 create index court_hold_by_end on court_hold (club_id, ends_at);
 call protect_club_table('court_hold');
-call track_changes('court_hold');
+call track_changes('court_hold', '''courts''');

@@ -14,6 +14,9 @@ import { ratingsRoutes } from './features/ratings/routes';
 import { forAnyone } from './platform/http/implement';
 import { memberImportRoutes } from './workflows/member-import';
 import { memberLeavesRoutes } from './workflows/member-leaves';
+import { duosRoutes } from './features/duos/routes';
+import { partnersRoutes } from './features/partners/routes';
+import { gamesRoutes } from './features/games/routes';
 
 export const router = forAnyone.router({
   clubs: clubsRoutes,
@@ -28,5 +31,8 @@ export const router = forAnyone.router({
   imports: { ...importsRoutes, ...memberImportRoutes },
   find: findRoutes,
   challenges: challengesRoutes,
+  duos: duosRoutes,
+  partners: partnersRoutes,
+  games: gamesRoutes,
   agenda: agendaRoutes,
 });

@@ -11,6 +11,9 @@ import { matches } from './matches';
 import { members } from './members';
 import { notifications } from './notifications';
 import { ratings } from './ratings';
+import { duos } from './duos';
+import { partners } from './partners';
+import { games } from './games';
 
 /** Every route of the API, by feature. Paths are relative to `/api`. */
 export const contract = {
@@ -26,6 +29,9 @@ export const contract = {
   imports,
   find,
   challenges,
+  duos,
+  partners,
+  games,
   agenda,
 };
 export type Contract = typeof contract;

@@ -15,6 +15,9 @@ export const topics = [
   'imports',
   'find',
   'challenges',
+  'duos',
+  'partners',
+  'games',
   'agenda',
 ] as const;
 export type Topic = (typeof topics)[number];

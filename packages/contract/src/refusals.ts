@@ -12,6 +12,9 @@ import { membersRefusals } from './members';
 import { notificationsRefusals } from './notifications';
 import { ratingsRefusals } from './ratings';
 import type { FieldProblem } from './problems';
+import { duosRefusals } from './duos';
+import { partnersRefusals } from './partners';
+import { gamesRefusals } from './games';
 
 /** Every way in which the API says no, with its HTTP status. Clients branch on the code alone. */
 export const refusals = {
@@ -35,6 +38,9 @@ export const refusals = {
   ...importsRefusals,
   ...findRefusals,
   ...challengesRefusals,
+  ...duosRefusals,
+  ...partnersRefusals,
+  ...gamesRefusals,
   ...agendaRefusals,
 } as const;
 export type RefusalCode = keyof typeof refusals;

@@ -6,5 +6,6 @@ export const noticeKinds = [
   'messages',
   'results',
   'duos',
+  'games',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];

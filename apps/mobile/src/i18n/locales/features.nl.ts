@@ -12,3 +12,6 @@ export { nl as matches } from '@/features/matches/locales/nl';
 export { nl as members } from '@/features/members/locales/nl';
 export { nl as notifications } from '@/features/notifications/locales/nl';
 export { nl as ratings } from '@/features/ratings/locales/nl';
+export { nl as duos } from '@/features/duos/locales/nl';
+export { nl as partners } from '@/features/partners/locales/nl';
+export { nl as games } from '@/features/games/locales/nl';

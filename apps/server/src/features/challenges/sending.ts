@@ -67,6 +67,8 @@ export async function sendChallenge(
       sport,
       note,
       threadId,
+      ranking: 'singles',
+      senderId: memberId,
       challengerId: memberId,
       recipientId: opponentId,
       moments: JSON.stringify(moments),

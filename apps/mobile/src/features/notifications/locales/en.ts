@@ -25,6 +25,7 @@ export const en = {
     messages: 'Messages',
     results: 'Results',
     duos: 'Duos',
+    games: 'Open games',
   },
   hints: {
     challenges: 'New, accepted or declined',
@@ -33,6 +34,7 @@ export const en = {
     messages: 'Unless you have the chat open',
     results: 'To confirm, or disputed',
     duos: 'Invites and answers',
+    games: 'Games that fit your level and times, a few a week',
   },
   footnote: 'This goes for all your devices. Whatever needs an answer is always in your Agenda.',
   refusals: {},

@@ -27,6 +27,7 @@ export const nl: typeof en = {
     messages: 'Berichten',
     results: 'Uitslagen',
     duos: "Duo's",
+    games: 'Open partijen',
   },
   hints: {
     challenges: 'Nieuw, aangenomen of afgeslagen',
@@ -35,6 +36,7 @@ export const nl: typeof en = {
     messages: 'Behalve als je de chat open hebt',
     results: 'Om te bevestigen, of betwist',
     duos: 'Uitnodigingen en antwoorden',
+    games: 'Partijen die bij je niveau en tijden passen, een paar per week',
   },
   footnote: 'Dit geldt voor al je apparaten. Wat op je antwoord wacht, staat altijd in je Agenda.',
   refusals: {},

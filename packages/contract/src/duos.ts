@@ -1,0 +1,3 @@
+export const duosRefusals = {} as const;
+
+export const duos = {};

@@ -1,0 +1,3 @@
+export const gamesRefusals = {} as const;
+
+export const games = {};

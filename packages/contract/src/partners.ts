@@ -1,0 +1,3 @@
+export const partnersRefusals = {} as const;
+
+export const partners = {};
