@@ -11,7 +11,10 @@ import { matchesRoutes } from './features/matches/routes';
 import { membersRoutes } from './features/members/routes';
 import { notificationsRoutes } from './features/notifications/routes';
 import { ratingsRoutes } from './features/ratings/routes';
+import { safetyRoutes } from './features/safety/routes';
 import { forAnyone } from './platform/http/implement';
+import { accountRoutes } from './workflows/account-routes';
+import { keepingApartRoutes } from './workflows/keeping-apart';
 import { memberImportRoutes } from './workflows/member-import';
 import { memberLeavesRoutes } from './workflows/member-leaves';
 import { duosRoutes } from './features/duos/routes';
@@ -21,7 +24,7 @@ import { gamesRoutes } from './features/games/routes';
 export const router = forAnyone.router({
   clubs: clubsRoutes,
   members: { ...membersRoutes, ...memberLeavesRoutes },
-  accounts: accountsRoutes,
+  accounts: { ...accountsRoutes, ...accountRoutes },
   notifications: notificationsRoutes,
   chat: chatRoutes,
   courts: courtsRoutes,
@@ -35,4 +38,5 @@ export const router = forAnyone.router({
   partners: partnersRoutes,
   games: gamesRoutes,
   agenda: agendaRoutes,
+  safety: { ...safetyRoutes, ...keepingApartRoutes },
 });

@@ -11,6 +11,7 @@ import { matches } from './matches';
 import { members } from './members';
 import { notifications } from './notifications';
 import { ratings } from './ratings';
+import { safety } from './safety';
 import { duos } from './duos';
 import { partners } from './partners';
 import { games } from './games';
@@ -33,5 +34,6 @@ export const contract = {
   partners,
   games,
   agenda,
+  safety,
 };
 export type Contract = typeof contract;

@@ -19,6 +19,7 @@ export const topics = [
   'partners',
   'games',
   'agenda',
+  'safety',
 ] as const;
 export type Topic = (typeof topics)[number];
 

@@ -11,6 +11,7 @@ import { matchesRefusals } from './matches';
 import { membersRefusals } from './members';
 import { notificationsRefusals } from './notifications';
 import { ratingsRefusals } from './ratings';
+import { safetyRefusals } from './safety';
 import type { FieldProblem } from './problems';
 import { duosRefusals } from './duos';
 import { partnersRefusals } from './partners';
@@ -42,6 +43,7 @@ export const refusals = {
   ...partnersRefusals,
   ...gamesRefusals,
   ...agendaRefusals,
+  ...safetyRefusals,
 } as const;
 export type RefusalCode = keyof typeof refusals;
 

@@ -15,3 +15,4 @@ export { en as ratings } from '@/features/ratings/locales/en';
 export { en as duos } from '@/features/duos/locales/en';
 export { en as partners } from '@/features/partners/locales/en';
 export { en as games } from '@/features/games/locales/en';
+export { en as safety } from '@/features/safety/locales/en';

@@ -15,3 +15,4 @@ export { nl as ratings } from '@/features/ratings/locales/nl';
 export { nl as duos } from '@/features/duos/locales/nl';
 export { nl as partners } from '@/features/partners/locales/nl';
 export { nl as games } from '@/features/games/locales/nl';
+export { nl as safety } from '@/features/safety/locales/nl';

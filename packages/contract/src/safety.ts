@@ -1,0 +1,3 @@
+export const safetyRefusals = {} as const;
+
+export const safety = {};
