@@ -19,8 +19,8 @@ export interface Check {
 }
 
 export const REPORTS = resolve('.cache/reports');
-export const CHECKS_AT_ONCE = Math.min(availableParallelism(), 4);
-const workers = Math.ceil(availableParallelism() / 2);
+const CHECKS_AT_ONCE = 2;
+const workers = Math.ceil(availableParallelism() / CHECKS_AT_ONCE);
 
 const reportOf = (name: string) => resolve(REPORTS, `${name}.json`);
 const readReport = (name: string): unknown => JSON.parse(readFileSync(reportOf(name), 'utf8'));
@@ -84,5 +84,12 @@ const independent: Check[] = [
   { name: 'database types', command: 'npm run -s db:types -- --check' },
 ];
 
-/** The checks of one group run in order. Longest first, so that short ones fill the gaps. */
-export const groups: Check[][] = [[build, browser], ...independent.map((check) => [check])];
+/**
+ * One stage after another. Within a stage the longest come first, so that short ones fill the
+ * gaps. Browser tests wait on real frames and sockets, so nothing runs beside them.
+ */
+export const stages = [
+  { checks: [build], atOnce: 1 },
+  { checks: independent, atOnce: CHECKS_AT_ONCE },
+  { checks: [browser], atOnce: 1 },
+];

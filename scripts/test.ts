@@ -3,7 +3,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, rmSync } from 'node:fs';
 import { EXPO_ENV } from './build';
-import { type Check, CHECKS_AT_ONCE, groups, REPORTS, type Tally } from './checks';
+import { type Check, REPORTS, stages, type Tally } from './checks';
+
+// Compilers make mostly short-lived objects, and spend less on collecting them with more room.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+const env = { ...EXPO_ENV, NODE_OPTIONS };
 
 const total: Tally = { passed: 0, failed: 0 };
 const failures: string[] = [];
@@ -35,7 +39,7 @@ async function run(check: Check): Promise<void> {
   }
 
   const started = performance.now();
-  const child = spawn(check.command, { shell: true, cwd: check.cwd, env: EXPO_ENV });
+  const child = spawn(check.command, { shell: true, cwd: check.cwd, env });
   const output: Buffer[] = [];
   child.stdin.end();
   for (const stream of [child.stdout, child.stderr]) {
@@ -51,16 +55,16 @@ async function run(check: Check): Promise<void> {
 
 rmSync(REPORTS, { recursive: true, force: true });
 mkdirSync(REPORTS, { recursive: true });
-console.log(`Running ${groups.flat().length} checks, ${CHECKS_AT_ONCE} at a time.`);
+console.log(`Running ${stages.flatMap(({ checks }) => checks).length} checks.`);
 
-const queue = [...groups];
-await Promise.all(
-  Array.from({ length: CHECKS_AT_ONCE }, async () => {
-    for (let next = queue.shift(); next; next = queue.shift()) {
-      for (const check of next) await run(check);
-    }
-  }),
-);
+for (const { checks, atOnce } of stages) {
+  const queue = [...checks];
+  await Promise.all(
+    Array.from({ length: atOnce }, async () => {
+      for (let check = queue.shift(); check; check = queue.shift()) await run(check);
+    }),
+  );
+}
 
 console.log();
 for (const line of leftOut) console.log(line);

@@ -42,3 +42,15 @@ jest.mock('expo-router', () => {
 });
 
 jest.mock('@/client/transport', () => ({ send: jest.fn() }));
+
+// SWR ends each request with a two-second timer that cannot be cancelled, and that would keep
+// Jest's worker alive after its last file.
+const timers: ReturnType<typeof setTimeout>[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(start, _this, args: Parameters<typeof setTimeout>) {
+    const timer = start(...args);
+    timers.push(timer);
+    return timer;
+  },
+});
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
