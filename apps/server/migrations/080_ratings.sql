@@ -26,7 +26,7 @@ create table rating (
 );
 create index rating_in_order
   on rating (club_id, sport, ranking, ranked_rating desc nulls last, listed_as, holder_id)
-  where listed_as is not null;
+  include (rating) where listed_as is not null;
 call protect_club_table('rating');
 call track_changes('rating', 'holder_id');
 

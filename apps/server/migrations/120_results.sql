@@ -52,6 +52,8 @@ create index result_due on result (confirms_at) where confirms_at is not null;
 create index result_disputed on result (club_id, played_at, match_id) where disputed_at is not null;
 create index result_confirmed on result (club_id, played_at, match_id) where confirmed_at is not null;
 call protect_club_table('result');
+create index match_player_unsettled on match_player (club_id, member_id)
+  where status in ('awaiting_confirmation', 'disputed');
 
 -- Rated wins and losses per pair of opponents, in both directions, so that no read counts history.
 create table head_to_head (

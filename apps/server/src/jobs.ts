@@ -4,6 +4,7 @@ import { tidyAccounts } from './features/accounts/tidy';
 import { pushMessage } from './features/chat/message-push';
 import { syncDueFeeds } from './features/imports/feed-sync';
 import { checkReceipts, deliverNotice } from './features/notifications/delivery';
+import { resultsJobs } from './features/results/jobs';
 import type { Job } from './platform/jobs/job';
 
 /** Every kind of job that a server runs. */
@@ -15,4 +16,5 @@ export const jobs: Job[] = [
   checkReceipts,
   pushMessage,
   syncDueFeeds,
+  ...resultsJobs,
 ];

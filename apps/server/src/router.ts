@@ -5,12 +5,14 @@ import { challengesRoutes } from './features/challenges/routes';
 import { chatRoutes } from './features/chat/routes';
 import { clubsRoutes } from './features/clubs/routes';
 import { courtsRoutes } from './features/courts/routes';
+import { feedRoutes } from './features/feed/routes';
 import { findRoutes } from './features/find/routes';
 import { importsRoutes } from './features/imports/routes';
 import { matchesRoutes } from './features/matches/routes';
 import { membersRoutes } from './features/members/routes';
 import { notificationsRoutes } from './features/notifications/routes';
 import { ratingsRoutes } from './features/ratings/routes';
+import { resultsRoutes } from './features/results/routes';
 import { safetyRoutes } from './features/safety/routes';
 import { forAnyone } from './platform/http/implement';
 import { accountRoutes } from './workflows/account-routes';
@@ -32,11 +34,13 @@ export const router = forAnyone.router({
   ratings: ratingsRoutes,
   matches: matchesRoutes,
   imports: { ...importsRoutes, ...memberImportRoutes },
+  results: resultsRoutes,
   find: findRoutes,
   challenges: challengesRoutes,
   duos: duosRoutes,
   partners: partnersRoutes,
   games: gamesRoutes,
   agenda: agendaRoutes,
+  feed: feedRoutes,
   safety: { ...safetyRoutes, ...keepingApartRoutes },
 });

@@ -5,12 +5,14 @@ import { challenges } from './challenges';
 import { chat } from './chat';
 import { clubs } from './clubs';
 import { courts } from './courts';
+import { feed } from './feed';
 import { find } from './find';
 import { imports } from './imports';
 import { matches } from './matches';
 import { members } from './members';
 import { notifications } from './notifications';
 import { ratings } from './ratings';
+import { results } from './results';
 import { safety } from './safety';
 import { duos } from './duos';
 import { partners } from './partners';
@@ -28,12 +30,14 @@ export const contract = {
   ratings,
   matches,
   imports,
+  results,
   find,
   challenges,
   duos,
   partners,
   games,
   agenda,
+  feed,
   safety,
 };
 export type Contract = typeof contract;

@@ -13,12 +13,14 @@ export const topics = [
   'ratings',
   'matches',
   'imports',
+  'results',
   'find',
   'challenges',
   'duos',
   'partners',
   'games',
   'agenda',
+  'feed',
   'safety',
 ] as const;
 export type Topic = (typeof topics)[number];

@@ -5,12 +5,14 @@ import { challengesRefusals } from './challenges';
 import { chatRefusals } from './chat';
 import { clubsRefusals } from './clubs';
 import { courtsRefusals } from './courts';
+import { feedRefusals } from './feed';
 import { findRefusals } from './find';
 import { importsRefusals } from './imports';
 import { matchesRefusals } from './matches';
 import { membersRefusals } from './members';
 import { notificationsRefusals } from './notifications';
 import { ratingsRefusals } from './ratings';
+import { resultsRefusals } from './results';
 import { safetyRefusals } from './safety';
 import type { FieldProblem } from './problems';
 import { duosRefusals } from './duos';
@@ -37,12 +39,14 @@ export const refusals = {
   ...ratingsRefusals,
   ...matchesRefusals,
   ...importsRefusals,
+  ...resultsRefusals,
   ...findRefusals,
   ...challengesRefusals,
   ...duosRefusals,
   ...partnersRefusals,
   ...gamesRefusals,
   ...agendaRefusals,
+  ...feedRefusals,
   ...safetyRefusals,
 } as const;
 export type RefusalCode = keyof typeof refusals;

@@ -147,3 +147,8 @@ export function gamesWon({ format, sets }: Pick<Score, 'format' | 'sets'>): Reco
   }
   return games;
 }
+
+/** 6–4 3–6 10–8, with this side's counts first. */
+export function scoreLine({ sets }: Pick<Score, 'sets'>, side: Side): string {
+  return sets.map(([a, b]) => (side === 'a' ? `${a}–${b}` : `${b}–${a}`)).join(' ');
+}

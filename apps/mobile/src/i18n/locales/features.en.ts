@@ -16,3 +16,5 @@ export { en as duos } from '@/features/duos/locales/en';
 export { en as partners } from '@/features/partners/locales/en';
 export { en as games } from '@/features/games/locales/en';
 export { en as safety } from '@/features/safety/locales/en';
+export { en as results } from '@/features/results/locales/en';
+export { en as feed } from '@/features/feed/locales/en';

@@ -16,3 +16,5 @@ export { nl as duos } from '@/features/duos/locales/nl';
 export { nl as partners } from '@/features/partners/locales/nl';
 export { nl as games } from '@/features/games/locales/nl';
 export { nl as safety } from '@/features/safety/locales/nl';
+export { nl as results } from '@/features/results/locales/nl';
+export { nl as feed } from '@/features/feed/locales/nl';

@@ -4,7 +4,7 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
-import { holdersOfRating, selectStandings, withHistory } from './standings';
+import { holdersInReach, holdersOfRating, selectStandings, withHistory } from './standings';
 
 const PAGE_SIZE = 30;
 const ROWS_ABOVE_PLACE = 3;
@@ -14,9 +14,12 @@ interface WhichRanking {
   ranking: Ranking;
 }
 
-/** A cursor is a number of rows to skip, which lets the app open the list at the member's own row. */
+/**
+ * A cursor is a number of rows to skip, which lets the app open the list at the member's own row.
+ * Cursors and positions count those out of the member's reach too, so they are the same for all.
+ */
 export async function readRanking(
-  { db }: MemberScope,
+  scope: MemberScope,
   {
     sport,
     ranking,
@@ -27,29 +30,25 @@ export async function readRanking(
   if (!/^\d{1,9}$/.test(cursor)) {
     throw new Refusal('invalid_input', { fields: { cursor: { code: 'invalid' } } });
   }
-  const { rows } = await sql<RankingRow>`
-    select holder_id, ${holdersOfRating} as players, position,
-           coalesce(ranked_rating, (
-             select unranked.rating from rating unranked
-             where (unranked.holder_id, unranked.sport, unranked.ranking)
-                 = (rating.holder_id, ${sport}, rating.ranking))) as rating
+  // Each OFFSET keeps the filter above it apart, so that reach is looked up for one page only.
+  const { rows } = await sql<RankingRow & { line: number }>`
+    select holder_id, rating, position, line, ${holdersOfRating} as players
     from (
       select * from (
-        select holder_id, ranking, ranked_rating, listed_as,
-               case when ranked_rating is not null then rank() over (
-                 order by ranked_rating desc nulls last rows unbounded preceding) end as position
-        from (
-          select holder_id, ranking, ranked_rating, listed_as from rating
-          where sport = ${sport} and ranking = ${ranking} and listed_as is not null
-          order by ranked_rating desc nulls last, listed_as, holder_id
-        ) listed
+        select holder_id, ranking, rating, listed_as,
+               row_number() over (order by ranked_rating desc nulls last, listed_as, holder_id) as line,
+               case when ranked_rating is not null
+                 then rank() over (order by ranked_rating desc nulls last) end as position
+        from rating
+        where sport = ${sport} and ranking = ${ranking} and listed_as is not null
+        order by ranked_rating desc nulls last, listed_as, holder_id offset ${Number(cursor)}
       ) placed
-      where strpos(listed_as, (select searchable(${search}))) > 0
-      order by ranked_rating desc nulls last, listed_as, holder_id
-      offset ${Number(cursor)} limit ${sql.lit(PAGE_SIZE + 1)}
-    ) rating`.execute(db);
-  const next = rows.length > PAGE_SIZE ? String(Number(cursor) + PAGE_SIZE) : null;
-  return { items: rows.slice(0, PAGE_SIZE), next };
+      where strpos(listed_as, (select searchable(${search}))) > 0 offset 0
+    ) rating
+    where ${holdersInReach(scope)}
+    limit ${sql.lit(PAGE_SIZE + 1)}`.execute(scope.db);
+  const following = rows[PAGE_SIZE];
+  return { items: rows.slice(0, PAGE_SIZE), next: following ? String(following.line - 1) : null };
 }
 
 /** Null for a member who does not play the sport, or who has no duo in it. */

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
 import { personIn } from '../members/people';
+import { mayMeet } from '../members/reach';
 
 const HISTORY_LENGTH = 20;
 
@@ -13,6 +14,13 @@ export const holdersOfRating = sql<Person[]>`case
     select json_build_array(${personIn('duo.memberA')}, ${personIn('duo.memberB')})
     from duo where duo.id = rating.holder_id)
   else json_build_array(${personIn('rating.holderId')}) end`;
+
+/** Whether the member may see whoever holds the row of `rating` in a select. */
+export const holdersInReach = (scope: MemberScope) => sql<boolean>`case
+  when rating.ranking = 'duo' then (
+    select ${mayMeet(scope, 'duo.memberA')} and ${mayMeet(scope, 'duo.memberB')}
+    from duo where duo.id = rating.holder_id)
+  else ${mayMeet(scope, 'rating.holderId')} end`;
 
 const latestChanges = sql<number[]>`array(
   select change from rating_change ledger
@@ -48,7 +56,8 @@ export async function readStandings(
     .selectFrom('activeMember')
     .select(personIn('activeMember.id').as('member'))
     .where('id', '=', memberId)
+    .where(mayMeet(scope, 'activeMember.id'))
     .executeTakeFirstOrThrow(notFound);
-  const standings = await selectStandings(scope, memberId).execute();
+  const standings = await selectStandings(scope, memberId).where(holdersInReach(scope)).execute();
   return { member, standings: standings.map(withHistory) };
 }

@@ -1,0 +1,108 @@
+import type { Result } from '@clubmatch/contract/results';
+import { sides } from '@clubmatch/domain/sports';
+import { sql } from 'kysely';
+import type { MemberScope } from '../../platform/database/scopes';
+import { Refusal } from '../../platform/refusal';
+import { logAdminAction } from '../clubs/admin-log';
+import { readAdminIds, tellOfRuling } from './notices';
+import { pageOf, positionAt } from './paging';
+import { readResult, selectResults, toResult } from './read';
+import { confirmResult, isConfirmedWith, openReport } from './transitions';
+
+const PAGE_SIZE = 10;
+
+const playedIn = ({ match }: Result, memberId: string) =>
+  match.players.some(({ id }) => id === memberId);
+
+/** An admin rules on their own match only when no admin is impartial. */
+function mayRule(result: Result, memberId: string, adminIds: string[]): boolean {
+  return !playedIn(result, memberId) || adminIds.every((id) => playedIn(result, id));
+}
+
+/** For the admins' log. */
+function describeMatch({ match }: Result): string {
+  const names = sides.map((side) =>
+    match.players
+      .flatMap((player) => (player.side === side ? (player.name ?? '?') : []))
+      .join(' & '),
+  );
+  return `${names.join(' – ')}, ${match.start.slice(0, 10)}`;
+}
+
+async function pageForAdmin(scope: MemberScope, results: ReturnType<typeof selectResults>) {
+  const rows = await results.limit(sql.lit(PAGE_SIZE + 1)).execute();
+  const adminIds = await readAdminIds(scope);
+  return pageOf(rows, PAGE_SIZE, (row) => {
+    const result = toResult(scope.zone, row);
+    return { ...result, mayRule: mayRule(result, scope.memberId, adminIds) };
+  });
+}
+
+function playedFrom(cursor: string | undefined, direction: '<' | '>') {
+  if (!cursor) return sql.lit(true);
+  const { startsAt, id } = positionAt(cursor);
+  return sql<boolean>`(played_at, result.match_id) ${sql.raw(direction)} (${startsAt}, ${id})`;
+}
+
+export function listDisputes(scope: MemberScope, { cursor }: { cursor?: string }) {
+  return pageForAdmin(
+    scope,
+    selectResults(scope)
+      .where('result.disputedAt', 'is not', null)
+      .where(playedFrom(cursor, '>'))
+      .orderBy('result.playedAt')
+      .orderBy('result.matchId'),
+  );
+}
+
+/** Unlike the feed, this hides nobody: an admin must be able to void any result. */
+export function listConfirmed(
+  scope: MemberScope,
+  { cursor, search }: { cursor?: string; search?: string },
+) {
+  const ofPlayer = sql<boolean>`result.match_id = any (array(
+    select match_id from match_player where member_id = any (array(
+      select id from member where strpos(searchable(display_name), searchable(${search})) > 0))))`;
+  return pageForAdmin(
+    scope,
+    selectResults(scope)
+      .where('result.confirmedAt', 'is not', null)
+      .where(search ? ofPlayer : sql.lit(true))
+      .where(playedFrom(cursor, '<'))
+      .orderBy('result.playedAt', 'desc')
+      .orderBy('result.matchId', 'desc'),
+  );
+}
+
+async function readForRuling(scope: MemberScope, matchId: string): Promise<Result> {
+  const result = await readResult(scope, matchId);
+  if (playedIn(result, scope.memberId)) {
+    const impartial = mayRule(result, scope.memberId, await readAdminIds(scope));
+    if (!impartial) throw new Refusal('result_own_match');
+  }
+  return result;
+}
+
+export async function upholdReport(
+  scope: MemberScope,
+  { id, reportId }: { id: string; reportId: string },
+): Promise<void> {
+  const result = await readForRuling(scope, id);
+  if (isConfirmedWith(result, reportId)) return;
+  openReport(result, reportId);
+  if (!result.dispute) throw new Refusal('result_changed');
+  await confirmResult(scope, id, reportId);
+  await logAdminAction(scope, 'result_upheld', describeMatch(result));
+  await tellOfRuling(scope, id, 'upheld');
+}
+
+export async function voidResult(scope: MemberScope, matchId: string): Promise<void> {
+  const result = await readForRuling(scope, matchId);
+  if (result.status === 'void') return;
+  const { rows } = await sql<{ voided: boolean }>`select void_result(${matchId}) as voided`.execute(
+    scope.db,
+  );
+  if (!rows[0]?.voided) throw new Refusal('result_changed');
+  await logAdminAction(scope, 'result_voided', describeMatch(result));
+  await tellOfRuling(scope, matchId, 'voided');
+}

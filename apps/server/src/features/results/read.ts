@@ -1,0 +1,103 @@
+import type { PlayedMatch, Report, Result } from '@clubmatch/contract/results';
+import type { Score } from '@clubmatch/domain/scores';
+import type { Side } from '@clubmatch/domain/sports';
+import { toClubIso } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { notFound } from '../../platform/refusal';
+import { personIn } from '../members/people';
+
+/** The players of the row of `match` in a select. */
+export const playersOfMatch = sql<(PlayedMatch['players'][number] & { duoId: string | null })[]>`(
+  select json_agg(
+    json_build_object(
+      'id', player.member_id, 'name', display_name, 'photoId', photo_id,
+      'side', player.side, 'duoId', player.duo_id)
+    order by player.side, display_name, player.member_id)
+  from match_player player join member on member.id = player.member_id
+  where player.match_id = match.id)`;
+
+/** The score in the row of `report` in a select. */
+export const scoreOfReport = sql<Score>`json_build_object(
+  'format', report.format, 'ending', report.ending, 'sets', report.sets, 'awardedTo', report.awarded_to)`;
+
+const reportIn = (column: string) => sql<Report | null>`(
+  select json_build_object(
+    'id', report.id, 'side', report.side, 'by', ${personIn('report.reportedBy')}, 'score', ${scoreOfReport})
+  from score_report report where report.match_id = match.id and report.id = ${sql.ref(column)})`;
+
+const changesOf = (memberId: string | null) => sql<Result['changes']>`(
+  select coalesce(json_agg(
+    json_build_object('ranking', ranking, 'change', change, 'rating', rating_before + change)
+    order by ranking desc), '[]')
+  from match_player own
+  join rating_change ledger on ledger.match_id = own.match_id and holder_id in (own.member_id, own.duo_id)
+  where own.match_id = match.id and own.member_id = ${memberId} and not voided)`;
+
+export function selectResults({ db, memberId }: ClubScope & { memberId?: string }) {
+  return db
+    .selectFrom('match')
+    .leftJoin('result', 'result.matchId', 'match.id')
+    .select(['match.id', 'sport', 'format', 'match.startsAt', 'match.status'])
+    .select(['confirmsAt', 'disputedAt', 'disputeReason'])
+    .select([
+      playersOfMatch.as('players'),
+      reportIn('result.reportId').as('report'),
+      reportIn('result.counterReportId').as('counterReport'),
+      personIn('result.disputedBy').as('disputedBy'),
+      changesOf(memberId ?? null).as('changes'),
+    ]);
+}
+
+type ResultRow = Awaited<ReturnType<ReturnType<typeof selectResults>['execute']>>[number];
+
+export function toPlayedMatch(
+  zone: string,
+  { id, sport, format, players, startsAt }: Omit<PlayedMatch, 'start'> & { startsAt: Date },
+): PlayedMatch {
+  return { id, sport, format, players, start: toClubIso(zone, startsAt) };
+}
+
+export function toResult(zone: string, row: ResultRow): Result {
+  const { status, report, counterReport, changes, confirmsAt } = row;
+  return {
+    match: toPlayedMatch(zone, row),
+    status,
+    report,
+    counterReport,
+    changes,
+    confirmsAt: confirmsAt && toClubIso(zone, confirmsAt),
+    dispute: row.disputedAt && { by: row.disputedBy, reason: row.disputeReason },
+  };
+}
+
+export async function readResult(scope: ClubScope, matchId: string): Promise<Result> {
+  const row = await selectResults(scope)
+    .where('match.id', '=', matchId)
+    .executeTakeFirstOrThrow(notFound);
+  return toResult(scope.zone, row);
+}
+
+/** To anybody who did not play in it, the match does not exist. */
+export async function readOwnResult(
+  scope: MemberScope,
+  matchId: string,
+): Promise<Result & { ownSide: Side }> {
+  const result = await readResult(scope, matchId);
+  const own = result.match.players.find(({ id }) => id === scope.memberId);
+  if (!own) throw notFound();
+  return { ...result, ownSide: own.side };
+}
+
+/** For the Agenda: the member's scores that await an answer or a ruling. */
+export async function readOpenResults(scope: MemberScope): Promise<Result[]> {
+  const rows = await selectResults(scope)
+    .where(
+      sql<boolean>`match.id = any (array(
+        select match_id from match_player
+        where member_id = ${scope.memberId} and status in ('awaiting_confirmation', 'disputed')))`,
+    )
+    .orderBy('match.startsAt', 'desc')
+    .execute();
+  return rows.map((row) => toResult(scope.zone, row));
+}

@@ -1,0 +1,122 @@
+import { REASON_LENGTH } from '@clubmatch/domain/results';
+import { endings, scoreFormats } from '@clubmatch/domain/scores';
+import { type } from 'arktype';
+import {
+  ById,
+  ClubTime,
+  Format,
+  Id,
+  NextCursor,
+  Paging,
+  Person,
+  Side,
+  Sport,
+  text,
+} from './fields';
+import { Ranking } from './ratings';
+import { adminRoute, memberRoute } from './route';
+
+export const resultsRefusals = {
+  /** `values` holds the `reason`, one of the domain's `scoreRefusals`. */
+  score_refused: 422,
+  result_too_early: 409,
+  result_settled: 409,
+  result_changed: 409,
+  result_own_side: 403,
+  result_own_match: 403,
+  result_match_overlaps: 409,
+} as const;
+
+export const Score = type({
+  format: type.enumerated(...scoreFormats),
+  ending: type.enumerated(...endings),
+  sets: type(['number', 'number']).array().atMostLength(10),
+  awardedTo: Side.or('null'),
+});
+
+export const PlayedMatch = type({
+  id: 'string',
+  sport: Sport,
+  format: Format,
+  start: ClubTime,
+  players: Person.merge({ side: Side }).array(),
+});
+export type PlayedMatch = typeof PlayedMatch.infer;
+
+/** One side's version of the score. */
+export const Report = type({ id: 'string', side: Side, by: Person, score: Score });
+export type Report = typeof Report.infer;
+
+export const Result = type({
+  match: PlayedMatch,
+  status: type.enumerated(
+    'scheduled',
+    'cancelled',
+    'not_played',
+    'awaiting_confirmation',
+    'confirmed',
+    'disputed',
+    'void',
+  ),
+  /** The version that stands or awaits an answer. */
+  report: Report.or('null'),
+  /** The other side's version, when it differs. */
+  counterReport: Report.or('null'),
+  /** Null once there has been a dispute: that result never confirms itself. */
+  confirmsAt: ClubTime.or('null'),
+  /** Without `by`, the other side had said that the match was not played. */
+  dispute: type({ by: Person.or('null'), reason: 'string | null' }).or('null'),
+  /** What the result did to the caller's ratings. */
+  changes: type({ ranking: Ranking, change: 'number', rating: 'number' }).array(),
+});
+export type Result = typeof Result.infer;
+
+/** An answer names the report that it is about, so that nobody agrees to a score they never saw. */
+const Answer = ById.merge({ reportId: Id });
+
+export const DisputeReason = type({ reason: text(REASON_LENGTH) });
+
+const ResultsToRule = type({
+  items: Result.merge({ mayRule: 'boolean' }).array(),
+  next: NextCursor,
+});
+
+export const results = {
+  get: memberRoute('GET', '/matches/{id}/result', 'The result of one of my matches')
+    .input(ById)
+    .output(Result),
+
+  open: memberRoute('GET', '/results/open', 'My results that await an answer or a ruling').output(
+    type({ items: Result.array() }),
+  ),
+
+  report: memberRoute('POST', '/matches/{id}/result', 'Report or correct the score')
+    .input(ById.merge({ reportId: Id, score: Score }))
+    .output(Result),
+
+  confirm: memberRoute('POST', '/matches/{id}/result/confirm', "Agree with the other side's score")
+    .input(Answer)
+    .output(Result),
+
+  dispute: memberRoute('POST', '/matches/{id}/result/dispute', "Dispute the other side's score")
+    .input(Answer.merge(DisputeReason))
+    .output(Result),
+
+  disputes: adminRoute('GET', '/admin/disputes', 'Disputes that are still open, oldest first')
+    .input(Paging)
+    .output(ResultsToRule),
+
+  confirmed: adminRoute('GET', '/admin/results', 'Confirmed results, newest first')
+    .input(Paging.merge({ 'search?': text(80, 0) }))
+    .output(ResultsToRule),
+
+  uphold: adminRoute(
+    'POST',
+    '/admin/results/{id}/uphold',
+    'End a dispute with one of its scores',
+  ).input(Answer),
+
+  void: adminRoute('POST', '/admin/results/{id}/void', 'Void a disputed or confirmed result').input(
+    ById,
+  ),
+};
