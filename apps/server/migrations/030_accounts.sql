@@ -42,7 +42,19 @@ create table throttle (
 );
 call protect_system_table('throttle');
 
--- The sign-ins of an inactive member stay, so that each device can be told why it is refused.
+-- False once the tries of this period are used up. A member's request may call it too.
+create function count_try(subject bytea, most integer, now timestamptz, period_end timestamptz)
+returns boolean language plpgsql set role = clubmatch_system as $$
+begin
+  insert into throttle values (subject, 1, period_end)
+  on conflict (key) do update set
+    tries = case when throttle.resets_at <= now then 1 else throttle.tries + 1 end,
+    resets_at = case when throttle.resets_at <= now then period_end else throttle.resets_at end
+  where throttle.resets_at <= now or throttle.tries < most;
+  return found;
+end $$;
+
+-- The sign-ins of an inactive or suspended member stay, so that each device can be told why it is refused.
 -- Those devices now look signed out, and must not come back to life with the membership.
 create function end_earlier_sessions() returns trigger
 language plpgsql set role = clubmatch_system as $$
@@ -54,4 +66,4 @@ begin
   return null;
 end $$;
 create trigger end_earlier_sessions after update on list_entry
-  for each row when (new.active and not old.active) execute function end_earlier_sessions();
+  for each row when (new.active and not old.active or old.suspended and not new.suspended) execute function end_earlier_sessions();

@@ -20,7 +20,7 @@ begin
 end $$;
 
 create trigger doubt after update on list_entry
-  for each row when (old.active and not new.active) execute function doubt_club('club_id');
+  for each row when (old.active and not new.active or new.suspended and not old.suspended) execute function doubt_club('club_id');
 create trigger doubt after update on member
   for each row when (old.ended_at is null and new.ended_at is not null)
   execute function doubt_club('club_id');

@@ -25,6 +25,7 @@ export const refusals = {
   signed_out: 401,
   membership_inactive: 403,
   admins_only: 403,
+  other_site: 403,
   not_found: 404,
   too_large: 413,
   too_many_tries: 429,

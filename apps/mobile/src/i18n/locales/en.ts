@@ -81,6 +81,7 @@ export const en = {
     invalid_input: 'Something you entered is not valid. Check it and try again.',
     signed_out: 'You were signed out. Sign in again.',
     membership_inactive: 'Membership no longer active',
+    other_site: 'This address is not the one that the server expects. Use your club’s link.',
     admins_only: 'Only club admins can do this',
     not_found: 'This is no longer here',
     too_large: 'This is too large to send',

@@ -90,6 +90,7 @@ export const nl: typeof en = {
       'Er klopt iets niet in wat je hebt ingevuld. Kijk het na en probeer het opnieuw.',
     signed_out: 'Je bent uitgelogd. Log opnieuw in.',
     membership_inactive: 'Lidmaatschap niet meer actief',
+    other_site: 'De server verwacht een ander adres. Gebruik de link van je club.',
     admins_only: 'Alleen clubbeheerders kunnen dit doen',
     not_found: 'Dit is er niet meer',
     too_large: 'Dit is te groot om te versturen',

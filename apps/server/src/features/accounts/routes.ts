@@ -6,6 +6,7 @@ import {
   forMember,
   forSlowWork,
 } from '../../platform/http/implement';
+import { networkOf } from '../../platform/http/network';
 import { canMail } from '../../platform/mail/mailer';
 import { handOverCode } from './claim-codes';
 import { requestClaimCode } from './claim-mail';
@@ -26,17 +27,25 @@ async function deliver(context: RequestContext, device: Device, grant: Grant): P
 
 export const accountsRoutes = {
   verifyMember: route.verifyMember.handler(async ({ context: { services, request }, input }) =>
-    verdictOn(await lookUp(services, request.ip, input)),
+    verdictOn(await lookUp(services, networkOf(request), input)),
   ),
   mailClaimCode: route.mailClaimCode.handler(({ context: { services, request }, input }) =>
-    requestClaimCode(services, request.ip, input),
+    requestClaimCode(services, networkOf(request), input),
   ),
   register: route.register.handler(async ({ context, input }) =>
-    deliver(context, input.device, await register(context.services, context.request.ip, input)),
+    deliver(
+      context,
+      input.device,
+      await register(context.services, networkOf(context.request), input),
+    ),
   ),
 
   signIn: route.signIn.handler(async ({ context, input }) =>
-    deliver(context, input.device, await signIn(context.services, context.request.ip, input)),
+    deliver(
+      context,
+      input.device,
+      await signIn(context.services, networkOf(context.request), input),
+    ),
   ),
   refresh: route.refresh.handler(async ({ context, input }) => {
     const token = input.refreshToken || readRefreshCookie(context) || '';
@@ -53,7 +62,7 @@ export const accountsRoutes = {
     canMail: canMail(context.services),
   })),
   requestReset: route.requestReset.handler(({ context: { services, request }, input }) =>
-    requestReset(services, request.ip, input),
+    requestReset(services, networkOf(request), input),
   ),
   resetPassword: route.resetPassword.handler(({ context, input }) =>
     resetPassword(context.services, input.token, input.password),

@@ -1,4 +1,5 @@
 import { forAnyone, forMember } from '../../platform/http/implement';
+import { networkOf } from '../../platform/http/network';
 import { readAdminLog } from './admin-log';
 import { registerInterest } from './interest';
 import { invitation, readProgress } from './set-up';
@@ -8,7 +9,7 @@ const route = forMember.clubs;
 
 export const clubsRoutes = {
   registerInterest: forAnyone.clubs.registerInterest.handler(({ context, input }) =>
-    registerInterest(context.services, context.request.ip, input),
+    registerInterest(context.services, networkOf(context.request), input),
   ),
   progress: route.progress.handler(({ context }) => readProgress(context.scope)),
   invitation: route.invitation.handler(({ context }) => invitation(context.services)),

@@ -11,6 +11,7 @@ import { notFound } from '../refusal';
 import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
 import { mountApi } from './api';
+import { guardAgainstOtherSites } from './browser-guards';
 import { toRefusal } from './errors';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -34,6 +35,7 @@ export function createHttpServer(
     requestTimeout: 120_000,
     frameworkErrors: (error, _request, reply) => refuse(error, reply),
   });
+  guardAgainstOtherSites(app, services.settings.publicUrl);
   // JSON only, which a form on another site cannot send.
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler((error, _request, reply) => refuse(error, reply));

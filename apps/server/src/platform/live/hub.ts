@@ -35,15 +35,17 @@ export async function openHub(services: Services, rooms: Rooms) {
   async function readmit(listeners: Listener[]) {
     if (listeners.length === 0) return;
     const { rows } = await inSystem(services, ({ db }) =>
-      sql<{ id: string; active: boolean }>`
-        select id, active
+      sql<{ id: string; memberId: string; active: boolean }>`
+        select id, member_id, active
         from unnest(${listeners.map(({ sessionId }) => sessionId)}::uuid[]) id, admit(id, false)
       `.execute(db),
     );
-    const standing = new Map(rows.map(({ id, active }) => [id, active]));
+    const standing = new Map(rows.map((row) => [row.id, row]));
     for (const listener of listeners) {
-      const active = standing.get(listener.sessionId);
-      if (!active) listener.close(active === false ? 'membershipInactive' : 'signedOut');
+      const admitted = standing.get(listener.sessionId);
+      // A sign-in that moved to another club connects again, as that club's member.
+      if (admitted?.memberId !== listener.memberId) listener.close('signedOut');
+      else if (!admitted.active) listener.close('membershipInactive');
     }
   }
 

@@ -1,0 +1,15 @@
+/** How fast one member may send what reaches other people. Far above what anybody does by hand. */
+import { HOUR, MINUTE } from '@clubmatch/domain/dates';
+import type { MemberScope } from '../../platform/database/scopes';
+import { defineThrottle } from '../../platform/throttle';
+
+const paces = {
+  messages: defineThrottle('messages of', { tries: 300, per: 10 * MINUTE }),
+  /** Challenges, duo invites, posts and games. */
+  invitations: defineThrottle('invitations of', { tries: 60, per: HOUR }),
+  reports: defineThrottle('reports of', { tries: 20, per: HOUR }),
+};
+
+/** Call it once a request is known to be no repeat, so that a retry costs nothing. */
+export const keepPace = (scope: MemberScope, kind: keyof typeof paces) =>
+  paces[kind].count(scope, scope.memberId);
