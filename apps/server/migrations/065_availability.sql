@@ -4,6 +4,8 @@ create table availability_week (
   member_id uuid not null,
   sport sport not null,
   days integer[] not null check (cardinality(days) = 7),
+  -- The ids of the latest edits, so that a late repeat cannot undo a newer one.
+  recent_changes uuid[] not null default '{}',
   primary key (club_id, member_id, sport),
   foreign key (club_id, member_id) references member
 );

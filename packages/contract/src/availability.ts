@@ -6,7 +6,8 @@ import { memberRoute } from './route';
 export const availabilityRefusals = { ends_before_start: 400, too_many_exceptions: 409 } as const;
 
 const Block = type({ weekday: '0 <= number.integer <= 6', from: ClockTime, to: ClockTime });
-const Week = type({ sport: Sport, blocks: Block.array().atMostLength(7 * SLOTS) });
+const Blocks = Block.array().atMostLength(7 * SLOTS);
+const Week = type({ sport: Sport, blocks: Blocks });
 
 /** Without a sport it holds for all. Where exceptions clash, unavailable wins. */
 export const ExceptionForm = type({
@@ -29,6 +30,13 @@ export const availability = {
     '/availability/weeks/{sport}',
     'Replace the usual week of a sport',
   ).input(Week),
+  changeWeek: memberRoute(
+    'PATCH',
+    '/availability/weeks/{sport}',
+    'Add and remove hours of the usual week. Repeating an id changes nothing',
+  )
+    .input(ById.merge({ sport: Sport, added: Blocks, removed: Blocks }))
+    .output(Week),
   saveException: memberRoute(
     'PUT',
     '/availability/exceptions/{id}',

@@ -35,6 +35,8 @@ type Props = {
   footer?: ReactNode;
   /** False when the content scrolls by itself, as a List or Table does. */
   scroll?: boolean;
+  /** Stops scrolling while a finger draws on the content. */
+  holdStill?: boolean;
   /** Uses more of a laptop's width, for tables. */
   wide?: boolean;
   onRefresh?: () => Promise<unknown>;
@@ -77,6 +79,7 @@ export function Screen(props: Props) {
         {scroll ? (
           <ScrollView
             tabIndex={0}
+            scrollEnabled={!props.holdStill}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...pull} tintColor={colors.muted} />}
             contentContainerStyle={[column, styles.content, { paddingBottom: bottom }]}

@@ -1,16 +1,16 @@
 import { type Block, blocksOf, weekOf } from '@clubmatch/domain/slots';
-import type { Sport } from '@clubmatch/domain/sports';
 import { router, useLocalSearchParams } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
 import List from 'lucide-react-native/icons/list';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
-import { useLeaveGuard } from '@/ui/leave-guard';
 import { Screen } from '@/ui/screen';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { Loaded } from '@/ui/states';
@@ -18,8 +18,8 @@ import { Text } from '@/ui/text';
 import { Exceptions } from './exceptions';
 import { useAvailability } from './queries';
 import { TimesSheet } from './times-sheet';
-import { useWeekDrafts } from './week-drafts';
 import { WeekGrid } from './week-grid';
+import { useWeeks } from './weeks';
 
 const EVENINGS = [0, 1, 2, 3, 4].map((weekday) => ({ weekday, from: '19:00', to: '22:00' }));
 const WEEKEND = [5, 6].map((weekday) => ({ weekday, from: '09:00', to: '17:00' }));
@@ -29,16 +29,12 @@ export function AvailabilityScreen() {
   const { first } = useLocalSearchParams();
   const query = useAvailability();
   const sport = useSport();
-  const { drafts, status, change, retry } = useWeekDrafts();
+  const { weekFor, change, undo, status, refused } = useWeeks(query, sport.value);
   const [entering, setEntering] = useState(false);
-  useLeaveGuard(status === 'failed');
+  const [painting, setPainting] = useState(false);
 
-  const weekFor = (wanted: Sport) =>
-    drafts[wanted] ??
-    weekOf(query.data?.weeks.find((saved) => saved.sport === wanted)?.blocks ?? []);
   const week = weekFor(sport.value);
-  const setWeek = (changed: number[]) => change(sport.value, changed);
-  const add = (blocks: Block[]) => setWeek(weekOf([...blocksOf(week), ...blocks]));
+  const add = (blocks: Block[]) => change(weekOf([...blocksOf(week), ...blocks]));
   const sources = week.some(Boolean)
     ? []
     : sport.options.filter((other) => weekFor(other).some(Boolean));
@@ -50,22 +46,26 @@ export function AvailabilityScreen() {
       header={
         <>
           <SportPicker {...sport} />
-          {status === 'failed' && (
-            <Banner
-              tone="danger"
-              message={t('availability.notSaved')}
-              action={{ label: t('app.retry'), onPress: retry }}
-            />
+          {status === 'waiting' && <Banner message={t('offline.queued')} />}
+          {refused && (
+            <>
+              <Banner
+                tone="danger"
+                message={t('availability.notSaved')}
+                action={{ label: t('app.retry'), onPress: refused.retry }}
+              />
+              <Button variant="plain" label={t('availability.discard')} onPress={refused.discard} />
+            </>
           )}
         </>
       }
       action={
-        status === 'saved' ? (
-          <Badge tone="good" label={t('app.saved')} />
-        ) : (
-          status === 'saving' && <Badge label={t('availability.saving')} />
-        )
+        <>
+          {status === 'saved' && <Badge tone="good" label={t('app.saved')} />}
+          {status === 'saving' && <Badge label={t('availability.saving')} />}
+        </>
       }
+      holdStill={painting}
       footer={
         first && (
           <Button label={t('availability.toFind')} onPress={() => router.dismissTo('/find')} />
@@ -79,23 +79,34 @@ export function AvailabilityScreen() {
               <Chip label={t('availability.evenings')} onPress={() => add(EVENINGS)} />
               <Chip label={t('availability.weekend')} onPress={() => add(WEEKEND)} />
               <Chip icon={List} label={t('availability.enter')} onPress={() => setEntering(true)} />
-            </Row>
-            <Card>
-              <WeekGrid week={week} onChange={setWeek} />
-              <Text variant="caption">{t('availability.hint')}</Text>
               {sources.map((other) => (
                 <Chip
                   key={other}
+                  icon={Copy}
                   label={t('availability.copy', { sport: t(`sport.${other}`) })}
-                  onPress={() => setWeek(weekFor(other))}
+                  onPress={() => change(weekFor(other))}
                 />
               ))}
+            </Row>
+            <Card gap="xs">
+              <Row>
+                <Text variant="caption" grow>
+                  {t('availability.hint')}
+                </Text>
+                <IconButton
+                  icon={Undo}
+                  label={t('availability.undo')}
+                  disabled={!undo}
+                  onPress={undo}
+                />
+              </Row>
+              <WeekGrid week={week} onChange={change} onPainting={setPainting} />
             </Card>
             <Exceptions exceptions={exceptions} />
           </>
         )}
       </Loaded>
-      {entering && <TimesSheet week={week} onChange={setWeek} onClose={() => setEntering(false)} />}
+      {entering && <TimesSheet week={week} onChange={change} onClose={() => setEntering(false)} />}
     </Screen>
   );
 }

@@ -4,6 +4,5 @@ import { useQuery } from '@/client/query';
 const changesFind = { invalidates: ['find'] } as const;
 
 export const useAvailability = () => useQuery('availability.get');
-export const useSaveWeek = () => useAction('availability.saveWeek', changesFind);
 export const useSaveException = () => useAction('availability.saveException', changesFind);
 export const useRemoveException = () => useAction('availability.removeException', changesFind);

@@ -1,129 +1,119 @@
 import { clockTime } from '@clubmatch/domain/dates';
-import { SLOTS, runsOf, slotMinutes, slotRange } from '@clubmatch/domain/slots';
-import { useRef, useState } from 'react';
+import { SLOTS, runsOf, slotMinutes } from '@clubmatch/domain/slots';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/format';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
+import { SLOT_HEIGHT, painted, useStroke } from './stroke';
 
-const SLOT_HEIGHT = 15;
+const SHADES = [1, 2, 3];
 const GUTTER = 42;
 const HOURS = Array.from({ length: SLOTS / 2 }, (_, hour) => 2 * hour);
 
-type Cell = { day: number; slot: number };
-type Stroke = { from: Cell; to: Cell };
-
-/** A stroke sets the rectangle that it spans, or clears it if it began on a free half hour. */
-function painted(week: number[], { from, to }: Stroke): number[] {
-  const slots = slotRange(Math.min(from.slot, to.slot), Math.max(from.slot, to.slot) + 1);
-  const clears = ((week[from.day] ?? 0) >>> from.slot) & 1;
-  return week.map((mask, day) => {
-    if (day < Math.min(from.day, to.day) || day > Math.max(from.day, to.day)) return mask;
-    return clears ? mask & ~slots : mask | slots;
-  });
-}
-
-export function WeekGrid({
-  week,
-  onChange,
-}: {
+type Props = {
   week: number[];
+  /** For each day's 32 half hours, how many clubmates are often free: 0 (few) to 3 (most). */
+  shade?: readonly (readonly number[])[];
   onChange: (week: number[]) => void;
-}) {
+  /** While a finger paints, the page around the grid must not scroll. */
+  onPainting: (painting: boolean) => void;
+};
+
+export function WeekGrid({ week, shade, onChange, onPainting }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
-  const [stroke, showStroke] = useState<Stroke>();
-  // A finger can lift before its last move has been drawn.
-  const latest = useRef<Stroke>(undefined);
-  function setStroke(next: Stroke | undefined) {
-    latest.current = next;
-    showStroke(next);
-  }
-  const frame = useRef({ x: 0, y: 0, width: 1 });
-
-  function cellAt({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): Cell {
-    const { x, y, width } = frame.current;
-    const within = (value: number, count: number) =>
-      Math.min(Math.max(Math.floor(value), 0), count - 1);
-    return {
-      day: within(((pageX - x) / width) * 7, 7),
-      slot: within((pageY - y) / SLOT_HEIGHT, SLOTS),
-    };
-  }
-
-  function begin(event: GestureResponderEvent) {
-    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
-    Object.assign(frame.current, { x: pageX - locationX, y: pageY - locationY });
-    const from = cellAt(event);
-    setStroke({ from, to: from });
-    // Keeps Android's scroll view from taking the drag over.
-    return true;
-  }
+  const { stroke, surface, handlers } = useStroke(
+    (done) => onChange(painted(week, done)),
+    onPainting,
+  );
 
   const shown = stroke ? painted(week, stroke) : week;
   return (
-    <View role="img" aria-label={t('availability.grid')}>
-      <View style={styles.days}>
-        {shown.map((_, day) => (
-          <Text key={day} variant="tag" center grow maxFontSizeMultiplier={1.2} style={styles.day}>
-            {format.weekdayShort(day)}
-          </Text>
-        ))}
-      </View>
-      <View>
-        {HOURS.map((slot) => (
-          <View key={slot} style={[styles.hour, { top: slot * SLOT_HEIGHT }]}>
-            <Text variant="caption" allowFontScaling={false} style={styles.time}>
-              {slot % 4 === 0 ? clockTime(slotMinutes(slot)) : ''}
+    <>
+      <View role="img" aria-label={t('availability.grid')}>
+        <View style={styles.days}>
+          {shown.map((_, day) => (
+            <Text
+              key={day}
+              variant="tag"
+              center
+              grow
+              maxFontSizeMultiplier={1.2}
+              style={styles.day}
+            >
+              {format.weekdayShort(day)}
             </Text>
-            <View style={[styles.line, { backgroundColor: colors.line }]} />
-          </View>
-        ))}
-        <View style={[styles.days, styles.surface]}>
-          {shown.map((mask, day) => (
-            <View key={day} style={styles.day}>
-              {runsOf(mask).map(([first, end]) => (
-                <View
-                  key={first}
-                  style={[
-                    styles.block,
-                    {
-                      top: first * SLOT_HEIGHT,
-                      height: (end - first) * SLOT_HEIGHT,
-                      backgroundColor: colors.primary,
-                    },
-                  ]}
-                />
-              ))}
-            </View>
           ))}
         </View>
-        <View
-          testID="week-grid"
-          style={[styles.touch, noScrolling]}
-          onLayout={({ nativeEvent }) => (frame.current.width = nativeEvent.layout.width)}
-          onStartShouldSetResponder={() => true}
-          onResponderTerminationRequest={() => false}
-          onResponderGrant={begin}
-          onResponderMove={(event) =>
-            latest.current && setStroke({ from: latest.current.from, to: cellAt(event) })
-          }
-          onResponderTerminate={() => setStroke(undefined)}
-          onResponderRelease={() => {
-            if (latest.current) onChange(painted(week, latest.current));
-            setStroke(undefined);
-          }}
-        />
+        <View>
+          {HOURS.map((slot) => (
+            <View key={slot} style={[styles.hour, { top: slot * SLOT_HEIGHT }]}>
+              <Text variant="caption" allowFontScaling={false} style={styles.time}>
+                {slot % 4 === 0 ? clockTime(slotMinutes(slot)) : ''}
+              </Text>
+              <View style={[styles.line, { backgroundColor: colors.line }]} />
+            </View>
+          ))}
+          <View style={[styles.days, styles.surface]}>
+            {shown.map((mask, day) => (
+              <View key={day} style={styles.day}>
+                <DayShade levels={shade?.[day] ?? []} />
+                {runsOf(mask).map((run) => (
+                  <View
+                    key={run[0]}
+                    testID="free-hours"
+                    style={[styles.block, place(run), { backgroundColor: colors.primary }]}
+                  />
+                ))}
+              </View>
+            ))}
+          </View>
+          <View
+            ref={surface}
+            testID="week-grid"
+            style={[styles.touch, unselectable]}
+            {...handlers}
+          />
+        </View>
       </View>
-    </View>
+      {shade?.some((day) => day.some(Boolean)) && (
+        <Text variant="caption" style={styles.legend}>
+          {t('availability.shade')}
+        </Text>
+      )}
+    </>
   );
 }
 
-const noScrolling = Platform.select<object>({
-  web: { touchAction: 'none', userSelect: 'none', cursor: 'pointer' },
+const place = ([first, end]: [number, number]) => ({
+  top: first * SLOT_HEIGHT,
+  height: (end - first) * SLOT_HEIGHT,
 });
+
+/** Each level is a deeper tint, and as many dots. */
+function DayShade({ levels }: { levels: readonly number[] }) {
+  const colors = useColors();
+  return SHADES.flatMap((level) => {
+    const mask = levels.reduce((all, each, slot) => (each === level ? all | (1 << slot) : all), 0);
+    return runsOf(mask).map((run) => (
+      <View key={run[0]} testID={`shade-${level}`} style={[styles.shade, place(run)]}>
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.primary, opacity: 0.07 * level },
+          ]}
+        />
+        {SHADES.slice(0, level).map((dot) => (
+          <View key={dot} style={[styles.dot, { backgroundColor: colors.muted }]} />
+        ))}
+      </View>
+    ));
+  });
+}
+
+const unselectable = Platform.select<object>({ web: { userSelect: 'none', cursor: 'pointer' } });
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', marginLeft: GUTTER },
@@ -133,5 +123,16 @@ const styles = StyleSheet.create({
   time: { width: GUTTER, marginTop: -8, fontSize: 12 },
   line: { flex: 1, height: 1 },
   block: { position: 'absolute', left: 2, right: 2, borderRadius: 6 },
+  shade: {
+    position: 'absolute',
+    left: 1,
+    right: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
+  dot: { width: 4, height: 4, borderRadius: 2 },
+  legend: { marginTop: space.sm },
   touch: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, right: 0 },
 });

@@ -1,9 +1,11 @@
 import { clockTime, minutesOf } from '@clubmatch/domain/dates';
-import { MAX_EXCEPTIONS, blocksOf, weekOf } from '@clubmatch/domain/slots';
+import { MAX_EXCEPTIONS, blocksOf } from '@clubmatch/domain/slots';
 import { wallTime } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
 import { forMember } from '../../platform/http/implement';
+import { announce } from '../../platform/live/announce';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
+import { changeWeek, replaceWeek } from './weeks';
 
 const route = forMember.availability;
 
@@ -33,17 +35,14 @@ export const availabilityRoutes = {
     };
   }),
 
-  saveWeek: route.saveWeek.handler(async ({ context: { scope }, input: { sport, blocks } }) => {
-    if (blocks.some(({ from, to }) => to <= from)) throw new Refusal('ends_before_start');
-    const days = weekOf(blocks);
-    await scope.db
-      .insertInto('availabilityWeek')
-      .values({ memberId: scope.memberId, sport, days })
-      .onConflict((conflict) =>
-        conflict.columns(['clubId', 'memberId', 'sport']).doUpdateSet({ days }),
-      )
-      .execute();
-  }),
+  saveWeek: route.saveWeek.handler(({ context: { scope }, input: { sport, blocks } }) =>
+    replaceWeek(scope, sport, blocks),
+  ),
+
+  changeWeek: route.changeWeek.handler(async ({ context: { scope }, input }) => ({
+    sport: input.sport,
+    blocks: blocksOf(await changeWeek(scope, input)),
+  })),
 
   saveException: route.saveException.handler(async ({ context: { scope }, input }) => {
     const { id, sport, available, firstDate, lastDate } = input;
@@ -66,6 +65,7 @@ export const availabilityRoutes = {
       )
       .execute()
       .catch(refuseOn({ exception_in_order: 'ends_before_start' }));
+    await announce(scope, ['availability', 'find'], [scope.memberId]);
   }),
 
   removeException: route.removeException.handler(async ({ context: { scope }, input }) => {
@@ -75,5 +75,6 @@ export const availabilityRoutes = {
       .where('id', '=', input.id)
       .returning('id')
       .executeTakeFirstOrThrow(notFound);
+    await announce(scope, ['availability', 'find'], [scope.memberId]);
   }),
 };

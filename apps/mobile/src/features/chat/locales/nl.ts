@@ -23,6 +23,11 @@ export const nl: typeof en = {
   none: 'Nog geen chats',
   noneHint: 'Elke uitdaging en wedstrijd heeft een chat. Die staat hier na het eerste bericht.',
   findAGame: 'Zoek een potje',
-  about: { challenge: 'Uitdaging', match: 'Wedstrijd', post: 'Partnerbord' },
+  about: {
+    challenge: 'Uitdaging',
+    match: 'Wedstrijd',
+    post: 'Partnerbord',
+    game: 'Open wedstrijd',
+  },
   refusals: {},
 };

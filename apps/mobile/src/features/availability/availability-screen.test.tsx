@@ -1,0 +1,135 @@
+import { blocksOf, weekOf } from '@clubmatch/domain/slots';
+import { applyChange } from '@clubmatch/domain/week-changes';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { outbox } from '@/client/outbox';
+import { refuse, renderScreen, setOnline } from '@/testing/render-screen';
+import { AvailabilityScreen } from './availability-screen';
+import { WeekGrid } from './week-grid';
+
+// On Android the picker is a system dialog that draws nothing.
+jest.mock(
+  '@react-native-community/datetimepicker',
+  () => (props) => require('react').createElement('View', { ...props, testID: 'date-time-picker' }),
+);
+
+const hours = (weekday, from, to) => ({ weekday, from, to });
+const press = (name, role = 'button') =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+
+async function open(weeks = {}, more = {}) {
+  const exceptions = [];
+  const api = {
+    'availability.get': () => ({
+      weeks: Object.entries(weeks).map(([sport, blocks]) => ({ sport, blocks })),
+      exceptions: [...exceptions],
+    }),
+    'availability.changeWeek': jest.fn(({ sport, ...change }) => {
+      weeks[sport] = blocksOf(applyChange(weekOf(weeks[sport] ?? []), change));
+      return { sport, blocks: weeks[sport] };
+    }),
+    'availability.saveException': (exception) => void exceptions.push(exception),
+    'availability.removeException': () => void exceptions.pop(),
+    ...more,
+  };
+  await renderScreen(<AvailabilityScreen />, { api });
+  const grid = await screen.findByTestId('week-grid');
+  act(() => grid.props.onLayout({ nativeEvent: { layout: { width: 280 } } }));
+  return { weeks, exceptions, changeWeek: api['availability.changeWeek'] };
+}
+
+function finger(handler, day = 0, slot = 0) {
+  const [x, y] = [40 * day + 20, 15 * slot + 7];
+  const nativeEvent = { pageX: x, pageY: y, locationX: x, locationY: y };
+  act(() => screen.getByTestId('week-grid').props[`onResponder${handler}`]({ nativeEvent }));
+}
+
+test('a swipe changes nothing, a drag after a hold paints, and Undo takes it back', async () => {
+  const { weeks, changeWeek } = await open({ tennis: [hours(1, '19:00', '19:30')] });
+  finger('Grant', 1, 20);
+  finger('Move', 1, 10);
+  finger('Release');
+  expect(changeWeek).not.toHaveBeenCalled();
+
+  finger('Grant', 1, 22);
+  await waitFor(() => expect(screen.getAllByTestId('free-hours')).toHaveLength(2));
+  finger('Move', 1, 27);
+  finger('Release');
+  await waitFor(() => expect(weeks.tennis).toEqual([hours(1, '18:00', '21:00')]));
+
+  await press('Undo');
+  await waitFor(() => expect(weeks.tennis).toEqual([hours(1, '19:00', '19:30')]));
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+test('an edit made offline outlives the screen, and leaves a newer edit from elsewhere standing', async () => {
+  const { weeks } = await open();
+  await setOnline(false);
+  finger('Grant', 0, 24);
+  finger('Release');
+  expect(await screen.findByText('Will send when online')).toBeOnTheScreen();
+  screen.unmount();
+  weeks.tennis = [hours(5, '09:00', '12:00')];
+
+  await setOnline(true);
+  await act(outbox.flush);
+
+  expect(weeks.tennis).toEqual([hours(0, '19:00', '19:30'), hours(5, '09:00', '12:00')]);
+});
+
+test('a refused edit is shown as not saved, and can be sent again', async () => {
+  const { weeks, changeWeek } = await open();
+  changeWeek.mockImplementationOnce(() => refuse('invalid_input'));
+  await press('+ Weekend');
+  expect(await screen.findByText('A change to your times was not saved.')).toBeOnTheScreen();
+
+  await press('Try again');
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  expect(weeks.tennis).toHaveLength(2);
+});
+
+test('an empty week is copied from another sport, and then edited with the form', async () => {
+  const { weeks } = await open({ padel: [hours(3, '20:00', '22:00')] });
+  await press('Copy from Padel');
+  await press('Enter times');
+  await press('Sat', 'radio');
+  await press('From: 19:00');
+  await press('10:00', 'radio');
+  await press('Add');
+  await press('Remove Thursday 20:00–22:00');
+
+  await waitFor(() => expect(weeks.tennis).toEqual([hours(5, '10:00', '21:00')]));
+  expect(weeks.padel).toEqual([hours(3, '20:00', '22:00')]);
+});
+
+test('an exception is added for a day from the date picker, and removed', async () => {
+  const { exceptions } = await open();
+  await press('Add an exception');
+  await press(/^First day/);
+  fireEvent(
+    screen.getByTestId('date-time-picker'),
+    'valueChange',
+    {},
+    new Date('2027-01-18T12:00Z'),
+  );
+  if (screen.queryByRole('button', { name: 'Done' })) await press('Done');
+  await press('Save');
+
+  expect(await screen.findByText('Away · Mon 18 Jan')).toBeOnTheScreen();
+  expect(exceptions).toMatchObject([
+    { firstDate: '2027-01-18', lastDate: '2027-01-18', sport: null },
+  ]);
+  await press('Remove Away · Mon 18 Jan');
+  expect(exceptions).toEqual([]);
+});
+
+test('shade is drawn in runs of one level, and explained', () => {
+  const day = [...Array(28).fill(0), 1, 1, 3, 3];
+  render(
+    <WeekGrid week={weekOf([])} shade={[day, day]} onChange={jest.fn()} onPainting={jest.fn()} />,
+  );
+
+  expect(screen.getAllByTestId('shade-3')).toHaveLength(2);
+  expect(screen.getAllByTestId('shade-1')[0]).toHaveStyle({ top: 28 * 15, height: 30 });
+  expect(screen.getByText(/More dots/)).toBeOnTheScreen();
+});
