@@ -1,5 +1,6 @@
 import { Command } from '@commander-js/extra-typings';
 import { version } from '../../package.json';
+import { backupCommand, restoreCommand } from './backup';
 import { checkCommand } from './check';
 import { clubCommand } from './club';
 import { courtCommand } from './court';
@@ -17,6 +18,8 @@ const commands = [
   courtCommand,
   importCommand,
   checkCommand,
+  backupCommand,
+  restoreCommand,
 ];
 
 const program = new Command('clubmatch')

@@ -4,14 +4,18 @@ import { createServices, type Services } from '../platform/services';
 import type { Settings } from '../platform/settings';
 import { explain } from './explain';
 
-/** Opens the database that the settings name, and brings it up to date. */
-export async function openServices(settings: Settings): Promise<Services> {
+export interface Opening {
+  upgrade?: boolean;
+}
+
+/** Opens the database that the settings name and, unless told not to, brings it up to date. */
+export async function openServices(settings: Settings, { upgrade = true }: Opening = {}): Promise<Services> {
   const connection = await openConnection(settings).catch((cause: unknown) => {
     if (!settings.databaseUrl) throw cause;
     throw new Error(`Cannot use the database in DATABASE_URL: ${explain(cause)}`, { cause });
   });
   try {
-    await migrate(connection);
+    if (upgrade) await migrate(connection);
   } catch (error) {
     await connection.close();
     throw error;

@@ -2,8 +2,9 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { DatabaseInUseError } from '../platform/database/folder-lock';
 import type { Services } from '../platform/services';
 import { readSettings } from '../platform/settings';
-import { openServices } from './open-services';
+import { type Opening, openServices } from './open-services';
 import { type Call, callServer } from './operator-socket';
+import { withProgress } from './progress';
 
 // Whoever has the lock but no socket is another command, or a server that is still starting.
 const WAIT_FOR_TURN = { tries: 240, pauseMs: 250 };
@@ -19,9 +20,10 @@ const operations = new Map<string, (services: Services, input: never) => Promise
 export function defineOperation<Input = void, Output = void>(
   name: string,
   work: (services: Services, input: Input) => Promise<Output>,
+  opening?: Opening,
 ): (input: Input) => Promise<Output> {
   operations.set(name, work);
-  return (input) => carryOut({ name, input }) as Promise<Output>;
+  return (input) => withProgress(`Running ${name}`, () => carryOut({ name, input }, opening)) as Promise<Output>;
 }
 
 export async function perform(services: Services, { name, input }: Call): Promise<unknown> {
@@ -30,12 +32,12 @@ export async function perform(services: Services, { name, input }: Call): Promis
   return work(services, input as never);
 }
 
-async function carryOut(call: Call): Promise<unknown> {
+async function carryOut(call: Call, opening?: Opening): Promise<unknown> {
   // The log shares stdout with the command's own output.
   const settings = readSettings({ LOG_LEVEL: 'warn', ...process.env });
   for (let tries = 1; ; tries++) {
     try {
-      const services = await openServices(settings);
+      const services = await openServices(settings, opening);
       return await perform(services, call).finally(() => services.connection.close());
     } catch (error) {
       if (!(error instanceof DatabaseInUseError) || tries === WAIT_FOR_TURN.tries) throw error;

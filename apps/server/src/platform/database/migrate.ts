@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { PoolClient } from 'pg';
 import { MIGRATIONS_FOLDER } from '../installation';
-import { type Connection, withClient } from './pool';
+import { type Connection, inTransaction } from './pool';
 
 export interface Migration {
   name: string;
@@ -26,11 +26,18 @@ export function readMigrations(): Migration[] {
     .map((name) => ({ name, sql: readFileSync(join(MIGRATIONS_FOLDER, name), 'utf8') }));
 }
 
-async function applyMissing(client: PoolClient, migrations: Migration[]): Promise<void> {
+export async function appliedMigrations(client: PoolClient): Promise<string[]> {
+  const { rowCount } = await client.query(`select where to_regclass('migration') is not null`);
+  if (!rowCount) return [];
+  const { rows } = await client.query<{ name: string }>('select name from migration order by name');
+  return rows.map((row) => row.name);
+}
+
+/** Inside a transaction. Processes that start together take turns. */
+export async function applyMissing(client: PoolClient, migrations: Migration[]): Promise<void> {
   await client.query(`select pg_advisory_xact_lock(hashtext('clubmatch migrations'))`);
   await client.query('create table if not exists migration (name text primary key)');
-  const { rows } = await client.query<{ name: string }>('select name from migration order by name');
-  const applied = rows.map((row) => row.name);
+  const applied = await appliedMigrations(client);
 
   const unknown = applied.filter((name) => !migrations.some((known) => known.name === name));
   if (unknown.length > 0) throw new NewerDatabaseError(unknown);
@@ -48,15 +55,6 @@ export async function migrate(
   connection: Connection,
   migrations: Migration[] = readMigrations(),
 ): Promise<void> {
-  await withClient(connection.pool, async (client) => {
-    await client.query('begin');
-    try {
-      await applyMissing(client, migrations);
-      await client.query('commit');
-    } catch (error) {
-      await client.query('rollback');
-      throw error;
-    }
-  });
+  await inTransaction(connection.pool, 'begin', (client) => applyMissing(client, migrations));
   await connection.learnTypes();
 }

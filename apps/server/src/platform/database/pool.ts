@@ -31,3 +31,22 @@ export async function withClient<T>(
     client.release();
   }
 }
+
+/** As the database's owner, for work on the tables themselves. Everything else uses a scope. */
+export function inTransaction<T>(
+  pool: ClientPool,
+  begin: string,
+  work: (client: PoolClient) => Promise<T>,
+): Promise<T> {
+  return withClient(pool, async (client) => {
+    await client.query(begin);
+    try {
+      const result = await work(client);
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => undefined);
+      throw error;
+    }
+  });
+}
