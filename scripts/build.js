@@ -67,7 +67,7 @@ async function whenStale(name, sources, build) {
  */
 export async function bundleServer(main, outdir) {
   const { build } = await import('esbuild');
-  const { dependencies } = createRequire(root)('./apps/server/package.json');
+  const { dependencies } = createRequire(root)('./package.json');
   await build({
     absWorkingDir: root,
     entryPoints: [main, 'apps/server/src/**/*-process.ts'],
@@ -79,7 +79,14 @@ export async function bundleServer(main, outdir) {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(dependencies).filter((name) => !name.startsWith('@clubmatch/')),
+    sourcesContent: false,
+    // Only what has native code or files of its own is installed beside the bundle. Everything else
+    // is in it, so a release runs the very versions that were tested.
+    external: Object.keys(dependencies),
+    banner: {
+      js: `import { createRequire as makeRequire } from 'node:module';
+const require = makeRequire(import.meta.url);`,
+    },
   });
 }
 
@@ -112,5 +119,5 @@ export function buildWebApp() {
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) {
   await buildServer();
-  await buildWebApp();
+  if (process.argv[2] !== 'server') await buildWebApp();
 }

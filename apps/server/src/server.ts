@@ -1,6 +1,7 @@
 import { threadRooms } from './features/chat/rooms';
 import { jobs } from './jobs';
 import { loadAccessTokens } from './platform/http/access-tokens';
+import { mountAppLinks } from './platform/http/app-links';
 import { createHttpServer } from './platform/http/http-server';
 import { createJobRunner } from './platform/jobs/job-runner';
 import { mountLive } from './platform/live/endpoint';
@@ -13,6 +14,7 @@ export type Server = Awaited<ReturnType<typeof createServer>>;
 export async function createServer(services: Services) {
   const tokens = await loadAccessTokens(services);
   const http = createHttpServer(router, services, tokens);
+  mountAppLinks(http, services.settings);
   await mountLive(http, services, tokens, threadRooms);
   const jobRunner = await createJobRunner(services, jobs);
   http.addHook('onClose', () => jobRunner.stop());

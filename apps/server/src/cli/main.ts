@@ -34,8 +34,9 @@ Settings are environment variables. The main ones:
   HOST, PORT    where to listen (default: 127.0.0.1, 3000)
   PUBLIC_URL    the address that members use, for links in mail
   SMTP_URL      the server that sends mail
+  METRICS_PORT  where to serve Prometheus metrics (default: nowhere)
 
-Commands work whether or not the server is running. For more: clubmatch COMMAND --help`,
+Commands but restore work whether or not the server is running. For more: clubmatch COMMAND --help`,
   );
 for (const command of commands) program.addCommand(command);
 

@@ -1,9 +1,10 @@
-import { Email } from '@clubmatch/contract/fields';
+import { Email, FederationNo } from '@clubmatch/contract/fields';
 import { Command } from '@commander-js/extra-typings';
 import { handOverCode } from '../features/accounts/claim-codes';
 import { makeResetLink } from '../features/accounts/password-reset';
 import { setAdmin } from '../features/members/list';
-import { inClub, inSystem } from '../platform/database/scopes';
+import { type ClubScope, inClub, inSystem } from '../platform/database/scopes';
+import { Refusal } from '../platform/refusal';
 import { clubOption, findClub } from './club-option';
 import { defineOperation } from './operation';
 
@@ -12,14 +13,24 @@ interface Listed {
   number: string;
 }
 
-const appoint = defineOperation('member appoint', async (services, { club, number }: Listed) =>
-  inClub(services, await findClub(services, club), 'write', (scope) =>
-    setAdmin(scope, number, true),
-  ),
-);
-const claimCode = defineOperation('member code', async (services, { club, number }: Listed) =>
-  inClub(services, await findClub(services, club), 'write', (scope) => handOverCode(scope, number)),
-);
+const ABOUT_A_NUMBER: Partial<Record<Refusal['code'], string>> = {
+  not_found: 'is not on the member list',
+  number_registered: 'has registered already. For a lost password, see "member reset-link"',
+  entry_inactive: 'is inactive on the member list',
+};
+
+const forListed = <T>(name: string, work: (scope: ClubScope, number: string) => Promise<T>) =>
+  defineOperation(name, async (services, { club, number }: Listed) =>
+    inClub(services, await findClub(services, club), 'write', (scope) =>
+      work(scope, FederationNo.assert(number)),
+    ).catch((cause: unknown) => {
+      const reason = cause instanceof Refusal && ABOUT_A_NUMBER[cause.code];
+      throw reason ? new Error(`${number} ${reason}.`, { cause }) : cause;
+    }),
+  );
+
+const appoint = forListed('member appoint', (scope, number) => setAdmin(scope, number, true));
+const claimCode = forListed('member code', handOverCode);
 const resetLink = defineOperation('member reset-link', (services, email: string) =>
   inSystem(services, (scope) => makeResetLink(scope, email)),
 );

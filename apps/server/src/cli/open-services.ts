@@ -9,7 +9,10 @@ export interface Opening {
 }
 
 /** Opens the database that the settings name and, unless told not to, brings it up to date. */
-export async function openServices(settings: Settings, { upgrade = true }: Opening = {}): Promise<Services> {
+export async function openServices(
+  settings: Settings,
+  { upgrade = true }: Opening = {},
+): Promise<Services> {
   const connection = await openConnection(settings).catch((cause: unknown) => {
     if (!settings.databaseUrl) throw cause;
     throw new Error(`Cannot use the database in DATABASE_URL: ${explain(cause)}`, { cause });

@@ -23,7 +23,8 @@ export function defineOperation<Input = void, Output = void>(
   opening?: Opening,
 ): (input: Input) => Promise<Output> {
   operations.set(name, work);
-  return (input) => withProgress(`Running ${name}`, () => carryOut({ name, input }, opening)) as Promise<Output>;
+  return (input) =>
+    withProgress(`Running ${name}`, () => carryOut({ name, input }, opening)) as Promise<Output>;
 }
 
 export async function perform(services: Services, { name, input }: Call): Promise<unknown> {

@@ -1,4 +1,6 @@
 import { Command } from '@commander-js/extra-typings';
+import { keepDailyBackups } from '../platform/backup/daily';
+import { drain } from '../platform/http/drain';
 import type { Services } from '../platform/services';
 import { readSettings } from '../platform/settings';
 import { explain } from './explain';
@@ -6,29 +8,37 @@ import { listen, untilStopped } from './listen';
 import { openServices } from './open-services';
 import { perform } from './operation';
 import { openOperatorSocket } from './operator-socket';
+import { withProgress } from './progress';
 
 /** Members can be served without it, so a failure here is only a warning. */
-async function takeCommands(services: Services) {
-  const { settings, log } = services;
-  if (settings.databaseUrl) return undefined;
-  return openOperatorSocket(settings.dataDir, (call) => perform(services, call)).catch(
-    (error: unknown) => log.warn(`operator commands cannot reach this server: ${explain(error)}`),
+function takeCommands(services: Services) {
+  return openOperatorSocket(services.settings.dataDir, (call) => perform(services, call)).catch(
+    (error: unknown) =>
+      services.log.warn(`operator commands cannot reach this server: ${explain(error)}`),
   );
 }
 
 export const serveCommand = new Command('serve')
   .description('run the web app, the API and the jobs on one port')
   .action(async () => {
-    const services = await openServices(readSettings(process.env));
+    const settings = readSettings(process.env);
+    const services = await withProgress('Opening the database', () => openServices(settings));
     const { createServer } = await import('../server');
     const server = await createServer(services);
-    const operatorSocket = await takeCommands(services);
+    const metrics =
+      settings.metricsPort === undefined
+        ? undefined
+        : await (await import('../platform/metrics')).serveMetrics(server.http, services);
+    const caretakers = settings.databaseUrl
+      ? []
+      : [await takeCommands(services), keepDailyBackups(services)];
     const stopped = untilStopped();
     try {
-      services.log.info({ address: await listen(server) }, 'serving');
+      services.log.info({ address: await listen(server), metrics }, 'serving');
       await stopped;
+      services.log.info('stopping');
     } finally {
-      await Promise.all([server.http.close(), operatorSocket?.close()]);
+      await Promise.all([drain(server.http), ...caretakers.map(async (each) => each?.close())]);
       await services.connection.close();
     }
   });

@@ -12,8 +12,25 @@ const IpAddresses = type(/^[\da-f.:/]+(?:, ?[\da-f.:/]+)*$/)
   .as<string>()
   .configure({ expected: 'IP addresses or ranges, with commas between' });
 
+const Port = type('string')
+  .narrow((value) => /^\d+$/.test(value) && Number(value) <= 65_535)
+  .configure({ expected: 'a number from 0 to 65535' })
+  .pipe((value) => Number(value));
+
+const matching = (pattern: RegExp, expected: string) => type(pattern).configure({ expected });
+
 const Environment = type({
-  'PORT?': type('string.integer.parse').to('0 <= number <= 65535'),
+  'PORT?': Port,
+  'METRICS_PORT?': Port,
+  'METRICS_HOST?': 'string',
+  'IOS_APP?': matching(
+    /^\w{10}\.[\w.-]+$/,
+    'a team and a bundle id, as in ABCDE12345.app.clubmatch',
+  ),
+  'ANDROID_APP?': matching(
+    /^[\w.]+(?:, ?(?:[\dA-F]{2}:){31}[\dA-F]{2})+$/,
+    'a package name and its SHA-256 certificate fingerprints, with commas between',
+  ),
   'HOST?': 'string',
   'DATA_DIR?': 'string',
   'DATABASE_URL?': address('postgres', 'postgresql'),
@@ -42,6 +59,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
   }
   const port = given.PORT ?? 3000;
   const publicUrl = new URL(given.PUBLIC_URL ?? `http://localhost:${port}`);
+  const [androidName, ...fingerprints] = given.ANDROID_APP?.split(/, ?/) ?? [];
   return {
     port,
     host: given.HOST ?? '127.0.0.1',
@@ -61,6 +79,11 @@ export function readSettings(environment: Record<string, string | undefined>) {
     pushAllowedAddresses: given.PUSH_ALLOWED_ADDRESSES?.split(/, ?/) ?? [],
     expoPushUrl: given.EXPO_PUSH_URL ?? 'https://exp.host',
     expoAccessToken: given.EXPO_ACCESS_TOKEN,
+    metricsPort: given.METRICS_PORT,
+    metricsHost: given.METRICS_HOST ?? '127.0.0.1',
+    /** The phone apps that may open this server's links. */
+    iosApp: given.IOS_APP,
+    androidApp: androidName ? { name: androidName, fingerprints } : undefined,
     logLevel: given.LOG_LEVEL ?? 'info',
   };
 }

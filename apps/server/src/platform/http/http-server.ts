@@ -5,14 +5,13 @@ import fastify, {
   type FastifyReply,
   LogController,
 } from 'fastify';
-import { sql } from 'kysely';
-import { inSystem } from '../database/scopes';
 import { notFound } from '../refusal';
 import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
 import { mountApi } from './api';
 import { guardAgainstOtherSites } from './browser-guards';
 import { toRefusal } from './errors';
+import { mountHealth } from './health';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
@@ -49,10 +48,7 @@ export function createHttpServer(
     done();
   });
 
-  app.get('/api/health', async () => {
-    await inSystem(services, ({ db }) => sql`select 1`.execute(db));
-    return { status: 'ok' };
-  });
+  mountHealth(app, services);
 
   let description: Promise<object> | undefined;
   app.get(

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { putOnList } from '../features/accounts/testing';
+import { clubmatch } from '../testing/command-line';
+import { setUpWorld } from '../testing/world';
+
+const world = setUpWorld();
+const password = 'a long enough password';
+
+async function run(...args: string[]) {
+  const { stdout, stderr } = await clubmatch(args, { DATABASE_URL: world.databaseUrl });
+  return stdout || stderr;
+}
+
+test('the operator appoints an admin, and gets members in', async () => {
+  const club = await world.club({ name: 'TV Noord' });
+  const sanne = await club.member();
+  const here = ['--club', 'tv noord'];
+
+  expect(await run('member', 'appoint', sanne.federationNo, ...here)).toContain('is an admin');
+  expect(await sanne.api.members.me()).toMatchObject({ isAdmin: true });
+  expect(await run('member', 'appoint', '99999999', ...here)).toContain(
+    '99 is not on the member list',
+  );
+  expect(await run('member', 'code', sanne.federationNo, ...here)).toContain('has registered');
+
+  const federationNo = await putOnList(club, { isAdmin: true });
+  const [code] = /\w{4}-\w{4}/.exec(await run('member', 'code', federationNo, ...here));
+  const account = { email: 'robin@example.org', password, device: 'phone' } as const;
+  await world.stranger.accounts.register({ ...account, language: 'en', federationNo, code });
+
+  const link = new URL(await run('member', 'reset-link', ' Robin@Example.org'));
+  const renewed = { ...account, password: 'another long password' };
+  await world.stranger.accounts.resetPassword({
+    ...renewed,
+    token: link.searchParams.get('token'),
+  });
+  expect(await world.stranger.accounts.signIn(renewed)).toHaveProperty('accessToken');
+});
+
+test('the operator lists clubs and requests, and ends and resumes an affiliation', async () => {
+  const daan = await (await world.club({ name: 'TV Zuid' })).member();
+  const request = { clubName: 'TV West', city: 'Goes', email: 'a@example.org' };
+  await world.stranger.clubs.registerInterest({ id: randomUUID(), ...request });
+  expect(await run('club', 'interest')).toMatch(/TV West.*Goes.*a@example.org/);
+
+  expect(await run('club', 'end', '--club', 'TV Oost')).toContain('There is no club "TV Oost"');
+  expect(await run('club', 'end', '--club', 'TV Zuid')).toContain('no longer affiliated');
+  await expect(daan.api.members.me()).rejects.toMatchObject({ code: 'membership_inactive' });
+  expect(await run('club', 'list')).toMatch(/TV Zuid.*false/);
+
+  expect(await run('club', 'resume', '--club', 'TV Zuid')).toContain('is affiliated');
+  expect(await daan.api.members.me()).toMatchObject({ id: daan.id });
+});
