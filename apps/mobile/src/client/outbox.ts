@@ -36,3 +36,37 @@ export function useQueued<R extends Route>(route: R) {
     [entries, route],
   );
 }
+
+/** A write from a form that is sent now if it can be, and otherwise when the network is back. */
+export function useQueuedAction<R extends Route>(route: R, options?: { invalidates?: Topic[] }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { busy, during } = useBusy();
+  const stale = [topicOf(route), ...(options?.invalidates ?? [])];
+
+  /** An immediate refusal is thrown and leaves the outbox, since the form still has the text. */
+  const run = (id: string, input: Input<R>) =>
+    during(async (): Promise<'sent' | 'queued'> => {
+      if (!online.get()) return enqueue(route, id, input, stale).then(() => 'queued');
+      let stop = () => {};
+      const first = new Promise<Parameters<typeof outbox.outcomes.emit>[0]>((resolve) => {
+        stop = outbox.outcomes.subscribe((outcome) => {
+          if (outcome.kind === 'delayed' || outcome.entry.id === id) resolve(outcome);
+        });
+      });
+      awaited.add(id);
+      const outcome = await enqueue(route, id, input, stale)
+        .then(() => first)
+        .finally(() => {
+          stop();
+          awaited.delete(id);
+        });
+      if (outcome.kind === 'delayed') return 'queued';
+      await invalidate(stale);
+      if (outcome.kind === 'sent') return 'sent';
+      await outbox.discard(id);
+      throw outcome.error;
+    });
+
+  return { run, busy, offlineNote: isOnline ? undefined : t('offline.queued') };
+}

@@ -1,6 +1,8 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import Activity from 'lucide-react-native/icons/activity';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
+import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +15,8 @@ import { radius, space, useColors, useIsWide } from '@/ui/theme';
 const tabs = [
   { name: 'find', icon: Search },
   { name: 'agenda', icon: CalendarDays },
+  { name: 'ranking', icon: Trophy },
+  { name: 'feed', icon: Activity },
   { name: 'profile', icon: User },
 ] as const;
 

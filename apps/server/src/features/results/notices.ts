@@ -68,7 +68,7 @@ const rulings = {
   voided: defineNotice<About>({
     kind: 'results',
     nl: (about) => ({
-      title: 'Uitslag ongeldig verklaard',
+      title: 'Uitslag geschrapt',
       body: `De wedstrijd van ${sayMoment('nl', about)} telt niet mee.`,
     }),
     en: (about) => ({

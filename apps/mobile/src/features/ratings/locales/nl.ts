@@ -1,5 +1,33 @@
 import type { en } from './en';
 
 export const nl: typeof en = {
+  ranking: { singles: 'Enkel', duo: "Duo's", doubles: 'Dubbel' },
+  yourDuo: 'Je duo',
+  position: '{{position}}e van {{of}}',
+  noResultYet: 'nog geen uitslag',
+  unranked: 'Nog geen uitslag',
+  toNext: 'Nog {{points}} tot {{tier}}',
+  topTier: 'De hoogste klasse',
+  showMe: 'Toon mijn plek',
+  toTop: 'Terug naar de top',
+  search: 'Zoek op naam',
+  stopSearching: 'Stop met zoeken',
+  noMatch: 'Niemand op deze ranglijst heet ‘{{search}}’',
+  empty: 'Nog niemand op deze ranglijst',
+  emptyHint: 'Leden verschijnen hier zodra ze deze sport aan hun profiel toevoegen.',
+  emptyDuos: 'Vorm een duo met een clubgenoot en klim samen.',
+  findGame: 'Zoek een partij',
+  graph: 'Rating ging van {{from}} naar {{to}}',
+  title: 'Rating en niveau',
+  level: 'Niveau {{level}}',
+  matches_one: '1 wedstrijd',
+  matches_other: '{{count}} wedstrijden',
+  new: 'Nieuw',
+  duoWith: '{{sport}}duo met {{name}}',
+  outlook: { underdog: 'Een pittige partij', close: 'Gelijk op', favourite: 'Jij bent favoriet' },
+  stakes: 'Winst {{win}} · verlies {{loss}}',
+  explainTitle: 'Zo werken rating en niveau',
+  explanation:
+    'Je rating is je plek op de ranglijst: hij stijgt als je wint en daalt als je verliest, en meer als dat een verrassing was. Je niveau, van 1 tot 5, zegt met wie je gelijk op speelt, en daarop sorteert Zoeken. Het begint bij wat je zelf opgaf en volgt daarna je uitslagen: met 6–7 verliezen van een sterkere speler kan het dus verhogen. Zolang je nieuw bent beweegt het snel, daarna komt het tot rust. Elke sport telt apart, enkel en dubbel ook, en alleen bevestigde uitslagen tellen mee.',
   refusals: {},
 };

@@ -46,7 +46,6 @@ export const en = {
     lost: 'You lost {{score}}',
     unfinished: 'Unfinished at {{score}}',
   },
-  howDidItGo: 'How did it go against {{name}}?',
   against: 'Your result against {{name}}',
   reportedBy: '{{name}} reported it',
   correctedBy: '{{name}} corrected it',
@@ -88,10 +87,10 @@ export const en = {
   },
   admin: {
     title: 'Disputes',
-    hint: 'Uphold or void a result',
     open: 'Open disputes',
     confirmed: 'Confirmed results',
-    confirmedHint: "For an older result, open a player's profile from the ranking.",
+    search: 'Search by player',
+    noMatch: 'No results of “{{search}}”',
     none: 'No disputes',
     noneHint: 'When players disagree on a result, both versions appear here.',
     corrected: 'The score has been corrected since, and the other side has not answered yet.',
@@ -103,7 +102,6 @@ export const en = {
     voidHint:
       'It counts for nothing and leaves the feed. What it did to ratings is taken back; later results stand. This cannot be undone.',
     voided: 'Result voided',
-    voidOfMember: 'Void a result of this member',
   },
   refusals: {
     score_refused: "This score can't be right. Check it and try again.",

@@ -48,7 +48,6 @@ export const nl: typeof en = {
     lost: 'Je verloor {{score}}',
     unfinished: 'Gestopt bij {{score}}',
   },
-  howDidItGo: 'Hoe ging het tegen {{name}}?',
   against: 'Je uitslag tegen {{name}}',
   reportedBy: 'Doorgegeven door {{name}}',
   correctedBy: 'Verbeterd door {{name}}',
@@ -90,10 +89,10 @@ export const nl: typeof en = {
   },
   admin: {
     title: 'Geschillen',
-    hint: 'Een uitslag toekennen of schrappen',
     open: 'Open geschillen',
     confirmed: 'Bevestigde uitslagen',
-    confirmedHint: 'Zoek je een oudere uitslag? Open via de ranglijst het profiel van een speler.',
+    search: 'Zoek op speler',
+    noMatch: 'Geen uitslagen van ‘{{search}}’',
     none: 'Geen geschillen',
     noneHint: 'Zijn spelers het oneens over een uitslag, dan zie je hier beide versies.',
     corrected: 'De uitslag is daarna verbeterd; de tegenpartij heeft nog niet gereageerd.',
@@ -105,7 +104,6 @@ export const nl: typeof en = {
     voidHint:
       'Hij telt niet mee en verdwijnt uit de feed. Wat hij met ratings deed, wordt teruggedraaid; latere uitslagen blijven staan. Je kunt dit niet ongedaan maken.',
     voided: 'Uitslag geschrapt',
-    voidOfMember: 'Een uitslag van dit lid schrappen',
   },
   refusals: {
     score_refused: 'Deze uitslag kan niet kloppen. Kijk hem na en probeer het opnieuw.',

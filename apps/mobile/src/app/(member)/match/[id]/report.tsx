@@ -1,0 +1,1 @@
+export { ReportScreen as default } from '@/features/results/report-screen';

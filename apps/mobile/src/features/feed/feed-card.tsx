@@ -1,0 +1,62 @@
+import type { FeedEntry } from '@clubmatch/contract/feed';
+import Hand from 'lucide-react-native/icons/hand';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '@/client/session';
+import { MatchHeading } from '@/features/results/match-heading';
+import { Scoreboard } from '@/features/results/scoreboard';
+import { useFormat } from '@/i18n/format';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+type Props = { entry: FeedEntry; onKudos: (entry: FeedEntry) => void };
+
+export function FeedCard({ entry, onKudos }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const { match, score, tierChanges, kudos } = entry;
+  const own = match.players.some(({ id }) => id === me.id);
+  const counted = t('feed.kudos', { count: kudos.count });
+
+  return (
+    <Card gap="xs" testID="feed-entry" style={{ paddingBottom: space.sm }}>
+      <MatchHeading match={match} />
+      <Scoreboard match={match} score={score} />
+      <Row>
+        <Row grow wrap gap="xs">
+          {tierChanges.map(({ playerIds, tier, direction }) => {
+            const players = match.players.filter(({ id }) => playerIds.includes(id));
+            const label = t(`feed.${direction}`, {
+              count: players.length,
+              name: format.list(players.map(format.firstName)),
+              tier: t(`tier.${tier}`),
+            });
+            const tone = direction === 'up' ? 'accent' : 'neutral';
+            return <Badge key={playerIds.join()} tone={tone} label={label} />;
+          })}
+        </Row>
+        {own ? (
+          <Row gap="xs" accessible role="img" aria-label={counted} style={{ padding: space.sm }}>
+            <Icon glyph={Hand} size={16} />
+            <Text variant="label" color="muted">
+              {kudos.count}
+            </Text>
+          </Row>
+        ) : (
+          <Chip
+            icon={Hand}
+            label={String(kudos.count)}
+            aria-label={`${t('feed.giveKudos')}, ${counted}`}
+            selected={kudos.given}
+            onPress={() => onKudos(entry)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

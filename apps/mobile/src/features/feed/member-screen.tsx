@@ -1,0 +1,67 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { invalidate } from '@/client/invalidate';
+import { useMe } from '@/client/session';
+import { useStandings } from '@/features/ratings/queries';
+import { useFormat } from '@/i18n/format';
+import { Avatar } from '@/ui/avatar';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { ChallengeButton, possibleOpponents } from './challenge-button';
+import { PlayerRecord } from './player-record';
+import { useHeadToHead } from './queries';
+
+export function MemberScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const record = useStandings(id);
+  const own = useStandings(me.id).data?.standings ?? [];
+  const meetings = useHeadToHead(id).data?.items;
+  const opponents = possibleOpponents(record.data?.standings ?? [], own);
+
+  return (
+    <Screen
+      title={record.data ? format.name(record.data.member) : t('tabs.profile')}
+      back="/ranking"
+      onRefresh={() => invalidate(['ratings', 'feed'])}
+      footer={
+        opponents.length > 0 && (
+          <ChallengeButton opponents={opponents} rematch={Boolean(meetings?.length)} />
+        )
+      }
+    >
+      <Loaded query={record}>
+        {({ member }) => (
+          <>
+            {id !== me.id && (
+              <Card brand>
+                <Row gap="md">
+                  <Avatar person={member} size={64} />
+                  <Column gap="none" grow>
+                    <Text variant="caption">{t('feed.headToHead')}</Text>
+                    {meetings?.length === 0 && <Text variant="heading">{t('feed.neverMet')}</Text>}
+                    {meetings?.map(({ sport, won, lost }) => (
+                      <Text key={sport} variant="heading">
+                        {t(won === lost ? 'feed.level' : won > lost ? 'feed.lead' : 'feed.trail', {
+                          sport: t(`sport.${sport}`),
+                          won,
+                          lost,
+                        })}
+                      </Text>
+                    ))}
+                  </Column>
+                </Row>
+              </Card>
+            )}
+            <PlayerRecord memberId={id} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import { type Ranking, rankingsOf } from '@clubmatch/domain/ratings';
+import type { Sport } from '@clubmatch/domain/sports';
+import { router } from 'expo-router';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Search from 'lucide-react-native/icons/search';
+import Trophy from 'lucide-react-native/icons/trophy';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '@/ui/button';
+import { ChipChoice } from '@/ui/chip';
+import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { SportPicker, useSport } from '@/ui/sport-picker';
+import { EmptyState } from '@/ui/states';
+import { SearchField } from '@/ui/text-field';
+import { space } from '@/ui/theme';
+import { ExplanationButton } from './explanation';
+import { PlaceCard } from './place-card';
+import { usePlace, useRanking } from './queries';
+import { RankingListRow } from './ranking-row';
+
+export function RankingScreen() {
+  const { t } = useTranslation();
+  const sport = useSport('all');
+  const [chosen, choose] = useState<Ranking>('singles');
+  const [search, setSearch] = useState<string | null>(null);
+  const offered = rankingsOf(sport.value);
+  const ranking = offered.includes(chosen) ? chosen : 'duo';
+
+  return (
+    <Screen
+      tab
+      title={t('tabs.ranking')}
+      scroll={false}
+      action={
+        <Row gap="none">
+          <ExplanationButton />
+          <IconButton
+            icon={search === null ? Search : X}
+            label={t(search === null ? 'ratings.search' : 'ratings.stopSearching')}
+            onPress={() => setSearch(search === null ? '' : null)}
+          />
+        </Row>
+      }
+      header={
+        <>
+          <SportPicker {...sport} />
+          <ChipChoice
+            label={t('tabs.ranking')}
+            options={offered.map((value) => ({ value, label: t(`ratings.ranking.${value}`) }))}
+            value={ranking}
+            onChange={choose}
+          />
+          {search !== null && (
+            <SearchField
+              autoFocus
+              maxLength={80}
+              label={t('ratings.search')}
+              value={search}
+              onChangeText={setSearch}
+            />
+          )}
+        </>
+      }
+    >
+      <RankingList
+        key={sport.value + ranking}
+        sport={sport.value}
+        ranking={ranking}
+        search={search?.trim() || undefined}
+      />
+    </Screen>
+  );
+}
+
+type ListProps = { sport: Sport; ranking: Ranking; search: string | undefined };
+
+function RankingList({ sport, ranking, search }: ListProps) {
+  const { t } = useTranslation();
+  const [aroundMe, setAroundMe] = useState(false);
+  const own = usePlace(sport, ranking);
+  const place = search ? undefined : own.data?.place;
+  const farDown = place && place.cursor !== '0';
+  const cursor = aroundMe && farDown ? place.cursor : undefined;
+  const rows = useRanking({ sport, ranking, search, cursor });
+  const firstUnranked = rows.items?.find(({ position }) => position === null);
+
+  return (
+    <List
+      query={{ ...rows, refresh: () => Promise.all([rows.refresh(), own.refresh()]) }}
+      items={rows.items}
+      gap="none"
+      keyOf={({ holderId }) => holderId}
+      header={
+        place && (
+          <Column gap="xs" style={{ marginBottom: space.sm }}>
+            <PlaceCard
+              place={place}
+              onShow={farDown && !cursor ? () => setAroundMe(true) : undefined}
+            />
+            {cursor && (
+              <Button
+                variant="plain"
+                icon={ArrowUp}
+                label={t('ratings.toTop')}
+                onPress={() => setAroundMe(false)}
+              />
+            )}
+          </Column>
+        )
+      }
+      renderItem={(row) => (
+        <Column gap="xs">
+          {row === firstUnranked && <Section title={t('ratings.unranked')} />}
+          <RankingListRow row={row} />
+        </Column>
+      )}
+      empty={
+        search ? (
+          <EmptyState icon={Search} title={t('ratings.noMatch', { search })} />
+        ) : (
+          <EmptyState
+            icon={Trophy}
+            title={t('ratings.empty')}
+            message={t(ranking === 'duo' ? 'ratings.emptyDuos' : 'ratings.emptyHint')}
+            action={{ label: t('ratings.findGame'), onPress: () => router.navigate('/find') }}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { useNow } from '@/client/club-clock';
+import { useFormat } from '@/i18n/format';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useResult } from './queries';
+import { ResultActions } from './result-actions';
+import { Versions } from './versions';
+import { useResultWords } from './words';
+
+/** The result in Match detail. It shows nothing until the match has started. */
+export function MatchResult({ matchId }: { matchId: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useResultWords();
+  const now = useNow();
+  const result = useResult(matchId).data;
+  if (!result || result.status === 'cancelled') return null;
+  if (Date.parse(result.match.start) > Number(now)) return null;
+  if (!result.report) return <ResultActions result={result} />;
+
+  return (
+    <Card testID="match-result">
+      <Text role="heading" aria-level={2} variant="label">
+        {words.state(result)}
+      </Text>
+      <Versions result={result} />
+      {result.changes.map(({ ranking, change, rating }) => (
+        <Row key={ranking}>
+          <Text variant="caption" grow>
+            {t(`results.ratingIn.${ranking}`, { rating: format.number(rating) })}
+          </Text>
+          <Badge tone={change > 0 ? 'good' : 'neutral'} label={format.signed(change)} />
+        </Row>
+      ))}
+      <ResultActions result={result} />
+    </Card>
+  );
+}

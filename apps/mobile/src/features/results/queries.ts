@@ -1,0 +1,62 @@
+import type { Topic } from '@clubmatch/contract/live';
+import type { Match } from '@clubmatch/contract/matches';
+import type { Result } from '@clubmatch/contract/results';
+import { useAction } from '@/client/action';
+import { useIsOnline } from '@/client/connection';
+import { useQueued, useQueuedAction } from '@/client/outbox';
+import { usePagedQuery, useQuery } from '@/client/query';
+import { useMe } from '@/client/session';
+import { asPlayed, needsAnswer } from './viewpoint';
+
+const invalidates: Topic[] = ['agenda', 'matches', 'ratings', 'feed', 'find'];
+
+/**
+ * A score is often entered on a court with no signal, for a match whose result was never loaded.
+ * The saved Agenda then stands in.
+ */
+export function useResult(id: string) {
+  const query = useQuery('results.get', { id });
+  const standIn = useIsOnline() || query.data ? null : undefined;
+  const open = useQuery('results.open', standIn).data?.items.find(({ match }) => match.id === id);
+  const match = useQuery('agenda.get', standIn).data?.matches.find((each) => each.id === id);
+  return { ...query, data: query.data ?? open ?? (match && withoutScore(match)) };
+}
+
+const withoutScore = (match: Match): Result => ({
+  match: asPlayed(match),
+  status: match.status,
+  report: null,
+  counterReport: null,
+  confirmsAt: null,
+  dispute: null,
+  changes: [],
+});
+
+/** The member's unsettled results, by whose turn it is. */
+export function useOpenResults() {
+  const me = useMe();
+  const { data, refresh } = useQuery('results.open');
+  const open = data?.items ?? [];
+  return {
+    toAnswer: open.filter((result) => needsAnswer(result, me.id)),
+    waiting: open.filter((result) => !needsAnswer(result, me.id)),
+    refresh,
+  };
+}
+
+export const useReportScore = () => useQueuedAction('results.report', { invalidates });
+
+/** The latest score for this match that has not reached the server, or that it refused. */
+export const useUnsentReport = (matchId: string) =>
+  useQueued('results.report')
+    .filter(({ input }) => input.id === matchId)
+    .at(-1);
+
+export const useConfirm = () => useAction('results.confirm', { invalidates });
+export const useDispute = () => useAction('results.dispute', { invalidates });
+
+export const useDisputes = () => usePagedQuery('results.disputes', {});
+export const useConfirmedResults = (search: string) =>
+  usePagedQuery('results.confirmed', { search }, { keepPrevious: true });
+export const useUphold = () => useAction('results.uphold', { invalidates });
+export const useVoid = () => useAction('results.void', { invalidates });

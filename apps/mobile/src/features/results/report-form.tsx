@@ -1,0 +1,142 @@
+import type { Result } from '@clubmatch/contract/results';
+import {
+  type Score,
+  endings,
+  needsNamedWinner,
+  refuseScore,
+  scoreFormatsOf,
+} from '@clubmatch/domain/scores';
+import { otherSide } from '@clubmatch/domain/sports';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { outbox } from '@/client/outbox';
+import { useMe } from '@/client/session';
+import { describeFailure } from '@/i18n/failures';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { ChipChoice } from '@/ui/chip';
+import { Column } from '@/ui/layout';
+import { useLeaveGuard } from '@/ui/leave-guard';
+import { OfflineNote } from '@/ui/offline-banner';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { Keypad } from './keypad';
+import { useReportScore, useUnsentReport } from './queries';
+import { ScoreCells } from './score-cells';
+import { type Draft, draftOf, enter, erase, scoreOf } from './score-draft';
+import { sideOf, versionsOf } from './viewpoint';
+import { useResultWords } from './words';
+
+export function ReportForm({ result }: { result: Result }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const words = useResultWords();
+  const reporting = useReportScore();
+  const { match } = result;
+  const unsent = useUnsentReport(match.id);
+  const ownSide = sideOf(match, me.id);
+  const formats = scoreFormatsOf[match.sport];
+  const { ours, theirs } = versionsOf(result, me.id);
+
+  const blank: Score = { format: formats[0], ending: 'finished', sets: [], awardedTo: null };
+  const [start] = useState(
+    draftOf(unsent?.input.score ?? (ours ?? theirs)?.score ?? blank, ownSide),
+  );
+  const [draft, setDraft] = useState(start);
+  const [failure, setFailure] = useState<string>();
+  useLeaveGuard(draft.cells !== start.cells);
+  const edit = (change: Partial<Draft>) => {
+    setFailure(undefined);
+    setDraft({ ...draft, ...change });
+  };
+
+  const score = scoreOf(draft, ownSide);
+  const refusal = score && refuseScore(match.sport, score);
+  const problem = refusal ? t(`refusals.score_refused_${refusal.reason}`) : t('results.incomplete');
+  // One set all is on the way to most three-setters, so only a faulty set is pointed out at once.
+  const shown = failure ?? (refusal?.set === undefined ? undefined : problem);
+
+  async function send() {
+    if (!score || refusal) return setFailure(problem);
+    try {
+      const reportId = randomUUID();
+      const delivery = await reporting.run(reportId, { id: match.id, reportId, score });
+      if (unsent?.refusal) await outbox.discard(unsent.id);
+      toast(t(delivery === 'sent' ? 'results.sent' : 'offline.queued'));
+      router.dismissTo('/agenda');
+    } catch (error) {
+      setFailure(describeFailure(error));
+    }
+  }
+
+  const hasSets = draft.ending !== 'walkover';
+  return (
+    <Screen
+      title={t(ours ? 'results.correct' : 'results.report')}
+      back="/agenda"
+      footer={
+        <>
+          {shown && <Banner tone="danger" message={shown} />}
+          {!shown && score && !refusal && (
+            <Text variant="heading" center aria-live="polite">
+              {words.outcome(match, score)}
+            </Text>
+          )}
+          {hasSets && (
+            <Keypad
+              onCount={(count) => edit(enter(draft, count))}
+              onErase={() => edit(erase(draft))}
+            />
+          )}
+          <OfflineNote action={reporting} />
+          <Button label={t('results.send')} busy={reporting.busy} onPress={send} />
+        </>
+      }
+    >
+      {hasSets && formats.length > 1 && (
+        <Segmented
+          label={t('results.formatLabel')}
+          options={formats.map((value) => ({ value, label: t(`results.format.${value}`) }))}
+          value={draft.format}
+          onChange={(format) => edit({ format, active: format === 'longSet' ? 0 : draft.active })}
+        />
+      )}
+      {hasSets && (
+        <ScoreCells
+          match={match}
+          ownSide={ownSide}
+          draft={draft}
+          faultySet={refusal?.set}
+          onPick={(active) => edit({ active })}
+        />
+      )}
+      <Column gap="xs">
+        <ChipChoice
+          label={t('results.endingLabel')}
+          options={endings.map((value) => ({ value, label: t(`results.ending.${value}`) }))}
+          value={draft.ending}
+          onChange={(ending) => edit({ ending })}
+        />
+        <Text variant="caption">{t(`results.endingHint.${draft.ending}`)}</Text>
+      </Column>
+      {needsNamedWinner(draft.ending) && (
+        <Column gap="xs">
+          <Text variant="label">{t('results.whoWon')}</Text>
+          <ChipChoice
+            label={t('results.whoWon')}
+            options={[ownSide, otherSide(ownSide)].map((value) => ({
+              value,
+              label: words.team(match, value),
+            }))}
+            value={draft.awardedTo}
+            onChange={(awardedTo) => edit({ awardedTo })}
+          />
+        </Column>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import type { Person } from '@clubmatch/contract/fields';
+import type { PlayedMatch } from '@clubmatch/contract/results';
+import { type Score, winnerOf } from '@clubmatch/domain/scores';
+import { otherSide } from '@clubmatch/domain/sports';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/i18n/format';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Column, Row } from '@/ui/layout';
+import { Press } from '@/ui/press';
+import { Text } from '@/ui/text';
+import { space, touchTarget } from '@/ui/theme';
+import { playersOn } from './viewpoint';
+
+/** A row for each side, the winner's first. */
+export function Scoreboard({ match, score }: { match: PlayedMatch; score: Score }) {
+  const { t } = useTranslation();
+  const winner = winnerOf(score);
+  const top = winner ?? 'a';
+  return (
+    <Column gap="none">
+      {[top, otherSide(top)].map((side) => {
+        const lost = winner === otherSide(side);
+        const counts = score.sets.map((set) => set[side === 'a' ? 0 : 1]);
+        return (
+          <Row key={side} gap="xs">
+            <Row grow wrap style={{ rowGap: 0 }}>
+              {playersOn(match, side).map((player) => (
+                <Player
+                  key={player.id}
+                  player={player}
+                  short={match.format === 'doubles'}
+                  lost={lost}
+                />
+              ))}
+            </Row>
+            {counts.map((count, set) => (
+              <Text
+                key={set}
+                variant="title"
+                weight={side === winner ? 'extrabold' : 'regular'}
+                color={lost ? 'muted' : 'text'}
+                center
+                style={styles.count}
+              >
+                {count}
+              </Text>
+            ))}
+            {counts.length === 0 && side === winner && (
+              <Badge tone="good" label={t('results.won')} />
+            )}
+          </Row>
+        );
+      })}
+      {score.ending !== 'finished' && (
+        <Text variant="caption">{t(`results.endingNote.${score.ending}`)}</Text>
+      )}
+    </Column>
+  );
+}
+
+function Player({ player, short, lost }: { player: Person; short: boolean; lost: boolean }) {
+  const format = useFormat();
+  const content = (
+    <>
+      <Avatar person={player} size={34} />
+      <Text variant="label" color={lost ? 'muted' : 'text'} style={{ flexShrink: 1 }}>
+        {short ? format.firstName(player) : format.name(player)}
+      </Text>
+    </>
+  );
+  if (player.name === null) return <Row style={styles.player}>{content}</Row>;
+  return (
+    <Press
+      aria-label={player.name}
+      onPress={() => router.push(`/member/${player.id}`)}
+      style={styles.player}
+    >
+      {content}
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: {
+    minHeight: touchTarget,
+    minWidth: 100,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  count: { minWidth: 28, fontSize: 20 },
+});
