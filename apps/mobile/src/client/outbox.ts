@@ -1,8 +1,10 @@
 import type { Topic } from '@clubmatch/contract/live';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { storage } from '@/platform/storage';
-import { unshownFailures } from './action';
+import { unshownFailures, useBusy } from './action';
 import { callAny } from './api';
+import { online, useIsOnline } from './connection';
 import { invalidate } from './invalidate';
 import { createOutbox, type Queued } from './outbox-queue';
 import { topicOf, type Input, type Route } from './routes';
@@ -10,8 +12,11 @@ import { useStore } from './store';
 
 export const outbox = createOutbox(storage, ({ route, input }) => callAny(route, input));
 
+/** Entries whose form is still open, and shows a refusal itself. */
+const awaited = new Set<string>();
+
 outbox.outcomes.subscribe((outcome) => {
-  if (outcome.kind === 'delayed') return;
+  if (outcome.kind === 'delayed' || awaited.has(outcome.entry.id)) return;
   void invalidate(outcome.entry.invalidates);
   if (outcome.kind === 'refused') unshownFailures.emit(outcome.error);
 });

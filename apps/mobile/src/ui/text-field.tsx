@@ -67,7 +67,13 @@ export function TextField(props: TextFieldProps) {
   );
 }
 
-type SearchProps = { label: string; value: string; onChangeText: (text: string) => void };
+type SearchProps = {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+  maxLength?: number;
+};
 
 export function SearchField({ label, ...input }: SearchProps) {
   const colors = useColors();

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Scale from 'lucide-react-native/icons/scale';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -22,6 +23,7 @@ const groups = [
     pages: [
       ['members', Users],
       ['invite', QrCode],
+      ['disputes', Scale],
     ],
   },
   {

@@ -21,6 +21,7 @@ import { Section } from '@/ui/section';
 import { useSignOut } from '@/ui/sign-out';
 import { Text } from '@/ui/text';
 import { writeTo } from '../clubs/write-to';
+import { PlayerRecord } from '../feed/player-record';
 import { NotificationsRow } from '../notifications/notifications-row';
 import { LanguageChoice } from './language-choice';
 import { useSaveLanguage } from './queries';
@@ -48,7 +49,7 @@ export function ProfileScreen() {
           onPress={() => router.push('/profile/edit')}
         />
       }
-      onRefresh={() => invalidate(['members', 'ratings'])}
+      onRefresh={() => invalidate(['members', 'ratings', 'feed'])}
     >
       <Card brand>
         <Row gap="md">
@@ -71,6 +72,7 @@ export function ProfileScreen() {
           />
         </RowGroup>
       )}
+      <PlayerRecord memberId={me.id} />
       <Section title={t('members.settings')}>
         <RowGroup>
           <ListRow

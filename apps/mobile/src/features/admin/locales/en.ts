@@ -33,6 +33,7 @@ export const en = {
     club: 'The club',
   },
   pages: {
+    disputes: 'Disputes',
     members: 'Members',
     invite: 'Invite members',
     courts: 'Courts',

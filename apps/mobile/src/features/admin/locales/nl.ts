@@ -35,6 +35,7 @@ export const nl: typeof en = {
     club: 'De club',
   },
   pages: {
+    disputes: 'Geschillen',
     members: 'Leden',
     invite: 'Leden uitnodigen',
     courts: 'Banen',
