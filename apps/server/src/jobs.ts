@@ -1,6 +1,7 @@
 import { mailClaimCode } from './features/accounts/claim-mail';
 import { mailResetLink } from './features/accounts/password-reset';
 import { tidyAccounts } from './features/accounts/tidy';
+import { remindPlayers } from './features/calendar/reminders';
 import { pushMessage } from './features/chat/message-push';
 import { syncDueFeeds } from './features/imports/feed-sync';
 import { checkReceipts, deliverNotice } from './features/notifications/delivery';
@@ -16,5 +17,6 @@ export const jobs: Job[] = [
   checkReceipts,
   pushMessage,
   syncDueFeeds,
+  remindPlayers,
   ...resultsJobs,
 ];

@@ -1,6 +1,8 @@
 import { accountsRoutes } from './features/accounts/routes';
 import { agendaRoutes } from './features/agenda/routes';
 import { availabilityRoutes } from './features/availability/routes';
+import { calendarRoutes } from './features/calendar/routes';
+import { overviewRoutes } from './features/overview/routes';
 import { challengesRoutes } from './features/challenges/routes';
 import { chatRoutes } from './features/chat/routes';
 import { clubsRoutes } from './features/clubs/routes';
@@ -41,6 +43,8 @@ export const router = forAnyone.router({
   partners: partnersRoutes,
   games: gamesRoutes,
   agenda: agendaRoutes,
+  calendar: calendarRoutes,
+  overview: overviewRoutes,
   feed: feedRoutes,
   safety: { ...safetyRoutes, ...keepingApartRoutes },
 });

@@ -1,3 +1,4 @@
+import { mountCalendar } from './features/calendar/subscription';
 import { threadRooms } from './features/chat/rooms';
 import { jobs } from './jobs';
 import { loadAccessTokens } from './platform/http/access-tokens';
@@ -15,6 +16,7 @@ export async function createServer(services: Services) {
   const tokens = await loadAccessTokens(services);
   const http = createHttpServer(router, services, tokens);
   mountAppLinks(http, services.settings);
+  mountCalendar(http, services);
   await mountLive(http, services, tokens, threadRooms);
   const jobRunner = await createJobRunner(services, jobs);
   http.addHook('onClose', () => jobRunner.stop());

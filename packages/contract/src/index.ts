@@ -1,6 +1,8 @@
 import { accounts } from './accounts';
 import { agenda } from './agenda';
 import { availability } from './availability';
+import { calendar } from './calendar';
+import { overview } from './overview';
 import { challenges } from './challenges';
 import { chat } from './chat';
 import { clubs } from './clubs';
@@ -37,6 +39,8 @@ export const contract = {
   partners,
   games,
   agenda,
+  calendar,
+  overview,
   feed,
   safety,
 };

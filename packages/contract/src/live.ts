@@ -20,6 +20,8 @@ export const topics = [
   'partners',
   'games',
   'agenda',
+  'calendar',
+  'overview',
   'feed',
   'safety',
 ] as const;

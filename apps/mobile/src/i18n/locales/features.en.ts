@@ -18,3 +18,5 @@ export { en as games } from '@/features/games/locales/en';
 export { en as safety } from '@/features/safety/locales/en';
 export { en as results } from '@/features/results/locales/en';
 export { en as feed } from '@/features/feed/locales/en';
+export { en as calendar } from '@/features/calendar/locales/en';
+export { en as overview } from '@/features/overview/locales/en';

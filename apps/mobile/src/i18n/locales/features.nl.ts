@@ -18,3 +18,5 @@ export { nl as games } from '@/features/games/locales/nl';
 export { nl as safety } from '@/features/safety/locales/nl';
 export { nl as results } from '@/features/results/locales/nl';
 export { nl as feed } from '@/features/feed/locales/nl';
+export { nl as calendar } from '@/features/calendar/locales/nl';
+export { nl as overview } from '@/features/overview/locales/nl';

@@ -1,0 +1,25 @@
+export const en = {
+  title: 'Matches in your calendar',
+  intro:
+    'With a private link, your calendar app shows your matches and follows every change. Some apps take up to a day to catch up.',
+  make: 'Make my link',
+  ready: 'Your link is ready',
+  open: 'Apple Calendar or Outlook',
+  google: 'Google Calendar',
+  copy: 'Copy the link',
+  private:
+    'Keep it to yourself: whoever has this link can see when you play. It is shown only now.',
+  since: 'Your link has been on since {{date}}',
+  shownOnce: 'Lost it, or shared it by mistake? Make a new one.',
+  replace: 'Make a new link',
+  stop: 'Switch the link off',
+  endTitle: 'End your current link?',
+  endMessage: 'Calendars that use it will no longer get your matches.',
+  notOpened: 'No app could open the link. Copy it into your calendar instead.',
+  add: 'Add to calendar',
+  one: 'Only this match',
+  oneHint: 'A copy, which does not follow changes',
+  all: 'All my matches',
+  allHint: 'Follows when a match moves or is cancelled',
+  notAdded: 'Your calendar could not be opened. Check that Clubmatch may use it.',
+};

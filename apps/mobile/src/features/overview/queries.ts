@@ -1,0 +1,3 @@
+import { useQuery } from '@/client/query';
+
+export const useOverview = () => useQuery('overview.get');

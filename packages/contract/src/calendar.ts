@@ -1,0 +1,30 @@
+import { type } from 'arktype';
+import { ById, ClubTime } from './fields';
+import { memberRoute } from './route';
+
+const CalendarEvent = type({
+  title: 'string',
+  start: ClubTime,
+  minutes: 'number',
+  location: 'string',
+  url: 'string',
+  /** The same event as an iCalendar file. */
+  file: 'string',
+});
+export type CalendarEvent = typeof CalendarEvent.infer;
+
+export const calendar = {
+  get: memberRoute('GET', '/calendar', 'Since when the member has a calendar link').output(
+    type({ since: ClubTime.or('null') }),
+  ),
+  renew: memberRoute('POST', '/calendar', 'Make a calendar link, and end the previous one')
+    .meta({ access: 'member', unlocked: true })
+    .output(type({ url: 'string' })),
+  revoke: memberRoute('DELETE', '/calendar', 'End the calendar link').meta({
+    access: 'member',
+    unlocked: true,
+  }),
+  event: memberRoute('GET', '/matches/{id}/calendar', 'One match, to add to a calendar')
+    .input(ById)
+    .output(CalendarEvent),
+};

@@ -1,0 +1,18 @@
+import { type } from 'arktype';
+import { ClubDate } from './fields';
+import { adminRoute } from './route';
+
+const Overview = type({
+  /** Active entries on the member list, and how many of those have an account. */
+  listed: 'number',
+  registered: 'number',
+  /** Oldest first, up to this week. `registered` is the total at the end of the week. */
+  weeks: type({ monday: ClubDate, registered: 'number', matches: 'number' }).array(),
+  /** How many of those weeks' matches started in each hour. Hours without one are left out. */
+  hours: type({ weekday: 'number', hour: 'number', matches: 'number' }).array(),
+});
+export type Overview = typeof Overview.infer;
+
+export const overview = {
+  get: adminRoute('GET', '/admin/overview', 'How the club uses the app').output(Overview),
+};
