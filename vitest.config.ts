@@ -10,7 +10,7 @@ function onDatabase(name: string, exclude: string) {
     test: {
       ...shared,
       name,
-      include: [`${SERVER}/**/*.test.ts`],
+      include: [`${SERVER}/**/*.test.ts`, 'soak/*.test.ts'],
       exclude: ['**/*.unit.test.ts', exclude],
       globalSetup: `${SERVER}/testing/${name}.setup.ts`,
       // No club is in this zone, so code that leans on the process's zone fails here.

@@ -6,12 +6,13 @@ import { explain } from './explain';
 
 export interface Opening {
   upgrade?: boolean;
+  now?: () => Date;
 }
 
 /** Opens the database that the settings name and, unless told not to, brings it up to date. */
 export async function openServices(
   settings: Settings,
-  { upgrade = true }: Opening = {},
+  { upgrade = true, now }: Opening = {},
 ): Promise<Services> {
   const connection = await openConnection(settings).catch((cause: unknown) => {
     if (!settings.databaseUrl) throw cause;
@@ -23,5 +24,5 @@ export async function openServices(
     await connection.close();
     throw error;
   }
-  return createServices(settings, connection);
+  return createServices(settings, connection, now);
 }

@@ -1,0 +1,71 @@
+// A club comes to be: the operator affiliates it, and the rest goes through the API.
+import { randomUUID } from 'node:crypto';
+import { DEFAULT_ZONE } from '@clubmatch/domain/zone';
+import { handOverCode } from '../apps/server/src/features/accounts/claim-codes';
+import { createClub } from '../apps/server/src/features/clubs/affiliation';
+import { addEntry, setAdmin } from '../apps/server/src/features/members/list';
+import { inSystem, visitClub } from '../apps/server/src/platform/database/scopes';
+import { seededRandom } from '../apps/server/src/testing/seeded-random';
+import type { Installation } from './installation';
+import { switchOn } from './phone';
+import { PRIVATE, type Logbook } from './logbook';
+
+export type Member = Awaited<ReturnType<typeof joinClub>>[number];
+
+const numberOf = (place: number) => String(10_000_000 + place);
+
+/** The first member is the admin. Starts the servers on the way. */
+export async function joinClub(site: Installation, logbook: Logbook, size: number, seed: number) {
+  const club = { name: 'TV Duur', city: 'Goes', zone: DEFAULT_ZONE };
+  const { code } = await site.withDatabase((services) =>
+    inSystem(services, async (system) => {
+      const clubId = await createClub(system, { ...club, contactEmail: null, bookingUrl: null });
+      return visitClub(system, clubId, async (scope) => {
+        const federationNo = numberOf(0);
+        await addEntry(scope, { federationNo, fullName: 'Admin', email: null, birthDate: null });
+        await setAdmin(scope, federationNo, true);
+        return handOverCode(scope, federationNo);
+      });
+    }),
+  );
+  await site.startServers();
+
+  async function register(place: number) {
+    const random = seededRandom(`${seed}/${place}`);
+    const phone = switchOn(place, site, logbook, seededRandom(`${seed}/${place}/signal`));
+    const { api } = phone;
+    const email = `${place}@members.example`;
+    const account = { email, password: `${PRIVATE} ${place}`, device: 'phone' } as const;
+    const claim = { federationNo: numberOf(place), code: place === 0 ? code : '' };
+    await api.accounts.register({ ...account, ...claim, language: random.pick(['nl', 'en']) });
+    phone.keep(await api.accounts.signIn(account));
+
+    const sports = ['tennis', 'padel'] as const;
+    const profile = sports.map((sport) => ({ sport, selfLevel: random.pick([2, 3, 4] as const) }));
+    await api.members.saveProfile({ name: `Member ${place}`, sports: profile });
+    const blocks = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
+      weekday,
+      from: '18:00',
+      to: '22:00',
+    }));
+    for (const sport of sports) await api.availability.saveWeek({ sport, blocks });
+    await api.notifications.registerDevice({
+      device: { via: 'expo', token: `ExpoPushToken[member-${place}]` },
+    });
+    return { ...phone, random, id: (await api.members.me()).id };
+  }
+
+  const admin = await register(0);
+  const places = Array.from({ length: size - 1 }, (_, index) => index + 1);
+  for (const place of places) {
+    const entry = { federationNo: numberOf(place), fullName: `Member ${place}` };
+    await admin.api.members.add({ ...entry, email: '', birthDate: '' });
+  }
+  for (let court = 1; court <= 6; court++) {
+    const sport = court <= 4 ? 'tennis' : 'padel';
+    const hours = { opens: '08:00', closes: '23:00', linkedIds: [] };
+    await admin.api.courts.save({ id: randomUUID(), name: `Baan ${court}`, sport, ...hours });
+  }
+  await admin.api.courts.vouch();
+  return [admin, ...(await Promise.all(places.map(register)))];
+}
