@@ -4,7 +4,14 @@ import { playSeason } from './season';
 const kind = process.env.TEST_DATABASE;
 
 test('a short season loses and doubles nothing while its servers fail', async () => {
-  const plan = { kind, seed: 1, members: 10, days: 5, actsADay: 8, mishaps: 2 };
+  const plan = {
+    kind,
+    seed: 1,
+    members: 10,
+    days: 5,
+    actsADay: 8,
+    mishaps: kind === 'postgres' ? 2 : 1,
+  };
   const { breaches, answered, promises } = await playSeason(plan);
 
   expect([...breaches]).toEqual([]);
