@@ -1,38 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { arrangeMatch } from '../apps/server/src/features/challenges/testing';
 import { TIME_TO_READ } from '../apps/server/src/features/chat/message-push';
 import { deactivate, say } from '../apps/server/src/features/chat/testing';
-import { openThread } from '../apps/server/src/features/chat/threads';
+import { addCourt } from '../apps/server/src/features/courts/testing';
 import { startWebPushStandIn } from '../apps/server/src/platform/push/testing';
-import type { TestClub, TestMember } from '../apps/server/src/testing/scenario';
+import type { TestClub } from '../apps/server/src/testing/scenario';
 import { expectAccessible } from './support/accessibility';
-import { expect, test as base } from './support/test';
-
-const test = base.extend<{
-  /** A browser that is handed this member's access token, with room to prepare it before the app starts. */
-  browserOf: (member: TestMember, options?: BrowserContextOptions) => Promise<Page>;
-}>({
-  browserOf: ({ newContext }, use) =>
-    use(async (member, options) => {
-      const context = await newContext(options);
-      await context.route('**/api/session/refresh', async (route) =>
-        route.fulfill({ json: { accessToken: await member.token() } }),
-      );
-      return context.newPage();
-    }),
-});
+import { expect, test } from './support/test';
 
 async function matchChat(club: TestClub) {
   const sanne = await club.member({ name: 'Sanne de Vries' });
   const tom = await club.member({ name: 'Tom Visser' });
-  const startsAt = new Date('2027-01-12T19:30:00+01:00');
-  const id = await club.act((scope) =>
-    openThread(scope, {
-      memberIds: [sanne.id, tom.id],
-      about: { kind: 'match', id: randomUUID(), sport: 'tennis', startsAt },
-    }),
-  );
-  return { sanne, tom, id, path: `/chat/${id}` };
+  const matchId = await arrangeMatch(sanne, tom, '2027-01-12T19:30:00+01:00');
+  const { threadId: id } = await tom.api.matches.get({ id: matchId });
+  return { sanne, tom, id, matchId, path: `/chat/${id}` };
 }
 
 const field = (page: Page) => page.getByRole('textbox', { name: 'Message' });
@@ -55,15 +36,20 @@ test.describe(() => {
   test('check 11: a message shows within 2 seconds, or is pushed to an app in the background', async ({
     server,
     club,
-    browserOf,
+    openAs,
   }) => {
-    const { sanne, tom, path } = await matchChat(club);
+    const { sanne, tom, matchId, path } = await matchChat(club);
+    // The pushes about the challenge, which find no device yet.
+    await server.jobs.runDue();
     const pushService = await startWebPushStandIn();
     const { webPushKey } = await tom.api.notifications.pushService();
     const { endpoint, keys, received } = pushService.subscribe(webPushKey);
 
-    const hers = await browserOf(sanne);
-    const his = await browserOf(tom, { serviceWorkers: 'allow', permissions: ['notifications'] });
+    const hers = await openAs(sanne, path);
+    const his = await openAs(tom, 'about:blank', {
+      serviceWorkers: 'allow',
+      permissions: ['notifications'],
+    });
     // Chromium would subscribe at Google's push service.
     await his.addInitScript(
       (subscription) => {
@@ -73,8 +59,10 @@ test.describe(() => {
       { endpoint, keys },
     );
     const registered = his.waitForResponse('**/api/push/device');
-    await Promise.all([hers.goto(path), his.goto(path), registered]);
+    await Promise.all([his.goto(path), registered]);
     await expect(his.getByRole('heading', { name: 'Tue 12 Jan · 19:30' })).toBeVisible();
+    await sanne.api.matches.recordCourt({ id: matchId, courtId: await addCourt(club, 'Baan 3') });
+    await expect(his.getByText('Baan 3 booked')).toBeVisible();
     const timePasses = async () => {
       server.clock.advance(TIME_TO_READ);
       await server.jobs.runDue();
@@ -142,13 +130,12 @@ test.describe(() => {
 
 test('a message written offline survives closing the app, and is sent once', async ({
   club,
-  browserOf,
+  openAs,
 }) => {
   const { sanne, tom, id, path } = await matchChat(club);
   await say(sanne, id, 'Tuesday works');
-  const page = await browserOf(tom);
+  const page = await openAs(tom, path);
   const context = page.context();
-  await page.goto(path);
   await expect(log(page).getByText('Tuesday works')).toBeVisible();
   await context.setOffline(true);
   await send(page, 'See you at 19:15');
@@ -165,11 +152,10 @@ test('a message written offline survives closing the app, and is sent once', asy
 
 test('the list and a long thread stay current, until the membership ends', async ({
   club,
-  browserOf,
+  openAs,
 }) => {
   const { sanne, tom, id } = await matchChat(club);
-  const page = await browserOf(tom);
-  await page.goto('/chats');
+  const page = await openAs(tom, '/chats');
   await expect(page.getByText('No chats yet')).toBeVisible();
   for (let n = 1; n <= 70; n++) await say(sanne, id, `Line ${n}.`);
   await expect(page.getByRole('img', { name: '70 unread messages' })).toBeVisible();

@@ -10,6 +10,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+// On Android the picker is a system dialog that draws nothing. Tests fire its `valueChange`.
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { createElement } = jest.requireActual<typeof import('react')>('react');
+  return (props: object) => createElement('View', { ...props, testID: 'date-time-picker' });
+});
+
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(),
+}));
+
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
 jest.mock('expo-secure-store', () => {
   const values = new Map<string, string>();

@@ -6,12 +6,6 @@ import { refuse, renderScreen, setOnline } from '@/testing/render-screen';
 import { AvailabilityScreen } from './availability-screen';
 import { WeekGrid } from './week-grid';
 
-// On Android the picker is a system dialog that draws nothing.
-jest.mock(
-  '@react-native-community/datetimepicker',
-  () => (props) => require('react').createElement('View', { ...props, testID: 'date-time-picker' }),
-);
-
 const hours = (weekday, from, to) => ({ weekday, from, to });
 const press = (name, role = 'button') =>
   act(async () => fireEvent.press(screen.getByRole(role, { name })));

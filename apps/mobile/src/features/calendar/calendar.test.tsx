@@ -5,11 +5,6 @@ import { renderScreen } from '@/testing/render-screen';
 import { AddToCalendar } from './calendar-rows';
 import { CalendarScreen } from './calendar-screen';
 
-jest.mock('expo-calendar/legacy', () => ({
-  createEventInCalendarAsync: jest.fn(),
-  requestCalendarPermissionsAsync: jest.fn(),
-}));
-
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a link is made, handed to a calendar, and switched off after a question', async () => {

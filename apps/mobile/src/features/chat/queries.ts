@@ -1,4 +1,4 @@
-import type { MessagePage } from '@clubmatch/contract/chat';
+import type { Conversation, MessagePage } from '@clubmatch/contract/chat';
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useMemo } from 'react';
 import { call } from '@/client/api';
@@ -62,3 +62,6 @@ export function useThread(threadId: string) {
   );
   return { thread, ...useStore(thread.state) };
 }
+
+export const useMatchOf = ({ kind, id }: Conversation['about']) =>
+  useQuery('matches.get', kind === 'match' ? { id } : null);

@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
+import { MatchCourtStatus } from '../courts/court-badge';
 import { Faces } from './faces';
+import { useMatchOf } from './queries';
 import { useConversationWords } from './wording';
 
 const pathOf = ({ kind, id }: Conversation['about']) =>
@@ -14,6 +16,7 @@ export function SubjectCard({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const words = useConversationWords();
   const { about, others } = conversation;
+  const match = useMatchOf(about).data;
   return (
     <Card onPress={() => router.navigate(pathOf(about))}>
       <ListRow
@@ -21,6 +24,7 @@ export function SubjectCard({ conversation }: { conversation: Conversation }) {
         leading={<Faces people={others} />}
         title={words.names(conversation)}
         subtitle={t(`sport.${about.sport}`)}
+        trailing={match?.status === 'scheduled' && <MatchCourtStatus court={match.court} />}
       />
     </Card>
   );

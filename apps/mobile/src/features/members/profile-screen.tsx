@@ -20,6 +20,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { useSignOut } from '@/ui/sign-out';
 import { Text } from '@/ui/text';
+import { CalendarRow } from '../calendar/calendar-rows';
 import { writeTo } from '../clubs/write-to';
 import { PlayerRecord } from '../feed/player-record';
 import { NotificationsRow } from '../notifications/notifications-row';
@@ -81,6 +82,7 @@ export function ProfileScreen() {
             onPress={() => router.push('/availability')}
           />
           <NotificationsRow />
+          <CalendarRow />
           <ListRow
             icon={Languages}
             title={t('members.language')}

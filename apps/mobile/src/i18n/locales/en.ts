@@ -40,9 +40,9 @@ export const en = {
     nothingSaved: 'No connection',
     nothingSavedHint: 'This will load by itself as soon as you are back online.',
     unsentTitle: 'Sign out anyway?',
-    unsent_one: '1 message or result has not been sent yet. Signing out discards it.',
+    unsent_one: '1 message or change has not been sent yet. Signing out discards it.',
     unsent_other:
-      '{{count}} messages or results have not been sent yet. Signing out discards them.',
+      '{{count}} messages or changes have not been sent yet. Signing out discards them.',
     discardAndSignOut: 'Discard and sign out',
   },
   sport: { tennis: 'Tennis', padel: 'Padel', pickleball: 'Pickleball' },

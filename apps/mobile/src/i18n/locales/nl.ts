@@ -48,9 +48,9 @@ export const nl: typeof en = {
     nothingSaved: 'Geen verbinding',
     nothingSavedHint: 'Dit laadt vanzelf zodra je weer online bent.',
     unsentTitle: 'Toch uitloggen?',
-    unsent_one: '1 bericht of uitslag is nog niet verstuurd. Als je uitlogt, raak je die kwijt.',
+    unsent_one: '1 bericht of wijziging is nog niet verstuurd. Als je uitlogt, raak je die kwijt.',
     unsent_other:
-      '{{count}} berichten of uitslagen zijn nog niet verstuurd. Als je uitlogt, raak je die kwijt.',
+      '{{count}} berichten of wijzigingen zijn nog niet verstuurd. Als je uitlogt, raak je die kwijt.',
     discardAndSignOut: 'Weggooien en uitloggen',
   },
   sport: { tennis: 'Tennis', padel: 'Padel', pickleball: 'Pickleball' },
