@@ -28,7 +28,7 @@ export function RankingScreen() {
   const [chosen, choose] = useState<Ranking>('singles');
   const [search, setSearch] = useState<string | null>(null);
   const offered = rankingsOf(sport.value);
-  const ranking = offered.includes(chosen) ? chosen : 'duo';
+  const ranking = offered.includes(chosen) ? chosen : 'doubles';
 
   return (
     <Screen

@@ -26,7 +26,7 @@ export function StandingCard({ standing, memberId }: { standing: Standing; membe
       : format.game(sport, ranking);
 
   return (
-    <Card gap="xs" onPress={partner && (() => router.push(`/member/${partner.id}`))}>
+    <Card gap="sm" onPress={partner && (() => router.push(`/member/${partner.id}`))}>
       <Row wrap>
         <Text variant="label" grow>
           {title}
@@ -43,7 +43,7 @@ export function StandingCard({ standing, memberId }: { standing: Standing; membe
           </Text>
         </Column>
         <View style={{ flex: 1 }}>
-          <RatingGraph history={history} height={52} />
+          <RatingGraph history={history} height={46} />
         </View>
       </Row>
     </Card>

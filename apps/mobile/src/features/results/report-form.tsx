@@ -25,6 +25,7 @@ import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { Keypad } from './keypad';
+import { MatchHeading } from './match-heading';
 import { useReportScore, useUnsentReport } from './queries';
 import { ScoreCells } from './score-cells';
 import { type Draft, draftOf, enter, erase, scoreOf } from './score-draft';
@@ -97,6 +98,7 @@ export function ReportForm({ result }: { result: Result }) {
         </>
       }
     >
+      <MatchHeading match={match} />
       {hasSets && formats.length > 1 && (
         <Segmented
           label={t('results.formatLabel')}

@@ -13,7 +13,7 @@ export const en = {
   neverMet: "You haven't played each other yet",
   lead: '{{sport}}: you lead {{won}}–{{lost}}',
   trail: '{{sport}}: you trail {{won}}–{{lost}}',
-  level: '{{sport}}: level at {{won}}–{{lost}}',
+  level: '{{sport}}: tied at {{won}}–{{lost}}',
   challenge: 'Challenge',
   rematch: 'Rematch',
   refusals: { kudos_own_match: "You can't give kudos to your own match" },

@@ -17,7 +17,7 @@ export const nl: typeof en = {
   },
   endingLabel: 'Hoe het afliep',
   ending: {
-    finished: 'Uitgespeeld',
+    finished: 'Gespeeld',
     unfinished: 'Niet af',
     retired: 'Opgave',
     walkover: 'Walk-over',
@@ -112,7 +112,7 @@ export const nl: typeof en = {
     score_refused_tooManySets: 'Vul hoogstens drie sets in, of één lange set.',
     score_refused_notACount: 'Vul hele getallen in, vanaf 0.',
     score_refused_tooManyGames:
-      'Een set gaat tot 7. Kies voor meer Supertiebreak of Eén lange set.',
+      'Een set gaat tot 7. Was het meer, kies dan Supertiebreak of Eén lange set.',
     score_refused_tooManyPoints: 'Vul hoogstens 40 punten in.',
     score_refused_longSetLength:
       'Een lange set win je met 8, 9 of 10 games. Kies anders Sets of Niet af.',
