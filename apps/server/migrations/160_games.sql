@@ -31,7 +31,6 @@ create table game (
   constraint levels_in_order check (lowest_level <= highest_level)
 );
 create index game_by_start on game (club_id, starts_at);
-create index game_to_tend on game (tend_at) where status = 'open';
 call protect_club_table('game');
 
 -- 'invited' keeps a seat for a while, and 'told' keeps none. 'out' declined or left.
@@ -53,3 +52,13 @@ create table game_seat (
 );
 create index game_seat_told on game_seat (club_id, told_at) where told_at is not null;
 call protect_club_table('game_seat');
+
+create function follow_match() returns trigger language plpgsql as $$
+begin
+  update game set starts_at = new.starts_at, ends_at = new.ends_at,
+    status = case when new.status in ('cancelled', 'not_played') then 'cancelled' else status end
+  where (club_id, match_id) = (new.club_id, new.id);
+  return null;
+end $$;
+create trigger follow_match after update of starts_at, status on match
+  for each row execute function follow_match();

@@ -7,6 +7,7 @@ import { syncDueFeeds } from './features/imports/feed-sync';
 import { checkReceipts, deliverNotice } from './features/notifications/delivery';
 import { resultsJobs } from './features/results/jobs';
 import type { Job } from './platform/jobs/job';
+import { tendGame } from './features/games/calling';
 
 /** Every kind of job that a server runs. */
 export const jobs: Job[] = [
@@ -17,6 +18,7 @@ export const jobs: Job[] = [
   checkReceipts,
   pushMessage,
   syncDueFeeds,
+  tendGame,
   remindPlayers,
   ...resultsJobs,
 ];

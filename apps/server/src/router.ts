@@ -24,6 +24,7 @@ import { memberLeavesRoutes } from './workflows/member-leaves';
 import { duosRoutes } from './features/duos/routes';
 import { partnersRoutes } from './features/partners/routes';
 import { gamesRoutes } from './features/games/routes';
+import { dissolveDuoRoutes } from './workflows/dissolve-duo';
 
 export const router = forAnyone.router({
   clubs: clubsRoutes,
@@ -39,7 +40,7 @@ export const router = forAnyone.router({
   results: resultsRoutes,
   find: findRoutes,
   challenges: challengesRoutes,
-  duos: duosRoutes,
+  duos: { ...duosRoutes, ...dissolveDuoRoutes },
   partners: partnersRoutes,
   games: gamesRoutes,
   agenda: agendaRoutes,

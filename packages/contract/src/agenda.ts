@@ -1,12 +1,20 @@
 import { type } from 'arktype';
 import { Challenge } from './challenges';
+import { DuoInvite } from './duos';
+import { Game } from './games';
 import { Match } from './matches';
 import { memberRoute } from './route';
 
 export const agendaRefusals = {} as const;
 
 export const agenda = {
-  get: memberRoute('GET', '/agenda', 'Pending challenges, and matches without a result').output(
-    type({ challenges: Challenge.array(), matches: Match.array() }),
+  get: memberRoute('GET', '/agenda', 'What is pending, and matches without a result').output(
+    type({
+      challenges: Challenge.array(),
+      matches: Match.array(),
+      duoInvites: DuoInvite.array(),
+      /** Open games with a seat, an invitation or a place on the waiting list. */
+      games: Game.array(),
+    }),
   ),
 };

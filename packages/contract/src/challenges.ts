@@ -1,37 +1,55 @@
 import { MAX_MOMENTS, MAX_NOTE } from '@clubmatch/domain/challenges';
 import { type } from 'arktype';
-import { ById, ClubTime, FreeCourts, Id, Instant, Moment, Person, Sport, text } from './fields';
+import {
+  ById,
+  ClubTime,
+  Format,
+  FreeCourts,
+  Id,
+  Instant,
+  Moment,
+  Person,
+  Sport,
+  text,
+} from './fields';
 import { memberRoute } from './route';
 
 export const challengesRefusals = {
-  moments_invalid: 400,
-  moment_too_soon: 409,
-  moment_passed: 409,
   opponent_unavailable: 409,
   already_challenged: 409,
   too_many_challenges: 409,
   challenge_closed: 409,
 } as const;
 
+/** Those that have not started. */
+const Offered = type({ start: ClubTime, minutes: 'number', freeCourts: FreeCourts }).array();
+
 export const Challenge = type({
   id: 'string',
   sport: Sport,
+  format: Format,
   status: "'pending' | 'accepted' | 'declined' | 'withdrawn' | 'expired'",
   incoming: 'boolean',
-  opponent: Person,
+  /** A member, or in doubles a duo. */
+  opponentId: 'string',
+  opponents: Person.array(),
   note: 'string',
-  /** Those that have not started. */
-  moments: type({ start: ClubTime, minutes: 'number', freeCourts: FreeCourts }).array(),
+  /** What the member's side offers, and what it can pick. The recipient may offer other times. */
+  ownMoments: Offered,
+  theirMoments: Offered,
   matchId: 'string | null',
   threadId: 'string',
 });
 export type Challenge = typeof Challenge.infer;
 
+const Moments = Moment.array().atLeastLength(1).atMostLength(MAX_MOMENTS);
+
 const NewChallenge = type({
   id: Id,
   sport: Sport,
+  format: Format,
   opponentId: Id,
-  moments: Moment.array().atLeastLength(1).atMostLength(MAX_MOMENTS),
+  moments: Moments,
   note: text(MAX_NOTE, 0),
 });
 export type NewChallenge = typeof NewChallenge.infer;
@@ -40,14 +58,17 @@ export const challenges = {
   send: memberRoute(
     'POST',
     '/challenges',
-    'Challenge a clubmate; the same id has one effect',
+    'Challenge a clubmate or a duo; the same id has one effect',
   ).input(NewChallenge),
   get: memberRoute('GET', '/challenges/{id}', 'A challenge to or from the member')
     .input(ById)
     .output(Challenge),
-  accept: memberRoute('POST', '/challenges/{id}/accept', 'Pick one of the moments')
+  accept: memberRoute('POST', '/challenges/{id}/accept', "Pick one of the other side's moments")
     .input(ById.merge({ start: Instant }))
     .output(type({ matchId: 'string' })),
+  counter: memberRoute('PUT', '/challenges/{id}/other-times', 'Answer with other moments').input(
+    ById.merge({ moments: Moments }),
+  ),
   decline: memberRoute('POST', '/challenges/{id}/decline', 'Decline a challenge').input(ById),
   withdraw: memberRoute('POST', '/challenges/{id}/withdraw', 'Withdraw a challenge').input(ById),
 };

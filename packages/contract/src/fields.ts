@@ -77,3 +77,5 @@ export const FreeCourts = type('number | null');
 /** Every paged route takes `cursor` and answers with `items` and the `next` cursor. */
 export const Paging = type({ 'cursor?': text(200) });
 export const NextCursor = type('string | null');
+/** The cursor of a list that is paged by position. */
+export const Offset = type(/^\d{1,7}$/).as<string>();

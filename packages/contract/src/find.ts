@@ -1,42 +1,103 @@
 import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
+import { durations } from '@clubmatch/domain/moments';
 import { type } from 'arktype';
-import { ById, ClubTime, FreeCourts, NextCursor, Person, Sport, queryNumber } from './fields';
+import {
+  ById,
+  ClubDate,
+  ClubTime,
+  Format,
+  FreeCourts,
+  Id,
+  NextCursor,
+  Offset,
+  Person,
+  Sport,
+  queryNumber,
+} from './fields';
 import { memberRoute } from './route';
 
-export const findRefusals = {} as const;
+export const findRefusals = { no_duo: 409 } as const;
 
+const Window = type({ start: ClubTime, end: ClubTime, freeCourts: FreeCourts });
+export type Window = typeof Window.infer;
+
+/** A member or a duo. */
 const Candidate = type({
-  member: Person,
+  id: 'string',
+  players: Person.array(),
   rating: 'number',
   matchesPlayed: 'number',
-  /** Their level minus the member's own, to one decimal. */
+  /** Their level minus one's own, to one decimal. */
   levelDifference: 'number',
   /** The first few, each with the court count of its best hour. */
-  windows: type({ start: ClubTime, end: ClubTime, freeCourts: FreeCourts }).array(),
+  windows: Window.array(),
   moreWindows: 'number',
 });
 export type Candidate = typeof Candidate.infer;
 
+/** Hours that would open this many more games if they were part of the usual week. */
+const Suggestion = type({ weekday: 'number', from: 'string', to: 'string', games: 'number' });
+export type Suggestion = typeof Suggestion.infer;
+
 const Start = type({ start: ClubTime, freeCourts: FreeCourts });
 
+const Four = Start.merge({
+  minutes: '90',
+  /** The member's own team comes first, and so does the member. */
+  teams: [Person.array(), Person.array()],
+  lowestLevel: 'number',
+  highestLevel: 'number',
+  /** Between the teams' mean levels. */
+  teamDifference: 'number',
+});
+export type Four = typeof Four.infer;
+
 export const find = {
-  singles: memberRoute('GET', '/find/singles', 'Clubmates who are free when the member is')
+  search: memberRoute('GET', '/find', 'Clubmates or duos who are free when the member is')
     .input(
       type({
         sport: Sport,
+        format: Format,
         days: queryNumber(1, MAX_DAYS_AHEAD),
-        'cursor?': type(/^\d{1,7}$/).as<string>(),
+        'cursor?': Offset,
       }),
     )
-    .output(type({ items: Candidate.array(), next: NextCursor, total: 'number' })),
-  moments: memberRoute('GET', '/find/singles/{id}/moments', 'Every start shared with one clubmate')
-    .input(ById.merge({ sport: Sport }))
     .output(
       type({
-        member: Person,
+        /** In doubles, a member without a duo finds possible partners. */
+        finds: "'opponents' | 'partners'",
+        items: Candidate.array(),
+        next: NextCursor,
+        total: 'number',
+        /** Only when nobody was found. */
+        suggestion: Suggestion.or('null'),
+      }),
+    ),
+  moments: memberRoute('GET', '/find/{id}/moments', 'Every start shared with a clubmate or a duo')
+    .input(ById.merge({ sport: Sport, format: Format }))
+    .output(
+      type({
+        ownPlayers: Person.array(),
+        players: Person.array(),
         levelDifference: 'number',
         /** For each duration, the starts that fit, by window. */
         choices: type({ minutes: 'number', windows: Start.array().array() }).array(),
       }),
     ),
+  starts: memberRoute('GET', '/starts', 'Every start that can be offered on one day')
+    .input(
+      type({
+        sport: Sport,
+        date: ClubDate,
+        minutes: queryNumber(durations[0], durations[2]),
+      }),
+    )
+    .output(type({ items: Start.array() })),
+  fours: memberRoute('GET', '/fours', 'Complete doubles games, the most even first')
+    .input(type({ sport: Sport, days: queryNumber(1, MAX_DAYS_AHEAD), 'partnerId?': Id }))
+    .output(type({ items: Four.array(), suggestion: Suggestion.or('null') })),
+  demand: memberRoute('GET', '/demand', "When clubmates near the member's level are often free")
+    .input(type({ sport: Sport }))
+    /** For each weekday and half hour, from 0 (few or none) to 3. Null for a tiny group. */
+    .output(type({ shade: 'number[][] | null' })),
 };

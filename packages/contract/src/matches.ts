@@ -1,9 +1,16 @@
 import { type } from 'arktype';
 import { MatchCourt } from './courts';
-import { ById, ClubTime, Format, Id, Person, Side, Sport } from './fields';
+import { ById, ClubTime, Format, Id, Instant, Person, Side, Sport } from './fields';
 import { memberRoute } from './route';
 
 export const matchesRefusals = {
+  doubles_only: 400,
+  moments_invalid: 400,
+  moment_too_soon: 409,
+  moment_passed: 409,
+  same_time: 409,
+  proposal_gone: 409,
+  teams_fixed: 409,
   player_busy: 409,
   match_closed: 409,
   too_late_to_cancel: 409,
@@ -20,6 +27,13 @@ export const Match = type({
     "'scheduled' | 'cancelled' | 'not_played' | 'awaiting_confirmation' | 'confirmed' | 'disputed' | 'void'",
   sides: { a: Person.array(), b: Person.array() },
   mySide: Side,
+  /** Four individuals, who can choose their partners until the result is in. */
+  looseTeams: 'boolean',
+  /** The players for whom a substitute is being sought, through the game. */
+  droppedOut: 'string[]',
+  gameId: 'string | null',
+  /** Another start that the member's side, or the other, suggested. */
+  proposal: type({ start: ClubTime, ours: 'boolean' }).or('null'),
   court: MatchCourt,
   threadId: 'string | null',
 });
@@ -36,4 +50,17 @@ export const matches = {
   recordCourt: memberRoute('PUT', '/matches/{id}/court', 'Record the court that was booked').input(
     ById.merge({ courtId: Id.or('null') }),
   ),
+  proposeMove: memberRoute('PUT', '/matches/{id}/move', 'Suggest another start').input(
+    ById.merge({ start: Instant }),
+  ),
+  answerMove: memberRoute(
+    'POST',
+    '/matches/{id}/move/answer',
+    'Agree to a suggested start, or drop it',
+  ).input(ById.merge({ start: Instant, agree: 'boolean' })),
+  choosePartner: memberRoute(
+    'PUT',
+    '/matches/{id}/partner',
+    'Swap the teams of four individuals',
+  ).input(ById.merge({ partnerId: Id })),
 };

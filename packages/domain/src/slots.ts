@@ -26,6 +26,10 @@ export const slotsTouching = (from: number, to: number) =>
 /** The slots at which a free hour starts. */
 export const hourStarts = (mask: number) => mask & (mask >>> 1);
 
+/** The slots at which an unbroken run of this many starts. */
+export const startsOfRun = (mask: number, length: number): number =>
+  length <= 1 ? mask : startsOfRun(hourStarts(mask), length - 1);
+
 export const firstSlot = (mask: number) => 31 - Math.clz32(mask & -mask);
 
 /** Each unbroken run of slots, as `[first, end)`. */

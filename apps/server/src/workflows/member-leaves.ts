@@ -1,19 +1,19 @@
 /** Every way of leaving a club settles what the member still had coming. */
-import { withdrawChallenges } from '../features/challenges/answering';
 import { logAdminAction } from '../features/clubs/admin-log';
-import { cancelFutureMatches } from '../features/matches/scheduling';
+import { closePosts } from '../features/partners/posts';
 import { readEntry } from '../features/members/entries';
 import { nameAndNumber, releaseClaim, saveEntries } from '../features/members/list';
 import { SHOWS_PEOPLE } from '../features/members/profile';
 import type { ClubScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
 import { announce } from '../platform/live/announce';
+import { endImpossiblePlans } from './end-plans';
 
 /** For members who were just deactivated, or whose membership has ended. Their history stays. */
 export async function settleDeparture(scope: ClubScope, memberIds: string[]): Promise<void> {
   if (memberIds.length === 0) return;
-  await withdrawChallenges(scope, memberIds);
-  await cancelFutureMatches(scope, memberIds);
+  for (const memberId of memberIds) await endImpossiblePlans(scope, memberId);
+  await closePosts(scope, memberIds);
   await announce(scope, SHOWS_PEOPLE);
 }
 

@@ -1,130 +1,111 @@
-import { MAX_MOMENTS, MAX_NOTE, bestMoments } from '@clubmatch/domain/challenges';
-import { type Duration, durations } from '@clubmatch/domain/moments';
-import type { Sport } from '@clubmatch/domain/sports';
+import { MAX_NOTE } from '@clubmatch/domain/challenges';
+import type { Format, Sport } from '@clubmatch/domain/sports';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '@/client/session';
-import { useFormat } from '@/i18n/format';
-import { Avatar } from '@/ui/avatar';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { useLeaveGuard } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { Segmented } from '@/ui/segmented';
-import { EmptyState, Loaded } from '@/ui/states';
-import { Text } from '@/ui/text';
+import { Loaded } from '@/ui/states';
 import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
-import { LevelBadge } from '../find/candidate-card';
+import { useAgenda } from '../agenda/queries';
 import { useSharedMoments } from '../find/queries';
+import { useTeamName } from '../matches/teams';
 import { askPermissionOnce } from '../notifications/permission';
-import { MomentChoice } from './moment-choice';
-import { useSendChallenge } from './queries';
+import { Stakes } from '../ratings/stakes';
+import { DurationChoice, MomentChoice } from './moment-choice';
+import { usePicks } from './picks';
+import { useCounter, useSendChallenge } from './queries';
+
+/** With `answering`, the moments go back to the sender of that challenge as other times. */
+type Params = { sport: Sport; format: Format; opponent: string; answering?: string };
 
 export function ComposeScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
-  const me = useMe();
-  const { sport, opponent } = useLocalSearchParams<{ sport: Sport; opponent: string }>();
-  const query = useSharedMoments(opponent, sport);
-  const send = useSendChallenge();
+  const nameOf = useTeamName();
+  const { sport, format, opponent: opponentId, answering } = useLocalSearchParams<Params>();
+  const query = useSharedMoments(opponentId, sport, format);
+  const picks = usePicks(query.data?.choices);
+  const [send, counter] = [useSendChallenge(), useCounter()];
   const [id] = useState(randomUUID);
   const [note, setNote] = useState('');
-  const [choice, setChoice] = useState<{ minutes: Duration; starts?: string[] }>();
-
-  const windowsFor = (length: Duration) =>
-    query.data?.choices.find((each) => each.minutes === length)?.windows ?? [];
-  // An hour and a half is the usual game, unless that would cost the free court.
-  const minutes =
-    choice?.minutes ??
-    (windowsFor(90)
-      .flat()
-      .some(({ freeCourts }) => freeCourts !== 0)
-      ? 90
-      : 60);
-  const offered = windowsFor(minutes).flat();
-  const chosen = choice?.starts
-    ? offered.filter(({ start }) => choice.starts?.includes(start))
-    : bestMoments(offered);
-  const starts = chosen.map(({ start }) => start);
+  const pending = useAgenda().data?.challenges.find(
+    (each) => !answering && !send.busy && each.sport === sport && each.opponentId === opponentId,
+  );
+  useLeaveGuard(note !== '');
 
   function submit() {
     void askPermissionOnce();
-    const moments = starts.map((start) => ({ start, minutes }));
-    return send.attempt({ id, sport, opponentId: opponent, moments, note }, () => {
-      toast(t('challenges.sent'));
+    const moments = picks.starts.map((start) => ({ start, minutes: picks.minutes }));
+    const done = () => {
+      toast(t(answering ? 'challenges.countered' : 'challenges.sent'));
       router.dismissTo('/agenda');
-    });
+    };
+    return answering
+      ? counter.attempt({ id: answering, moments }, done)
+      : send.attempt({ id, sport, format, opponentId, moments, note }, done);
   }
 
+  const name = query.data && nameOf(query.data.players);
   return (
     <Screen
       title={
-        query.data
-          ? t('challenges.compose', { name: format.firstName(query.data.member) })
-          : t('challenges.title')
+        answering
+          ? t('challenges.otherTimes')
+          : name
+            ? t('challenges.compose', { name })
+            : t('challenges.title')
       }
       back="/find"
       footer={
-        <>
-          <OfflineNote action={send} />
-          <Button
-            icon={Send}
-            label={t('challenges.send')}
-            busy={send.busy}
-            disabled={send.blocked || starts.length === 0}
-            onPress={submit}
-          />
-        </>
+        pending ? (
+          <>
+            <Banner message={t('challenges.refusals.already_challenged')} />
+            <Button
+              label={t('challenges.open')}
+              onPress={() => router.replace(`/challenge/${pending.id}`)}
+            />
+          </>
+        ) : (
+          <>
+            <OfflineNote action={send} />
+            <Button
+              icon={Send}
+              label={t(answering ? 'challenges.sendOtherTimes' : 'challenges.send')}
+              busy={send.busy || counter.busy}
+              disabled={send.blocked || picks.starts.length === 0}
+              onPress={submit}
+            />
+          </>
+        )
       }
     >
       <Loaded query={query}>
-        {({ member, levelDifference }) => (
+        {({ ownPlayers, players }) => (
           <>
-            <Card brand>
-              <Row>
-                <Avatar person={me} />
-                <Column grow align="center" gap="xs">
-                  <Text variant="heading">{format.game(sport, 'singles')}</Text>
-                  <LevelBadge difference={levelDifference} />
-                </Column>
-                <Avatar person={member} />
-              </Row>
-            </Card>
-            <Segmented
-              label={t('challenges.duration')}
-              options={durations.map((value) => ({ value, label: format.minutes(value) }))}
-              value={minutes}
-              onChange={(length) => setChoice({ minutes: length })}
+            <Stakes
+              sport={sport}
+              format={format}
+              opponentId={opponentId}
+              own={ownPlayers}
+              other={players}
             />
-            {offered.length === 0 ? (
-              <EmptyState icon={Clock} title={t('challenges.noMoments')} />
-            ) : (
-              <Section
-                title={t('challenges.picked')}
-                aside={t('challenges.count', { count: starts.length, limit: MAX_MOMENTS })}
-              >
-                <MomentChoice
-                  windows={windowsFor(minutes)}
-                  minutes={minutes}
-                  value={starts}
-                  onChange={(picked) => setChoice({ minutes, starts: picked })}
-                />
-              </Section>
+            <DurationChoice value={picks.minutes} onChange={picks.setMinutes} />
+            <MomentChoice sport={sport} picks={picks} />
+            {!answering && (
+              <TextField
+                multiline
+                label={t('challenges.note')}
+                maxLength={MAX_NOTE}
+                value={note}
+                onChangeText={setNote}
+              />
             )}
-            <TextField
-              multiline
-              label={t('challenges.note')}
-              maxLength={MAX_NOTE}
-              value={note}
-              onChangeText={setNote}
-            />
           </>
         )}
       </Loaded>

@@ -1,61 +1,131 @@
 import { MAX_MOMENTS, bestStart } from '@clubmatch/domain/challenges';
+import { type Duration, durations } from '@clubmatch/domain/moments';
+import type { Sport } from '@clubmatch/domain/sports';
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Card } from '@/ui/card';
-import { Column, Divider, Row } from '@/ui/layout';
+import { Divider, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Section } from '@/ui/section';
+import { Segmented } from '@/ui/segmented';
 import { Select } from '@/ui/select';
 import { toast } from '@/ui/toast';
 import { Checkbox } from '@/ui/toggles';
 import { CourtBadge } from '../courts/court-badge';
+import { useStarts } from '../find/queries';
+import { StartSheet } from '../find/start-fields';
+import type { usePicks } from './picks';
 
-type Props = {
-  windows: { start: string; freeCourts: number | null }[][];
-  minutes: number;
-  value: string[];
-  onChange: (starts: string[]) => void;
-};
-
-/** A row for each shared window. A ticked one that is long enough offers its other starts. */
-export function MomentChoice({ windows, minutes, value, onChange }: Props) {
+export function DurationChoice(props: { value: Duration; onChange: (minutes: Duration) => void }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const options = durations.map((value) => ({ value, label: format.minutes(value) }));
+  return <Segmented label={t('challenges.duration')} options={options} {...props} />;
+}
+
+function CourtAt({ sport, start, minutes }: { sport: Sport; start: string; minutes: Duration }) {
+  const known = useStarts(sport, start.slice(0, 10), minutes).data?.items.find(
+    (each) => each.start === start,
+  );
+  return known && <CourtBadge free={known.freeCourts} />;
+}
+
+/** A row for each shared window, and for each other time that the member added. */
+export function MomentChoice({
+  sport,
+  picks,
+}: {
+  sport: Sport;
+  picks: ReturnType<typeof usePicks>;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [adding, setAdding] = useState(false);
+  const { windows, minutes, starts, setStarts } = picks;
+  const without = (start: string) => starts.filter((other) => other !== start);
+  const ifRoom = (add: () => void) =>
+    starts.length < MAX_MOMENTS ? add() : toast(t('challenges.limit', { limit: MAX_MOMENTS }));
+  const words = (start: string) => ({
+    label: format.day(start),
+    hint: format.range(start, minutes),
+  });
+  const pickedIn = windows.map((window) => window.find(({ start }) => starts.includes(start)));
+  const added = starts.filter((start) => !pickedIn.some((picked) => picked?.start === start));
+  const title = windows.length === 0 ? 'noMoments' : picks.byHand ? 'moments' : 'picked';
+
   return (
-    <Card gap="xs">
-      {windows.map((starts, index) => {
-        const picked = starts.find(({ start }) => value.includes(start));
-        const shown = picked ?? bestStart(starts);
-        if (!shown) return null;
-        const others = value.filter((start) => start !== picked?.start);
-        function toggle(start: string) {
-          if (picked) onChange(others);
-          else if (value.length < MAX_MOMENTS) onChange([...value, start]);
-          else toast(t('challenges.limit', { limit: MAX_MOMENTS }));
-        }
-        return (
-          <Column key={starts[0]?.start} gap="xs">
-            {index > 0 && <Divider />}
+    <Section
+      title={t(`challenges.${title}`)}
+      aside={t('challenges.count', { count: starts.length, limit: MAX_MOMENTS })}
+    >
+      <Card gap="xs">
+        {windows.map((window, index) => {
+          const picked = pickedIn[index];
+          const shown = picked ?? bestStart(window);
+          if (!shown) return null;
+          const { start } = shown;
+          return (
+            <Fragment key={window[0]?.start}>
+              <Checkbox
+                {...words(start)}
+                value={Boolean(picked)}
+                onChange={() =>
+                  picked ? setStarts(without(start)) : ifRoom(() => setStarts([...starts, start]))
+                }
+                trailing={<CourtBadge free={shown.freeCourts} />}
+              />
+              {picked && window.length > 1 && (
+                <Row>
+                  <Select
+                    chip
+                    dense
+                    label={t('challenges.start')}
+                    options={window.map((each) => ({
+                      value: each.start,
+                      label: format.time(each.start),
+                    }))}
+                    value={start}
+                    onChange={(other) => setStarts([...without(start), other])}
+                  />
+                </Row>
+              )}
+              <Divider />
+            </Fragment>
+          );
+        })}
+        {added.map((start) => (
+          <Fragment key={start}>
             <Checkbox
-              label={format.day(shown.start)}
-              hint={format.range(shown.start, minutes)}
-              value={Boolean(picked)}
-              onChange={() => toggle(shown.start)}
-              trailing={<CourtBadge free={shown.freeCourts} />}
+              {...words(start)}
+              value
+              onChange={() => setStarts(without(start))}
+              trailing={<CourtAt sport={sport} start={start} minutes={minutes} />}
             />
-            {picked && starts.length > 1 && (
-              <Row>
-                <Select
-                  chip
-                  dense
-                  label={t('challenges.start')}
-                  options={starts.map(({ start }) => ({ value: start, label: format.time(start) }))}
-                  value={picked.start}
-                  onChange={(start) => onChange([...others, start])}
-                />
-              </Row>
-            )}
-          </Column>
-        );
-      })}
-    </Card>
+            <Divider />
+          </Fragment>
+        ))}
+        <ListRow
+          icon={Plus}
+          title={t('challenges.otherTime')}
+          trailing={null}
+          onPress={() => ifRoom(() => setAdding(true))}
+        />
+      </Card>
+      {adding && (
+        <StartSheet
+          title={t('challenges.otherTime')}
+          confirmLabel={t('challenges.add')}
+          sport={sport}
+          minutes={minutes}
+          onClose={() => setAdding(false)}
+          onPick={(start) => {
+            setStarts([...starts, start]);
+            setAdding(false);
+          }}
+        />
+      )}
+    </Section>
   );
 }

@@ -8,3 +8,4 @@ export const useSendChallenge = () => useAction('challenges.send', changesAgenda
 export const useAccept = () => useAction('challenges.accept', changesAgenda);
 export const useClose = (how: 'decline' | 'withdraw') =>
   useAction(`challenges.${how}`, changesAgenda);
+export const useCounter = () => useAction('challenges.counter', changesAgenda);

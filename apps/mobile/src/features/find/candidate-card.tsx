@@ -1,16 +1,17 @@
 import type { Candidate } from '@clubmatch/contract/find';
 import { isNew } from '@clubmatch/domain/ratings';
 import { tierOf } from '@clubmatch/domain/tiers';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
-import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
+import { Faces } from '@/ui/faces';
 import { Text } from '@/ui/text';
 import { CourtBadge } from '../courts/court-badge';
 
-export function LevelBadge({ difference }: { difference: number }) {
+function LevelBadge({ difference }: { difference: number }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (difference === 0) return <Badge tone="accent" label={t('find.sameLevel')} />;
@@ -20,13 +21,15 @@ export function LevelBadge({ difference }: { difference: number }) {
 export function CandidateCard({
   candidate,
   onPress,
+  children,
 }: {
   candidate: Candidate;
-  onPress: () => void;
+  onPress?: () => void;
+  children?: ReactNode;
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { member, rating, matchesPlayed, windows, moreWindows } = candidate;
+  const { players, rating, matchesPlayed, windows, moreWindows } = candidate;
   const standing = [
     t(`tier.${tierOf(rating)}`),
     format.number(rating),
@@ -35,9 +38,9 @@ export function CandidateCard({
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <Avatar person={member} />
+        <Faces players={players} />
         <Column gap="none" grow>
-          <Text variant="heading">{format.name(member)}</Text>
+          <Text variant="heading">{format.list(players.map(format.name))}</Text>
           <Text variant="caption">{standing.filter(Boolean).join(' · ')}</Text>
         </Column>
         <LevelBadge difference={candidate.levelDifference} />
@@ -52,6 +55,7 @@ export function CandidateCard({
         </Row>
       ))}
       {moreWindows > 0 && <Text variant="caption">{t('find.more', { count: moreWindows })}</Text>}
+      {children}
     </Card>
   );
 }

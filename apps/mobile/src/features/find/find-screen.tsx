@@ -2,33 +2,44 @@ import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
 import { formatsOf } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
-import Users from 'lucide-react-native/icons/users';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { match } from 'ts-pattern';
 import { useMe } from '@/client/session';
-import { Chip } from '@/ui/chip';
+import { Chip, ChipChoice } from '@/ui/chip';
 import { Row } from '@/ui/layout';
-import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { SportPicker, useSport } from '@/ui/sport-picker';
-import { EmptyState } from '@/ui/states';
-import { Text } from '@/ui/text';
-import { CandidateCard } from './candidate-card';
-import { useSingles } from './queries';
+import { Board } from '../partners/board';
+import { Candidates } from './candidates';
+import { Fours } from './fours';
+
+const ways = ['singles', 'four', 'duos', 'board'] as const;
 
 export function FindScreen() {
   const { t } = useTranslation();
   const { club } = useMe();
-  const sport = useSport();
+  const picker = useSport();
+  const sport = picker.value;
   const [days, setDays] = useState(7);
-  const query = useSingles(sport.value, days);
-  const periods = [1, 3, 7, MAX_DAYS_AHEAD].map((count) => ({
-    value: count,
-    label: t('find.days', { count }),
-  }));
-  const myTimes = { label: t('find.myTimes'), onPress: () => router.push('/availability') };
-  const total = query.data?.total;
+  const [chosen, choose] = useState<(typeof ways)[number]>('singles');
+  const offered = ways.filter((each) => each !== 'singles' || formatsOf(sport).includes('singles'));
+  const way = offered.includes(chosen) ? chosen : 'four';
+  const periods = [1, 3, 7, MAX_DAYS_AHEAD].map((count) => ({ value: count, label: t('find.days', { count }) }));
+
+  const tools = (
+    <Row wrap justify="space-between" gap="none">
+      <Select chip label={t('find.period')} options={periods} value={days} onChange={setDays} />
+      <Chip
+        icon={Plus}
+        label={t('games.open')}
+        onPress={() => router.push(`/game/new?sport=${sport}&format=${way === 'singles' ? way : 'doubles'}`)}
+      />
+    </Row>
+  );
+  const search = { sport, days, tools };
 
   return (
     <Screen
@@ -36,45 +47,25 @@ export function FindScreen() {
       scroll={false}
       overline={club.name}
       title={t('find.title')}
-      action={<Chip icon={Clock} {...myTimes} />}
+      action={<Chip icon={Clock} label={t('find.myTimes')} onPress={() => router.push('/availability')} />}
       header={
         <>
-          <SportPicker {...sport} />
-          <Row>
-            <Text variant="tag" color="muted" grow>
-              {total ? t('find.total', { count: total }) : ''}
-            </Text>
-            <Select
-              chip
-              label={t('find.period')}
-              options={periods}
-              value={days}
-              onChange={setDays}
-            />
-          </Row>
+          <SportPicker {...picker} />
+          <ChipChoice
+            label={t('find.way')}
+            options={offered.map((value) => ({ value, label: t(`find.ways.${value}`) }))}
+            value={way}
+            onChange={choose}
+          />
         </>
       }
     >
-      <List
-        query={query}
-        items={query.items}
-        keyOf={({ member }) => member.id}
-        renderItem={(candidate) => (
-          <CandidateCard
-            candidate={candidate}
-            onPress={() =>
-              router.push(`/challenge/new?sport=${sport.value}&opponent=${candidate.member.id}`)
-            }
-          />
-        )}
-        empty={
-          formatsOf(sport.value).includes('singles') ? (
-            <EmptyState icon={Clock} title={t('find.empty')} action={myTimes} />
-          ) : (
-            <EmptyState icon={Users} title={t('find.doublesOnly')} />
-          )
-        }
-      />
+      {match(way)
+        .with('singles', () => <Candidates key="singles" format="singles" {...search} />)
+        .with('duos', () => <Candidates key="duos" format="doubles" {...search} />)
+        .with('four', () => <Fours {...search} />)
+        .with('board', () => <Board sport={sport} />)
+        .exhaustive()}
     </Screen>
   );
 }

@@ -1,19 +1,26 @@
 import type { Match } from '@clubmatch/contract/matches';
-import { givesNotice } from '@clubmatch/domain/challenges';
-import { useLocalSearchParams } from 'expo-router';
+import { otherSide } from '@clubmatch/domain/sports';
+import { router, useLocalSearchParams } from 'expo-router';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
+import { useMe } from '@/client/session';
+import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
-import { OfflineNote } from '@/ui/offline-banner';
+import { Banner } from '@/ui/banner';
+import { Card } from '@/ui/card';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { Loaded } from '@/ui/states';
+import { AddToCalendar } from '../calendar/calendar-rows';
 import { ChatRow } from '../chat/chat-button';
 import { useCourts } from '../courts/queries';
+import { MatchResult } from '../results/match-result';
+import { RepeatButton, WaysOut } from './match-actions';
 import { MatchCard } from './match-card';
-import { useCallOff, useMatch, useRecordCourt } from './queries';
+import { MoveProposal } from './moving';
+import { useChoosePartner, useMatch, useRecordCourt } from './queries';
+import { Teams } from './teams';
 
 export function MatchScreen() {
   const { t } = useTranslation();
@@ -33,17 +40,68 @@ export function MatchScreen() {
         )
       }
     >
-      <Loaded query={query}>
-        {(match) => (
-          <>
-            <MatchCard match={match} />
-            {match.threadId && <ChatRow threadId={match.threadId} />}
-            {match.status === 'scheduled' && <BookedCourt match={match} />}
-            {match.status === 'scheduled' && <CallOff match={match} />}
-          </>
-        )}
-      </Loaded>
+      <Loaded query={query}>{(match) => <Details match={match} />}</Loaded>
     </Screen>
+  );
+}
+
+function Details({ match }: { match: Match }) {
+  const started = Date.parse(match.start) <= useNow();
+  const scheduled = match.status === 'scheduled';
+  return (
+    <>
+      <MatchCard match={match} />
+      {scheduled && <Substitutes match={match} />}
+      {started && <MatchResult matchId={match.id} />}
+      <MoveProposal match={match} />
+      {scheduled && match.format === 'doubles' && <Lineup match={match} />}
+      {match.threadId && <ChatRow threadId={match.threadId} />}
+      {scheduled && !started && <BookedCourt match={match} />}
+      {scheduled && !started && <AddToCalendar matchId={match.id} />}
+      {started && <RepeatButton matchId={match.id} />}
+      {scheduled && <WaysOut match={match} />}
+    </>
+  );
+}
+
+function Substitutes({ match: { sides, droppedOut, gameId } }: { match: Match }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const leavers = [...sides.a, ...sides.b].filter(({ id }) => droppedOut.includes(id));
+  if (leavers.length === 0) return null;
+  const names = format.list(leavers.map(format.firstName));
+  return (
+    <Banner
+      icon={UserSearch}
+      message={t(
+        droppedOut.includes(me.id) ? 'matches.substituteForYou' : 'matches.substituteFor',
+        { names },
+      )}
+      action={{ label: t('matches.openSeat'), onPress: () => router.push(`/game/${gameId}`) }}
+    />
+  );
+}
+
+function Lineup({ match: { id, sides, mySide, looseTeams } }: { match: Match }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const choose = useChoosePartner();
+  const [ours, theirs] = [sides[mySide], sides[otherSide(mySide)]];
+  const others = [...ours, ...theirs].filter((player) => player.id !== me.id);
+  return (
+    <Card gap="md">
+      <Teams teams={[ours, theirs]} />
+      {looseTeams && (
+        <Select
+          label={t('matches.partner')}
+          options={others.map((player) => ({ value: player.id, label: format.name(player) }))}
+          value={others[0]?.id}
+          onChange={(partnerId) => void choose.attempt({ id, partnerId })}
+        />
+      )}
+    </Card>
   );
 }
 
@@ -65,40 +123,5 @@ function BookedCourt({ match: { id, sport, court } }: { match: Match }) {
         void record.attempt({ id, courtId: courtId === 'none' ? null : courtId })
       }
     />
-  );
-}
-
-function CallOff({ match }: { match: Match }) {
-  const { t } = useTranslation();
-  const [now, start] = [useNow(), Date.parse(match.start)];
-  const inTime = givesNotice(start, now);
-  const callOff = useCallOff(inTime ? 'cancel' : 'callOff');
-  const label = t(
-    inTime ? 'matches.cancel' : start > now ? 'matches.cantMakeIt' : 'matches.notPlayed',
-  );
-
-  async function ask() {
-    if (
-      await confirm({
-        title: t('matches.offTitle'),
-        message: t('matches.offMessage'),
-        confirmLabel: label,
-        danger: true,
-      })
-    )
-      await callOff.attempt({ id: match.id });
-  }
-
-  return (
-    <>
-      <OfflineNote action={callOff} />
-      <Button
-        variant="secondary"
-        label={label}
-        busy={callOff.busy}
-        disabled={callOff.blocked}
-        onPress={ask}
-      />
-    </>
   );
 }

@@ -1,49 +1,73 @@
 /** The club's lock lines answers up, so that of simultaneous ones only the first finds it pending. */
+import type { Moment } from '@clubmatch/contract/fields';
 import { spanOf } from '@clubmatch/domain/moments';
-import { sql } from 'kysely';
+import type { Updateable } from 'kysely';
+import type { DB } from '../../platform/database/schema.generated';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { Refusal, notFound } from '../../platform/refusal';
-import { scheduleMatch } from '../matches/scheduling';
+import { requireStarts, scheduleMatch } from '../matches/scheduling';
+import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { challengeNotices } from './notices';
-import { isPending, ownChallenges } from './own-challenges';
+import { type ChallengeRow, challengesOf, isRecipient, playersOf } from './own-challenges';
+import { inOrder } from './sending';
 
-type Answer = 'accepted' | 'declined' | 'withdrawn';
-
-const challengeFor = (scope: MemberScope, id: string, answer: Answer) =>
-  ownChallenges(scope)
+async function challengeFor(scope: MemberScope, id: string, role?: 'challenger' | 'recipient') {
+  const challenge = await challengesOf(scope, scope.memberId)
     .where('id', '=', id)
-    .where(answer === 'withdrawn' ? 'challengerId' : 'recipientId', '=', scope.memberId)
     .executeTakeFirstOrThrow(notFound);
+  if (role && isRecipient(challenge, scope.memberId) !== (role === 'recipient')) throw notFound();
+  return challenge;
+}
 
+function requirePending({ status }: ChallengeRow): void {
+  if (status !== 'pending') throw new Refusal('challenge_closed');
+}
+
+/** Stores a change, and tells the other players what `actorId` did. */
 async function record(
-  scope: MemberScope,
-  challenge: Awaited<ReturnType<typeof challengeFor>>,
-  status: Answer,
-  matchId?: string,
+  scope: ClubScope,
+  challenge: ChallengeRow,
+  actorId: string,
+  notice: keyof typeof challengeNotices,
+  change: Updateable<DB['challenge']>,
 ) {
-  const { id, challenger, recipient } = challenge;
-  await scope.db.updateTable('challenge').set({ status, matchId }).where('id', '=', id).execute();
-  const to = [challenger.id, recipient.id];
-  const name = (status === 'withdrawn' ? challenger : recipient).name ?? '';
-  await notify(scope, challengeNotices[status], {
-    to,
-    values: name,
-    path: matchId ? `/match/${matchId}` : `/challenge/${id}`,
+  const { id, challengers, recipients } = challenge;
+  await scope.db.updateTable('challenge').set(change).where('id', '=', id).execute();
+  const players = playersOf(challenge);
+  await notify(scope, challengeNotices[notice], {
+    to: players.filter((player) => player !== actorId),
+    values: [...challengers, ...recipients].find((player) => player.id === actorId)?.name ?? '',
+    path: change.matchId ? `/match/${change.matchId}` : `/challenge/${id}`,
   });
-  await announce(scope, ['challenges', 'agenda', 'find'], to);
+  await announce(scope, ['challenges', 'agenda', 'find'], players);
 }
 
 export async function closeChallenge(
   scope: MemberScope,
   id: string,
-  answer: 'declined' | 'withdrawn',
+  status: 'declined' | 'withdrawn',
 ): Promise<void> {
-  const challenge = await challengeFor(scope, id, answer);
-  if (challenge.status === answer) return;
-  if (challenge.status !== 'pending') throw new Refusal('challenge_closed');
-  await record(scope, challenge, answer);
+  const challenge = await challengeFor(
+    scope,
+    id,
+    status === 'declined' ? 'recipient' : 'challenger',
+  );
+  if (challenge.status === status) return;
+  requirePending(challenge);
+  await record(scope, challenge, scope.memberId, status, { status });
+}
+
+export async function counterChallenge(scope: MemberScope, id: string, moments: Moment[]) {
+  const challenge = await challengeFor(scope, id, 'recipient');
+  requirePending(challenge);
+  const startsOf = (offered: Moment[]) => offered.map(({ start }) => Date.parse(start));
+  requireStarts(startsOf(moments), scope.now);
+  await record(scope, challenge, scope.memberId, 'countered', {
+    counterMoments: JSON.stringify(inOrder(moments)),
+    expiresAt: new Date(Math.max(...startsOf([...challenge.moments, ...moments]))),
+  });
 }
 
 /** Answers with the match's id, also when the same pick is sent again. */
@@ -52,8 +76,13 @@ export async function acceptChallenge(
   id: string,
   start: number,
 ): Promise<string> {
-  const challenge = await challengeFor(scope, id, 'accepted');
-  const { sport, threadId, challenger, recipient } = challenge;
+  const challenge = await challengeFor(scope, id);
+  const { sport, threadId, challengers, recipients, challengerId, recipientId } = challenge;
+  const offered = isRecipient(challenge, scope.memberId)
+    ? challenge.moments
+    : challenge.counterMoments;
+  const span = offered.map(spanOf).find((moment) => moment.start === start);
+  if (!span) throw notFound();
   if (challenge.matchId) {
     const same = scope.db
       .selectFrom('match')
@@ -62,29 +91,25 @@ export async function acceptChallenge(
       .where('startsAt', '=', new Date(start));
     return (await same.executeTakeFirstOrThrow(() => new Refusal('challenge_closed'))).id;
   }
-  if (challenge.status !== 'pending') throw new Refusal('challenge_closed');
-  const span = challenge.moments.map(spanOf).find((offered) => offered.start === start);
-  if (!span) throw notFound();
+  requirePending(challenge);
   if (start <= +scope.now) throw new Refusal('moment_passed');
+  if (!(await canPlayTogether(scope, sport, playersOf(challenge))))
+    throw new Refusal('opponent_unavailable');
 
   const matchId = await scheduleMatch(scope, {
     sport,
     span,
     threadId,
-    players: { a: [challenger.id], b: [recipient.id] },
+    players: {
+      a: challengers.map((player) => player.id),
+      b: recipients.map((player) => player.id),
+    },
+    duos: challenge.ranking === 'duo' ? { a: challengerId, b: recipientId } : {},
   });
-  await record(scope, challenge, 'accepted', matchId);
+  await record(scope, challenge, scope.memberId, 'accepted', { status: 'accepted', matchId });
   return matchId;
 }
 
-/** For members who leave: ends the challenges to and from them. */
-export async function withdrawChallenges(scope: ClubScope, memberIds: string[]): Promise<void> {
-  const ended = await scope.db
-    .updateTable('challenge')
-    .set({ status: 'withdrawn' })
-    .where(isPending(scope.now))
-    .where(sql<boolean>`array[challenger_id, recipient_id] && ${memberIds}::uuid[]`)
-    .returning('id')
-    .execute();
-  if (ended.length > 0) await announce(scope, ['challenges', 'agenda']);
-}
+/** For a challenge that can no longer be played because of this member, or their duo. */
+export const endChallenge = (scope: ClubScope, challenge: ChallengeRow, memberId: string) =>
+  record(scope, challenge, memberId, 'lapsed', { status: 'withdrawn' });

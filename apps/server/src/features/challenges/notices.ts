@@ -1,22 +1,40 @@
-import { defineNotice } from '../notifications/notices';
+import { deedNotice, plainNotice } from '../notifications/deeds';
 
-const about = (nl: [title: string, deed: string], en: [title: string, deed: string]) =>
-  defineNotice<string>({
-    kind: 'challenges',
-    nl: (name) => ({ title: nl[0], body: `${name} ${nl[1]}` }),
-    en: (name) => ({ title: en[0], body: `${name} ${en[1]}` }),
-  });
-
-/** What the other side hears when a challenge gets this status. */
+/** What the other players hear when somebody sends or answers a challenge. */
 export const challengeNotices = {
-  pending: about(['Nieuwe uitdaging', 'daagt je uit.'], ['New challenge', 'challenges you.']),
-  accepted: about(['Jullie spelen', 'heeft een moment gekozen.'], ['Game on', 'picked a moment.']),
-  declined: about(
-    ['Deze keer niet', 'heeft je uitdaging afgeslagen.'],
-    ['Not this time', 'declined your challenge.'],
+  pending: deedNotice(
+    'challenges',
+    ['Nieuwe uitdaging', 'daagt je uit.'],
+    ['New challenge', 'challenges you.'],
   ),
-  withdrawn: about(
+  sentForDuo: deedNotice(
+    'challenges',
+    ['Uitdaging verstuurd', 'heeft namens jullie duo uitgedaagd.'],
+    ['Challenge sent', 'sent a challenge for your duo.'],
+  ),
+  countered: deedNotice(
+    'challenges',
+    ['Andere tijden', 'stelt andere momenten voor.'],
+    ['Other times', 'suggests other moments.'],
+  ),
+  accepted: deedNotice(
+    'challenges',
+    ['Jullie spelen', 'heeft een moment gekozen.'],
+    ['Game on', 'picked a moment.'],
+  ),
+  declined: deedNotice(
+    'challenges',
+    ['Deze keer niet', 'heeft de uitdaging afgeslagen.'],
+    ['Not this time', 'declined the challenge.'],
+  ),
+  withdrawn: deedNotice(
+    'challenges',
     ['Uitdaging ingetrokken', 'heeft de uitdaging ingetrokken.'],
     ['Challenge withdrawn', 'withdrew the challenge.'],
+  ),
+  lapsed: plainNotice(
+    'challenges',
+    ['Uitdaging vervallen', 'Een open uitdaging kan niet meer gespeeld worden.'],
+    ['Challenge is off', 'An open challenge can no longer be played.'],
   ),
 };

@@ -1,69 +1,96 @@
 import type { Challenge } from '@clubmatch/contract/challenges';
-import type { Moment } from '@clubmatch/contract/fields';
+import type { Moment, Person } from '@clubmatch/contract/fields';
 import { countFreeCourts } from '@clubmatch/domain/courts';
 import { spanOf } from '@clubmatch/domain/moments';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { type InferResult, sql } from 'kysely';
-import type { MemberScope } from '../../platform/database/scopes';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
 import { loadCourtPlan } from '../courts/plan';
+import { isPending } from '../duos/invites';
 import { personIn } from '../members/people';
 
-export const isPending = (now: Date) => sql<boolean>`status = 'pending' and expires_at > ${now}`;
+const playersIn = (sideColumn: string) => sql<Person[]>`case when ranking = 'duo' then (
+    select json_build_array(${personIn('duo.memberA')}, ${personIn('duo.memberB')})
+    from duo where duo.id = ${sql.ref(sideColumn)})
+  else json_build_array(${personIn(sideColumn)}) end`;
 
-export const ownChallenges = ({ db, now, memberId }: MemberScope) =>
-  db
+/** To or from a member, alone or in any duo that they are or were in. */
+export function challengesOf({ db, now }: ClubScope, memberId: string) {
+  const sides = sql`any (${memberId}::uuid || array(select id from duo where member_a = ${memberId} or member_b = ${memberId}))`;
+  const status = sql<Challenge['status']>`
+    case when status = 'pending' and expires_at <= ${now} then 'expired' else status::text end`;
+  return db
     .selectFrom('challenge')
-    .select(['id', 'sport', 'note', 'matchId', 'threadId', sql<Moment[]>`moments`.as('moments')])
-    .select([personIn('challengerId').as('challenger'), personIn('recipientId').as('recipient')])
-    .select(
-      sql<
-        Challenge['status']
-      >`case when status = 'pending' and expires_at <= ${now} then 'expired' else status::text end`.as(
-        'status',
-      ),
-    )
-    .where((row) => row('challengerId', '=', memberId).or('recipientId', '=', memberId));
+    .select([
+      'id',
+      'sport',
+      'ranking',
+      'note',
+      'matchId',
+      'threadId',
+      'senderId',
+      'challengerId',
+      'recipientId',
+    ])
+    .select([
+      status.as('status'),
+      sql<Moment[]>`moments`.as('moments'),
+      sql<Moment[]>`counter_moments`.as('counterMoments'),
+      playersIn('challenge.challengerId').as('challengers'),
+      playersIn('challenge.recipientId').as('recipients'),
+    ])
+    .where(sql<boolean>`(challenger_id = ${sides} or recipient_id = ${sides})`);
+}
 
-async function withCourts(
-  scope: MemberScope,
-  rows: InferResult<ReturnType<typeof ownChallenges>>,
-): Promise<Challenge[]> {
+export type ChallengeRow = InferResult<ReturnType<typeof challengesOf>>[number];
+
+export const isRecipient = ({ recipients }: ChallengeRow, memberId: string) =>
+  recipients.some(({ id }) => id === memberId);
+
+export const playersOf = ({ challengers, recipients }: ChallengeRow) =>
+  [...challengers, ...recipients].map(({ id }) => id);
+
+async function withCourts(scope: MemberScope, rows: ChallengeRow[]): Promise<Challenge[]> {
   if (rows.length === 0) return [];
   const now = +scope.now;
-  const end = Math.max(
-    now,
-    ...rows.flatMap(({ moments }) => moments.map((moment) => spanOf(moment).end)),
-  );
-  const plan = await loadCourtPlan(scope, { start: now, end });
-  return rows.map(({ challenger, recipient, moments, ...challenge }) => {
-    const incoming = recipient.id === scope.memberId;
-    return {
-      ...challenge,
-      incoming,
-      opponent: incoming ? challenger : recipient,
-      moments: moments
+  const spans = rows.flatMap((row) => [...row.moments, ...row.counterMoments].map(spanOf));
+  const plan = await loadCourtPlan(scope, {
+    start: Math.max(now, Math.min(...spans.map(({ start }) => start))),
+    end: Math.max(now, ...spans.map(({ end }) => end)),
+  });
+
+  return rows.map((row) => {
+    const offered = (moments: Moment[]) =>
+      moments
         .filter(({ start }) => Date.parse(start) > now)
         .map((moment) => ({
           start: toClubIso(scope.zone, Date.parse(moment.start)),
           minutes: moment.minutes,
-          freeCourts: countFreeCourts(plan, challenge.sport, spanOf(moment), now),
-        })),
+          freeCourts: countFreeCourts(plan, row.sport, spanOf(moment), now),
+        }));
+    const incoming = isRecipient(row, scope.memberId);
+    return {
+      ...row,
+      format: row.ranking === 'duo' ? 'doubles' : 'singles',
+      incoming,
+      opponentId: incoming ? row.challengerId : row.recipientId,
+      opponents: incoming ? row.challengers : row.recipients,
+      ownMoments: offered(incoming ? row.counterMoments : row.moments),
+      theirMoments: offered(incoming ? row.moments : row.counterMoments),
     };
   });
 }
 
 export async function readChallenge(scope: MemberScope, id: string): Promise<Challenge> {
-  const [challenge] = await withCourts(
-    scope,
-    await ownChallenges(scope).where('id', '=', id).execute(),
-  );
+  const rows = await challengesOf(scope, scope.memberId).where('id', '=', id).execute();
+  const [challenge] = await withCourts(scope, rows);
   if (!challenge) throw notFound();
   return challenge;
 }
 
+export const pendingRows = (scope: ClubScope, memberId: string) =>
+  challengesOf(scope, memberId).where(isPending(scope.now)).orderBy('expiresAt').execute();
+
 export const pendingChallenges = async (scope: MemberScope) =>
-  withCourts(
-    scope,
-    await ownChallenges(scope).where(isPending(scope.now)).orderBy('expiresAt').execute(),
-  );
+  withCourts(scope, await pendingRows(scope, scope.memberId));

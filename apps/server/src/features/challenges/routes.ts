@@ -1,5 +1,5 @@
 import { forMember } from '../../platform/http/implement';
-import { acceptChallenge, closeChallenge } from './answering';
+import { acceptChallenge, closeChallenge, counterChallenge } from './answering';
 import { readChallenge } from './own-challenges';
 import { sendChallenge } from './sending';
 
@@ -11,6 +11,9 @@ export const challengesRoutes = {
   accept: route.accept.handler(async ({ context, input }) => ({
     matchId: await acceptChallenge(context.scope, input.id, Date.parse(input.start)),
   })),
+  counter: route.counter.handler(({ context, input }) =>
+    counterChallenge(context.scope, input.id, input.moments),
+  ),
   decline: route.decline.handler(({ context, input }) =>
     closeChallenge(context.scope, input.id, 'declined'),
   ),

@@ -1,62 +1,66 @@
 import type { NewChallenge } from '@clubmatch/contract/challenges';
-import {
-  MAX_DAYS_AHEAD,
-  MAX_PENDING,
-  givesNotice,
-  startsOnQuarter,
-} from '@clubmatch/domain/challenges';
-import { DAY } from '@clubmatch/domain/dates';
-import { formatsOf } from '@clubmatch/domain/sports';
+import type { Moment } from '@clubmatch/contract/fields';
+import { MAX_PENDING } from '@clubmatch/domain/challenges';
+import { spanOf } from '@clubmatch/domain/moments';
+import { isDeepStrictEqual } from 'node:util';
 import type { MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { Refusal, refuseOn } from '../../platform/refusal';
 import { openThread } from '../chat/threads';
+import { duosOf, membersOfDuo } from '../duos/own-duos';
+import { requireFormat, requireStarts } from '../matches/scheduling';
+import { keepPace } from '../members/pace';
+import { canPlayTogether, nameOf } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { challengeNotices } from './notices';
-import { isPending, ownChallenges } from './own-challenges';
+import { challengesOf, pendingRows } from './own-challenges';
 
-function checkStarts(starts: number[], now: number): void {
-  const fits = (start: number) =>
-    startsOnQuarter(start) && start < now + (MAX_DAYS_AHEAD + 1) * DAY;
-  if (new Set(starts).size < starts.length || !starts.every(fits))
-    throw new Refusal('moments_invalid', { values: { days: MAX_DAYS_AHEAD } });
-  if (!starts.every((start) => givesNotice(start, now))) throw new Refusal('moment_too_soon');
+export const inOrder = (moments: Moment[]) =>
+  moments
+    .map(({ start, minutes }) => ({ start, minutes }))
+    .sort((one, other) => Date.parse(one.start) - Date.parse(other.start));
+
+async function sidesOf(scope: MemberScope, { sport, format, opponentId }: NewChallenge) {
+  const { memberId } = scope;
+  if (format === 'singles')
+    return { challengerId: memberId, own: [memberId], others: [opponentId] };
+  const duo = (await duosOf(scope, memberId)).find((each) => each.sport === sport);
+  if (!duo) throw new Refusal('no_duo');
+  const others = await membersOfDuo(scope, opponentId);
+  const rival = others[0] && (await duosOf(scope, others[0])).find(({ id }) => id === opponentId);
+  if (!rival || rival.sport !== sport) throw new Refusal('opponent_unavailable');
+  return { challengerId: duo.id, own: [memberId, duo.partner.id], others };
 }
 
-export async function sendChallenge(
-  scope: MemberScope,
-  { id, sport, opponentId, note, ...input }: NewChallenge,
-): Promise<void> {
+export async function sendChallenge(scope: MemberScope, input: NewChallenge): Promise<void> {
   const { db, now, memberId } = scope;
-  if (await ownChallenges(scope).where('id', '=', id).executeTakeFirst()) return;
+  const { id, sport, format, opponentId, note } = input;
+  const moments = inOrder(input.moments);
+  const earlier = await challengesOf(scope, memberId).where('id', '=', id).executeTakeFirst();
+  if (earlier) {
+    // A retry says the same. Anything else would be reported as sent, and never arrive.
+    const said = [earlier.recipientId, earlier.note, earlier.moments.map(spanOf)];
+    if (isDeepStrictEqual(said, [opponentId, note, moments.map(spanOf)])) return;
+    throw new Refusal('already_challenged');
+  }
 
-  const moments = input.moments.toSorted(
-    (one, other) => Date.parse(one.start) - Date.parse(other.start),
-  );
+  await keepPace(scope, 'invitations');
+  requireFormat(input);
   const starts = moments.map(({ start }) => Date.parse(start));
-  checkStarts(starts, +now);
+  requireStarts(starts, now);
+  const { challengerId, own, others } = await sidesOf(scope, input);
+  const memberIds = [...own, ...others];
+  if (!(await canPlayTogether(scope, sport, memberIds))) throw new Refusal('opponent_unavailable');
 
-  const memberIds = [memberId, opponentId];
-  const players = await db
-    .selectFrom('activeMember')
-    .innerJoin('sportProfile', 'memberId', 'id')
-    .select(['id', 'displayName'])
-    .where('id', 'in', memberIds)
-    .where('sport', '=', sport)
-    .where('playing', '=', true)
-    .execute();
-  if (players.length < 2 || !formatsOf(sport).includes('singles'))
-    throw new Refusal('opponent_unavailable');
-
-  const pending = await ownChallenges(scope).where(isPending(now)).execute();
+  const pending = await pendingRows(scope, memberId);
   if (
     pending.some(
       (other) =>
-        other.sport === sport && [other.challenger.id, other.recipient.id].includes(opponentId),
+        other.sport === sport && [other.challengerId, other.recipientId].includes(opponentId),
     )
   )
     throw new Refusal('already_challenged');
-  if (pending.filter(({ challenger }) => challenger.id === memberId).length >= MAX_PENDING)
+  if (pending.filter(({ senderId }) => senderId === memberId).length >= MAX_PENDING)
     throw new Refusal('too_many_challenges', { values: { limit: MAX_PENDING } });
 
   const threadId = await openThread(scope, { memberIds, about: { kind: 'challenge', id, sport } });
@@ -67,9 +71,9 @@ export async function sendChallenge(
       sport,
       note,
       threadId,
-      ranking: 'singles',
+      ranking: format === 'singles' ? 'singles' : 'duo',
       senderId: memberId,
-      challengerId: memberId,
+      challengerId,
       recipientId: opponentId,
       moments: JSON.stringify(moments),
       createdAt: now,
@@ -77,11 +81,9 @@ export async function sendChallenge(
     })
     .execute()
     .catch(refuseOn({ challenge_pkey: 'invalid_input' }));
-  const name = players.find((player) => player.id === memberId)?.displayName ?? '';
-  await notify(scope, challengeNotices.pending, {
-    to: memberIds,
-    values: name,
-    path: `/challenge/${id}`,
-  });
+
+  const about = { values: await nameOf(scope, memberId), path: `/challenge/${id}` };
+  await notify(scope, challengeNotices.pending, { to: others, ...about });
+  await notify(scope, challengeNotices.sentForDuo, { to: own, ...about });
   await announce(scope, ['challenges', 'agenda'], memberIds);
 }

@@ -11,7 +11,14 @@ export async function challenge(
 ) {
   const id = randomUUID();
   const moments = starts.map((start) => ({ start, minutes }));
-  await from.api.challenges.send({ id, sport: 'tennis', opponentId: to.id, moments, note: '' });
+  await from.api.challenges.send({
+    id,
+    sport: 'tennis',
+    format: 'singles',
+    opponentId: to.id,
+    moments,
+    note: '',
+  });
   return id;
 }
 

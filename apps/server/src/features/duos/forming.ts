@@ -22,6 +22,6 @@ export async function pairUp(
     .insertInto('duoMember')
     .values([one, other].map((memberId) => ({ memberId, sport, duoId })))
     .execute()
-    .catch(refuseOn({ one_duo_per_sport: 'invalid_input' }));
+    .catch(refuseOn({ one_duo_per_sport: 'already_in_duo' }));
   return duoId;
 }

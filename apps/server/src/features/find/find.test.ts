@@ -7,15 +7,17 @@ import { setUpWorld } from '../../testing/world';
 import { arrangeMatch } from '../challenges/testing';
 import { addBooking, addCourt, markBookingsUpToDate } from '../courts/testing';
 import { findInSql } from './oracle.testing';
+import { everything, noteCoverage } from '../courts/coverage';
+import { formDuo } from '../duos/testing';
 
 const world = setUpWorld();
 const DAYS = 7;
 const upTo = (count: number) => [...Array(count).keys()];
 
-async function everyPage(member) {
+async function everyPage(member, format) {
   const items = [];
   for (let cursor = '0'; cursor;) {
-    const page = await member.api.find.singles({ sport: 'tennis', days: DAYS, cursor });
+    const page = await member.api.find.search({ sport: 'tennis', format, days: DAYS, cursor });
     items.push(...page.items);
     cursor = page.next;
   }
@@ -45,14 +47,19 @@ test.each([
     const saveWeek = (member) =>
       member.api.availability.saveWeek({
         sport: 'tennis',
-        blocks: upTo(7).map((weekday) => ({ weekday, ...hours() })),
+        blocks: upTo(14).map((block) => ({ weekday: block % 7, ...hours() })),
       });
+    const duoIds = [];
     const courtIds = [];
     const matches = [];
     const seen = new Set();
 
     const writes = [
-      () => Promise.all(members.map(saveWeek)),
+      async () => {
+        await Promise.all(members.map(saveWeek));
+        for (const pair of upTo(12))
+          duoIds.push(await formDuo(members[pair], members[25 - pair], 'tennis'));
+      },
       async () =>
         courtIds.push(
           await addCourt(club, 'Early', { opens: '08:00', closes: '15:10' }),
@@ -92,6 +99,20 @@ test.each([
       },
       () => asker.api.matches.cancel({ id: matches[1] }),
       () => saveWeek(asker),
+      () => saveWeek(members[25]),
+      () => members[10].api.duos.dissolve({ id: duoIds[10] }),
+      () => formDuo(members[10], members[12], 'tennis'),
+      async () => {
+        const id = await addCourt(club, 'Lines', { sport: 'pickleball', linkedIds: [courtIds[0]] });
+        await addBooking(club, id, toClubIso(zone, someStart(1)), toClubIso(zone, someStart(3)));
+        await markBookingsUpToDate(club);
+      },
+      () => {
+        const unreadable = [{ courtId: courtIds[1], start: someStart(2), end: someStart(4) }];
+        return club.act(async (scope) =>
+          noteCoverage(scope, 'import', await everything(scope), unreadable),
+        );
+      },
       () =>
         club.act(({ db }) =>
           db.updateTable('member').set({ hidden: true }).where('id', '=', members[7].id).execute(),
@@ -117,28 +138,28 @@ test.each([
     ];
     for (const write of writes) {
       await write();
-      const expected = await asker.act((scope) => findInSql(scope, 'tennis', DAYS));
-      const found = (await everyPage(asker)).map(
-        ({ member, levelDifference, windows, moreWindows }) => ({
-          id: member.id,
-          gap: levelDifference * 10,
-          count: windows.length + moreWindows,
-          windows: windows.map(({ start, end, freeCourts }) => [
-            Date.parse(start),
-            Date.parse(end),
-            freeCourts,
-          ]),
-        }),
-      );
-      expect(found).toEqual(
-        expected.map(({ windows, ...rest }) => ({
-          ...rest,
-          count: windows.length,
-          windows: windows.slice(0, 2),
-        })),
-      );
-      for (const { windows } of found) for (const window of windows) seen.add(window[2]);
+      for (const format of ['singles', 'doubles']) {
+        const found = (await everyPage(asker, format)).map(
+          ({ id, levelDifference, windows, moreWindows }) => ({
+            id,
+            gap: Math.round(levelDifference * 10),
+            count: windows.length + moreWindows,
+            windows: windows.map(({ start, end, freeCourts }) => [
+              Date.parse(start),
+              Date.parse(end),
+              freeCourts,
+            ]),
+          }),
+        );
+        expect(found).toEqual(
+          await asker.act((scope) => findInSql(scope, { sport: 'tennis', format, days: DAYS })),
+        );
+        for (const { windows } of found)
+          for (const window of windows) seen.add(`${format} ${window[2]}`);
+      }
     }
-    expect([...seen]).toEqual(expect.arrayContaining([null, 1]));
+    expect([...seen]).toEqual(
+      expect.arrayContaining(['singles null', 'singles 1', 'doubles null', 'doubles 1']),
+    );
   },
 );

@@ -1,17 +1,28 @@
 import { forMember } from '../../platform/http/implement';
-import { momentsWith, searchSingles } from './search';
+import { requireFormat } from '../matches/scheduling';
+import { shadeWeek } from './demand';
+import { proposeFours } from './fours';
+import { momentsWith, search, startsOn } from './search';
 import { snapshotOf } from './snapshot';
 
+const route = forMember.find;
+
 export const findRoutes = {
-  singles: forMember.find.singles.handler(async ({ context: { scope }, input }) =>
-    searchSingles(
-      await snapshotOf(scope, input.sport),
-      scope,
-      input.days,
-      Number(input.cursor ?? 0),
-    ),
+  search: route.search.handler(async ({ context: { scope }, input }) => {
+    requireFormat(input);
+    return search(await snapshotOf(scope, input.sport), scope, input);
+  }),
+  moments: route.moments.handler(async ({ context: { scope }, input }) => {
+    requireFormat(input);
+    return momentsWith(await snapshotOf(scope, input.sport), scope, input.format, input.id);
+  }),
+  starts: route.starts.handler(async ({ context: { scope }, input }) => ({
+    items: startsOn(await snapshotOf(scope, input.sport), scope, input.date, input.minutes),
+  })),
+  fours: route.fours.handler(async ({ context: { scope }, input }) =>
+    proposeFours(await snapshotOf(scope, input.sport), scope, input),
   ),
-  moments: forMember.find.moments.handler(async ({ context: { scope }, input }) =>
-    momentsWith(await snapshotOf(scope, input.sport), scope, input.id),
-  ),
+  demand: route.demand.handler(async ({ context: { scope }, input }) => ({
+    shade: shadeWeek(await snapshotOf(scope, input.sport), scope),
+  })),
 };

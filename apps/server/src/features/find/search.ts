@@ -1,126 +1,145 @@
 import type { Candidate } from '@clubmatch/contract/find';
-import { givesNotice } from '@clubmatch/domain/challenges';
-import { countFreeCourts } from '@clubmatch/domain/courts';
-import { MINUTE } from '@clubmatch/domain/dates';
-import { START_STEP_MINUTES, type Span, durations } from '@clubmatch/domain/moments';
-import { SLOTS, firstSlot, hourStarts, runsOf, slotRange } from '@clubmatch/domain/slots';
+import { durations } from '@clubmatch/domain/moments';
+import { SLOTS, firstSlot, hourStarts, runsOf } from '@clubmatch/domain/slots';
+import type { Format } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
-import { notFound } from '../../platform/refusal';
-import { type Player, type Snapshot, slotSpan } from './snapshot';
+import { Refusal, notFound } from '../../platform/refusal';
+import { suggestBlock } from './demand';
+import { type Contender, levelGap } from './pool';
+import { type Snapshot, visibleTo } from './snapshot';
 
 const PAGE_SIZE = 20;
 const WINDOWS_SHOWN = 2;
+/** Levels run from 1 to 5. */
+const GAPS = 41;
 
-type Asker = Pick<MemberScope, 'memberId' | 'now' | 'zone'>;
+export type Asker = Pick<MemberScope, 'memberId' | 'now' | 'zone'>;
 
-/** The asker's free time on the first days, without what starts too soon. */
-function freeTimeOf(snapshot: Snapshot, me: Player, { now }: Asker, days?: number): number[] {
-  return snapshot.edges.slice(0, days).map((edges, day) => {
-    const first = edges.findIndex((start) => givesNotice(start, +now));
-    return first < 0 ? 0 : (me.free[day] ?? 0) & slotRange(first, SLOTS);
+/** The side that a member plays on, and the pool of those it can meet. */
+function sideOf({ pools }: Snapshot, { memberId }: Asker, format: Format) {
+  if (format === 'singles') return { own: pools.singles.get(memberId), pool: pools.singles };
+  const alone = pools.doubles.get(memberId);
+  const duo = pools.duo.get(alone?.duoId);
+  return duo ? { own: duo, pool: pools.duo } : { own: alone, pool: pools.doubles };
+}
+
+function windowsWith(mine: number[], { free }: Contender) {
+  const windows: [day: number, first: number, end: number][] = [];
+  mine.forEach((mask, day) => {
+    for (const [first, end] of runsOf(mask & (free[day] ?? 0)))
+      if (end - first >= 2) windows.push([day, first, end]);
   });
+  return windows;
 }
 
-function windowsWith(snapshot: Snapshot, mine: number[], other: Player): Span[] {
-  return mine.flatMap((mask, day) =>
-    runsOf(mask & (other.free[day] ?? 0))
-      .filter(([first, end]) => end - first >= 2)
-      .map(([first, end]) => slotSpan(snapshot.edges[day], first, end)),
-  );
-}
-
-function startsIn({ plan, sport }: Snapshot, window: Span, minutes: number, now: Date) {
-  const starts = [];
-  for (
-    let start = window.start;
-    start + minutes * MINUTE <= window.end;
-    start += START_STEP_MINUTES * MINUTE
-  ) {
-    starts.push({
-      start,
-      freeCourts: countFreeCourts(plan, sport, { start, end: start + minutes * MINUTE }, +now),
-    });
-  }
-  return starts;
-}
-
-/** In tenths, as it is shown. */
-const levelGap = (me: Player, other: Player) => Math.round((other.level - me.level) * 10);
-
-/** Ranks everybody on masks alone, then works out windows and courts for one page. */
-export function searchSingles(snapshot: Snapshot, asker: Asker, days: number, offset: number) {
-  const me = snapshot.players.get(asker.memberId);
-  if (!me) return { items: [], next: null, total: 0 };
-  const mine = freeTimeOf(snapshot, me, asker, days);
-
-  // One number a candidate (level gap, first shared hour, position) sorts without a comparator.
-  const found: Player[] = [];
-  const keys = new Float64Array(snapshot.players.size);
-  for (const other of snapshot.players.values()) {
-    if (other === me || other.hidden) continue;
+/** The first `wanted` of those who share an hour, by level gap and then by that hour. */
+function rank(
+  list: Contender[],
+  own: Contender,
+  mine: number[],
+  fits: (other: Contender) => boolean,
+  wanted: number,
+) {
+  // One number a candidate (gap, hour, position) sorts without a comparator.
+  const byGap = Array.from({ length: GAPS }, (): number[] => []);
+  let total = 0;
+  list.forEach((other, position) => {
     for (let day = 0; day < mine.length; day++) {
       const hours = hourStarts((mine[day] ?? 0) & (other.free[day] ?? 0));
       if (hours === 0) continue;
-      const rank = (Math.abs(levelGap(me, other)) * days + day) * SLOTS + firstSlot(hours);
-      keys[found.length] = rank * keys.length + found.length;
-      found.push(other);
-      break;
-    }
-  }
-  const end = offset + PAGE_SIZE;
-  const page = [...keys.subarray(0, found.length).sort().subarray(offset, end)].flatMap(
-    (key) => found[key % keys.length] ?? [],
-  );
-
-  const described = new Map<string, Candidate['windows'][number]>();
-  function describe(window: Span) {
-    const key = `${window.start} ${window.end}`;
-    let known = described.get(key);
-    if (!known) {
-      const counts = startsIn(snapshot, window, durations[0], asker.now).map(
-        ({ freeCourts }) => freeCourts,
+      if (!fits(other)) return;
+      byGap[Math.abs(levelGap(own, other))]?.push(
+        (day * SLOTS + firstSlot(hours)) * list.length + position,
       );
-      const most = Math.max(...counts.map(Number));
-      const freeCourts = most === 0 && counts.includes(null) ? null : most;
-      known = {
-        start: toClubIso(asker.zone, window.start),
-        end: toClubIso(asker.zone, window.end),
-        freeCourts,
-      };
-      described.set(key, known);
+      total++;
+      return;
     }
-    return known;
-  }
+  });
 
-  const items = page.map((other): Candidate => {
-    const windows = windowsWith(snapshot, mine, other);
+  const ranked: Contender[] = [];
+  for (const keys of byGap) {
+    if (ranked.length === wanted) break;
+    for (const key of Uint32Array.from(keys)
+      .sort()
+      .subarray(0, wanted - ranked.length))
+      ranked.push(list[key % list.length] ?? own);
+  }
+  return { ranked, total };
+}
+
+/** Ranks everybody on masks alone, then works out windows and courts for one page. */
+export function search(
+  snapshot: Snapshot,
+  asker: Asker,
+  { format, days, cursor }: { format: Format; days: number; cursor?: string },
+) {
+  const { own, pool } = sideOf(snapshot, asker, format);
+  const finds = pool === snapshot.pools.doubles ? ('partners' as const) : ('opponents' as const);
+  if (!own) return { finds, items: [], next: null, total: 0, suggestion: null };
+
+  const mine = snapshot.timetable.playable(own.free, asker.now, days);
+  const visible = visibleTo(snapshot, [own]);
+  const fits =
+    finds === 'partners' ? (other: Contender) => !other.duoId && visible(other) : visible;
+  const offset = Number(cursor ?? 0);
+  const end = offset + PAGE_SIZE;
+  const { ranked, total } = rank(pool.list, own, mine, fits, end);
+
+  const describe = snapshot.timetable.windowsAt(asker.now);
+  const items = ranked.slice(offset).map((other): Candidate => {
+    const windows = windowsWith(mine, other);
     return {
-      member: other.member,
+      id: other.id,
+      players: other.players,
       rating: other.rating,
       matchesPlayed: other.matchesPlayed,
-      levelDifference: levelGap(me, other) / 10,
-      windows: windows.slice(0, WINDOWS_SHOWN).map(describe),
+      levelDifference: levelGap(own, other) / 10,
+      windows: windows.slice(0, WINDOWS_SHOWN).map((window) => describe(...window)),
       moreWindows: Math.max(windows.length - WINDOWS_SHOWN, 0),
     };
   });
-  return { items, next: end < found.length ? String(end) : null, total: found.length };
+  const suggestion =
+    total > 0 ? null : suggestBlock(snapshot, asker, own, pool.list.filter(fits), { days });
+  return { finds, items, next: end < total ? String(end) : null, total, suggestion };
 }
 
-export function momentsWith(snapshot: Snapshot, asker: Asker, otherId: string) {
-  const [me, other] = [snapshot.players.get(asker.memberId), snapshot.players.get(otherId)];
-  if (!me || !other || other === me || other.hidden) throw notFound();
-  const windows = windowsWith(snapshot, freeTimeOf(snapshot, me, asker), other);
+const startsWithin = (
+  { timetable }: Snapshot,
+  { now, zone }: Asker,
+  [day, first, end]: [number, number, number],
+  minutes: number,
+) =>
+  timetable
+    .startsIn(timetable.spanOf(day, first, end), minutes, now)
+    .map(({ start, freeCourts }) => ({ start: toClubIso(zone, start), freeCourts }));
+
+/** Whatever anybody's availability says. */
+export function startsOn(snapshot: Snapshot, asker: Asker, date: string, minutes: number) {
+  const day = snapshot.dates.indexOf(date);
+  const open =
+    snapshot.timetable.playable(
+      snapshot.dates.map(() => -1),
+      asker.now,
+    )[day] ?? 0;
+  return runsOf(open).flatMap((run) => startsWithin(snapshot, asker, [day, ...run], minutes));
+}
+
+/** Somebody who hides from Find can be challenged, but shows none of their times. */
+export function momentsWith(snapshot: Snapshot, asker: Asker, format: Format, otherId: string) {
+  const { timetable, pools } = snapshot;
+  const { own, pool } = sideOf(snapshot, asker, format);
+  if (pool === pools.doubles) throw new Refusal('no_duo');
+  const other = pool.get(otherId);
+  if (!own || !other || !visibleTo(snapshot, [own])({ ...other, hidden: false })) throw notFound();
+
+  const windows = other.hidden ? [] : windowsWith(timetable.playable(own.free, asker.now), other);
   const choices = durations.map((minutes) => ({
     minutes,
     windows: windows
-      .map((window) =>
-        startsIn(snapshot, window, minutes, asker.now).map(({ start, freeCourts }) => ({
-          start: toClubIso(asker.zone, start),
-          freeCourts,
-        })),
-      )
+      .map((window) => startsWithin(snapshot, asker, window, minutes))
       .filter((starts) => starts.length > 0),
   }));
-  return { member: other.member, levelDifference: levelGap(me, other) / 10, choices };
+  const levelDifference = levelGap(own, other) / 10;
+  return { ownPlayers: own.players, players: other.players, levelDifference, choices };
 }

@@ -1,163 +1,137 @@
-/** Who is free when, for one club and sport, as masks that a search only has to intersect. */
-import type { Person } from '@clubmatch/contract/fields';
+/** Who is free when, for one club and sport. It is cached, and catches up with each change. */
 import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
-import { type CourtPlan, openSpans } from '@clubmatch/domain/courts';
-import { type ClubDate, addDays, weekdayOf } from '@clubmatch/domain/dates';
-import type { Span } from '@clubmatch/domain/moments';
-import { SLOTS, slotMinutes, slotsTouching, slotsWithin } from '@clubmatch/domain/slots';
-import { covers } from '@clubmatch/domain/spans';
+import { type ClubDate, addDays } from '@clubmatch/domain/dates';
+import type { Ranking } from '@clubmatch/domain/ratings';
 import type { Sport } from '@clubmatch/domain/sports';
-import { instantAt, wallTime } from '@clubmatch/domain/zone';
-import { sql } from 'kysely';
+import { wallTime } from '@clubmatch/domain/zone';
 import { LRUCache } from 'lru-cache';
 import type { ClubScope } from '../../platform/database/scopes';
 import { perServer } from '../../platform/services';
-import { loadCourtPlan } from '../courts/plan';
+import { type Player, readPlayers } from './players';
+import { type Contender, Pool, contenderOf } from './pool';
+import { type Timetable, readTimetable } from './timetable';
 
-const CACHED_PLAYERS = 100_000;
-
-export interface Player {
-  member: Person;
-  hidden: boolean;
-  level: number;
-  rating: number;
-  matchesPlayed: number;
-  /** A mask for each day from today. */
-  free: number[];
-}
+const CACHED_PLAYERS = 60_000;
+/** What a timetable weighs, counted in players. */
+const TIMETABLE_SIZE = 200;
 
 export interface Snapshot {
-  sport: Sport;
+  version: number;
+  dates: ClubDate[];
   players: Map<string, Player>;
-  /** For each day, the instants at which its slots begin and its last one ends. */
-  edges: number[][];
-  plan: CourtPlan;
+  pools: Record<Ranking, Pool>;
+  blocks: Map<string, Set<string>>;
+  timetable: Timetable;
 }
 
-export const slotSpan = (edges: number[] | undefined, first: number, end: number): Span => ({
-  start: edges?.[first] ?? NaN,
-  end: edges?.[end] ?? NaN,
-});
+/** Puts in what was read about these members. One who was not found plays no more. */
+function replace(
+  { players, pools }: Snapshot,
+  memberIds: Iterable<string>,
+  read: Map<string, Player>,
+) {
+  const duos = new Map<string, Set<string>>();
+  const noteDuo = (duoId: string | null | undefined, memberId: string) =>
+    duoId && duos.set(duoId, (duos.get(duoId) ?? new Set<string>()).add(memberId));
 
-function openSlots(open: Span[] | null, edges: number[]): number {
-  if (!open) return -1;
-  let mask = 0;
-  for (let slot = 0; slot < SLOTS; slot++)
-    if (covers(open, slotSpan(edges, slot, slot + 1))) mask |= 1 << slot;
-  return mask;
-}
-
-type PlayerRow = [
-  id: string,
-  name: string,
-  photoId: string | null,
-  hidden: boolean,
-  level: number,
-  rating: number,
-  played: number,
-  week: number[] | null,
-];
-
-// Key look-ups, not joins: without statistics the planner would join whole tables row by row.
-async function readPlayers({ db }: ClubScope, sport: Sport, dates: ClubDate[]) {
-  const { rows } = await sql<{ players: string }>`
-    select coalesce(json_agg(json_build_array(
-      id, display_name, photo_id, hidden, level, rating, matches_played,
-      (select days from availability_week where member_id = id and sport = ${sport})
-    ) order by id), '[]')::text as players
-    from active_member, lateral (
-      select level, rating, matches_played from rating
-      where holder_id = id and sport = ${sport} and ranking = 'singles' limit 1) standing
-    where (select playing from sport_profile where member_id = id and sport = ${sport})`.execute(
-    db,
-  );
-  const weekdays = dates.map(weekdayOf);
-  const players = new Map<string, Player>();
-  for (const [id, name, photoId, hidden, level, rating, matchesPlayed, week] of JSON.parse(
-    rows[0]?.players ?? '[]',
-  ) as PlayerRow[]) {
-    const free = weekdays.map((weekday) => week?.[weekday] ?? 0);
-    players.set(id, { member: { id, name, photoId }, hidden, level, rating, matchesPlayed, free });
+  for (const id of memberIds) {
+    const player = read.get(id);
+    noteDuo(players.get(id)?.duoId, id);
+    noteDuo(player?.duoId, id);
+    if (player) players.set(id, player);
+    else players.delete(id);
+    for (const ranking of ['singles', 'doubles'] as const) {
+      const standing = player?.standings[ranking];
+      pools[ranking].put(id, standing && contenderOf(id, standing, player));
+    }
   }
-  return players;
+
+  for (const [duoId, ids] of duos) {
+    for (const { id } of pools.duo.get(duoId)?.players ?? []) ids.add(id);
+    const [one, other] = [...ids]
+      .sort()
+      .flatMap((id) => players.get(id) ?? [])
+      .filter((player) => player.duoId === duoId);
+    const standing = one?.standings.duo;
+    pools.duo.put(duoId, standing && other && contenderOf(duoId, standing, one, other));
+  }
 }
 
 async function build(scope: ClubScope, sport: Sport, today: ClubDate): Promise<Snapshot> {
-  const { db, zone } = scope;
   const dates = Array.from({ length: MAX_DAYS_AHEAD }, (_, day) => addDays(today, day));
-  const edges = dates.map((date) =>
-    Array.from({ length: SLOTS + 1 }, (_, slot) => instantAt(zone, date, slotMinutes(slot))),
-  );
-  const period = {
-    start: instantAt(zone, today, 0),
-    end: instantAt(zone, addDays(today, MAX_DAYS_AHEAD), 0),
+  const { players, blocks } = await readPlayers(scope, sport, dates);
+  const snapshot = {
+    version: scope.version,
+    dates,
+    players: new Map<string, Player>(),
+    pools: { singles: new Pool(), doubles: new Pool(), duo: new Pool() },
+    blocks,
+    timetable: await readTimetable(scope, sport, dates),
   };
-  const players = await readPlayers(scope, sport, dates);
-  function change(memberId: string, day: number, how: (mask: number) => number) {
-    const free = players.get(memberId)?.free;
-    if (free?.[day] !== undefined) free[day] = how(free[day]);
-  }
+  replace(snapshot, players.keys(), players);
+  return snapshot;
+}
 
-  const exceptions = await db
-    .selectFrom('availabilityException')
-    .select(['memberId', 'available', 'firstDate', 'lastDate', 'fromMinute', 'toMinute'])
-    .where('lastDate', '>=', today)
-    .where((row) => row('sport', 'is', null).or('sport', '=', sport))
-    // Unavailable wins, so it comes last.
-    .orderBy('available', 'desc')
+/** Reads again what changed since. False if that may be anybody. */
+async function catchUp(scope: ClubScope, sport: Sport, snapshot: Snapshot): Promise<boolean> {
+  const changes = await scope.db
+    .selectFrom('clubChange')
+    .select('subject')
+    .where('version', '>', snapshot.version)
     .execute();
-  for (const {
-    memberId,
-    available,
-    firstDate,
-    lastDate,
-    fromMinute: from,
-    toMinute: to,
-  } of exceptions) {
-    dates.forEach((date, day) => {
-      if (date < firstDate || date > lastDate) return;
-      change(memberId, day, (mask) =>
-        available ? mask | slotsWithin(from, to) : mask & ~slotsTouching(from, to),
-      );
-    });
-  }
+  const subjects = new Set(changes.map(({ subject }) => subject));
+  if (subjects.has('everyone')) return false;
 
-  const playing = await db
-    .selectFrom('matchPlayer')
-    .select(['memberId', 'startsAt', 'endsAt'])
-    .where(sql<boolean>`status = 'scheduled'`)
-    .where('endsAt', '>', new Date(period.start))
-    .execute();
-  for (const { memberId, startsAt, endsAt } of playing) {
-    const [from, to] = [wallTime(zone, startsAt), wallTime(zone, endsAt)];
-    const busy = slotsTouching(from.minutes, to.date === from.date ? to.minutes : Infinity);
-    change(memberId, dates.indexOf(from.date), (mask) => mask & ~busy);
-  }
+  const { dates, pools } = snapshot;
+  const timetable = subjects.delete('courts') && (await readTimetable(scope, sport, dates));
+  const memberIds = [...subjects].flatMap(
+    (id) => pools.duo.get(id)?.players.map((player) => player.id) ?? id,
+  );
+  const read =
+    memberIds.length > 0 && (await readPlayers(scope, sport, dates, [...new Set(memberIds)]));
 
-  const plan = await loadCourtPlan(scope, period);
-  const open = openSpans(plan, sport);
-  const openByDay = edges.map((day) => openSlots(open, day));
-  for (const player of players.values())
-    player.free = player.free.map((mask, day) => mask & (openByDay[day] ?? 0));
-  return { sport, players, edges, plan };
+  // Another request may have got further meanwhile. From here on, nothing waits.
+  if (snapshot.version >= scope.version) return true;
+  if (timetable) snapshot.timetable = timetable;
+  if (read) {
+    replace(snapshot, memberIds, read.players);
+    snapshot.blocks = read.blocks;
+  }
+  snapshot.version = scope.version;
+  return true;
 }
 
 const cacheOf = perServer(
   () =>
-    new LRUCache<string, { stamp: string; snapshot: Snapshot }>({
+    new LRUCache<string, Snapshot>({
       maxSize: CACHED_PLAYERS,
-      sizeCalculation: ({ snapshot }) => snapshot.players.size + 100,
+      sizeCalculation: ({ players }) => Math.min(players.size + TIMETABLE_SIZE, CACHED_PLAYERS),
     }),
 );
 
-/** For a read-only scope, whose version and rows come from one database snapshot. */
+/**
+ * Only for a read-only scope, whose version and rows are committed and of one moment. Use the
+ * answer before waiting for anything, since a later request changes it in place.
+ */
 export async function snapshotOf(scope: ClubScope, sport: Sport): Promise<Snapshot> {
   const today = wallTime(scope.zone, scope.now).date;
-  const [key, stamp] = [`${scope.clubId} ${sport}`, `${scope.version} ${scope.zone} ${today}`];
+  const key = `${scope.clubId} ${sport} ${scope.zone} ${today}`;
   const cache = cacheOf(scope.services);
   const cached = cache.get(key);
-  if (cached?.stamp === stamp) return cached.snapshot;
+  if (cached && (cached.version >= scope.version || (await catchUp(scope, sport, cached))))
+    return cached;
   const snapshot = await build(scope, sport, today);
-  cache.set(key, { stamp, snapshot });
+  cache.set(key, snapshot);
   return snapshot;
+}
+
+/** Whether Find may show a contender to these: not themselves, not hidden, and not kept apart. */
+export function visibleTo({ blocks, players }: Snapshot, own: Contender[]) {
+  const circles = own.reduce((all, contender) => all & contender.circles, -1);
+  const memberIds = own
+    .flatMap((contender) => contender.players)
+    .flatMap(({ id }) => [id, ...(blocks.get(id) ?? [])]);
+  const excluded = new Set(memberIds.flatMap((id) => [id, players.get(id)?.duoId]));
+  return (other: Contender) =>
+    !other.hidden && (other.circles & circles) !== 0 && !excluded.has(other.id);
 }

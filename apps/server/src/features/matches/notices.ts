@@ -1,14 +1,24 @@
-import { sayMoment } from '../notifications/moment-words';
-import { defineNotice } from '../notifications/notices';
+import { momentNotice } from '../notifications/deeds';
 
-export const matchIsOff = defineNotice<{ start: Date; zone: string }>({
-  kind: 'matches',
-  nl: (when) => ({
-    title: 'Wedstrijd gaat niet door',
-    body: `Je wedstrijd van ${sayMoment('nl', when)} is afgezegd.`,
-  }),
-  en: (when) => ({
-    title: 'Match is off',
-    body: `Your match on ${sayMoment('en', when)} was called off.`,
-  }),
-});
+export const matchNotices = {
+  off: momentNotice(
+    'matches',
+    ['Wedstrijd gaat niet door', 'Je wedstrijd van {when} is afgezegd.'],
+    ['Match is off', 'Your match on {when} was called off.'],
+  ),
+  moveProposed: momentNotice(
+    'matches',
+    ['Wedstrijd verzetten?', 'Voorstel: speel op {when}.'],
+    ['Move the match?', 'The suggestion is to play on {when}.'],
+  ),
+  moved: momentNotice(
+    'matches',
+    ['Wedstrijd verzet', 'Jullie spelen nu op {when}.'],
+    ['Match moved', 'You now play on {when}.'],
+  ),
+  notMoved: momentNotice(
+    'matches',
+    ['Wedstrijd niet verzet', 'Het blijft {when}.'],
+    ['Match not moved', 'It stays on {when}.'],
+  ),
+};

@@ -6,7 +6,7 @@ import type { Side } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { type Expression, sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
-import { notFound } from '../../platform/refusal';
+import { Refusal, notFound } from '../../platform/refusal';
 import { courtOf } from '../courts/holds';
 import { personIn } from '../members/people';
 
@@ -15,6 +15,9 @@ export const sidesOf = (matchIdColumn: string) => sql<Record<Side, Person[]>>`(
   select json_object_agg(side, players) from (
     select side, json_agg(${personIn('player.memberId')} order by member_id) as players
     from match_player player where player.match_id = ${sql.ref(matchIdColumn)} group by side) sides)`;
+
+const players = <T>(aggregate: string) =>
+  sql<T>`(select ${sql.raw(aggregate)} from match_player player where player.match_id = me.match_id)`;
 
 async function ownMatches(
   { db, now, zone, memberId }: MemberScope,
@@ -29,12 +32,27 @@ async function ownMatches(
       'me.side as mySide',
       courtOf('match.id', now).as('court'),
     ])
+    .select([
+      'proposedStart',
+      sql<boolean>`format = 'doubles' and ${players('bool_and(duo_id is null)')}`.as('looseTeams'),
+      players<string[]>(`coalesce(json_agg(member_id) filter (where dropped_out), '[]')`).as(
+        'droppedOut',
+      ),
+      players<boolean | null>('bool_or(side = me.side) filter (where member_id = proposed_by)').as(
+        'proposedByUs',
+      ),
+      sql<string | null>`(select id from game where match_id = match.id)`.as('gameId'),
+    ])
     .where('me.memberId', '=', memberId)
     .where(which)
     .orderBy('me.startsAt')
     .execute();
-  return rows.map(({ startsAt, endsAt, ...match }) => ({
+  return rows.map(({ startsAt, endsAt, proposedStart, proposedByUs, ...match }) => ({
     ...match,
+    proposal:
+      match.status === 'scheduled' && proposedStart && proposedStart > now && proposedByUs !== null
+        ? { start: toClubIso(zone, proposedStart), ours: proposedByUs }
+        : null,
     start: toClubIso(zone, startsAt),
     minutes: (+endsAt - +startsAt) / MINUTE,
   }));
@@ -43,6 +61,13 @@ async function ownMatches(
 export async function readMatch(scope: MemberScope, id: string): Promise<Match> {
   const [match] = await ownMatches(scope, sql`me.match_id = ${id}`);
   if (!match) throw notFound();
+  return match;
+}
+
+/** Refuses a match that is off, or has a result. */
+export async function readScheduled(scope: MemberScope, id: string): Promise<Match> {
+  const match = await readMatch(scope, id);
+  if (match.status !== 'scheduled') throw new Refusal('match_closed');
   return match;
 }
 

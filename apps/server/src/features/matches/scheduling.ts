@@ -1,13 +1,28 @@
+import { MAX_DAYS_AHEAD, givesNotice, startsOnQuarter } from '@clubmatch/domain/challenges';
+import { DAY } from '@clubmatch/domain/dates';
 import type { Span } from '@clubmatch/domain/moments';
-import { type Side, type Sport, sides } from '@clubmatch/domain/sports';
-import { sql } from 'kysely';
+import { type Format, type Side, type Sport, formatsOf, sides } from '@clubmatch/domain/sports';
+import { type Expression, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
-import { refuseOn } from '../../platform/refusal';
+import { Refusal, refuseOn } from '../../platform/refusal';
 import { setThreadSubject } from '../chat/threads';
 import { holdCourt, releaseCourt } from '../courts/holds';
 import { notify } from '../notifications/notices';
-import { matchIsOff } from './notices';
+import { matchNotices } from './notices';
+
+export function requireFormat({ sport, format }: { sport: Sport; format: Format }): void {
+  if (!formatsOf(sport).includes(format)) throw new Refusal('doubles_only');
+}
+
+/** For the starts that somebody offers. */
+export function requireStarts(starts: number[], now: Date): void {
+  const fits = (start: number) =>
+    startsOnQuarter(start) && start < +now + (MAX_DAYS_AHEAD + 1) * DAY;
+  if (new Set(starts).size < starts.length || !starts.every(fits))
+    throw new Refusal('moments_invalid', { values: { days: MAX_DAYS_AHEAD } });
+  if (!starts.every((start) => givesNotice(start, +now))) throw new Refusal('moment_too_soon');
+}
 
 interface NewMatch {
   sport: Sport;
@@ -59,8 +74,22 @@ export async function announceMatch(scope: ClubScope, id: string): Promise<strin
     .where('matchId', '=', id)
     .execute();
   const players = rows.map(({ memberId }) => memberId);
-  await announce(scope, ['matches', 'agenda', 'find'], players);
+  await announce(scope, ['matches', 'agenda', 'find', 'games'], players);
   return players;
+}
+
+export async function tellPlayers(
+  scope: ClubScope,
+  id: string,
+  notice: keyof typeof matchNotices,
+  start: Date,
+): Promise<void> {
+  const to = await announceMatch(scope, id);
+  await notify(scope, matchNotices[notice], {
+    to,
+    values: { start, zone: scope.zone },
+    path: `/match/${id}`,
+  });
 }
 
 export async function callOffMatch(
@@ -75,21 +104,22 @@ export async function callOffMatch(
     .returning('startsAt')
     .executeTakeFirstOrThrow();
   await releaseCourt(scope, id);
-  const to = await announceMatch(scope, id);
-  await notify(scope, matchIsOff, {
-    to,
-    values: { start, zone: scope.zone },
-    path: `/match/${id}`,
-  });
+  await tellPlayers(scope, id, 'off', start);
 }
 
-export async function cancelFutureMatches(scope: ClubScope, memberIds: string[]): Promise<void> {
-  const matches = await scope.db
-    .selectFrom('matchPlayer')
-    .select('matchId')
+/** The matches to come of the players that `which` picks out, each with all who will play it. */
+export const futureMatches = ({ db, now }: ClubScope, which: Expression<boolean>) =>
+  db
+    .selectFrom('matchPlayer as own')
+    .select('matchId as id')
+    .select(
+      sql<
+        string[]
+      >`array(select member_id from match_player where match_id = own.match_id and not dropped_out)`.as(
+        'players',
+      ),
+    )
     .distinct()
-    .where(sql<boolean>`member_id = any(${memberIds}) and status = 'scheduled'`)
-    .where('startsAt', '>', scope.now)
+    .where(sql<boolean>`status = 'scheduled' and ends_at > ${now} and starts_at > ${now}`)
+    .where(which)
     .execute();
-  for (const { matchId } of matches) await callOffMatch(scope, matchId, 'cancelled');
-}

@@ -27,7 +27,8 @@ export async function canMeet(scope: ClubScope, memberIds: string[]): Promise<bo
       lateral (select * from active_member where id = wanted limit 1) member`.execute(scope.db);
   return (
     rows.length === memberIds.length &&
-    rows.every((one) => !one.blocked && rows.every((other) => one.circles & other.circles))
+    !rows.some(({ blocked }) => blocked) &&
+    rows.reduce((shared, { circles }) => shared & circles, -1) !== 0
   );
 }
 

@@ -1,1 +1,20 @@
-export const en = { refusals: {} };
+export const en = {
+  title: 'Partner board',
+  place: 'Look for a partner',
+  post: 'Post',
+  yours: 'Your post',
+  looking: 'Looking for a partner',
+  empty: 'Nobody else is looking for a partner',
+  emptyHint: 'Clubmates can reply to your post, or invite you.',
+  haveDuo: 'You have a duo in this sport already.',
+  days: 'Preferred days',
+  level: 'Level',
+  atLevel: 'Level {{level}}',
+  body: 'Who are you looking for?',
+  fitsLevel: 'Your level',
+  fitsTimes: 'Fits your times',
+  reply: 'Reply',
+  close: 'Close post',
+  closeTitle: 'Take your post off the board?',
+  refusals: { sport_not_played: 'Add this sport to your profile first' },
+};

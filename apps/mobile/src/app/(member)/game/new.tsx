@@ -1,0 +1,1 @@
+export { NewGameScreen as default } from '@/features/games/new-game-screen';

@@ -1,0 +1,53 @@
+import { spanOf } from '@clubmatch/domain/moments';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useNow } from '@/client/club-clock';
+import { ChallengeCard, needsAnswer } from '../challenges/challenge-card';
+import { InviteCard } from '../duos/invite-card';
+import { GameCard } from '../games/game-card';
+import { MatchCard } from '../matches/match-card';
+import { MoveProposal } from '../matches/moving';
+import { useOpenResults } from '../results/queries';
+import { ResultCard } from '../results/result-card';
+import { useAgenda } from './queries';
+
+export const partNames = ['incoming', 'coming', 'outgoing', 'played'] as const;
+
+/** The Agenda's cards, by part. Whatever needs an answer is `incoming`. */
+export function useAgendaParts() {
+  const query = useAgenda();
+  const results = useOpenResults();
+  const now = useNow();
+  const { challenges = [], matches = [], duoInvites = [], games = [] } = query.data ?? {};
+  const parts: Record<(typeof partNames)[number], ReactElement[]> = {
+    incoming: [],
+    coming: [],
+    outgoing: [],
+    played: [],
+  };
+  const turn = (mine: boolean) => (mine ? parts.incoming : parts.outgoing);
+
+  for (const challenge of challenges) {
+    const open = () => router.push(`/challenge/${challenge.id}`);
+    turn(needsAnswer(challenge)).push(
+      <ChallengeCard key={challenge.id} challenge={challenge} onPress={open} />,
+    );
+  }
+  for (const game of games)
+    turn(game.mine === 'invited').push(<GameCard key={game.id} game={game} linked />);
+  for (const invite of duoInvites)
+    turn(invite.incoming).push(<InviteCard key={invite.id} invite={invite} />);
+  for (const match of matches) {
+    if (match.proposal?.ours === false)
+      parts.incoming.push(<MoveProposal key={match.id} match={match} />);
+    parts[spanOf(match).end <= now ? 'played' : 'coming'].push(
+      <MatchCard key={match.id} match={match} linked />,
+    );
+  }
+  for (const result of results.toAnswer)
+    parts.incoming.push(<ResultCard key={result.match.id} result={result} />);
+  for (const result of results.waiting)
+    parts.outgoing.push(<ResultCard key={result.match.id} result={result} />);
+  const refresh = () => Promise.all([query.refresh(), results.refresh()]);
+  return { query: { ...query, refresh }, parts };
+}

@@ -1,0 +1,98 @@
+import type { Four } from '@clubmatch/contract/find';
+import { rangeAround } from '@clubmatch/domain/games';
+import type { Sport } from '@clubmatch/domain/sports';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/format';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { Row } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { OfflineNote } from '@/ui/offline-banner';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { CourtBadge } from '../courts/court-badge';
+import { useDuos } from '../duos/queries';
+import { OpenGames } from '../games/open-games';
+import { useCreateGame } from '../games/queries';
+import { Teams } from '../matches/teams';
+import { askPermissionOnce } from '../notifications/permission';
+import type { SearchProps } from './candidates';
+import { NobodyFound } from './nobody-found';
+import { useFours } from './queries';
+
+/** Up to this difference between the teams' mean levels, nobody would notice. */
+const EVEN = 0.25;
+
+export function Fours({ sport, days, tools }: SearchProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const partner = useDuos().data?.duos.find((duo) => duo.sport === sport)?.partner;
+  const [together, setTogether] = useState(false);
+  const partnerId = together ? partner?.id : undefined;
+  const query = useFours(sport, days, partnerId);
+
+  return (
+    <List
+      query={query}
+      items={query.data?.items}
+      keyOf={({ start, teams }) => [start, ...teams.flat().map(({ id }) => id)].join()}
+      header={
+        <>
+          {tools}
+          <OpenGames sport={sport} format="doubles" />
+          <Section
+            title={t('find.fours')}
+            aside={
+              partner && (
+                <Chip label={t('find.withPartner', { name: format.firstName(partner) })} selected={together} onPress={() => setTogether(!together)} />
+              )
+            }
+          />
+        </>
+      }
+      renderItem={(four) => <FourCard four={four} sport={sport} partnerId={partnerId} />}
+      empty={<NobodyFound sport={sport} title={t('find.noFours')} suggestion={query.data?.suggestion} />}
+    />
+  );
+}
+
+function FourCard({ four, sport, partnerId }: { four: Four; sport: Sport; partnerId?: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const create = useCreateGame();
+  const [id] = useState(randomUUID);
+  const { start, minutes, teams, lowestLevel, highestLevel } = four;
+  const [low, high] = [format.number(lowestLevel, 1), format.number(highestLevel, 1)];
+
+  function invite() {
+    void askPermissionOnce();
+    const inviteeIds = teams.flat().slice(1).map((player) => player.id);
+    const range = rangeAround(lowestLevel, highestLevel);
+    return create.attempt({ id, sport, format: 'doubles', start, minutes, ...range, note: '', inviteeIds, partnerId }, () => {
+      toast(t('games.invitesSent'));
+      router.push(`/game/${id}`);
+    });
+  }
+
+  return (
+    <Card gap="md">
+      <Row wrap justify="space-between">
+        <Text variant="heading">{format.moment(start)}</Text>
+        <CourtBadge free={four.freeCourts} />
+      </Row>
+      <Teams teams={teams} />
+      <Row wrap>
+        {four.teamDifference <= EVEN && <Badge tone="accent" label={t('find.evenTeams')} />}
+        <Text variant="caption">{low === high ? t('find.allLevel', { low }) : t('find.levels', { low, high })}</Text>
+      </Row>
+      <OfflineNote action={create} />
+      <Button label={t('find.inviteThree')} busy={create.busy} disabled={create.blocked} onPress={invite} />
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
+import { addDays } from '@clubmatch/domain/dates';
+import type { Duration } from '@clubmatch/domain/moments';
+import type { Sport } from '@clubmatch/domain/sports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/format';
+import { describeFailure } from '@/i18n/failures';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Select } from '@/ui/select';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { CourtBadge } from '../courts/court-badge';
+import { useStarts } from './queries';
+
+/** Any start in the coming days. The server lists them, since only it knows the club's offset. */
+export function useStartChoice(sport: Sport, minutes: Duration, near?: string) {
+  const format = useFormat();
+  const today = format.today();
+  const [date, setDate] = useState(near && near >= today ? near.slice(0, 10) : addDays(today, 1));
+  const [time, setTime] = useState(near ? format.time(near) : '19:00');
+  const { data, error } = useStarts(sport, date, minutes);
+  const starts = data?.items.filter(({ start }) => start.startsWith(date)) ?? [];
+  const chosen = starts.find(({ start }) => format.time(start) >= time) ?? starts.at(-1);
+  return { date, setDate, setTime, starts, chosen, error, none: data?.items.length === 0 };
+}
+
+export function StartFields({ choice }: { choice: ReturnType<typeof useStartChoice> }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { chosen, starts, error, none } = choice;
+  const dates = Array.from({ length: MAX_DAYS_AHEAD }, (_, day) => addDays(format.today(), day));
+  const times = starts.map(({ start }) => format.time(start));
+  return (
+    <>
+      <Row gap="md" align="flex-start">
+        <Column grow>
+          <Select dense label={t('find.day')} options={dates.map((value) => ({ value, label: format.day(value) }))} value={choice.date} onChange={choice.setDate} />
+        </Column>
+        <Column grow>
+          <Select dense label={t('challenges.start')} options={times.map((value) => ({ value, label: value }))} value={chosen && format.time(chosen.start)} onChange={choice.setTime} />
+        </Column>
+      </Row>
+      {chosen ? (
+        <Row><CourtBadge free={chosen.freeCourts} /></Row>
+      ) : (
+        <Text variant="caption">{error ? describeFailure(error) : none ? t('find.noStarts') : t('app.loading')}</Text>
+      )}
+    </>
+  );
+}
+
+type SheetProps = {
+  title: string;
+  confirmLabel: string;
+  sport: Sport;
+  minutes: Duration;
+  near?: string;
+  busy?: boolean;
+  onPick: (start: string) => unknown;
+  onClose: () => void;
+};
+
+export function StartSheet({ title, confirmLabel, busy, onPick, onClose, ...game }: SheetProps) {
+  const choice = useStartChoice(game.sport, game.minutes, game.near);
+  const start = choice.chosen?.start;
+  return (
+    <Sheet title={title} onClose={onClose} footer={<Button label={confirmLabel} busy={busy} disabled={!start} onPress={() => start && onPick(start)} />}>
+      <StartFields choice={choice} />
+    </Sheet>
+  );
+}

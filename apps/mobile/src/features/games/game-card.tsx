@@ -1,0 +1,93 @@
+import type { Game } from '@clubmatch/contract/games';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/i18n/format';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { CourtBadge } from '../courts/court-badge';
+import { JoinButtons } from './join-buttons';
+
+export const isOn = ({ status }: Game) => status === 'open' || status === 'full';
+
+export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const range = {
+    low: format.number(game.lowestLevel, 1),
+    high: format.number(game.highestLevel, 1),
+  };
+  return (
+    <Card>
+      <ListRow
+        prominent
+        title={`${format.day(game.start)} · ${format.range(game.start, game.minutes)}`}
+        subtitle={`${format.game(game.sport, game.format)} · ${t('games.levels', range)}`}
+        onPress={linked ? () => router.push(`/game/${game.id}`) : undefined}
+      />
+      {game.mine === 'invited' && (
+        <Text>{t('games.invitesYou', { name: format.firstName(game.host) })}</Text>
+      )}
+      {game.note ? <Text>{`“${game.note}”`}</Text> : null}
+      {isOn(game) && (
+        <>
+          <Row wrap justify="space-between">
+            <Seats game={game} />
+            {!game.scheduled && <CourtBadge free={game.freeCourts} />}
+            {game.scheduled && game.freeSeats > 0 && (
+              <Badge tone="accent" label={t('matches.needsSubstitute')} />
+            )}
+          </Row>
+          <JoinButtons game={game} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function Seats({ game: { players, invited, freeSeats } }: { game: Game }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { muted } = useColors();
+  const label = [...players.map(format.name), t('games.freeSeats', { count: freeSeats })].join(
+    ', ',
+  );
+  return (
+    <Row gap="xs" accessible role="img" aria-label={label}>
+      {players.map((person) => (
+        <Avatar key={person.id} person={person} size={SEAT} />
+      ))}
+      {invited.map((person) => (
+        <View key={person.id} style={[styles.seat, { borderColor: muted }]}>
+          <Avatar person={person} size={SEAT - 10} />
+        </View>
+      ))}
+      {Array.from({ length: freeSeats }, (_, seat) => (
+        <View key={seat} style={[styles.seat, { borderColor: muted }]}>
+          <Icon glyph={Plus} size={18} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const SEAT = 40;
+
+const styles = StyleSheet.create({
+  seat: {
+    width: SEAT,
+    height: SEAT,
+    borderRadius: SEAT / 2,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

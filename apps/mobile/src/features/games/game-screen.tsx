@@ -1,0 +1,139 @@
+import type { Person } from '@clubmatch/contract/fields';
+import type { Game } from '@clubmatch/contract/games';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Link from 'lucide-react-native/icons/link';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
+import { useMe } from '@/client/session';
+import { useFormat } from '@/i18n/format';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { RowGroup } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { ChatRow } from '../chat/chat-button';
+import { copy } from '../clubs/copy';
+import { GameCard, isOn } from './game-card';
+import { useCancelGame, useGame, useLeave } from './queries';
+
+export function GameScreen() {
+  const { t } = useTranslation();
+  const query = useGame(useLocalSearchParams<{ id: string }>().id);
+  const { status, matchId } = query.data ?? {};
+  return (
+    <Screen
+      title={t('games.title')}
+      back="/agenda"
+      onRefresh={query.refresh}
+      action={
+        status && (
+          <Badge
+            tone={status === 'full' ? 'good' : 'neutral'}
+            label={t(`games.status.${status}`)}
+          />
+        )
+      }
+      footer={
+        matchId && (
+          <Button
+            label={t('challenges.toMatch')}
+            onPress={() => router.navigate(`/match/${matchId}`)}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(game) => (
+          <>
+            <GameCard game={game} />
+            <Players game={game} />
+            {game.threadId && <ChatRow threadId={game.threadId} />}
+            {isOn(game) && <Actions game={game} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Players({ game }: { game: Game }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const row = (person: Person, seat: 'in' | 'invited') => (
+    <ListRow
+      key={person.id}
+      leading={<Avatar person={person} size={36} />}
+      title={format.name(person)}
+      trailing={<Badge tone={seat === 'in' ? 'good' : 'neutral'} label={t(`games.seat.${seat}`)} />}
+    />
+  );
+  if (game.players.length === 0) return null;
+  return (
+    <Section
+      title={t('games.players')}
+      aside={game.waiting > 0 ? t('games.waiting', { count: game.waiting }) : undefined}
+    >
+      <RowGroup>
+        {game.players.map((person) => row(person, 'in'))}
+        {isOn(game) && game.invited.map((person) => row(person, 'invited'))}
+      </RowGroup>
+      {game.status === 'open' && <Text variant="caption">{t('games.howItFills')}</Text>}
+    </Section>
+  );
+}
+
+function Actions({ game: { id, link, mine, host, scheduled } }: { game: Game }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const [leave, cancel] = [useLeave(), useCancelGame()];
+  const mayLeave = mine === 'waiting' || (mine === 'in' && !scheduled);
+
+  // A desktop browser has no share sheet.
+  const share = () =>
+    Share.share({ message: link }).catch((error: Error) =>
+      error.name === 'AbortError' ? undefined : copy(link),
+    );
+  async function ask(how: 'leave' | 'cancel') {
+    const words = {
+      title: t(`games.${how}Title`),
+      confirmLabel: t(`games.${how}`),
+      cancelLabel: t('matches.keep'),
+    };
+    if (await confirm({ ...words, danger: true })) await { leave, cancel }[how].attempt({ id });
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Link}
+        title={t('games.share')}
+        subtitle={t('games.shareHint')}
+        onPress={share}
+      />
+      {mayLeave && (
+        <ListRow
+          icon={UserMinus}
+          title={t('games.leave')}
+          disabled={leave.blocked}
+          onPress={() => ask('leave')}
+        />
+      )}
+      {host.id === me.id && !scheduled && (
+        <ListRow
+          danger
+          icon={CalendarX}
+          title={t('games.cancel')}
+          disabled={cancel.blocked}
+          onPress={() => ask('cancel')}
+        />
+      )}
+    </RowGroup>
+  );
+}

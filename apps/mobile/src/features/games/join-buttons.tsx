@@ -1,0 +1,48 @@
+import type { Game } from '@clubmatch/contract/games';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/client/failure';
+import { describeFailure } from '@/i18n/failures';
+import { Button } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
+import { Row } from '@/ui/layout';
+import { OfflineNote } from '@/ui/offline-banner';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { askPermissionOnce } from '../notifications/permission';
+import { useJoin, useLeave } from './queries';
+
+export function JoinButtons({ game: { id, mine, fits, freeSeats } }: { game: Game }) {
+  const { t } = useTranslation();
+  const [join, leave] = [useJoin(), useLeave()];
+  if (mine === 'in') return null;
+  if (mine === 'waiting') return <Text variant="caption">{t('games.youWait')}</Text>;
+  if (!fits) return <Text variant="caption">{t('games.refusals.level_outside_range')}</Text>;
+
+  async function takeSeat(orWait: boolean) {
+    void askPermissionOnce();
+    try {
+      const { state, matchId } = await join.run({ id, orWait });
+      toast(t(state === 'in' ? 'games.youAreIn' : 'games.youWait'));
+      if (matchId) router.push(`/match/${matchId}`);
+    } catch (error) {
+      if (!isRefusal(error, 'game_full')) return toast(describeFailure(error), 'danger');
+      const words = { title: t('games.refusals.game_full'), message: t('games.waitHint') };
+      if (await confirm({ ...words, confirmLabel: t('games.wait') })) await takeSeat(true);
+    }
+  }
+
+  const hasSeat = freeSeats > 0 || mine === 'invited';
+  const disabled = join.blocked || leave.busy;
+  return (
+    <>
+      <OfflineNote action={join} />
+      <Row>
+        {mine === 'invited' && (
+          <Button grow variant="secondary" label={t('challenges.decline')} disabled={disabled} onPress={() => leave.attempt({ id })} />
+        )}
+        <Button grow variant={hasSeat ? 'primary' : 'secondary'} label={t(hasSeat ? 'games.join' : 'games.wait')} busy={join.busy} disabled={disabled} onPress={() => takeSeat(!hasSeat)} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { MAX_NOTE } from '@clubmatch/domain/challenges';
+import { type LevelRange, rangeAround } from '@clubmatch/domain/games';
+import type { Duration } from '@clubmatch/domain/moments';
+import type { Format, Sport } from '@clubmatch/domain/sports';
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/format';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { useLeaveGuard } from '@/ui/leave-guard';
+import { OfflineNote } from '@/ui/offline-banner';
+import { Screen } from '@/ui/screen';
+import { Select } from '@/ui/select';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { Checkbox } from '@/ui/toggles';
+import { DurationChoice } from '../challenges/moment-choice';
+import { useDuos } from '../duos/queries';
+import { StartFields, useStartChoice } from '../find/start-fields';
+import { askPermissionOnce } from '../notifications/permission';
+import { useCreateGame, useGames } from './queries';
+
+const halfLevels = [1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5];
+
+export function NewGameScreen() {
+  const { t } = useTranslation();
+  const words = useFormat();
+  const { sport, format } = useLocalSearchParams<{ sport: Sport; format: Format }>();
+  const create = useCreateGame();
+  const ownLevel = useGames(sport, format).data?.ownLevel;
+  const duo = useDuos().data?.duos.find((each) => format === 'doubles' && each.sport === sport);
+  const [id] = useState(randomUUID);
+  const [minutes, setMinutes] = useState<Duration>(90);
+  const [chosenRange, setRange] = useState<LevelRange>();
+  const [together, setTogether] = useState(false);
+  const [note, setNote] = useState('');
+  const choice = useStartChoice(sport, minutes);
+  const start = choice.chosen?.start;
+  const range = chosenRange ?? rangeAround(ownLevel ?? 3);
+  const levels = halfLevels.map((value) => ({ value, label: words.number(value, 1) }));
+  useLeaveGuard(note !== '');
+
+  function submit() {
+    if (!start) return;
+    void askPermissionOnce();
+    const partnerId = together ? duo?.partner.id : undefined;
+    const inviteeIds = partnerId ? [partnerId] : [];
+    return create.attempt({ id, sport, format, start, minutes, ...range, note, inviteeIds, partnerId }, () => router.replace(`/game/${id}`));
+  }
+
+  return (
+    <Screen
+      title={t('games.open')}
+      back="/find"
+      footer={
+        <>
+          <OfflineNote action={create} />
+          <Button label={t('games.create')} busy={create.busy} disabled={create.blocked || !start} onPress={submit} />
+        </>
+      }
+    >
+      <Text variant="heading">{words.game(sport, format)}</Text>
+      <Text color="muted">{t('games.howItFills')}</Text>
+      <DurationChoice value={minutes} onChange={setMinutes} />
+      <StartFields choice={choice} />
+      <Row gap="md" align="flex-start">
+        <Column grow>
+          <Select
+            dense
+            label={t('games.lowestLevel')}
+            options={levels}
+            value={range.lowestLevel}
+            onChange={(level) => setRange({ lowestLevel: level, highestLevel: Math.max(level, range.highestLevel) })}
+          />
+        </Column>
+        <Column grow>
+          <Select
+            dense
+            label={t('games.highestLevel')}
+            options={levels}
+            value={range.highestLevel}
+            onChange={(level) => setRange({ lowestLevel: Math.min(level, range.lowestLevel), highestLevel: level })}
+          />
+        </Column>
+      </Row>
+      {duo && <Checkbox label={t('games.keepSeatFor', { name: words.firstName(duo.partner) })} value={together} onChange={setTogether} />}
+      <TextField multiline label={t('challenges.note')} maxLength={MAX_NOTE} value={note} onChangeText={setNote} />
+    </Screen>
+  );
+}

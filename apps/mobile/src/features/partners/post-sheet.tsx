@@ -1,0 +1,100 @@
+import { type Post, PostForm } from '@clubmatch/contract/partners';
+import { MAX_POST_LENGTH } from '@clubmatch/domain/duos';
+import { selfLevels } from '@clubmatch/domain/joining';
+import type { Sport } from '@clubmatch/domain/sports';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '@/client/session';
+import { useFormat } from '@/i18n/format';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { confirm } from '@/ui/confirm';
+import { Field } from '@/ui/field';
+import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { Row } from '@/ui/layout';
+import { OfflineNote } from '@/ui/offline-banner';
+import { Segmented } from '@/ui/segmented';
+import { Sheet } from '@/ui/sheet';
+import { useSavePost } from './queries';
+
+const week = [0, 1, 2, 3, 4, 5, 6];
+
+type Props = { sport: Sport; post: Post | null | undefined; onClose: () => void };
+
+export function PostSheet({ sport, post, onClose }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const save = useSavePost();
+  const ownLevel = useMe().sports.find((each) => each.sport === sport)?.selfLevel;
+  const level = selfLevels.find((each) => each === (post?.level ?? ownLevel));
+  const form = useSchemaForm(PostForm, {
+    weekdays: post?.weekdays ?? [],
+    level,
+    body: post?.body ?? '',
+  });
+  const { isDirty } = form.formState;
+  const submit = form.submit((values) => save.run({ sport, ...values }).then(onClose));
+
+  async function leave() {
+    const words = {
+      title: t('app.leaveTitle'),
+      confirmLabel: t('app.leave'),
+      cancelLabel: t('app.stay'),
+    };
+    if (!isDirty || (await confirm({ ...words, danger: true }))) onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('partners.yours')}
+      onClose={() => void leave()}
+      footer={
+        <Button
+          label={t(post ? 'app.save' : 'partners.post')}
+          busy={form.busy}
+          disabled={save.blocked}
+          onPress={submit}
+        />
+      }
+    >
+      <FormValue form={form} name="weekdays">
+        {({ value, onChange, error }) => (
+          <Field label={t('partners.days')} error={error}>
+            <Row wrap gap="xs">
+              {week.map((day) => (
+                <Chip
+                  key={day}
+                  label={format.weekdayShort(day)}
+                  selected={value.includes(day)}
+                  onPress={() =>
+                    onChange(week.filter((each) => value.includes(each) !== (each === day)))
+                  }
+                />
+              ))}
+            </Row>
+          </Field>
+        )}
+      </FormValue>
+      <FormValue form={form} name="level">
+        {({ value, onChange, error }) => (
+          <Field label={t('partners.level')} error={error}>
+            <Segmented
+              label={t('partners.level')}
+              options={selfLevels.map((each) => ({ value: each, label: String(each) }))}
+              value={value}
+              onChange={onChange}
+            />
+          </Field>
+        )}
+      </FormValue>
+      <FormText
+        multiline
+        form={form}
+        name="body"
+        label={t('partners.body')}
+        maxLength={MAX_POST_LENGTH}
+      />
+      <FormFailure form={form} />
+      <OfflineNote action={save} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+/** For threads whose players come and go. */
+import { sql } from 'kysely';
+import type { ClubScope } from '../../platform/database/scopes';
+import { announce } from '../../platform/live/announce';
+
+/** The newcomer can read what was said, and none of it counts as unread. */
+export async function joinThread(scope: ClubScope, threadId: string, memberId: string) {
+  await sql`
+    insert into participant (thread_id, member_id, read_seq, last_message_at)
+    select id, ${memberId}, last_seq,
+      (select sent_at from message where thread_id = thread.id and seq = last_seq)
+    from thread where id = ${threadId} for no key update
+    on conflict do nothing`.execute(scope.db);
+  await announce(scope, ['chat'], [memberId]);
+}
+
+export async function leaveThread(scope: ClubScope, threadId: string, memberId: string) {
+  await scope.db
+    .deleteFrom('participant')
+    .where('threadId', '=', threadId)
+    .where('memberId', '=', memberId)
+    .execute();
+  await announce(scope, ['chat'], [memberId]);
+}

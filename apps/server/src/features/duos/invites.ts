@@ -1,0 +1,144 @@
+import type { DuoInvite } from '@clubmatch/contract/duos';
+import { DAY } from '@clubmatch/domain/dates';
+import { INVITE_DAYS, MAX_PENDING_INVITES } from '@clubmatch/domain/duos';
+import type { Sport } from '@clubmatch/domain/sports';
+import { toClubIso } from '@clubmatch/domain/zone';
+import { type Expression, sql } from 'kysely';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { announce } from '../../platform/live/announce';
+import { Refusal, notFound, refuseOn } from '../../platform/refusal';
+import { personIn } from '../members/people';
+import { keepPace } from '../members/pace';
+import { canPlayTogether, nameOf } from '../members/playing';
+import { notify } from '../notifications/notices';
+import { pairUp } from './forming';
+import { duoNotices } from './notices';
+import { duosOf } from './own-duos';
+
+/** For an invite or a challenge. */
+export const isPending = (now: Date) => sql<boolean>`status = 'pending' and expires_at > ${now}`;
+
+export const involving = (memberIds: string[]) =>
+  sql<boolean>`(inviter_id = any (${memberIds}::uuid[]) or invitee_id = any (${memberIds}::uuid[]))`;
+
+export async function pendingInvites({
+  db,
+  now,
+  zone,
+  memberId,
+}: ClubScope & { memberId: string }): Promise<DuoInvite[]> {
+  const rows = await db
+    .selectFrom('duoInvite')
+    .select([
+      'id',
+      'sport',
+      'expiresAt',
+      personIn('inviterId').as('inviter'),
+      personIn('inviteeId').as('invitee'),
+    ])
+    .where(involving([memberId]))
+    .where(isPending(now))
+    .orderBy('expiresAt')
+    .execute();
+  return rows.map(({ id, sport, expiresAt, inviter, invitee }) => {
+    const incoming = invitee.id === memberId;
+    return {
+      id,
+      sport,
+      incoming,
+      other: incoming ? inviter : invitee,
+      expiresAt: toClubIso(zone, expiresAt),
+    };
+  });
+}
+
+export async function withdrawInvites(scope: ClubScope, which: Expression<boolean>): Promise<void> {
+  const ended = await scope.db
+    .updateTable('duoInvite')
+    .set({ status: 'withdrawn' })
+    .where(isPending(scope.now))
+    .where(which)
+    .returning(['inviterId', 'inviteeId'])
+    .execute();
+  if (ended.length > 0)
+    await announce(scope, ['duos', 'agenda'], ended.flatMap(Object.values<string>));
+}
+
+async function tell(scope: MemberScope, notice: keyof typeof duoNotices, otherId: string) {
+  const path = notice === 'pending' ? '/agenda' : '/profile';
+  await notify(scope, duoNotices[notice], {
+    to: [otherId],
+    values: await nameOf(scope, scope.memberId),
+    path,
+  });
+  await announce(scope, ['duos', 'agenda'], [scope.memberId, otherId]);
+}
+
+async function requireFreeToPair(scope: MemberScope, sport: Sport, otherId: string) {
+  const hasDuo = async (id: string) => (await duosOf(scope, id)).some((duo) => duo.sport === sport);
+  if (await hasDuo(scope.memberId)) throw new Refusal('already_in_duo');
+  if ((await hasDuo(otherId)) || !(await canPlayTogether(scope, sport, [scope.memberId, otherId])))
+    throw new Refusal('partner_unavailable');
+}
+
+/** The club's lock lines answers up, and the first acceptance ends both members' other invites. */
+export async function answerInvite(
+  scope: MemberScope,
+  id: string,
+  status: 'accepted' | 'declined' | 'withdrawn',
+): Promise<void> {
+  const { db, now, memberId } = scope;
+  const invite = await db
+    .selectFrom('duoInvite')
+    .selectAll()
+    .where('id', '=', id)
+    .where(status === 'withdrawn' ? 'inviterId' : 'inviteeId', '=', memberId)
+    .executeTakeFirstOrThrow(notFound);
+  if (invite.status === status) return;
+  if (invite.status !== 'pending' || invite.expiresAt <= now) throw new Refusal('invite_closed');
+  if (status === 'withdrawn') return withdrawInvites(scope, sql`id = ${id}`);
+
+  await db.updateTable('duoInvite').set({ status }).where('id', '=', id).execute();
+  const { sport, inviterId } = invite;
+  if (status === 'accepted') {
+    const pair = [inviterId, memberId];
+    await requireFreeToPair(scope, sport, inviterId);
+    await pairUp(scope, sport, inviterId, memberId);
+    await withdrawInvites(scope, sql`sport = ${sport} and ${involving(pair)}`);
+    await announce(scope, ['find', 'ratings', 'partners']);
+  }
+  await tell(scope, status, inviterId);
+}
+
+/** Answers whether the two are a duo now, which they are if the other had asked first. */
+export async function invite(
+  scope: MemberScope,
+  { id, sport, memberId: inviteeId }: { id: string; sport: Sport; memberId: string },
+): Promise<boolean> {
+  const { db, now, memberId: inviterId } = scope;
+  const duos = await duosOf(scope, inviterId);
+  if (duos.some((duo) => duo.sport === sport && duo.partner.id === inviteeId)) return true;
+  const sent = db
+    .selectFrom('duoInvite')
+    .select('id')
+    .where('id', '=', id)
+    .where('inviterId', '=', inviterId);
+  if (await sent.executeTakeFirst()) return false;
+  await keepPace(scope, 'invitations');
+  await requireFreeToPair(scope, sport, inviteeId);
+
+  const pending = await pendingInvites(scope);
+  const between = pending.find((each) => each.sport === sport && each.other.id === inviteeId);
+  if (between?.incoming) return answerInvite(scope, between.id, 'accepted').then(() => true);
+  if (between) throw new Refusal('already_invited');
+  if (pending.filter(({ incoming }) => !incoming).length >= MAX_PENDING_INVITES)
+    throw new Refusal('too_many_invites', { values: { limit: MAX_PENDING_INVITES } });
+
+  await db
+    .insertInto('duoInvite')
+    .values({ id, sport, inviterId, inviteeId, expiresAt: new Date(+now + INVITE_DAYS * DAY) })
+    .execute()
+    .catch(refuseOn({ duo_invite_pkey: 'invalid_input' }));
+  await tell(scope, 'pending', inviteeId);
+  return false;
+}

@@ -1,0 +1,153 @@
+/** Reads who plays a sport and when they are free, as a mask for each day. */
+import type { Person } from '@clubmatch/contract/fields';
+import { type ClubDate, weekdayOf } from '@clubmatch/domain/dates';
+import { slotsTouching, slotsWithin } from '@clubmatch/domain/slots';
+import type { Sport } from '@clubmatch/domain/sports';
+import { instantAt, wallTime } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import type { ClubScope } from '../../platform/database/scopes';
+
+export type Standing = [level: number, rating: number, matchesPlayed: number];
+
+export interface Player {
+  person: Person;
+  hidden: boolean;
+  circles: number;
+  duoId: string | null;
+  standings: Record<'singles' | 'doubles' | 'duo', Standing | null>;
+  /** Their usual week, Monday first. */
+  week: number[];
+  /** For each day from today. */
+  free: number[];
+}
+
+interface Facts {
+  players: [
+    id: string,
+    name: string,
+    photoId: string | null,
+    hidden: boolean,
+    circles: number,
+    duoId: string | null,
+    singles: Standing | null,
+    doubles: Standing,
+    duo: Standing | null,
+    week: number[] | null,
+  ][];
+  exceptions: [
+    id: string,
+    available: boolean,
+    first: string,
+    last: string,
+    from: number,
+    to: number,
+  ][];
+  matches: [id: string, start: string, end: string][];
+  blocks: [blockerId: string, blockedId: string | null][];
+}
+
+const NO_WEEK = [0, 0, 0, 0, 0, 0, 0];
+
+// Key look-ups, not joins: without statistics the planner would join whole tables row by row.
+async function readFacts({ db, zone }: ClubScope, sport: Sport, today: ClubDate, only?: string[]) {
+  const wanted = only
+    ? sql`unnest(${only}::uuid[])`
+    : sql`(select member_id from sport_profile where sport = ${sport})`;
+  const ofWanted = only ? sql`member_id = any (${only}::uuid[])` : sql`true`;
+  const standing = (holder: string, ranking: string) => sql`(
+    select json_build_array(level, rating, matches_played) from rating
+    where holder_id = ${sql.ref(holder)} and sport = ${sport} and ranking = ${sql.lit(ranking)})`;
+
+  const { rows } = await sql<{ facts: string }>`
+    select json_build_object(
+      'players', array(
+        select json_build_array(
+          id, display_name, photo_id, hidden, circles_of(birth_date, consent, ${today}), duo_id,
+          ${standing('id', 'singles')}, ${standing('id', 'doubles')}, ${standing('duo.duoId', 'duo')},
+          (select days from availability_week where member_id = id and sport = ${sport}))
+        from ${wanted} wanted (wanted_id)
+          cross join lateral (select * from active_member where id = wanted_id limit 1) member
+          left join lateral (
+            select duo_id from duo_member where member_id = id and sport = ${sport} limit 1) duo on true
+        where (select playing from sport_profile where member_id = id and sport = ${sport})),
+      'exceptions', array(
+        select json_build_array(member_id, available, first_date, last_date, from_minute, to_minute)
+        from availability_exception
+        where ${ofWanted} and last_date >= ${today} and (sport is null or sport = ${sport})
+        order by available desc),
+      'matches', array(
+        select json_build_array(member_id, starts_at, ends_at) from match_player
+        where ${ofWanted} and status = 'scheduled' and ends_at > ${new Date(instantAt(zone, today, 0))}),
+      'blocks', array(
+        select json_build_array(blocker_id,
+          (select id from member where federation_no = blocked_no and ended_at is null))
+        from block)
+    )::text as facts`.execute(db);
+  return JSON.parse(rows[0]?.facts ?? '') as Facts;
+}
+
+/** Every player of the sport, or those among `only`, and all of the club's blocks both ways. */
+export async function readPlayers(
+  scope: ClubScope,
+  sport: Sport,
+  dates: ClubDate[],
+  only?: string[],
+) {
+  const facts = await readFacts(scope, sport, dates[0] ?? '', only);
+  const weekdays = dates.map(weekdayOf);
+  const players = new Map<string, Player>();
+  for (const [
+    id,
+    name,
+    photoId,
+    hidden,
+    circles,
+    duoId,
+    singles,
+    doubles,
+    duo,
+    days,
+  ] of facts.players) {
+    const week = days ?? NO_WEEK;
+    const free = weekdays.map((weekday) => week[weekday] ?? 0);
+    const standings = { singles, doubles, duo };
+    players.set(id, {
+      person: { id, name, photoId },
+      hidden,
+      circles,
+      duoId,
+      standings,
+      week,
+      free,
+    });
+  }
+
+  function change(memberId: string, day: number, how: (mask: number) => number) {
+    const free = players.get(memberId)?.free;
+    if (free?.[day] !== undefined) free[day] = how(free[day]);
+  }
+  // Unavailable wins, since those exceptions come last.
+  for (const [id, available, first, last, from, to] of facts.exceptions) {
+    const how = (mask: number) =>
+      available ? mask | slotsWithin(from, to) : mask & ~slotsTouching(from, to);
+    dates.forEach((date, day) => date >= first && date <= last && change(id, day, how));
+  }
+  for (const [id, start, end] of facts.matches) {
+    const [from, to] = [
+      wallTime(scope.zone, Date.parse(start)),
+      wallTime(scope.zone, Date.parse(end)),
+    ];
+    const busy = slotsTouching(from.minutes, to.date === from.date ? to.minutes : Infinity);
+    change(id, dates.indexOf(from.date), (mask) => mask & ~busy);
+  }
+
+  const blocks = new Map<string, Set<string>>();
+  const keepApart = (one: string, other: string) =>
+    blocks.set(one, (blocks.get(one) ?? new Set<string>()).add(other));
+  for (const [blocker, blocked] of facts.blocks) {
+    if (!blocked) continue;
+    keepApart(blocker, blocked);
+    keepApart(blocked, blocker);
+  }
+  return { players, blocks };
+}

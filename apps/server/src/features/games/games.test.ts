@@ -1,0 +1,261 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HOUR } from '@clubmatch/domain/dates';
+import { expect, test } from 'vitest';
+import { setUpWorld } from '../../testing/world';
+import { arrangeMatch } from '../challenges/testing';
+import { formDuo } from '../duos/testing';
+import { playMatch } from '../matches/testing';
+import { block, makeJunior } from '../members/reach-testing';
+import { givePhones } from '../notifications/testing';
+import { hostGame } from './testing';
+
+const world = setUpWorld();
+const sport = 'padel';
+const START = '2027-01-07T19:00:00+01:00';
+const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
+const ids = (people) => people.map(({ id }) => id).sort();
+
+/** Everybody is free on Thursday evening. */
+async function clubOf(...levels: number[]) {
+  const club = await world.club();
+  const members = await Promise.all(
+    levels.map((padel) => club.member({ sports: { padel, tennis: 3 } })),
+  );
+  const blocks = [{ weekday: 3, from: '18:00', to: '23:00' }];
+  await Promise.all(members.map(({ api }) => api.availability.saveWeek({ sport, blocks })));
+  const pushesTo = await givePhones(world, ...members);
+  async function whoHears(title: string) {
+    const heard = [];
+    for (const member of members)
+      for (const push of await pushesTo(member)) if (push.title === title) heard.push(member);
+    return ids(heard);
+  }
+  return { club, members, whoHears };
+}
+
+test('a full game becomes a match with even teams, which its players can swap', async () => {
+  const { members, whoHears } = await clubOf(4, 4, 2, 2);
+  const [host, ...others] = members;
+  const id = await hostGame(host, START, { inviteeIds: ids(others), lowestLevel: 4 });
+  expect(await whoHears('Will you play?')).toEqual(ids(others));
+  expect((await others[0].api.agenda.get()).games).toMatchObject([
+    { id, mine: 'invited', threadId: null },
+  ]);
+  for (const { api } of others) await api.games.join({ id });
+
+  const {
+    games,
+    matches: [match],
+  } = await host.api.agenda.get();
+  expect([games, match.start]).toEqual([[], START]);
+  expect(ids(match.sides[match.mySide])).not.toContain(others[0].id);
+  await host.api.matches.choosePartner({ id: match.id, partnerId: others[0].id });
+  const { sides, mySide } = await others[0].api.matches.get({ id: match.id });
+  expect(ids(sides[mySide])).toEqual(ids([host, others[0]]));
+});
+
+test('of twenty who take the last seat at once one gets it, and the others can wait in turn', async () => {
+  const {
+    members: [host, second, third, ...rivals],
+  } = await clubOf(...Array(23).fill(3));
+  const id = await hostGame(host, START);
+  for (const { api } of [second, third]) await api.games.join({ id });
+
+  const outcomes = await Promise.allSettled(rivals.map(({ api }) => api.games.join({ id })));
+  const late = rivals.filter((_, index) => outcomes[index].reason?.code === 'game_full');
+  expect([outcomes.filter(({ value }) => value?.matchId).length, late.length]).toEqual([1, 19]);
+  for (const { api } of late)
+    expect(await api.games.join({ id, orWait: true })).toMatchObject({ state: 'waiting' });
+
+  const { matchId, threadId } = await host.api.games.get({ id });
+  await second.api.games.dropOut({ id: matchId });
+  expect(await late[0].api.games.get({ id })).toMatchObject({
+    status: 'full',
+    mine: 'in',
+    matchId,
+    waiting: 18,
+  });
+  await refused(second.api.matches.get({ id: matchId }), 'not_found');
+  await refused(second.api.chat.thread({ id: threadId }), 'not_found');
+  expect((await late[0].api.chat.thread({ id: threadId })).others).toHaveLength(3);
+});
+
+test('those who fit and are free hear of a game three at a time, best first, until it lapses', async () => {
+  const { members, whoHears } = await clubOf(3, 3, 3, 3, 4, 5, 3);
+  const [host, a, b, c, stronger, , away] = members;
+  await away.api.availability.saveWeek({ sport, blocks: [] });
+  const id = await hostGame(host, START, { highestLevel: 4 });
+  expect(await whoHears('Player wanted')).toEqual(ids([a, b, c]));
+  world.clock.advance(4 * HOUR);
+  expect(await whoHears('Player wanted')).toEqual([stronger.id]);
+  await refused(members[5].api.games.join({ id }), 'level_outside_range');
+  await a.api.games.join({ id });
+
+  world.clock.set('2027-01-07T18:30:00+01:00');
+  await refused(b.api.games.join({ id }), 'game_closed');
+  expect(await whoHears('Game is off')).toEqual(ids([host, a]));
+  expect(await host.api.games.get({ id })).toMatchObject({ status: 'lapsed' });
+});
+
+test('a member hears of four games a week, and of none at night', async () => {
+  const {
+    members: [host, other],
+    whoHears,
+  } = await clubOf(3, 3);
+  world.clock.set('2027-01-04T23:00:00+01:00');
+  for (let count = 0; count < 5; count++) await hostGame(host, START);
+  await refused(hostGame(host, START), 'too_many_games');
+  expect(await whoHears('Player wanted')).toEqual([]);
+  world.clock.advance(10 * HOUR);
+  expect(await whoHears('Player wanted')).toEqual(Array(4).fill(other.id));
+});
+
+test('a declined or unanswered invitation frees its seat for the waiting list, then for others', async () => {
+  const {
+    members: [host, a, b, c, waiter, other],
+    whoHears,
+  } = await clubOf(3, 3, 3, 3, 3, 3);
+  const id = await hostGame(host, START, { inviteeIds: ids([a, b, c]) });
+  await waiter.api.games.join({ id, orWait: true });
+  expect(await whoHears('Player wanted')).toEqual([]);
+  await a.api.games.leave({ id });
+  expect(await whoHears('You are in')).toEqual([waiter.id]);
+  await b.api.games.join({ id });
+
+  world.clock.advance(DAY);
+  expect(await whoHears('Player wanted')).toEqual([other.id]);
+  expect((await other.api.games.join({ id })).matchId).toEqual(expect.any(String));
+  await refused(c.api.games.join({ id }), 'game_full');
+});
+
+test('blocks, hiding and juniors hold for invitations, calls and joining', async () => {
+  const {
+    club,
+    members: [host, player, blocked, hidden, junior, fine],
+    whoHears,
+  } = await clubOf(3, 3, 3, 3, 3, 3);
+  await block(player, blocked);
+  await makeJunior(club, junior, 'juniors');
+  await club.act(({ db }) =>
+    db.updateTable('member').set({ hidden: true }).where('id', '=', hidden.id).execute(),
+  );
+  for (const invitees of [[player, blocked], [hidden], [junior]])
+    await refused(hostGame(host, START, { inviteeIds: ids(invitees) }), 'player_unavailable');
+
+  const id = await hostGame(host, START, { inviteeIds: [player.id] });
+  expect(await whoHears('Player wanted')).toEqual([fine.id]);
+  for (const { api } of [blocked, junior]) {
+    expect((await api.games.list({ sport, format: 'doubles' })).items).toEqual([]);
+    await refused(api.games.get({ id }), 'not_found');
+    await refused(api.games.join({ id }), 'not_found');
+  }
+  expect(await hidden.api.games.join({ id })).toMatchObject({ state: 'in' });
+});
+
+test('a player who takes another match meanwhile loses the seat, and the game stays open', async () => {
+  const {
+    members: [host, a, b, c, rival],
+  } = await clubOf(3, 3, 3, 3, 3);
+  const id = await hostGame(host, START);
+  for (const { api } of [a, b]) await api.games.join({ id });
+  await arrangeMatch(a, rival, START);
+  await refused(rival.api.games.join({ id }), 'you_are_busy');
+  expect(await c.api.games.join({ id })).toEqual({ state: 'in', matchId: null });
+  expect(ids((await host.api.games.get({ id })).players)).toEqual(ids([host, b, c]));
+});
+
+async function duoMatch() {
+  const scene = await clubOf(3, 3, 3, 3, 3);
+  const [a, b, c, d] = scene.members;
+  const duos = { a: await formDuo(a, b, sport), b: await formDuo(c, d, sport) };
+  return {
+    ...scene,
+    matchId: await playMatch(scene.club, { sport, a: [a, b], b: [c, d], duos, start: START }),
+  };
+}
+
+test('a duo that plays with a substitute moves the players’ ratings and no duo’s', async () => {
+  const {
+    members: [a, b, c, , substitute],
+    matchId,
+    whoHears,
+  } = await duoMatch();
+  await b.api.games.dropOut({ id: matchId });
+  expect(await whoHears('Player wanted')).toEqual([substitute.id]);
+  const { gameId, droppedOut } = await a.api.matches.get({ id: matchId });
+  expect(droppedOut).toEqual([b.id]);
+  expect(await substitute.api.games.join({ id: gameId })).toEqual({ state: 'in', matchId });
+
+  world.clock.set('2027-01-07T21:00:00+01:00');
+  const reportId = randomUUID();
+  await a.api.results.report({
+    id: matchId,
+    reportId,
+    score: { format: 'sets', ending: 'finished', sets: [[6, 3]], awardedTo: null },
+  });
+  await c.api.results.confirm({ id: matchId, reportId });
+  const rated = async (ranking) =>
+    (await a.api.ratings.ranking({ sport, ranking })).items.filter(({ position }) => position);
+  expect(await rated('duo')).toEqual([]);
+  expect(
+    ids(
+      (await rated('doubles'))
+        .filter(({ rating }) => rating === 1020)
+        .flatMap(({ players }) => players),
+    ),
+  ).toEqual(ids([a, substitute]));
+});
+
+test('whoever dropped out can come back, and without a substitute the match is off', async () => {
+  const {
+    members: [a, b],
+    matchId,
+  } = await duoMatch();
+  const match = () => a.api.matches.get({ id: matchId });
+  await b.api.games.dropOut({ id: matchId });
+  await b.api.games.join({ id: (await match()).gameId });
+  expect(await match()).toMatchObject({ droppedOut: [], looseTeams: false });
+
+  await b.api.games.dropOut({ id: matchId });
+  world.clock.set('2027-01-07T18:30:00+01:00');
+  await world.jobs.runDue();
+  expect(await match()).toMatchObject({ status: 'cancelled' });
+});
+
+test('the same time next week is on the club’s clock: a challenge for duos, and a game for others', async () => {
+  const {
+    club,
+    members: [a, b, c, d, e],
+  } = await duoMatch();
+  const start = '2027-03-25T19:00:00+01:00';
+  const matchId = await playMatch(club, { sport, a: [a, b], b: [c, d], start });
+  const mixed = await playMatch(club, {
+    sport,
+    a: [a, e],
+    b: [c, d],
+    start: '2027-03-24T19:00:00+01:00',
+  });
+  world.clock.set('2027-03-26T09:00:00+01:00');
+
+  expect(await a.api.games.repeat({ id: randomUUID(), matchId })).toEqual({ made: 'challenge' });
+  expect(await a.api.games.repeat({ id: randomUUID(), matchId: mixed })).toEqual({ made: 'game' });
+  expect(await d.api.agenda.get()).toMatchObject({
+    challenges: [{ theirMoments: [{ start: '2027-04-01T19:00:00+02:00' }] }],
+    games: [{ start: '2027-03-31T19:00:00+02:00', mine: 'invited' }],
+  });
+});
+
+test('a member who is deactivated gives up their seats and their duo', async () => {
+  const {
+    club,
+    members: [host, leaver, partner],
+  } = await clubOf(3, 3, 3);
+  await formDuo(leaver, partner, sport);
+  const id = await hostGame(host, START);
+  await leaver.api.games.join({ id });
+  await (
+    await club.member({ admin: true })
+  ).api.members.setActive({ federationNo: leaver.federationNo, active: false });
+  expect(await host.api.games.get({ id })).toMatchObject({ status: 'open', freeSeats: 3 });
+  expect((await partner.api.duos.mine()).duos).toEqual([]);
+});

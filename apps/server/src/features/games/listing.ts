@@ -1,0 +1,129 @@
+import type { Game } from '@clubmatch/contract/games';
+import { countFreeCourts } from '@clubmatch/domain/courts';
+import { MINUTE } from '@clubmatch/domain/dates';
+import { lapsesAt } from '@clubmatch/domain/games';
+import type { Format, Sport } from '@clubmatch/domain/sports';
+import { toClubIso } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { notFound } from '../../platform/refusal';
+import { loadCourtPlan } from '../courts/plan';
+import { personIn } from '../members/people';
+import { mayMeet } from '../members/reach';
+import {
+  type GameRow,
+  idsOf,
+  levelsOf,
+  seatingOf,
+  selectGames,
+  stateOf,
+  takesPlayers,
+} from './game';
+import { levelFits } from './joining';
+
+const MOST_LISTED = 40;
+
+/** A game with somebody whom the member may not meet does not exist for them. */
+const visibleGames = (scope: MemberScope) =>
+  selectGames(scope)
+    .select([
+      personIn('game.hostId').as('host'),
+      sql<number | null>`(select level from rating
+        where holder_id = ${scope.memberId} and rating.sport = game.sport and ranking::text = game.format::text
+          and listed_as is not null)`.as('ownLevel'),
+    ])
+    .where(
+      sql<boolean>`${mayMeet(scope, 'game.hostId')} and not exists (
+        select from game_seat seat
+        where game_id = game.id and state in ('in', 'invited') and not ${mayMeet(scope, 'seat.memberId')})`,
+    );
+
+type Row = Awaited<ReturnType<ReturnType<typeof visibleGames>['executeTakeFirstOrThrow']>>;
+
+async function describe(scope: MemberScope, rows: Row[]): Promise<Game[]> {
+  if (rows.length === 0) return [];
+  const { now, zone, memberId, services } = scope;
+  const plan = await loadCourtPlan(scope, {
+    start: Math.min(...rows.map(({ startsAt }) => +startsAt)),
+    end: Math.max(...rows.map(({ endsAt }) => +endsAt)),
+  });
+
+  return rows.map((game) => {
+    const { waiting, ...seating } = seatingOf(game, now);
+    const state = stateOf(game, memberId);
+    const span = { start: +game.startsAt, end: +game.endsAt };
+    const lapsed = game.status === 'open' && +now >= lapsesAt(span.start);
+    const invited = idsOf(seating.invited).includes(memberId);
+    return {
+      ...game,
+      ...seating,
+      start: toClubIso(zone, span.start),
+      minutes: (span.end - span.start) / MINUTE,
+      status: lapsed ? 'lapsed' : game.status,
+      waiting: waiting.length,
+      mine: invited ? 'invited' : state === 'in' || state === 'waiting' ? state : null,
+      fits: levelFits(game, memberId, game.ownLevel ?? undefined),
+      scheduled: game.matchId !== null,
+      freeCourts: countFreeCourts(plan, game.sport, span, +now),
+      matchId: state === 'in' ? game.matchId : null,
+      threadId: state === 'in' ? game.threadId : null,
+      link: `${services.settings.publicUrl}/game/${game.id}`,
+    };
+  });
+}
+
+export async function viewGame(scope: MemberScope, id: string): Promise<Game> {
+  const [game] = await describe(scope, await visibleGames(scope).where('id', '=', id).execute());
+  if (!game) throw notFound();
+  return game;
+}
+
+const toCome = ({ now }: ClubScope) =>
+  sql<boolean>`starts_at > ${now} and status in ('open', 'full')`;
+
+/** In the member's level range: those with a free seat first, and then the soonest. */
+export async function listGames(scope: MemberScope, which: { sport: Sport; format: Format }) {
+  const { now, memberId } = scope;
+  const ownLevel = (await levelsOf(scope, which, [memberId])).get(memberId) ?? null;
+  const rows = await visibleGames(scope)
+    .where(toCome(scope))
+    .where('sport', '=', which.sport)
+    .where('format', '=', which.format)
+    .orderBy(sql`status = 'full'`)
+    .orderBy('startsAt')
+    .limit(MOST_LISTED)
+    .execute();
+  const joinable = (game: Row) =>
+    takesPlayers(game, now) &&
+    levelFits(game, memberId, game.ownLevel ?? undefined) &&
+    !(game.matchId && stateOf(game, memberId) === 'in');
+  const items = await describe(scope, rows.filter(joinable));
+  return {
+    items: items.sort((one, other) => Number(!one.freeSeats) - Number(!other.freeSeats)),
+    ownLevel,
+  };
+}
+
+const hasPart = (memberId: string) => sql<boolean>`(
+  select state in ('in', 'invited', 'waiting') from game_seat
+  where game_id = game.id and member_id = ${memberId})`;
+
+/** A game that is a match already stands in its players' Agenda as that match. */
+export async function ownGames(scope: MemberScope): Promise<Game[]> {
+  const rows = await visibleGames(scope)
+    .where(toCome(scope))
+    .where(hasPart(scope.memberId))
+    .orderBy('startsAt')
+    .execute();
+  const games = await describe(
+    scope,
+    rows.filter((game) => takesPlayers(game, scope.now)),
+  );
+  return games.filter(({ mine, matchId }) => mine && !matchId);
+}
+
+/** The games to come in which a member has a seat, an invitation or a place in the queue. */
+export async function gamesOf(scope: ClubScope, memberId: string): Promise<GameRow[]> {
+  const rows = await selectGames(scope).where(toCome(scope)).where(hasPart(memberId)).execute();
+  return rows.filter((game) => takesPlayers(game, scope.now));
+}

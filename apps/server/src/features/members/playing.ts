@@ -1,0 +1,24 @@
+import type { Sport } from '@clubmatch/domain/sports';
+import { sql } from 'kysely';
+import type { ClubScope } from '../../platform/database/scopes';
+import { canMeet } from './reach';
+
+/** Whether these are different members who all play the sport and may all meet. */
+export async function canPlayTogether(scope: ClubScope, sport: Sport, memberIds: string[]) {
+  const playing = await scope.db
+    .selectFrom('sportProfile')
+    .select('memberId')
+    .where(sql<boolean>`member_id = any (${memberIds}::uuid[]) and sport = ${sport} and playing`)
+    .execute();
+  return playing.length === memberIds.length && canMeet(scope, memberIds);
+}
+
+/** For the text of a notice. */
+export async function nameOf({ db }: ClubScope, memberId: string): Promise<string> {
+  const member = await db
+    .selectFrom('member')
+    .select('displayName')
+    .where('id', '=', memberId)
+    .executeTakeFirst();
+  return member?.displayName ?? '';
+}

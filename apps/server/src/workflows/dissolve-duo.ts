@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import { endChallenge } from '../features/challenges/answering';
+import { pendingRows } from '../features/challenges/own-challenges';
+import { duoNotices } from '../features/duos/notices';
+import { duosOf, membersOfDuo } from '../features/duos/own-duos';
+import { callOffMatch, futureMatches } from '../features/matches/scheduling';
+import { notify } from '../features/notifications/notices';
+import type { ClubScope } from '../platform/database/scopes';
+import { forMember } from '../platform/http/implement';
+import { announce } from '../platform/live/announce';
+import { notFound } from '../platform/refusal';
+
+/** Ends what the duo had planned. Its rating stays, and a match that was played still settles. */
+export async function dissolveDuo(scope: ClubScope, duoId: string, memberId: string) {
+  const to = (await membersOfDuo(scope, duoId)).filter((id) => id !== memberId);
+  for (const challenge of await pendingRows(scope, memberId)) {
+    if ([challenge.challengerId, challenge.recipientId].includes(duoId))
+      await endChallenge(scope, challenge, memberId);
+  }
+  for (const { id } of await futureMatches(scope, sql`duo_id = ${duoId}`))
+    await callOffMatch(scope, id, 'cancelled');
+  await scope.db.deleteFrom('duoMember').where('duoId', '=', duoId).execute();
+  await notify(scope, duoNotices.dissolved, { to, values: null, path: '/profile' });
+  await announce(scope, ['duos', 'find', 'ratings', 'partners']);
+}
+
+export const dissolveDuoRoutes = {
+  dissolve: forMember.duos.dissolve.handler(async ({ context: { scope }, input }) => {
+    if (!(await duosOf(scope, scope.memberId)).some(({ id }) => id === input.id)) throw notFound();
+    await dissolveDuo(scope, input.id, scope.memberId);
+  }),
+};

@@ -1,0 +1,98 @@
+/** Four players who are close in level and free together, in the most even teams. */
+
+/** Levels are in tenths here, as they are shown, so that equal games compare equal. */
+export interface Entrant {
+  tenths: number;
+  /** The slots of one day at which they could start. */
+  starts: number;
+}
+
+export const FOUR_MINUTES = 90;
+/** The most that the strongest and the weakest of a proposed game may differ. */
+export const MAX_SPREAD = 15;
+
+type Levelled = Pick<Entrant, 'tenths'>;
+type Teams<Player> = [[Player, Player], [Player, Player]];
+
+/** Twice the difference between the teams' mean levels. */
+export const imbalanceOf = ([[a, b], [c, d]]: Teams<Levelled>) =>
+  Math.abs(a.tenths + b.tenths - c.tenths - d.tenths);
+
+/** The first player's team comes first. With `paired`, the first two stay together. */
+export function evenTeams<Player extends Levelled>(players: Player[], paired = false) {
+  const [a, b, c, d] = players as [Player, Player, Player, Player];
+  const splits: Teams<Player>[] = [
+    [
+      [a, b],
+      [c, d],
+    ],
+    [
+      [a, c],
+      [b, d],
+    ],
+    [
+      [a, d],
+      [b, c],
+    ],
+  ];
+  return splits.reduce((best, split) =>
+    !paired && imbalanceOf(split) < imbalanceOf(best) ? split : best,
+  );
+}
+
+export interface Foursome<Player> {
+  teams: Teams<Player>;
+  starts: number;
+  /** Twice the spread in level plus twice the difference between the teams. Lower is better. */
+  cost: number;
+}
+
+/**
+ * The best way to complete `fixed`, one player or a pair, from `pool`, if any costs less than
+ * `toBeat`. The spread alone bounds the cost, which rules out nearly every foursome unseen.
+ */
+export function bestFour<Player extends Entrant>(
+  fixed: Player[],
+  pool: Player[],
+  canPlay: (one: Player, other: Player) => boolean,
+  toBeat = Infinity,
+): Foursome<Player> | undefined {
+  const levels = fixed.map(({ tenths }) => tenths);
+  const [low, high] = [Math.min(...levels), Math.max(...levels)];
+  const spreadWith = ({ tenths }: Player) => Math.max(high, tenths) - Math.min(low, tenths);
+  const nearest = [...pool].sort((one, other) => spreadWith(one) - spreadWith(other));
+  const chosen = [...fixed];
+  let best: Foursome<Player> | undefined;
+  const hopeless = (spread: number) => spread > MAX_SPREAD || 2 * spread >= (best?.cost ?? toBeat);
+
+  function complete(from: number, starts: number, lowest: number, highest: number) {
+    if (starts === 0 || hopeless(highest - lowest)) return;
+    if (chosen.length === 4) {
+      const teams = evenTeams(chosen, fixed.length === 2);
+      const cost = 2 * (highest - lowest) + imbalanceOf(teams);
+      if (cost < (best?.cost ?? toBeat)) best = { teams, starts, cost };
+      return;
+    }
+    for (let index = from; ; index++) {
+      const next = nearest[index];
+      if (!next || hopeless(spreadWith(next))) return;
+      if ((starts & next.starts) === 0 || !chosen.every((other) => canPlay(other, next))) continue;
+      chosen.push(next);
+      complete(
+        index + 1,
+        starts & next.starts,
+        Math.min(lowest, next.tenths),
+        Math.max(highest, next.tenths),
+      );
+      chosen.pop();
+    }
+  }
+
+  complete(
+    0,
+    fixed.reduce((shared, { starts }) => shared & starts, -1),
+    low,
+    high,
+  );
+  return best;
+}
