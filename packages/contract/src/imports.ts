@@ -18,6 +18,7 @@ import { adminRoute } from './route';
 export const importsRefusals = {
   /** `values` holds the `code`, one of the domain's file problems. The preview tells more. */
   file_refused: 422,
+  reader_busy: 429,
   import_covers_nothing: 422,
 } as const;
 

@@ -16,7 +16,7 @@ export const FILE_LIMITS = {
   daysAhead: 366,
 } as const;
 
-export const FEED_LIMITS = { seconds: 20, redirects: 5, daysAhead: 60, urlLength: 2000 } as const;
+export const FEED_LIMITS = { seconds: 20, redirects: 5, urlLength: 2000 } as const;
 
 export const MEMBER_FIELDS = [
   'number',

@@ -4,6 +4,7 @@ import { logAdminAction } from '../features/clubs/admin-log';
 import { planMemberImport } from '../features/imports/member-import';
 import type { MemberReading } from '../features/imports/reading/members';
 import { refuseUnread } from '../features/imports/report';
+import { takeTurn } from '../features/imports/turns';
 import { readMemberUpload } from '../features/imports/uploads';
 import { saveEntries } from '../features/members/list';
 import type { ClubScope } from '../platform/database/scopes';
@@ -30,7 +31,7 @@ export async function importMembers(
 export const memberImportRoutes = {
   importMembers: forSlowWork.imports.importMembers.handler(
     async ({ context: { caller, transact }, input }) => {
-      const reading = await readMemberUpload(caller, input);
+      const reading = await takeTurn(caller, 'upload', () => readMemberUpload(caller, input));
       return transact('write', (scope) => importMembers(scope, reading, input));
     },
   ),

@@ -1,7 +1,7 @@
 import type { FileReport } from '@clubmatch/contract/imports';
 import { FILE_LIMITS } from '@clubmatch/domain/imports';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pickFile } from '@/platform/files';
 import { toast } from '@/ui/toast';
@@ -21,16 +21,23 @@ export function useUpload<Input extends Content, Report extends FileReport>(
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Draft<Partial<Input> & Content>>();
   const [answer, setAnswer] = useState<{ to?: object; report?: Report; error?: unknown }>({});
+  // One preview at a time, so that quick choices do not each send the file.
+  const underWay = useRef(Promise.resolve());
+
   // Coming back from adding a court asks again.
   const focused = useIsFocused();
 
   useEffect(() => {
     if (!draft || !focused) return;
     let wanted = true;
-    preview(draft.input).then(
-      (report) => wanted && setAnswer({ to: draft, report }),
-      (error: unknown) => wanted && setAnswer({ to: draft, error }),
-    );
+    underWay.current = underWay.current.then(async () => {
+      if (!wanted) return;
+      const outcome = await preview(draft.input).then(
+        (report) => ({ report }),
+        (error: unknown) => ({ error }),
+      );
+      if (wanted) setAnswer({ to: draft, ...outcome });
+    });
     return () => {
       wanted = false;
     };

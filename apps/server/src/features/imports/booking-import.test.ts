@@ -128,3 +128,28 @@ test("an open question, an empty coverage and another club's court are refused",
     code: 'not_found',
   });
 });
+
+test('a calendar is uploaded with its moved and deleted weeks, and an endless one is bounded', async () => {
+  const { imports, free } = await clubWithCourts(world);
+  const event = (...lines: string[]) => [
+    'BEGIN:VEVENT',
+    'UID:les',
+    'LOCATION:Padel 2',
+    'DURATION:PT1H',
+    ...lines,
+    'END:VEVENT',
+  ];
+  const at = (time: string) => `;TZID=Europe/Amsterdam:202701${time}00`;
+  const calendar = [
+    'BEGIN:VCALENDAR',
+    ...event(`DTSTART${at('05T1900')}`, 'RRULE:FREQ=WEEKLY', `EXDATE${at('12T1900')}`),
+    ...event(`RECURRENCE-ID${at('19T1900')}`, `DTSTART${at('20T1000')}`),
+    'END:VCALENDAR',
+  ];
+
+  const { bookings } = await imports.importBookings(upload(calendar.join('\r\n')));
+
+  expect(bookings.count).toBe(52);
+  const times = ['05T19:00', '12T19:00', '19T19:00', '20T10:00', '26T19:00'];
+  expect(await Promise.all(times.map((time) => free('padel', time)))).toEqual([0, 1, 1, 0, 0]);
+});

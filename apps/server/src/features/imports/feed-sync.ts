@@ -1,5 +1,6 @@
+import { BOOKING_HORIZON_DAYS } from '@clubmatch/domain/court-limits';
 import { HOUR, MINUTE } from '@clubmatch/domain/dates';
-import { FEED_LIMITS, type FeedFailure } from '@clubmatch/domain/imports';
+import type { FeedFailure } from '@clubmatch/domain/imports';
 import { inClub, inSystem, type ClubScope } from '../../platform/database/scopes';
 import { defineRecurringJob } from '../../platform/jobs/job';
 import { announce } from '../../platform/live/announce';
@@ -39,7 +40,7 @@ async function takeIn(scope: ClubScope, reading: BookingReading, range: BookingO
 export async function syncFeed(services: Services, clubId: string): Promise<void> {
   const feed = await inClub(services, clubId, 'read', async (scope) => {
     const row = await scope.db.selectFrom('bookingFeed').select('url').executeTakeFirst();
-    return row && { ...row, triedAt: scope.now, range: rangeAhead(scope, FEED_LIMITS.daysAhead) };
+    return row && { ...row, triedAt: scope.now, range: rangeAhead(scope, BOOKING_HORIZON_DAYS) };
   });
   if (!feed) return;
   const { url, triedAt, range } = feed;

@@ -1,8 +1,10 @@
 import { HOUR } from '@clubmatch/domain/dates';
+import { once } from 'node:events';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
 import { clubWithCourts } from './club-testing';
-import { startBookingSystem } from './testing';
+import { startBookingSystem, upload } from './testing';
+import { TURNS } from './turns';
 
 const world = setUpWorld(() => ({ env: { FEED_ALLOWED_ADDRESSES: '127.0.0.1' } }));
 const booking = (court: string, day = '06') => ({
@@ -86,4 +88,37 @@ test('what arrives after the feed was removed is dropped, and its courts are unk
   system.answer = (_, response) => void club.imports.removeFeed().then(() => response.end('[]'));
   expect((await club.imports.syncFeed({})).feed).toBeNull();
   expect(await club.free('padel', '06T19:00')).toBeNull();
+});
+
+test('the feed covers dates a year ahead', async () => {
+  system.serve([
+    { court: 'Padel 2', start: '2028-01-04T19:00:00+01:00', end: '2028-01-04T20:00:00+01:00' },
+  ]);
+
+  expect((await club.imports.syncFeed({})).feed?.bookings).toBe(1);
+});
+
+test('"Sync now" is refused past its limit, until the period is over', async () => {
+  while (system.requests < TURNS.syncs) await club.imports.syncFeed({});
+
+  await expect(club.imports.syncFeed({})).rejects.toMatchObject({ code: 'too_many_tries' });
+  expect(system.requests).toBe(TURNS.syncs);
+  world.clock.advance(TURNS.per);
+  expect((await club.imports.syncFeed({})).feed?.failure).toBeNull();
+});
+
+test('a club that has its share of reading under way waits, and another club does not', async () => {
+  const [held, syncs] = [[], []];
+  system.answer = (_, response) => void held.push(response);
+  while (syncs.length < TURNS.waitingPerClub) {
+    syncs.push(club.imports.syncFeed({}));
+    await once(system.server, 'request');
+  }
+  const file = upload('12345678;Sanne');
+
+  await expect(club.imports.previewMembers(file)).rejects.toMatchObject({ code: 'reader_busy' });
+  expect((await (await clubWithCourts(world)).imports.previewMembers(file)).added.count).toBe(1);
+  for (const response of held) response.end('[]');
+  await Promise.all(syncs);
+  expect((await club.imports.previewMembers(file)).added.count).toBe(1);
 });

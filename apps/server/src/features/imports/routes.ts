@@ -6,13 +6,14 @@ import { describeFeed, removeFeed, setFeedAddress } from './feed';
 import { syncFeed } from './feed-sync';
 import { exportMembers } from './member-export';
 import { planMemberImport } from './member-import';
+import { takeTurn } from './turns';
 import { readBookingUpload, readMemberUpload } from './uploads';
 
 const slow = forSlowWork.imports;
 
 export const importsRoutes = {
   previewMembers: slow.previewMembers.handler(async ({ context: { caller, transact }, input }) => {
-    const reading = await readMemberUpload(caller, input);
+    const reading = await takeTurn(caller, 'upload', () => readMemberUpload(caller, input));
     return (await transact('read', (scope) => planMemberImport(scope, reading))).report;
   }),
 
@@ -22,13 +23,13 @@ export const importsRoutes = {
 
   previewBookings: slow.previewBookings.handler(
     async ({ context: { caller, transact }, input }) => {
-      const reading = await readBookingUpload(caller, input);
+      const reading = await takeTurn(caller, 'upload', () => readBookingUpload(caller, input));
       return (await transact('read', (scope) => planBookingImport(scope, reading, input))).report;
     },
   ),
 
   importBookings: slow.importBookings.handler(async ({ context: { caller, transact }, input }) => {
-    const reading = await readBookingUpload(caller, input);
+    const reading = await takeTurn(caller, 'upload', () => readBookingUpload(caller, input));
     return transact('write', async (scope) => {
       const report = await importBookings(scope, reading, input);
       await logAdminAction(scope, 'bookings_imported', String(report.bookings.count));
@@ -43,13 +44,13 @@ export const importsRoutes = {
       await setFeedAddress(scope, input.url);
       await logAdminAction(scope, 'feed_set');
     });
-    await syncFeed(caller.services, caller.clubId);
+    await takeTurn(caller, 'sync', () => syncFeed(caller.services, caller.clubId));
     return transact('read', describeFeed);
   }),
 
   syncFeed: slow.syncFeed.handler(async ({ context: { caller, transact }, input }) => {
     await transact('write', (scope) => rememberMapping(scope, input.mapping));
-    await syncFeed(caller.services, caller.clubId);
+    await takeTurn(caller, 'sync', () => syncFeed(caller.services, caller.clubId));
     return transact('read', describeFeed);
   }),
 

@@ -177,6 +177,7 @@ export const en = {
   },
   refusals: {
     file_refused: "This file can't be imported. Choose it again to see why.",
+    reader_busy: 'Other files are still being read. Try again in a moment.',
     import_covers_nothing: 'Choose at least one court that this file covers.',
   },
 };

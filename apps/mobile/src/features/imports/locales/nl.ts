@@ -182,6 +182,7 @@ export const nl: typeof en = {
   },
   refusals: {
     file_refused: 'Dit bestand kan niet worden geïmporteerd. Kies het opnieuw om te zien waarom.',
+    reader_busy: 'Er worden nog andere bestanden gelezen. Probeer het zo opnieuw.',
     import_covers_nothing: 'Kies minstens één baan waar dit bestand over gaat.',
   },
 };
