@@ -26,7 +26,7 @@ test('check 4: a fourth moment is blocked, and three are sent in two taps from F
   await phone.context().setOffline(false);
   await phone.getByRole('button', { name: 'Send challenge' }).click();
   await expect(phone.getByText('Waiting for an answer')).toBeVisible();
-  expect((await daan.api.agenda.get()).challenges[0].moments).toHaveLength(3);
+  expect((await daan.api.agenda.get()).challenges[0].theirMoments).toHaveLength(3);
 });
 
 test('check 5: picking the second moment schedules it in both Agendas', async ({

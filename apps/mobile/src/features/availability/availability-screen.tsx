@@ -15,6 +15,7 @@ import { Screen } from '@/ui/screen';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { useDemand } from '../find/queries';
 import { Exceptions } from './exceptions';
 import { useAvailability } from './queries';
 import { TimesSheet } from './times-sheet';
@@ -33,6 +34,7 @@ export function AvailabilityScreen() {
   const [entering, setEntering] = useState(false);
   const [painting, setPainting] = useState(false);
 
+  const shade = useDemand(sport.value).data?.shade ?? undefined;
   const week = weekFor(sport.value);
   const add = (blocks: Block[]) => change(weekOf([...blocksOf(week), ...blocks]));
   const sources = week.some(Boolean)
@@ -100,7 +102,7 @@ export function AvailabilityScreen() {
                   onPress={undo}
                 />
               </Row>
-              <WeekGrid week={week} onChange={change} onPainting={setPainting} />
+              <WeekGrid week={week} shade={shade} onChange={change} onPainting={setPainting} />
             </Card>
             <Exceptions exceptions={exceptions} />
           </>

@@ -76,7 +76,7 @@ export function ChallengeCard({
     <Card>
       <ListRow
         prominent
-        leading={<Faces players={opponents} />}
+        leading={<Faces players={opponents} size={opponents.length > 1 ? 32 : 44} />}
         title={
           deed
             ? t(`challenges.${deed}`, { name, count: opponents.length })

@@ -38,7 +38,7 @@ export function CandidateCard({
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <Faces players={players} />
+        <Faces players={players} size={players.length > 1 ? 32 : 44} />
         <Column gap="none" grow>
           <Text variant="heading">{format.list(players.map(format.name))}</Text>
           <Text variant="caption">{standing.filter(Boolean).join(' · ')}</Text>

@@ -22,6 +22,7 @@ import { useSignOut } from '@/ui/sign-out';
 import { Text } from '@/ui/text';
 import { CalendarRow } from '../calendar/calendar-rows';
 import { writeTo } from '../clubs/write-to';
+import { OwnDuos } from '../duos/own-duos';
 import { PlayerRecord } from '../feed/player-record';
 import { NotificationsRow } from '../notifications/notifications-row';
 import { LanguageChoice } from './language-choice';
@@ -50,7 +51,7 @@ export function ProfileScreen() {
           onPress={() => router.push('/profile/edit')}
         />
       }
-      onRefresh={() => invalidate(['members', 'ratings', 'feed'])}
+      onRefresh={() => invalidate(['members', 'ratings', 'feed', 'duos'])}
     >
       <Card brand>
         <Row gap="md">
@@ -74,6 +75,7 @@ export function ProfileScreen() {
         </RowGroup>
       )}
       <PlayerRecord memberId={me.id} />
+      <OwnDuos />
       <Section title={t('members.settings')}>
         <RowGroup>
           <ListRow

@@ -7,7 +7,7 @@ import { announce } from '../../platform/live/announce';
 import { Refusal } from '../../platform/refusal';
 
 /** The screens on which clubmates see somebody's name, photo or level. */
-export const SHOWS_PEOPLE: Topic[] = ['find', 'ratings', 'agenda'];
+export const SHOWS_PEOPLE: Topic[] = ['find', 'ratings', 'duos', 'partners', 'games', 'agenda'];
 
 export async function announceProfile(scope: MemberScope): Promise<void> {
   await announce(scope, SHOWS_PEOPLE);

@@ -1,8 +1,8 @@
-import { useAgenda } from '@/features/agenda/queries';
+import { useAgendaParts } from '@/features/agenda/parts';
 import { useUnread } from '@/features/chat/queries';
 import { HomeTabs } from '@/navigation/tabs';
 
 export default function TabsLayout() {
-  const toAnswer = useAgenda().data?.challenges.filter(({ incoming }) => incoming).length ?? 0;
+  const toAnswer = useAgendaParts().parts.incoming.length;
   return <HomeTabs badges={{ agenda: toAnswer + useUnread() }} />;
 }
