@@ -5,6 +5,7 @@ create table account (
   id uuid primary key default gen_random_uuid(),
   email text not null unique check (email = lower(email)),
   password_hash text not null,
+  rules_accepted_at timestamptz,
   created_at timestamptz not null
 );
 call protect_system_table('account');
@@ -52,6 +53,7 @@ create table member (
 );
 create unique index member_claims_entry on member (club_id, federation_no) where ended_at is null;
 create unique index member_of_club_once on member (account_id, club_id) where ended_at is null;
+create index member_by_account on member (account_id);
 call protect_club_table('member');
 call track_changes('member', 'id');
 
@@ -107,6 +109,8 @@ create table session (
   account_id uuid not null references account on delete cascade,
   club_id uuid not null,
   member_id uuid not null,
+  -- Such as 'Firefox, Windows'. Null for the phone app.
+  browser text,
   created_at timestamptz not null,
   foreign key (club_id, member_id) references member
 );

@@ -13,6 +13,7 @@ import { setUpWorld } from './testing/world';
 
 /** Opening a route to everyone is a decision, so it is written down twice. */
 const PUBLIC_ROUTES = [
+  'accounts.delete',
   'accounts.mailClaimCode',
   'accounts.refresh',
   'accounts.register',

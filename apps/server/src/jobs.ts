@@ -1,4 +1,5 @@
 import { mailClaimCode } from './features/accounts/claim-mail';
+import { mailEmailChanged } from './features/accounts/credentials';
 import { mailResetLink } from './features/accounts/password-reset';
 import { tidyAccounts } from './features/accounts/tidy';
 import { remindPlayers } from './features/calendar/reminders';
@@ -7,13 +8,16 @@ import { syncDueFeeds } from './features/imports/feed-sync';
 import { checkReceipts, deliverNotice } from './features/notifications/delivery';
 import { resultsJobs } from './features/results/jobs';
 import type { Job } from './platform/jobs/job';
+import { cleanUp } from './workflows/clean-up';
 import { tendGame } from './features/games/calling';
 
 /** Every kind of job that a server runs. */
 export const jobs: Job[] = [
   mailClaimCode,
   mailResetLink,
+  mailEmailChanged,
   tidyAccounts,
+  cleanUp,
   deliverNotice,
   checkReceipts,
   pushMessage,

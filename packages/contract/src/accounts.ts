@@ -1,6 +1,6 @@
 import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
 import { type } from 'arktype';
-import { ClubTime, Email, FederationNo, Id, Language, text } from './fields';
+import { ById, ClubTime, Email, FederationNo, Id, Language, text } from './fields';
 import { adminRoute, memberRoute, publicRoute } from './route';
 
 export const accountsRefusals = {
@@ -12,6 +12,10 @@ export const accountsRefusals = {
   email_taken: 409,
   cannot_mail: 409,
   reset_link_expired: 410,
+  wrong_password: 403,
+  email_in_use: 409,
+  club_in_use: 409,
+  successor_needed: 409,
 } as const;
 
 /** A browser keeps its refresh token in an HttpOnly cookie; a phone gets it in the reply. */
@@ -24,7 +28,10 @@ export type Tokens = typeof Tokens.infer;
 const Password = type.string.atMostLength(PASSWORD_LENGTH.max);
 const NewPassword = Password.atLeastLength(PASSWORD_LENGTH.min);
 
-export const SignInForm = type({ email: Email, password: Password.atLeastLength(1) });
+const CurrentPassword = Password.atLeastLength(1);
+
+export const SignInForm = type({ email: Email, password: CurrentPassword });
+export const ChangePasswordForm = type({ password: CurrentPassword, newPassword: NewPassword });
 const NewAccount = type({
   email: Email,
   password: NewPassword,
@@ -33,6 +40,7 @@ const NewAccount = type({
 const MAX_CODE_LENGTH = 40;
 /** The code stays empty until the server asks for one. */
 export const RegisterForm = NewAccount.merge({ code: text(MAX_CODE_LENGTH, 0) });
+export const ClaimCodeForm = type({ code: text(MAX_CODE_LENGTH) });
 export const ForgotPasswordForm = type({ email: Email });
 export const NewPasswordForm = type({ password: NewPassword });
 
@@ -42,6 +50,7 @@ export type Claim = typeof Claim.infer;
 
 const Registration = NewAccount.merge(Claim).merge({
   'code?': text(MAX_CODE_LENGTH, 0),
+  acceptsRules: 'true',
   language: Language,
   device: Device,
 });
@@ -58,6 +67,28 @@ export const Verdict = type.or(
   },
 );
 export type Verdict = typeof Verdict.infer;
+
+/** A club of the account (the first three standings), or another that has its number on the list. */
+const Membership = type({
+  clubId: 'string',
+  clubName: 'string',
+  city: 'string',
+  standing: "'current' | 'member' | 'inactive' | 'open' | 'needs_code' | 'taken'",
+  /** Whether its claim code can be mailed. */
+  byMail: 'boolean',
+});
+export type Membership = typeof Membership.infer;
+
+const SignIn = type({
+  id: 'string',
+  /** Null for the phone app, and empty for a browser that has no known name. */
+  browser: 'string | null',
+  isThis: 'boolean',
+  since: ClubTime,
+  usedAt: ClubTime,
+});
+
+const ByClub = type({ clubId: Id });
 
 export const accounts = {
   verifyMember: publicRoute('POST', '/verify-member', 'Whether a federation number can register')
@@ -91,6 +122,49 @@ export const accounts = {
   resetPassword: publicRoute('PUT', '/password', 'Set a new password, and end every sign-in')
     .input(NewPasswordForm.merge({ token: 'string <= 200' }))
     .output(type({ email: 'string' })),
+
+  get: memberRoute('GET', '/account', "The account's address and its sign-ins").output(
+    type({ email: 'string', signIns: SignIn.array() }),
+  ),
+  changePassword: memberRoute(
+    'PUT',
+    '/account/password',
+    'Change the password, and end the other sign-ins',
+  ).input(ChangePasswordForm),
+  changeEmail: memberRoute(
+    'PUT',
+    '/account/email',
+    'Change the address, and tell the old one',
+  ).input(SignInForm.merge({ language: Language })),
+  endSignIn: memberRoute('DELETE', '/account/sign-ins/{id}', 'End another sign-in').input(ById),
+  endOtherSignIns: memberRoute('DELETE', '/account/sign-ins', 'End every sign-in but this one'),
+  download: memberRoute(
+    'POST',
+    '/account/download',
+    "All of the account's data, as JSON text",
+  ).output(type({ json: 'string' })),
+  delete: publicRoute(
+    'POST',
+    '/account/deletion',
+    'Delete an account. It needs no sign-in, which an inactive member cannot get',
+  ).input(SignInForm),
+
+  clubs: memberRoute(
+    'GET',
+    '/account/clubs',
+    'The clubs that the account is in or can join',
+  ).output(type({ federationNo: 'string', clubs: Membership.array() })),
+  joinClub: memberRoute('POST', '/account/clubs', 'Claim the same number at another club').input(
+    ByClub.merge({ code: text(MAX_CODE_LENGTH, 0), language: Language }),
+  ),
+  switchClub: memberRoute('PUT', '/account/club', 'Move this sign-in to another club').input(
+    ByClub,
+  ),
+  leaveClub: memberRoute(
+    'DELETE',
+    '/account/clubs/{clubId}',
+    'End and erase the membership of another club',
+  ).input(ByClub),
 
   handOverCode: adminRoute(
     'POST',

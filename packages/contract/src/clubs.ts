@@ -53,6 +53,13 @@ export const adminActions = [
   'feed_removed',
   'result_voided',
   'result_upheld',
+  'member_suspended',
+  'member_reinstated',
+  'report_closed',
+  'reported_removed',
+  'consent_nobody',
+  'consent_juniors',
+  'consent_everyone',
 ] as const;
 export type AdminAction = (typeof adminActions)[number];
 

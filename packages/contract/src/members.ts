@@ -15,6 +15,7 @@ import {
   text,
 } from './fields';
 import { adminRoute, memberRoute } from './route';
+import { Consent } from './safety';
 
 export const membersRefusals = {
   level_locked: 409,
@@ -73,9 +74,16 @@ export const Entry = type({
   birthDate: 'string | null',
   active: 'boolean',
   isAdmin: 'boolean',
+  suspended: 'boolean',
   needsCode: 'boolean',
   /** Null until somebody has registered with the number. */
-  claim: type({ person: Person, at: ClubTime, withCode: 'boolean' }).or('null'),
+  claim: type({
+    person: Person,
+    at: ClubTime,
+    withCode: 'boolean',
+    /** Null for an adult. */
+    consent: Consent.or('null'),
+  }).or('null'),
 });
 export type Entry = typeof Entry.infer;
 
@@ -84,8 +92,10 @@ export const entryFilters = [
   'registered',
   'unregistered',
   'without_code',
+  'without_consent',
   'admins',
   'inactive',
+  'suspended',
 ] as const;
 
 const EntrySearch = type({

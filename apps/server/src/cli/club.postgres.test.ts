@@ -27,7 +27,13 @@ test('the operator appoints an admin, and gets members in', async () => {
   const federationNo = await putOnList(club, { isAdmin: true });
   const [code] = /\w{4}-\w{4}/.exec(await run('member', 'code', federationNo, ...here));
   const account = { email: 'robin@example.org', password, device: 'phone' } as const;
-  await world.stranger.accounts.register({ ...account, language: 'en', federationNo, code });
+  await world.stranger.accounts.register({
+    ...account,
+    acceptsRules: true,
+    language: 'en',
+    federationNo,
+    code,
+  });
 
   const link = new URL(await run('member', 'reset-link', ' Robin@Example.org'));
   const renewed = { ...account, password: 'another long password' };

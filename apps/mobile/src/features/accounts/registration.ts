@@ -52,7 +52,7 @@ export function useRegistration(firstNumber: string) {
     }
     if (!askedForCode && !(await verify(claim))) return;
     const input = { ...account, ...claim, code: askedForCode ? code : '', language, device };
-    await startSession(await call('accounts.register', input));
+    await startSession(await call('accounts.register', { ...input, acceptsRules: true }));
   }
 
   return {

@@ -13,14 +13,18 @@ export const personOf = ({ fullName, claim }: Entry) => ({
 
 const tones = {
   inactive: 'danger',
+  suspended: 'danger',
+  without_consent: 'caution',
   unregistered: 'neutral',
   without_code: 'caution',
   registered: 'good',
 } satisfies Record<string, Tone>;
 
-function standingOf({ active, claim }: Entry): keyof typeof tones {
+function standingOf({ active, suspended, claim }: Entry): keyof typeof tones {
   if (!active) return 'inactive';
+  if (suspended) return 'suspended';
   if (!claim) return 'unregistered';
+  if (claim.consent === 'nobody') return 'without_consent';
   return claim.withCode ? 'registered' : 'without_code';
 }
 

@@ -41,7 +41,7 @@ export async function issueCode(scope: ClubScope, federationNo: string, mailedTo
 export async function handOverCode(scope: ClubScope, federationNo: string) {
   const entry = await readEntry(scope, federationNo);
   if (entry.claim) throw new Refusal('number_registered');
-  if (!entry.active) throw new Refusal('entry_inactive');
+  if (!entry.active || entry.suspended) throw new Refusal('entry_inactive');
   await logAdminAction(scope, 'code_issued', nameAndNumber(entry));
   return issueCode(scope, federationNo);
 }

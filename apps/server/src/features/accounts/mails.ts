@@ -46,3 +46,16 @@ export const resetMail: Wording<{ link: string }> = {
       `De link werkt één keer, ${LINK_MINUTES} minuten lang. Niet om gevraagd? Dan hoef je niets te doen: je wachtwoord blijft zoals het is.`,
     ),
 };
+
+export const emailChangedMail: Record<Language, Mail> = {
+  en: mail(
+    'Your Clubmatch e-mail address was changed',
+    'Your Clubmatch account has a new e-mail address. You can no longer sign in with this one.',
+    "Wasn't that you? Then somebody knows your password. Ask an admin of your club to release your number, and register again.",
+  ),
+  nl: mail(
+    'Je e-mailadres voor Clubmatch is gewijzigd',
+    'Je Clubmatch-account heeft een nieuw e-mailadres. Met dit adres kun je niet meer inloggen.',
+    'Was jij dat niet? Dan kent iemand je wachtwoord. Vraag een beheerder van je club om je nummer vrij te geven en meld je opnieuw aan.',
+  ),
+};

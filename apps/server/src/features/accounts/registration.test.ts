@@ -19,7 +19,15 @@ const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code 
 
 async function register(federationNo, more = {}) {
   const email = `${randomUUID()}@example.org`;
-  const form = { federationNo, email, password, language: 'nl', device: 'phone', ...more };
+  const form = {
+    federationNo,
+    email,
+    password,
+    acceptsRules: true,
+    language: 'nl',
+    device: 'phone',
+    ...more,
+  };
   const { accessToken } = await world.stranger.accounts.register(form);
   return apiAt(world.url, async () => accessToken).members.me();
 }

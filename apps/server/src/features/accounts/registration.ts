@@ -8,8 +8,8 @@ import { defineThrottle } from '../../platform/throttle';
 import { tellAdmins } from '../clubs/admin-log';
 import { spendCodes } from './claim-codes';
 import { type Credentials, authenticate, hashPassword } from './passwords';
-import { type Grant, liveMemberships, openSession } from './sessions';
-import { entryKey, listingsOf, lookUp, theUnclaimed } from './verify-member';
+import { type Grant, type Visitor, liveMemberships, openSession } from './sessions';
+import { type Listing, entryKey, listingsOf, lookUp, theUnclaimed } from './verify-member';
 
 const guesses = defineThrottle('claim code guesses', { tries: 10, per: 15 * MINUTE });
 
@@ -37,7 +37,15 @@ async function accountFor(services: Services, from: string, credentials: Credent
   return { ...account, isNew: false };
 }
 
-async function claimEntry(scope: ClubScope, accountId: string, form: Registration): Promise<void> {
+export async function countGuess(services: Services, listing: Listing, code: string | undefined) {
+  if (listing.needsCode || code) await guesses.take(services, entryKey(listing));
+}
+
+export async function claimEntry(
+  scope: ClubScope,
+  accountId: string,
+  form: Pick<Registration, 'federationNo' | 'code' | 'language'>,
+): Promise<void> {
   // Again, now that the club is locked.
   const listing = theUnclaimed(await listingsOf(scope, form));
   const claimedWithCode = await spendCodes(scope, listing, form.code ?? '');
@@ -59,11 +67,12 @@ async function claimEntry(scope: ClubScope, accountId: string, form: Registratio
 
 export async function register(
   services: Services,
-  from: string,
+  visitor: Visitor,
   form: Registration,
 ): Promise<Grant> {
+  const from = visitor.network;
   const listing = theUnclaimed(await lookUp(services, from, form));
-  if (listing.needsCode || form.code) await guesses.take(services, entryKey(listing));
+  await countGuess(services, listing, form.code);
   const account = await accountFor(services, from, form);
 
   return inSystem(services, async (scope) => {
@@ -71,11 +80,17 @@ export async function register(
     if (account.isNew) {
       await scope.db
         .insertInto('account')
-        .values({ id, email: form.email, passwordHash, createdAt: scope.now })
+        .values({
+          id,
+          email: form.email,
+          passwordHash,
+          rulesAcceptedAt: scope.now,
+          createdAt: scope.now,
+        })
         .execute()
         .catch(refuseOn({ account_email_key: 'email_taken' }));
     }
     await visitClub(scope, listing.clubId, (club) => claimEntry(club, id, form));
-    return openSession(scope, account);
+    return openSession(scope, account, visitor);
   });
 }

@@ -10,13 +10,22 @@ import { networkOf } from '../../platform/http/network';
 import { canMail } from '../../platform/mail/mailer';
 import { handOverCode } from './claim-codes';
 import { requestClaimCode } from './claim-mail';
+import { changeEmail, changePassword, readAccount } from './credentials';
+import { joinClub, listClubs, switchClub } from './memberships';
 import { requestReset, resetPassword } from './password-reset';
 import { readRefreshCookie, writeRefreshCookie } from './refresh-cookie';
 import { register } from './registration';
-import { type Grant, endSession, refreshSession, signIn } from './sessions';
+import { type Grant, type Visitor, endSession, refreshSession, signIn } from './sessions';
+import { browserName, endOtherSignIns, listSignIns } from './sign-ins';
 import { lookUp, verdictOn } from './verify-member';
 
 const route = forAnyone.accounts;
+const own = forSlowWork.accounts;
+
+const visitorOf = ({ request }: RequestContext, device: Device): Visitor => ({
+  network: networkOf(request),
+  browser: device === 'phone' ? null : browserName(request.headers['user-agent']),
+});
 
 async function deliver(context: RequestContext, device: Device, grant: Grant): Promise<Tokens> {
   const accessToken = await context.tokens.sign(grant.sessionId);
@@ -36,7 +45,7 @@ export const accountsRoutes = {
     deliver(
       context,
       input.device,
-      await register(context.services, networkOf(context.request), input),
+      await register(context.services, visitorOf(context, input.device), input),
     ),
   ),
 
@@ -44,7 +53,7 @@ export const accountsRoutes = {
     deliver(
       context,
       input.device,
-      await signIn(context.services, networkOf(context.request), input),
+      await signIn(context.services, visitorOf(context, input.device), input),
     ),
   ),
   refresh: route.refresh.handler(async ({ context, input }) => {
@@ -53,7 +62,7 @@ export const accountsRoutes = {
     // A token that came in a cookie leaves in one, or a script could trade it for one it can read.
     return deliver(context, input.refreshToken ? 'phone' : 'browser', grant);
   }),
-  signOut: forSlowWork.accounts.signOut.handler(async ({ context }) => {
+  signOut: own.signOut.handler(async ({ context }) => {
     await inSystem(context.services, (scope) => endSession(scope, context.caller.sessionId));
     writeRefreshCookie(context);
   }),
@@ -66,6 +75,33 @@ export const accountsRoutes = {
   ),
   resetPassword: route.resetPassword.handler(({ context, input }) =>
     resetPassword(context.services, input.token, input.password),
+  ),
+
+  get: own.get.handler(({ context: { services, caller } }) =>
+    inSystem(services, async (scope) => ({
+      ...(await readAccount(scope, caller.accountId)),
+      signIns: await listSignIns(scope, caller),
+    })),
+  ),
+  changePassword: own.changePassword.handler(({ context: { caller, request }, input }) =>
+    changePassword(caller, networkOf(request), input),
+  ),
+  changeEmail: own.changeEmail.handler(({ context: { caller, request }, input }) =>
+    changeEmail(caller, networkOf(request), input),
+  ),
+  endSignIn: own.endSignIn.handler(({ context: { services, caller }, input }) =>
+    inSystem(services, (scope) => endOtherSignIns(scope, caller, input.id)),
+  ),
+  endOtherSignIns: own.endOtherSignIns.handler(({ context: { services, caller } }) =>
+    inSystem(services, (scope) => endOtherSignIns(scope, caller)),
+  ),
+
+  clubs: own.clubs.handler(({ context: { services, caller } }) =>
+    inSystem(services, (scope) => listClubs(scope, caller)),
+  ),
+  joinClub: own.joinClub.handler(({ context, input }) => joinClub(context.caller, input)),
+  switchClub: own.switchClub.handler(({ context: { services, caller }, input }) =>
+    inSystem(services, (scope) => switchClub(scope, caller, input.clubId)),
   ),
 
   handOverCode: forMember.accounts.handOverCode.handler(({ context, input }) =>

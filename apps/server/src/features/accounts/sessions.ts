@@ -1,6 +1,7 @@
 /** Sign-ins and their rotating refresh tokens. */
 import { randomBytes } from 'node:crypto';
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
+import { KEPT_DAYS } from '@clubmatch/domain/privacy';
 import { sql } from 'kysely';
 import { type Scope, inSystem } from '../../platform/database/scopes';
 import { digest } from '../../platform/digest';
@@ -8,8 +9,8 @@ import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { type Credentials, authenticate } from './passwords';
 
-/** A sign-in that goes unused for this long ends: more than a winter without play. */
-export const IDLE_LIFETIME = 270 * DAY;
+/** A sign-in that goes unused for this long ends. */
+export const IDLE_LIFETIME = KEPT_DAYS.signIn * DAY;
 /** For a request that was under way when another tab moved on. */
 const GRACE = 2 * MINUTE;
 const TOKENS_KEPT = 50;
@@ -17,6 +18,13 @@ const TOKENS_KEPT = 50;
 export interface Grant {
   sessionId: string;
   refreshToken: string;
+}
+
+/** Who is asking, as far as a public route can tell. */
+export interface Visitor {
+  network: string;
+  /** Null for the phone app. */
+  browser: string | null;
 }
 
 export const newToken = () => randomBytes(32).toString('base64url');
@@ -41,12 +49,15 @@ export const liveMemberships = ({ db }: Scope) =>
     )
     .innerJoin('club', 'club.id', 'member.clubId')
     .select(['member.clubId', 'member.id as memberId'])
-    .where(sql<boolean>`member.ended_at is null and entry.active and club.affiliated`);
+    .where(
+      sql<boolean>`member.ended_at is null and entry.active and not entry.suspended and club.affiliated`,
+    );
 
 /** Signs an account in to its newest membership, unless its password was reset since it was checked. */
 export async function openSession(
   scope: Scope,
   account: { id: string; passwordHash: string },
+  { browser }: Visitor,
 ): Promise<Grant> {
   const { db, now } = scope;
   await db
@@ -62,7 +73,7 @@ export async function openSession(
     .executeTakeFirstOrThrow(() => new Refusal('membership_inactive'));
   const session = await db
     .insertInto('session')
-    .values({ ...membership, accountId: account.id, createdAt: now })
+    .values({ ...membership, accountId: account.id, browser, createdAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
   return grant(scope, session.id, 0);
@@ -70,12 +81,12 @@ export async function openSession(
 
 export async function signIn(
   services: Services,
-  from: string,
+  visitor: Visitor,
   credentials: Credentials,
 ): Promise<Grant> {
-  const account = await authenticate(services, from, credentials);
+  const account = await authenticate(services, visitor.network, credentials);
   if (!account) throw new Refusal('wrong_credentials');
-  return inSystem(services, (scope) => openSession(scope, account));
+  return inSystem(services, (scope) => openSession(scope, account, visitor));
 }
 
 export async function endSession({ db }: Scope, sessionId: string): Promise<void> {

@@ -14,7 +14,7 @@ const missesFrom = defineThrottle('unknown numbers from', { tries: 300, per: HOU
 
 export type Listing = Awaited<ReturnType<typeof listingsOf>>[number];
 
-/** The affiliated clubs on whose list a number is active. */
+/** The affiliated clubs on whose list a number is active, and not suspended. */
 export async function listingsOf({ db, now, services }: Scope, { federationNo, clubId }: Claim) {
   const rows = await db
     .selectFrom('listEntry as entry')
@@ -28,7 +28,7 @@ export async function listingsOf({ db, now, services }: Scope, { federationNo, c
       )`.as('claimed'),
     )
     .where('federationNo', '=', federationNo)
-    .where(sql<boolean>`entry.active and club.affiliated`)
+    .where(sql<boolean>`entry.active and not entry.suspended and club.affiliated`)
     .orderBy('club.name')
     .execute();
   return rows

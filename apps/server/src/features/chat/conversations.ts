@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
 import { personIn } from '../members/people';
+import { mayMeet } from '../members/reach';
 import { toMessage } from './messages';
 
 const PAGE_SIZE = 20;
@@ -19,13 +20,19 @@ const last = sql<Message | null>`(
   from message where thread_id = thread.id and seq = thread.last_seq
 )`;
 
-const selectConversations = ({ db, memberId }: MemberScope) =>
-  db
+const allInReach = (scope: MemberScope) => sql<boolean>`(
+  select bool_and(${mayMeet(scope, 'other.memberId')})
+  from participant other where other.thread_id = own.thread_id
+)`;
+
+const selectConversations = (scope: MemberScope) =>
+  scope.db
     .selectFrom('participant as own')
     .innerJoin('thread', 'thread.id', 'own.threadId')
     .select(['thread.id', 'subjectKind', 'subjectId', 'sport', 'startsAt', 'unread'])
     .select([others.as('others'), last.as('last')])
-    .where('own.memberId', '=', memberId);
+    .where('own.memberId', '=', scope.memberId)
+    .where(allInReach(scope));
 
 type Row = Awaited<ReturnType<ReturnType<typeof selectConversations>['executeTakeFirstOrThrow']>>;
 
@@ -68,10 +75,11 @@ export async function listConversations(scope: MemberScope, cursor: string | und
   };
 }
 
-export const unreadThreads = ({ db, memberId }: MemberScope) =>
-  db
-    .selectFrom('participant')
+export const unreadThreads = (scope: MemberScope) =>
+  scope.db
+    .selectFrom('participant as own')
     .select(['threadId', 'unread'])
-    .where('memberId', '=', memberId)
+    .where('memberId', '=', scope.memberId)
+    .where(allInReach(scope))
     .where('unread', '>', sql.lit(0))
     .execute();

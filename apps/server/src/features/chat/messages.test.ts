@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
+import { eraseBelongings } from '../../workflows/belongings';
 import { givePhones } from '../notifications/testing';
 import { TIME_TO_READ } from './message-push';
 import { say, threadBetween } from './testing';
-import { eraseMessagesOf, setThreadSubject } from './threads';
+import { setThreadSubject } from './threads';
 
 const world = setUpWorld();
 
@@ -140,7 +141,7 @@ test('erased messages keep their place, and are not pushed any more', async () =
   const pushesTo = await givePhones(world, daan);
   await say(sanne, id, 'My address is…');
   await say(daan, id, 'Thanks');
-  await club.act((scope) => eraseMessagesOf(scope, sanne.id));
+  await club.act((scope) => eraseBelongings(scope, sanne.id));
   const { items } = await daan.api.chat.messages({ id });
   expect(items.map(({ body }) => body)).toEqual([null, 'Thanks']);
   world.clock.advance(TIME_TO_READ);

@@ -4,6 +4,7 @@ import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce, tellRoom } from '../../platform/live/announce';
+import { keepPace } from '../members/pace';
 import { pushUnlessRead } from './message-push';
 import { participantsOf } from './participants';
 
@@ -60,6 +61,7 @@ export async function sendMessage(
     const earlier = selectMessages(scope).where('senderId', '=', senderId).where('id', '=', id);
     return toMessage(scope, await earlier.executeTakeFirstOrThrow());
   }
+  await keepPace(scope, 'messages');
   await tellRoom(scope, memberIds, { type: 'message', room: roomOf(threadId), seq: message.seq });
   await announce(scope, ['chat'], memberIds);
   await pushUnlessRead(scope, threadId, message.seq);

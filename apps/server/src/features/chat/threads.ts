@@ -49,8 +49,3 @@ export async function setThreadSubject(scope: ClubScope, threadId: string, about
   const memberIds = participants.map(({ memberId }) => memberId);
   await announce(scope, ['chat'], memberIds);
 }
-
-/** For a deleted account. The others keep the conversation, without these words. */
-export async function eraseMessagesOf({ db }: ClubScope, memberId: string): Promise<void> {
-  await db.updateTable('message').set({ body: null }).where('senderId', '=', memberId).execute();
-}

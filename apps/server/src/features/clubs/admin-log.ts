@@ -8,7 +8,8 @@ const PAGE = 50;
 
 /**
  * Part of every admin's write. In a scope with no member, it is the operator who acts. `details`
- * is shown as it is, in any language, so it holds names, numbers and dates, and no sentence.
+ * is shown as it is, in any language, so it holds names, numbers and dates, and no sentence. A
+ * member's id in it reads as their name of today, so that the log keeps no name that was erased.
  */
 export async function logAdminAction(
   scope: ClubScope & { memberId?: string },
@@ -33,12 +34,24 @@ export async function tellAdmins(scope: ClubScope): Promise<void> {
     .execute();
   await announce(
     scope,
-    ['clubs', 'members'],
+    ['clubs', 'members', 'safety'],
     admins.map(({ id }) => id),
   );
 }
 
-export async function readAdminLog({ db, zone }: ClubScope, cursor: string | undefined) {
+const MEMBER_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+async function namerOf({ db }: ClubScope, texts: string[]) {
+  const ids = texts.join().match(MEMBER_ID);
+  const members = ids
+    ? await db.selectFrom('member').select(['id', 'displayName']).where('id', 'in', ids).execute()
+    : [];
+  const names = new Map(members.map(({ id, displayName }) => [id, displayName ?? '?']));
+  return (text: string) => text.replace(MEMBER_ID, (id) => names.get(id) ?? id);
+}
+
+export async function readAdminLog(scope: ClubScope, cursor: string | undefined) {
+  const { db, zone } = scope;
   const rows = await db
     .selectFrom('adminAction')
     .select(['id', 'action', 'details', 'createdAt'])
@@ -55,6 +68,12 @@ export async function readAdminLog({ db, zone }: ClubScope, cursor: string | und
     .limit(PAGE + 1)
     .$narrowType<{ action: AdminAction }>()
     .execute();
-  const items = rows.slice(0, PAGE).map((row) => ({ ...row, at: toClubIso(zone, row.createdAt) }));
+  const named = await namerOf(
+    scope,
+    rows.map(({ details }) => details),
+  );
+  const items = rows
+    .slice(0, PAGE)
+    .map((row) => ({ ...row, details: named(row.details), at: toClubIso(zone, row.createdAt) }));
   return { items, next: rows.length > PAGE ? String(items.at(-1)?.id) : null };
 }

@@ -1,6 +1,7 @@
 /** The member list as admins read it. */
 import type { Entry, EntrySearch } from '@clubmatch/contract/members';
 import { needsClaimCode } from '@clubmatch/domain/joining';
+import { consentOf } from '@clubmatch/domain/safety';
 import { toClubIso, wallTime } from '@clubmatch/domain/zone';
 import { type InferResult, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
@@ -9,14 +10,17 @@ import { notFound } from '../../platform/refusal';
 
 const PAGE = 50;
 
-const filters = {
+const filtersOn = (today: string) => ({
+  without_consent: sql<boolean>`active and member.id is not null
+    and circles_of(birth_date, consent, ${today}) = 0`,
   all: sql<boolean>`true`,
   registered: sql<boolean>`active and member.id is not null`,
   unregistered: sql<boolean>`active and member.id is null`,
   without_code: sql<boolean>`active and not claimed_with_code`,
   admins: sql<boolean>`is_admin`,
   inactive: sql<boolean>`not active`,
-};
+  suspended: sql<boolean>`suspended`,
+});
 
 const selectEntries = ({ db }: ClubScope) =>
   db
@@ -32,22 +36,32 @@ const selectEntries = ({ db }: ClubScope) =>
       'active',
       'isAdmin',
       'released',
+      'suspended',
     ])
-    .select(['member.id', 'displayName', 'photoId', 'member.createdAt', 'claimedWithCode']);
+    .select([
+      'member.id',
+      'displayName',
+      'photoId',
+      'member.createdAt',
+      'claimedWithCode',
+      'consent',
+    ]);
 
 type Row = InferResult<ReturnType<typeof selectEntries>>[number];
 
 function toEntry({ zone, now, services }: ClubScope, row: Row): Entry {
-  const { id, displayName: name, photoId, createdAt, claimedWithCode, ...entry } = row;
+  const { id, displayName: name, photoId, createdAt, claimedWithCode, consent, ...entry } = row;
+  const today = wallTime(zone, now).date;
   const claim =
     id && createdAt
       ? {
           person: { id, name, photoId },
           at: toClubIso(zone, createdAt),
           withCode: claimedWithCode === true,
+          consent: consentOf(entry.birthDate, consent, today),
         }
       : null;
-  const needsCode = needsClaimCode(entry, wallTime(zone, now).date, canMail(services));
+  const needsCode = needsClaimCode(entry, today, canMail(services));
   return { ...entry, needsCode, claim };
 }
 
@@ -63,7 +77,7 @@ export async function searchEntries(
   scope: ClubScope,
   { search, filter = 'all', cursor }: EntrySearch,
 ) {
-  let query = selectEntries(scope).where(filters[filter]);
+  let query = selectEntries(scope).where(filtersOn(wallTime(scope.zone, scope.now).date)[filter]);
   if (search) {
     query = query.where(sql<boolean>`0 < all (
       select strpos(concat_ws(' ', entry.federation_no, search_name, email, searchable(display_name)), word)

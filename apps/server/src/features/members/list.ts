@@ -90,7 +90,7 @@ export async function setAdmin(
 ): Promise<void> {
   const entry = await readEntry(scope, federationNo);
   if (entry.isAdmin === isAdmin) return;
-  if (!entry.active) throw new Refusal('entry_inactive');
+  if (!entry.active || entry.suspended) throw new Refusal('entry_inactive');
   await keepingAnAdmin(scope, () =>
     scope.db
       .updateTable('listEntry')
@@ -102,23 +102,38 @@ export async function setAdmin(
   await logAdminAction(scope, isAdmin ? 'admin_appointed' : 'admin_removed', nameAndNumber(entry));
 }
 
-/** Makes a former member of whoever claimed a number. Their account is not the club's, and stays. */
+/** Like an inactive entry, a suspended one is no admin any more. */
+export async function markSuspended(scope: ClubScope, federationNo: string, suspended: boolean) {
+  await keepingAnAdmin(scope, () =>
+    scope.db
+      .updateTable('listEntry')
+      .set({ suspended, isAdmin: false })
+      .where('federationNo', '=', federationNo)
+      .execute(),
+  );
+}
+
+/** Makes a former member, without a name or a photo. Answers with the number that is free again. */
+export async function endMembership({ db, now }: ClubScope, memberId: string): Promise<string> {
+  const { federationNo } = await db
+    .updateTable('member')
+    .set({ endedAt: now, displayName: null, photoId: null })
+    .where('id', '=', memberId)
+    .where('endedAt', 'is', null)
+    .returning('federationNo')
+    .executeTakeFirstOrThrow(notFound);
+  await db.deleteFrom('photo').where('memberId', '=', memberId).execute();
+  return federationNo;
+}
+
+/** Takes a number from whoever claimed it. Their account is not the club's, and stays. */
 export function releaseClaim(scope: ClubScope, memberId: string): Promise<Named> {
-  const { db, now } = scope;
-  return keepingAnAdmin(scope, async () => {
-    const { federationNo } = await db
-      .updateTable('member')
-      .set({ endedAt: now, displayName: null, photoId: null })
-      .where('id', '=', memberId)
-      .where('endedAt', 'is', null)
-      .returning('federationNo')
-      .executeTakeFirstOrThrow(notFound);
-    await db.deleteFrom('photo').where('memberId', '=', memberId).execute();
-    return db
+  return keepingAnAdmin(scope, async () =>
+    scope.db
       .updateTable('listEntry')
       .set({ released: true, isAdmin: false })
-      .where('federationNo', '=', federationNo)
+      .where('federationNo', '=', await endMembership(scope, memberId))
       .returning(['federationNo', 'fullName'])
-      .executeTakeFirstOrThrow();
-  });
+      .executeTakeFirstOrThrow(),
+  );
 }

@@ -1,10 +1,10 @@
 /** How fast one member may send what reaches other people. Far above what anybody does by hand. */
-import { HOUR, MINUTE } from '@clubmatch/domain/dates';
+import { HOUR } from '@clubmatch/domain/dates';
 import type { MemberScope } from '../../platform/database/scopes';
 import { defineThrottle } from '../../platform/throttle';
 
 const paces = {
-  messages: defineThrottle('messages of', { tries: 300, per: 10 * MINUTE }),
+  messages: defineThrottle('messages of', { tries: 600, per: HOUR }),
   /** Challenges, duo invites, posts and games. */
   invitations: defineThrottle('invitations of', { tries: 60, per: HOUR }),
   reports: defineThrottle('reports of', { tries: 20, per: HOUR }),

@@ -3,6 +3,7 @@ import { PHOTO } from '@clubmatch/domain/joining';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
 import { announceProfile } from './profile';
+import { mayMeet } from './reach';
 
 /** A small, upright, square JPEG. Encoding it anew leaves the place and all other metadata behind. */
 export async function shrinkPhoto(upload: Buffer): Promise<Buffer> {
@@ -38,11 +39,18 @@ export async function savePhoto(scope: MemberScope, jpeg: Buffer | null): Promis
   await announceProfile(scope);
 }
 
-export async function readPhoto({ db }: ClubScope, id: string): Promise<Buffer> {
-  const photo = await db
+/** Admins see every photo, since they answer for the list and judge reports. */
+export async function readPhoto(scope: MemberScope, id: string): Promise<Buffer> {
+  const photo = await scope.db
     .selectFrom('photo')
     .select('jpeg')
     .where('id', '=', id)
+    .$if(!scope.isAdmin, (query) => query.where(mayMeet(scope, 'photo.memberId')))
     .executeTakeFirstOrThrow(notFound);
   return photo.jpeg;
+}
+
+export async function readPhotoOf({ db }: ClubScope, memberId: string) {
+  const photo = db.selectFrom('photo').select('jpeg').where('memberId', '=', memberId);
+  return (await photo.executeTakeFirst())?.jpeg;
 }

@@ -19,12 +19,10 @@ function mayRule(result: Result, memberId: string, adminIds: string[]): boolean 
   return !playedIn(result, memberId) || adminIds.every((id) => playedIn(result, id));
 }
 
-/** For the admins' log. */
+/** For the admins' log, which puts names to the ids. */
 function describeMatch({ match }: Result): string {
   const names = sides.map((side) =>
-    match.players
-      .flatMap((player) => (player.side === side ? (player.name ?? '?') : []))
-      .join(' & '),
+    match.players.flatMap((player) => (player.side === side ? player.id : [])).join(' & '),
   );
   return `${names.join(' – ')}, ${match.start.slice(0, 10)}`;
 }

@@ -1,1 +1,15 @@
-export const safetyRoutes = {};
+import { forMember } from '../../platform/http/implement';
+import { liftBlock, listBlocks } from './blocks';
+import { fileReport, listReports } from './reports';
+import { readStanding, setHidden } from './standing';
+
+const route = forMember.safety;
+
+export const safetyRoutes = {
+  standing: route.standing.handler(({ context: { scope } }) => readStanding(scope, scope.memberId)),
+  hide: route.hide.handler(({ context, input }) => setHidden(context.scope, input.hidden)),
+  blocks: route.blocks.handler(async ({ context }) => ({ items: await listBlocks(context.scope) })),
+  unblock: route.unblock.handler(({ context, input }) => liftBlock(context.scope, input.id)),
+  report: route.report.handler(({ context, input }) => fileReport(context.scope, input)),
+  reports: route.reports.handler(({ context }) => listReports(context.scope)),
+};

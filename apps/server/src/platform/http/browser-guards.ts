@@ -4,6 +4,7 @@ import { Refusal } from '../refusal';
 function securityHeaders(publicUrl: string) {
   const policy = [
     "default-src 'self'",
+    "script-src 'self'",
     // React Native for Web writes its styles into the page.
     "style-src 'self' 'unsafe-inline'",
     // Photos arrive through the API, and one that is being cropped is still a file.

@@ -64,6 +64,10 @@ export const en = {
     email_taken:
       'There is already an account with this address. Sign in, or use its password here if you left your club.',
     cannot_mail: 'No e-mail can be sent for this. Ask your club for help.',
+    wrong_password: 'This is not your current password',
+    email_in_use: 'Another account has this address',
+    club_in_use: 'Switch to another club first',
+    successor_needed: 'You are the only admin of {{club}}. First make another member an admin.',
     reset_link_expired: 'This link has expired or was already used',
   },
 };

@@ -68,6 +68,11 @@ export const nl: typeof en = {
     email_taken:
       'Er is al een account met dit adres. Log in, of gebruik hier het wachtwoord ervan als je weg bent bij je club.',
     cannot_mail: 'Hiervoor kan geen e-mail worden verstuurd. Vraag je club om hulp.',
+    wrong_password: 'Dit is niet je huidige wachtwoord',
+    email_in_use: 'Een ander account heeft dit adres al',
+    club_in_use: 'Wissel eerst naar een andere club',
+    successor_needed:
+      'Je bent de enige beheerder van {{club}}. Maak eerst een ander lid beheerder.',
     reset_link_expired: 'Deze link is verlopen of al gebruikt',
   },
 };

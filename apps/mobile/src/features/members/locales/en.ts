@@ -37,6 +37,8 @@ export const en = {
     unavailable: 'The photo could not be opened. You can do without.',
   },
   standing: {
+    suspended: 'Suspended',
+    without_consent: 'Junior without consent',
     registered: 'Registered',
     without_code: 'Registered without code',
     unregistered: 'Not registered',
@@ -44,6 +46,8 @@ export const en = {
     admin: 'Admin',
   },
   filters: {
+    suspended: 'Suspended',
+    without_consent: 'Junior without consent',
     all: 'Everyone',
     registered: 'Registered',
     unregistered: 'Not registered',

@@ -39,6 +39,8 @@ export const nl: typeof en = {
     unavailable: 'De foto kon niet worden geopend. Het kan ook zonder.',
   },
   standing: {
+    suspended: 'Geschorst',
+    without_consent: 'Junior zonder toestemming',
     registered: 'Aangemeld',
     without_code: 'Aangemeld zonder code',
     unregistered: 'Niet aangemeld',
@@ -46,6 +48,8 @@ export const nl: typeof en = {
     admin: 'Beheerder',
   },
   filters: {
+    suspended: 'Geschorst',
+    without_consent: 'Junior zonder toestemming',
     all: 'Iedereen',
     registered: 'Aangemeld',
     unregistered: 'Niet aangemeld',

@@ -1,0 +1,82 @@
+/** Changes to an account's password and address. Each asks for the current password. */
+import type { Language } from '@clubmatch/domain/languages';
+import { type MemberScope, type Scope, inSystem } from '../../platform/database/scopes';
+import { defineJob } from '../../platform/jobs/job';
+import { canMail, sendMail } from '../../platform/mail/mailer';
+import { Refusal, refuseOn } from '../../platform/refusal';
+import type { Services } from '../../platform/services';
+import { defineThrottle } from '../../platform/throttle';
+import { HOUR } from '@clubmatch/domain/dates';
+import { emailChangedMail } from './mails';
+import { authenticate, hashPassword } from './passwords';
+import { endOtherSignIns } from './sign-ins';
+
+export type Caller = Omit<MemberScope, 'db'>;
+
+/** Each change mails somebody, and each refusal tells that an address has an account. */
+const emailChanges = defineThrottle('address changes of', { tries: 10, per: HOUR });
+
+export const readAccount = ({ db }: Scope, accountId: string) =>
+  db
+    .selectFrom('account')
+    .select(['email', 'createdAt', 'rulesAcceptedAt'])
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow(() => new Refusal('signed_out'));
+
+async function confirmPassword({ services, accountId }: Caller, from: string, password: string) {
+  const { email } = await inSystem(services, (scope) => readAccount(scope, accountId));
+  const account = await authenticate(services, from, { email, password });
+  if (!account) throw new Refusal('wrong_password');
+  return { ...account, email };
+}
+
+/** Refuses if a reset has replaced the password since it was checked. Voids the reset links. */
+async function change(
+  { db }: Scope,
+  checked: { id: string; passwordHash: string },
+  values: { passwordHash: string } | { email: string },
+): Promise<void> {
+  await db
+    .updateTable('account')
+    .set(values)
+    .where('id', '=', checked.id)
+    .where('passwordHash', '=', checked.passwordHash)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('wrong_password'))
+    .catch(refuseOn({ account_email_key: 'email_in_use' }));
+  await db.deleteFrom('resetToken').where('accountId', '=', checked.id).execute();
+}
+
+export async function changePassword(
+  caller: Caller,
+  from: string,
+  { password, newPassword }: { password: string; newPassword: string },
+): Promise<void> {
+  const account = await confirmPassword(caller, from, password);
+  const passwordHash = await hashPassword(newPassword);
+  await inSystem(caller.services, async (scope) => {
+    await change(scope, account, { passwordHash });
+    await endOtherSignIns(scope, caller);
+  });
+}
+
+export const mailEmailChanged = defineJob<{ accountId: string; to: string; language: Language }>(
+  'mail address changed',
+  (services: Services, { to, language }) => sendMail(services, to, emailChangedMail[language]),
+);
+
+export async function changeEmail(
+  caller: Caller,
+  from: string,
+  { email, password, language }: { email: string; password: string; language: Language },
+): Promise<void> {
+  const { services, accountId } = caller;
+  const account = await confirmPassword(caller, from, password);
+  if (email === account.email) return;
+  await emailChanges.take(services, accountId);
+  await inSystem(services, async (scope) => {
+    await change(scope, account, { email });
+    if (canMail(services))
+      await mailEmailChanged.enqueue(scope, { accountId, to: account.email, language });
+  });
+}

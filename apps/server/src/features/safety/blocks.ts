@@ -1,0 +1,66 @@
+/** A block is against a list entry, and the app names it by the last member who held that entry. */
+import { wallTime } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import type { MemberScope } from '../../platform/database/scopes';
+import { announce } from '../../platform/live/announce';
+import { notFound } from '../../platform/refusal';
+import { SHOWS_PEOPLE } from '../members/profile';
+
+/** Whoever has blocked the asking member is found too, or the answer would give that away. */
+export const clubmate = (scope: MemberScope, id: string) =>
+  scope.db
+    .selectFrom('member')
+    .select(['federationNo', 'displayName'])
+    .where('id', '=', id)
+    .where('id', '<>', scope.memberId)
+    .executeTakeFirstOrThrow(notFound);
+
+/** To the whole club, so that the other cannot tell from it that they were singled out. */
+export const announceReach = (scope: MemberScope) =>
+  announce(scope, [...SHOWS_PEOPLE, 'chat', 'duos', 'partners', 'games', 'feed', 'safety']);
+
+/** A block gives no view of a junior that their guardian has not allowed. */
+export async function listBlocks(scope: MemberScope) {
+  const circles = sql`circles_of(birth_date, consent, ${wallTime(scope.zone, scope.now).date})`;
+  const ownCircles = sql`(select ${circles} from active_member where id = ${scope.memberId})`;
+  const holders = await scope.db
+    .selectFrom('block')
+    .innerJoin('member as holder', 'holder.federationNo', 'blockedNo')
+    .innerJoin('listEntry as entry', 'entry.federationNo', 'blockedNo')
+    .distinctOn('blockedNo')
+    .select('holder.id')
+    .select(
+      sql<string | null>`case when ${circles} & ${ownCircles} <> 0 then display_name end`.as(
+        'name',
+      ),
+    )
+    .where('blockerId', '=', scope.memberId)
+    .orderBy('blockedNo')
+    .orderBy('holder.endedAt', 'desc')
+    .execute();
+  return holders.map((holder) => ({ ...holder, photoId: null }));
+}
+
+/** False if the block was there already. */
+export async function addBlock(scope: MemberScope, id: string): Promise<boolean> {
+  const { federationNo } = await clubmate(scope, id);
+  const added = await scope.db
+    .insertInto('block')
+    .values({ blockerId: scope.memberId, blockedNo: federationNo })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('blockedNo')
+    .executeTakeFirst();
+  if (added) await announceReach(scope);
+  return added !== undefined;
+}
+
+export async function liftBlock(scope: MemberScope, id: string): Promise<void> {
+  const { federationNo } = await clubmate(scope, id);
+  const lifted = await scope.db
+    .deleteFrom('block')
+    .where('blockerId', '=', scope.memberId)
+    .where('blockedNo', '=', federationNo)
+    .returning('blockedNo')
+    .executeTakeFirst();
+  if (lifted) await announceReach(scope);
+}

@@ -1,0 +1,148 @@
+import type { NewReport, Report } from '@clubmatch/contract/safety';
+import { toClubIso } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { announce } from '../../platform/live/announce';
+import { Refusal, notFound } from '../../platform/refusal';
+import { tellAdmins } from '../clubs/admin-log';
+import { keepPace } from '../members/pace';
+import { personIn } from '../members/people';
+import { SHOWS_PEOPLE } from '../members/profile';
+import { defineNotice, notify } from '../notifications/notices';
+import { clubmate } from './blocks';
+
+const PAGE = 50;
+
+/** It names nobody, since it shows on a locked screen. */
+const newReport = defineNotice<void>({
+  kind: 'messages',
+  nl: () => ({ title: 'Nieuwe melding', body: 'Een lid heeft iets gemeld bij de beheerders.' }),
+  en: () => ({ title: 'New report', body: 'A member reported something to the admins.' }),
+});
+
+/** The server copies the words itself, so a report cannot put any in somebody's mouth. */
+async function quoteOf(scope: MemberScope, { memberId, kind, subjectId }: NewReport) {
+  const { db } = scope;
+  const { displayName } = await clubmate(scope, memberId);
+  if ((kind === 'member') !== (subjectId === undefined)) throw new Refusal('invalid_input');
+  if (!subjectId) return displayName;
+  const subject =
+    kind === 'post'
+      ? db
+          .selectFrom('partnerPost')
+          .select('body')
+          .where('memberId', '=', memberId)
+          .where('id', '=', subjectId)
+      : db
+          .selectFrom('message')
+          .innerJoin('participant', 'participant.threadId', 'message.threadId')
+          .select('body')
+          .where('participant.memberId', '=', scope.memberId)
+          .where('senderId', '=', memberId)
+          .where('id', '=', subjectId);
+  return (await subject.executeTakeFirst())?.body ?? null;
+}
+
+export async function fileReport(scope: MemberScope, report: NewReport): Promise<void> {
+  const { db, now, memberId: reporterId } = scope;
+  const { id, memberId: reportedId, kind, subjectId, reason, note } = report;
+  const repeat = db
+    .selectFrom('report')
+    .select('id')
+    .where('reporterId', '=', reporterId)
+    .where('id', '=', id);
+  if (await repeat.executeTakeFirst()) return;
+
+  const quote = await quoteOf(scope, report);
+  if (quote === null) throw notFound();
+  await keepPace(scope, 'reports');
+  await db
+    .insertInto('report')
+    .values({ id, reporterId, reportedId, kind, subjectId, reason, note, quote, createdAt: now })
+    .execute();
+
+  const admins = await db
+    .selectFrom('activeMember')
+    .select('id')
+    .where('isAdmin', '=', true)
+    .where('id', '<>', reportedId)
+    .$narrowType<{ id: string }>()
+    .execute();
+  const to = admins.map((admin) => admin.id);
+  await notify(scope, newReport, { to, values: undefined, path: '/admin/reports' });
+  await tellAdmins(scope);
+}
+
+/** An admin does not see or judge a report of themselves while the club has another admin. */
+const reportsFor = ({ db, memberId }: MemberScope) =>
+  db
+    .selectFrom('report')
+    .innerJoin('member as reported', 'reported.id', 'reportedId')
+    .innerJoin('listEntry as entry', 'entry.federationNo', 'reported.federationNo')
+    .where(
+      sql<boolean>`(entry.federation_no <> (select federation_no from member where id = ${memberId})
+        or not exists (select from active_member where is_admin and id <> ${memberId}))`,
+    );
+
+export async function listReports(scope: MemberScope) {
+  const rows = await reportsFor(scope)
+    .select(['ticket', 'kind', 'reason', 'note', 'quote', 'report.createdAt'])
+    .select(['entry.federationNo', 'fullName', 'suspended'])
+    .select([personIn('reporterId').as('reporter'), personIn('reportedId').as('reported')])
+    .select(sql<number>`count(*) over ()`.as('total'))
+    .orderBy('report.createdAt')
+    .orderBy('ticket')
+    .limit(PAGE)
+    .$narrowType<Pick<Report, 'kind' | 'reason'>>()
+    .execute();
+  const items = rows.map((row): Report => ({
+    ...row,
+    id: row.ticket,
+    at: toClubIso(scope.zone, row.createdAt),
+    entry: row,
+  }));
+  return { items, total: rows[0]?.total ?? 0 };
+}
+
+/** Takes a report out of the queue, and answers with what it was about. */
+export async function closeReport(scope: MemberScope, ticket: string) {
+  const report = await reportsFor(scope)
+    .select(['kind', 'subjectId', 'reportedId', 'entry.federationNo', 'fullName'])
+    .where('ticket', '=', ticket)
+    .executeTakeFirstOrThrow(notFound);
+  await scope.db.deleteFrom('report').where('ticket', '=', ticket).execute();
+  return report;
+}
+
+/** Of a member, what goes is what they chose themselves: the photo, and a name other than the list's. */
+export async function removeReported(
+  scope: ClubScope,
+  { kind, subjectId, reportedId, fullName }: Awaited<ReturnType<typeof closeReport>>,
+): Promise<void> {
+  const { db } = scope;
+  if (kind === 'message') {
+    await db
+      .updateTable('message')
+      .set({ body: null })
+      .where('senderId', '=', reportedId)
+      .where('id', '=', subjectId)
+      .execute();
+    return announce(scope, ['chat']);
+  }
+  if (kind === 'post') {
+    await db
+      .updateTable('partnerPost')
+      .set({ body: '', active: false })
+      .where('id', '=', subjectId)
+      .execute();
+    return announce(scope, ['partners']);
+  }
+  await db.deleteFrom('photo').where('memberId', '=', reportedId).execute();
+  await db
+    .updateTable('member')
+    .set({ displayName: fullName, photoId: null })
+    .where('id', '=', reportedId)
+    .where('endedAt', 'is', null)
+    .execute();
+  await announce(scope, [...SHOWS_PEOPLE, 'members']);
+}

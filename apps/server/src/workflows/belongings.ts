@@ -1,0 +1,73 @@
+/** Where a club keeps something of a member's. The download and the erasure both go by this list. */
+import { sql } from 'kysely';
+import type { ClubScope } from '../platform/database/scopes';
+
+interface Belonging {
+  table: string;
+  /** The column that names the member, if not `member_id`. */
+  owner?: string;
+  /** Delete the row, or make this assignment. Without it the row stays, as others' history too. */
+  erase?: 'row' | `${string} = ${string}`;
+  /** Columns that stay out of the download: a secret, another person's, or not text. */
+  withhold?: string[];
+}
+
+export const BELONGINGS: Belonging[] = [
+  { table: 'sport_profile', erase: 'row' },
+  { table: 'photo', erase: 'row', withhold: ['jpeg'] },
+  { table: 'availability_week', erase: 'row' },
+  { table: 'availability_exception', erase: 'row' },
+  { table: 'muted_notice', erase: 'row' },
+  { table: 'block', owner: 'blocker_id', erase: 'row', withhold: ['blocked_no'] },
+  { table: 'report', owner: 'reporter_id' },
+  { table: 'participant' },
+  // The row stays, so that the thread's numbering keeps no gaps.
+  { table: 'message', owner: 'sender_id', erase: 'body = null' },
+  { table: 'challenge', owner: 'sender_id', erase: "note = ''" },
+  { table: 'duo_member' },
+  { table: 'duo', owner: 'member_a' },
+  { table: 'duo', owner: 'member_b' },
+  { table: 'duo_invite', owner: 'inviter_id', erase: 'row' },
+  { table: 'duo_invite', owner: 'invitee_id', erase: 'row' },
+  { table: 'partner_post', erase: 'row' },
+  { table: 'post_reply' },
+  { table: 'game', owner: 'host_id', erase: "note = ''" },
+  { table: 'game_seat' },
+  { table: 'match_player' },
+  { table: 'score_report', owner: 'reported_by' },
+  { table: 'result', owner: 'disputed_by', erase: 'dispute_reason = null' },
+  { table: 'rating' },
+  { table: 'rating_change', owner: 'holder_id' },
+  { table: 'kudos', erase: 'row' },
+  { table: 'admin_action', owner: 'admin_id', withhold: ['details'] },
+];
+
+const rowsOf = ({ owner = 'member_id' }: Belonging, memberId: string) =>
+  sql`${sql.id(owner)} = ${memberId}`;
+
+/** The member's rows, by table. */
+export async function gatherBelongings({ db }: ClubScope, memberId: string) {
+  const gathered: Record<string, unknown[]> = {};
+  for (const belonging of BELONGINGS) {
+    const { table, withhold = [] } = belonging;
+    const { rows } = await sql<{ json: string }>`
+      select (to_jsonb(own) - ${['club_id', ...withhold]}::text[])::text as json
+      from ${sql.id(table)} own where ${rowsOf(belonging, memberId)}`.execute(db);
+    gathered[table] = [
+      ...(gathered[table] ?? []),
+      ...rows.map(({ json }): unknown => JSON.parse(json)),
+    ];
+  }
+  return gathered;
+}
+
+export async function eraseBelongings({ db }: ClubScope, memberId: string): Promise<void> {
+  for (const belonging of BELONGINGS) {
+    const { erase } = belonging;
+    if (!erase) continue;
+    const table = sql.id(belonging.table);
+    const change =
+      erase === 'row' ? sql`delete from ${table}` : sql`update ${table} set ${sql.raw(erase)}`;
+    await sql`${change} where ${rowsOf(belonging, memberId)}`.execute(db);
+  }
+}
