@@ -1,4 +1,5 @@
 import type { Person } from '@clubmatch/contract/fields';
+import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
 import type { Player, Standing } from './players';
 
 /** A member or a duo, as one side of a possible game. */
@@ -35,30 +36,67 @@ export function contenderOf(id: string, standing: Standing, one: Player, other =
   };
 }
 
+export const tenthsApart = (own: number, other: number) => Math.round((other - own) * 10);
+
 /** In tenths, as it is shown. */
-export const levelGap = (own: Contender, other: Contender) =>
-  Math.round((other.level - own.level) * 10);
+export const levelGap = (own: Contender, other: Contender) => tenthsApart(own.level, other.level);
+
+/** What a search reads of every contender, side by side in memory, in the order of the list. */
+export interface Columns {
+  list: Contender[];
+  positions: Map<string, number>;
+  /** A mask for each day, one contender after another. */
+  free: Int32Array;
+  levels: Float64Array;
+  /** Their circles, and shifted by `UNPAIRED` the same if they have no duo. Nothing if hidden. */
+  audiences: Uint8Array;
+}
+
+export const UNPAIRED = 2;
+
+function write({ free, levels, audiences }: Columns, position: number, contender: Contender) {
+  const circles = contender.hidden ? 0 : contender.circles;
+  free.set(contender.free, position * MAX_DAYS_AHEAD);
+  levels[position] = contender.level;
+  audiences[position] = circles | (contender.duoId ? 0 : circles << UNPAIRED);
+}
 
 /** The contenders of one ranking. They are listed by id, so that every process pages alike. */
 export class Pool {
   readonly #byId = new Map<string, Contender>();
-  #list: Contender[] | undefined;
+  #columns: Columns | undefined;
 
   get(id: string | null | undefined): Contender | undefined {
     return id ? this.#byId.get(id) : undefined;
   }
 
-  get list(): Contender[] {
-    return (this.#list ??= [...this.#byId.values()].sort((one, other) =>
-      one.id < other.id ? -1 : 1,
-    ));
+  get columns(): Columns {
+    if (this.#columns) return this.#columns;
+    const list = [...this.#byId.values()].sort((one, other) => (one.id < other.id ? -1 : 1));
+    const columns = {
+      list,
+      positions: new Map(list.map(({ id }, position) => [id, position])),
+      free: new Int32Array(list.length * MAX_DAYS_AHEAD),
+      levels: new Float64Array(list.length),
+      audiences: new Uint8Array(list.length),
+    };
+    list.forEach((contender, position) => write(columns, position, contender));
+    return (this.#columns = columns);
   }
 
-  /** Adds, changes or, without a contender, removes. A change keeps the list as it is. */
+  get list(): Contender[] {
+    return this.columns.list;
+  }
+
+  /** Adds, changes or, without a contender, removes. Only a change keeps the columns. */
   put(id: string, contender: Contender | null | undefined): void {
-    const known = this.#byId.get(id);
-    if (known && contender) return void Object.assign(known, contender);
+    const position = this.#columns?.positions.get(id);
     if (contender) this.#byId.set(id, contender);
-    if (contender || this.#byId.delete(id)) this.#list = undefined;
+    else if (!this.#byId.delete(id)) return;
+
+    if (contender && this.#columns && position !== undefined) {
+      this.#columns.list[position] = contender;
+      write(this.#columns, position, contender);
+    } else this.#columns = undefined;
   }
 }

@@ -1,18 +1,17 @@
 import type { Candidate } from '@clubmatch/contract/find';
 import { durations } from '@clubmatch/domain/moments';
-import { SLOTS, firstSlot, hourStarts, runsOf } from '@clubmatch/domain/slots';
+import { runsOf } from '@clubmatch/domain/slots';
 import type { Format } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
 import { suggestBlock } from './demand';
-import { type Contender, levelGap } from './pool';
-import { type Snapshot, visibleTo } from './snapshot';
+import { type Contender, UNPAIRED, levelGap } from './pool';
+import { rank } from './ranking';
+import { type Snapshot, reachOf, visibleTo } from './snapshot';
 
 const PAGE_SIZE = 20;
 const WINDOWS_SHOWN = 2;
-/** Levels run from 1 to 5. */
-const GAPS = 41;
 
 export type Asker = Pick<MemberScope, 'memberId' | 'now' | 'zone'>;
 
@@ -33,41 +32,6 @@ function windowsWith(mine: number[], { free }: Contender) {
   return windows;
 }
 
-/** The first `wanted` of those who share an hour, by level gap and then by that hour. */
-function rank(
-  list: Contender[],
-  own: Contender,
-  mine: number[],
-  fits: (other: Contender) => boolean,
-  wanted: number,
-) {
-  // One number a candidate (gap, hour, position) sorts without a comparator.
-  const byGap = Array.from({ length: GAPS }, (): number[] => []);
-  let total = 0;
-  list.forEach((other, position) => {
-    for (let day = 0; day < mine.length; day++) {
-      const hours = hourStarts((mine[day] ?? 0) & (other.free[day] ?? 0));
-      if (hours === 0) continue;
-      if (!fits(other)) return;
-      byGap[Math.abs(levelGap(own, other))]?.push(
-        (day * SLOTS + firstSlot(hours)) * list.length + position,
-      );
-      total++;
-      return;
-    }
-  });
-
-  const ranked: Contender[] = [];
-  for (const keys of byGap) {
-    if (ranked.length === wanted) break;
-    for (const key of Uint32Array.from(keys)
-      .sort()
-      .subarray(0, wanted - ranked.length))
-      ranked.push(list[key % list.length] ?? own);
-  }
-  return { ranked, total };
-}
-
 /** Ranks everybody on masks alone, then works out windows and courts for one page. */
 export function search(
   snapshot: Snapshot,
@@ -79,12 +43,17 @@ export function search(
   if (!own) return { finds, items: [], next: null, total: 0, suggestion: null };
 
   const mine = snapshot.timetable.playable(own.free, asker.now, days);
-  const visible = visibleTo(snapshot, [own]);
-  const fits =
-    finds === 'partners' ? (other: Contender) => !other.duoId && visible(other) : visible;
+  const { circles, excluded } = reachOf(snapshot, [own]);
+  const audience = finds === 'partners' ? circles << UNPAIRED : circles;
   const offset = Number(cursor ?? 0);
   const end = offset + PAGE_SIZE;
-  const { ranked, total } = rank(pool.list, own, mine, fits, end);
+  const { ranked, total } = rank(pool.columns, {
+    level: own.level,
+    mine,
+    audience,
+    excluded,
+    count: end,
+  });
 
   const describe = snapshot.timetable.windowsAt(asker.now);
   const items = ranked.slice(offset).map((other): Candidate => {
@@ -99,8 +68,11 @@ export function search(
       moreWindows: Math.max(windows.length - WINDOWS_SHOWN, 0),
     };
   });
-  const suggestion =
-    total > 0 ? null : suggestBlock(snapshot, asker, own, pool.list.filter(fits), { days });
+  const others = () =>
+    pool.list
+      .filter(visibleTo(snapshot, [own]))
+      .filter(({ duoId }) => finds === 'opponents' || !duoId);
+  const suggestion = total > 0 ? null : suggestBlock(snapshot, asker, own, others(), { days });
   return { finds, items, next: end < total ? String(end) : null, total, suggestion };
 }
 

@@ -125,13 +125,20 @@ export async function snapshotOf(scope: ClubScope, sport: Sport): Promise<Snapsh
   return snapshot;
 }
 
-/** Whether Find may show a contender to these: not themselves, not hidden, and not kept apart. */
-export function visibleTo({ blocks, players }: Snapshot, own: Contender[]) {
-  const circles = own.reduce((all, contender) => all & contender.circles, -1);
+/** The circles that these contenders share, and the ids of themselves and of those kept apart. */
+export function reachOf({ blocks, players }: Snapshot, own: Contender[]) {
   const memberIds = own
     .flatMap((contender) => contender.players)
     .flatMap(({ id }) => [id, ...(blocks.get(id) ?? [])]);
-  const excluded = new Set(memberIds.flatMap((id) => [id, players.get(id)?.duoId]));
+  return {
+    circles: own.reduce((all, contender) => all & contender.circles, -1),
+    excluded: new Set(memberIds.flatMap((id) => [id, players.get(id)?.duoId ?? id])),
+  };
+}
+
+/** Whether Find may show a contender to these. */
+export function visibleTo(snapshot: Snapshot, own: Contender[]) {
+  const { circles, excluded } = reachOf(snapshot, own);
   return (other: Contender) =>
     !other.hidden && (other.circles & circles) !== 0 && !excluded.has(other.id);
 }
