@@ -11,7 +11,7 @@ export function useClubClock() {
   return useMemo(() => {
     const ahead = (offset.startsWith('-') ? -1 : 1) * minutesOf(offset.slice(1)) * MINUTE;
     return {
-      now: () => Date.now() + skew,
+      now: (deviceTime = Date.now()) => deviceTime + skew,
       /** What the club's clock showed when this device's showed `deviceTime`. */
       clubTime: (deviceTime = Date.now()) =>
         new Date(deviceTime + skew + ahead).toISOString().slice(0, 19) + offset,
@@ -22,10 +22,10 @@ export function useClubClock() {
 /** The server's time in milliseconds, for what changes as time passes. It ticks twice a minute. */
 export function useNow() {
   const { now } = useClubClock();
-  const [time, setTime] = useState(now);
+  const [deviceTime, tick] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setTime(now()), MINUTE / 2);
+    const timer = setInterval(() => tick(Date.now()), MINUTE / 2);
     return () => clearInterval(timer);
-  }, [now]);
-  return time;
+  }, []);
+  return now(deviceTime);
 }
