@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { refuse, renderScreen } from '@/testing/render-screen';
+import { BookingsScreen } from './bookings-screen';
+import { CourtsScreen } from './courts-screen';
+
+const padel = {
+  id: '00000000-0000-4000-8000-0000000000a1',
+  name: 'Padel 1',
+  sport: 'padel',
+  opens: '08:00',
+  closes: '22:00',
+  linkedIds: [],
+};
+
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+test('a new court continues the row, and a name that is taken is shown at its field', async () => {
+  const save = jest.fn().mockImplementationOnce(() => refuse('court_name_taken'));
+  await renderScreen(<CourtsScreen />, {
+    api: { 'courts.list': () => ({ items: [padel] }), 'courts.save': save },
+  });
+  await screen.findByText('Padel 1');
+  await press('Add a court');
+  await press('Save');
+  expect(await screen.findByText('There is already a court with this name')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByDisplayValue('Padel 2'), 'Padel 3');
+  await press('Save and add another');
+
+  expect(save).toHaveBeenLastCalledWith(
+    expect.objectContaining({ name: 'Padel 3', sport: 'padel', opens: '08:00' }),
+  );
+  expect(await screen.findByDisplayValue('Padel 4')).toBeOnTheScreen();
+});
+
+test('a day is unknown until an admin vouches for it', async () => {
+  let updatedAt = null;
+  await renderScreen(<BookingsScreen />, {
+    api: {
+      'courts.day': () => ({ courts: [{ ...padel, fresh: !!updatedAt }], bookings: [], updatedAt }),
+      'courts.vouch': () => void (updatedAt = '2027-01-06T12:00:00+01:00'),
+    },
+  });
+  expect(await screen.findByText('Court status unknown')).toBeOnTheScreen();
+
+  await press('Bookings are up to date');
+
+  expect(await screen.findByText('No bookings')).toBeOnTheScreen();
+});
+
+test('a weekly booking is entered, and removed with its later weeks after a question', async () => {
+  const lesson = {
+    id: 'b',
+    courtId: padel.id,
+    start: '2027-01-06T19:00:00+01:00',
+    end: '2027-01-06T20:00:00+01:00',
+    source: 'manual',
+    note: 'Les',
+    repeats: true,
+  };
+  const [book, unbook] = [jest.fn(), jest.fn()];
+  const day = () => ({
+    courts: [{ ...padel, fresh: true }],
+    bookings: book.mock.calls.map(() => lesson),
+    updatedAt: null,
+  });
+  await renderScreen(<BookingsScreen />, {
+    api: { 'courts.day': day, 'courts.book': book, 'courts.unbook': unbook },
+  });
+  await screen.findByText('No bookings');
+
+  await press('Add a booking');
+  await press('Padel 1', 'checkbox');
+  await press('Repeat: Only this once');
+  await act(async () => fireEvent.press(screen.getByText('Every week up to 20 Jan 2027')));
+  await press('Save');
+  expect(book).toHaveBeenCalledWith(
+    expect.objectContaining({ courtIds: [padel.id], date: '2027-01-06', weeks: 3 }),
+  );
+
+  await press('19:00–20:00 Les');
+  await press('Remove this week and later weeks');
+  expect(unbook).not.toHaveBeenCalled();
+  await press('Remove');
+  expect(unbook).toHaveBeenCalledWith({ id: 'b', laterWeeksToo: true });
+});
