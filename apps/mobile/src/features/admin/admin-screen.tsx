@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -37,6 +38,7 @@ const groups = [
   {
     name: 'club',
     pages: [
+      ['overview', ChartColumn],
       ['settings', Settings],
       ['log', ScrollText],
     ],

@@ -13,6 +13,7 @@ import { ChipChoice } from '@/ui/chip';
 import { DateField } from '@/ui/date-fields';
 import { FormFailure, FormValue, useSchemaForm } from '@/ui/form';
 import { ListRow } from '@/ui/list-row';
+import { OfflineNote } from '@/ui/offline-banner';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
@@ -95,12 +96,15 @@ function ExceptionSheet({ onClose }: { onClose: () => void }) {
       title={t('availability.addException')}
       onClose={onClose}
       footer={
-        <Button
-          label={t('app.save')}
-          busy={form.busy}
-          disabled={hours.to <= hours.from}
-          onPress={submit}
-        />
+        <>
+          <OfflineNote action={save} />
+          <Button
+            label={t('app.save')}
+            busy={form.busy}
+            disabled={save.blocked || hours.to <= hours.from}
+            onPress={submit}
+          />
+        </>
       }
     >
       <FormValue form={form} name="available">

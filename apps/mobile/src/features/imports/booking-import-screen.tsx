@@ -80,6 +80,9 @@ export function BookingImportScreen() {
               upload.choose({ mapping: [...others, entry] });
             }}
           />
+          {!shown.refusal && shown.names.length === 0 && (
+            <Banner message={t('imports.bookings.noneAhead')} />
+          )}
           {!shown.refusal && (
             <Coverage
               report={shown}

@@ -15,7 +15,7 @@ export function OverviewScreen() {
   const { t } = useTranslation();
   const query = useOverview();
   return (
-    <Screen title={t('overview.title')} back="/admin" onRefresh={query.refresh}>
+    <Screen title={t('admin.pages.overview')} back="/admin" onRefresh={query.refresh}>
       <Loaded query={query}>
         {({ listed, registered, weeks, hours }) => (
           <>

@@ -33,6 +33,7 @@ export const en = {
     club: 'The club',
   },
   pages: {
+    overview: 'Overview',
     disputes: 'Disputes',
     members: 'Members',
     invite: 'Invite members',

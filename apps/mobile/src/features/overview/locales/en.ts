@@ -1,5 +1,4 @@
 export const en = {
-  title: 'Overview',
   registered: 'Members registered',
   ofListed: 'of {{listed}} on the list ({{percent}}%)',
   matches: 'Matches per week',

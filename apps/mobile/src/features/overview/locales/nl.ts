@@ -1,13 +1,12 @@
 import type { en } from './en';
 
 export const nl: typeof en = {
-  title: 'Overzicht',
-  registered: 'Leden geregistreerd',
+  registered: 'Leden aangemeld',
   ofListed: 'van de {{listed}} op de lijst ({{percent}}%)',
   matches: 'Wedstrijden per week',
   thisWeek: 'gespeeld of gepland deze week',
   hours: 'Drukke uren',
   weeks: 'Laatste {{weeks}} weken',
-  busiest: 'De meeste wedstrijden beginnen op {{hours}}.',
+  busiest: 'Drukste begintijden: {{hours}}.',
   noMatches: 'Zodra leden wedstrijden afspreken, zie je hier wanneer ze spelen.',
 };
