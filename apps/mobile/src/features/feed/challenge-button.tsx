@@ -46,7 +46,11 @@ export function ChallengeButton(props: { opponents: Standing[]; rematch: boolean
           <ListRow
             key={opponent.sport + opponent.ranking}
             title={format.game(opponent.sport, formatOf(opponent))}
-            subtitle={format.list(opponent.players.map(format.name))}
+            subtitle={
+              opponent.ranking === 'duo'
+                ? format.list(opponent.players.map(format.name))
+                : undefined
+            }
             onPress={() => compose(opponent)}
           />
         ))}

@@ -1,6 +1,5 @@
 import type { Standing } from '@clubmatch/contract/ratings';
-import { rankings } from '@clubmatch/domain/ratings';
-import { formatsOf, sports } from '@clubmatch/domain/sports';
+import { formatsOf } from '@clubmatch/domain/sports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExplanationButton } from '@/features/ratings/explanation';
@@ -19,9 +18,6 @@ const MATCHES_AT_FIRST = 3;
 const worthShowing = ({ sport, ranking, matchesPlayed }: Standing) =>
   matchesPlayed > 0 || ranking === formatsOf(sport)[0];
 
-const orderOf = ({ sport, ranking }: Standing) =>
-  sports.indexOf(sport) * rankings.length + rankings.indexOf(ranking);
-
 /** A member's tiers, rating graphs and recent matches. */
 export function PlayerRecord({ memberId }: { memberId: string }) {
   const { t } = useTranslation();
@@ -38,9 +34,12 @@ export function PlayerRecord({ memberId }: { memberId: string }) {
           {({ standings }) =>
             standings
               .filter(worthShowing)
-              .sort((one, other) => orderOf(one) - orderOf(other))
               .map((standing) => (
-                <StandingCard key={orderOf(standing)} standing={standing} memberId={memberId} />
+                <StandingCard
+                  key={standing.sport + standing.ranking}
+                  standing={standing}
+                  memberId={memberId}
+                />
               ))
           }
         </Loaded>

@@ -9,6 +9,8 @@ import { kudosOf } from './kudos';
 import { maySeeMatch } from './reach';
 
 const PAGE_SIZE = 10;
+// A junior may see few matches or none, and must not cost a walk through the club's whole history.
+const MOST_SCANNED = 300;
 
 const ratingChanges = sql<[Ranking, holderId: string, before: number, change: number][]>`(
   select coalesce(json_agg(json_build_array(ranking, holder_id, rating_before, change)), '[]')
@@ -28,7 +30,7 @@ function confirmedMatches(
     select * from (
       select * from (${confirmed}) confirmed
       ${before ? sql`where (starts_at, match_id) < (${before.startsAt}, ${before.id})` : sql``}
-      order by starts_at desc, match_id desc offset 0
+      order by starts_at desc, match_id desc limit ${sql.lit(MOST_SCANNED)}
     ) newest
     where ${maySeeMatch(scope, 'newest.matchId')} limit ${sql.lit(PAGE_SIZE + 1)})`;
 }

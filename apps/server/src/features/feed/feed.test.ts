@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import type { TestClub, TestMember } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
+import { block, makeJunior } from '../members/reach-testing';
 import { confirmedMatch, reportedMatch, score } from '../results/testing';
 
 const world = setUpWorld();
@@ -76,19 +76,12 @@ test('head to head counts rated matches against each other, doubles too', async 
 });
 
 test.each([
-  [
-    'a block',
-    () => sql`insert into block (blocker_id, blocked_no) values (${anna.id}, ${cas.federationNo})`,
-  ],
-  [
-    'a junior without consent',
-    () =>
-      sql`update list_entry set birth_date = '2014-05-01' where federation_no = ${anna.federationNo}`,
-  ],
+  ['a block', () => block(anna, cas)],
+  ['a junior without consent', () => makeJunior(club, anna, null)],
 ])('%s hides both ways in the feed, kudos, ranking and profile', async (_name, keepApart) => {
   const singles = { sport: 'tennis', ranking: 'singles' } as const;
   const [hers, his] = [await confirmedMatch(anna, bram), await confirmedMatch(cas, bram)];
-  await club.act(({ db }) => keepApart().execute(db));
+  await keepApart();
 
   for (const [viewer, hidden, own, other] of [
     [cas, anna, his, hers],

@@ -35,13 +35,14 @@ export async function readRanking(
     select holder_id, rating, position, line, ${holdersOfRating} as players
     from (
       select * from (
-        select holder_id, ranking, rating, listed_as,
-               row_number() over (order by ranked_rating desc nulls last, listed_as, holder_id) as line,
-               case when ranked_rating is not null
-                 then rank() over (order by ranked_rating desc nulls last) end as position
-        from rating
-        where sport = ${sport} and ranking = ${ranking} and listed_as is not null
-        order by ranked_rating desc nulls last, listed_as, holder_id offset ${Number(cursor)}
+        select *, row_number() over by_rating as line,
+               case when ranked_rating is not null then rank() over by_rating end as position
+        from (
+          select holder_id, ranking, rating, ranked_rating, listed_as from rating
+          where sport = ${sport} and ranking = ${ranking} and listed_as is not null
+          order by ranked_rating desc nulls last, listed_as, holder_id offset 0
+        ) listed
+        window by_rating as (order by ranked_rating desc nulls last) offset ${Number(cursor)}
       ) placed
       where strpos(listed_as, (select searchable(${search}))) > 0 offset 0
     ) rating

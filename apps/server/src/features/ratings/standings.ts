@@ -1,5 +1,7 @@
 import type { Person } from '@clubmatch/contract/fields';
 import type { Standing } from '@clubmatch/contract/ratings';
+import { rankings } from '@clubmatch/domain/ratings';
+import { sports } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
@@ -58,6 +60,10 @@ export async function readStandings(
     .where('id', '=', memberId)
     .where(mayMeet(scope, 'activeMember.id'))
     .executeTakeFirstOrThrow(notFound);
-  const standings = await selectStandings(scope, memberId).where(holdersInReach(scope)).execute();
+  const standings = await selectStandings(scope, memberId)
+    .where(holdersInReach(scope))
+    .orderBy(sql`array_position(${[...sports]}::text[], sport::text)`)
+    .orderBy(sql`array_position(${[...rankings]}::text[], ranking::text)`)
+    .execute();
   return { member, standings: standings.map(withHistory) };
 }

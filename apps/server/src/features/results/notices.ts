@@ -1,11 +1,13 @@
 /** Who hears of each step that a result takes, on their open screens and by push. */
 import type { Result } from '@clubmatch/contract/results';
+import type { Language } from '@clubmatch/domain/languages';
+import type { NoticeKind } from '@clubmatch/domain/notices';
 import { scoreLine } from '@clubmatch/domain/scores';
 import { type Side, otherSide, sides } from '@clubmatch/domain/sports';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
-import { sayMoment } from '../notifications/moment-words';
-import { type Notice, defineNotice, notify } from '../notifications/notices';
+import { momentNotice } from '../notifications/deeds';
+import { type Notice, notify } from '../notifications/notices';
 import { readResult } from './read';
 
 interface About {
@@ -15,67 +17,47 @@ interface About {
   score: string;
 }
 
-const inBrackets = (score: string) => score && ` (${score})`;
+type Wording = Parameters<typeof momentNotice>[1];
 
-const reported = defineNotice<About>({
-  kind: 'results',
-  nl: (about) => ({
-    title: 'Klopt deze uitslag?',
-    body: `Bevestig de uitslag van ${sayMoment('nl', about)}${inBrackets(about.score)}.`,
-  }),
-  en: (about) => ({
-    title: 'Is this result right?',
-    body: `Confirm the result of ${sayMoment('en', about)}${inBrackets(about.score)}.`,
-  }),
-});
+/** The body has `{when}` for the match's start, and may have `{score}`. */
+function resultNotice(kind: NoticeKind, nl: Wording, en: Wording): Notice<About> {
+  const notice = momentNotice(kind, nl, en);
+  const wordIn = (language: Language) => (about: About) => {
+    const { title, body } = notice[language](about);
+    return { title, body: body.replace(' {score}', about.score && ` (${about.score})`) };
+  };
+  return { kind, nl: wordIn('nl'), en: wordIn('en') };
+}
 
-const aboutToConfirm = defineNotice<About>({
-  kind: 'reminders',
-  nl: (about) => ({
-    title: 'Nog een dag om te reageren',
-    body: `Daarna telt de uitslag van ${sayMoment('nl', about)}${inBrackets(about.score)} vanzelf.`,
-  }),
-  en: (about) => ({
-    title: 'One day left to answer',
-    body: `After that, the result of ${sayMoment('en', about)}${inBrackets(about.score)} counts by itself.`,
-  }),
-});
+const reported = resultNotice(
+  'results',
+  ['Klopt deze uitslag?', 'Bevestig de uitslag van {when} {score}.'],
+  ['Is this result right?', 'Confirm the result of {when} {score}.'],
+);
 
-const disputed = defineNotice<About>({
-  kind: 'results',
-  nl: (about) => ({
-    title: 'Uitslag betwist',
-    body: `Er is geen overeenstemming over de wedstrijd van ${sayMoment('nl', about)}.`,
-  }),
-  en: (about) => ({
-    title: 'Result disputed',
-    body: `The two sides disagree about the match of ${sayMoment('en', about)}.`,
-  }),
-});
+const aboutToConfirm = resultNotice(
+  'reminders',
+  ['Nog een dag om te reageren', 'Daarna telt de uitslag van {when} {score} vanzelf.'],
+  ['One day left to answer', 'After that, the result of {when} {score} counts by itself.'],
+);
+
+const disputed = resultNotice(
+  'results',
+  ['Uitslag betwist', 'De spelers zijn het oneens over de wedstrijd van {when}.'],
+  ['Result disputed', 'The two sides disagree about the match of {when}.'],
+);
 
 const rulings = {
-  upheld: defineNotice<About>({
-    kind: 'results',
-    nl: (about) => ({
-      title: 'Uitslag vastgesteld',
-      body: `De beheerder heeft de uitslag van ${sayMoment('nl', about)} vastgesteld${inBrackets(about.score)}.`,
-    }),
-    en: (about) => ({
-      title: 'Result upheld',
-      body: `An admin settled the result of ${sayMoment('en', about)}${inBrackets(about.score)}.`,
-    }),
-  }),
-  voided: defineNotice<About>({
-    kind: 'results',
-    nl: (about) => ({
-      title: 'Uitslag geschrapt',
-      body: `De wedstrijd van ${sayMoment('nl', about)} telt niet mee.`,
-    }),
-    en: (about) => ({
-      title: 'Result voided',
-      body: `The match of ${sayMoment('en', about)} does not count.`,
-    }),
-  }),
+  upheld: resultNotice(
+    'results',
+    ['Uitslag toegekend', 'Een beheerder stelde de uitslag van {when} vast {score}.'],
+    ['Result upheld', 'An admin settled the result of {when} {score}.'],
+  ),
+  voided: resultNotice(
+    'results',
+    ['Uitslag geschrapt', 'De wedstrijd van {when} telt niet mee.'],
+    ['Result voided', 'The match of {when} does not count.'],
+  ),
 };
 
 const playerIds = ({ match }: Result) => match.players.map(({ id }) => id);
