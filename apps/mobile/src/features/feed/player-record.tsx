@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 import { FeedCard } from './feed-card';
 import { useFeed } from './queries';
 
-const MATCHES_AT_FIRST = 3;
+const MATCHES_AT_FIRST = 2;
 
 /** One rating for each sport is always shown, and the others once they have a result. */
 const worthShowing = ({ sport, ranking, matchesPlayed }: Standing) =>

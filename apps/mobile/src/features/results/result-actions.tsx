@@ -55,8 +55,10 @@ function Answers({ result, report }: { result: Result; report: Report }) {
 
   const agree = () =>
     confirming.attempt({ id: match.id, reportId: report.id }, ({ changes: [own] }) => {
-      const moved = own && { rating: format.number(own.rating), change: format.signed(own.change) };
-      toast(moved ? t('results.confirmedWith', moved) : t('results.state.confirmed'));
+      const confirmed = t('results.state.confirmed');
+      if (!own) return toast(confirmed);
+      const became = t(`results.ratingIn.${own.ranking}`, { rating: format.number(own.rating) });
+      return toast(`${confirmed}. ${became} (${format.signed(own.change)}).`);
     });
 
   async function giveIn() {

@@ -24,19 +24,19 @@ export async function logAdminAction(
   await tellAdmins(scope);
 }
 
-/** Makes the admins' open screens load the list, the checklist and the log again. */
-export async function tellAdmins(scope: ClubScope): Promise<void> {
-  const admins = await scope.db
+export async function readAdminIds({ db }: ClubScope): Promise<string[]> {
+  const admins = await db
     .selectFrom('activeMember')
     .select('id')
     .where('isAdmin', '=', true)
     .$narrowType<{ id: string }>()
     .execute();
-  await announce(
-    scope,
-    ['clubs', 'members', 'safety'],
-    admins.map(({ id }) => id),
-  );
+  return admins.map(({ id }) => id);
+}
+
+/** Makes the admins' open screens load the list, the checklist and the log again. */
+export async function tellAdmins(scope: ClubScope): Promise<void> {
+  await announce(scope, ['clubs', 'members', 'safety'], await readAdminIds(scope));
 }
 
 const MEMBER_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;

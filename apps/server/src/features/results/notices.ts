@@ -6,6 +6,7 @@ import { scoreLine } from '@clubmatch/domain/scores';
 import { type Side, otherSide, sides } from '@clubmatch/domain/sports';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
+import { readAdminIds } from '../clubs/admin-log';
 import { momentNotice } from '../notifications/deeds';
 import { type Notice, notify } from '../notifications/notices';
 import { readResult } from './read';
@@ -75,16 +76,6 @@ function pushToSide(scope: ClubScope, notice: Notice<About>, result: Result, sid
     values: aboutFor(scope, result, side),
     path: `/match/${id}`,
   });
-}
-
-export async function readAdminIds({ db }: ClubScope): Promise<string[]> {
-  const admins = await db
-    .selectFrom('activeMember')
-    .select('id')
-    .where('isAdmin', '=', true)
-    .$narrowType<{ id: string }>()
-    .execute();
-  return admins.map(({ id }) => id);
 }
 
 /** Answers with the result as it now stands. */

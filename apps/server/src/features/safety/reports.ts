@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { Refusal, notFound } from '../../platform/refusal';
-import { tellAdmins } from '../clubs/admin-log';
+import { readAdminIds, tellAdmins } from '../clubs/admin-log';
 import { keepPace } from '../members/pace';
 import { personIn } from '../members/people';
 import { SHOWS_PEOPLE } from '../members/profile';
@@ -61,14 +61,7 @@ export async function fileReport(scope: MemberScope, report: NewReport): Promise
     .values({ id, reporterId, reportedId, kind, subjectId, reason, note, quote, createdAt: now })
     .execute();
 
-  const admins = await db
-    .selectFrom('activeMember')
-    .select('id')
-    .where('isAdmin', '=', true)
-    .where('id', '<>', reportedId)
-    .$narrowType<{ id: string }>()
-    .execute();
-  const to = admins.map((admin) => admin.id);
+  const to = (await readAdminIds(scope)).filter((adminId) => adminId !== reportedId);
   await notify(scope, newReport, { to, values: undefined, path: '/admin/reports' });
   await tellAdmins(scope);
 }

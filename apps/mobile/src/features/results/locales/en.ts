@@ -60,7 +60,6 @@ export const en = {
     void: "Voided by an admin: it doesn't count",
   },
   confirm: 'Confirm',
-  confirmedWith: 'Confirmed. Your rating is now {{rating}} ({{change}}).',
   ratingIn: {
     singles: 'Your rating became {{rating}}',
     doubles: 'Your doubles rating became {{rating}}',

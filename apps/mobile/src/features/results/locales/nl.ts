@@ -62,7 +62,6 @@ export const nl: typeof en = {
     void: 'Geschrapt door een beheerder: telt niet mee',
   },
   confirm: 'Bevestigen',
-  confirmedWith: 'Bevestigd. Je rating is nu {{rating}} ({{change}}).',
   ratingIn: {
     singles: 'Je rating werd {{rating}}',
     doubles: 'Je dubbelrating werd {{rating}}',
