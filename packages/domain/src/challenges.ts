@@ -27,10 +27,11 @@ const byMerit = (one: Start, other: Start) =>
 export const bestStart = <Choice extends Start>(starts: readonly Choice[]) =>
   [...starts].sort(byMerit)[0];
 
-/** Up to three of the best starts, each on a different day. */
+/** Up to three of the best starts, each on a different day, and without a court only if all are. */
 export function bestMoments<Choice extends Start>(starts: readonly Choice[]): Choice[] {
   const byDay = new Map<string, Choice>();
-  for (const choice of [...starts].sort(byMerit)) {
+  const hopeful = starts.filter(({ freeCourts }) => freeCourts !== 0);
+  for (const choice of [...(hopeful.length > 0 ? hopeful : starts)].sort(byMerit)) {
     const day = choice.start.slice(0, 10);
     if (!byDay.has(day)) byDay.set(day, choice);
   }

@@ -18,11 +18,22 @@ import { useStarts } from './queries';
 export function useStartChoice(sport: Sport, minutes: Duration, near?: string) {
   const format = useFormat();
   const today = format.today();
-  const [date, setDate] = useState(near && near >= today ? near.slice(0, 10) : addDays(today, 1));
-  const [time, setTime] = useState(near ? format.time(near) : '19:00');
+  const nearDate = near?.slice(0, 10) ?? today;
+  const [date, setDate] = useState(
+    addDays(
+      nearDate > today && nearDate < addDays(today, MAX_DAYS_AHEAD - 1) ? nearDate : today,
+      1,
+    ),
+  );
+  const [time, setTime] = useState<string>();
   const { data, error } = useStarts(sport, date, minutes);
   const starts = data?.items.filter(({ start }) => start.startsWith(date)) ?? [];
-  const chosen = starts.find(({ start }) => format.time(start) >= time) ?? starts.at(-1);
+  const later = starts.filter(
+    ({ start }) => format.time(start) >= (time ?? (near ? format.time(near) : '19:00')),
+  );
+  // Until the member names a time, one with a court is the likelier answer.
+  const withCourt = time ? undefined : later.find(({ freeCourts }) => freeCourts !== 0);
+  const chosen = withCourt ?? later[0] ?? starts.at(-1);
   return { date, setDate, setTime, starts, chosen, error, none: data?.items.length === 0 };
 }
 
@@ -36,16 +47,32 @@ export function StartFields({ choice }: { choice: ReturnType<typeof useStartChoi
     <>
       <Row gap="md" align="flex-start">
         <Column grow>
-          <Select dense label={t('find.day')} options={dates.map((value) => ({ value, label: format.day(value) }))} value={choice.date} onChange={choice.setDate} />
+          <Select
+            dense
+            label={t('find.day')}
+            options={dates.map((value) => ({ value, label: format.day(value) }))}
+            value={choice.date}
+            onChange={choice.setDate}
+          />
         </Column>
         <Column grow>
-          <Select dense label={t('challenges.start')} options={times.map((value) => ({ value, label: value }))} value={chosen && format.time(chosen.start)} onChange={choice.setTime} />
+          <Select
+            dense
+            label={t('challenges.start')}
+            options={times.map((value) => ({ value, label: value }))}
+            value={chosen && format.time(chosen.start)}
+            onChange={choice.setTime}
+          />
         </Column>
       </Row>
       {chosen ? (
-        <Row><CourtBadge free={chosen.freeCourts} /></Row>
+        <Row>
+          <CourtBadge free={chosen.freeCourts} />
+        </Row>
       ) : (
-        <Text variant="caption">{error ? describeFailure(error) : none ? t('find.noStarts') : t('app.loading')}</Text>
+        <Text variant="caption">
+          {error ? describeFailure(error) : none ? t('find.noStarts') : t('app.loading')}
+        </Text>
       )}
     </>
   );
@@ -66,7 +93,18 @@ export function StartSheet({ title, confirmLabel, busy, onPick, onClose, ...game
   const choice = useStartChoice(game.sport, game.minutes, game.near);
   const start = choice.chosen?.start;
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={confirmLabel} busy={busy} disabled={!start} onPress={() => start && onPick(start)} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          label={confirmLabel}
+          busy={busy}
+          disabled={!start}
+          onPress={() => start && onPick(start)}
+        />
+      }
+    >
       <StartFields choice={choice} />
     </Sheet>
   );

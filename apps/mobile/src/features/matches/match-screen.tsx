@@ -54,7 +54,7 @@ function Details({ match }: { match: Match }) {
       {scheduled && <Substitutes match={match} />}
       {started && <MatchResult matchId={match.id} />}
       <MoveProposal match={match} />
-      {scheduled && match.format === 'doubles' && <Lineup match={match} />}
+      {scheduled && <Lineup match={match} />}
       {match.threadId && <ChatRow threadId={match.threadId} />}
       {scheduled && !started && <BookedCourt match={match} />}
       {scheduled && !started && <AddToCalendar matchId={match.id} />}

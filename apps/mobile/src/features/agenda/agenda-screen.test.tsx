@@ -1,0 +1,99 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { refuse, renderScreen } from '@/testing/render-screen';
+import { tap } from '@/testing/tap';
+import { aMatch, january, person } from '../matches/testing';
+import { AgendaScreen } from './agenda-screen';
+
+const moment = (day, time) => ({ start: january(day, time), minutes: 90, freeCourts: 1 });
+const challenge = {
+  id: 'challenge',
+  sport: 'tennis',
+  format: 'singles',
+  status: 'pending',
+  incoming: true,
+  opponents: [person('Daan')],
+  note: '',
+  ownMoments: [],
+  theirMoments: [moment(6, '11:00'), moment(7, '19:00')],
+};
+const game = {
+  id: 'game',
+  sport: 'padel',
+  format: 'doubles',
+  ...moment(9, '10:00'),
+  lowestLevel: 2.5,
+  highestLevel: 3.5,
+  note: '',
+  status: 'open',
+  host: person('Lotte'),
+  players: [person('Lotte')],
+  invited: [],
+  freeSeats: 0,
+  mine: 'invited',
+  fits: true,
+};
+
+const agendaWith = (parts, api = {}, options = {}) =>
+  renderScreen(<AgendaScreen />, {
+    api: {
+      'agenda.get': () => ({ challenges: [], matches: [], duoInvites: [], games: [], ...parts }),
+      'results.open': () => ({ items: [] }),
+      'chat.unread': () => ({ items: [] }),
+      ...api,
+    },
+    ...options,
+  });
+
+test('one tap accepts a moment, and one that has started is not offered', async () => {
+  const accept = jest.fn(() => ({ matchId: 'match' }));
+  await agendaWith({ challenges: [challenge] }, { 'challenges.accept': accept });
+  await tap(/Accept Thu 7 Jan/);
+  expect(screen.queryByText(/Wed 6 Jan/)).toBeNull();
+  await waitFor(() => expect(router.push).toHaveBeenCalledWith('/match/match'));
+  expect(accept).toHaveBeenCalledWith({ id: 'challenge', start: january(7, '19:00') });
+});
+
+test.each([
+  ['Decline', true],
+  ['Withdraw', false],
+])('%s asks first', async (label, incoming) => {
+  const close = jest.fn();
+  await agendaWith(
+    { challenges: [{ ...challenge, incoming }] },
+    { [`challenges.${label.toLowerCase()}`]: close },
+  );
+  await tap(label);
+  await screen.findByText(`${label} this challenge?`);
+  expect(close).not.toHaveBeenCalled();
+  await tap(label);
+  await waitFor(() => expect(close).toHaveBeenCalledWith({ id: 'challenge' }));
+});
+
+test('whoever just misses the last seat is offered the waiting list', async () => {
+  const join = ({ orWait }) => (orWait ? { state: 'waiting', matchId: null } : refuse('game_full'));
+  await agendaWith({ games: [game] }, { 'games.join': join });
+  await tap('Join');
+  await tap('Join the waiting list');
+  expect(await screen.findByText('You are on the waiting list')).toBeTruthy();
+});
+
+test('a suggested move and a duo invite need an answer, in Dutch too', async () => {
+  const matches = [aMatch({ proposal: { start: january(9, '11:00'), ours: false } })];
+  const duoInvites = [
+    {
+      id: 'invite',
+      sport: 'padel',
+      incoming: true,
+      other: person('Bram'),
+      expiresAt: january(20, '12:00'),
+    },
+  ];
+  const answer = jest.fn();
+  await agendaWith({ matches, duoInvites }, { 'matches.answerMove': answer }, { language: 'nl' });
+  expect(await screen.findByText('Bram wil je partner worden')).toBeTruthy();
+  await tap('Verzetten');
+  await waitFor(() =>
+    expect(answer).toHaveBeenCalledWith({ id: 'match', start: january(9, '11:00'), agree: true }),
+  );
+});

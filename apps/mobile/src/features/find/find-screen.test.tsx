@@ -1,0 +1,106 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderScreen } from '@/testing/render-screen';
+import { tap } from '@/testing/tap';
+import { january, me, person } from '../matches/testing';
+import { FindScreen } from './find-screen';
+
+const window = { start: january(7, '19:30'), end: january(7, '21:00'), freeCourts: 1 };
+const sanne = {
+  id: 'sanne',
+  players: [person('Sanne')],
+  rating: 1142,
+  matchesPlayed: 0,
+  levelDifference: 0.3,
+  windows: [window],
+  moreWindows: 2,
+};
+const found = (items, more = {}) => ({
+  finds: 'opponents',
+  items,
+  next: null,
+  total: items.length,
+  suggestion: null,
+  ...more,
+});
+const quiet = {
+  'games.list': () => ({ items: [], ownLevel: 3 }),
+  'duos.mine': () => ({ duos: [], invites: [] }),
+  'find.search': () => found([]),
+};
+
+test('a clubmate shows with their window and court, and leads to compose', async () => {
+  await renderScreen(<FindScreen />, { api: { ...quiet, 'find.search': () => found([sanne]) } });
+  for (const text of ['19:30–21:00', '1 court free', 'Level +0.3', 'Regular · 1,142 · new'])
+    expect(await screen.findByText(text)).toBeTruthy();
+  await tap(/Sanne/);
+  expect(router.push).toHaveBeenCalledWith(
+    '/challenge/new?sport=tennis&format=singles&opponent=sanne',
+  );
+});
+
+test('an empty Find adds the block that it suggests in one tap', async () => {
+  const block = { weekday: 3, from: '19:00', to: '21:00' };
+  const change = jest.fn();
+  const api = {
+    ...quiet,
+    'find.search': () => found([], { suggestion: { ...block, games: 4 } }),
+    'availability.changeWeek': change,
+  };
+  await renderScreen(<FindScreen />, { api });
+  expect(await screen.findByText('No overlaps. Widen your availability.')).toBeTruthy();
+  await tap('Add to my times');
+  await waitFor(() =>
+    expect(change.mock.calls).toMatchObject([[{ sport: 'tennis', added: [block] }]]),
+  );
+});
+
+test('a member without a duo is shown partners to invite', async () => {
+  const invite = jest.fn(() => ({ formed: false }));
+  const api = {
+    ...quiet,
+    'find.search': () => found([sanne], { finds: 'partners' }),
+    'duos.invite': invite,
+  };
+  await renderScreen(<FindScreen />, { api });
+  await tap('Duos', 'radio');
+  await tap('Invite Sanne');
+  expect(await screen.findByText('Duo invite sent to Sanne')).toBeTruthy();
+  expect(invite.mock.calls).toMatchObject([[{ sport: 'tennis', memberId: 'sanne' }]]);
+});
+
+test('padel has no singles, and one tap invites the three of a proposed game', async () => {
+  const teams = [
+    [me, person('Lotte')],
+    [person('Bram'), person('Noor')],
+  ];
+  const four = {
+    start: window.start,
+    minutes: 90,
+    freeCourts: 2,
+    teams,
+    lowestLevel: 3.9,
+    highestLevel: 4.2,
+    teamDifference: 0,
+  };
+  const create = jest.fn();
+  const api = {
+    ...quiet,
+    'find.fours': () => ({ items: [four], suggestion: null }),
+    'games.create': create,
+  };
+  await renderScreen(<FindScreen />, { api, me: { sports: [{ sport: 'padel', selfLevel: 4 }] } });
+  await tap('Invite these three');
+  expect(screen.queryByRole('radio', { name: 'Singles' })).toBeNull();
+  await waitFor(() => expect(router.push).toHaveBeenCalled());
+  expect(create.mock.calls).toMatchObject([
+    [
+      {
+        start: window.start,
+        inviteeIds: ['lotte', 'bram', 'noor'],
+        lowestLevel: 3,
+        highestLevel: 5,
+      },
+    ],
+  ]);
+});
