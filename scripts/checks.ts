@@ -78,6 +78,7 @@ const independent: Check[] = [
   },
   { name: 'types', command: 'npm run -s typecheck' },
   { name: 'unit tests', ...vitest('unit') },
+  { name: 'translations', command: 'tsx scripts/translations.ts' },
   { name: 'formatting', command: 'prettier --check --cache .' },
   { name: 'import direction', command: 'npm run -s lint:imports' },
   { name: 'dead code', command: 'knip --no-progress' },

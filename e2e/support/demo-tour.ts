@@ -6,22 +6,14 @@ import { inSystem } from '../../apps/server/src/platform/database/scopes';
 import { launchOptions, PHONE } from './browser';
 import buildWhatIsStale from './build.setup';
 import { watchErrors } from './page-errors';
+import { type Stop, everyScreen } from './screens';
 import { signIn } from './sign-in';
-
-export interface Visit {
-  /** The first name of one of the demo's cast, or `nobody`. */
-  as?: string;
-  language?: Language;
-  dark?: boolean;
-  width?: number;
-  height?: number;
-}
 
 /** Waits until the page has stopped loading, then takes its picture. */
 export async function photograph(page: Page, path: string): Promise<void> {
   await page.waitForLoadState('networkidle');
   // That only covers the first load. This lets what a tap asked for arrive and slide in.
-  await page.waitForTimeout(800);
+  await page.waitForTimeout(350);
   await page.evaluate(() => document.fonts.ready);
   await page.screenshot({ path, animations: 'disabled' });
   console.log(path);
@@ -29,25 +21,19 @@ export async function photograph(page: Page, path: string): Promise<void> {
 
 /** Starts the demo and a browser, for taking pictures. Errors in its pages are printed. */
 export async function tourDemo(
-  tour: (open: (path: string, visit?: Visit) => Promise<Page>) => Promise<void>,
+  tour: (open: (as: string, language: Language) => Promise<Page>, stops: Stop[]) => Promise<void>,
 ): Promise<void> {
   buildWhatIsStale();
   const { server, guide } = await createDemoServer({ PORT: '0' });
   const baseURL = await listen(server);
   const browser = await chromium.launch(launchOptions);
 
-  async function open(path: string, visit: Visit = {}) {
-    const { as = 'sanne', language = 'en', dark, ...size } = visit;
+  async function open(as: string, language: Language) {
     const context = await browser.newContext({
       ...PHONE,
       baseURL,
-      viewport: {
-        width: size.width ?? PHONE.viewport.width,
-        height: size.height ?? PHONE.viewport.height,
-      },
       deviceScaleFactor: 2,
       locale: language,
-      colorScheme: dark ? 'dark' : 'light',
     });
     watchErrors(context, console.error);
     if (as !== 'nobody') {
@@ -56,13 +42,11 @@ export async function tourDemo(
       );
       await signIn(context, { email: `${as}@example.org`, password: guide.password });
     }
-    const page = await context.newPage();
-    await page.goto(path);
-    return page;
+    return context.newPage();
   }
 
   try {
-    await tour(open);
+    await tour(open, await everyScreen(server, baseURL));
   } finally {
     await browser.close();
     await server.http.close();

@@ -46,7 +46,6 @@ export const en = {
     discardAndSignOut: 'Discard and sign out',
   },
   sport: { tennis: 'Tennis', padel: 'Padel', pickleball: 'Pickleball' },
-  format: { singles: 'Singles', doubles: 'Doubles' },
   game: { singles: '{{sport}} singles', doubles: '{{sport}} doubles' },
   tier: {
     rookie: 'Rookie',

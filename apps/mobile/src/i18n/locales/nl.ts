@@ -54,7 +54,6 @@ export const nl: typeof en = {
     discardAndSignOut: 'Weggooien en uitloggen',
   },
   sport: { tennis: 'Tennis', padel: 'Padel', pickleball: 'Pickleball' },
-  format: { singles: 'Enkel', doubles: 'Dubbel' },
   game: { singles: '{{sport}} enkel', doubles: '{{sport}} dubbel' },
   tier: {
     rookie: 'Rookie',

@@ -18,7 +18,6 @@ export const en = {
   withdrawTitle: 'Withdraw this challenge?',
   toMatch: 'Open the match',
   status: {
-    pending: 'Pending',
     accepted: 'Accepted',
     declined: 'Declined',
     withdrawn: 'Withdrawn',

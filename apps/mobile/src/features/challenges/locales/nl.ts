@@ -20,7 +20,6 @@ export const nl: typeof en = {
   withdrawTitle: 'Deze uitdaging intrekken?',
   toMatch: 'Naar de wedstrijd',
   status: {
-    pending: 'In afwachting',
     accepted: 'Geaccepteerd',
     declined: 'Afgeslagen',
     withdrawn: 'Ingetrokken',

@@ -1,0 +1,124 @@
+/** Every screen of the app, as the demo club shows it. Pictures and accessibility checks walk this. */
+import type { Page } from '@playwright/test';
+import { inSystem } from '../../apps/server/src/platform/database/scopes';
+import type { Server } from '../../apps/server/src/server';
+import { apiAt } from '../../apps/server/src/testing/scenario';
+
+export interface Stop {
+  /** The first name of one of the demo's cast, or `nobody`. */
+  as: string;
+  path: string;
+  /** Texts to tap after arriving, each in English and in Dutch. */
+  taps?: string[];
+}
+
+export async function everyScreen({ services, tokens }: Server, url: string): Promise<Stop[]> {
+  const session = await inSystem(services, ({ db }) =>
+    db
+      .selectFrom('session')
+      .innerJoin('account', 'account.id', 'accountId')
+      .select('session.id')
+      .where('email', '=', 'sanne@example.org')
+      .executeTakeFirstOrThrow(),
+  );
+  const api = apiAt(url, () => tokens.sign(session.id));
+  const { challenges, matches } = await api.agenda.get();
+  const [result] = (await api.results.open()).items;
+  const [thread] = (await api.chat.conversations({})).items;
+  const [game] = (await api.games.list({ sport: 'padel', format: 'doubles' })).items;
+  const [duo] = (await api.find.search({ sport: 'padel', format: 'doubles', days: 14 })).items;
+  const [clubmate] = (await api.find.search({ sport: 'tennis', format: 'singles', days: 14 }))
+    .items;
+
+  const stopsOf = (as: string, ...stops: (string | string[])[]) =>
+    stops.map((stop) => {
+      const [path = '', ...taps] = [stop].flat();
+      return { as, path, taps };
+    });
+  return [
+    ...stopsOf(
+      'nobody',
+      '/welcome',
+      '/register',
+      '/sign-in',
+      '/forgot-password',
+      '/interest',
+      '/reset-password?token=old',
+      '/nowhere',
+    ),
+    ...stopsOf(
+      'sanne',
+      '/find',
+      ['/find', 'Padel'],
+      ['/find', 'Padel', "Duos|Duo's"],
+      `/challenge/new?sport=tennis&format=singles&opponent=${clubmate?.id}`,
+      [
+        `/challenge/new?sport=padel&format=doubles&opponent=${duo?.id}`,
+        'Another time|Een ander moment',
+      ],
+      '/agenda',
+      `/challenge/${challenges[0]?.id}`,
+      `/match/${matches.at(-1)?.id}`,
+      `/match/${result?.match.id}`,
+      `/match/${result?.match.id}/report`,
+      `/game/${game?.id}`,
+      '/game/new?sport=padel&format=doubles',
+      '/chats',
+      `/chat/${thread?.id}`,
+      '/ranking',
+      '/feed',
+      `/member/${clubmate?.id}`,
+      '/profile',
+      '/profile/edit',
+      '/availability',
+      '/notifications',
+      '/calendar',
+    ),
+    ...stopsOf(
+      'daan',
+      '/agenda',
+      ['/find', 'Padel', "Duos|Duo's"],
+      ['/partners', 'Padel'],
+      ['/partners', 'Look for a partner|Zoek een partner'],
+    ),
+    ...stopsOf(
+      'marijke',
+      ...[
+        '',
+        '/members',
+        '/members/56789012',
+        '/import/members',
+        '/courts',
+        '/bookings',
+        '/import/bookings',
+        '/feed',
+        '/disputes',
+        '/overview',
+        '/invite',
+        '/settings',
+        '/log',
+      ].map((path) => `/admin${path}`),
+    ),
+  ];
+}
+
+/** Resolves once the screen has its heading and nothing on it is loading. */
+export async function arriveAt(page: Page, { path, taps = [] }: Omit<Stop, 'as'>): Promise<void> {
+  const settled = async () => {
+    await page.getByRole('heading').first().waitFor();
+    await page
+      .getByRole('progressbar', { name: /^(Loading|Laden)/ })
+      .first()
+      .waitFor({ state: 'detached' });
+  };
+  await page.goto(path);
+  await settled();
+  for (const text of taps) {
+    await page
+      .getByText(new RegExp(`^(${text})`))
+      .filter({ visible: true })
+      .first()
+      .click();
+    await settled();
+  }
+}
