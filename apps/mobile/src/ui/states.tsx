@@ -47,7 +47,7 @@ export function EmptyState({ icon, title, message, action }: EmptyProps) {
         <Icon glyph={icon} size={28} color="good" />
       </View>
       <Column gap="xs" style={styles.words}>
-        <Text variant="heading" center>
+        <Text role="heading" aria-level={2} variant="heading" center>
           {title}
         </Text>
         {message ? (
