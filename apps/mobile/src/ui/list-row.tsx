@@ -48,6 +48,15 @@ export function ListRow(props: ListRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.md - 2 },
-  words: { flex: 1 },
+  row: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.md - 2,
+    rowGap: space.xs,
+  },
+  // What trails moves to a line of its own before the words get narrower than this.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
-import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { Appearance, useWindowDimensions, type TextStyle } from 'react-native';
+import { createStore, useStore } from '@/client/store';
 
 const ink = '#13211B';
 const lime = '#D8F35A';
@@ -97,8 +98,13 @@ export const typography = {
 /** True inside a dark green card, whose contents take their colours from it. */
 export const OnBrand = createContext(false);
 
+// Not useColorScheme, which asks on every render: a browser that is asked during a change never
+// sends its event, and the screen keeps the old colours.
+const colorScheme = createStore(Appearance.getColorScheme());
+Appearance.addChangeListener((next) => colorScheme.set(next.colorScheme));
+
 export function useColors(): Colors {
-  const scheme = useColorScheme();
+  const scheme = useStore(colorScheme);
   if (use(OnBrand)) return onBrand;
   return scheme === 'dark' ? dark : light;
 }

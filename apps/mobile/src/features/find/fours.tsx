@@ -10,7 +10,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Section } from '@/ui/section';
@@ -37,6 +37,8 @@ export function Fours({ sport, days, tools }: SearchProps) {
   const partnerId = together ? partner?.id : undefined;
   const query = useFours(sport, days, partnerId);
 
+  const openGames = <OpenGames sport={sport} format="doubles" />;
+
   return (
     <List
       query={query}
@@ -45,19 +47,31 @@ export function Fours({ sport, days, tools }: SearchProps) {
       header={
         <>
           {tools}
-          <OpenGames sport={sport} format="doubles" />
+          {query.data?.items.length === 0 && openGames}
           <Section
             title={t('find.fours')}
             aside={
               partner && (
-                <Chip label={t('find.withPartner', { name: format.firstName(partner) })} selected={together} onPress={() => setTogether(!together)} />
+                <Chip
+                  label={t('find.withPartner', { name: format.firstName(partner) })}
+                  selected={together}
+                  onPress={() => setTogether(!together)}
+                />
               )
             }
           />
         </>
       }
-      renderItem={(four) => <FourCard four={four} sport={sport} partnerId={partnerId} />}
-      empty={<NobodyFound sport={sport} title={t('find.noFours')} suggestion={query.data?.suggestion} />}
+      renderItem={(four, index) => (
+        <Column>
+          {index === 1 && <Section title={t('find.moreFours')} />}
+          <FourCard four={four} sport={sport} partnerId={partnerId} />
+          {index === 0 && openGames}
+        </Column>
+      )}
+      empty={
+        <NobodyFound sport={sport} title={t('find.noFours')} suggestion={query.data?.suggestion} />
+      }
     />
   );
 }
@@ -72,12 +86,18 @@ function FourCard({ four, sport, partnerId }: { four: Four; sport: Sport; partne
 
   function invite() {
     void askPermissionOnce();
-    const inviteeIds = teams.flat().slice(1).map((player) => player.id);
+    const inviteeIds = teams
+      .flat()
+      .slice(1)
+      .map((player) => player.id);
     const range = rangeAround(lowestLevel, highestLevel);
-    return create.attempt({ id, sport, format: 'doubles', start, minutes, ...range, note: '', inviteeIds, partnerId }, () => {
-      toast(t('games.invitesSent'));
-      router.push(`/game/${id}`);
-    });
+    return create.attempt(
+      { id, sport, format: 'doubles', start, minutes, ...range, note: '', inviteeIds, partnerId },
+      () => {
+        toast(t('games.invitesSent'));
+        router.push(`/game/${id}`);
+      },
+    );
   }
 
   return (
@@ -89,10 +109,17 @@ function FourCard({ four, sport, partnerId }: { four: Four; sport: Sport; partne
       <Teams teams={teams} />
       <Row wrap>
         {four.teamDifference <= EVEN && <Badge tone="accent" label={t('find.evenTeams')} />}
-        <Text variant="caption">{low === high ? t('find.allLevel', { low }) : t('find.levels', { low, high })}</Text>
+        <Text variant="caption">
+          {low === high ? t('find.allLevel', { low }) : t('find.levels', { low, high })}
+        </Text>
       </Row>
       <OfflineNote action={create} />
-      <Button label={t('find.inviteThree')} busy={create.busy} disabled={create.blocked} onPress={invite} />
+      <Button
+        label={t('find.inviteThree')}
+        busy={create.busy}
+        disabled={create.blocked}
+        onPress={invite}
+      />
     </Card>
   );
 }

@@ -3,7 +3,7 @@ export const en = {
   myTimes: 'My times',
   period: 'Period',
   days_one: 'Today',
-  days_other: 'Next {{count}} days',
+  days_other: '{{count}} days',
   total_one: '{{count}} clubmate is free when you are',
   total_other: '{{count}} clubmates are free when you are',
   sameLevel: 'Same level',
@@ -30,5 +30,6 @@ export const en = {
   inviteThree: 'Invite these three',
   day: 'Day',
   noStarts: 'No start is possible on this day',
+  moreFours: 'On other days',
   refusals: { no_duo: 'You need a duo in this sport first' },
 };

@@ -5,7 +5,7 @@ export const nl: typeof en = {
   myTimes: 'Mijn tijden',
   period: 'Periode',
   days_one: 'Vandaag',
-  days_other: 'Komende {{count}} dagen',
+  days_other: '{{count}} dagen',
   total_one: '{{count}} clubgenoot kan wanneer jij kunt',
   total_other: '{{count}} clubgenoten kunnen wanneer jij kunt',
   sameLevel: 'Zelfde niveau',
@@ -32,5 +32,6 @@ export const nl: typeof en = {
   inviteThree: 'Nodig deze drie uit',
   day: 'Dag',
   noStarts: 'Op deze dag kun je niet meer beginnen',
+  moreFours: 'Op andere dagen',
   refusals: { no_duo: 'Je hebt eerst een duo in deze sport nodig' },
 };
