@@ -80,7 +80,7 @@ test('a link is followed after signing in, and the next member on the device get
   await page.context().setOffline(false);
   await signIn(page, tom);
 
-  await expect(page).toHaveURL(/find/);
+  await expect(page).toHaveURL('/find');
   expect(await stored()).not.toMatch(/gate code|Never sent|Daan/);
   await page.goto(`/chat/${thread}`);
   await expect(page.getByText('This is no longer here')).toBeVisible();

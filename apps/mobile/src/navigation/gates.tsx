@@ -10,7 +10,8 @@ const wanted = createStore<string | null>(null);
 /** Welcome, Register and Sign in. */
 export function SignedOutGate() {
   if (useSession().status !== 'signedIn') return <ScreenStack />;
-  return <Redirect href={wanted.get() ?? '/find'} withAnchor />;
+  const link = wanted.get();
+  return <Redirect href={link ?? '/find'} withAnchor={link ? true : undefined} />;
 }
 
 /** For a member who has yet to say which sports they play. */

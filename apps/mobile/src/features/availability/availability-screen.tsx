@@ -10,7 +10,7 @@ import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { Loaded } from '@/ui/states';
@@ -48,7 +48,6 @@ export function AvailabilityScreen() {
       header={
         <>
           <SportPicker {...sport} />
-          {status === 'waiting' && <Banner message={t('offline.queued')} />}
           {refused && (
             <>
               <Banner
@@ -92,9 +91,14 @@ export function AvailabilityScreen() {
             </Row>
             <Card gap="xs">
               <Row>
-                <Text variant="caption" grow>
-                  {t('availability.hint')}
-                </Text>
+                {/* In the hint's place, since a banner would move the grid under the finger. */}
+                <Column grow align="flex-start">
+                  {status === 'waiting' ? (
+                    <Badge tone="caution" label={t('offline.queued')} />
+                  ) : (
+                    <Text variant="caption">{t('availability.hint')}</Text>
+                  )}
+                </Column>
                 <IconButton
                   icon={Undo}
                   label={t('availability.undo')}

@@ -1,6 +1,7 @@
 import type { Conversation } from '@clubmatch/contract/chat';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { MatchCourtStatus } from '../courts/court-badge';
@@ -24,7 +25,13 @@ export function SubjectCard({ conversation }: { conversation: Conversation }) {
         leading={<Faces people={others} />}
         title={words.names(conversation)}
         subtitle={t(`sport.${about.sport}`)}
-        trailing={match?.status === 'scheduled' && <MatchCourtStatus court={match.court} />}
+        trailing={
+          match?.status === 'scheduled' && (
+            <View style={{ maxWidth: '45%' }}>
+              <MatchCourtStatus court={match.court} />
+            </View>
+          )
+        }
       />
     </Card>
   );
