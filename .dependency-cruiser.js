@@ -20,6 +20,7 @@ const FEATURES = [
   'calendar',
   'feed',
   'overview',
+  'safety',
 ];
 
 const SERVER = '^apps/server/src';
