@@ -7,7 +7,7 @@ import { type Check, REPORTS, stages, type Tally } from './checks';
 
 // Compilers make mostly short-lived objects, and spend less on collecting them with more room.
 const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
-const env = { ...EXPO_ENV, NODE_OPTIONS };
+const env = { ...EXPO_ENV, NODE_OPTIONS, NO_COLOR: '1' };
 
 const total: Tally = { passed: 0, failed: 0 };
 const failures: string[] = [];

@@ -53,10 +53,15 @@ create table game_seat (
 create index game_seat_told on game_seat (club_id, told_at) where told_at is not null;
 call protect_club_table('game_seat');
 
+-- A match that was called off or has a result needs no substitute, and can lapse no more.
 create function follow_match() returns trigger language plpgsql as $$
 begin
   update game set starts_at = new.starts_at, ends_at = new.ends_at,
-    status = case when new.status in ('cancelled', 'not_played') then 'cancelled' else status end
+    status = case
+      when new.status = 'scheduled' then status
+      when new.status in ('cancelled', 'not_played') then 'cancelled'
+      else 'full'
+    end
   where (club_id, match_id) = (new.club_id, new.id);
   return null;
 end $$;

@@ -25,6 +25,7 @@ import { duosRoutes } from './features/duos/routes';
 import { partnersRoutes } from './features/partners/routes';
 import { gamesRoutes } from './features/games/routes';
 import { dissolveDuoRoutes } from './workflows/dissolve-duo';
+import { moveMatchRoutes } from './workflows/move-match';
 
 export const router = forAnyone.router({
   clubs: clubsRoutes,
@@ -35,7 +36,7 @@ export const router = forAnyone.router({
   courts: courtsRoutes,
   availability: availabilityRoutes,
   ratings: ratingsRoutes,
-  matches: matchesRoutes,
+  matches: { ...matchesRoutes, ...moveMatchRoutes },
   imports: { ...importsRoutes, ...memberImportRoutes },
   results: resultsRoutes,
   find: findRoutes,

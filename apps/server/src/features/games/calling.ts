@@ -1,5 +1,5 @@
 /** An open game tells those who fit, a few at a time, until it is full or lapses. */
-import { DAY } from '@clubmatch/domain/dates';
+import { DAY, MINUTE } from '@clubmatch/domain/dates';
 import {
   TOLD_AT_A_TIME,
   TOLD_A_WEEK,
@@ -44,7 +44,7 @@ async function bestFitting(scope: ClubScope, game: GameRow): Promise<string[]> {
   const day = snapshot.dates.indexOf(from.date);
   const slots = slotsTouching(
     from.minutes,
-    from.minutes + (+game.endsAt - +game.startsAt) / 60_000,
+    from.minutes + (+game.endsAt - +game.startsAt) / MINUTE,
   );
   const visible = visibleTo(snapshot, seated);
   return pool.list
@@ -115,4 +115,14 @@ export const tendGame = defineJob<{ clubId: string; gameId: string }>(
 export async function tendAt(scope: ClubScope, gameId: string, time: Date): Promise<void> {
   await scope.db.updateTable('game').set({ tendAt: time }).where('id', '=', gameId).execute();
   await tendGame.enqueue(scope, { clubId: scope.clubId, gameId }, time);
+}
+
+/** Those who were waiting did so for another time, so they hear of the new one and choose again. */
+export async function followMove(scope: ClubScope, gameId: string): Promise<void> {
+  const game = await readGame(scope, gameId);
+  const waiting = idsOf(seatingOf(game, scope.now).waiting);
+  await setSeats(scope, gameId, waiting, 'out');
+  await tell(scope, game, 'moved', waiting);
+  if (game.status === 'open') await tendAt(scope, gameId, scope.now);
+  await announceGame(scope, game);
 }

@@ -222,6 +222,66 @@ test('whoever dropped out can come back, and without a substitute the match is o
   expect(await match()).toMatchObject({ status: 'cancelled' });
 });
 
+test('a lapse that runs late leaves a match with a result alone', async () => {
+  const {
+    members: [a, b],
+    matchId,
+  } = await duoMatch();
+  await b.api.games.dropOut({ id: matchId });
+  world.clock.set('2027-01-07T21:00:00+01:00');
+  await a.api.results.report({
+    id: matchId,
+    reportId: randomUUID(),
+    score: { format: 'sets', ending: 'finished', sets: [[6, 3]], awardedTo: null },
+  });
+  await world.jobs.runDue();
+  expect(await a.api.matches.get({ id: matchId })).toMatchObject({
+    status: 'awaiting_confirmation',
+  });
+});
+
+test('a match that moves seats nobody who waited for the old time', async () => {
+  const { members, whoHears } = await clubOf(3, 3, 3, 3, 3);
+  const [host, ...others] = members;
+  const id = await hostGame(host, START);
+  for (const { api } of others) await api.games.join({ id, orWait: true });
+  const { matchId } = await host.api.games.get({ id });
+  const { sides, mySide } = await host.api.matches.get({ id: matchId });
+  const opponent = others.find((other) => !ids(sides[mySide]).includes(other.id));
+
+  const start = '2027-01-08T10:00:00+01:00';
+  await host.api.matches.proposeMove({ id: matchId, start });
+  await opponent.api.matches.answerMove({ id: matchId, start, agree: true });
+  expect(await whoHears('Game moved')).toEqual([others[3].id]);
+  await host.api.games.dropOut({ id: matchId });
+  expect(await others[3].api.games.get({ id })).toMatchObject({ start, mine: null, freeSeats: 1 });
+});
+
+test('a match that lacks a player and moves ahead lapses by its new time', async () => {
+  const {
+    members: [a, b, c],
+    matchId: id,
+  } = await duoMatch();
+  await b.api.games.dropOut({ id });
+  await world.jobs.runDue();
+  const start = '2027-01-04T11:30:00+01:00';
+  await a.api.matches.proposeMove({ id, start });
+  await c.api.matches.answerMove({ id, start, agree: true });
+  world.clock.set('2027-01-04T11:00:00+01:00');
+  await world.jobs.runDue();
+  expect(await a.api.matches.get({ id })).toMatchObject({ status: 'cancelled' });
+});
+
+test('games for other levels do not crowd out one that fits', async () => {
+  const {
+    members: [beginner, host, ...experts],
+  } = await clubOf(1, 1, ...Array(8).fill(5));
+  for (const expert of experts)
+    for (let game = 0; game < 5; game++) await hostGame(expert, START, { lowestLevel: 4 });
+  const id = await hostGame(host, '2027-01-08T19:00:00+01:00');
+  expect(ids((await beginner.api.games.list({ sport, format: 'doubles' })).items)).toEqual([id]);
+});
+
 test('the same time next week is on the club’s clock: a challenge for duos, and a game for others', async () => {
   const {
     club,

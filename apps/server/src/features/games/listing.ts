@@ -89,6 +89,11 @@ export async function listGames(scope: MemberScope, which: { sport: Sport; forma
     .where(toCome(scope))
     .where('sport', '=', which.sport)
     .where('format', '=', which.format)
+    // Roughly, so that games for other levels do not use up the list.
+    .where(
+      sql<boolean>`(${ownLevel}::float8 between lowest_level - 0.1 and highest_level + 0.1
+        or ${hasPart(memberId)})`,
+    )
     .orderBy(sql`status = 'full'`)
     .orderBy('startsAt')
     .limit(MOST_LISTED)

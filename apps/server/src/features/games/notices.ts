@@ -36,6 +36,11 @@ export const gameNotices = {
     ['Je plek is vrijgegeven', 'Je hebt al een wedstrijd op {when}.'],
     ['Your seat was given up', 'You have another match on {when}.'],
   ),
+  moved: momentNotice(
+    'matches',
+    ['Partij verplaatst', 'De partij is nu op {when}. Kun je dan? Ga opnieuw op de wachtlijst.'],
+    ['Game moved', 'The game is now on {when}. If that suits you, join the waiting list again.'],
+  ),
   lapsed: momentNotice(
     'matches',
     ['Partij gaat niet door', 'Er waren te weinig spelers voor {when}.'],

@@ -24,10 +24,14 @@ export async function proposeMove(scope: MemberScope, id: string, start: Date): 
   await tellPlayers(scope, id, 'moveProposed', start);
 }
 
-/** `start` says which suggestion is meant. Either side can drop it, and only the other can agree. */
+/**
+ * `start` says which suggestion is meant. Either side can drop it, and only the other can agree.
+ * If that moved the match, answers with it as it was.
+ */
 export async function answerMove(scope: MemberScope, id: string, start: Date, agree: boolean) {
-  const { sport, minutes, threadId, proposal, ...match } = await readScheduled(scope, id);
-  if (agree && Date.parse(match.start) === +start) return;
+  const match = await readScheduled(scope, id);
+  const { sport, minutes, threadId, proposal } = match;
+  if (agree && Date.parse(match.start) === +start) return null;
   if (!proposal || Date.parse(proposal.start) !== +start) throw new Refusal('proposal_gone');
   if (agree && proposal.ours) throw notFound();
 
@@ -38,13 +42,17 @@ export async function answerMove(scope: MemberScope, id: string, start: Date, ag
     .where('id', '=', id)
     .execute()
     .catch(refuseOn({ one_match_at_a_time: 'player_busy' }));
-  if (!agree) return tellPlayers(scope, id, 'notMoved', new Date(match.start));
+  if (!agree) {
+    await tellPlayers(scope, id, 'notMoved', new Date(match.start));
+    return null;
+  }
 
   await releaseCourt(scope, id);
   await holdCourt(scope, { id, sport, span });
   if (threadId)
     await setThreadSubject(scope, threadId, { kind: 'match', id, sport, startsAt: start });
   await tellPlayers(scope, id, 'moved', start);
+  return match;
 }
 
 export async function choosePartner(scope: MemberScope, id: string, partnerId: string) {

@@ -3,7 +3,7 @@ import type { MemberScope } from '../../platform/database/scopes';
 import { forMember } from '../../platform/http/implement';
 import { Refusal } from '../../platform/refusal';
 import { recordBookedCourt } from '../courts/holds';
-import { answerMove, choosePartner, proposeMove } from './changing';
+import { choosePartner, proposeMove } from './changing';
 import { readMatch, readScheduled } from './own-matches';
 import { announceMatch, callOffMatch } from './scheduling';
 
@@ -29,9 +29,6 @@ export const matchesRoutes = {
   }),
   proposeMove: route.proposeMove.handler(({ context, input }) =>
     proposeMove(context.scope, input.id, new Date(input.start)),
-  ),
-  answerMove: route.answerMove.handler(({ context, input }) =>
-    answerMove(context.scope, input.id, new Date(input.start), input.agree),
   ),
   choosePartner: route.choosePartner.handler(({ context, input }) =>
     choosePartner(context.scope, input.id, input.partnerId),
