@@ -10,7 +10,7 @@ export const PHOTO = { side: 256, maxBytes: 4 * 1024 * 1024, maxPixels: 50_000_0
 export const CLAIM_CODE_LIFETIME = { byHand: 7 * DAY, byMail: HOUR } as const;
 export const RESET_LINK_LIFETIME = HOUR;
 
-const JUNIOR_UNDER = 16;
+export const JUNIOR_UNDER = 16;
 
 /** Somebody born on 29 February turns 16 on 1 March if that year has no such day. */
 export function isJunior(birthDate: ClubDate | null, today: ClubDate): boolean {

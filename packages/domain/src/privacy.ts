@@ -9,4 +9,6 @@ export const KEPT_DAYS = {
   availabilityException: 30,
   adminLog: 730,
   interestRequest: 365,
+  /** The daily backups of the embedded database. */
+  backup: 14,
 } as const;

@@ -1,12 +1,15 @@
 import type { Me } from '@clubmatch/contract/members';
 import { storage } from '@/platform/storage';
 import { call } from './api';
-import { restoreSaved } from './cache';
+import { forgetSaved, restoreSaved } from './cache';
 import { memberIdOf, session, SESSION_KEY, type SignedIn } from './session';
 
 export async function enter(me: Me, clockSkew = Date.parse(me.club.now) - Date.now()) {
   const next: SignedIn = { status: 'signedIn', me, clockSkew };
-  if (memberIdOf(session.get()) !== me.id) await restoreSaved(me.id);
+  const previous = memberIdOf(session.get());
+  // Around a switch of clubs, the new club may have answered a query of the old one.
+  if (previous !== null && previous !== me.id) await forgetSaved();
+  if (previous !== me.id) await restoreSaved(me.id);
   session.set(next);
   await storage.set(SESSION_KEY, next);
 }

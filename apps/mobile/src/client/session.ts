@@ -84,6 +84,9 @@ export async function accessToken(rejected?: string): Promise<string> {
 export async function endSession(reason: SignedOut['reason']) {
   const wasSignedIn = session.get().status === 'signedIn';
   access = undefined;
-  session.set({ status: 'signedOut', reason: wasSignedIn ? reason : undefined });
+  session.set({
+    status: 'signedOut',
+    reason: wasSignedIn || reason === 'left' ? reason : undefined,
+  });
   await Promise.all([storage.remove(SESSION_KEY), forgetSaved()]);
 }

@@ -1,8 +1,11 @@
 import type { Tokens } from '@clubmatch/contract/accounts';
 import { device } from '@/platform/device';
 import { storage } from '@/platform/storage';
+import { call } from './api';
+import { isFinal } from './failure';
 import { beginSignOut, finishSignOut, isLeaving } from './leaving';
-import { enter } from './me';
+import { live } from './live';
+import { enter, reloadMe } from './me';
 import { outbox } from './outbox';
 import { isReplyOf } from './routes';
 import {
@@ -15,7 +18,7 @@ import {
 } from './session';
 import { send } from './transport';
 
-/** Takes the tokens from signing in, registering or switching clubs. The layouts then move on. */
+/** Takes the tokens from signing in or registering. The layouts then move on. */
 export async function startSession(tokens: Tokens) {
   const me = await send('members.me', undefined, tokens.accessToken);
   await keepTokens(tokens);
@@ -36,6 +39,24 @@ export async function resumeSession() {
     if (me) return enter(me);
   }
   session.set({ status: 'signedOut' });
+}
+
+/** Moves this sign-in to another club. The outbox must have nothing left to send to this one. */
+export async function switchClub(clubId: string) {
+  live.stop();
+  try {
+    await call('accounts.switchClub', { clubId });
+    await reloadMe();
+  } catch (error) {
+    if (isFinal(error)) {
+      if (session.get().status === 'signedIn') live.start();
+    } else {
+      // The sign-in may be at either club now, and what is written next could reach the wrong one.
+      await beginSignOut();
+      await endSession('signed_out');
+    }
+    throw error;
+  }
 }
 
 const farewells = new Set<() => Promise<unknown>>();

@@ -1,20 +1,26 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '@/i18n/language';
 import { confirm } from './confirm';
+
+/** Leaves a form, after a question if that would throw away what was typed. */
+export function leaveForm(unsaved: boolean, leave: () => void) {
+  if (!unsaved) return leave();
+  void confirm({
+    title: i18n.t('app.leaveTitle'),
+    message: i18n.t('app.leaveMessage'),
+    confirmLabel: i18n.t('app.leave'),
+    cancelLabel: i18n.t('app.stay'),
+    danger: true,
+  }).then((sure) => sure && leave());
+}
 
 /** Asks before Back throws away what was typed. Moving on after a save is not held up. */
 export function useLeaveGuard(unsaved: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  usePreventRemove(unsaved, ({ data: { action } }) => {
-    if (action.type !== 'GO_BACK' && action.type !== 'POP') return navigation.dispatch(action);
-    void confirm({
-      title: t('app.leaveTitle'),
-      message: t('app.leaveMessage'),
-      confirmLabel: t('app.leave'),
-      cancelLabel: t('app.stay'),
-      danger: true,
-    }).then((leave) => leave && navigation.dispatch(action));
-  });
+  usePreventRemove(unsaved, ({ data: { action } }) =>
+    leaveForm(action.type === 'GO_BACK' || action.type === 'POP', () =>
+      navigation.dispatch(action),
+    ),
+  );
 }

@@ -2,9 +2,9 @@ import { EntryForm, type Entry } from '@clubmatch/contract/members';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
 import { DateField } from '@/ui/date-fields';
 import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { leaveForm } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Sheet } from '@/ui/sheet';
 import { toast } from '@/ui/toast';
@@ -30,20 +30,11 @@ export function EntrySheet({ entry, onClose }: { entry?: Entry; onClose: () => v
     },
     { number_listed: 'federationNo', born_in_future: 'birthDate' },
   );
-  async function close() {
-    const question = {
-      title: t('app.leaveTitle'),
-      confirmLabel: t('app.leave'),
-      cancelLabel: t('app.stay'),
-      danger: true,
-    };
-    if (!isDirty || (await confirm(question))) onClose();
-  }
 
   return (
     <Sheet
       title={t(entry ? 'members.entry.edit' : 'members.list.add')}
-      onClose={() => void close()}
+      onClose={() => leaveForm(isDirty, onClose)}
       footer={
         <>
           <FormFailure form={form} />

@@ -7,10 +7,10 @@ import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { confirm } from '@/ui/confirm';
 import { Field } from '@/ui/field';
 import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { Row } from '@/ui/layout';
+import { leaveForm } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
@@ -34,19 +34,10 @@ export function PostSheet({ sport, post, onClose }: Props) {
   const { isDirty } = form.formState;
   const submit = form.submit((values) => save.run({ sport, ...values }).then(onClose));
 
-  async function leave() {
-    const words = {
-      title: t('app.leaveTitle'),
-      confirmLabel: t('app.leave'),
-      cancelLabel: t('app.stay'),
-    };
-    if (!isDirty || (await confirm({ ...words, danger: true }))) onClose();
-  }
-
   return (
     <Sheet
       title={t('partners.yours')}
-      onClose={() => void leave()}
+      onClose={() => leaveForm(isDirty, onClose)}
       footer={
         <Button
           label={t(post ? 'app.save' : 'partners.post')}

@@ -1,11 +1,12 @@
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { HOUR } from '@clubmatch/domain/dates';
+import { KEPT_DAYS } from '@clubmatch/domain/privacy';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { backUp } from './back-up';
 
-export const DAYS_KEPT = 14;
+export const DAYS_KEPT = KEPT_DAYS.backup;
 const DAILY = /^daily-\d{4}-\d\d-\d\d\.backup$/;
 
 export const backupFolder = ({ dataDir }: Settings) => join(dataDir, 'backups');
