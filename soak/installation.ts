@@ -77,6 +77,7 @@ export async function install(kind: Kind, logbook: Logbook) {
       }),
     );
   const everyPlace = postgres ? [0, 1] : [0];
+  const crashDatabase = () => postgres?.restart() ?? restart('SIGKILL', everyPlace);
   const stopServers = () => Promise.all(servers.splice(0).map((each) => each.stop('SIGKILL')));
 
   return {
@@ -90,12 +91,13 @@ export async function install(kind: Kind, logbook: Logbook) {
       await Promise.all(servers.map(async (server) => server.setTime(time)));
     },
 
-    /** They take turns, so that the shortest season meets the worst ones. */
+    /** Five crashes and an orderly restart take turns, so the shortest season meets the worst. */
     mishaps: [
       () => restart('SIGKILL', [0]),
-      ...(postgres ? [() => postgres.restart()] : []),
+      crashDatabase,
       () => restart('SIGKILL', everyPlace),
-      ...(postgres ? [() => postgres.restart()] : []),
+      crashDatabase,
+      () => restart('SIGKILL', everyPlace.slice(-1)),
       () => restart('SIGTERM', everyPlace.slice(-1)),
     ],
 

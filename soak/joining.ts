@@ -7,15 +7,20 @@ import { addEntry, setAdmin } from '../apps/server/src/features/members/list';
 import { inSystem, visitClub } from '../apps/server/src/platform/database/scopes';
 import { seededRandom } from '../apps/server/src/testing/seeded-random';
 import type { Installation } from './installation';
-import { switchOn } from './phone';
+import { isRefusal, switchOn } from './phone';
 import { PRIVATE, type Logbook } from './logbook';
 
-export type Member = Awaited<ReturnType<typeof joinClub>>[number];
+export type Club = Awaited<ReturnType<typeof joinClub>>;
+export type Member = Club['members'][number];
 
 const numberOf = (place: number) => String(10_000_000 + place);
 
-/** The first member is the admin. Starts the servers on the way. */
-export async function joinClub(site: Installation, logbook: Logbook, size: number, seed: number) {
+/** The first member is the admin, and the list has room for a newcomer a day. Starts the servers on the way. */
+export async function joinClub(
+  site: Installation,
+  logbook: Logbook,
+  { members: size, days, seed }: { members: number; days: number; seed: number },
+) {
   const club = { name: 'TV Duur', city: 'Goes', zone: DEFAULT_ZONE };
   const { code } = await site.withDatabase((services) =>
     inSystem(services, async (system) => {
@@ -36,8 +41,12 @@ export async function joinClub(site: Installation, logbook: Logbook, size: numbe
     const { api } = phone;
     const email = `${place}@members.example`;
     const account = { email, password: `${PRIVATE} ${place}`, device: 'phone' } as const;
-    const claim = { federationNo: numberOf(place), code: place === 0 ? code : '' };
-    await api.accounts.register({ ...account, ...claim, language: random.pick(['nl', 'en']) });
+    const federationNo = numberOf(place);
+    const claim = { federationNo, code: place === 0 ? code : '', acceptsRules: true } as const;
+    await api.accounts
+      .register({ ...account, ...claim, language: random.pick(['nl', 'en']) })
+      // A server that died before answering may have made the account. Signing in will tell.
+      .catch((error: unknown) => isRefusal(error) || Promise.reject(error as Error));
     phone.keep(await api.accounts.signIn(account));
 
     const sports = ['tennis', 'padel'] as const;
@@ -52,20 +61,20 @@ export async function joinClub(site: Installation, logbook: Logbook, size: numbe
     await api.notifications.registerDevice({
       device: { via: 'expo', token: `ExpoPushToken[member-${place}]` },
     });
-    return { ...phone, random, id: (await api.members.me()).id };
+    return { ...phone, random, account, federationNo, id: (await api.members.me()).id };
   }
 
   const admin = await register(0);
   const places = Array.from({ length: size - 1 }, (_, index) => index + 1);
-  for (const place of places) {
-    const entry = { federationNo: numberOf(place), fullName: `Member ${place}` };
-    await admin.api.members.add({ ...entry, email: '', birthDate: '' });
-  }
+  const listed = Array.from({ length: size + days }, (_, place) => `${numberOf(place)};Member`);
+  await admin.api.imports.importMembers({ content: btoa(listed.join('\n')) });
   for (let court = 1; court <= 6; court++) {
     const sport = court <= 4 ? 'tennis' : 'padel';
     const hours = { opens: '08:00', closes: '23:00', linkedIds: [] };
     await admin.api.courts.save({ id: randomUUID(), name: `Baan ${court}`, sport, ...hours });
   }
   await admin.api.courts.vouch();
-  return [admin, ...(await Promise.all(places.map(register)))];
+  const members = [admin, ...(await Promise.all(places.map(register)))];
+  let nextPlace = size;
+  return { members, welcome: () => register(nextPlace++) };
 }

@@ -13,7 +13,7 @@ await new Command('npm run soak --')
   .description('play a season while servers and the database fail, then audit it')
   .addOption(new Option('--only <database>').choices(['postgres', 'embedded'] as const))
   .option('--members <count>', 'who all act at once', whole, 200)
-  .option('--days <count>', 'each with one failure', whole, 50)
+  .option('--days <count>', 'each with a crash or, every sixth, an orderly restart', whole, 60)
   .option('--seed <number>', "of the members' choices", whole, 1)
   .action(async ({ only, members, days, seed }) => {
     for (const kind of only ? [only] : (['postgres', 'embedded'] as const)) {
@@ -21,9 +21,10 @@ await new Command('npm run soak --')
       const plan = { kind, seed, members, days, actsADay: 2, mishaps: days, onDay };
       const { answered, counts, promises, breaches } = await playSeason(plan);
       const routes = Object.fromEntries([...answered].sort());
-      console.log(kind, { routes, ...counts, writesChecked: promises.size });
+      const requests = [...answered.values()].reduce((sum, count) => sum + count);
+      console.log(kind, { routes, requests, ...counts, writesChecked: promises.size });
       for (const breach of breaches) console.log(`BREACH ${breach}`);
-      console.log(`${kind}: ${breaches.size} breaches in ${days} failures`);
+      console.log(`${kind}: ${breaches.size} breaches in ${days} days`);
       if (breaches.size > 0) process.exitCode = 1;
     }
   })

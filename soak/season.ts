@@ -1,6 +1,11 @@
 import { DAY } from '@clubmatch/domain/dates';
 import { seededRandom } from '../apps/server/src/testing/seeded-random';
-import { type Act, adminActs, memberActs } from './acts';
+import { adminActs } from './acts/admin';
+import { arranging } from './acts/arranging';
+import { clubLife } from './acts/club-life';
+import { doubles } from './acts/doubles';
+import { playing } from './acts/playing';
+import type { Act } from './acts/turn';
 import { audit } from './audit';
 import { install, type Kind } from './installation';
 import { joinClub, type Member } from './joining';
@@ -19,21 +24,22 @@ interface Plan {
   onDay?: (day: number) => void;
 }
 
+const memberActs = [...arranging, ...doubles, ...playing, ...clubLife];
+
 /** Others got there first, or the rules say no. Anything else is a fault. */
 const FAIR_REFUSALS = [403, 404, 409, 429];
 
 /** Every member acts at once, day after day, while servers and the database fail under them. */
-export async function playSeason({ kind, seed, days, actsADay, mishaps, onDay, ...plan }: Plan) {
+export async function playSeason(plan: Plan) {
+  const { kind, seed, days, actsADay, mishaps, onDay } = plan;
   const logbook = keepLogbook();
   const random = seededRandom(seed);
   const site = await install(kind, logbook);
   try {
-    const members = await joinClub(site, logbook, plan.members, seed);
-    const urn = Object.values(memberActs).flatMap(({ weight, act }) =>
-      Array<Act>(weight).fill(act),
-    );
+    const club = await joinClub(site, logbook, plan);
+    const { members } = club;
     const perform = (act: Act, member: Member) =>
-      act({ ...member, members, logbook, now: site.now() }).catch((error: unknown) => {
+      act({ ...member, club, logbook, now: site.now() }).catch((error: unknown) => {
         if (!isRefusal(error)) throw error;
         if (FAIR_REFUSALS.includes(error.status)) logbook.counts.refused++;
         else logbook.breach(error.message);
@@ -51,7 +57,7 @@ export async function playSeason({ kind, seed, days, actsADay, mishaps, onDay, .
               recovery = site.mishaps[day % site.mishaps.length]?.();
               recovery?.catch(() => undefined);
             }
-            await perform(member.random.pick(urn), member);
+            await perform(member.random.pick(memberActs), member);
             member.listen();
           }
         }),
