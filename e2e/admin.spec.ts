@@ -16,6 +16,7 @@ async function register(page, number, code?) {
   await type(page, 'Federation number', number);
   await type(page, 'E-mail address', `${number}@example.org`);
   await type(page, 'Password', PASSWORD);
+  await page.getByRole('checkbox', { name: 'I accept the house rules' }).check();
   await tap(page, 'Create account');
   if (code) {
     await type(page, 'Claim code', code);

@@ -56,6 +56,7 @@ test('journey: first club, from the first command to an accepted challenge', asy
       await field('Federation number').fill(number);
       await field('E-mail address').fill(`${number}@example.org`);
       await field('Password').fill(PASSWORD);
+      await phone.getByRole('checkbox', { name: 'I accept the house rules' }).check();
       await button('Create account').click();
       if (code) {
         await field('Claim code').fill(code);

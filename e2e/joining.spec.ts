@@ -18,6 +18,7 @@ async function register(
   await field(page, 'Federation number').fill(number);
   await field(page, 'E-mail address').fill(email);
   await field(page, 'Password').fill(password);
+  await page.getByRole('checkbox', { name: 'I accept the house rules' }).check();
   await button(page, 'Create account').click();
 }
 

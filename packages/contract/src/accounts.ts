@@ -39,7 +39,10 @@ const NewAccount = type({
 });
 const MAX_CODE_LENGTH = 40;
 /** The code stays empty until the server asks for one. */
-export const RegisterForm = NewAccount.merge({ code: text(MAX_CODE_LENGTH, 0) });
+export const RegisterForm = NewAccount.merge({
+  code: text(MAX_CODE_LENGTH, 0),
+  acceptsRules: type('boolean').pipe((ticked) => ticked, type('true')),
+});
 export const ClaimCodeForm = type({ code: text(MAX_CODE_LENGTH) });
 export const ForgotPasswordForm = type({ email: Email });
 export const NewPasswordForm = type({ password: NewPassword });

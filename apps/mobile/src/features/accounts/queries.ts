@@ -14,6 +14,17 @@ export const useMailClaimCode = () => useAction('accounts.mailClaimCode');
 export const useResetOptions = () => useQuery('accounts.resetOptions');
 export const useRequestReset = () => useAction('accounts.requestReset');
 
+export const useAccount = () => useQuery('accounts.get');
+export const useChangeEmail = () => useAction('accounts.changeEmail');
+export const useChangePassword = () => useAction('accounts.changePassword');
+export const useEndSignIn = () => useAction('accounts.endSignIn');
+export const useEndOtherSignIns = () => useAction('accounts.endOtherSignIns');
+export const useDownload = () => useAction('accounts.download');
+
+export const useClubs = () => useQuery('accounts.clubs');
+export const useJoinClub = () => useAction('accounts.joinClub');
+export const useLeaveClub = () => useAction('accounts.leaveClub');
+
 async function fetchGuide(path: string) {
   const response = await fetch(serverUrl(path));
   return response.ok ? ((await response.json()) as DemoGuide) : null;

@@ -3,13 +3,16 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
+import { Card, RowGroup } from '@/ui/card';
 import { ChipChoice } from '@/ui/chip';
-import { FormFailure, FormText } from '@/ui/form';
+import { FormFailure, FormText, FormValue } from '@/ui/form';
+import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
+import { Checkbox } from '@/ui/toggles';
 import { writeTo } from '../clubs/write-to';
+import { PageLinks } from '../safety/page-links';
+import { CodeRequest, codeInput } from './code-request';
 import { useRegistration } from './registration';
 import { typedEmail } from './typed-email';
 
@@ -80,6 +83,21 @@ export function RegisterScreen() {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
+      <FormValue form={form} name="acceptsRules">
+        {({ error, ...field }) => (
+          <RowGroup>
+            <Column gap="none">
+              <Checkbox label={t('accounts.register.acceptRules')} {...field} />
+              {error ? (
+                <Text role="alert" variant="tag" color="danger">
+                  {t('accounts.register.rulesNeeded')}
+                </Text>
+              ) : null}
+            </Column>
+            <PageLinks />
+          </RowGroup>
+        )}
+      </FormValue>
       <Button variant="plain" label={t('accounts.register.haveAccount')} onPress={toSignIn} />
     </Screen>
   );
@@ -115,25 +133,15 @@ function NextStep({ form, verdict, mailAgain, submit }: Registration) {
     ))
     .with({ status: 'needs_code' }, ({ byMail }) => (
       <Card>
-        <Text role="status">{t(byMail ? 'accounts.code.byMail' : 'accounts.code.byHand')}</Text>
-        <FormText
-          form={form}
-          name="code"
-          label={t('accounts.code.label')}
-          autoFocus
-          autoCapitalize="characters"
-          autoComplete="one-time-code"
-          autoCorrect={false}
-          returnKeyType="go"
-          onSubmitEditing={submit}
-        />
-        {byMail && (
-          <Button
-            variant="plain"
-            label={t('accounts.code.again')}
-            onPress={() => mailAgain(() => toast(t('accounts.code.sent')))}
+        <CodeRequest byMail={byMail} mailAgain={mailAgain}>
+          <FormText
+            form={form}
+            name="code"
+            label={t('accounts.code.label')}
+            {...codeInput}
+            onSubmitEditing={submit}
           />
-        )}
+        </CodeRequest>
       </Card>
     ))
     .otherwise(() => null);

@@ -24,6 +24,7 @@ export function useRegistration(firstNumber: string) {
     email: '',
     password: '',
     code: '',
+    acceptsRules: false,
   });
   const typed = useWatch({ control: form.control, name: 'federationNo' });
   const [progress, setProgress] = useState<Progress>();
@@ -52,7 +53,7 @@ export function useRegistration(firstNumber: string) {
     }
     if (!askedForCode && !(await verify(claim))) return;
     const input = { ...account, ...claim, code: askedForCode ? code : '', language, device };
-    await startSession(await call('accounts.register', { ...input, acceptsRules: true }));
+    await startSession(await call('accounts.register', input));
   }
 
   return {

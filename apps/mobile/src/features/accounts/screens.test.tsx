@@ -22,6 +22,7 @@ function fillIn() {
 async function register(api: object) {
   await renderScreen(<RegisterScreen />, { me: null, api, params: { number: '12345678' } });
   fillIn();
+  fireEvent.press(screen.getByRole('checkbox', { name: 'I accept the house rules' }));
   press('Create account');
 }
 

@@ -7,6 +7,7 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { LanguageChoice } from '../members/language-choice';
+import { PageLinks } from '../safety/page-links';
 import { DemoCard } from './demo-card';
 import { Hero } from './hero';
 import { useDemoGuide } from './queries';
@@ -48,6 +49,7 @@ export function WelcomeScreen() {
       {reason && reason !== 'left' ? <Banner message={t(`refusals.${reason}`)} /> : null}
       <Hero />
       {guide ? <DemoCard guide={guide} /> : null}
+      <PageLinks withDeletion />
     </Screen>
   );
 }

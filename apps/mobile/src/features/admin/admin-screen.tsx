@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Flag from 'lucide-react-native/icons/flag';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -10,11 +11,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
+import { Banner } from '@/ui/banner';
 import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Loaded, Skeleton } from '@/ui/states';
+import { useEntries } from '../members/queries';
+import { useReportsBadge } from './admin-row';
 import { Checklist } from './checklist';
 import { useProgress } from './queries';
 
@@ -24,6 +28,7 @@ const groups = [
     pages: [
       ['members', Users],
       ['invite', QrCode],
+      ['reports', Flag],
       ['disputes', Scale],
     ],
   },
@@ -49,6 +54,8 @@ export function AdminScreen() {
   const { t } = useTranslation();
   const { club } = useMe();
   const query = useProgress();
+  const reportsBadge = useReportsBadge();
+  const waiting = useEntries({ filter: 'without_consent' }).items ?? [];
   const hints: Record<string, string | undefined> = query.data
     ? {
         members: t('admin.registered', query.data),
@@ -61,6 +68,15 @@ export function AdminScreen() {
       <Loaded query={query} skeleton={<Skeleton rows={1} />}>
         {(progress) => <Checklist progress={progress} />}
       </Loaded>
+      {waiting.length > 0 && (
+        <Banner
+          message={t('admin.juniorsWaiting', { count: waiting.length })}
+          action={{
+            label: t('members.list.show'),
+            onPress: () => router.push('/admin/members?filter=without_consent'),
+          }}
+        />
+      )}
       {groups.map(({ name, pages }) => (
         <Section key={name} title={t(`admin.groups.${name}`)}>
           <RowGroup>
@@ -70,6 +86,7 @@ export function AdminScreen() {
                 icon={icon}
                 title={t(`admin.pages.${page}`)}
                 subtitle={hints[page]}
+                trailing={page === 'reports' ? reportsBadge : undefined}
                 onPress={() => router.push(`/admin/${page}`)}
               />
             ))}

@@ -1,3 +1,4 @@
+import type { Message } from '@clubmatch/contract/chat';
 import type { Person } from '@clubmatch/contract/fields';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,13 +21,27 @@ const looks = {
   refused: { fill: 'dangerFill', text: 'danger' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;
 
-type BubbleProps = { look: keyof typeof looks; body: string; faded?: boolean };
+type BubbleProps = {
+  look: keyof typeof looks;
+  body: string;
+  faded?: boolean;
+  onPress?: () => void;
+};
 
-function Bubble({ look, body, faded }: BubbleProps) {
+function Bubble({ look, body, faded, onPress }: BubbleProps) {
+  const { t } = useTranslation();
   const colors = useColors();
   const { fill, text } = looks[look];
+  const style = [styles.bubble, { backgroundColor: colors[fill] }, faded && styles.faded];
+  if (onPress) {
+    return (
+      <Press accessibilityHint={t('safety.menu')} onPress={onPress} style={style}>
+        <Text color={text}>{body}</Text>
+      </Press>
+    );
+  }
   return (
-    <View style={[styles.bubble, { backgroundColor: colors[fill] }, faded && styles.faded]}>
+    <View style={style}>
       <Text selectable color={text}>
         {body}
       </Text>
@@ -38,9 +53,11 @@ type StoredProps = {
   line: Extract<Line, { message: unknown }>;
   others: Person[];
   reads: ThreadState['reads'];
+  /** Opens the menu for somebody else's message. */
+  onChoose: (message: Message) => void;
 };
 
-export function StoredMessage({ line, others, reads }: StoredProps) {
+export function StoredMessage({ line, others, reads, onChoose }: StoredProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { senderId, body, seq, sentAt } = line.message;
@@ -68,6 +85,7 @@ export function StoredMessage({ line, others, reads }: StoredProps) {
       <Bubble
         look={body === null ? 'erased' : isMine ? 'mine' : 'theirs'}
         body={body ?? t('chat.erased')}
+        onPress={isMine || body === null ? undefined : () => onChoose(line.message)}
       />
       {line.endsRun && (
         <Text variant="caption" style={[styles.note, styles.runEnd]}>

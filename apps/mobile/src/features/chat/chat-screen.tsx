@@ -1,7 +1,10 @@
+import type { Message } from '@clubmatch/contract/chat';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isFinal } from '@/client/failure';
-import { Screen } from '@/ui/screen';
+import { goBack, Screen } from '@/ui/screen';
+import { SafetyButton, SafetyMenu } from '../safety/safety-menu';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
 import { useConversation, useThread } from './queries';
@@ -19,21 +22,34 @@ function ThreadScreen({ id }: { id: string }) {
   const { data: conversation } = useConversation(id);
   const { thread, ...state } = useThread(id);
   const isRefused = isFinal(state.error);
+  const others = conversation?.others ?? [];
+  const members = others.filter(({ name }) => name !== null);
+  const [chosen, choose] = useState<Message>();
+  const sender = others.find((other) => other.id === chosen?.senderId);
+  const leave = () => goBack('/chats');
 
   return (
     <Screen
       title={conversation ? words.subject(conversation) : t('chat.chat')}
       back="/chats"
+      action={
+        members.length > 0 && (
+          <SafetyButton people={members} hint={t('chat.reportHint')} onBlocked={leave} />
+        )
+      }
       scroll={false}
       header={conversation && <SubjectCard conversation={conversation} />}
       footer={!isRefused && <Composer threadId={id} thread={thread} />}
     >
-      <MessageList
-        threadId={id}
-        thread={thread}
-        state={state}
-        others={conversation?.others ?? []}
-      />
+      <MessageList threadId={id} thread={thread} state={state} others={others} onChoose={choose} />
+      {sender && chosen?.body ? (
+        <SafetyMenu
+          people={[sender]}
+          subject={{ kind: 'message', id: chosen.id, body: chosen.body }}
+          onBlocked={leave}
+          onClose={() => choose(undefined)}
+        />
+      ) : null}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { Message } from '@clubmatch/contract/chat';
 import type { Person } from '@clubmatch/contract/fields';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -18,9 +19,15 @@ import { useUnsent } from './queries';
 import type { Thread } from './thread';
 import type { ThreadState } from './thread-state';
 
-type Props = { threadId: string; thread: Thread; state: ThreadState; others: Person[] };
+type Props = {
+  threadId: string;
+  thread: Thread;
+  state: ThreadState;
+  others: Person[];
+  onChoose: (message: Message) => void;
+};
 
-export function MessageList({ threadId, thread, state, others }: Props) {
+export function MessageList({ threadId, thread, state, others, onChoose }: Props) {
   const { messages, reads, typing, error } = state;
   const { t } = useTranslation();
   const format = useFormat();
@@ -62,7 +69,7 @@ export function MessageList({ threadId, thread, state, others }: Props) {
       {'unsent' in item ? (
         <UnsentMessage entry={item.unsent} />
       ) : (
-        <StoredMessage line={item} others={others} reads={reads} />
+        <StoredMessage line={item} others={others} reads={reads} onChoose={onChoose} />
       )}
     </View>
   );

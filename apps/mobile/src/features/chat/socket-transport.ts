@@ -23,6 +23,8 @@ export function createSocketTransport({ live, outbox, call }: Client): ChatTrans
       const subscriptions = [
         live.subscribe((frame) => {
           if (frame.type === 'ready') enter();
+          else if (frame.type === 'changed' && frame.topics.includes('safety'))
+            onEvent({ type: 'revised' });
           else if (frame.type !== 'refused' && 'room' in frame && frame.room === room)
             onEvent(frame);
         }),

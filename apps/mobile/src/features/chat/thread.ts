@@ -89,6 +89,14 @@ export function createThread({ transport, threadId, memberId, saved }: Options) 
     phase = 'idle';
   }
 
+  /** Fetches again every message that is shown. */
+  async function reread(after = (messages()[0]?.seq ?? 1) - 1): Promise<void> {
+    const page = await transport.page(threadId, { after });
+    learn(page);
+    const reached = page.items.at(-1)?.seq ?? page.lastSeq;
+    if (isOpen && reached < page.lastSeq) await reread(reached);
+  }
+
   function setTyping(typist: string, isTyping: boolean) {
     clearTimeout(typists.get(typist));
     if (isTyping)
@@ -102,6 +110,8 @@ export function createThread({ transport, threadId, memberId, saved }: Options) 
 
   function hear(event: RoomEvent) {
     if (event.type === 'joined') return void catchUp();
+    if (event.type === 'revised')
+      return void (cursor === undefined ? catchUp() : reread().catch(catchUp));
     if (event.type === 'typing') return setTyping(event.memberId, true);
     if (event.type === 'read') return learn({ reads: [event] });
     setTyping(event.message.senderId, false);

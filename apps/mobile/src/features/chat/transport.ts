@@ -3,6 +3,8 @@ import type { Message, MessagePage, NewMessage } from '@clubmatch/contract/chat'
 export type RoomEvent =
   // From here on nothing is missed, until the next `joined`.
   | { type: 'joined' }
+  // Messages may have been erased, or the thread closed by a block.
+  | { type: 'revised' }
   | { type: 'message'; message: Message }
   | { type: 'typing'; memberId: string }
   | { type: 'read'; memberId: string; seq: number };

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { invalidate } from '@/client/invalidate';
 import { useMe } from '@/client/session';
 import { useStandings } from '@/features/ratings/queries';
+import { SafetyButton } from '@/features/safety/safety-menu';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
+import { goBack, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { ChallengeButton, possibleOpponents } from './challenge-button';
@@ -28,6 +29,16 @@ export function MemberScreen() {
     <Screen
       title={record.data ? format.name(record.data.member) : t('tabs.profile')}
       back="/ranking"
+      action={
+        record.data &&
+        id !== me.id && (
+          <SafetyButton
+            onTheirPage
+            people={[record.data.member]}
+            onBlocked={() => goBack('/ranking')}
+          />
+        )
+      }
       onRefresh={() => invalidate(['ratings', 'feed'])}
       footer={
         opponents.length > 0 && (

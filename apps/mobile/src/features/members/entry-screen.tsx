@@ -12,6 +12,7 @@ import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { ConsentCard } from '../safety/consent-card';
 import { ClaimCodeCard } from './claim-code-card';
 import { EntryBadges, personOf } from './entry';
 import { EntryActions } from './entry-actions';
@@ -46,7 +47,14 @@ export function EntryScreen() {
               </Row>
             </Card>
             {entry.claim?.withCode === false && <Banner message={t('members.entry.withoutCode')} />}
-            {entry.active && !entry.claim && <ClaimCodeCard entry={entry} />}
+            {entry.active && !entry.suspended && !entry.claim && <ClaimCodeCard entry={entry} />}
+            {entry.claim?.consent && (
+              <ConsentCard
+                memberId={entry.claim.person.id}
+                name={entry.fullName}
+                consent={entry.claim.consent}
+              />
+            )}
             <Facts entry={entry} />
             <EntryActions entry={entry} />
             {editing && <EntrySheet entry={entry} onClose={() => setEditing(false)} />}

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-fields';
-import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
-import { leaveForm } from '@/ui/leave-guard';
-import { OfflineNote } from '@/ui/offline-banner';
-import { Sheet } from '@/ui/sheet';
+import { FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { toast } from '@/ui/toast';
 import { useSaveEntry } from './queries';
 
@@ -21,7 +19,6 @@ export function EntrySheet({ entry, onClose }: { entry?: Entry; onClose: () => v
     email: entry?.email ?? '',
     birthDate: entry?.birthDate ?? '',
   });
-  const { isDirty } = form.formState;
   const submit = form.submit(
     async ({ fullName }) => {
       await save.run(form.getValues());
@@ -32,16 +29,12 @@ export function EntrySheet({ entry, onClose }: { entry?: Entry; onClose: () => v
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t(entry ? 'members.entry.edit' : 'members.list.add')}
-      onClose={() => leaveForm(isDirty, onClose)}
-      footer={
-        <>
-          <FormFailure form={form} />
-          <OfflineNote action={save} />
-          <Button label={t('app.save')} busy={form.busy} disabled={save.blocked} onPress={submit} />
-        </>
-      }
+      form={form}
+      action={save}
+      onSubmit={submit}
+      onClose={onClose}
     >
       {!entry && (
         <FormText form={form} name="federationNo" kind="digits" label={t('members.federationNo')} />
@@ -80,6 +73,6 @@ export function EntrySheet({ entry, onClose }: { entry?: Entry; onClose: () => v
           </>
         )}
       </FormValue>
-    </Sheet>
+    </FormSheet>
   );
 }

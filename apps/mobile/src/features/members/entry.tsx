@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '@/ui/badge';
 import { Row } from '@/ui/layout';
 
-export const openEntry = ({ federationNo }: Entry) => router.push(`/admin/members/${federationNo}`);
+export const openEntry = ({ federationNo }: Pick<Entry, 'federationNo'>) =>
+  router.push(`/admin/members/${federationNo}`);
 
 export const personOf = ({ fullName, claim }: Entry) => ({
   name: fullName,

@@ -2,10 +2,9 @@ import { ProfileForm } from '@clubmatch/contract/members';
 import { useEffect, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
-import { Button } from '@/ui/button';
-import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { FormSubmit } from '@/ui/form-sheet';
 import { useLeaveGuard } from '@/ui/leave-guard';
-import { OfflineNote } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { PhotoField } from './photo-field';
 import { useSaveProfile } from './queries';
@@ -40,13 +39,7 @@ export function ProfileFormScreen({ levels, submitLabel, onSaved, ...frame }: Pr
   return (
     <Screen
       {...frame}
-      footer={
-        <>
-          <FormFailure form={form} />
-          <OfflineNote action={save} />
-          <Button label={submitLabel} busy={form.busy} disabled={save.blocked} onPress={submit} />
-        </>
-      }
+      footer={<FormSubmit form={form} action={save} submitLabel={submitLabel} onSubmit={submit} />}
     >
       <PhotoField />
       <FormText

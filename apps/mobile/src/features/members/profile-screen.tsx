@@ -2,11 +2,12 @@ import type { Language } from '@clubmatch/domain/languages';
 import { sports } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import House from 'lucide-react-native/icons/house';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import { useTranslation } from 'react-i18next';
 import { invalidate } from '@/client/invalidate';
 import { useMe } from '@/client/session';
@@ -20,18 +21,19 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { useSignOut } from '@/ui/sign-out';
 import { Text } from '@/ui/text';
+import { AdminRow } from '../admin/admin-row';
 import { CalendarRow } from '../calendar/calendar-rows';
-import { writeTo } from '../clubs/write-to';
+import { ContactRow } from '../clubs/contact';
 import { OwnDuos } from '../duos/own-duos';
 import { PlayerRecord } from '../feed/player-record';
 import { NotificationsRow } from '../notifications/notifications-row';
+import { SafetySection } from '../safety/safety-section';
 import { LanguageChoice } from './language-choice';
 import { useSaveLanguage } from './queries';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const me = useMe();
-  const { contactEmail } = me.club;
   const signOut = useSignOut();
   const saveLanguage = useSaveLanguage();
   const played = sports.filter((sport) => me.sports.some((mine) => mine.sport === sport));
@@ -51,7 +53,7 @@ export function ProfileScreen() {
           onPress={() => router.push('/profile/edit')}
         />
       }
-      onRefresh={() => invalidate(['members', 'ratings', 'feed', 'duos'])}
+      onRefresh={() => invalidate(['members', 'ratings', 'feed', 'duos', 'safety'])}
     >
       <Card brand>
         <Row gap="md">
@@ -65,15 +67,7 @@ export function ProfileScreen() {
           </Column>
         </Row>
       </Card>
-      {me.isAdmin && (
-        <RowGroup>
-          <ListRow
-            icon={ShieldCheck}
-            title={t('admin.title')}
-            onPress={() => router.push('/admin')}
-          />
-        </RowGroup>
-      )}
+      {me.isAdmin && <AdminRow />}
       <PlayerRecord memberId={me.id} />
       <OwnDuos />
       <Section title={t('members.settings')}>
@@ -92,21 +86,37 @@ export function ProfileScreen() {
           />
         </RowGroup>
       </Section>
-      <RowGroup>
-        {contactEmail ? (
+      <SafetySection />
+      <Section title={t('members.clubAndAccount')}>
+        <RowGroup>
           <ListRow
-            icon={Mail}
-            title={t('members.contactClub')}
-            subtitle={contactEmail}
-            onPress={() => writeTo(contactEmail)}
+            icon={House}
+            title={t('accounts.clubs.title')}
+            subtitle={me.club.name}
+            onPress={() => router.push('/clubs')}
           />
-        ) : null}
+          <ContactRow />
+          <ListRow
+            icon={UserCog}
+            title={t('accounts.account.title')}
+            subtitle={t('accounts.account.hint')}
+            onPress={() => router.push('/account')}
+          />
+        </RowGroup>
+      </Section>
+      <RowGroup>
         <ListRow
           icon={LogOut}
           title={t('members.signOut')}
           trailing={null}
           disabled={signOut.busy}
           onPress={signOut.run}
+        />
+        <ListRow
+          danger
+          icon={Trash2}
+          title={t('accounts.deletion.title')}
+          onPress={() => router.push('/account/delete')}
         />
       </RowGroup>
     </Screen>

@@ -10,6 +10,7 @@ import { Section } from '@/ui/section';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { EmptyState } from '@/ui/states';
 import { useDuos } from '../duos/queries';
+import { AwaitingConsentScreen, useAwaitsConsent } from '../safety/awaiting-consent';
 import { ClubmatePost, OwnPost } from './post-card';
 import { PostSheet } from './post-sheet';
 import { useBoard } from './queries';
@@ -31,12 +32,20 @@ export function Board({ sport }: { sport: Sport }) {
         header={
           <>
             {own && !hasDuo && <OwnPost post={own} sport={sport} onEdit={edit} />}
-            {own === null && !hasDuo && <Button icon={Plus} label={t('partners.place')} onPress={edit} />}
+            {own === null && !hasDuo && (
+              <Button icon={Plus} label={t('partners.place')} onPress={edit} />
+            )}
             {Boolean(query.items?.length) && <Section title={t('partners.looking')} />}
           </>
         }
         renderItem={(post) => <ClubmatePost post={post} sport={sport} />}
-        empty={<EmptyState icon={Users} title={t('partners.empty')} message={t(hasDuo ? 'partners.haveDuo' : 'partners.emptyHint')} />}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={t('partners.empty')}
+            message={t(hasDuo ? 'partners.haveDuo' : 'partners.emptyHint')}
+          />
+        }
       />
       {editing && <PostSheet sport={sport} post={own} onClose={() => setEditing(false)} />}
     </>
@@ -46,8 +55,14 @@ export function Board({ sport }: { sport: Sport }) {
 export function PartnersScreen() {
   const { t } = useTranslation();
   const picker = useSport();
+  if (useAwaitsConsent()) return <AwaitingConsentScreen title={t('partners.title')} back="/find" />;
   return (
-    <Screen scroll={false} title={t('partners.title')} back="/find" header={<SportPicker {...picker} />}>
+    <Screen
+      scroll={false}
+      title={t('partners.title')}
+      back="/find"
+      header={<SportPicker {...picker} />}
+    >
       <Board sport={picker.value} />
     </Screen>
   );

@@ -14,6 +14,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { openChat } from '../chat/chat-button';
 import { InviteButton } from '../duos/invite-button';
+import { SafetyButton } from '../safety/safety-menu';
 import { useClosePost, useReply } from './queries';
 
 type CardProps = { post: Post; title: string; trailing?: ReactNode; children: ReactNode };
@@ -24,7 +25,13 @@ function PostCard({ post, title, trailing, children }: CardProps) {
   const days = post.weekdays.map(format.weekdayShort).join(', ');
   return (
     <Card>
-      <ListRow prominent leading={<Avatar person={post.author} />} title={title} subtitle={`${t('partners.atLevel', { level: post.level })} · ${days}`} trailing={trailing} />
+      <ListRow
+        prominent
+        leading={<Avatar person={post.author} />}
+        title={title}
+        subtitle={`${t('partners.atLevel', { level: post.level })} · ${days}`}
+        trailing={trailing}
+      />
       <Text>{post.body}</Text>
       {children}
     </Card>
@@ -35,13 +42,25 @@ export function OwnPost({ post, sport, onEdit }: { post: Post; sport: Sport; onE
   const { t } = useTranslation();
   const close = useClosePost();
   async function askToClose() {
-    if (await confirm({ title: t('partners.closeTitle'), confirmLabel: t('partners.close'), danger: true }))
+    if (
+      await confirm({
+        title: t('partners.closeTitle'),
+        confirmLabel: t('partners.close'),
+        danger: true,
+      })
+    )
       await close.attempt({ sport });
   }
   return (
     <PostCard post={post} title={t('partners.yours')}>
       <Row>
-        <Button grow variant="secondary" label={t('partners.close')} disabled={close.blocked} onPress={askToClose} />
+        <Button
+          grow
+          variant="secondary"
+          label={t('partners.close')}
+          disabled={close.blocked}
+          onPress={askToClose}
+        />
         <Button grow variant="secondary" label={t('app.edit')} onPress={onEdit} />
       </Row>
     </PostCard>
@@ -53,7 +72,16 @@ export function ClubmatePost({ post, sport }: { post: FittedPost; sport: Sport }
   const format = useFormat();
   const reply = useReply();
   return (
-    <PostCard post={post} title={format.name(post.author)}>
+    <PostCard
+      post={post}
+      title={format.name(post.author)}
+      trailing={
+        <SafetyButton
+          people={[post.author]}
+          subject={{ kind: 'post', id: post.id, body: post.body }}
+        />
+      }
+    >
       {(post.fitsLevel || post.fitsTimes) && (
         <Row wrap>
           {post.fitsLevel && <Badge tone="accent" label={t('partners.fitsLevel')} />}

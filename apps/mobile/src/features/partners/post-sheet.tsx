@@ -5,15 +5,12 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
-import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
-import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { Row } from '@/ui/layout';
-import { leaveForm } from '@/ui/leave-guard';
-import { OfflineNote } from '@/ui/offline-banner';
 import { Segmented } from '@/ui/segmented';
-import { Sheet } from '@/ui/sheet';
 import { useSavePost } from './queries';
 
 const week = [0, 1, 2, 3, 4, 5, 6];
@@ -31,21 +28,16 @@ export function PostSheet({ sport, post, onClose }: Props) {
     level,
     body: post?.body ?? '',
   });
-  const { isDirty } = form.formState;
   const submit = form.submit((values) => save.run({ sport, ...values }).then(onClose));
 
   return (
-    <Sheet
+    <FormSheet
       title={t('partners.yours')}
-      onClose={() => leaveForm(isDirty, onClose)}
-      footer={
-        <Button
-          label={t(post ? 'app.save' : 'partners.post')}
-          busy={form.busy}
-          disabled={save.blocked}
-          onPress={submit}
-        />
-      }
+      form={form}
+      action={save}
+      submitLabel={t(post ? 'app.save' : 'partners.post')}
+      onSubmit={submit}
+      onClose={onClose}
     >
       <FormValue form={form} name="weekdays">
         {({ value, onChange, error }) => (
@@ -84,8 +76,6 @@ export function PostSheet({ sport, post, onClose }: Props) {
         label={t('partners.body')}
         maxLength={MAX_POST_LENGTH}
       />
-      <FormFailure form={form} />
-      <OfflineNote action={save} />
-    </Sheet>
+    </FormSheet>
   );
 }

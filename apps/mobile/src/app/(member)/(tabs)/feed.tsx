@@ -1,1 +1,4 @@
-export { FeedScreen as default } from '@/features/feed/feed-screen';
+import { FeedScreen } from '@/features/feed/feed-screen';
+import { needsConsent } from '@/features/safety/awaiting-consent';
+
+export default needsConsent('feed', FeedScreen);

@@ -1,1 +1,4 @@
-export { FindScreen as default } from '@/features/find/find-screen';
+import { FindScreen } from '@/features/find/find-screen';
+import { needsConsent } from '@/features/safety/awaiting-consent';
+
+export default needsConsent('find', FindScreen);

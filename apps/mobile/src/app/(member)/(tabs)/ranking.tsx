@@ -1,1 +1,4 @@
-export { RankingScreen as default } from '@/features/ratings/ranking-screen';
+import { RankingScreen } from '@/features/ratings/ranking-screen';
+import { needsConsent } from '@/features/safety/awaiting-consent';
+
+export default needsConsent('ranking', RankingScreen);

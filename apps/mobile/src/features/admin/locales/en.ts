@@ -5,6 +5,8 @@ export const en = {
   registered: '{{registered}} of {{listed}} registered',
   courts_one: '1 court',
   courts_other: '{{count}} courts',
+  juniorsWaiting_one: "A junior is waiting for a guardian's consent",
+  juniorsWaiting_other: "Juniors are waiting for a guardian's consent",
   steps: {
     contact: {
       title: 'Add a contact address',
@@ -34,6 +36,7 @@ export const en = {
   },
   pages: {
     overview: 'Overview',
+    reports: 'Reports',
     disputes: 'Disputes',
     members: 'Members',
     invite: 'Invite members',

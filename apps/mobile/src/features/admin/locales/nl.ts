@@ -7,6 +7,8 @@ export const nl: typeof en = {
   registered: '{{registered}} van {{listed}} aangemeld',
   courts_one: '1 baan',
   courts_other: '{{count}} banen',
+  juniorsWaiting_one: 'Een junior wacht op toestemming van een ouder',
+  juniorsWaiting_other: 'Er wachten junioren op toestemming van een ouder',
   steps: {
     contact: {
       title: 'Vul een contactadres in',
@@ -36,6 +38,7 @@ export const nl: typeof en = {
   },
   pages: {
     overview: 'Overzicht',
+    reports: 'Meldingen van leden',
     disputes: 'Geschillen',
     members: 'Leden',
     invite: 'Leden uitnodigen',

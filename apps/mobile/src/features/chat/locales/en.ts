@@ -15,6 +15,7 @@ export const en = {
   typing_one: '{{names}} is typing…',
   typing_other: '{{names}} are typing…',
   earlier: 'Earlier messages',
+  reportHint: 'To report one message, tap it in the chat.',
   erased: 'Message removed',
   empty: 'No messages yet',
   emptyHint: 'Agree on the time or the court here. Only the people in this chat can read it.',

@@ -17,6 +17,7 @@ export const nl: typeof en = {
   typing_one: '{{names}} typt…',
   typing_other: '{{names}} typen…',
   earlier: 'Eerdere berichten',
+  reportHint: 'Wil je één bericht melden, tik er dan op in de chat.',
   erased: 'Bericht verwijderd',
   empty: 'Nog geen berichten',
   emptyHint: 'Spreek hier de tijd of de baan af. Alleen wie in deze chat zit, kan meelezen.',

@@ -1,6 +1,8 @@
 export const en = {
   name: 'Club name',
   city: 'City',
+  contact: 'Contact the club',
+  noContact: 'The club has given no e-mail address. Ask at the clubhouse.',
   copied: 'Copied',
   notCopied: 'Copying failed. Select the text instead.',
   interest: {

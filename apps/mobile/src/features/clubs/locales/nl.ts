@@ -3,6 +3,8 @@ import type { en } from './en';
 export const nl: typeof en = {
   name: 'Naam van de club',
   city: 'Plaats',
+  contact: 'Contact met de club',
+  noContact: 'De club heeft geen e-mailadres opgegeven. Vraag het in het clubhuis.',
   copied: 'Gekopieerd',
   notCopied: 'Kopiëren lukt niet. Selecteer de tekst zelf.',
   interest: {

@@ -17,7 +17,7 @@ export const en = {
   settings: 'Settings',
   myTimes: 'My times',
   language: 'Language',
-  contactClub: 'Contact the club',
+  clubAndAccount: 'Club and account',
   signOut: 'Sign out',
   setup: {
     title: 'Set up your profile',
@@ -107,6 +107,17 @@ export const en = {
       label: 'Reactivate',
       question: 'Reactivate {{name}}?',
       effect: 'They can use Clubmatch again.',
+    },
+    suspend: {
+      label: 'Suspend',
+      question: 'Suspend {{name}}?',
+      effect:
+        'They are shut out until you lift the suspension, even if they register again. Their coming matches and challenges are cancelled.',
+    },
+    reinstate: {
+      label: 'Lift suspension',
+      question: "Lift {{name}}'s suspension?",
+      effect: 'They can sign in again. What was cancelled stays cancelled.',
     },
     release: {
       label: 'Release number',

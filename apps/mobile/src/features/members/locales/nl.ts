@@ -19,7 +19,7 @@ export const nl: typeof en = {
   settings: 'Instellingen',
   myTimes: 'Mijn tijden',
   language: 'Taal',
-  contactClub: 'Mail de club',
+  clubAndAccount: 'Club en account',
   signOut: 'Uitloggen',
   setup: {
     title: 'Maak je profiel',
@@ -103,18 +103,29 @@ export const nl: typeof en = {
       label: 'Op inactief zetten',
       question: '{{name}} op inactief zetten?',
       effect:
-        'Het lid wordt uitgelogd en komende partijen en uitdagingen vervallen. De uitslagen blijven staan en je kunt het lid weer activeren.',
+        'Het lid wordt uitgelogd en komende wedstrijden en uitdagingen vervallen. De uitslagen blijven staan en je kunt het lid weer activeren.',
     },
     reactivate: {
       label: 'Weer activeren',
       question: '{{name}} weer activeren?',
       effect: 'Het lid kan Clubmatch weer gebruiken.',
     },
+    suspend: {
+      label: 'Schorsen',
+      question: '{{name}} schorsen?',
+      effect:
+        'Het lid kan er niet meer in tot je de schorsing opheft, ook niet door zich opnieuw aan te melden. Komende wedstrijden en uitdagingen vervallen.',
+    },
+    reinstate: {
+      label: 'Schorsing opheffen',
+      question: 'Schorsing van {{name}} opheffen?',
+      effect: 'Het lid kan weer inloggen. Wat is vervallen, blijft vervallen.',
+    },
     release: {
       label: 'Nummer vrijgeven',
       question: 'Nummer van {{name}} vrijgeven?',
       effect:
-        'Wie zich ermee heeft aangemeld wordt oud-lid, en verliest de rating en komende partijen. Dit kun je niet terugdraaien. Daarna kan iemand zich met een aanmeldcode opnieuw aanmelden.',
+        'Wie zich ermee heeft aangemeld wordt oud-lid, en verliest de rating en komende wedstrijden. Dit kun je niet terugdraaien. Daarna kan iemand zich met een aanmeldcode opnieuw aanmelden.',
     },
     remove: {
       label: 'Van de lijst verwijderen',

@@ -1,0 +1,1 @@
+export { OwnDeletionScreen as default } from '@/features/accounts/deletion-screens';

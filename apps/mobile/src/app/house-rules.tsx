@@ -1,0 +1,1 @@
+export { HouseRulesScreen as default } from '@/features/safety/house-rules-screen';

@@ -1,0 +1,46 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { EmailSheet, PasswordSheet } from './credential-sheets';
+import { DownloadRow } from './download-row';
+import { useAccount } from './queries';
+import { SignIns } from './sign-ins';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const query = useAccount();
+  const [changing, setChanging] = useState<'email' | 'password'>();
+  const close = () => setChanging(undefined);
+  return (
+    <Screen title={t('accounts.account.title')} back="/profile" onRefresh={query.refresh}>
+      <Loaded query={query}>
+        {({ email, signIns }) => (
+          <>
+            <RowGroup>
+              <ListRow
+                icon={AtSign}
+                title={t('accounts.changeEmail.title')}
+                subtitle={email}
+                onPress={() => setChanging('email')}
+              />
+              <ListRow
+                icon={KeyRound}
+                title={t('accounts.changePassword')}
+                onPress={() => setChanging('password')}
+              />
+              <DownloadRow />
+            </RowGroup>
+            <SignIns signIns={signIns} />
+          </>
+        )}
+      </Loaded>
+      {changing === 'email' && <EmailSheet onClose={close} />}
+      {changing === 'password' && <PasswordSheet onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Person } from '@clubmatch/contract/fields';
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/format';
+import { Avatar } from '@/ui/avatar';
+import { RowGroup } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { confirm } from '@/ui/confirm';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { EmptyState, Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { useBlocks, useUnblock } from './queries';
+
+export function BlockedScreen() {
+  const { t } = useTranslation();
+  const query = useBlocks();
+  return (
+    <Screen title={t('safety.blocked.title')} back="/profile" onRefresh={query.refresh}>
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon={Ban}
+              title={t('safety.blocked.none')}
+              message={t('safety.blocked.noneHint')}
+            />
+          ) : (
+            <>
+              <Text color="muted">{t('safety.blocked.intro')}</Text>
+              <RowGroup>
+                {items.map((person) => (
+                  <BlockedRow key={person.id} person={person} />
+                ))}
+              </RowGroup>
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+function BlockedRow({ person }: { person: Person }) {
+  const { t } = useTranslation();
+  const name = useFormat().name(person);
+  const unblock = useUnblock();
+  const label = t('safety.unblock.label');
+  const question = {
+    title: t('safety.unblock.question', { name }),
+    message: t('safety.unblock.effect'),
+    confirmLabel: label,
+  };
+  return (
+    <ListRow
+      leading={<Avatar person={person} size={36} />}
+      title={name}
+      trailing={
+        <Chip
+          label={label}
+          aria-label={`${label}: ${name}`}
+          disabled={unblock.blocked || unblock.busy}
+          onPress={async () => (await confirm(question)) && unblock.attempt({ id: person.id })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,115 @@
+export const rules = {
+  title: 'House rules',
+  motto: 'Behave here as you would at the club',
+  each: {
+    respect: {
+      title: 'Treat everyone with respect',
+      text: 'Harassment, threats, discrimination and sexual or offensive content are not tolerated. No means no, also to a challenge.',
+    },
+    yourself: {
+      title: 'Be yourself',
+      text: 'Use your own federation number, and a name and photo by which clubmates know you.',
+    },
+    turnUp: {
+      title: 'Turn up, or say so in time',
+      text: 'Others keep that hour free for you.',
+    },
+    fair: { title: 'Report the real score', text: 'Dispute a result only if it is wrong.' },
+    purpose: {
+      title: 'Keep it about playing',
+      text: "No advertising, and no passing on of other people's details or messages.",
+    },
+    juniors: {
+      title: 'Look out for juniors',
+      text: 'Members under {{age}} take part with the consent of a parent or guardian. Write nothing to them that their parent could not read.',
+    },
+  },
+  broken: 'If somebody breaks the rules',
+  brokenText:
+    "Report or block them with the three dots on their page, their post or your chat. The club's admins can remove what was reported and suspend the member. If anyone is in danger, call the emergency number.",
+};
+
+export const privacy = {
+  title: 'Privacy',
+  motto: 'Your data is for arranging games at your club',
+  intro: 'Clubmatch has no advertising and no trackers. Its one cookie keeps you signed in.',
+  what: 'What is stored, and for how long',
+  stored: {
+    list: {
+      title: "The club's member list",
+      text: 'Your name and federation number, and your e-mail address and date of birth if the club entered them. A suspension, and blocks against you, go with this entry.',
+      kept: "The club's own record. It stays when you delete your account.",
+    },
+    account: {
+      title: 'Your account',
+      text: 'Your e-mail address, a hash of your password, and when you registered and accepted the house rules.',
+      kept: 'Until you delete it, or {{accountWithoutClub}} days after your last club has released your number.',
+    },
+    profile: {
+      title: 'Your profile',
+      text: "Your name, photo, sports, levels, times, partner posts, kudos, blocks and settings, and for a junior their guardian's consent.",
+      kept: 'Until your account is deleted. An exception to your times goes {{availabilityException}} days after its last date.',
+    },
+    play: {
+      title: 'What you played',
+      text: 'Challenges, open games, duos, matches, scores and ratings.',
+      kept: 'These are your opponents\' history too, so they stay. After deletion they read "Former member", without your notes.',
+    },
+    messages: {
+      title: 'Chat messages',
+      text: 'What you wrote and when, and how far you have read.',
+      kept: 'The text is erased after {{messages}} days, or when your account is deleted.',
+    },
+    signIns: {
+      title: 'Your sign-ins',
+      text: 'The kind of browser, when it was used, and its address for notifications. To limit guessing, tries are counted under a hash of the network address or e-mail address.',
+      kept: 'Until you sign out, or {{signIn}} days after the last use. Expired counts are cleared daily.',
+    },
+    reports: {
+      title: 'Reports',
+      text: 'Who reported whom and why, with a copy of the name, message or post.',
+      kept: 'Until an admin closes the report, even if an account is deleted first.',
+    },
+    log: {
+      title: 'The admin log',
+      text: 'What admins changed, with the name and number concerned.',
+      kept: '{{adminLog}} days.',
+    },
+    interest: {
+      title: 'Requests for a new club',
+      text: 'The club, city and e-mail address that you enter under "My club isn\'t listed".',
+      kept: '{{interestRequest}} days.',
+    },
+    backups: {
+      title: 'Backups',
+      text: 'Copies of all this, in which deleted data lives on for a while.',
+      kept: "Clubmatch's own daily backups: the last {{backup}}. Whoever runs the server may keep others; your club can ask for how long.",
+    },
+  },
+  who: 'Who sees it',
+  readers: {
+    clubmates: {
+      title: 'Clubmates',
+      text: 'Your name, photo, level, results and posts, and the hours at which you are both free, never your whole week. Other clubs see nothing. Members under {{age}} are seen only with the consent of a parent or guardian.',
+    },
+    admins: {
+      title: "Your club's admins",
+      text: 'Also the member list, disputed results and reports. Of your chats they see only a message that is reported.',
+    },
+    operator: {
+      title: 'Whoever runs the server',
+      text: 'They manage the database for your club, and so can reach all that is in it. Chats are not end-to-end encrypted.',
+    },
+    services: {
+      title: 'Other services',
+      text: "If you allow notifications, their text passes through Expo and Apple or Google, or encrypted through your browser's push service. E-mail passes through a mail provider. If you subscribe a calendar, its provider sees your matches.",
+    },
+    device: {
+      title: 'This device',
+      text: 'The app keeps what you last saw, so that it works offline. Signing out clears that.',
+    },
+  },
+  rights: 'You decide',
+  rightsText:
+    'In Profile you can correct your profile, hide from Find, download your data and delete your account. If you cannot sign in, choose "Delete account" on the welcome screen. For the member list, or any question, ask your club.',
+};

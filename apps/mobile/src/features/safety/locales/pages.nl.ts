@@ -1,0 +1,120 @@
+import type * as en from './pages.en';
+
+export const rules: typeof en.rules = {
+  title: 'Huisregels',
+  motto: 'Gedraag je hier zoals op de club',
+  each: {
+    respect: {
+      title: 'Behandel iedereen met respect',
+      text: 'Lastigvallen, dreigen, discriminatie en seksuele of kwetsende inhoud worden niet getolereerd. Nee is nee, ook op een uitdaging.',
+    },
+    yourself: {
+      title: 'Wees jezelf',
+      text: 'Gebruik je eigen bondsnummer, en een naam en foto waaraan clubgenoten je herkennen.',
+    },
+    turnUp: {
+      title: 'Kom opdagen, of zeg op tijd af',
+      text: 'Anderen houden dat uur voor je vrij.',
+    },
+    fair: {
+      title: 'Geef de echte uitslag door',
+      text: 'Betwist een uitslag alleen als die niet klopt.',
+    },
+    purpose: {
+      title: 'Houd het bij spelen',
+      text: 'Maak geen reclame, en stuur geen gegevens of berichten van anderen door.',
+    },
+    juniors: {
+      title: 'Denk om de junioren',
+      text: 'Leden onder de {{age}} doen mee met toestemming van een ouder of voogd. Schrijf hun niets wat die ouder niet mag lezen.',
+    },
+  },
+  broken: 'Als iemand zich er niet aan houdt',
+  brokenText:
+    'Meld of blokkeer het lid via de drie puntjes op zijn of haar pagina, bij de oproep of in jullie chat. De beheerders van de club kunnen het gemelde verwijderen en het lid schorsen. Is er iemand in gevaar, bel dan het alarmnummer.',
+};
+
+export const privacy: typeof en.privacy = {
+  title: 'Privacy',
+  motto: 'Je gegevens zijn er om op je club te kunnen spelen',
+  intro: 'Clubmatch heeft geen reclame en geen trackers. De enige cookie houdt je ingelogd.',
+  what: 'Wat er wordt bewaard, en hoe lang',
+  stored: {
+    list: {
+      title: 'De ledenlijst van de club',
+      text: 'Je naam en bondsnummer, en je e-mailadres en geboortedatum als de club die heeft ingevuld. Een schorsing en blokkades tegen jou horen bij deze vermelding.',
+      kept: 'De eigen administratie van de club. Die blijft als je je account verwijdert.',
+    },
+    account: {
+      title: 'Je account',
+      text: 'Je e-mailadres, een hash van je wachtwoord, en wanneer je je aanmeldde en de huisregels accepteerde.',
+      kept: 'Tot je het verwijdert, of {{accountWithoutClub}} dagen nadat je laatste club je nummer heeft vrijgegeven.',
+    },
+    profile: {
+      title: 'Je profiel',
+      text: 'Je naam, foto, sporten, niveaus, tijden, oproepen, schouderklopjes, blokkades en instellingen, en bij een junior de toestemming van de ouder.',
+      kept: 'Tot je account wordt verwijderd. Een uitzondering op je tijden verdwijnt {{availabilityException}} dagen na de laatste datum.',
+    },
+    play: {
+      title: 'Wat je speelde',
+      text: 'Uitdagingen, open wedstrijden, duo’s, wedstrijden, uitslagen en ratings.',
+      kept: 'Dit is ook de geschiedenis van je tegenstanders, dus het blijft. Na verwijdering staat er "Oud-lid", zonder je opmerkingen.',
+    },
+    messages: {
+      title: 'Chatberichten',
+      text: 'Wat je schreef en wanneer, en tot waar je hebt gelezen.',
+      kept: 'De tekst wordt na {{messages}} dagen gewist, of als je account wordt verwijderd.',
+    },
+    signIns: {
+      title: 'Waar je bent ingelogd',
+      text: 'Het soort browser, wanneer die is gebruikt, en het adres voor meldingen. Om raden tegen te gaan worden pogingen geteld onder een hash van het netwerkadres of e-mailadres.',
+      kept: 'Tot je uitlogt, of {{signIn}} dagen na het laatste gebruik. Verlopen tellingen worden dagelijks gewist.',
+    },
+    reports: {
+      title: 'Meldingen bij de beheerders',
+      text: 'Wie wie heeft gemeld en waarom, met een kopie van de naam, het bericht of de oproep.',
+      kept: 'Tot een beheerder de melding sluit, ook als er eerder een account wordt verwijderd.',
+    },
+    log: {
+      title: 'Het logboek',
+      text: 'Wat beheerders wijzigden, met de naam en het nummer waar het om gaat.',
+      kept: '{{adminLog}} dagen.',
+    },
+    interest: {
+      title: 'Aanvragen voor een nieuwe club',
+      text: 'De club, de plaats en het e-mailadres die je invult als je club nog niet meedoet.',
+      kept: '{{interestRequest}} dagen.',
+    },
+    backups: {
+      title: 'Back-ups',
+      text: 'Kopieën van dit alles, waarin verwijderde gegevens nog een tijd blijven staan.',
+      kept: 'De dagelijkse back-ups van Clubmatch zelf: de laatste {{backup}}. Wie de server draait kan er meer bewaren; je club kan navragen hoe lang.',
+    },
+  },
+  who: 'Wie het ziet',
+  readers: {
+    clubmates: {
+      title: 'Clubgenoten',
+      text: 'Je naam, foto, niveau, uitslagen en oproepen, en de uren waarop jullie allebei kunnen, nooit je hele week. Andere clubs zien niets. Leden onder de {{age}} zijn alleen zichtbaar met toestemming van een ouder of voogd.',
+    },
+    admins: {
+      title: 'De beheerders van je club',
+      text: 'Ook de ledenlijst, betwiste uitslagen en meldingen. Van je chats zien ze alleen een bericht dat wordt gemeld.',
+    },
+    operator: {
+      title: 'Wie de server draait',
+      text: 'Die beheert de database voor je club, en kan dus bij alles wat erin staat. Chats zijn niet end-to-end versleuteld.',
+    },
+    services: {
+      title: 'Andere diensten',
+      text: 'Als je meldingen toestaat, gaat de tekst via Expo en Apple of Google, of versleuteld via de pushdienst van je browser. E-mail gaat via een mailprovider. Koppel je een agenda, dan ziet de aanbieder daarvan je wedstrijden.',
+    },
+    device: {
+      title: 'Dit apparaat',
+      text: 'De app bewaart wat je het laatst zag, zodat hij offline werkt. Uitloggen wist dat.',
+    },
+  },
+  rights: 'Jij beslist',
+  rightsText:
+    'In Profiel kun je je profiel aanpassen, je verbergen in Zoeken, je gegevens downloaden en je account verwijderen. Kun je niet inloggen, kies dan "Account verwijderen" op het welkomstscherm. Voor de ledenlijst en andere vragen kun je bij je club terecht.',
+};

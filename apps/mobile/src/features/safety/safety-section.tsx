@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Section } from '@/ui/section';
+import { Switch } from '@/ui/toggles';
+import { useHide, useStanding } from './queries';
+
+/** The part of Profile about who can find the member. */
+export function SafetySection() {
+  const { t } = useTranslation();
+  const standing = useStanding();
+  const hide = useHide();
+  const consent = standing.data?.consent;
+
+  async function setHidden(hidden: boolean) {
+    standing.patch((known) => ({ ...known, hidden }));
+    if (!(await hide.attempt({ hidden })))
+      standing.patch((known) => ({ ...known, hidden: !hidden }));
+  }
+
+  return (
+    <Section title={t('safety.title')}>
+      <RowGroup>
+        <Switch
+          label={t('safety.hide.label')}
+          hint={t('safety.hide.hint')}
+          value={standing.data?.hidden ?? false}
+          disabled={!standing.data || hide.blocked}
+          onChange={setHidden}
+        />
+        {consent && (
+          <ListRow
+            icon={HeartHandshake}
+            title={t('safety.consent.title')}
+            subtitle={t(`safety.consent.own.${consent}`)}
+          />
+        )}
+        <ListRow
+          icon={Ban}
+          title={t('safety.blocked.title')}
+          onPress={() => router.push('/blocked')}
+        />
+        <ListRow
+          icon={BookOpen}
+          title={t('safety.rules.title')}
+          onPress={() => router.push('/house-rules')}
+        />
+        <ListRow
+          icon={LockKeyhole}
+          title={t('safety.privacy.title')}
+          onPress={() => router.push('/privacy')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
