@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { addDays } from '@clubmatch/domain/dates';
 import { DEFAULT_ZONE, wallTime } from '@clubmatch/domain/zone';
 import { clubmatch, serveInOwnProcess } from '../apps/server/src/testing/command-line';
-import { expect, PASSWORD, test } from './support/test';
+import { becomeMember } from './support/controls';
+import { expect, test } from './support/test';
 
 const MEMBERS = 'apps/server/src/features/imports/fixtures/members/dutch-excel.csv';
 
@@ -51,23 +52,7 @@ test('journey: first club, from the first command to an accepted challenge', asy
 
     async function register(number: string, code?: string) {
       const phone = await open(`${server.url}/register`);
-      const button = (name: string) => phone.getByRole('button', { name, exact: true });
-      const field = (name: string) => phone.getByRole('textbox', { name, exact: true });
-      await field('Federation number').fill(number);
-      await field('E-mail address').fill(`${number}@example.org`);
-      await field('Password').fill(PASSWORD);
-      await phone.getByRole('checkbox', { name: 'I accept the house rules' }).check();
-      await button('Create account').click();
-      if (code) {
-        await field('Claim code').fill(code);
-        await button('Create account').click();
-      }
-      await phone.getByRole('checkbox', { name: 'Tennis' }).click();
-      await phone.getByRole('radio', { name: '3' }).click();
-      await button('Continue').click();
-      await button('+ Evenings').click();
-      await expect(phone.getByText('Saved')).toBeVisible();
-      await button('Find a game').click();
+      await becomeMember(phone, number, code);
       return phone;
     }
     const sanne = await register('12345678', /\w{4}-\w{4}/.exec(created)[0]);

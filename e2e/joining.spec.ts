@@ -1,26 +1,10 @@
-import type { Page } from '@playwright/test';
 import { putOnList } from '../apps/server/src/features/accounts/testing';
 import { listInterest } from '../apps/server/src/features/clubs/interest';
 import { inSystem } from '../apps/server/src/platform/database/scopes';
 import { openMailbox } from '../apps/server/src/platform/mail/testing';
 import { expectAccessible } from './support/accessibility';
+import { button, field, register } from './support/controls';
 import { expect, PASSWORD, test } from './support/test';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
-async function register(
-  page: Page,
-  number: string,
-  email = 'robin@example.org',
-  password = PASSWORD,
-) {
-  await field(page, 'Federation number').fill(number);
-  await field(page, 'E-mail address').fill(email);
-  await field(page, 'Password').fill(password);
-  await page.getByRole('checkbox', { name: 'I accept the house rules' }).check();
-  await button(page, 'Create account').click();
-}
 
 test('check 1: a listed number reaches Profile setup, which shows the club', async ({
   club,

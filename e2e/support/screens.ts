@@ -8,20 +8,26 @@ export interface Stop {
   /** The first name of one of the demo's cast, or `nobody`. */
   as: string;
   path: string;
-  /** Texts to tap after arriving, each in English and in Dutch. */
+  /** Texts or buttons to tap after arriving, each in English and in Dutch. */
   taps?: string[];
 }
 
+const MENU = 'Report or block|Melden of blokkeren';
+
 export async function everyScreen({ services, tokens }: Server, url: string): Promise<Stop[]> {
-  const session = await inSystem(services, ({ db }) =>
-    db
-      .selectFrom('session')
-      .innerJoin('account', 'account.id', 'accountId')
-      .select('session.id')
-      .where('email', '=', 'sanne@example.org')
-      .executeTakeFirstOrThrow(),
-  );
-  const api = apiAt(url, () => tokens.sign(session.id));
+  async function apiOf(name: string) {
+    const session = await inSystem(services, ({ db }) =>
+      db
+        .selectFrom('session')
+        .innerJoin('account', 'account.id', 'accountId')
+        .select('session.id')
+        .where('email', '=', `${name}@example.org`)
+        .executeTakeFirstOrThrow(),
+    );
+    return apiAt(url, () => tokens.sign(session.id));
+  }
+  const [api, admin] = [await apiOf('sanne'), await apiOf('marijke')];
+  const [junior] = (await admin.members.list({ filter: 'without_consent' })).items;
   const { challenges, matches } = await api.agenda.get();
   const [result] = (await api.results.open()).items;
   const [thread] = (await api.chat.conversations({})).items;
@@ -44,6 +50,9 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/forgot-password',
       '/interest',
       '/reset-password?token=old',
+      '/house-rules',
+      '/privacy',
+      '/delete-account',
       '/nowhere',
     ),
     ...stopsOf(
@@ -65,14 +74,19 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/game/new?sport=padel&format=doubles',
       '/chats',
       `/chat/${thread?.id}`,
+      [`/chat/${thread?.id}`, MENU],
       '/ranking',
       '/feed',
       `/member/${clubmate?.id}`,
+      [`/member/${clubmate?.id}`, MENU, 'Report this member|Dit lid melden'],
       '/profile',
       '/profile/edit',
       '/availability',
       '/notifications',
       '/calendar',
+      '/blocked',
+      '/account',
+      '/account/delete',
     ),
     ...stopsOf(
       'daan',
@@ -80,6 +94,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       ['/find', 'Padel', "Duos|Duo's"],
       ['/partners', 'Padel'],
       ['/partners', 'Look for a partner|Zoek een partner'],
+      '/clubs',
     ),
     ...stopsOf(
       'marijke',
@@ -87,6 +102,8 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
         '',
         '/members',
         '/members/56789012',
+        `/members/${junior?.federationNo}`,
+        '/reports',
         '/import/members',
         '/courts',
         '/bookings',
@@ -114,8 +131,10 @@ export async function arriveAt(page: Page, { path, taps = [] }: Omit<Stop, 'as'>
   await page.goto(path);
   await settled();
   for (const text of taps) {
+    const name = new RegExp(`^(${text})`);
     await page
-      .getByText(new RegExp(`^(${text})`))
+      .getByText(name)
+      .or(page.getByRole('button', { name }))
       .filter({ visible: true })
       .first()
       .click();

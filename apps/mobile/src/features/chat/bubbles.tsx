@@ -9,6 +9,7 @@ import { describeRefusal } from '@/i18n/failures';
 import { capitalize, useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
+import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
 import { radius, space, useColors, type ColorName } from '@/ui/theme';
 import type { Line } from './lines';

@@ -13,6 +13,7 @@ import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { Board } from '../partners/board';
+import { StandingNote } from '../safety/standing-note';
 import { Candidates } from './candidates';
 import { Fours } from './fours';
 
@@ -50,6 +51,7 @@ export function FindScreen() {
       action={<Chip icon={Clock} label={t('find.myTimes')} onPress={() => router.push('/availability')} />}
       header={
         <>
+          <StandingNote />
           <SportPicker {...picker} />
           <ChipChoice
             label={t('find.way')}

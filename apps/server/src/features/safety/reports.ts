@@ -120,7 +120,8 @@ export async function removeReported(
       .where('senderId', '=', reportedId)
       .where('id', '=', subjectId)
       .execute();
-    return announce(scope, ['chat']);
+    // An open thread reads its messages again on news of safety.
+    return announce(scope, ['chat', 'safety']);
   }
   if (kind === 'post') {
     await db

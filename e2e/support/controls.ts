@@ -1,0 +1,50 @@
+import type { Locator, Page } from '@playwright/test';
+import { PASSWORD } from './test';
+
+type Name = string | RegExp;
+
+export const button = (within: Page | Locator, name: Name) =>
+  within.getByRole('button', { name, exact: true });
+
+export const field = (page: Page, name: Name) => page.getByRole('textbox', { name, exact: true });
+
+export const tap = (within: Page | Locator, name: Name) => button(within, name).click();
+
+/** Presses a button, and then the one of the same name in the question that follows. */
+export async function tapAndConfirm(page: Page, name: Name, answer = name) {
+  await tap(page, name);
+  await tap(page.getByRole('dialog', { name: /\?$/ }), answer);
+}
+
+/** Fills in the Register screen and sends it. */
+export async function register(
+  page: Page,
+  number: string,
+  email = `${number}@example.org`,
+  password = PASSWORD,
+) {
+  await field(page, 'Federation number').fill(number);
+  await field(page, 'E-mail address').fill(email);
+  await field(page, 'Password').fill(password);
+  await page.getByRole('checkbox', { name: 'I accept the house rules' }).check();
+  await tap(page, 'Create account');
+}
+
+/** From the Register screen to Find, as a tennis player who is free every evening. */
+export async function becomeMember(page: Page, number: string, code?: string) {
+  await register(page, number);
+  if (code) {
+    await field(page, 'Claim code').fill(code);
+    await tap(page, 'Create account');
+  }
+  await setUpProfile(page);
+}
+
+export async function setUpProfile(page: Page) {
+  await page.getByRole('checkbox', { name: 'Tennis' }).click();
+  await page.getByRole('radio', { name: '3' }).click();
+  await tap(page, 'Continue');
+  await tap(page, '+ Evenings');
+  await page.getByText('Saved').waitFor();
+  await tap(page, 'Find a game');
+}
