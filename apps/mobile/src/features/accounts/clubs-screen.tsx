@@ -1,4 +1,5 @@
 import type { Membership } from '@clubmatch/contract/accounts';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { unshownFailures, useBusy } from '@/client/action';
 import { useIsOnline } from '@/client/connection';
@@ -77,11 +78,11 @@ function SwitchButton({ club: { clubId, clubName }, disabled }: Props & { disabl
   const isOnline = useIsOnline();
   const { busy, during } = useBusy();
   const label = t('accounts.clubs.switch');
-  const move = () =>
-    during(() => switchClub(clubId)).then(
-      () => toast(t('accounts.clubs.switched', { club: clubName })),
-      unshownFailures.emit,
-    );
+  function arrive() {
+    router.dismissTo('/find');
+    toast(t('accounts.clubs.switched', { club: clubName }));
+  }
+  const move = () => during(() => switchClub(clubId)).then(arrive, unshownFailures.emit);
   return (
     <Button
       grow
