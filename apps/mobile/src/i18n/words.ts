@@ -1,5 +1,6 @@
 import type { FieldProblem } from '@clubmatch/contract/problems';
 import type { RefusalCode } from '@clubmatch/contract/refusals';
+import type {} from 'i18next';
 import { en } from './locales/en';
 import * as featuresEn from './locales/features.en';
 import * as featuresNl from './locales/features.nl';

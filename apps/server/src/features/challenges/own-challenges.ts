@@ -1,5 +1,5 @@
 import type { Challenge } from '@clubmatch/contract/challenges';
-import type { Moment, Person } from '@clubmatch/contract/fields';
+import type { Moment } from '@clubmatch/contract/fields';
 import { countFreeCourts } from '@clubmatch/domain/courts';
 import { spanOf } from '@clubmatch/domain/moments';
 import { toClubIso } from '@clubmatch/domain/zone';
@@ -8,12 +8,7 @@ import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
 import { loadCourtPlan } from '../courts/plan';
 import { isPending } from '../duos/invites';
-import { personIn } from '../members/people';
-
-const playersIn = (sideColumn: string) => sql<Person[]>`case when ranking = 'duo' then (
-    select json_build_array(${personIn('duo.memberA')}, ${personIn('duo.memberB')})
-    from duo where duo.id = ${sql.ref(sideColumn)})
-  else json_build_array(${personIn(sideColumn)}) end`;
+import { holdersIn } from '../ratings/standings';
 
 /** To or from a member, alone or in any duo that they are or were in. */
 export function challengesOf({ db, now }: ClubScope, memberId: string) {
@@ -37,8 +32,8 @@ export function challengesOf({ db, now }: ClubScope, memberId: string) {
       status.as('status'),
       sql<Moment[]>`moments`.as('moments'),
       sql<Moment[]>`counter_moments`.as('counterMoments'),
-      playersIn('challenge.challengerId').as('challengers'),
-      playersIn('challenge.recipientId').as('recipients'),
+      holdersIn('challenge', 'challengerId').as('challengers'),
+      holdersIn('challenge', 'recipientId').as('recipients'),
     ])
     .where(sql<boolean>`(challenger_id = ${sides} or recipient_id = ${sides})`);
 }

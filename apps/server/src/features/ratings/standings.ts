@@ -10,12 +10,14 @@ import { mayMeet } from '../members/reach';
 
 const HISTORY_LENGTH = 20;
 
-/** The member, or the two of the duo, who hold the row of `rating` in a select. */
-export const holdersOfRating = sql<Person[]>`case
-  when rating.ranking = 'duo' then (
+/** The member in this column, or the two of the duo if the table's `ranking` says it is one. */
+export const holdersIn = (table: string, column: string) => sql<Person[]>`case
+  when ${sql.ref(`${table}.ranking`)} = 'duo' then (
     select json_build_array(${personIn('duo.memberA')}, ${personIn('duo.memberB')})
-    from duo where duo.id = rating.holder_id)
-  else json_build_array(${personIn('rating.holderId')}) end`;
+    from duo where duo.id = ${sql.ref(`${table}.${column}`)})
+  else json_build_array(${personIn(`${table}.${column}`)}) end`;
+
+export const holdersOfRating = holdersIn('rating', 'holderId');
 
 /** Whether the member may see whoever holds the row of `rating` in a select. */
 export const holdersInReach = (scope: MemberScope) => sql<boolean>`case

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { inSystem } from '../../platform/database/scopes';
 import { setUpWorld } from '../../testing/world';
 
 const world = setUpWorld();
-const ask = (query: RawBuilder<any>) =>
+const ask = (query) =>
   inSystem(world.services, async ({ db }) => (await query.execute(db)).rows[0]);
 
 const NEW = { level: 3, variance: 1, played: 0, teamSize: 1, gap: 0, otherVariance: 1 };
