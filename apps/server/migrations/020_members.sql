@@ -53,6 +53,7 @@ create table member (
 );
 create unique index member_claims_entry on member (club_id, federation_no) where ended_at is null;
 create unique index member_of_club_once on member (account_id, club_id) where ended_at is null;
+create index member_by_entry on member (club_id, federation_no);
 create index member_by_account on member (account_id);
 call protect_club_table('member');
 call track_changes('member', 'id');

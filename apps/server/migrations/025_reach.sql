@@ -13,16 +13,16 @@ create index block_against on block (club_id, blocked_no);
 call protect_club_table('block');
 call track_changes('block', 'blocker_id');
 
--- Whom a member has blocked, and who has blocked them.
+-- Whom a member has blocked, and who has blocked them. Former holders of a number count, or
+-- releasing it would bring back the chats that a block had put away.
 create function blocked_with(one uuid) returns uuid[] language plpgsql stable as $$
 begin
   return array(
-    select (select id from member where federation_no = blocked_no and ended_at is null)
+    select unnest(array(select id from member where federation_no = blocked_no))
     from block where blocker_id = one
     union
     select blocker_id from block
-    where blocked_no = (select federation_no from member where id = one)
-    except select null);
+    where blocked_no = (select federation_no from member where id = one));
 end $$;
 
 -- Two members can meet if they share a circle. Bit 1 is the whole club, and bit 2 its juniors.

@@ -9,6 +9,8 @@ import { checkReceipts, deliverNotice } from './features/notifications/delivery'
 import { resultsJobs } from './features/results/jobs';
 import type { Job } from './platform/jobs/job';
 import { cleanUp } from './workflows/clean-up';
+import { comeOfAge } from './workflows/coming-of-age';
+import { eraseStragglers } from './workflows/erasure';
 import { tendGame } from './features/games/calling';
 
 /** Every kind of job that a server runs. */
@@ -18,6 +20,8 @@ export const jobs: Job[] = [
   mailEmailChanged,
   tidyAccounts,
   cleanUp,
+  eraseStragglers,
+  comeOfAge,
   deliverNotice,
   checkReceipts,
   pushMessage,

@@ -48,7 +48,8 @@ function sketch(shape: Shape, name: string, known: string[]): unknown {
   if (shape.enum) return shape.enum[0];
   if (shape.anyOf) {
     const branches = shape.anyOf.filter((branch) => branch.type !== 'null');
-    return sketch(branches.find(takesId) ?? branches[0] ?? {}, name, known);
+    const guessed = branches.find((branch) => branch.type === 'string');
+    return sketch(branches.find(takesId) ?? guessed ?? branches[0] ?? {}, name, known);
   }
   switch (shape.type) {
     case 'object':
@@ -71,10 +72,22 @@ function sketch(shape: Shape, name: string, known: string[]): unknown {
   }
 }
 
+const shapeOf = (schema: Type) => schema.in.toJsonSchema({ fallback: ({ base }) => base }) as Shape;
+
+const placesIn = ({ anyOf = [], properties = {}, prefixItems, items }: Shape): string[][] => [
+  ...anyOf.flatMap(placesIn),
+  ...[
+    ...Object.entries(properties),
+    ...Object.entries(prefixItems ?? (items ? [items] : [])),
+  ].flatMap(([key, field]) => [[key], ...placesIn(field).map((place) => [key, ...place])]),
+];
+
+/** The path of every field that an input can have, optional and nested ones too. */
+export const fieldsOf = (schema: Type) => placesIn(shapeOf(schema));
+
 /** `known` are more strings to try, such as a federation number and a web address. */
 export function sampleInput(schema: Type, known: string[], overrides: object = {}): object {
-  const shape = schema.in.toJsonSchema({ fallback: ({ base }) => base }) as Shape;
-  const draft = { ...(sketch(shape, '', known) as object), ...overrides };
+  const draft = { ...(sketch(shapeOf(schema), '', known) as object), ...overrides };
 
   for (;;) {
     const text = JSON.stringify(draft);

@@ -18,8 +18,9 @@ export const BELONGINGS: Belonging[] = [
   { table: 'availability_week', erase: 'row' },
   { table: 'availability_exception', erase: 'row' },
   { table: 'muted_notice', erase: 'row' },
+  { table: 'calendar_link', erase: 'row', withhold: ['token_hash'] },
   { table: 'block', owner: 'blocker_id', erase: 'row', withhold: ['blocked_no'] },
-  { table: 'report', owner: 'reporter_id' },
+  { table: 'report', owner: 'reporter_id', withhold: ['quote'] },
   { table: 'participant' },
   // The row stays, so that the thread's numbering keeps no gaps.
   { table: 'message', owner: 'sender_id', erase: 'body = null' },
@@ -38,6 +39,7 @@ export const BELONGINGS: Belonging[] = [
   { table: 'result', owner: 'disputed_by', erase: 'dispute_reason = null' },
   { table: 'rating' },
   { table: 'rating_change', owner: 'holder_id' },
+  { table: 'head_to_head' },
   { table: 'kudos', erase: 'row' },
   { table: 'admin_action', owner: 'admin_id', withhold: ['details'] },
 ];

@@ -4,13 +4,11 @@ import { endChallenge } from '../features/challenges/answering';
 import { pendingRows, playersOf } from '../features/challenges/own-challenges';
 import { pendingInvites, withdrawInvites } from '../features/duos/invites';
 import { duosOf } from '../features/duos/own-duos';
-import { idsOf, seatingOf } from '../features/games/game';
-import { leaveGame } from '../features/games/joining';
-import { gamesOf } from '../features/games/listing';
 import { callOffMatch, futureMatches } from '../features/matches/scheduling';
 import { canMeet } from '../features/members/reach';
 import type { ClubScope } from '../platform/database/scopes';
 import { dissolveDuo } from './dissolve-duo';
+import { endImpossibleGames } from './end-games';
 
 /**
  * Ends each of a member's plans whose players can no longer all meet. After a block or a change of
@@ -24,12 +22,11 @@ export async function endImpossiblePlans(scope: ClubScope, memberId: string): Pr
     if (await impossible(playersOf(challenge))) await endChallenge(scope, challenge, memberId);
   for (const { id, other } of await pendingInvites({ ...scope, memberId }))
     if (await impossible([other.id])) await withdrawInvites(scope, sql`id = ${id}`);
+  // A match that they had dropped out of goes on looking for its substitute.
   for (const { id, players } of await futureMatches(scope, sql`member_id = ${memberId}`))
-    if (await impossible(players)) await callOffMatch(scope, id, 'cancelled');
+    if (players.includes(memberId) && (await impossible(players)))
+      await callOffMatch(scope, id, 'cancelled');
   for (const { id, partner } of await duosOf(scope, memberId))
     if (await impossible([partner.id])) await dissolveDuo(scope, id, memberId);
-  for (const game of await gamesOf(scope, memberId)) {
-    const { players, invited } = seatingOf(game, scope.now);
-    if (await impossible(idsOf([...players, ...invited]))) await leaveGame(scope, game, memberId);
-  }
+  await endImpossibleGames(scope, memberId);
 }

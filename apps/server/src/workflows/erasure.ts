@@ -1,48 +1,35 @@
 /** Deleting an account, or one of its memberships. What others played with the member stays. */
 import { topics } from '@clubmatch/contract/live';
+import { MINUTE } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
 import { membershipsOf } from '../features/accounts/memberships';
+import { resetMailsFor } from '../features/accounts/password-reset';
 import { tellAdmins } from '../features/clubs/admin-log';
 import { endMembership } from '../features/members/list';
-import { type ClubScope, type Scope, visitClub } from '../platform/database/scopes';
+import { forgetPushes } from '../features/notifications/forgetting';
+import { type ClubScope, type Scope, inSystem, visitClub } from '../platform/database/scopes';
+import { defineJob } from '../platform/jobs/job';
 import { announce } from '../platform/live/announce';
 import { Refusal } from '../platform/refusal';
 import { eraseBelongings } from './belongings';
 import { settleDeparture } from './member-leaves';
 
+const STRAGGLERS_AFTER = 5 * MINUTE;
+
 type Held = Awaited<ReturnType<typeof membershipsOf>>[number];
 
-/** A push waits in the queue with its words, and afterwards with the devices that it went to. */
-async function forgetPushes({ db }: Scope, { clubId, memberId }: Held): Promise<void> {
-  await sql`
-    with traces as (
-      select display_name as trace from member where (club_id, id) = (${clubId}, ${memberId})
-      union select address from push_device join session on session.id = session_id
-        where (session.club_id, member_id) = (${clubId}, ${memberId})
-    )
-    delete from job
-    where coalesce(payload -> 'delivery', payload) @> jsonb_build_object('clubId', ${clubId}::text)
-      and exists (
-        select from jsonb_path_query(payload, 'strict $.** ? (exists(@.title) || exists(@.address))') part,
-          jsonb_each_text(part) field
-        where exists (select from traces where strpos(field.value, trace) > 0)
-          or field.value in (
-            select body from message where (club_id, sender_id) = (${clubId}, ${memberId}))
-      )`.execute(db);
-}
-
-/** A club's only member may leave as its last admin: there is nobody to hand it to. */
+/** A last admin needs no successor where nobody can take over: alone, or in a club that is shut. */
 async function stepDown({ db }: ClubScope, { memberId, federationNo, clubName }: Held) {
   const first = await db
     .selectFrom('activeMember')
-    .select(['id', 'isAdmin'])
+    .select(['id', 'isAdmin', sql<boolean>`(select affiliated from club)`.as('affiliated')])
     .orderBy('isAdmin', 'desc')
     .orderBy(sql`id = ${memberId}`, 'desc')
     .limit(2)
     .execute();
   const [admin, next] = first;
   if (admin?.id === memberId && admin.isAdmin) {
-    if (!next) return;
+    if (!next || (!next.isAdmin && !next.affiliated)) return;
     if (!next.isAdmin) throw new Refusal('successor_needed', { values: { club: clubName } });
   }
   await db
@@ -87,18 +74,29 @@ const endable = ({ db }: ClubScope, memberId: string) =>
     .where('endedAt', 'is', null)
     .executeTakeFirst();
 
+/** A message or a push does not wait for the club's lock, so one may have been under way. */
+export const eraseStragglers = defineJob<Pick<Held, 'clubId' | 'memberId'>>(
+  'erase stragglers',
+  (services, { clubId, memberId }) =>
+    inSystem(services, async (scope) => {
+      await visitClub(scope, clubId, (club) => eraseBelongings(club, memberId));
+      await forgetPushes(scope, clubId, memberId);
+    }),
+);
+
 /** In a system scope. They come in the order of their clubs, which is the order of the locks. */
 export async function eraseMemberships(scope: Scope, memberships: Held[]): Promise<void> {
   for (const held of memberships) {
-    // With the lock in hand, nobody can queue another push with the name.
-    await visitClub(scope, held.clubId, () => Promise.resolve());
-    await forgetPushes(scope, held);
-    await visitClub(scope, held.clubId, (club) => eraseInClub(club, held));
+    const { clubId, memberId } = held;
+    await visitClub(scope, clubId, (club) => eraseInClub(club, held));
+    await forgetPushes(scope, clubId, memberId);
     await scope.db
       .deleteFrom('session')
-      .where('clubId', '=', held.clubId)
-      .where('memberId', '=', held.memberId)
+      .where('clubId', '=', clubId)
+      .where('memberId', '=', memberId)
       .execute();
+    const later = new Date(scope.now.getTime() + STRAGGLERS_AFTER);
+    await eraseStragglers.enqueue(scope, { clubId, memberId }, later);
   }
 }
 
@@ -112,6 +110,7 @@ export async function deleteAccount(scope: Scope, accountId: string): Promise<vo
     .returning('email')
     .executeTakeFirst();
   if (!deleted) return;
+  await resetMailsFor.forget(scope, deleted.email);
   await db.deleteFrom('interestRequest').where('email', '=', deleted.email).execute();
   await sql`
     delete from job

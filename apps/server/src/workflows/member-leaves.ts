@@ -1,23 +1,31 @@
 /** Every way of leaving a club settles what the member still had coming. */
+import { topics } from '@clubmatch/contract/live';
 import { logAdminAction } from '../features/clubs/admin-log';
 import { closePosts } from '../features/partners/posts';
 import { readEntry } from '../features/members/entries';
-import { nameAndNumber, releaseClaim, saveEntries } from '../features/members/list';
+import { editEntry, nameAndNumber, releaseClaim, saveEntries } from '../features/members/list';
 import { SHOWS_PEOPLE } from '../features/members/profile';
 import type { ClubScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
 import { announce } from '../platform/live/announce';
 import { endImpossiblePlans } from './end-plans';
 
-/** For members who were just deactivated, or whose membership has ended. Their history stays. */
+/**
+ * For members who were just deactivated or suspended, whose membership has ended, or who turn out
+ * to be juniors. Their history stays.
+ */
 export async function settleDeparture(scope: ClubScope, memberIds: string[]): Promise<void> {
   if (memberIds.length === 0) return;
   for (const memberId of memberIds) await endImpossiblePlans(scope, memberId);
   await closePosts(scope, memberIds);
-  await announce(scope, SHOWS_PEOPLE);
+  await announce(scope, [...topics]);
 }
 
 export const memberLeavesRoutes = {
+  edit: forMember.members.edit.handler(async ({ context: { scope }, input }) =>
+    settleDeparture(scope, await editEntry(scope, input)),
+  ),
+
   setActive: forMember.members.setActive.handler(async ({ context: { scope }, input }) => {
     const { federationNo, active } = input;
     const entry = await readEntry(scope, federationNo);

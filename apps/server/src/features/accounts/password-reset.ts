@@ -12,8 +12,8 @@ import { resetMail } from './mails';
 import { failuresOfAccount, hashPassword } from './passwords';
 import { newToken } from './sessions';
 
-const requestsFor = defineThrottle('reset mails for', { tries: 5, per: HOUR });
-const requestsFrom = defineThrottle('reset mails from', { tries: 200, per: HOUR });
+export const resetMailsFor = defineThrottle('reset mails for', { tries: 5, per: HOUR });
+const resetMailsFrom = defineThrottle('reset mails from', { tries: 200, per: HOUR });
 
 interface Order {
   email: string;
@@ -55,8 +55,8 @@ export async function requestReset(
   { email, language }: Order,
 ): Promise<void> {
   if (!canMail(services)) throw new Refusal('cannot_mail');
-  await requestsFrom.take(services, from);
-  await requestsFor.take(services, email);
+  await resetMailsFrom.take(services, from);
+  await resetMailsFor.take(services, email);
   await inSystem(services, (scope) => mailResetLink.enqueue(scope, { email, language }));
 }
 

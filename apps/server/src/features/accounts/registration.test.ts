@@ -1,36 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { openMailbox } from '../../platform/mail/testing';
 import { apiAt, nextFederationNo } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { setAffiliated } from '../clubs/affiliation';
-import { putOnList, tablesHolding } from './testing';
+import { PASSWORD as password, putOnList, registerAs, tablesHolding } from './testing';
 
 const mailbox = await openMailbox();
 afterAll(() => mailbox.close());
 const world = setUpWorld(() => ({ env: { TRUSTED_PROXIES: '127.0.0.1' } }));
 beforeEach(() => void (world.services.settings.smtpUrl = mailbox.url));
 
-const password = 'a long enough password';
 const verify = (federationNo, more = {}) =>
   world.stranger.accounts.verifyMember({ federationNo, ...more });
 const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
-async function register(federationNo, more = {}) {
-  const email = `${randomUUID()}@example.org`;
-  const form = {
-    federationNo,
-    email,
-    password,
-    acceptsRules: true,
-    language: 'nl',
-    device: 'phone',
-    ...more,
-  };
-  const { accessToken } = await world.stranger.accounts.register(form);
-  return apiAt(world.url, async () => accessToken).members.me();
-}
+const register = async (federationNo, more = {}) =>
+  (await registerAs(world, federationNo, more)).api.members.me();
 
 async function clubWithAdmin(name?: string) {
   const club = await world.club({ name });

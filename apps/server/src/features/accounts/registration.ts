@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Registration } from '@clubmatch/contract/accounts';
-import { MINUTE } from '@clubmatch/domain/dates';
+import { HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { type ClubScope, inSystem, visitClub } from '../../platform/database/scopes';
 import { Refusal, refuseOn } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
@@ -12,6 +12,8 @@ import { type Grant, type Visitor, liveMemberships, openSession } from './sessio
 import { type Listing, entryKey, listingsOf, lookUp, theUnclaimed } from './verify-member';
 
 const guesses = defineThrottle('claim code guesses', { tries: 10, per: 15 * MINUTE });
+/** Each costs a hash, and each refusal may tell that an address has an account. */
+const registrationsFrom = defineThrottle('registrations from', { tries: 500, per: HOUR });
 
 /** A new account, or the one of somebody who has no club left: a released number, or a move. */
 async function accountFor(services: Services, from: string, credentials: Credentials) {
@@ -72,6 +74,7 @@ export async function register(
 ): Promise<Grant> {
   const from = visitor.network;
   const listing = theUnclaimed(await lookUp(services, from, form));
+  await registrationsFrom.take(services, from);
   await countGuess(services, listing, form.code);
   const account = await accountFor(services, from, form);
 

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import type { Registration, Tokens } from '@clubmatch/contract/accounts';
 import { sql } from 'kysely';
 import { inSystem } from '../../platform/database/scopes';
 import type { Services } from '../../platform/services';
-import { type TestClub, nextFederationNo } from '../../testing/scenario';
+import { type TestClub, apiAt, nextFederationNo } from '../../testing/scenario';
+import type { TestServer } from '../../testing/test-server';
 
 interface Listed {
   federationNo?: string;
@@ -19,7 +22,37 @@ export async function putOnList(club: TestClub, listed: Listed = {}): Promise<st
   return entry.federationNo;
 }
 
-/** The tables in which a text can be read, as it is or as bytes. */
+export const PASSWORD = 'a long enough password';
+
+const signedIn = ({ url }: TestServer, { accessToken, refreshToken }: Tokens) => ({
+  api: apiAt(url, () => Promise.resolve(accessToken)),
+  accessToken,
+  refreshToken,
+});
+
+export const registration = (federationNo: string): Registration => ({
+  federationNo,
+  email: `${randomUUID()}@example.org`,
+  password: PASSWORD,
+  acceptsRules: true,
+  language: 'nl',
+  device: 'phone',
+});
+
+export const registerAs = async (
+  server: TestServer,
+  federationNo: string,
+  more: Partial<Registration> = {},
+) =>
+  signedIn(
+    server,
+    await server.stranger.accounts.register({ ...registration(federationNo), ...more }),
+  );
+
+export const signInAs = async (server: TestServer, email: string, password = PASSWORD) =>
+  signedIn(server, await server.stranger.accounts.signIn({ email, password, device: 'phone' }));
+
+/** The tables in which a text can be read: as bytes, or in any case and without accents. */
 export const tablesHolding = (services: Services, text: string) =>
   inSystem(services, async ({ db }) => {
     const tables = await sql<{ name: string }>`
@@ -30,7 +63,7 @@ export const tablesHolding = (services: Services, text: string) =>
     for (const { name } of tables.rows) {
       const { rows } = await sql`
         select 1 from ${sql.id(name)} found
-        where strpos(found::text, ${text}) + strpos(found::text, ${Buffer.from(text).toString('hex')}) > 0`.execute(
+        where strpos(searchable(found::text), searchable(${text})) + strpos(found::text, ${Buffer.from(text).toString('hex')}) > 0`.execute(
         db,
       );
       if (rows.length > 0) holding.push(name);

@@ -126,9 +126,3 @@ export async function ownGames(scope: MemberScope): Promise<Game[]> {
   );
   return games.filter(({ mine, matchId }) => mine && !matchId);
 }
-
-/** The games to come in which a member has a seat, an invitation or a place in the queue. */
-export async function gamesOf(scope: ClubScope, memberId: string): Promise<GameRow[]> {
-  const rows = await selectGames(scope).where(toCome(scope)).where(hasPart(memberId)).execute();
-  return rows.filter((game) => takesPlayers(game, scope.now));
-}

@@ -24,12 +24,14 @@ async function keepingAnAdmin<T>({ db }: ClubScope, change: () => Promise<T>): P
 
 /**
  * Adds and changes any number of entries. An inactive one is no admin any more. Answers with the
- * members who became inactive, whose departure the caller settles.
+ * members who became inactive, or whose new birth date puts clubmates out of their reach. The
+ * caller settles their departure.
  */
 export function saveEntries(
   scope: ClubScope,
   entries: (EntryForm & { active: boolean })[],
 ): Promise<string[]> {
+  const today = wallTime(scope.zone, scope.now).date;
   return keepingAnAdmin(scope, async () => {
     // The last select sees the list as it was before the insert.
     const { rows } = await sql<{ id: string }>`
@@ -40,11 +42,13 @@ export function saveEntries(
         on conflict (club_id, federation_no) do update set
           full_name = excluded.full_name, email = excluded.email, birth_date = excluded.birth_date,
           active = excluded.active, is_admin = list_entry.is_admin and excluded.active
-        returning federation_no, active
+        returning federation_no, active, birth_date
       )
       select member.id
       from saved join list_entry before using (federation_no) join member using (federation_no)
-      where before.active and not saved.active and member.ended_at is null`.execute(scope.db);
+      where before.active and member.ended_at is null and (not saved.active
+        or circles_of(before.birth_date, consent, ${today})
+          & ~circles_of(saved.birth_date, consent, ${today}) <> 0)`.execute(scope.db);
     return rows.map(({ id }) => id);
   });
 }
@@ -63,14 +67,11 @@ export async function addEntry(scope: ClubScope, form: EntryForm): Promise<void>
   await logAdminAction(scope, 'member_added', nameAndNumber(form));
 }
 
-export async function editEntry(scope: ClubScope, form: EntryForm): Promise<void> {
-  await scope.db
-    .updateTable('listEntry')
-    .set(detailsOf(scope, form))
-    .where('federationNo', '=', form.federationNo)
-    .returning('federationNo')
-    .executeTakeFirstOrThrow(notFound);
+/** Answers as `saveEntries` does. */
+export async function editEntry(scope: ClubScope, form: EntryForm): Promise<string[]> {
+  const entry = await readEntry(scope, form.federationNo);
   await logAdminAction(scope, 'member_edited', nameAndNumber(form));
+  return saveEntries(scope, [{ ...entry, ...detailsOf(scope, form) }]);
 }
 
 export async function removeEntry(scope: ClubScope, federationNo: string): Promise<void> {

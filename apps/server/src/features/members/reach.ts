@@ -1,8 +1,9 @@
 /** Blocks and a junior's consent keep members apart. Neither is ever given as the reason. */
 import { wallTime } from '@clubmatch/domain/zone';
 import { type Expression, type RawBuilder, sql } from 'kysely';
-import type { ClubScope, MemberScope } from '../../platform/database/scopes';
-import { notFound } from '../../platform/refusal';
+import type { ClubScope } from '../../platform/database/scopes';
+
+type Viewpoint = ClubScope & { memberId: string };
 
 /** A former member counts as an adult, since no name of theirs is left to protect. */
 const circlesOf = ({ zone, now }: ClubScope, memberId: Expression<unknown>) => sql`coalesce((
@@ -12,10 +13,18 @@ const circlesOf = ({ zone, now }: ClubScope, memberId: Expression<unknown>) => s
   from member reached where reached.id = ${memberId} and ended_at is null), 1)`;
 
 /** Whether the member may see the one in this column, for use in a query. They see themselves. */
-export function mayMeet(scope: MemberScope, memberIdColumn: string): RawBuilder<boolean> {
+export function mayMeet(scope: Viewpoint, memberIdColumn: string): RawBuilder<boolean> {
   const [own, other] = [sql`${scope.memberId}::uuid`, sql.ref(memberIdColumn)];
   return sql`(${other} = ${own} or ${other} <> all ((select blocked_with(${own}))::uuid[])
     and ${circlesOf(scope, own)} & ${circlesOf(scope, other)} <> 0)`;
+}
+
+/** Those of these members whom the member may see. */
+export async function withinReach(scope: Viewpoint, memberIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${memberIds}::uuid[]) other (id)
+    where ${mayMeet(scope, 'other.id')}`.execute(scope.db);
+  return rows.map(({ id }) => id);
 }
 
 /** Whether all of these members are active, and each may meet each of the others. */
@@ -30,10 +39,4 @@ export async function canMeet(scope: ClubScope, memberIds: string[]): Promise<bo
     !rows.some(({ blocked }) => blocked) &&
     rows.reduce((shared, { circles }) => shared & circles, -1) !== 0
   );
-}
-
-/** To the signed-in member, somebody out of reach does not exist. */
-export async function requireReach(scope: MemberScope, memberIds: string[]): Promise<void> {
-  const everybody = [...new Set([scope.memberId, ...memberIds])];
-  if (everybody.length > 1 && !(await canMeet(scope, everybody))) throw notFound();
 }

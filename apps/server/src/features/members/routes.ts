@@ -1,6 +1,6 @@
 import { forMember, forSlowWork } from '../../platform/http/implement';
 import { readEntry, searchEntries } from './entries';
-import { addEntry, editEntry, removeEntry, setAdmin } from './list';
+import { addEntry, removeEntry, setAdmin } from './list';
 import { readMe } from './me';
 import { readPhoto, savePhoto, shrinkPhoto } from './photos';
 import { readLevels, saveProfile, setLanguage } from './profile';
@@ -29,7 +29,6 @@ export const membersRoutes = {
   list: route.list.handler(({ context, input }) => searchEntries(context.scope, input)),
   entry: route.entry.handler(({ context, input }) => readEntry(context.scope, input.federationNo)),
   add: route.add.handler(({ context, input }) => addEntry(context.scope, input)),
-  edit: route.edit.handler(({ context, input }) => editEntry(context.scope, input)),
   remove: route.remove.handler(({ context, input }) =>
     removeEntry(context.scope, input.federationNo),
   ),

@@ -8,6 +8,7 @@ type Wording = [title: string, body: string];
 export const deedNotice = (kind: NoticeKind, nl: Wording, en: Wording) =>
   defineNotice<string>({
     kind,
+    namesActor: true,
     nl: (name) => ({ title: nl[0], body: `${name} ${nl[1]}` }),
     en: (name) => ({ title: en[0], body: `${name} ${en[1]}` }),
   });

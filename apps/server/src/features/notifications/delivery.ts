@@ -25,6 +25,8 @@ interface Delivery {
   kind: NoticeKind;
   words: Record<Language, Words>;
   path: string;
+  /** The member whose name or text the words hold. They go when that member is erased. */
+  quotes?: string;
   /** On a later try: only these devices still need it. */
   retry?: { addresses: string[]; count: number };
 }

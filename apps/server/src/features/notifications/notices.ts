@@ -3,7 +3,10 @@ import type { NoticeKind } from '@clubmatch/domain/notices';
 import type { ClubScope } from '../../platform/database/scopes';
 import { type Words, deliverNotice } from './delivery';
 
-export type Notice<Values> = { kind: NoticeKind } & Record<Language, (values: Values) => Words>;
+export type Notice<Values> = { kind: NoticeKind; namesActor?: true } & Record<
+  Language,
+  (values: Values) => Words
+>;
 
 /** Each feature words its own notices, in every language. */
 export const defineNotice = <Values>(notice: Notice<Values>) => notice;
@@ -29,5 +32,6 @@ export async function notify<Values>(
   const memberIds = to.filter((id) => id !== scope.memberId);
   if (memberIds.length === 0) return;
   const worded = wordNotice(notice, values);
-  await deliverNotice.enqueue(scope, { ...worded, clubId: scope.clubId, memberIds, path });
+  const quotes = notice.namesActor && scope.memberId;
+  await deliverNotice.enqueue(scope, { ...worded, clubId: scope.clubId, memberIds, path, quotes });
 }

@@ -7,6 +7,7 @@ import { type Side, otherSide, sides } from '@clubmatch/domain/sports';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { readAdminIds } from '../clubs/admin-log';
+import { withinReach } from '../members/reach';
 import { momentNotice } from '../notifications/deeds';
 import { type Notice, notify } from '../notifications/notices';
 import { readResult } from './read';
@@ -69,10 +70,16 @@ const aboutFor = ({ zone }: ClubScope, { match, report }: Result, side: Side): A
   score: report ? scoreLine(report.score, side) : '',
 });
 
-function pushToSide(scope: ClubScope, notice: Notice<About>, result: Result, side: Side) {
+function pushToSide(
+  scope: ClubScope,
+  notice: Notice<About>,
+  result: Result,
+  side: Side,
+  among = playerIds(result),
+) {
   const { id, players } = result.match;
   return notify(scope, notice, {
-    to: players.filter((player) => player.side === side).map((player) => player.id),
+    to: among.filter((memberId) => players.some((one) => one.id === memberId && one.side === side)),
     values: aboutFor(scope, result, side),
     path: `/match/${id}`,
   });
@@ -94,7 +101,10 @@ export const tellOfConfirmation = refreshScreens;
 
 export async function tellOfReport(scope: MemberScope, matchId: string): Promise<Result> {
   const result = await refreshScreens(scope, matchId);
-  if (result.report) await pushToSide(scope, reported, result, otherSide(result.report.side));
+  if (!result.report) return result;
+  // A score can be corrected without end, which must be no way to reach somebody past a block.
+  const reached = await withinReach(scope, playerIds(result));
+  await pushToSide(scope, reported, result, otherSide(result.report.side), reached);
   return result;
 }
 
@@ -107,7 +117,11 @@ export async function tellOfDispute(scope: MemberScope, matchId: string): Promis
   const players = playerIds(result);
   const admins = (await readAdminIds(scope)).filter((id) => !players.includes(id));
   const values = aboutFor(scope, result, 'a');
-  await notify(scope, disputed, { to: players, values, path: `/match/${matchId}` });
+  await notify(scope, disputed, {
+    to: await withinReach(scope, players),
+    values,
+    path: `/match/${matchId}`,
+  });
   await notify(scope, disputed, { to: admins, values, path: '/admin/disputes' });
   return result;
 }

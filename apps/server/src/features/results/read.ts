@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
 import { personIn } from '../members/people';
+import { mayMeet } from '../members/reach';
 
 /** The players of the row of `match` in a select. */
 export const playersOfMatch = sql<(PlayedMatch['players'][number] & { duoId: string | null })[]>`(
@@ -34,12 +35,22 @@ const changesOf = (memberId: string | null) => sql<Result['changes']>`(
   join rating_change ledger on ledger.match_id = own.match_id and holder_id in (own.member_id, own.duo_id)
   where own.match_id = match.id and own.member_id = ${memberId} and not voided)`;
 
-export function selectResults({ db, memberId }: ClubScope & { memberId?: string }) {
+/** A player does not get to read the words of an opponent whom they can no longer meet. */
+const reasonFor = (scope: ClubScope, memberId: string | undefined) =>
+  memberId
+    ? sql<string | null>`case when dispute_reason is null then null
+        when ${mayMeet({ ...scope, memberId }, 'result.disputedBy')} or not exists (
+          select from match_player where match_id = match.id and member_id = ${memberId})
+        then dispute_reason end`
+    : sql<string | null>`dispute_reason`;
+
+export function selectResults(scope: ClubScope & { memberId?: string }) {
+  const { db, memberId } = scope;
   return db
     .selectFrom('match')
     .leftJoin('result', 'result.matchId', 'match.id')
     .select(['match.id', 'sport', 'format', 'match.startsAt', 'match.status'])
-    .select(['confirmsAt', 'disputedAt', 'disputeReason'])
+    .select(['confirmsAt', 'disputedAt', reasonFor(scope, memberId).as('disputeReason')])
     .select([
       playersOfMatch.as('players'),
       reportIn('result.reportId').as('report'),

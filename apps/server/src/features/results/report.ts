@@ -64,7 +64,9 @@ export async function reportScore(
   }
   if (report.side === ownSide) return agreed ? result : correct(scope, result, reportId);
   if (agreed && status === 'disputed') return result;
-  await markDisputed(scope, result, { counterReportId: reportId, disputedBy: scope.memberId });
+  // A teammate's reason stays under their name, and so goes when they are erased.
+  const disputedBy = result.dispute?.by?.id ?? scope.memberId;
+  await markDisputed(scope, result, { counterReportId: reportId, disputedBy });
   return tellOfDispute(scope, matchId);
 }
 

@@ -1,7 +1,7 @@
 /** A block is against a list entry, and the app names it by the last member who held that entry. */
 import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
-import type { MemberScope } from '../../platform/database/scopes';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { notFound } from '../../platform/refusal';
 import { SHOWS_PEOPLE } from '../members/profile';
@@ -16,8 +16,8 @@ export const clubmate = (scope: MemberScope, id: string) =>
     .executeTakeFirstOrThrow(notFound);
 
 /** To the whole club, so that the other cannot tell from it that they were singled out. */
-export const announceReach = (scope: MemberScope) =>
-  announce(scope, [...SHOWS_PEOPLE, 'chat', 'duos', 'partners', 'games', 'feed', 'safety']);
+export const announceReach = (scope: ClubScope) =>
+  announce(scope, [...SHOWS_PEOPLE, 'chat', 'feed', 'safety']);
 
 /** A block gives no view of a junior that their guardian has not allowed. */
 export async function listBlocks(scope: MemberScope) {

@@ -40,7 +40,7 @@ async function quoteOf(scope: MemberScope, { memberId, kind, subjectId }: NewRep
           .where('participant.memberId', '=', scope.memberId)
           .where('senderId', '=', memberId)
           .where('id', '=', subjectId);
-  return (await subject.executeTakeFirst())?.body ?? null;
+  return (await subject.executeTakeFirst())?.body;
 }
 
 export async function fileReport(scope: MemberScope, report: NewReport): Promise<void> {
@@ -54,7 +54,7 @@ export async function fileReport(scope: MemberScope, report: NewReport): Promise
   if (await repeat.executeTakeFirst()) return;
 
   const quote = await quoteOf(scope, report);
-  if (quote === null) throw notFound();
+  if (!quote) throw notFound();
   await keepPace(scope, 'reports');
   await db
     .insertInto('report')

@@ -5,15 +5,16 @@ import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function openMailbox() {
-  const received: { to: string; subject: string; text: string }[] = [];
+  const received: { to: string; subject: string; text: string; html: string | false }[] = [];
   const mailbox = { refusing: false };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onMailFrom: (_from, _session, done) => done(mailbox.refusing ? new Error('Not now') : null),
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
-        for (const { address } of envelope.rcptTo) received.push({ to: address, subject, text });
+      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+        for (const { address } of envelope.rcptTo)
+          received.push({ to: address, subject, text, html });
         done();
       }, done);
     },

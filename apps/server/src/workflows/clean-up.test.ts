@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { DAY } from '@clubmatch/domain/dates';
+import { KEPT_DAYS } from '@clubmatch/domain/privacy';
+import { expect, test } from 'vitest';
+import { putOnList, registerAs, tablesHolding } from '../features/accounts/testing';
+import { say, threadBetween } from '../features/chat/testing';
+import { logAdminAction } from '../features/clubs/admin-log';
+import { setUpWorld } from '../testing/world';
+import { letPass } from './testing';
+
+const world = setUpWorld();
+
+/** For each term on the privacy page: makes such a thing today, and answers with a text in it. */
+const makers = {
+  async signIn(club) {
+    const { api } = await registerAs(world, await putOnList(club));
+    return (await api.accounts.get()).signIns[0].id;
+  },
+  async accountWithoutClub(club) {
+    const [admin, sanne] = [await club.member({ admin: true }), await club.member()];
+    await admin.api.members.release({ id: sanne.id });
+    return sanne.email;
+  },
+  async messages(club) {
+    const sanne = await club.member();
+    return (await say(sanne, await threadBetween(club, sanne), 'An old message')).body;
+  },
+  async availabilityException(club) {
+    const [id, date] = [randomUUID(), '2027-01-04'];
+    const day = { firstDate: date, lastDate: date, from: '07:00', to: '23:00' };
+    await (
+      await club.member()
+    ).api.availability.saveException({ id, ...day, available: false, sport: null });
+    return id;
+  },
+  async adminLog(club) {
+    await club.act((scope) => logAdminAction(scope, 'court_removed', 'An old court'));
+    return 'An old court';
+  },
+  async interestRequest() {
+    const request = { id: randomUUID(), clubName: 'A', city: 'B', email: 'interested@example.org' };
+    await world.stranger.clubs.registerInterest(request);
+    return request.email;
+  },
+};
+
+test.each(Object.entries(KEPT_DAYS))('%s: kept for %i days, and no longer', async (kind, days) => {
+  const club = await world.club();
+  const bystander = await club.member();
+  const trace = await makers[kind](club);
+  await letPass(world, (days - 1) * DAY);
+  expect(await tablesHolding(world.services, trace)).not.toEqual([]);
+  await letPass(world, DAY);
+  expect(await tablesHolding(world.services, trace)).toEqual([]);
+  expect(await bystander.api.members.me()).toMatchObject({ name: bystander.name });
+});

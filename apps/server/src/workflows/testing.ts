@@ -1,0 +1,38 @@
+import { inSystem } from '../platform/database/scopes';
+import type { fullLife } from '../testing/full-life';
+import { givePassword } from '../testing/passwords';
+import type { TestMember } from '../testing/scenario';
+import type { TestServer } from '../testing/test-server';
+
+/** Also runs the recurring jobs that an earlier test left waiting for a later time. */
+export async function letPass(server: TestServer, milliseconds: number): Promise<void> {
+  server.clock.advance(milliseconds);
+  await inSystem(server.services, ({ db, now }) =>
+    db.updateTable('job').set({ runAt: now }).where('recurring', '=', true).execute(),
+  );
+  await server.jobs.runDue();
+}
+
+export async function deleteAccountOf(server: TestServer, member: TestMember): Promise<void> {
+  const password = 'until it is deleted';
+  await givePassword(server.services, member, password);
+  await server.stranger.accounts.delete({ email: member.email, password });
+}
+
+type Life = Pick<Awaited<ReturnType<typeof fullLife>>, 'admin' | 'zoe'>;
+
+/** Every way in which Zoë can leave her club. */
+export const departures: [string, (server: TestServer, life: Life) => Promise<unknown>][] = [
+  [
+    'suspended',
+    (_, { admin, zoe: { federationNo } }) =>
+      admin.api.safety.setSuspended({ federationNo, suspended: true }),
+  ],
+  [
+    'inactive',
+    (_, { admin, zoe: { federationNo } }) =>
+      admin.api.members.setActive({ federationNo, active: false }),
+  ],
+  ['released', (_, { admin, zoe }) => admin.api.members.release({ id: zoe.id })],
+  ['deleted', (server, { zoe }) => deleteAccountOf(server, zoe)],
+];
