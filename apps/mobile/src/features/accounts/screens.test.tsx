@@ -55,6 +55,16 @@ test('registering asks for a club and then a code, and keeps what was typed', as
   );
 });
 
+test('nothing is sent until the house rules are accepted', async () => {
+  const verify = jest.fn();
+  const api = { 'accounts.verifyMember': verify };
+  await renderScreen(<RegisterScreen />, { me: null, api, params: { number: '12345678' } });
+  fillIn();
+  press('Create account');
+  expect(await screen.findByText(/^Accept the house rules/)).toBeOnTheScreen();
+  expect(verify).not.toHaveBeenCalled();
+});
+
 test('a registered number says how to reach the club, until another is typed', async () => {
   const verdict = { status: 'registered', clubName: 'De Smash', contactEmail: 'info@example.org' };
   await register({ 'accounts.verifyMember': () => verdict });
@@ -62,7 +72,7 @@ test('a registered number says how to reach the club, until another is typed', a
   expect(screen.getByRole('link', { name: 'info@example.org' })).toBeOnTheScreen();
   await act(async () => type('Federation number', '12345679'));
   expect(screen.queryByText('Number already registered')).not.toBeOnTheScreen();
-  expect(screen.queryByRole('link')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('link', { name: 'info@example.org' })).not.toBeOnTheScreen();
 });
 
 test('signing in without a connection says so', async () => {

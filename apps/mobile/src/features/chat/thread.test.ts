@@ -10,14 +10,14 @@ const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 function setUp(saved?) {
   const transportOf = createMemoryChat({ pageSize: 3 });
   const [sanne, real] = [transportOf('sanne'), transportOf('tom')];
-  const line = { deaf: false, failure: undefined, hear: (_event) => {} };
+  const line = { deaf: false, failure: undefined, hear: (_event) => {}, page: real.page };
   const transport = {
     ...real,
     join(threadId, onEvent) {
       line.hear = onEvent;
       return real.join(threadId, (event) => line.deaf || onEvent(event));
     },
-    page: (...args) => (line.failure ? Promise.reject(line.failure) : real.page(...args)),
+    page: (...args) => (line.failure ? Promise.reject(line.failure) : line.page(...args)),
   };
   const thread = createThread({ transport, threadId: 't', memberId: 'tom', saved });
   const say = (bodies) =>
@@ -78,6 +78,25 @@ it('drops what was saved when the server refuses the thread', async () => {
   const { thread, line, shown } = setUp(savedPage);
   line.failure = refusalError({ code: 'not_found' });
   thread.open();
+  await settle();
+  expect(shown()).toBeUndefined();
+});
+
+it('reads every page again when something may have been erased, and closes after a block', async () => {
+  const { thread, line, say, shown } = setUp();
+  thread.open();
+  await settle();
+  say('abcde');
+  const { page } = line;
+  line.page = async (...args) => {
+    const { items, ...rest } = await page(...args);
+    return { ...rest, items: items.map((item) => ('ad'.includes(item.id) ? { ...item, body: null } : item)) };
+  };
+  line.hear({ type: 'revised' });
+  await settle();
+  expect(shown()).toBe('bce');
+  line.failure = refusalError({ code: 'not_found' });
+  line.hear({ type: 'revised' });
   await settle();
   expect(shown()).toBeUndefined();
 });
