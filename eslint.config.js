@@ -84,6 +84,21 @@ export default defineConfig(
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   {
+    files: ['apps/mobile/src/**'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['window', 'document', 'navigator', 'location', 'localStorage', 'crypto'].map(
+          (name) => ({
+            name,
+            message: 'A phone lacks it. Put this in a .web twin.',
+          }),
+        ),
+      ],
+    },
+  },
+  {
     files: ['packages/domain/src/**'],
     ignores: TESTS,
     rules: {

@@ -48,6 +48,15 @@ test('many requests with an expired token cause one refresh, and all succeed', a
   expect(await refreshTokens.read()).toBe('refresh 2');
 });
 
+test('a refresh that the secure store refuses to keep is tried again', async () => {
+  server.expired = true;
+  jest.spyOn(refreshTokens, 'write').mockRejectedValueOnce(new Error('The phone is locked'));
+  await expect(call('members.me')).rejects.toThrow('locked');
+  // The server honours a token until its successor has been used.
+  server.round = 1;
+  expect(await call('members.me')).toEqual(tom);
+});
+
 test('the app starts signed in with no network, and with what it showed before', async () => {
   remember(chatsKey, noChats);
   await jest.advanceTimersByTimeAsync(0);

@@ -52,22 +52,21 @@ export async function tradeRefreshToken() {
 }
 
 function refresh() {
-  const attempt: Promise<string> = tradeRefreshToken().then(
-    async (tokens) => {
+  const attempt: Promise<string> = tradeRefreshToken()
+    .then(async (tokens) => {
       // Somebody signed out or in meanwhile, and these tokens are no longer theirs.
       if (access !== attempt) throw refusalError({ code: 'signed_out' });
       await refreshTokens.write(tokens.refreshToken);
       return tokens.accessToken;
-    },
-    async (error: unknown) => {
+    })
+    .catch(async (error: unknown) => {
       if (access === attempt) {
         access = undefined;
         if (isRefusal(error, 'signed_out')) await endSession('signed_out');
         if (isRefusal(error, 'membership_inactive')) await endSession('membership_inactive');
       }
       throw error;
-    },
-  );
+    });
   return (access = attempt);
 }
 

@@ -37,10 +37,21 @@ test('a proxy whose server is down counts as offline', async () => {
   expect(online.get()).toBe(false);
 });
 
-test('a request that hangs is given up', async () => {
+const never = () => new Promise(() => {});
+const withBody = (text) => async () => ({ status: 200, headers: new Headers(), text });
+
+test('an answer that breaks off counts as offline', async () => {
+  globalThis.fetch = withBody(() => Promise.reject(new Error('The connection was lost')));
+  await expect(send('members.me')).rejects.toBeInstanceOf(Unreachable);
+  expect(online.get()).toBe(false);
+});
+
+test.each([
+  ['before', never],
+  ['during', withBody(never)],
+])('a request that hangs %s its answer is given up', async (_, fetch) => {
   jest.useFakeTimers();
-  globalThis.fetch = ({ signal }) =>
-    new Promise((_, reject) => signal.addEventListener('abort', reject));
+  globalThis.fetch = fetch;
   const failure = send('members.me').catch((error) => error);
   await jest.advanceTimersByTimeAsync(10_000);
   jest.useRealTimers();

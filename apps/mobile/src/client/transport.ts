@@ -12,12 +12,27 @@ const FILE_TIMEOUT = 90_000;
 /** What a proxy answers when the server behind it is down. */
 const gatewayStatuses = [502, 503, 504];
 
+/**
+ * The whole answer or a failure. A phone's own fetch does not promise that: on Android a body that
+ * is cut off never ends, not even after an abort.
+ */
+const fetchWhole = (request: Request) =>
+  new Promise<Response>((resolve, reject) => {
+    request.signal.addEventListener('abort', reject);
+    fetch(request)
+      .then(async (response) => {
+        const { status, headers } = response;
+        return new Response((await response.text()) || null, { status, headers });
+      })
+      .then(resolve, reject);
+  });
+
 const link = new OpenAPILink<{ token?: string }>(contract, {
   url: () => serverUrl('/api'),
   headers: ({ context }) => (context.token ? { authorization: `Bearer ${context.token}` } : {}),
   plugins: [new ResponseValidationPlugin(contract)],
   async fetch(request) {
-    const response = await fetch(request).catch((cause: unknown) => {
+    const response = await fetchWhole(request).catch((cause: unknown) => {
       throw new Unreachable('No answer', { cause });
     });
     if (gatewayStatuses.includes(response.status)) throw new Unreachable(`${response.status}`);
@@ -37,11 +52,8 @@ export async function send<R extends Route>(route: R, input: Input<R>, token?: s
     const options = { signal: abort.signal, context: { token } };
     return (await link.call(route.split('.'), input, options)) as Output<R>;
   } catch (error) {
-    // A connection that drops halfway through the body surfaces as the cause of a parse error.
-    const cutOff = error instanceof Error && error.cause instanceof TypeError;
-    if (!(error instanceof Unreachable || abort.signal.aborted || cutOff)) throw error;
-    online.set(false);
-    throw new Unreachable('No answer', { cause: error });
+    if (error instanceof Unreachable) online.set(false);
+    throw error;
   } finally {
     clearTimeout(timer);
   }

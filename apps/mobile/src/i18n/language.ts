@@ -3,7 +3,7 @@ import { languages, type Language } from '@clubmatch/domain/languages';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { page } from '@/platform/page';
 import { storage } from '@/platform/storage';
 import { words } from './words';
 
@@ -13,9 +13,7 @@ const asLanguage = (code: string | null) => languages.find((language) => languag
 
 export const i18n = createInstance();
 
-// Screen readers choose their voice by it.
-if (Platform.OS === 'web')
-  i18n.on('languageChanged', (code) => (document.documentElement.lang = code));
+i18n.on('languageChanged', (code) => page.setLanguage(code));
 
 void i18n.use(initReactI18next).init({
   lng: getLocales().flatMap(({ languageCode }) => asLanguage(languageCode) ?? [])[0] ?? 'en',

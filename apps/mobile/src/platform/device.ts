@@ -7,10 +7,13 @@ export const serverOrigin = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost
 
 const KEY = 'refreshToken';
 
+// By default an iPhone refuses the token as soon as it is locked, also halfway through a refresh.
+const ACCESS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 export const refreshTokens = {
   read: async () => (await SecureStore.getItemAsync(KEY)) ?? undefined,
   write: (token: string | undefined) =>
-    token ? SecureStore.setItemAsync(KEY, token) : SecureStore.deleteItemAsync(KEY),
+    token ? SecureStore.setItemAsync(KEY, token, ACCESS) : SecureStore.deleteItemAsync(KEY),
 };
 
 /** Reports the storage keys that another tab changes. A phone runs one copy of the app. */

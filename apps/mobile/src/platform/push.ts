@@ -32,9 +32,10 @@ async function openChannel() {
 export const push = {
   async permission(): Promise<Permission> {
     if (!notifications) return 'unavailable';
-    const { granted, status } = await notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return (status as string) === 'denied' ? 'denied' : 'undecided';
+    const { granted, status, canAskAgain } = await notifications.getPermissionsAsync();
+    if ((status as string) === 'granted') return 'granted';
+    // From Android 13, the status is "denied" before anybody has been asked.
+    return canAskAgain && !granted ? 'undecided' : 'denied';
   },
 
   async ask(): Promise<void> {

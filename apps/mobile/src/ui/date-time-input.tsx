@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFormat } from '@/i18n/format';
@@ -20,6 +20,9 @@ const codecs = {
     write: (instant: Date) => instant.toISOString().slice(11, 16),
   },
 };
+
+// Android's dialog jumps back to its first value on every render, as a live update causes.
+const PickerDialog = memo(DateTimePicker, () => true);
 
 export function DateTimeInput({ mode, value, onChange, min, max, ...field }: DateTimeInputProps) {
   const { t, i18n } = useTranslation();
@@ -49,7 +52,7 @@ export function DateTimeInput({ mode, value, onChange, min, max, ...field }: Dat
         onPress={() => setDraft(read(first))}
       />
       {picker && Platform.OS === 'android' && (
-        <DateTimePicker
+        <PickerDialog
           {...picker}
           is24Hour
           onValueChange={(_, instant) => pick(instant)}

@@ -42,7 +42,13 @@ function Surface({ onClose, centered, children }: Props) {
         style={[
           styles.surface,
           { backgroundColor: colors.background, borderColor: colors.line },
-          floating ? styles.floating : { paddingBottom: insets.bottom },
+          floating
+            ? styles.floating
+            : {
+                paddingBottom: insets.bottom,
+                paddingLeft: insets.left,
+                paddingRight: insets.right,
+              },
         ]}
       >
         {children}

@@ -6,13 +6,14 @@ import {
   KeyboardAvoidingView,
   Platform,
   RefreshControl,
-  ScrollView,
   StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { page } from '@/platform/page';
 import { IconButton } from './button';
+import { FormScroll } from './form-scroll';
 import { Column, Row } from './layout';
 import { NewVersionBanner } from './new-version-banner';
 import { OfflineBanner } from './offline-banner';
@@ -55,7 +56,7 @@ export function Screen(props: Props) {
   const pull = usePullToRefresh(onRefresh);
   const focused = useIsFocused();
   useEffect(() => {
-    if (Platform.OS === 'web' && focused) document.title = `${title} · Clubmatch`;
+    if (focused) page.setTitle(`${title} · Clubmatch`);
   }, [focused, title]);
 
   const column = { ...styles.column, maxWidth: wide ? 1080 : 640 };
@@ -77,15 +78,14 @@ export function Screen(props: Props) {
       </Column>
       <Frame value={{ column, bottom }}>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             tabIndex={0}
             scrollEnabled={!props.holdStill}
-            keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...pull} tintColor={colors.muted} />}
             contentContainerStyle={[column, styles.content, { paddingBottom: bottom }]}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

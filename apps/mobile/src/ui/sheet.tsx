@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from './button';
+import { FormScroll } from './form-scroll';
 import { Column, Row } from './layout';
 import { ModalSurface } from './modal-surface';
 import { Overlays } from './overlays';
@@ -20,7 +22,9 @@ type Props = {
 
 export function Sheet({ title, open = true, onClose, footer, children }: Props) {
   const { t } = useTranslation();
-  if (!open) return null;
+  // A tapped notification opens its screen over this one, but under any sheet that is left open.
+  const focused = useIsFocused();
+  if (!open || !focused) return null;
   return (
     <ModalSurface label={title} onClose={onClose}>
       <Row style={styles.head}>
@@ -29,9 +33,7 @@ export function Sheet({ title, open = true, onClose, footer, children }: Props) 
         </Text>
         <IconButton icon={X} label={t('app.close')} onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
       {footer ? (
         <Column gap="sm" style={styles.content}>
           {footer}

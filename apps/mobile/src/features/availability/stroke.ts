@@ -1,6 +1,7 @@
 import { SLOTS, slotRange } from '@clubmatch/domain/slots';
 import { useEffect, useRef, useState } from 'react';
-import { type GestureResponderEvent, Platform, type View, type ViewProps } from 'react-native';
+import { type GestureResponderEvent, type View, type ViewProps } from 'react-native';
+import { page } from '@/platform/page';
 
 export const SLOT_HEIGHT = 15;
 const HOLD_MS = 250;
@@ -38,14 +39,7 @@ export function useStroke(onStroke: (stroke: Stroke) => void, onPainting: (on: b
 
   useEffect(() => () => clearTimeout(hold.current), []);
 
-  // A browser scrolls unless a listener that was there before the touch began objects.
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const element = surface.current as unknown as HTMLElement;
-    const keepStill = (event: Event) => touch.current?.painting && event.preventDefault();
-    element.addEventListener('touchmove', keepStill, { passive: false });
-    return () => element.removeEventListener('touchmove', keepStill);
-  }, []);
+  useEffect(() => page.holdStill(surface.current, () => Boolean(touch.current?.painting)), []);
 
   function cellAt(pageX: number, pageY: number): Cell {
     const { x, y, width } = frame.current;

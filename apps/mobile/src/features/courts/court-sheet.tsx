@@ -9,6 +9,7 @@ import { confirm } from '@/ui/confirm';
 import { TimeField } from '@/ui/date-fields';
 import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { Column, Row } from '@/ui/layout';
+import { leaveForm } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
@@ -38,6 +39,7 @@ export function CourtSheet({ court, courts, onClose }: Props) {
     linkedIds: [],
   };
   const form = useSchemaForm(CourtForm, court ?? (last ? courtAfter(last) : first));
+  const { isDirty } = form.formState;
   const others = courts.filter((other) => other.id !== id);
 
   const saveThen = (next: (saved: CourtForm) => void) =>
@@ -70,7 +72,7 @@ export function CourtSheet({ court, courts, onClose }: Props) {
   return (
     <Sheet
       title={court ? t('courts.admin.edit', { court: court.name }) : t('courts.admin.add')}
-      onClose={onClose}
+      onClose={() => leaveForm(isDirty, onClose)}
       footer={
         <>
           <OfflineNote action={save} />

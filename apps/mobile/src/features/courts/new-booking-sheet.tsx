@@ -10,6 +10,7 @@ import { Button } from '@/ui/button';
 import { DateField, TimeField } from '@/ui/date-fields';
 import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { Column, Row } from '@/ui/layout';
+import { leaveForm } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Select } from '@/ui/select';
 import { Sheet } from '@/ui/sheet';
@@ -36,6 +37,7 @@ export function NewBookingSheet({ date, courts, onBooked, onClose }: Props) {
     weeks: 1,
     note: '',
   });
+  const { isDirty } = form.formState;
 
   const typedDate = useWatch({ control: form.control, name: 'date' });
   const lastDate = (week: number) =>
@@ -60,7 +62,7 @@ export function NewBookingSheet({ date, courts, onBooked, onClose }: Props) {
   return (
     <Sheet
       title={t('courts.bookings.add')}
-      onClose={onClose}
+      onClose={() => leaveForm(isDirty, onClose)}
       footer={
         <>
           <OfflineNote action={book} />

@@ -9,6 +9,7 @@ import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
 import { ListRow } from '@/ui/list-row';
+import { useLeaveGuard } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
@@ -98,6 +99,7 @@ function Address({ url }: { url: string | undefined }) {
   const { t } = useTranslation();
   const action = useSetFeed();
   const form = useSchemaForm(FeedForm, { url: url ?? '' });
+  useLeaveGuard(form.formState.isDirty);
   return (
     <Card gap="md">
       {!url && <Text color="muted">{t('imports.feed.explain')}</Text>}
@@ -115,7 +117,7 @@ function Address({ url }: { url: string | undefined }) {
         label={t('imports.feed.save')}
         busy={form.busy}
         disabled={action.blocked}
-        onPress={form.submit((values) => action.run(values))}
+        onPress={form.submit((values) => action.run(values).then(() => form.reset(values)))}
       />
     </Card>
   );

@@ -25,9 +25,12 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const setPermission = (status) =>
-  jest
-    .mocked(phone.getPermissionsAsync)
-    .mockResolvedValue({ status, granted: status === 'granted' });
+  jest.mocked(phone.getPermissionsAsync).mockResolvedValue({
+    // As Android 13 and later answer.
+    status: Platform.OS === 'android' && status === 'undetermined' ? 'denied' : status,
+    granted: status === 'granted',
+    canAskAgain: status !== 'denied',
+  });
 const tap = (path) => ({ notification: { request: { content: { data: { path } } } } });
 
 async function show({ muted = [], webPushKey = 'key' } = {}) {
