@@ -67,7 +67,8 @@ test('accessibility: with the keyboard alone, a member enters times and sends a 
 
   await use('button', 'My times');
   await use('button', /Enter times/);
-  await use('button', /^Add$|^Add these/);
+  await use('checkbox', /^Mon$/, 'Space');
+  await use('button', /^Add$/);
   await page.keyboard.press('Escape');
   await use('button', 'Back');
   await use('button', /Daan/);

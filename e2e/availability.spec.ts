@@ -67,7 +67,7 @@ test('times are copied, typed offline and given an exception, without the grid',
   await phone.context().setOffline(true);
   await tap('Copy from Padel');
   await tap('Enter times');
-  await tap('Sat', 'radio');
+  await tap('Sat', 'checkbox');
   await tap('From: 19:00');
   await tap('10:00', 'radio');
   await tap('Add');

@@ -52,16 +52,15 @@ const Four = Start.merge({
 });
 export type Four = typeof Four.infer;
 
+const Period = type({
+  days: queryNumber(1, MAX_DAYS_AHEAD),
+  /** How many of those days, from today on, are left out. */
+  'skipDays?': queryNumber(0, MAX_DAYS_AHEAD - 1),
+});
+
 export const find = {
   search: memberRoute('GET', '/find', 'Clubmates or duos who are free when the member is')
-    .input(
-      type({
-        sport: Sport,
-        format: Format,
-        days: queryNumber(1, MAX_DAYS_AHEAD),
-        'cursor?': Offset,
-      }),
-    )
+    .input(Period.merge({ sport: Sport, format: Format, 'cursor?': Offset }))
     .output(
       type({
         /** In doubles, a member without a duo finds possible partners. */
@@ -94,7 +93,7 @@ export const find = {
     )
     .output(type({ items: Start.array() })),
   fours: memberRoute('GET', '/fours', 'Complete doubles games, the most even first')
-    .input(type({ sport: Sport, days: queryNumber(1, MAX_DAYS_AHEAD), 'partnerId?': Id }))
+    .input(Period.merge({ sport: Sport, 'partnerId?': Id }))
     .output(type({ items: Four.array(), suggestion: Suggestion.or('null') })),
   demand: memberRoute('GET', '/demand', "When clubmates near the member's level are often free")
     .input(type({ sport: Sport }))

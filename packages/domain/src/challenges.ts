@@ -6,6 +6,12 @@ export const MAX_MOMENTS = 3;
 export const MAX_NOTE = 200;
 export const MAX_PENDING = 5;
 
+/** The days that a search covers: the first `days` from today, without the first `skipDays`. */
+export interface Period {
+  days: number;
+  skipDays?: number;
+}
+
 /** A match without a result leaves the Agenda after this many days. */
 export const AGENDA_DAYS_BACK = 14;
 

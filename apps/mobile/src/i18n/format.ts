@@ -40,6 +40,11 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
     return Math.abs(ahead) > 300 ? date(iso) : day(iso);
   }
 
+  function range(start: string, end: string | number): string {
+    if (typeof end === 'string') return `${time(start)}–${time(end)}`;
+    return `${time(start)}–${clockTime((minutesOf(time(start)) + end) % MINUTES_A_DAY)}`;
+  }
+
   return {
     /** The club's date, as YYYY-MM-DD. */
     today,
@@ -56,10 +61,10 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
     /** Tue 12 Jan · 19:30 */
     moment: (iso: string) => `${day(iso)} · ${time(iso)}`,
     /** 19:30–21:00, from a start and either an end or a number of minutes */
-    range(start: string, end: string | number) {
-      if (typeof end === 'string') return `${time(start)}–${time(end)}`;
-      return `${time(start)}–${clockTime((minutesOf(time(start)) + end) % MINUTES_A_DAY)}`;
-    },
+    range,
+    /** Tue 12 Jan · 19:30–21:00 */
+    span: ({ start, minutes }: { start: string; minutes: number }) =>
+      `${day(start)} · ${range(start, minutes)}`,
     /** 18:42, or yesterday 18:42, from a club time or this device's milliseconds */
     recent(when: string | number) {
       const iso = typeof when === 'number' ? clubTime(when) : when;

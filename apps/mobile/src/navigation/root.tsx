@@ -10,6 +10,7 @@ import { session, SessionContext } from '@/client/session';
 import { useStore } from '@/client/store';
 import { restoreLanguage } from '@/i18n/language';
 import { Overlays } from '@/ui/overlays';
+import { restoreSport } from '@/ui/sport-picker';
 import { ScreenStack } from './screen-stack';
 
 // Left alone it goes before the session and the fonts are there, and shows a blank screen.
@@ -24,6 +25,7 @@ export function Root() {
   });
   useEffect(() => {
     void restoreLanguage();
+    void restoreSport();
     return keepCurrent();
   }, []);
 

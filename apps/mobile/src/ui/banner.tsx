@@ -4,7 +4,7 @@ import { Icon, type Glyph } from './icon';
 import { Row } from './layout';
 import { Press } from './press';
 import { Text } from './text';
-import { radius, space, touchTarget, useColors } from './theme';
+import { radius, space, touchTarget, useColors, useTextScale } from './theme';
 
 export type Action = { label: string; onPress: () => unknown };
 
@@ -13,16 +13,21 @@ type Props = { message: string; tone?: Tone; icon?: Glyph; action?: Action };
 export function Banner({ message, tone = 'caution', icon, action }: Props) {
   const colors = useColors();
   const { fill, text } = tones[tone];
+  const flexBasis = 130 * useTextScale();
   return (
     <Row
+      wrap
+      justify="flex-end"
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
-      {icon && <Icon glyph={icon} size={16} color={text} />}
-      <Text variant="tag" color={text} grow style={styles.message}>
-        {message}
-      </Text>
+      <Row style={[styles.message, { flexBasis }]}>
+        {icon && <Icon glyph={icon} size={16} color={text} />}
+        <Text variant="tag" color={text} grow>
+          {message}
+        </Text>
+      </Row>
       {action && (
         <Press onPress={action.onPress} style={styles.action}>
           <Text variant="tag" color={text} style={styles.link}>
@@ -35,12 +40,12 @@ export function Banner({ message, tone = 'caution', icon, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space.md, borderRadius: radius.badge + 2 },
-  message: { paddingVertical: space.sm },
+  banner: { paddingHorizontal: space.md, borderRadius: radius.badge + 2, rowGap: 0 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
   action: {
     minHeight: touchTarget,
     minWidth: touchTarget,
-    maxWidth: '45%',
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   link: { textDecorationLine: 'underline' },

@@ -1,6 +1,8 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Count } from './badge';
 import { Icon, type Glyph } from './icon';
+import { Row, useShare } from './layout';
 import { Press, type PressProps } from './press';
 import { Text } from './text';
 import { radius, space, touchTarget, useColors, type ColorName } from './theme';
@@ -39,13 +41,14 @@ export function Button({
   ...rest
 }: Props & { grow?: boolean }) {
   const { text, surface, spinner } = useLook(variant);
+  const share = useShare();
   return (
     <Press
       aria-label={label}
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
       {...rest}
-      style={[styles.button, surface ?? styles.plain, grow && { flex: 1 }, style]}
+      style={[styles.button, surface ?? styles.plain, grow && share, style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={spinner} />
@@ -56,6 +59,15 @@ export function Button({
         {label}
       </Text>
     </Press>
+  );
+}
+
+/** Buttons that `grow`: side by side, or under each other where their words would break. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap align="stretch">
+      {children}
+    </Row>
   );
 }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Press, type PressProps } from './press';
 import { Text } from './text';
@@ -49,10 +49,18 @@ export type ChoiceProps<Value> = {
 
 /** One out of a few, as a row of chips. */
 export function ChipChoice<Value extends string | number>(
-  props: ChoiceProps<Value> & { grid?: boolean },
+  props: ChoiceProps<Value> & {
+    grid?: boolean;
+    /** Stays one line that scrolls sideways to the edges of the screen, as in a fixed header. */
+    strip?: boolean;
+  },
 ) {
-  return (
-    <View role="radiogroup" aria-label={props.label} style={styles.choice}>
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={[styles.choice, !props.strip && styles.wrapping]}
+    >
       {props.options.map(({ value, label }) => (
         <Chip
           key={value}
@@ -64,6 +72,18 @@ export function ChipChoice<Value extends string | number>(
         />
       ))}
     </View>
+  );
+  if (!props.strip) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {chips}
+    </ScrollView>
   );
 }
 
@@ -77,7 +97,7 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: 36,
     minWidth: touchTarget,
-    paddingHorizontal: 13,
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
     borderWidth: 1,
     flexDirection: 'row',
@@ -86,6 +106,9 @@ const styles = StyleSheet.create({
     gap: space.xs + 2,
   },
   label: { fontSize: 14, flexShrink: 1 },
-  choice: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, flexShrink: 1 },
+  choice: { flexDirection: 'row', columnGap: 6 },
+  wrapping: { flexWrap: 'wrap', flexShrink: 1 },
+  strip: { flexGrow: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
+  stripContent: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   cell: { minWidth: '23%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
-import { Column, Row } from './layout';
+import { Column, Row, useShare } from './layout';
 import { Text } from './text';
 import { radius, space, typography, useColors } from './theme';
 
@@ -10,8 +10,9 @@ type Props = FieldProps & { aside?: string; noteId?: string; children: ReactNode
 
 /** A label above an input, and its hint or error below. */
 export function Field({ label, hint, error, grow, aside, noteId, children }: Props) {
+  const share = useShare();
   return (
-    <Column gap="xs" grow={grow}>
+    <Column gap="xs" style={grow && share}>
       <Row>
         <Text variant="tag" color="muted" grow>
           {label}
@@ -30,6 +31,15 @@ export function Field({ label, hint, error, grow, aside, noteId, children }: Pro
         </Text>
       ) : null}
     </Column>
+  );
+}
+
+/** Fields that `grow`: side by side, or under each other where their words would break. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap gap="md" align="flex-start">
+      {children}
+    </Row>
   );
 }
 

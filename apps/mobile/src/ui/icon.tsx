@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { useColors, type ColorName } from './theme';
+import { FIXED_TEXT_SCALE, useColors, useTextScale, type ColorName } from './theme';
 
 export type Glyph = LucideIcon;
 
@@ -9,9 +9,10 @@ type Props = { glyph: Glyph; size?: number; color?: ColorName };
 /** Decoration only: the text or label beside it carries the meaning. */
 export function Icon({ glyph: Shape, size = 20, color = 'text' }: Props) {
   const colors = useColors();
+  const scale = Math.min(useTextScale(), FIXED_TEXT_SCALE);
   return (
     <View aria-hidden>
-      <Shape size={size} color={colors[color]} />
+      <Shape size={size * scale} color={colors[color]} />
     </View>
   );
 }

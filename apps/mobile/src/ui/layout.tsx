@@ -1,5 +1,5 @@
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { space, useColors, type Space } from './theme';
+import { space, useColors, useTextScale, type Space } from './theme';
 
 type Props = ViewProps & {
   gap?: Space | 'none';
@@ -26,6 +26,11 @@ export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }) {
       style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
     />
   );
+}
+
+/** An equal share of a row. If the row wraps, that is never too little for a word. */
+export function useShare(): ViewStyle {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: 110 * useTextScale() };
 }
 
 export function Divider() {

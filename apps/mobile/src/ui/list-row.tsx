@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Press, type PressProps } from './press';
 import { Text } from './text';
-import { space, touchTarget } from './theme';
+import { space, touchTarget, useTextScale } from './theme';
 
 export type ListRowProps = Omit<PressProps, 'children'> & {
   title: string;
@@ -21,10 +21,12 @@ export type ListRowProps = Omit<PressProps, 'children'> & {
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, leading, trailing, prominent, danger, style, ...rest } = props;
   const color = danger ? 'danger' : 'text';
+  // What trails moves to a line of its own before the words get narrower than this.
+  const flexBasis = 84 * useTextScale();
   const content = (
     <>
       {icon ? <Icon glyph={icon} color={color} /> : leading}
-      <View style={styles.words}>
+      <View style={[styles.words, Boolean(trailing) && { flexBasis }]}>
         <Text variant={prominent ? 'heading' : 'label'} color={color}>
           {title}
         </Text>
@@ -57,6 +59,5 @@ const styles = StyleSheet.create({
     columnGap: space.md - 2,
     rowGap: space.xs,
   },
-  // What trails moves to a line of its own before the words get narrower than this.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
 });

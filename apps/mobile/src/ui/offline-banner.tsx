@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { lastUpdated, useIsOnline } from '@/client/connection';
 import { useFormat } from '@/i18n/format';
 import { Banner } from './banner';
+import { Text } from './text';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
@@ -15,7 +16,11 @@ export function OfflineBanner() {
   return <Banner icon={WifiOff} message={message} />;
 }
 
-/** Stands beside an action, and says while offline what becomes of it. */
+/** Says, while offline, what becomes of an action. It is quiet, as the banner is there too. */
 export function OfflineNote({ action }: { action: { offlineNote: string | undefined } }) {
-  return action.offlineNote ? <Banner message={action.offlineNote} /> : null;
+  return action.offlineNote ? (
+    <Text variant="tag" color="muted" center>
+      {action.offlineNote}
+    </Text>
+  ) : null;
 }

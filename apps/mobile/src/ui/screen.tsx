@@ -19,7 +19,7 @@ import { NewVersionBanner } from './new-version-banner';
 import { OfflineBanner } from './offline-banner';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
-import { space, useColors } from './theme';
+import { FIXED_TEXT_SCALE, space, useColors } from './theme';
 
 type Props = {
   title: string;
@@ -119,12 +119,16 @@ function TitleBar({ title, overline, tab, back, action }: Props) {
         />
       )}
       <View style={styles.fill}>
-        {overline ? <Text variant="caption">{overline}</Text> : null}
+        {overline ? (
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+            {overline}
+          </Text>
+        ) : null}
         <Text
           role="heading"
           aria-level={1}
           variant={tab ? 'display' : 'title'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
         >
           {title}
         </Text>

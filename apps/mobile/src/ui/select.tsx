@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from './card';
@@ -19,6 +19,8 @@ type Props<Value> = FieldProps &
     chip?: boolean;
     /** Lays many short options out as a grid. */
     dense?: boolean;
+    /** Stands beside an option in the list. */
+    aside?: (value: Value) => ReactNode;
   };
 
 export function Select<Value extends string | number>(props: Props<Value>) {
@@ -55,7 +57,12 @@ export function Select<Value extends string | number>(props: Props<Value>) {
                   role="radio"
                   aria-checked={option.value === value}
                   title={option.label}
-                  trailing={option.value === value && <Icon glyph={Check} color="primary" />}
+                  trailing={
+                    <>
+                      {option.value === value && <Icon glyph={Check} color="primary" />}
+                      {props.aside?.(option.value)}
+                    </>
+                  }
                   onPress={() => choose(option.value)}
                 />
               ))}

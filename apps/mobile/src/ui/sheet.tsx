@@ -9,7 +9,7 @@ import { Column, Row } from './layout';
 import { ModalSurface } from './modal-surface';
 import { Overlays } from './overlays';
 import { Text } from './text';
-import { space } from './theme';
+import { FIXED_TEXT_SCALE, space } from './theme';
 
 type Props = {
   title: string;
@@ -28,7 +28,13 @@ export function Sheet({ title, open = true, onClose, footer, children }: Props) 
   return (
     <ModalSurface label={title} onClose={onClose}>
       <Row style={styles.head}>
-        <Text role="heading" aria-level={2} variant="title" grow>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          grow
+          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+        >
           {title}
         </Text>
         <IconButton icon={X} label={t('app.close')} onPress={onClose} />

@@ -2,6 +2,7 @@ import { sports, type Sport } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
 import { createStore, useStore } from '@/client/store';
+import { storage } from '@/platform/storage';
 import { Segmented } from './segmented';
 
 type Props = { value: Sport; onChange: (sport: Sport) => void; options?: readonly Sport[] };
@@ -18,9 +19,18 @@ export function SportPicker({ options = sports, ...choice }: Props) {
   );
 }
 
-const lastChosen = createStore<{ member: string; sport: Sport } | null>(null);
+const KEY = 'sport';
+type Chosen = { member: string; sport: Sport };
+const lastChosen = createStore<Chosen | null>(null);
 
-/** The sport in view, which screens share. It starts as the first that the member plays. */
+export const restoreSport = () => storage.get<Chosen>(KEY).then((kept) => lastChosen.set(kept));
+
+function choose(chosen: Chosen) {
+  lastChosen.set(chosen);
+  void storage.set(KEY, chosen);
+}
+
+/** The sport in view, which screens share. Until one is chosen, the member's first. */
 export function useSport(among: 'played' | 'all' = 'played') {
   const me = useMe();
   const chosen = useStore(lastChosen);
@@ -30,6 +40,6 @@ export function useSport(among: 'played' | 'all' = 'played') {
   return {
     options,
     value: stands ? chosen.sport : (played[0] ?? sports[0]),
-    onChange: (sport: Sport) => lastChosen.set({ member: me.id, sport }),
+    onChange: (sport: Sport) => choose({ member: me.id, sport }),
   };
 }

@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
-import { isUnreachable } from '@/client/failure';
+import { isRefusal, isUnreachable } from '@/client/failure';
 import type { Query } from '@/client/query';
 import { describeFailure } from '@/i18n/failures';
 import type { Action } from './banner';
@@ -11,6 +11,7 @@ import { Button } from './button';
 import { Card } from './card';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
+import { goBack } from './screen';
 import { Text } from './text';
 import { radius, space, useColors } from './theme';
 
@@ -63,7 +64,9 @@ export function EmptyState({ icon, title, message, action }: EmptyProps) {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
-  const action = { label: t('app.retry'), onPress: onRetry };
+  const action = isRefusal(error, 'not_found')
+    ? { label: t('app.goBack'), onPress: () => goBack() }
+    : { label: t('app.retry'), onPress: onRetry };
   return isUnreachable(error) ? (
     <EmptyState
       icon={WifiOff}

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import { fonts, typography, useColors, type ColorName } from './theme';
+import { fonts, MAX_TEXT_SCALE, typography, useColors, type ColorName } from './theme';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -14,7 +14,7 @@ export function Text({ variant = 'body', color, weight, center, grow, style, ...
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...rest}
       style={[
         typography[variant],

@@ -19,6 +19,8 @@ const light = {
   accent: lime,
   onAccent: ink,
   brand: green,
+  /** Laid thinly over a card, in steps. */
+  tint: '#8DBF0F',
   goodFill: '#E2F1E7',
   good: green,
   cautionFill: '#FCEFD2',
@@ -108,6 +110,16 @@ export function useColors(): Colors {
   if (use(OnBrand)) return onBrand;
   return scheme === 'dark' ? dark : light;
 }
+
+export const MAX_TEXT_SCALE = 2;
+/** For text that never scrolls away, and would otherwise leave no room for the content. */
+export const FIXED_TEXT_SCALE = 1.4;
+
+/** How much larger the member has set their text. Room for words is multiplied by it. */
+export const useTextScale = () => Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+
+/** True on a small phone or with large text, where things stack that otherwise share a line. */
+export const useIsNarrow = () => useWindowDimensions().width / useTextScale() < 350;
 
 /** True on a laptop or tablet, where tabs become a rail and admin lists become tables. */
 export const useIsWide = () => useWindowDimensions().width >= 840;

@@ -2,37 +2,20 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { refuse, renderScreen } from '@/testing/render-screen';
 import { tap } from '@/testing/tap';
+import { aChallenge } from '../challenges/testing';
+import { aGame } from '../games/testing';
 import { aMatch, january, person } from '../matches/testing';
 import { AgendaScreen } from './agenda-screen';
 
-const moment = (day, time) => ({ start: january(day, time), minutes: 90, freeCourts: 1 });
-const challenge = {
-  id: 'challenge',
-  sport: 'tennis',
-  format: 'singles',
-  status: 'pending',
-  incoming: true,
-  opponents: [person('Daan')],
-  note: '',
-  ownMoments: [],
-  theirMoments: [moment(6, '11:00'), moment(7, '19:00')],
-};
-const game = {
-  id: 'game',
-  sport: 'padel',
-  format: 'doubles',
-  ...moment(9, '10:00'),
-  lowestLevel: 2.5,
-  highestLevel: 3.5,
-  note: '',
-  status: 'open',
-  host: person('Lotte'),
-  players: [person('Lotte')],
-  invited: [],
-  freeSeats: 0,
-  mine: 'invited',
-  fits: true,
-};
+const duoInvites = [
+  {
+    id: 'invite',
+    sport: 'padel',
+    incoming: true,
+    other: person('Bram'),
+    expiresAt: january(20, '12:00'),
+  },
+];
 
 const agendaWith = (parts, api = {}, options = {}) =>
   renderScreen(<AgendaScreen />, {
@@ -47,7 +30,7 @@ const agendaWith = (parts, api = {}, options = {}) =>
 
 test('one tap accepts a moment, and one that has started is not offered', async () => {
   const accept = jest.fn(() => ({ matchId: 'match' }));
-  await agendaWith({ challenges: [challenge] }, { 'challenges.accept': accept });
+  await agendaWith({ challenges: [aChallenge()] }, { 'challenges.accept': accept });
   await tap(/Accept Thu 7 Jan/);
   expect(screen.queryByText(/Wed 6 Jan/)).toBeNull();
   await waitFor(() => expect(router.push).toHaveBeenCalledWith('/match/match'));
@@ -60,7 +43,7 @@ test.each([
 ])('%s asks first', async (label, incoming) => {
   const close = jest.fn();
   await agendaWith(
-    { challenges: [{ ...challenge, incoming }] },
+    { challenges: [aChallenge({ incoming })] },
     { [`challenges.${label.toLowerCase()}`]: close },
   );
   await tap(label);
@@ -72,23 +55,22 @@ test.each([
 
 test('whoever just misses the last seat is offered the waiting list', async () => {
   const join = ({ orWait }) => (orWait ? { state: 'waiting', matchId: null } : refuse('game_full'));
-  await agendaWith({ games: [game] }, { 'games.join': join });
+  await agendaWith({ games: [aGame({ freeSeats: 0, mine: 'invited' })] }, { 'games.join': join });
   await tap('Join');
   await tap('Join the waiting list');
   expect(await screen.findByText('You are on the waiting list')).toBeTruthy();
 });
 
+test('a duo invite is accepted in one tap', async () => {
+  const accept = jest.fn();
+  await agendaWith({ duoInvites }, { 'duos.accept': accept });
+  await tap('Form the duo');
+  expect(await screen.findByText('You and Bram are a duo')).toBeTruthy();
+  expect(accept).toHaveBeenCalledWith({ id: 'invite' });
+});
+
 test('a suggested move and a duo invite need an answer, in Dutch too', async () => {
   const matches = [aMatch({ proposal: { start: january(9, '11:00'), ours: false } })];
-  const duoInvites = [
-    {
-      id: 'invite',
-      sport: 'padel',
-      incoming: true,
-      other: person('Bram'),
-      expiresAt: january(20, '12:00'),
-    },
-  ];
   const answer = jest.fn();
   await agendaWith({ matches, duoInvites }, { 'matches.answerMove': answer }, { language: 'nl' });
   expect(await screen.findByText('Bram wil je partner worden')).toBeTruthy();

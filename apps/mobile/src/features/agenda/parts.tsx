@@ -1,8 +1,8 @@
-import { spanOf } from '@clubmatch/domain/moments';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useNow } from '@/client/club-clock';
-import { ChallengeCard, needsAnswer } from '../challenges/challenge-card';
+import { ChallengeCard } from '../challenges/challenge-card';
+import { asOf, needsAnswer } from '../challenges/standing';
 import { InviteCard } from '../duos/invite-card';
 import { GameCard } from '../games/game-card';
 import { MatchCard } from '../matches/match-card';
@@ -11,7 +11,9 @@ import { useOpenResults } from '../results/queries';
 import { ResultCard } from '../results/result-card';
 import { useAgenda } from './queries';
 
-export const partNames = ['incoming', 'coming', 'outgoing', 'played'] as const;
+export const partNames = ['incoming', 'coming', 'played', 'outgoing'] as const;
+
+const openMatch = (id: string) => router.push(`/match/${id}`);
 
 /** The Agenda's cards, by part. Whatever needs an answer is `incoming`. */
 export function useAgendaParts() {
@@ -27,10 +29,16 @@ export function useAgendaParts() {
   };
   const turn = (mine: boolean) => (mine ? parts.incoming : parts.outgoing);
 
-  for (const challenge of challenges) {
+  for (const challenge of challenges.map((saved) => asOf(saved, now))) {
+    if (challenge.status !== 'pending') continue;
     const open = () => router.push(`/challenge/${challenge.id}`);
     turn(needsAnswer(challenge)).push(
-      <ChallengeCard key={challenge.id} challenge={challenge} onPress={open} />,
+      <ChallengeCard
+        key={challenge.id}
+        challenge={challenge}
+        onOpen={open}
+        onAccepted={openMatch}
+      />,
     );
   }
   for (const game of games)
@@ -40,7 +48,7 @@ export function useAgendaParts() {
   for (const match of matches) {
     if (match.proposal?.ours === false)
       parts.incoming.push(<MoveProposal key={match.id} match={match} />);
-    parts[spanOf(match).end <= now ? 'played' : 'coming'].push(
+    parts[Date.parse(match.start) <= now ? 'played' : 'coming'].push(
       <MatchCard key={match.id} match={match} linked />,
     );
   }

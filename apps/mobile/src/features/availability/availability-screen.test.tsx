@@ -3,12 +3,11 @@ import { applyChange } from '@clubmatch/domain/week-changes';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { outbox } from '@/client/outbox';
 import { refuse, renderScreen, setOnline } from '@/testing/render-screen';
+import { tap } from '@/testing/tap';
 import { AvailabilityScreen } from './availability-screen';
 import { WeekGrid } from './week-grid';
 
 const hours = (weekday, from, to) => ({ weekday, from, to });
-const press = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 async function open(weeks = {}, more = {}) {
   const exceptions = [];
@@ -50,7 +49,7 @@ test('a swipe changes nothing, a drag after a hold paints, and Undo takes it bac
   finger('Release');
   await waitFor(() => expect(weeks.tennis).toEqual([hours(1, '18:00', '21:00')]));
 
-  await press('Undo');
+  await tap('Undo');
   await waitFor(() => expect(weeks.tennis).toEqual([hours(1, '19:00', '19:30')]));
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
@@ -73,10 +72,10 @@ test('an edit made offline outlives the screen, and leaves a newer edit from els
 test('a refused edit is shown as not saved, and can be sent again', async () => {
   const { weeks, changeWeek } = await open();
   changeWeek.mockImplementationOnce(() => refuse('invalid_input'));
-  await press('+ Weekend');
+  await tap('+ Weekend');
   expect(await screen.findByText('A change to your times was not saved.')).toBeOnTheScreen();
 
-  await press('Try again');
+  await tap('Try again');
 
   expect(await screen.findByText('Saved')).toBeOnTheScreen();
   expect(weeks.tennis).toHaveLength(2);
@@ -84,36 +83,40 @@ test('a refused edit is shown as not saved, and can be sent again', async () => 
 
 test('an empty week is copied from another sport, and then edited with the form', async () => {
   const { weeks } = await open({ padel: [hours(3, '20:00', '22:00')] });
-  await press('Copy from Padel');
-  await press('Enter times');
-  await press('Sat', 'radio');
-  await press('From: 19:00');
-  await press('10:00', 'radio');
-  await press('Add');
-  await press('Remove Thursday 20:00–22:00');
+  await tap('Copy from Padel');
+  await tap('Enter times');
+  await tap('Add');
+  expect(screen.getByText('Choose one or more days')).toBeOnTheScreen();
+  for (const day of ['Sat', 'Sun']) await tap(day, 'checkbox');
+  await tap('From: 19:00');
+  await tap('10:00', 'radio');
+  await tap('Add');
+  await tap('Remove Thursday 20:00–22:00');
 
-  await waitFor(() => expect(weeks.tennis).toEqual([hours(5, '10:00', '21:00')]));
+  await waitFor(() =>
+    expect(weeks.tennis).toEqual([5, 6].map((day) => hours(day, '10:00', '21:00'))),
+  );
   expect(weeks.padel).toEqual([hours(3, '20:00', '22:00')]);
 });
 
 test('an exception is added for a day from the date picker, and removed', async () => {
   const { exceptions } = await open();
-  await press('Add an exception');
-  await press(/^First day/);
+  await tap('Add an exception');
+  await tap(/^First day/);
   fireEvent(
     screen.getByTestId('date-time-picker'),
     'valueChange',
     {},
     new Date('2027-01-18T12:00Z'),
   );
-  if (screen.queryByRole('button', { name: 'Done' })) await press('Done');
-  await press('Save');
+  if (screen.queryByRole('button', { name: 'Done' })) await tap('Done');
+  await tap('Save');
 
   expect(await screen.findByText('Away · Mon 18 Jan')).toBeOnTheScreen();
   expect(exceptions).toMatchObject([
     { firstDate: '2027-01-18', lastDate: '2027-01-18', sport: null },
   ]);
-  await press('Remove Away · Mon 18 Jan');
+  await tap('Remove Away · Mon 18 Jan');
   expect(exceptions).toEqual([]);
 });
 

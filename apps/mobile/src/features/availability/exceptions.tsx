@@ -1,6 +1,5 @@
 import { type Exception, ExceptionForm } from '@clubmatch/contract/availability';
 import { DAY_HOURS } from '@clubmatch/domain/slots';
-import { sports } from '@clubmatch/domain/sports';
 import { randomUUID } from 'expo-crypto';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Trash from 'lucide-react-native/icons/trash';
@@ -17,6 +16,7 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
+import { useSport } from '@/ui/sport-picker';
 import { HoursFields } from './hours-fields';
 import { useRemoveException, useSaveException } from './queries';
 
@@ -44,6 +44,7 @@ export function Exceptions({ exceptions }: { exceptions: Exception[] }) {
                 <IconButton
                   icon={Trash}
                   label={t('availability.removeThis', { what })}
+                  disabled={remove.blocked}
                   onPress={() => remove.attempt({ id })}
                 />
               }
@@ -66,6 +67,7 @@ function ExceptionSheet({ onClose }: { onClose: () => void }) {
   const today = useFormat().today();
   const [id] = useState(randomUUID);
   const [hours, setHours] = useState(DAY_HOURS);
+  const sports = useSport().options;
   const save = useSaveException();
   const form = useSchemaForm(ExceptionForm, {
     available: false,
@@ -131,16 +133,18 @@ function ExceptionSheet({ onClose }: { onClose: () => void }) {
         {(field) => <DateField {...field} min={today} label={t('availability.lastDate')} />}
       </FormValue>
       <HoursFields value={hours} onChange={setHours} />
-      <FormValue form={form} name="sport">
-        {({ value, onChange }) => (
-          <ChipChoice
-            label={t('app.sport')}
-            options={scopes}
-            value={value ?? 'all'}
-            onChange={(sport) => onChange(sport === 'all' ? null : sport)}
-          />
-        )}
-      </FormValue>
+      {sports.length > 1 && (
+        <FormValue form={form} name="sport">
+          {({ value, onChange }) => (
+            <ChipChoice
+              label={t('app.sport')}
+              options={scopes}
+              value={value ?? 'all'}
+              onChange={(sport) => onChange(sport === 'all' ? null : sport)}
+            />
+          )}
+        </FormValue>
+      )}
       <FormFailure form={form} />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { DAY_HOURS, SLOT_MINUTES } from '@clubmatch/domain/slots';
 import { useTranslation } from 'react-i18next';
 import { TimeField } from '@/ui/date-fields';
-import { Row } from '@/ui/layout';
+import { FieldRow } from '@/ui/field';
 
 type Hours = { from: string; to: string };
 
@@ -16,7 +16,7 @@ export function HoursFields({
   const range = { grow: true, step: SLOT_MINUTES, min: DAY_HOURS.from, max: DAY_HOURS.to };
   const error = value.to <= value.from ? t('refusals.ends_before_start') : undefined;
   return (
-    <Row align="flex-start">
+    <FieldRow>
       <TimeField
         {...range}
         label={t('availability.from')}
@@ -30,6 +30,6 @@ export function HoursFields({
         error={error}
         onChange={(to) => onChange({ ...value, to })}
       />
-    </Row>
+    </FieldRow>
   );
 }

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Button, IconButton } from '@/ui/button';
-import { ChipChoice } from '@/ui/chip';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
+import { WeekdayChoice } from '@/ui/weekday-choice';
 import { HoursFields } from './hours-fields';
 
 type Props = { week: number[]; onChange: (week: number[]) => void; onClose: () => void };
@@ -15,23 +15,27 @@ type Props = { week: number[]; onChange: (week: number[]) => void; onClose: () =
 export function TimesSheet({ week, onChange, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [weekday, setWeekday] = useState(0);
+  const [weekdays, setWeekdays] = useState<number[]>([]);
+  const [dayMissing, setDayMissing] = useState(false);
   const [hours, setHours] = useState({ from: '19:00', to: '21:00' });
   const blocks = blocksOf(week);
+
+  function add() {
+    setDayMissing(weekdays.length === 0);
+    onChange(weekOf([...blocks, ...weekdays.map((weekday) => ({ weekday, ...hours }))]));
+    setWeekdays([]);
+  }
+
   return (
     <Sheet title={t('availability.enter')} onClose={onClose}>
-      <ChipChoice
-        label={t('availability.day')}
-        options={week.map((_, value) => ({ value, label: format.weekdayShort(value) }))}
-        value={weekday}
-        onChange={setWeekday}
+      <WeekdayChoice
+        label={t('availability.days')}
+        error={dayMissing && weekdays.length === 0 ? t('availability.dayMissing') : undefined}
+        value={weekdays}
+        onChange={setWeekdays}
       />
       <HoursFields value={hours} onChange={setHours} />
-      <Button
-        label={t('availability.add')}
-        disabled={hours.to <= hours.from}
-        onPress={() => onChange(weekOf([...blocks, { weekday, ...hours }]))}
-      />
+      <Button label={t('availability.add')} disabled={hours.to <= hours.from} onPress={add} />
       {blocks.map((block) => {
         const what = `${format.weekday(block.weekday)} ${block.from}–${block.to}`;
         const remove = () => onChange(weekOf(blocks.filter((other) => other !== block)));

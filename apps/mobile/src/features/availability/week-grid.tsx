@@ -8,8 +8,10 @@ import { space, useColors } from '@/ui/theme';
 import { SLOT_HEIGHT, painted, useStroke } from './stroke';
 
 const SHADES = [1, 2, 3];
-const GUTTER = 42;
-const HOURS = Array.from({ length: SLOTS / 2 }, (_, hour) => 2 * hour);
+/** A shorter block has no room for its times. */
+const LABELLED_SLOTS = 3;
+const GUTTER = 38;
+const HOURS = Array.from({ length: SLOTS / 2 + 1 }, (_, hour) => 2 * hour);
 
 type Props = {
   week: number[];
@@ -58,14 +60,27 @@ export function WeekGrid({ week, shade, onChange, onPainting }: Props) {
           ))}
           <View style={[styles.days, styles.surface]}>
             {shown.map((mask, day) => (
-              <View key={day} style={styles.day}>
+              <View key={day} style={[styles.day, styles.column, { borderColor: colors.card }]}>
                 <DayShade levels={shade?.[day] ?? []} />
                 {runsOf(mask).map((run) => (
                   <View
                     key={run[0]}
                     testID="free-hours"
                     style={[styles.block, place(run), { backgroundColor: colors.primary }]}
-                  />
+                  >
+                    {run[1] - run[0] >= LABELLED_SLOTS &&
+                      run.map((slot) => (
+                        <Text
+                          key={slot}
+                          variant="tag"
+                          color="onPrimary"
+                          allowFontScaling={false}
+                          style={styles.edge}
+                        >
+                          {clockTime(slotMinutes(slot))}
+                        </Text>
+                      ))}
+                  </View>
                 ))}
               </View>
             ))}
@@ -100,10 +115,7 @@ function DayShade({ levels }: { levels: readonly number[] }) {
     return runsOf(mask).map((run) => (
       <View key={run[0]} testID={`shade-${level}`} style={[styles.shade, place(run)]}>
         <View
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colors.primary, opacity: 0.07 * level },
-          ]}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.tint, opacity: 0.11 * level }]}
         />
         {SHADES.slice(0, level).map((dot) => (
           <View key={dot} style={[styles.dot, { backgroundColor: colors.muted }]} />
@@ -118,21 +130,30 @@ const unselectable = Platform.select<object>({ web: { userSelect: 'none', cursor
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', marginLeft: GUTTER },
   day: { flex: 1 },
+  column: { borderLeftWidth: 2 },
   surface: { height: SLOTS * SLOT_HEIGHT },
   hour: { position: 'absolute', left: 0, right: 0, flexDirection: 'row' },
   time: { width: GUTTER, marginTop: -8, fontSize: 12 },
   line: { flex: 1, height: 1 },
-  block: { position: 'absolute', left: 2, right: 2, borderRadius: 6 },
+  block: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    borderRadius: 6,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  edge: { fontSize: 10, letterSpacing: -0.3 },
   shade: {
     position: 'absolute',
-    left: 1,
-    right: 1,
+    left: 0,
+    right: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
   },
   dot: { width: 4, height: 4, borderRadius: 2 },
-  legend: { marginTop: space.sm },
+  legend: { marginTop: space.md },
   touch: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, right: 0 },
 });

@@ -2,10 +2,9 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Linking } from 'react-native';
 import { renderScreen } from '@/testing/render-screen';
+import { tap } from '@/testing/tap';
 import { AddToCalendar } from './calendar-rows';
 import { CalendarScreen } from './calendar-screen';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a link is made, handed to a calendar, and switched off after a question', async () => {
   let since = null;
@@ -20,10 +19,10 @@ test('a link is made, handed to a calendar, and switched off after a question', 
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderScreen(<CalendarScreen />, { api });
 
-  await press('Make my link');
-  await press('Google Calendar');
+  await tap('Make my link');
+  await tap('Google Calendar');
   expect(openURL.mock.calls[0][0]).toContain('cid=webcal%3A%2F%2Fclub.example%2Fa.ics');
-  await press('Switch the link off');
+  await tap('Switch the link off');
   expect(since).not.toBeNull();
   const question = within(await screen.findByLabelText('End your current link?'));
   fireEvent.press(question.getByRole('button', { name: 'Switch the link off' }));
@@ -42,8 +41,8 @@ test('one match opens the phone’s own form, filled in', async () => {
   };
   await renderScreen(<AddToCalendar matchId="1" />, { api: { 'calendar.event': () => event } });
 
-  await press('Add to calendar');
-  await press(/Only this match/);
+  await tap('Add to calendar');
+  await tap(/Only this match/);
 
   await waitFor(() =>
     expect(createEventInCalendarAsync).toHaveBeenCalledWith({

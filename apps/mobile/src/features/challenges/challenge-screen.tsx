@@ -1,38 +1,56 @@
+import type { Challenge } from '@clubmatch/contract/challenges';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '@/client/club-clock';
 import { Button } from '@/ui/button';
-import { Screen } from '@/ui/screen';
-import { Loaded } from '@/ui/states';
-import { ChatRow } from '../chat/chat-button';
+import { PlanScreen } from '../agenda/plan-screen';
+import { ChatRow, openChat } from '../chat/chat-button';
+import { MatchButton } from '../matches/match-button';
 import { ChallengeCard } from './challenge-card';
+import { openCompose } from './open-compose';
 import { useChallenge } from './queries';
+import { asOf } from './standing';
 
 export function ChallengeScreen() {
   const { t } = useTranslation();
   const query = useChallenge(useLocalSearchParams<{ id: string }>().id);
-  const matchId = query.data?.matchId;
+  const now = useNow();
+  const current = query.data && asOf(query.data, now);
   return (
-    <Screen
+    <PlanScreen
       title={t('challenges.title')}
-      back="/agenda"
-      onRefresh={query.refresh}
-      footer={
-        matchId && (
-          <Button
-            label={t('challenges.toMatch')}
-            onPress={() => router.push(`/match/${matchId}`)}
-          />
-        )
+      query={query}
+      status={
+        current && {
+          label: t(`challenges.status.${current.status}`),
+          good: current.status === 'accepted',
+        }
       }
+      footer={current && current.status !== 'pending' && <WayOn challenge={current} />}
     >
-      <Loaded query={query}>
-        {(challenge) => (
-          <>
-            <ChallengeCard challenge={challenge} />
-            <ChatRow threadId={challenge.threadId} />
-          </>
-        )}
-      </Loaded>
-    </Screen>
+      {(challenge) => (
+        <>
+          <ChallengeCard challenge={challenge} onAccepted={() => openChat(challenge.threadId)} />
+          <ChatRow threadId={challenge.threadId} />
+        </>
+      )}
+    </PlanScreen>
+  );
+}
+
+function WayOn({
+  challenge: { matchId, status, sport, format, opponentId },
+}: {
+  challenge: Challenge;
+}) {
+  const { t } = useTranslation();
+  if (matchId) return <MatchButton matchId={matchId} />;
+  return status === 'expired' ? (
+    <Button
+      label={t('challenges.again')}
+      onPress={() => openCompose({ sport, format, opponent: opponentId })}
+    />
+  ) : (
+    <Button label={t('challenges.findAnother')} onPress={() => router.dismissTo('/find')} />
   );
 }

@@ -1,5 +1,4 @@
 import { MAX_NOTE } from '@clubmatch/domain/challenges';
-import type { Format, Sport } from '@clubmatch/domain/sports';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
@@ -13,30 +12,34 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
-import { useAgenda } from '../agenda/queries';
 import { useSharedMoments } from '../find/queries';
-import { useTeamName } from '../matches/teams';
+import { useTeamName } from '../matches/team-name';
 import { askPermissionOnce } from '../notifications/permission';
 import { Stakes } from '../ratings/stakes';
 import { DurationChoice, MomentChoice } from './moment-choice';
+import type { ComposeParams } from './open-compose';
 import { usePicks } from './picks';
-import { useCounter, useSendChallenge } from './queries';
-
-/** With `answering`, the moments go back to the sender of that challenge as other times. */
-type Params = { sport: Sport; format: Format; opponent: string; answering?: string };
+import { useCounter, usePendingWith, useSendChallenge } from './queries';
 
 export function ComposeScreen() {
   const { t } = useTranslation();
   const nameOf = useTeamName();
-  const { sport, format, opponent: opponentId, answering } = useLocalSearchParams<Params>();
+  const {
+    sport,
+    format,
+    opponent: opponentId,
+    answering,
+    first,
+    last,
+  } = useLocalSearchParams<ComposeParams>();
   const query = useSharedMoments(opponentId, sport, format);
-  const picks = usePicks(query.data?.choices);
+  const picks = usePicks(query.data?.choices, { first, last });
   const [send, counter] = [useSendChallenge(), useCounter()];
   const [id] = useState(randomUUID);
   const [note, setNote] = useState('');
-  const pending = useAgenda().data?.challenges.find(
-    (each) => !answering && !send.busy && each.sport === sport && each.opponentId === opponentId,
-  );
+  const pendingWith = usePendingWith(sport);
+  const other = answering ? undefined : pendingWith(opponentId);
+  const pending = other?.id === id ? undefined : other;
   useLeaveGuard(note !== '');
 
   function submit() {

@@ -2,11 +2,11 @@ import { MAX_MOMENTS, bestStart } from '@clubmatch/domain/challenges';
 import { type Duration, durations } from '@clubmatch/domain/moments';
 import type { Sport } from '@clubmatch/domain/sports';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
-import { Card } from '@/ui/card';
-import { Divider, Row } from '@/ui/layout';
+import { RowGroup } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
@@ -14,7 +14,7 @@ import { Select } from '@/ui/select';
 import { toast } from '@/ui/toast';
 import { Checkbox } from '@/ui/toggles';
 import { CourtBadge } from '../courts/court-badge';
-import { useStarts } from '../find/queries';
+import { CourtAt } from '../find/court-at';
 import { StartSheet } from '../find/start-fields';
 import type { usePicks } from './picks';
 
@@ -25,21 +25,10 @@ export function DurationChoice(props: { value: Duration; onChange: (minutes: Dur
   return <Segmented label={t('challenges.duration')} options={options} {...props} />;
 }
 
-function CourtAt({ sport, start, minutes }: { sport: Sport; start: string; minutes: Duration }) {
-  const known = useStarts(sport, start.slice(0, 10), minutes).data?.items.find(
-    (each) => each.start === start,
-  );
-  return known && <CourtBadge free={known.freeCourts} />;
-}
+type Props = { sport: Sport; picks: ReturnType<typeof usePicks> };
 
 /** A row for each shared window, and for each other time that the member added. */
-export function MomentChoice({
-  sport,
-  picks,
-}: {
-  sport: Sport;
-  picks: ReturnType<typeof usePicks>;
-}) {
+export function MomentChoice({ sport, picks }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [adding, setAdding] = useState(false);
@@ -53,58 +42,56 @@ export function MomentChoice({
   });
   const pickedIn = windows.map((window) => window.find(({ start }) => starts.includes(start)));
   const added = starts.filter((start) => !pickedIn.some((picked) => picked?.start === start));
-  const title = windows.length === 0 ? 'noMoments' : picks.byHand ? 'moments' : 'picked';
+  const title = picks.byHand ? 'moments' : windows.length === 0 ? 'noMoments' : 'picked';
 
   return (
     <Section
       title={t(`challenges.${title}`)}
       aside={t('challenges.count', { count: starts.length, limit: MAX_MOMENTS })}
     >
-      <Card gap="xs">
+      <RowGroup>
         {windows.map((window, index) => {
           const picked = pickedIn[index];
           const shown = picked ?? bestStart(window);
           if (!shown) return null;
           const { start } = shown;
+          const courtsAt = new Map(window.map((each) => [each.start, each.freeCourts]));
           return (
-            <Fragment key={window[0]?.start}>
-              <Checkbox
-                {...words(start)}
-                value={Boolean(picked)}
-                onChange={() =>
-                  picked ? setStarts(without(start)) : ifRoom(() => setStarts([...starts, start]))
-                }
-                trailing={<CourtBadge free={shown.freeCourts} />}
-              />
+            <Row key={window[0]?.start}>
+              <Column grow>
+                <Checkbox
+                  {...words(start)}
+                  value={Boolean(picked)}
+                  onChange={() =>
+                    picked ? setStarts(without(start)) : ifRoom(() => setStarts([...starts, start]))
+                  }
+                  trailing={<CourtBadge free={shown.freeCourts} />}
+                />
+              </Column>
               {picked && window.length > 1 && (
-                <Row>
-                  <Select
-                    chip
-                    dense
-                    label={t('challenges.start')}
-                    options={window.map((each) => ({
-                      value: each.start,
-                      label: format.time(each.start),
-                    }))}
-                    value={start}
-                    onChange={(other) => setStarts([...without(start), other])}
-                  />
-                </Row>
+                <Select
+                  chip
+                  label={t('challenges.start')}
+                  options={window.map((each) => ({
+                    value: each.start,
+                    label: format.time(each.start),
+                  }))}
+                  aside={(other) => <CourtBadge free={courtsAt.get(other) ?? null} />}
+                  value={start}
+                  onChange={(other) => setStarts([...without(start), other])}
+                />
               )}
-              <Divider />
-            </Fragment>
+            </Row>
           );
         })}
         {added.map((start) => (
-          <Fragment key={start}>
-            <Checkbox
-              {...words(start)}
-              value
-              onChange={() => setStarts(without(start))}
-              trailing={<CourtAt sport={sport} start={start} minutes={minutes} />}
-            />
-            <Divider />
-          </Fragment>
+          <Checkbox
+            key={start}
+            {...words(start)}
+            value
+            onChange={() => setStarts(without(start))}
+            trailing={<CourtAt sport={sport} start={start} minutes={minutes} />}
+          />
         ))}
         <ListRow
           icon={Plus}
@@ -112,7 +99,7 @@ export function MomentChoice({
           trailing={null}
           onPress={() => ifRoom(() => setAdding(true))}
         />
-      </Card>
+      </RowGroup>
       {adding && (
         <StartSheet
           title={t('challenges.otherTime')}

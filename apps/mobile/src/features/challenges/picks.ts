@@ -2,25 +2,31 @@ import { bestMoments, bestStart } from '@clubmatch/domain/challenges';
 import type { Duration } from '@clubmatch/domain/moments';
 import { useState } from 'react';
 import type { Output } from '@/client/routes';
+import type { Dates } from '../find/periods';
 
 type Choices = Output<'find.moments'>['choices'];
 
 /** The duration and starts of a challenge: the best ones, until the member changes them. */
-export function usePicks(choices: Choices = []) {
+export function usePicks(choices: Choices = [], { first = '', last }: Partial<Dates> = {}) {
   const [length, setLength] = useState<Duration>();
   const [picked, setPicked] = useState<string[]>();
   const windowsFor = (minutes: Duration) =>
     choices.find((each) => each.minutes === minutes)?.windows ?? [];
 
+  const searched = ({ start }: { start: string }) =>
+    start >= first && (!last || start.slice(0, 10) <= last);
+  const anySearched = windowsFor(60).flat().some(searched);
+  const likely = (minutes: Duration) =>
+    windowsFor(minutes)
+      .flat()
+      .filter((each) => !anySearched || searched(each));
+
   // An hour and a half is the usual game, unless that would cost the free court.
   const onlyAnHour =
-    windowsFor(60).length > 0 &&
-    windowsFor(90)
-      .flat()
-      .every(({ freeCourts }) => freeCourts === 0);
+    likely(60).length > 0 && likely(90).every(({ freeCourts }) => freeCourts === 0);
   const minutes = length ?? (onlyAnHour ? 60 : 90);
   const windows = windowsFor(minutes);
-  const starts = picked ?? bestMoments(windows.flat()).map(({ start }) => start);
+  const starts = picked ?? bestMoments(likely(minutes)).map(({ start }) => start);
 
   /** A pick that no longer fits its window moves to one that does, on the same day. */
   function setMinutes(next: Duration) {

@@ -1,11 +1,26 @@
+import type { Sport } from '@clubmatch/domain/sports';
+import { useTranslation } from 'react-i18next';
 import { useAction } from '@/client/action';
 import { useQuery } from '@/client/query';
+import { changesPlans, useAgenda } from '../agenda/queries';
 
-const changesAgenda = { invalidates: ['agenda', 'find'] } as const;
+/** Never queued, since who and what is free may have changed by the time it would be sent. */
+function useTimely<How extends 'send' | 'counter' | 'accept'>(how: How) {
+  const { t } = useTranslation();
+  const blockedNote = t(how === 'accept' ? 'challenges.pickOnline' : 'challenges.sendOnline');
+  return useAction(`challenges.${how}` as const, { ...changesPlans, blockedNote });
+}
 
 export const useChallenge = (id: string) => useQuery('challenges.get', { id });
-export const useSendChallenge = () => useAction('challenges.send', changesAgenda);
-export const useAccept = () => useAction('challenges.accept', changesAgenda);
+export const useSendChallenge = () => useTimely('send');
+export const useCounter = () => useTimely('counter');
+export const useAccept = () => useTimely('accept');
 export const useClose = (how: 'decline' | 'withdraw') =>
-  useAction(`challenges.${how}`, changesAgenda);
-export const useCounter = () => useAction('challenges.counter', changesAgenda);
+  useAction(`challenges.${how}`, changesPlans);
+
+/** Looks up the one pending challenge that there can be with an opponent. */
+export function usePendingWith(sport: Sport) {
+  const pending = useAgenda().data?.challenges;
+  return (opponentId: string) =>
+    pending?.find((each) => each.sport === sport && each.opponentId === opponentId);
+}

@@ -1,17 +1,20 @@
 import type { DuoInvite } from '@clubmatch/contract/duos';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
-import { Avatar } from '@/ui/avatar';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/layout';
+import { FaceLinks } from '@/ui/faces';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { toast } from '@/ui/toast';
 import { useAnswerInvite } from './queries';
 
-export function InviteCard({ invite: { id, sport, incoming, other, expiresAt } }: { invite: DuoInvite }) {
+export function InviteCard({
+  invite: { id, sport, incoming, other, expiresAt },
+}: {
+  invite: DuoInvite;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const how = incoming ? 'decline' : 'withdraw';
@@ -20,7 +23,13 @@ export function InviteCard({ invite: { id, sport, incoming, other, expiresAt } }
   const name = format.firstName(other);
 
   async function askToClose() {
-    if (await confirm({ title: t(`duos.${how}Title`), confirmLabel: t(`challenges.${how}`), danger: true }))
+    if (
+      await confirm({
+        title: t(`duos.${how}Title`),
+        confirmLabel: t(`challenges.${how}`),
+        danger: true,
+      })
+    )
       await close.attempt({ id });
   }
 
@@ -28,17 +37,28 @@ export function InviteCard({ invite: { id, sport, incoming, other, expiresAt } }
     <Card>
       <ListRow
         prominent
-        leading={<Avatar person={other} />}
+        leading={<FaceLinks players={[other]} />}
         title={incoming ? t('duos.invitesYou', { name }) : format.name(other)}
         subtitle={t('duos.until', { sport: t(`sport.${sport}`), date: format.dayMonth(expiresAt) })}
       />
       <OfflineNote action={accept} />
-      <Row>
-        <Button grow variant={incoming ? 'secondary' : 'plain'} label={t(`challenges.${how}`)} disabled={disabled} onPress={askToClose} />
+      <ButtonRow>
+        <Button
+          grow
+          variant={incoming ? 'secondary' : 'plain'}
+          label={t(`challenges.${how}`)}
+          disabled={disabled}
+          onPress={askToClose}
+        />
         {incoming && (
-          <Button grow label={t('duos.accept')} disabled={disabled} onPress={() => accept.attempt({ id }, () => toast(t('duos.formed', { name })))} />
+          <Button
+            grow
+            label={t('duos.accept')}
+            disabled={disabled}
+            onPress={() => accept.attempt({ id }, () => toast(t('duos.formed', { name })))}
+          />
         )}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

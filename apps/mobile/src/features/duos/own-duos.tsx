@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
-import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
+import { FaceLinks } from '@/ui/faces';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { useDissolve, useDuos } from './queries';
@@ -19,7 +19,14 @@ export function OwnDuos() {
 
   async function askToDissolve({ id, partner }: Duo) {
     const title = t('duos.dissolveTitle', { name: format.firstName(partner) });
-    if (await confirm({ title, message: t('duos.dissolveMessage'), confirmLabel: t('duos.dissolve'), danger: true }))
+    if (
+      await confirm({
+        title,
+        message: t('duos.dissolveMessage'),
+        confirmLabel: t('duos.dissolve'),
+        danger: true,
+      })
+    )
       await dissolve.attempt({ id });
   }
 
@@ -29,13 +36,25 @@ export function OwnDuos() {
         {duos.map((duo) => (
           <ListRow
             key={duo.id}
-            leading={<Avatar person={duo.partner} size={36} />}
+            leading={<FaceLinks players={[duo.partner]} />}
             title={format.name(duo.partner)}
             subtitle={t(`sport.${duo.sport}`)}
-            trailing={<Button variant="plain" label={t('duos.dissolve')} disabled={dissolve.blocked} onPress={() => askToDissolve(duo)} />}
+            trailing={
+              <Button
+                variant="plain"
+                label={t('duos.dissolve')}
+                disabled={dissolve.blocked}
+                onPress={() => askToDissolve(duo)}
+              />
+            }
           />
         ))}
-        <ListRow icon={Users} title={t('partners.title')} subtitle={t('duos.findPartner')} onPress={() => router.push('/partners')} />
+        <ListRow
+          icon={Users}
+          title={t('partners.title')}
+          subtitle={t('duos.findPartner')}
+          onPress={() => router.push('/partners')}
+        />
       </RowGroup>
     </Section>
   );

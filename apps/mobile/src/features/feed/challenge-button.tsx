@@ -1,11 +1,11 @@
 import type { Standing } from '@clubmatch/contract/ratings';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
+import { openCompose } from '../challenges/open-compose';
 
 /** Their singles and duos that the member can take on, alone or with their own duo. */
 export function possibleOpponents(theirs: Standing[], own: Standing[]): Standing[] {
@@ -27,12 +27,7 @@ export function ChallengeButton(props: { opponents: Standing[]; rematch: boolean
 
   function compose(opponent: Standing) {
     setChoosing(false);
-    const params = {
-      sport: opponent.sport,
-      format: formatOf(opponent),
-      opponent: opponent.holderId,
-    };
-    router.push({ pathname: '/challenge/new', params });
+    openCompose({ sport: opponent.sport, format: formatOf(opponent), opponent: opponent.holderId });
   }
 
   return (

@@ -1,4 +1,6 @@
 import type { FeedEntry } from '@clubmatch/contract/feed';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Hand from 'lucide-react-native/icons/hand';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
@@ -6,6 +8,7 @@ import { MatchHeading } from '@/features/results/match-heading';
 import { Scoreboard } from '@/features/results/scoreboard';
 import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
@@ -54,6 +57,13 @@ export function FeedCard({ entry, onKudos }: Props) {
             aria-label={`${t('feed.giveKudos')}, ${counted}`}
             selected={kudos.given}
             onPress={() => onKudos(entry)}
+          />
+        )}
+        {own && (
+          <IconButton
+            icon={ChevronRight}
+            label={t('challenges.toMatch')}
+            onPress={() => router.push(`/match/${match.id}`)}
           />
         )}
       </Row>

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
+import { FaceLinks, Faces } from '@/ui/faces';
 import { Column, Row } from '@/ui/layout';
-import { Faces } from '@/ui/faces';
 import { Text } from '@/ui/text';
+import { useIsNarrow } from '@/ui/theme';
 import { CourtBadge } from '../courts/court-badge';
 
 function LevelBadge({ difference }: { difference: number }) {
@@ -18,43 +19,52 @@ function LevelBadge({ difference }: { difference: number }) {
   return <Badge label={t('find.level', { difference: format.signed(difference, 1) })} />;
 }
 
-export function CandidateCard({
-  candidate,
-  onPress,
-  children,
-}: {
+type Props = {
   candidate: Candidate;
+  challenged?: boolean;
   onPress?: () => void;
   children?: ReactNode;
-}) {
+};
+
+export function CandidateCard({ candidate, challenged, onPress, children }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const narrow = useIsNarrow();
   const { players, rating, matchesPlayed, windows, moreWindows } = candidate;
+  const namesFillTheLine = narrow || players.length > 1;
+  const level = <LevelBadge difference={candidate.levelDifference} />;
   const standing = [
     t(`tier.${tierOf(rating)}`),
     format.number(rating),
     isNew(matchesPlayed) && t('find.new'),
   ];
+  const notes = [
+    challenged && t('find.challenged'),
+    moreWindows > 0 && t('find.more', { count: moreWindows }),
+  ].filter(Boolean);
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <Faces players={players} size={players.length > 1 ? 32 : 44} />
+        {onPress ? <Faces players={players} size={44} /> : <FaceLinks players={players} />}
         <Column gap="none" grow>
           <Text variant="heading">{format.list(players.map(format.name))}</Text>
-          <Text variant="caption">{standing.filter(Boolean).join(' · ')}</Text>
+          <Row wrap justify="space-between" style={{ rowGap: 2 }}>
+            <Text variant="caption">{standing.filter(Boolean).join(' · ')}</Text>
+            {namesFillTheLine && level}
+          </Row>
         </Column>
-        <LevelBadge difference={candidate.levelDifference} />
+        {!namesFillTheLine && level}
       </Row>
       {windows.map(({ start, end, freeCourts }) => (
-        <Row key={start} wrap justify="space-between">
-          <Row>
-            <Text variant="label">{format.day(start)}</Text>
-            <Text>{format.range(start, end)}</Text>
-          </Row>
+        <Row key={start} wrap style={{ rowGap: 2 }}>
+          <Text variant="label" style={!narrow && { minWidth: 84 }}>
+            {format.day(start)}
+          </Text>
+          <Text style={{ flexGrow: 1 }}>{format.range(start, end)}</Text>
           <CourtBadge free={freeCourts} />
         </Row>
       ))}
-      {moreWindows > 0 && <Text variant="caption">{t('find.more', { count: moreWindows })}</Text>}
+      {notes.length > 0 && <Text variant="caption">{notes.join(' · ')}</Text>}
       {children}
     </Card>
   );

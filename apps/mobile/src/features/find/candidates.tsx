@@ -1,26 +1,35 @@
-import type { Format, Sport } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/format';
 import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
 import { List } from '@/ui/list';
 import { Section } from '@/ui/section';
+import { openCompose } from '../challenges/open-compose';
+import { usePendingWith } from '../challenges/queries';
 import { InviteButton } from '../duos/invite-button';
+import { usePartner } from '../duos/queries';
 import { OpenGames } from '../games/open-games';
 import { CandidateCard } from './candidate-card';
 import { NobodyFound } from './nobody-found';
+import { datesOf } from './periods';
 import { useSearch } from './queries';
-
-export type SearchProps = { sport: Sport; days: number; tools: ReactNode };
+import type { Search } from './search';
 
 /** Opponents or, in doubles for a member without a duo, possible partners. */
-export function Candidates({ sport, format, days, tools }: SearchProps & { format: Format }) {
+export function Candidates({ search }: { search: Search }) {
   const { t } = useTranslation();
-  const query = useSearch(sport, format, days);
+  const words = useFormat();
+  const { sport, format, period, tools } = search;
+  const query = useSearch(sport, format, period);
+  const pendingWith = usePendingWith(sport);
+  const partner = usePartner(sport, format);
   const { finds, total = 0, suggestion } = query.data ?? {};
   const partners = finds === 'partners';
   const counted = format === 'singles' || partners ? 'find.total' : 'find.totalDuos';
+  const challenge = (opponent: string) =>
+    openCompose({ sport, format, opponent, ...datesOf(period, words.today()) });
 
   return (
     <List
@@ -31,7 +40,7 @@ export function Candidates({ sport, format, days, tools }: SearchProps & { forma
         <>
           {tools}
           {format === 'singles' && <OpenGames sport={sport} format={format} />}
-          {partners && <Banner tone="good" icon={Users} message={t('find.noDuo')} />}
+          {partners && total > 0 && <Banner tone="good" icon={Users} message={t('find.noDuo')} />}
           {total > 0 && <Section title={t(counted, { count: total })} />}
         </>
       }
@@ -45,11 +54,27 @@ export function Candidates({ sport, format, days, tools }: SearchProps & { forma
         ) : (
           <CandidateCard
             candidate={candidate}
-            onPress={() => router.push(`/challenge/new?sport=${sport}&format=${format}&opponent=${candidate.id}`)}
+            challenged={Boolean(pendingWith(candidate.id))}
+            onPress={() => challenge(candidate.id)}
           />
         )
       }
-      empty={<NobodyFound sport={sport} title={t(partners ? 'find.noPartners' : 'find.empty')} suggestion={suggestion} />}
+      empty={
+        <NobodyFound
+          search={search}
+          title={t(partners ? 'find.noPartners' : 'find.empty')}
+          message={partner && t('find.bothFree', { name: words.firstName(partner) })}
+          suggestion={suggestion}
+        >
+          {partners && (
+            <Button
+              variant="secondary"
+              label={t('find.toBoard')}
+              onPress={() => router.push('/partners')}
+            />
+          )}
+        </NobodyFound>
+      }
     />
   );
 }

@@ -34,9 +34,43 @@ test('a clubmate shows with their window and court, and leads to compose', async
   for (const text of ['19:30–21:00', '1 court free', 'Level +0.3', 'Regular · 1,142 · new'])
     expect(await screen.findByText(text)).toBeTruthy();
   await tap(/Sanne/);
-  expect(router.push).toHaveBeenCalledWith(
-    '/challenge/new?sport=tennis&format=singles&opponent=sanne',
-  );
+  expect(router.push).toHaveBeenCalledWith({
+    pathname: '/challenge/new',
+    params: {
+      sport: 'tennis',
+      format: 'singles',
+      opponent: 'sanne',
+      first: '2027-01-06',
+      last: '2027-01-12',
+    },
+  });
+});
+
+test('on a Wednesday, the weekend or any dates are searched, and an empty answer leads further', async () => {
+  const search = jest.fn(() => found([]));
+  const searched = (skipDays, days) =>
+    waitFor(() =>
+      expect(search).toHaveBeenLastCalledWith({
+        sport: 'tennis',
+        format: 'singles',
+        skipDays,
+        days,
+      }),
+    );
+  await renderScreen(<FindScreen />, { api: { ...quiet, 'find.search': search } });
+  await tap('Period: Next 7 days');
+  await tap('This weekend', 'radio');
+  await searched(3, 5);
+
+  await tap('Period: This weekend');
+  await tap('First day: Sat 9 Jan');
+  await tap('Tue 12 Jan', 'radio');
+  await tap('Done');
+  await searched(6, 7);
+  expect(screen.getByRole('button', { name: 'Period: Tue 12 Jan' })).toBeOnTheScreen();
+
+  await tap('Search the next 14 days');
+  await searched(0, 14);
 });
 
 test('an empty Find adds the block that it suggests in one tap', async () => {

@@ -17,25 +17,26 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { CourtBadge } from '../courts/court-badge';
-import { useDuos } from '../duos/queries';
+import { usePartner } from '../duos/queries';
 import { OpenGames } from '../games/open-games';
 import { useCreateGame } from '../games/queries';
 import { Teams } from '../matches/teams';
 import { askPermissionOnce } from '../notifications/permission';
-import type { SearchProps } from './candidates';
 import { NobodyFound } from './nobody-found';
 import { useFours } from './queries';
+import type { Search } from './search';
 
 /** Up to this difference between the teams' mean levels, nobody would notice. */
 const EVEN = 0.25;
 
-export function Fours({ sport, days, tools }: SearchProps) {
+export function Fours({ search }: { search: Search }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const partner = useDuos().data?.duos.find((duo) => duo.sport === sport)?.partner;
+  const { sport, period, tools } = search;
+  const partner = usePartner(sport, 'doubles');
   const [together, setTogether] = useState(false);
   const partnerId = together ? partner?.id : undefined;
-  const query = useFours(sport, days, partnerId);
+  const query = useFours(sport, period, partnerId);
 
   const openGames = <OpenGames sport={sport} format="doubles" />;
 
@@ -70,7 +71,12 @@ export function Fours({ sport, days, tools }: SearchProps) {
         </Column>
       )}
       empty={
-        <NobodyFound sport={sport} title={t('find.noFours')} suggestion={query.data?.suggestion} />
+        <NobodyFound
+          search={search}
+          title={t('find.noFours')}
+          message={t('find.noFoursHint')}
+          suggestion={query.data?.suggestion}
+        />
       }
     />
   );

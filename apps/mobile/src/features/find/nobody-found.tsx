@@ -4,46 +4,78 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { EmptyState } from '@/ui/states';
+import { toast } from '@/ui/toast';
 import { useAddBlock } from './queries';
+import type { Search } from './search';
 
-type Props = { sport: Sport; title: string; suggestion: Suggestion | null | undefined };
+type Props = {
+  search: Search;
+  title: string;
+  message?: string;
+  suggestion: Suggestion | null | undefined;
+  /** One more way on. */
+  children?: ReactNode;
+};
 
-export function NobodyFound({ sport, title, suggestion }: Props) {
+export function NobodyFound({
+  search: { sport, lookFurther },
+  title,
+  message,
+  suggestion,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      <Card>
+        <ListRow prominent icon={Clock} title={title} subtitle={message} />
+      </Card>
+      {suggestion && <SuggestedBlock sport={sport} suggestion={suggestion} />}
+      <Button
+        variant={suggestion ? 'secondary' : 'primary'}
+        label={t('find.changeTimes')}
+        onPress={() => router.push('/availability')}
+      />
+      {children}
+      {lookFurther && (
+        <Button variant="plain" label={t('find.lookFurther')} onPress={lookFurther} />
+      )}
+    </Column>
+  );
+}
+
+function SuggestedBlock({
+  sport,
+  suggestion: { games, ...block },
+}: {
+  sport: Sport;
+  suggestion: Suggestion;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const add = useAddBlock();
+  const hours = `${format.weekday(block.weekday)} ${block.from}–${block.to}`;
+  const save = () =>
+    add.attempt({ id: randomUUID(), sport, added: [block], removed: [] }, () =>
+      toast(t('find.blockAdded', { hours })),
+    );
   return (
-    <>
-      <EmptyState
-        icon={Clock}
-        title={title}
-        action={{ label: t('find.myTimes'), onPress: () => router.push('/availability') }}
+    <Card brand>
+      <ListRow prominent title={hours} subtitle={t('find.wouldOpen', { count: games })} />
+      <Button
+        icon={Plus}
+        label={t('find.addBlock')}
+        busy={add.busy}
+        disabled={add.blocked}
+        onPress={save}
       />
-      {suggestion && (
-        <Card>
-          <ListRow
-            prominent
-            title={`${format.weekday(suggestion.weekday)} ${suggestion.from}–${suggestion.to}`}
-            subtitle={t('find.wouldOpen', { count: suggestion.games })}
-          />
-          <Button
-            variant="secondary"
-            icon={Plus}
-            label={t('find.addBlock')}
-            busy={add.busy}
-            disabled={add.blocked}
-            onPress={() =>
-              add.attempt({ id: randomUUID(), sport, added: [suggestion], removed: [] })
-            }
-          />
-        </Card>
-      )}
-    </>
+    </Card>
   );
 }

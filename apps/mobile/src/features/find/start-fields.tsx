@@ -1,21 +1,22 @@
 import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
 import { addDays } from '@clubmatch/domain/dates';
-import type { Duration } from '@clubmatch/domain/moments';
 import type { Sport } from '@clubmatch/domain/sports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { describeFailure } from '@/i18n/failures';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { FieldRow } from '@/ui/field';
+import { Row } from '@/ui/layout';
 import { Select } from '@/ui/select';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { CourtBadge } from '../courts/court-badge';
+import { DayField } from './day-field';
 import { useStarts } from './queries';
 
 /** Any start in the coming days. The server lists them, since only it knows the club's offset. */
-export function useStartChoice(sport: Sport, minutes: Duration, near?: string) {
+export function useStartChoice(sport: Sport, minutes: number, near?: string) {
   const format = useFormat();
   const today = format.today();
   const nearDate = near?.slice(0, 10) ?? today;
@@ -41,30 +42,20 @@ export function StartFields({ choice }: { choice: ReturnType<typeof useStartChoi
   const { t } = useTranslation();
   const format = useFormat();
   const { chosen, starts, error, none } = choice;
-  const dates = Array.from({ length: MAX_DAYS_AHEAD }, (_, day) => addDays(format.today(), day));
   const times = starts.map(({ start }) => format.time(start));
   return (
     <>
-      <Row gap="md" align="flex-start">
-        <Column grow>
-          <Select
-            dense
-            label={t('find.day')}
-            options={dates.map((value) => ({ value, label: format.day(value) }))}
-            value={choice.date}
-            onChange={choice.setDate}
-          />
-        </Column>
-        <Column grow>
-          <Select
-            dense
-            label={t('challenges.start')}
-            options={times.map((value) => ({ value, label: value }))}
-            value={chosen && format.time(chosen.start)}
-            onChange={choice.setTime}
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <DayField label={t('find.day')} value={choice.date} onChange={choice.setDate} />
+        <Select
+          grow
+          dense
+          label={t('challenges.start')}
+          options={times.map((value) => ({ value, label: value }))}
+          value={chosen && format.time(chosen.start)}
+          onChange={choice.setTime}
+        />
+      </FieldRow>
       {chosen ? (
         <Row>
           <CourtBadge free={chosen.freeCourts} />
@@ -82,7 +73,7 @@ type SheetProps = {
   title: string;
   confirmLabel: string;
   sport: Sport;
-  minutes: Duration;
+  minutes: number;
   near?: string;
   busy?: boolean;
   onPick: (start: string) => unknown;

@@ -1,4 +1,6 @@
 import type { Game } from '@clubmatch/contract/games';
+import { inRange } from '@clubmatch/domain/games';
+import { selfLevels } from '@clubmatch/domain/joining';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -20,16 +22,19 @@ export const isOn = ({ status }: Game) => status === 'open' || status === 'full'
 export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const range = {
-    low: format.number(game.lowestLevel, 1),
-    high: format.number(game.highestLevel, 1),
-  };
+  const { lowestLevel, highestLevel } = game;
+  const levels = selfLevels.every((level) => inRange(level, game))
+    ? t('games.anyLevel')
+    : t('games.levels', {
+        low: format.number(lowestLevel, 1),
+        high: format.number(highestLevel, 1),
+      });
   return (
     <Card>
       <ListRow
         prominent
-        title={`${format.day(game.start)} · ${format.range(game.start, game.minutes)}`}
-        subtitle={`${format.game(game.sport, game.format)} · ${t('games.levels', range)}`}
+        title={format.span(game)}
+        subtitle={`${format.game(game.sport, game.format)} · ${levels}`}
         onPress={linked ? () => router.push(`/game/${game.id}`) : undefined}
       />
       {game.mine === 'invited' && (
@@ -38,7 +43,7 @@ export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
       {game.note ? <Text>{`“${game.note}”`}</Text> : null}
       {isOn(game) && (
         <>
-          <Row wrap justify="space-between">
+          <Row wrap gap="xs" justify="space-between">
             <Seats game={game} />
             {!game.scheduled && <CourtBadge free={game.freeCourts} />}
             {game.scheduled && game.freeSeats > 0 && (
@@ -78,7 +83,7 @@ function Seats({ game: { players, invited, freeSeats } }: { game: Game }) {
   );
 }
 
-const SEAT = 40;
+const SEAT = 38;
 
 const styles = StyleSheet.create({
   seat: {

@@ -1,6 +1,6 @@
 import type { Person } from '@clubmatch/contract/fields';
 import type { Game } from '@clubmatch/contract/games';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Link from 'lucide-react-native/icons/link';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -10,16 +10,16 @@ import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
+import { pageOpener } from '@/ui/faces';
 import { ListRow } from '@/ui/list-row';
-import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { PlanScreen } from '../agenda/plan-screen';
 import { ChatRow } from '../chat/chat-button';
 import { copy } from '../clubs/copy';
+import { MatchButton } from '../matches/match-button';
 import { GameCard, isOn } from './game-card';
 import { useCancelGame, useGame, useLeave } from './queries';
 
@@ -28,38 +28,21 @@ export function GameScreen() {
   const query = useGame(useLocalSearchParams<{ id: string }>().id);
   const { status, matchId } = query.data ?? {};
   return (
-    <Screen
+    <PlanScreen
       title={t('games.title')}
-      back="/agenda"
-      onRefresh={query.refresh}
-      action={
-        status && (
-          <Badge
-            tone={status === 'full' ? 'good' : 'neutral'}
-            label={t(`games.status.${status}`)}
-          />
-        )
-      }
-      footer={
-        matchId && (
-          <Button
-            label={t('challenges.toMatch')}
-            onPress={() => router.navigate(`/match/${matchId}`)}
-          />
-        )
-      }
+      query={query}
+      status={status && { label: t(`games.status.${status}`), good: status === 'full' }}
+      footer={matchId && <MatchButton matchId={matchId} />}
     >
-      <Loaded query={query}>
-        {(game) => (
-          <>
-            <GameCard game={game} />
-            <Players game={game} />
-            {game.threadId && <ChatRow threadId={game.threadId} />}
-            {isOn(game) && <Actions game={game} />}
-          </>
-        )}
-      </Loaded>
-    </Screen>
+      {(game) => (
+        <>
+          <GameCard game={game} />
+          <Players game={game} />
+          {game.threadId && <ChatRow threadId={game.threadId} />}
+          {isOn(game) && <Actions game={game} />}
+        </>
+      )}
+    </PlanScreen>
   );
 }
 
@@ -72,6 +55,7 @@ function Players({ game }: { game: Game }) {
       leading={<Avatar person={person} size={36} />}
       title={format.name(person)}
       trailing={<Badge tone={seat === 'in' ? 'good' : 'neutral'} label={t(`games.seat.${seat}`)} />}
+      onPress={pageOpener(person)}
     />
   );
   if (game.players.length === 0) return null;

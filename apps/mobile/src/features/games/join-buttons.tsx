@@ -3,19 +3,20 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/client/failure';
 import { describeFailure } from '@/i18n/failures';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/layout';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { askPermissionOnce } from '../notifications/permission';
 import { useJoin, useLeave } from './queries';
 
-export function JoinButtons({ game: { id, mine, fits, freeSeats } }: { game: Game }) {
+export function JoinButtons({ game: { id, mine, fits, freeSeats, invited } }: { game: Game }) {
   const { t } = useTranslation();
   const [join, leave] = [useJoin(), useLeave()];
-  if (mine === 'in') return null;
+  const lacking = freeSeats + invited.length;
+  if (mine === 'in')
+    return lacking > 0 && <Text variant="caption">{t('games.lacking', { count: lacking })}</Text>;
   if (mine === 'waiting') return <Text variant="caption">{t('games.youWait')}</Text>;
   if (!fits) return <Text variant="caption">{t('games.refusals.level_outside_range')}</Text>;
 
@@ -37,12 +38,25 @@ export function JoinButtons({ game: { id, mine, fits, freeSeats } }: { game: Gam
   return (
     <>
       <OfflineNote action={join} />
-      <Row>
+      <ButtonRow>
         {mine === 'invited' && (
-          <Button grow variant="secondary" label={t('challenges.decline')} disabled={disabled} onPress={() => leave.attempt({ id })} />
+          <Button
+            grow
+            variant="secondary"
+            label={t('challenges.decline')}
+            disabled={disabled}
+            onPress={() => leave.attempt({ id })}
+          />
         )}
-        <Button grow variant={hasSeat ? 'primary' : 'secondary'} label={t(hasSeat ? 'games.join' : 'games.wait')} busy={join.busy} disabled={disabled} onPress={() => takeSeat(!hasSeat)} />
-      </Row>
+        <Button
+          grow
+          variant={hasSeat ? 'primary' : 'secondary'}
+          label={t(hasSeat ? 'games.join' : 'games.wait')}
+          busy={join.busy}
+          disabled={disabled}
+          onPress={() => takeSeat(!hasSeat)}
+        />
+      </ButtonRow>
     </>
   );
 }

@@ -8,8 +8,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Card } from '@/ui/card';
+import { FieldRow } from '@/ui/field';
 import { useLeaveGuard } from '@/ui/leave-guard';
+import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
@@ -17,7 +19,7 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { Checkbox } from '@/ui/toggles';
 import { DurationChoice } from '../challenges/moment-choice';
-import { useDuos } from '../duos/queries';
+import { usePartner } from '../duos/queries';
 import { StartFields, useStartChoice } from '../find/start-fields';
 import { askPermissionOnce } from '../notifications/permission';
 import { useCreateGame, useGames } from './queries';
@@ -30,7 +32,7 @@ export function NewGameScreen() {
   const { sport, format } = useLocalSearchParams<{ sport: Sport; format: Format }>();
   const create = useCreateGame();
   const ownLevel = useGames(sport, format).data?.ownLevel;
-  const duo = useDuos().data?.duos.find((each) => format === 'doubles' && each.sport === sport);
+  const partner = usePartner(sport, format);
   const [id] = useState(randomUUID);
   const [minutes, setMinutes] = useState<Duration>(90);
   const [chosenRange, setRange] = useState<LevelRange>();
@@ -45,9 +47,12 @@ export function NewGameScreen() {
   function submit() {
     if (!start) return;
     void askPermissionOnce();
-    const partnerId = together ? duo?.partner.id : undefined;
+    const partnerId = together ? partner?.id : undefined;
     const inviteeIds = partnerId ? [partnerId] : [];
-    return create.attempt({ id, sport, format, start, minutes, ...range, note, inviteeIds, partnerId }, () => router.replace(`/game/${id}`));
+    return create.attempt(
+      { id, sport, format, start, minutes, ...range, note, inviteeIds, partnerId },
+      () => router.replace(`/game/${id}`),
+    );
   }
 
   return (
@@ -57,36 +62,59 @@ export function NewGameScreen() {
       footer={
         <>
           <OfflineNote action={create} />
-          <Button label={t('games.create')} busy={create.busy} disabled={create.blocked || !start} onPress={submit} />
+          <Button
+            label={t('games.create')}
+            busy={create.busy}
+            disabled={create.blocked || !start}
+            onPress={submit}
+          />
         </>
       }
     >
-      <Text variant="heading">{words.game(sport, format)}</Text>
-      <Text color="muted">{t('games.howItFills')}</Text>
+      <Card brand>
+        <ListRow prominent title={words.game(sport, format)} subtitle={t('games.howItFills')} />
+      </Card>
       <DurationChoice value={minutes} onChange={setMinutes} />
       <StartFields choice={choice} />
-      <Row gap="md" align="flex-start">
-        <Column grow>
-          <Select
-            dense
-            label={t('games.lowestLevel')}
-            options={levels}
-            value={range.lowestLevel}
-            onChange={(level) => setRange({ lowestLevel: level, highestLevel: Math.max(level, range.highestLevel) })}
-          />
-        </Column>
-        <Column grow>
-          <Select
-            dense
-            label={t('games.highestLevel')}
-            options={levels}
-            value={range.highestLevel}
-            onChange={(level) => setRange({ lowestLevel: Math.min(level, range.lowestLevel), highestLevel: level })}
-          />
-        </Column>
-      </Row>
-      {duo && <Checkbox label={t('games.keepSeatFor', { name: words.firstName(duo.partner) })} value={together} onChange={setTogether} />}
-      <TextField multiline label={t('challenges.note')} maxLength={MAX_NOTE} value={note} onChangeText={setNote} />
+      <FieldRow>
+        <Select
+          grow
+          dense
+          label={t('games.lowestLevel')}
+          options={levels}
+          value={range.lowestLevel}
+          onChange={(level) =>
+            setRange({ lowestLevel: level, highestLevel: Math.max(level, range.highestLevel) })
+          }
+        />
+        <Select
+          grow
+          dense
+          label={t('games.highestLevel')}
+          options={levels}
+          value={range.highestLevel}
+          onChange={(level) =>
+            setRange({ lowestLevel: Math.min(level, range.lowestLevel), highestLevel: level })
+          }
+        />
+      </FieldRow>
+      {ownLevel ? (
+        <Text variant="caption">{t('games.ownLevel', { level: words.number(ownLevel, 1) })}</Text>
+      ) : null}
+      {partner && (
+        <Checkbox
+          label={t('games.keepSeatFor', { name: words.firstName(partner) })}
+          value={together}
+          onChange={setTogether}
+        />
+      )}
+      <TextField
+        multiline
+        label={t('challenges.note')}
+        maxLength={MAX_NOTE}
+        value={note}
+        onChangeText={setNote}
+      />
     </Screen>
   );
 }

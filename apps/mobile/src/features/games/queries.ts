@@ -1,14 +1,13 @@
 import type { Format, Sport } from '@clubmatch/domain/sports';
 import { useAction } from '@/client/action';
 import { useQuery } from '@/client/query';
-
-const changesAgenda = { invalidates: ['agenda', 'find', 'matches'] } as const;
+import { changesPlans } from '../agenda/queries';
 
 export const useGames = (sport: Sport, format: Format) => useQuery('games.list', { sport, format });
 export const useGame = (id: string) => useQuery('games.get', { id });
-export const useCreateGame = () => useAction('games.create', changesAgenda);
-export const useJoin = () => useAction('games.join', changesAgenda);
-export const useLeave = () => useAction('games.leave', changesAgenda);
-export const useCancelGame = () => useAction('games.cancel', changesAgenda);
-export const useDropOut = () => useAction('games.dropOut', changesAgenda);
-export const useRepeat = () => useAction('games.repeat', changesAgenda);
+export const useCreateGame = () => useAction('games.create', changesPlans);
+export const useJoin = () => useAction('games.join', changesPlans);
+export const useLeave = () => useAction('games.leave', changesPlans);
+export const useCancelGame = () => useAction('games.cancel', changesPlans);
+export const useDropOut = () => useAction('games.dropOut', changesPlans);
+export const useRepeat = () => useAction('games.repeat', changesPlans);

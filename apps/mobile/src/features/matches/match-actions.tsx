@@ -27,24 +27,49 @@ export function WaysOut({ match }: { match: Match }) {
   const [now, start] = [useNow(), Date.parse(match.start)];
   const inTime = givesNotice(start, now);
   const [callOff, dropOut] = [useCallOff(inTime ? 'cancel' : 'callOff'), useDropOut()];
-  const offLabel = t(inTime ? 'matches.cancel' : start > now ? 'matches.cantMakeIt' : 'matches.notPlayed');
-  const mayDropOut = match.format === 'doubles' && now < lapsesAt(start) && !match.droppedOut.includes(me.id);
+  const offLabel = t(
+    inTime ? 'matches.cancel' : start > now ? 'matches.cantMakeIt' : 'matches.notPlayed',
+  );
+  const mayDropOut =
+    match.format === 'doubles' && now < lapsesAt(start) && !match.droppedOut.includes(me.id);
 
   async function askToCallOff() {
-    const words = { title: t('matches.offTitle'), message: t('matches.offMessage'), cancelLabel: t('matches.keep') };
-    if (await confirm({ ...words, confirmLabel: offLabel, danger: true })) await callOff.attempt({ id: match.id });
+    const words = {
+      title: t(start > now ? 'matches.offTitle' : 'matches.notPlayedTitle'),
+      message: t(
+        match.court.state === 'booked' && start > now ? 'matches.offBooked' : 'matches.offMessage',
+        { court: match.court.name },
+      ),
+      cancelLabel: t('matches.keep'),
+    };
+    if (await confirm({ ...words, confirmLabel: offLabel, danger: true }))
+      await callOff.attempt({ id: match.id });
   }
   async function askToDropOut() {
     const words = { title: t('matches.dropOutTitle'), message: t('matches.dropOutMessage') };
-    if (await confirm({ ...words, confirmLabel: t('matches.dropOut') })) await dropOut.attempt({ id: match.id });
+    if (await confirm({ ...words, confirmLabel: t('matches.dropOut') }))
+      await dropOut.attempt({ id: match.id });
   }
 
   return (
     <>
       <RowGroup>
         <MoveRow match={match} />
-        {mayDropOut && <ListRow icon={UserMinus} title={t('matches.dropOut')} disabled={dropOut.blocked} onPress={askToDropOut} />}
-        <ListRow danger icon={CalendarX} title={offLabel} disabled={callOff.blocked} onPress={askToCallOff} />
+        {mayDropOut && (
+          <ListRow
+            icon={UserMinus}
+            title={t('matches.dropOut')}
+            disabled={dropOut.blocked}
+            onPress={askToDropOut}
+          />
+        )}
+        <ListRow
+          danger
+          icon={CalendarX}
+          title={offLabel}
+          disabled={callOff.blocked}
+          onPress={askToCallOff}
+        />
       </RowGroup>
       <OfflineNote action={callOff} />
     </>
@@ -60,5 +85,14 @@ export function RepeatButton({ matchId }: { matchId: string }) {
       toast(t(made === 'game' ? 'games.invitesSent' : 'challenges.sent'));
       router.push(`/${made}/${id}`);
     });
-  return <Button variant="secondary" icon={Repeat} label={t('matches.nextWeek')} busy={repeat.busy} disabled={repeat.blocked} onPress={ask} />;
+  return (
+    <Button
+      variant="secondary"
+      icon={Repeat}
+      label={t('matches.nextWeek')}
+      busy={repeat.busy}
+      disabled={repeat.blocked}
+      onPress={ask}
+    />
+  );
 }

@@ -1,20 +1,23 @@
 import type { Match } from '@clubmatch/contract/matches';
+import { daysBetween, weekdayOf } from '@clubmatch/domain/dates';
 import { otherSide } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useNow } from '@/client/club-clock';
 import { useMe } from '@/client/session';
-import { useFormat } from '@/i18n/format';
+import { capitalize, useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { useIsNarrow } from '@/ui/theme';
 import { ChatButton } from '../chat/chat-button';
 import { MatchCourtStatus } from '../courts/court-badge';
 import { ReportAction } from '../results/report-action';
-import { useTeamName } from './teams';
+import { useTeamName } from './team-name';
 
 export function MatchCard({ match, linked }: { match: Match; linked?: boolean }) {
   const { t } = useTranslation();
@@ -24,14 +27,24 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
   const [ours, theirs] = [match.sides[match.mySide], match.sides[otherSide(match.mySide)]];
   const against = t('matches.against', { ours: nameOf(ours), theirs: nameOf(theirs) });
   const toCome = Date.parse(match.start) > useNow();
+  const game = format.game(match.sport, match.format);
+  const near = Math.abs(daysBetween(format.today(), match.start.slice(0, 10))) <= 1;
+  const day = near ? capitalize(format.relativeDay(match.start)) : format.dayMonth(match.start);
+  const narrow = useIsNarrow();
   return (
-    <Card brand>
+    <Card brand={match.status === 'scheduled' && toCome}>
       <Row>
         <Column grow>
           <ListRow
             prominent
-            title={`${format.day(match.start)} · ${format.range(match.start, match.minutes)}`}
-            subtitle={`${format.game(match.sport, match.format)} · ${against}`}
+            aria-label={`${format.span(match)}, ${game}, ${against}`}
+            leading={!narrow && <DateLeaf date={match.start.slice(0, 10)} />}
+            title={
+              narrow && !near
+                ? format.span(match)
+                : `${day} · ${format.range(match.start, match.minutes)}`
+            }
+            subtitle={`${game} · ${against}`}
             trailing={null}
             onPress={linked ? () => router.push(`/match/${match.id}`) : undefined}
           />
@@ -44,7 +57,7 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
         </Row>
       )}
       {match.status === 'scheduled' && toCome && (
-        <Row wrap justify="space-between">
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           <MatchCourtStatus court={match.court} />
           {bookingUrl && match.court.state !== 'booked' && (
             <Button
@@ -57,5 +70,17 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
       )}
       {linked && !toCome && <ReportAction match={match} />}
     </Card>
+  );
+}
+
+function DateLeaf({ date }: { date: string }) {
+  const format = useFormat();
+  return (
+    <Column gap="none" align="center" style={{ minWidth: 44 }}>
+      <Text variant="caption">{format.weekdayShort(weekdayOf(date))}</Text>
+      <Text variant="display" color="primary">
+        {Number(date.slice(8))}
+      </Text>
+    </Column>
   );
 }

@@ -11,14 +11,14 @@ const open = (match, api = {}) =>
   });
 
 test.each([
-  ['14:30', 'Cancel match', 'matches.cancel'],
-  ['13:30', "Can't make it", 'matches.callOff'],
-  ['10:00', 'Not played', 'matches.callOff'],
-])('at noon, a match at %s offers "%s"', async (time, label, route) => {
+  ['14:30', 'Cancel match', 'matches.cancel', 'Call this match off?'],
+  ['13:30', "Can't make it", 'matches.callOff', 'Call this match off?'],
+  ['10:00', 'Not played', 'matches.callOff', 'Was this match not played?'],
+])('at noon, a match at %s offers "%s"', async (time, label, route, question) => {
   const callOff = jest.fn();
   await open(aMatch({ start: january(6, time) }), { [route]: callOff });
   await tap(label);
-  await screen.findByText('Call this match off?');
+  await screen.findByText(question);
   await tap(label);
   await waitFor(() => expect(callOff).toHaveBeenCalledWith({ id: 'match' }));
 });

@@ -6,12 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
 import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
-import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
-import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
-import { Loaded } from '@/ui/states';
+import { PlanScreen } from '../agenda/plan-screen';
 import { AddToCalendar } from '../calendar/calendar-rows';
 import { ChatRow } from '../chat/chat-button';
 import { useCourts } from '../courts/queries';
@@ -27,21 +25,18 @@ export function MatchScreen() {
   const query = useMatch(useLocalSearchParams<{ id: string }>().id);
   const status = query.data?.status;
   return (
-    <Screen
+    <PlanScreen
       title={t('matches.title')}
-      back="/agenda"
-      onRefresh={query.refresh}
-      action={
-        status && (
-          <Badge
-            tone={status === 'scheduled' ? 'good' : 'neutral'}
-            label={t(`matches.status.${status}`)}
-          />
-        )
+      query={query}
+      status={
+        status && {
+          label: t(`matches.status.${status}`),
+          good: status === 'scheduled' || status === 'confirmed',
+        }
       }
     >
-      <Loaded query={query}>{(match) => <Details match={match} />}</Loaded>
-    </Screen>
+      {(match) => <Details match={match} />}
+    </PlanScreen>
   );
 }
 
@@ -58,7 +53,7 @@ function Details({ match }: { match: Match }) {
       {match.threadId && <ChatRow threadId={match.threadId} />}
       {scheduled && !started && <BookedCourt match={match} />}
       {scheduled && !started && <AddToCalendar matchId={match.id} />}
-      {started && <RepeatButton matchId={match.id} />}
+      {(started || !scheduled) && <RepeatButton matchId={match.id} />}
       {scheduled && <WaysOut match={match} />}
     </>
   );

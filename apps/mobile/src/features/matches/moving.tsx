@@ -1,20 +1,24 @@
 import type { Match } from '@clubmatch/contract/matches';
-import type { Duration } from '@clubmatch/domain/moments';
+import { otherSide } from '@clubmatch/domain/sports';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
+import { Text } from '@/ui/text';
+import { CourtAt } from '../find/court-at';
 import { StartSheet } from '../find/start-fields';
 import { useAnswerMove, useProposeMove } from './queries';
+import { useTeamName } from './team-name';
 
 export function MoveProposal({ match: { id, proposal, ...match } }: { match: Match }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const nameOf = useTeamName();
   const answer = useAnswerMove();
   if (!proposal) return null;
   const { start, ours } = proposal;
@@ -24,16 +28,29 @@ export function MoveProposal({ match: { id, proposal, ...match } }: { match: Mat
   });
   return (
     <Card>
+      <Row wrap justify="space-between">
+        <Text variant="caption">
+          {format.game(match.sport, match.format)} · {nameOf(match.sides[otherSide(match.mySide)])}
+        </Text>
+        <CourtAt sport={match.sport} start={start} minutes={match.minutes} />
+      </Row>
       <ListRow
         icon={CalendarClock}
-        title={t(ours ? 'matches.youSuggested' : 'matches.moveTo', { moment: format.moment(start) })}
+        title={t(ours ? 'matches.youSuggested' : 'matches.moveTo', {
+          moment: format.moment(start),
+        })}
         subtitle={t('matches.stands', { moment: format.moment(match.start) })}
       />
       <OfflineNote action={answer} />
-      <Row>
-        <Button grow variant="secondary" label={t(ours ? 'challenges.withdraw' : 'matches.keepTime')} {...reply(false)} />
+      <ButtonRow>
+        <Button
+          grow
+          variant="secondary"
+          label={t(ours ? 'challenges.withdraw' : 'matches.keepTime')}
+          {...reply(false)}
+        />
         {!ours && <Button grow label={t('matches.agree')} {...reply(true)} />}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
@@ -45,13 +62,18 @@ export function MoveRow({ match: { id, sport, start: near, minutes } }: { match:
   const close = () => setOpen(false);
   return (
     <>
-      <ListRow icon={CalendarClock} title={t('matches.move')} disabled={propose.blocked} onPress={() => setOpen(true)} />
+      <ListRow
+        icon={CalendarClock}
+        title={t('matches.move')}
+        disabled={propose.blocked}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <StartSheet
           title={t('matches.move')}
           confirmLabel={t('matches.suggest')}
           sport={sport}
-          minutes={minutes as Duration}
+          minutes={minutes}
           near={near}
           busy={propose.busy}
           onPick={(start) => propose.attempt({ id, start }, close)}

@@ -1,54 +1,32 @@
 import type { Person } from '@clubmatch/contract/fields';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
-import { Avatar } from '@/ui/avatar';
+import { FaceLinks } from '@/ui/faces';
 import { Column, Row } from '@/ui/layout';
-import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
-
-/** "You and Lotte": first names, with the member first. */
-export function useTeamName() {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const me = useMe();
-  return (team: Person[]) => {
-    const others = team.filter(({ id }) => id !== me.id).map(format.firstName);
-    return format.list(others.length < team.length ? [t('app.you'), ...others] : others);
-  };
-}
+import { FIXED_TEXT_SCALE } from '@/ui/theme';
+import { useTeamName } from './team-name';
 
 export function Teams({ teams }: { teams: [Person[], Person[]] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useTeamName();
   const me = useMe();
+  const meFirst = (one: Person, other: Person) =>
+    Number(other.id === me.id) - Number(one.id === me.id);
   const side = (team: Person[]) => (
     <Column grow align="center" gap="xs">
-      <Row gap="xs">
-        {[...team]
-          .sort((one, other) => Number(other.id === me.id) - Number(one.id === me.id))
-          .map((person) => (
-            <Press
-              key={person.id}
-              aria-label={format.name(person)}
-              disabled={!person.name}
-              onPress={() => router.push(`/member/${person.id}`)}
-            >
-              <Avatar person={person} />
-            </Press>
-          ))}
-      </Row>
-      <Text variant="label" center>
-        {nameOf(team)}
+      <FaceLinks players={[...team].sort(meFirst)} />
+      <Text variant="label" center style={{ maxWidth: '100%' }}>
+        {nameOf(team, team.length === 1 ? format.name : format.firstName)}
       </Text>
     </Column>
   );
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" gap="xs">
       {side(teams[0])}
-      <Text variant="caption" style={{ paddingTop: 14 }}>
+      <Text variant="caption" maxFontSizeMultiplier={FIXED_TEXT_SCALE} style={{ paddingTop: 13 }}>
         {t('matches.versus')}
       </Text>
       {side(teams[1])}

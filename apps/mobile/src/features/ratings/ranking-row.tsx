@@ -8,7 +8,7 @@ import { useFormat } from '@/i18n/format';
 import { Column, Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
-import { radius, space, useColors } from '@/ui/theme';
+import { radius, space, useColors, useIsNarrow } from '@/ui/theme';
 import { TierBadge } from '@/ui/tier-badge';
 import { Faces } from '@/ui/faces';
 
@@ -17,6 +17,7 @@ export function RankingListRow({ row: { position, players, rating } }: { row: Ra
   const format = useFormat();
   const colors = useColors();
   const me = useMe();
+  const narrow = useIsNarrow();
   const own = players.some(({ id }) => id === me.id);
   const tier = tierOf(rating);
   const label = [
@@ -26,6 +27,14 @@ export function RankingListRow({ row: { position, players, rating } }: { row: Ra
     format.number(rating),
     ...(own ? [t('app.you')] : []),
   ];
+  const standing = (
+    <>
+      <TierBadge tier={tier} />
+      <Text variant="label" color={position ? 'text' : 'muted'} style={styles.rating}>
+        {format.number(rating)}
+      </Text>
+    </>
+  );
   return (
     <Press
       aria-label={label.join(', ')}
@@ -36,19 +45,19 @@ export function RankingListRow({ row: { position, players, rating } }: { row: Ra
         {position ?? '–'}
       </Text>
       <Faces players={players} size={34} />
-      <Row grow wrap justify="space-between" style={{ rowGap: 0 }}>
-        <Column gap="none" style={styles.names}>
-          {players.map((player) => (
-            <Text key={player.id} variant="label" weight={own ? 'extrabold' : undefined}>
-              {format.name(player)}
-            </Text>
-          ))}
-        </Column>
-        <TierBadge tier={tier} />
-      </Row>
-      <Text variant="label" color={position ? 'text' : 'muted'} style={styles.rating}>
-        {format.number(rating)}
-      </Text>
+      <Column grow gap="none">
+        {players.map((player) => (
+          <Text key={player.id} variant="label" weight={own ? 'extrabold' : undefined}>
+            {format.name(player)}
+          </Text>
+        ))}
+        {narrow && (
+          <Row wrap justify="space-between">
+            {standing}
+          </Row>
+        )}
+      </Column>
+      {!narrow && standing}
     </Press>
   );
 }
@@ -66,6 +75,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   position: { minWidth: 20 },
-  names: { flexGrow: 1, flexBasis: 84 },
   rating: { minWidth: 42, textAlign: 'right' },
 });

@@ -4,13 +4,17 @@ import { router } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
+import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/client/session';
 import { Button, IconButton } from '@/ui/button';
+import { RowGroup } from '@/ui/card';
 import { ChipChoice } from '@/ui/chip';
 import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { SportPicker, useSport } from '@/ui/sport-picker';
@@ -49,6 +53,7 @@ export function RankingScreen() {
         <>
           <SportPicker {...sport} />
           <ChipChoice
+            strip
             label={t('tabs.ranking')}
             options={offered.map((value) => ({ value, label: t(`ratings.ranking.${value}`) }))}
             value={ranking}
@@ -86,6 +91,8 @@ function RankingList({ sport, ranking, search }: ListProps) {
   const farDown = place && place.cursor !== '0';
   const cursor = aroundMe && farDown ? place.cursor : undefined;
   const rows = useRanking({ sport, ranking, search, cursor });
+  const plays = useMe().sports.some((each) => each.sport === sport);
+  const lacksDuo = plays && ranking === 'duo' && place === null;
   const firstUnranked = rows.items?.find(({ position }) => position === null);
 
   return (
@@ -95,12 +102,23 @@ function RankingList({ sport, ranking, search }: ListProps) {
       gap="none"
       keyOf={({ holderId }) => holderId}
       header={
-        place && (
+        (place || lacksDuo) && (
           <Column gap="xs" style={{ marginBottom: space.sm }}>
-            <PlaceCard
-              place={place}
-              onShow={farDown && !cursor ? () => setAroundMe(true) : undefined}
-            />
+            {place ? (
+              <PlaceCard
+                place={place}
+                onShow={farDown && !cursor ? () => setAroundMe(true) : undefined}
+              />
+            ) : (
+              <RowGroup>
+                <ListRow
+                  icon={Users}
+                  title={t('ratings.noDuo')}
+                  subtitle={t('duos.findPartner')}
+                  onPress={() => router.push('/partners')}
+                />
+              </RowGroup>
+            )}
             {cursor && (
               <Button
                 variant="plain"

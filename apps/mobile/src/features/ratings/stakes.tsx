@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Input } from '@/client/routes';
 import { useFormat } from '@/i18n/format';
 import { Card } from '@/ui/card';
+import { FaceLinks } from '@/ui/faces';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { Faces } from '@/ui/faces';
+import { useIsNarrow } from '@/ui/theme';
 import { useStakes } from './queries';
 
 type Props = Input<'ratings.stakes'> & { own: Person[]; other: Person[] };
@@ -16,27 +17,41 @@ export function Stakes({ own, other, ...game }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const stakes = useStakes(game).data;
+  const stacked = useIsNarrow() || other.length > 1;
+  const outlook = (
+    <Text variant="heading" center>
+      {stakes
+        ? t(`ratings.outlook.${outlookOf(stakes.winChance)}`)
+        : format.game(game.sport, game.format)}
+    </Text>
+  );
+  const change = (
+    <Text variant="caption" center>
+      {stakes
+        ? t('ratings.stakes', { win: format.signed(stakes.win), loss: format.signed(stakes.loss) })
+        : ' '}
+    </Text>
+  );
+  const words = (
+    <Column gap="none" grow={!stacked}>
+      {outlook}
+      {change}
+    </Column>
+  );
   return (
     <Card brand>
-      <Row>
-        <Faces players={own} size={44} />
-        <Column gap="none" grow>
-          <Text variant="heading" center>
-            {stakes
-              ? t(`ratings.outlook.${outlookOf(stakes.winChance)}`)
-              : format.game(game.sport, game.format)}
+      <Row justify="center" gap="md">
+        <FaceLinks players={own} />
+        {stacked ? (
+          <Text variant="caption" maxFontSizeMultiplier={1}>
+            {t('matches.versus')}
           </Text>
-          {stakes && (
-            <Text variant="caption" center>
-              {t('ratings.stakes', {
-                win: format.signed(stakes.win),
-                loss: format.signed(stakes.loss),
-              })}
-            </Text>
-          )}
-        </Column>
-        <Faces players={other} size={44} />
+        ) : (
+          words
+        )}
+        <FaceLinks players={other} />
       </Row>
+      {stacked && words}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
-import { radius, useColors } from '@/ui/theme';
+import { FIXED_TEXT_SCALE, radius, useColors } from '@/ui/theme';
 
 const KEYS_A_ROW = 6;
 const KEYS_A_PAGE = 2 * KEYS_A_ROW;
@@ -29,7 +29,7 @@ export function Keypad({ onCount, onErase }: Props) {
       };
       return (
         <Key key={count} label={String(count)} onPress={press}>
-          <Text variant="heading" maxFontSizeMultiplier={1.4}>
+          <Text variant="heading" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
             {count}
           </Text>
         </Key>
@@ -47,7 +47,7 @@ export function Keypad({ onCount, onErase }: Props) {
       <Row gap="xs">
         {keys(first + KEYS_A_ROW)}
         <Key label={t('results.countsFrom', { from: next })} onPress={() => setFirst(next)}>
-          <Text variant="tag" maxFontSizeMultiplier={1.4}>
+          <Text variant="tag" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
             {next}+
           </Text>
         </Key>

@@ -17,12 +17,13 @@ import { describeFailure } from '@/i18n/failures';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ChipChoice } from '@/ui/chip';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { useLeaveGuard } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
+import { FIXED_TEXT_SCALE } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { Keypad } from './keypad';
 import { MatchHeading } from './match-heading';
@@ -57,7 +58,14 @@ export function ReportForm({ result }: { result: Result }) {
 
   const score = scoreOf(draft, ownSide);
   const refusal = score && refuseScore(match.sport, score);
-  const problem = refusal ? t(`refusals.score_refused_${refusal.reason}`) : t('results.incomplete');
+  const levelGame = draft.format === 'points' && refusal?.reason === 'levelSet';
+  const problem = t(
+    !refusal
+      ? 'results.incomplete'
+      : levelGame
+        ? 'results.levelGame'
+        : `refusals.score_refused_${refusal.reason}`,
+  );
   // One set all is on the way to most three-setters, so only a faulty set is pointed out at once.
   const shown = failure ?? (refusal?.set === undefined ? undefined : problem);
 
@@ -81,9 +89,30 @@ export function ReportForm({ result }: { result: Result }) {
       back="/agenda"
       footer={
         <>
+          {needsNamedWinner(draft.ending) && (
+            <Row wrap style={{ rowGap: 0 }}>
+              <Text variant="label" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+                {t('results.whoWon')}
+              </Text>
+              <ChipChoice
+                label={t('results.whoWon')}
+                options={[ownSide, otherSide(ownSide)].map((value) => ({
+                  value,
+                  label: words.team(match, value),
+                }))}
+                value={draft.awardedTo}
+                onChange={(awardedTo) => edit({ awardedTo })}
+              />
+            </Row>
+          )}
           {shown && <Banner tone="danger" message={shown} />}
           {!shown && score && !refusal && (
-            <Text variant="heading" center aria-live="polite">
+            <Text
+              variant="heading"
+              center
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+              aria-live="polite"
+            >
               {words.outcome(match, score)}
             </Text>
           )}
@@ -118,6 +147,7 @@ export function ReportForm({ result }: { result: Result }) {
       )}
       <Column gap="xs">
         <ChipChoice
+          strip
           label={t('results.endingLabel')}
           options={endings.map((value) => ({ value, label: t(`results.ending.${value}`) }))}
           value={draft.ending}
@@ -125,20 +155,6 @@ export function ReportForm({ result }: { result: Result }) {
         />
         <Text variant="caption">{t(`results.endingHint.${draft.ending}`)}</Text>
       </Column>
-      {needsNamedWinner(draft.ending) && (
-        <Column gap="xs">
-          <Text variant="label">{t('results.whoWon')}</Text>
-          <ChipChoice
-            label={t('results.whoWon')}
-            options={[ownSide, otherSide(ownSide)].map((value) => ({
-              value,
-              label: words.team(match, value),
-            }))}
-            value={draft.awardedTo}
-            onChange={(awardedTo) => edit({ awardedTo })}
-          />
-        </Column>
-      )}
     </Screen>
   );
 }

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { match as when } from 'ts-pattern';
 import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/layout';
 import { OfflineNote } from '@/ui/offline-banner';
 import { toast } from '@/ui/toast';
 import { DisputeSheet } from './dispute-sheet';
@@ -74,7 +73,7 @@ function Answers({ result, report }: { result: Result; report: Report }) {
   return (
     <>
       <OfflineNote action={confirming} />
-      <Row>
+      <ButtonRow>
         <Button
           grow
           variant="secondary"
@@ -83,7 +82,7 @@ function Answers({ result, report }: { result: Result; report: Report }) {
           onPress={() => setDisputing(true)}
         />
         <Button grow label={t('results.confirm')} {...state} onPress={agree} />
-      </Row>
+      </ButtonRow>
       <DisputeSheet
         matchId={match.id}
         reportId={report.id}

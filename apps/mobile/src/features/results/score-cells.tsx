@@ -8,7 +8,7 @@ import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
-import { radius, useColors } from '@/ui/theme';
+import { FIXED_TEXT_SCALE, radius, useColors, useIsNarrow } from '@/ui/theme';
 import type { Draft } from './score-draft';
 import { playersOn } from './viewpoint';
 import { useResultWords } from './words';
@@ -25,6 +25,7 @@ export function ScoreCells({ match, ownSide, draft, faultySet, onPick }: Props) 
   const { t } = useTranslation();
   const colors = useColors();
   const words = useResultWords();
+  const narrow = useIsNarrow();
   const { format } = draft;
   const titles = Array.from({ length: maxSets(format) }, (_, set) =>
     isMatchTiebreak(format, set)
@@ -54,7 +55,7 @@ export function ScoreCells({ match, ownSide, draft, faultySet, onPick }: Props) 
           set === faultySet && { borderColor: colors.danger, backgroundColor: colors.dangerFill },
         ]}
       >
-        <Text variant="title" maxFontSizeMultiplier={1.5}>
+        <Text variant="title" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
           {count}
         </Text>
       </Press>
@@ -72,9 +73,9 @@ export function ScoreCells({ match, ownSide, draft, faultySet, onPick }: Props) 
       </Row>
       {[ownSide, otherSide(ownSide)].map((side) => (
         <Row key={side} gap="xs" role="radiogroup" aria-label={words.team(match, side)}>
-          <Row grow wrap style={{ rowGap: 0 }}>
-            <Faces players={playersOn(match, side)} size={32} />
-            <Text variant="label" style={styles.team}>
+          <Row grow>
+            {!narrow && <Faces players={playersOn(match, side)} size={32} />}
+            <Text variant="label" grow maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
               {words.team(match, side)}
             </Text>
           </Row>
@@ -89,7 +90,6 @@ const CELL = 52;
 
 const styles = StyleSheet.create({
   title: { width: CELL, fontSize: 12 },
-  team: { flexGrow: 1, flexBasis: 70 },
   cell: {
     width: CELL,
     height: CELL,

@@ -1,4 +1,11 @@
-import { type Score, type SetScore, maxSets, needsNamedWinner } from '@clubmatch/domain/scores';
+import {
+  type Score,
+  type SetScore,
+  isMatchTiebreak,
+  maxSets,
+  needsNamedWinner,
+  scoreLimits,
+} from '@clubmatch/domain/scores';
 import type { Side } from '@clubmatch/domain/sports';
 
 /** A score while it is being entered. Cells run set by set: the own count, then the other side's. */
@@ -15,7 +22,13 @@ export function draftOf({ sets, ...rest }: Score, ownSide: Side): Draft {
 /** Fills the active cell and moves on, so that a whole score takes one tap a number. */
 export function enter(draft: Draft, count: number): Draft {
   const cells = Object.assign([...draft.cells], { [draft.active]: count });
-  return { ...draft, cells, active: Math.min(draft.active + 1, cellCount(draft) - 1) };
+  // More than a set can hold, where a match tiebreak would stand, can only be one.
+  const tiebreak =
+    draft.format === 'sets' &&
+    count > scoreLimits.games &&
+    isMatchTiebreak('matchTiebreak', draft.active >> 1);
+  const format = tiebreak ? 'matchTiebreak' : draft.format;
+  return { ...draft, format, cells, active: Math.min(draft.active + 1, cellCount(draft) - 1) };
 }
 
 export function erase(draft: Draft): Draft {

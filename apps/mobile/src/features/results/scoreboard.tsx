@@ -2,22 +2,23 @@ import type { Person } from '@clubmatch/contract/fields';
 import type { PlayedMatch } from '@clubmatch/contract/results';
 import { type Score, winnerOf } from '@clubmatch/domain/scores';
 import { otherSide } from '@clubmatch/domain/sports';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
+import { pageOpener } from '@/ui/faces';
 import { Column, Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
-import { space, touchTarget } from '@/ui/theme';
+import { FIXED_TEXT_SCALE, space, touchTarget, useTextScale } from '@/ui/theme';
 import { playersOn } from './viewpoint';
 
 /** A row for each side, the winner's first. */
 export function Scoreboard({ match, score }: { match: PlayedMatch; score: Score }) {
   const { t } = useTranslation();
   const winner = winnerOf(score);
+  const minWidth = 28 * Math.min(useTextScale(), FIXED_TEXT_SCALE);
   const top = winner ?? 'a';
   return (
     <Column gap="none">
@@ -43,7 +44,8 @@ export function Scoreboard({ match, score }: { match: PlayedMatch; score: Score 
                 weight={side === winner ? 'extrabold' : 'regular'}
                 color={lost ? 'muted' : 'text'}
                 center
-                style={styles.count}
+                maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+                style={[styles.count, { minWidth }]}
               >
                 {count}
               </Text>
@@ -73,11 +75,7 @@ function Player({ player, short, lost }: { player: Person; short: boolean; lost:
   );
   if (player.name === null) return <Row style={styles.player}>{content}</Row>;
   return (
-    <Press
-      aria-label={player.name}
-      onPress={() => router.push(`/member/${player.id}`)}
-      style={styles.player}
-    >
+    <Press aria-label={player.name} onPress={pageOpener(player)} style={styles.player}>
       {content}
     </Press>
   );
@@ -92,5 +90,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  count: { minWidth: 28, fontSize: 20 },
+  count: { fontSize: 20 },
 });

@@ -28,8 +28,8 @@ const sent = (score: object) => expect.objectContaining({ score: expect.objectCo
 
 test('a match tiebreak takes one tap a number, and the winner is shown before sending', async () => {
   const send = await openReport();
-  fireEvent.press(await screen.findByRole('radio', { name: 'Match tiebreak' }));
   await press(6, 4, 3, 6, 10, 8);
+  expect(screen.getByRole('radio', { name: 'Match tiebreak' })).toBeChecked();
   expect(screen.getByText('You won 6–4 3–6 10–8')).toBeOnTheScreen();
   await press('Send result');
   expect(send).toHaveBeenCalledWith(

@@ -6,32 +6,26 @@ import { useTranslation } from 'react-i18next';
 import { match as when } from 'ts-pattern';
 import { useNow } from '@/client/club-clock';
 import { useMe } from '@/client/session';
-import { useFormat } from '@/i18n/format';
+import { useTeamName } from '../matches/team-name';
 import { opponentsOf, playersOn, sideOf, stageOf } from './viewpoint';
 
 /** Puts a score and its state into sentences, from where the member stands. */
 export function useResultWords() {
   const { t } = useTranslation();
-  const format = useFormat();
   const me = useMe();
   const now = useNow();
-  const nameOf = (person: { id: string; name: string | null }) =>
-    person.id === me.id ? t('app.you') : format.firstName(person);
-
-  const team = (match: PlayedMatch, side: Side) => {
-    const players = playersOn(match, side);
-    const meFirst = players.sort((one) => (one.id === me.id ? -1 : 0));
-    return format.list(meFirst.map(nameOf));
-  };
-  const opponents = (match: PlayedMatch) => format.list(opponentsOf(match, me.id).map(nameOf));
+  const nameOf = useTeamName();
+  const team = (match: PlayedMatch, side: Side) => nameOf(playersOn(match, side));
+  const opponents = (match: PlayedMatch) => nameOf(opponentsOf(match, me.id));
 
   function outcome(match: PlayedMatch, score: Score): string {
     const ownSide = sideOf(match, me.id);
     const winner = winnerOf(score);
     const verdict = winner && (winner === ownSide ? 'won' : 'lost');
-    const said = t(`results.outcome.${verdict ?? 'unfinished'}`, {
-      score: scoreLine(score, ownSide),
-    }).trim();
+    const said =
+      verdict && score.sets.length === 0
+        ? t(`results.verdict.${verdict}`)
+        : t(`results.outcome.${verdict ?? 'unfinished'}`, { score: scoreLine(score, ownSide) });
     return score.awardedTo
       ? `${said} (${t(`results.ending.${score.ending}`).toLowerCase()})`
       : said;
@@ -46,7 +40,7 @@ export function useResultWords() {
 
   function state(result: Result): string {
     const { match, report, confirmsAt, dispute } = result;
-    const name = report && nameOf(report.by);
+    const name = report && nameOf([report.by]);
     const said = when(stageOf(result, me.id))
       .with('toReport', () => '')
       .with('toAnswer', () => t(dispute ? 'results.correctedBy' : 'results.reportedBy', { name }))
@@ -58,7 +52,7 @@ export function useResultWords() {
 
   function grounds({ by, reason }: NonNullable<Result['dispute']>): string {
     if (!by) return t('results.grounds.notPlayed');
-    const name = nameOf(by);
+    const name = nameOf([by]);
     return reason ? t('results.grounds.reason', { name, reason }) : t('results.grounds.differs');
   }
 

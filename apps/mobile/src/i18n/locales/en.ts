@@ -1,6 +1,7 @@
 export const en = {
   app: {
     back: 'Back',
+    goBack: 'Go back',
     cancel: 'Cancel',
     choose: 'Choose',
     close: 'Close',

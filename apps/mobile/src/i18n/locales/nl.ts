@@ -3,6 +3,7 @@ import type { en } from './en';
 export const nl: typeof en = {
   app: {
     back: 'Terug',
+    goBack: 'Ga terug',
     cancel: 'Annuleren',
     choose: 'Kies',
     close: 'Sluiten',

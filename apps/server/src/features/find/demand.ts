@@ -1,5 +1,6 @@
 /** When others are free, as totals that single nobody out. */
 import type { Suggestion } from '@clubmatch/contract/find';
+import type { Period } from '@clubmatch/domain/challenges';
 import { clockTime, weekdayOf } from '@clubmatch/domain/dates';
 import { SLOTS, firstSlot, slotMinutes, slotRange, startsOfRun } from '@clubmatch/domain/slots';
 import { type Contender, levelGap } from './pool';
@@ -55,11 +56,11 @@ export function suggestBlock(
   { now, memberId }: Asker,
   own: Contender,
   others: Contender[],
-  { days, slots = 2, needs = 1 }: { days: number; slots?: number; needs?: number },
+  { slots = 2, needs = 1, ...period }: Period & { slots?: number; needs?: number },
 ): Suggestion | null {
   const week = players.get(memberId)?.week ?? [];
   const partner = players.get(own.players.find(({ id }) => id !== memberId)?.id ?? '');
-  const possible = timetable.playable(partner?.free ?? dates.map(() => -1), now, days);
+  const possible = timetable.playable(partner?.free ?? dates.map(() => -1), now, period);
 
   function bestAmong(group: Contender[]) {
     let best: Suggestion | null = null;

@@ -163,3 +163,24 @@ test.each([
     );
   },
 );
+
+test('a period that starts later leaves out the days before it, for fours too', async () => {
+  world.clock.set('2027-01-04T09:00:00+01:00');
+  const club = await world.club();
+  const blocks = [1, 5].map((weekday) => ({ weekday, from: '19:00', to: '21:00' }));
+  const members = await Promise.all(upTo(4).map(() => club.member()));
+  for (const { api } of members) await api.availability.saveWeek({ sport: 'tennis', blocks });
+  const { find } = members[0].api;
+  const [weekend, saturday] = [
+    { sport: 'tennis', days: 7, skipDays: 5 },
+    '2027-01-09T19:00:00+01:00',
+  ];
+
+  const { items } = await find.search({ ...weekend, format: 'singles' });
+  expect(items).toMatchObject(Array(3).fill({ windows: [{ start: saturday }] }));
+  expect((await find.fours(weekend)).items).toMatchObject([{ start: saturday }]);
+  expect(await find.search({ ...weekend, format: 'singles', skipDays: 6 })).toMatchObject({
+    total: 0,
+    suggestion: null,
+  });
+});

@@ -1,5 +1,6 @@
 /** Make a four: complete games around one member or a pair. */
 import type { Four } from '@clubmatch/contract/find';
+import type { Period } from '@clubmatch/domain/challenges';
 import {
   type Entrant,
   FOUR_MINUTES,
@@ -48,7 +49,7 @@ function shortlist({ blocks }: Snapshot, others: Contender[], day: number, open:
 export function proposeFours(
   snapshot: Snapshot,
   asker: Asker,
-  { days, partnerId }: { days: number; partnerId?: string },
+  { partnerId, ...period }: Period & { partnerId?: string },
 ) {
   const { pools, timetable, blocks } = snapshot;
   const own = pools.doubles.get(asker.memberId);
@@ -74,7 +75,7 @@ export function proposeFours(
     describe(day, slot, slot + GAME_SLOTS, FOUR_MINUTES);
   const together = own.free.map((mask, day) => mask & ((partner ?? own).free[day] ?? 0));
   const starts = timetable
-    .playable(together, asker.now, days)
+    .playable(together, asker.now, period)
     .map((mask) => startsOfRun(mask, GAME_SLOTS));
   const withCourts = (fits: (free: number | null) => boolean) =>
     starts.map((mask, day) =>
@@ -125,6 +126,6 @@ export function proposeFours(
   const suggestion =
     items.length > 0
       ? null
-      : suggestBlock(snapshot, asker, side, others, { days, slots: GAME_SLOTS, needs });
+      : suggestBlock(snapshot, asker, side, others, { ...period, slots: GAME_SLOTS, needs });
   return { items, suggestion };
 }

@@ -1,4 +1,5 @@
 import type { Candidate } from '@clubmatch/contract/find';
+import type { Period } from '@clubmatch/domain/challenges';
 import { durations } from '@clubmatch/domain/moments';
 import { runsOf } from '@clubmatch/domain/slots';
 import type { Format } from '@clubmatch/domain/sports';
@@ -36,13 +37,13 @@ function windowsWith(mine: number[], { free }: Contender) {
 export function search(
   snapshot: Snapshot,
   asker: Asker,
-  { format, days, cursor }: { format: Format; days: number; cursor?: string },
+  { format, cursor, ...period }: Period & { format: Format; cursor?: string },
 ) {
   const { own, pool } = sideOf(snapshot, asker, format);
   const finds = pool === snapshot.pools.doubles ? ('partners' as const) : ('opponents' as const);
   if (!own) return { finds, items: [], next: null, total: 0, suggestion: null };
 
-  const mine = snapshot.timetable.playable(own.free, asker.now, days);
+  const mine = snapshot.timetable.playable(own.free, asker.now, period);
   const { circles, excluded } = reachOf(snapshot, [own]);
   const audience = finds === 'partners' ? circles << UNPAIRED : circles;
   const offset = Number(cursor ?? 0);
@@ -72,7 +73,7 @@ export function search(
     pool.list
       .filter(visibleTo(snapshot, [own]))
       .filter(({ duoId }) => finds === 'opponents' || !duoId);
-  const suggestion = total > 0 ? null : suggestBlock(snapshot, asker, own, others(), { days });
+  const suggestion = total > 0 ? null : suggestBlock(snapshot, asker, own, others(), period);
   return { finds, items, next: end < total ? String(end) : null, total, suggestion };
 }
 

@@ -1,6 +1,6 @@
 /** The coming days as slots, with what the courts of one sport have to say about them. */
 import type { Window } from '@clubmatch/contract/find';
-import { givesNotice } from '@clubmatch/domain/challenges';
+import { type Period, givesNotice } from '@clubmatch/domain/challenges';
 import { countFreeCourts, openSpans } from '@clubmatch/domain/courts';
 import { type ClubDate, DAY, MINUTE } from '@clubmatch/domain/dates';
 import { START_STEP_MINUTES, type Span, durations } from '@clubmatch/domain/moments';
@@ -56,10 +56,15 @@ export async function readTimetable(scope: ClubScope, sport: Sport, dates: ClubD
     startsIn,
 
     /** What is left of this free time while courts are open and there is time to arrange a game. */
-    playable: (free: number[], now: Date, days = dates.length) =>
+    playable: (
+      free: number[],
+      now: Date,
+      { days, skipDays = 0 }: Period = { days: dates.length },
+    ) =>
       edges.slice(0, days).map((starts, day) => {
         const first = starts.findIndex((start) => givesNotice(start, +now));
-        return first < 0 ? 0 : (free[day] ?? 0) & (open[day] ?? 0) & slotRange(first, SLOTS);
+        if (first < 0 || day < skipDays) return 0;
+        return (free[day] ?? 0) & (open[day] ?? 0) & slotRange(first, SLOTS);
       }),
 
     /** Describes runs of slots. Each has the court count of its best `minutes`. */

@@ -3,7 +3,7 @@ export const en = {
   incoming: 'Needs your answer',
   coming: 'Coming up',
   outgoing: 'Waiting for an answer',
-  played: 'Played',
+  played: 'Awaiting a result',
   emptyTitle: 'Nothing planned',
   emptyMessage: 'Challenge a clubmate who is free when you are.',
   refusals: {},

@@ -6,7 +6,7 @@ export const en = {
   count: '{{count}} of {{limit}}',
   limit: 'Up to {{limit}} moments',
   start: 'Start time',
-  noMoments: 'You share no moment of this length',
+  noMoments: 'You share no moment of this length. Suggest one.',
   note: 'Add a note (optional)',
   send: 'Send challenge',
   sent: 'Challenge sent',
@@ -18,6 +18,7 @@ export const en = {
   withdrawTitle: 'Withdraw this challenge?',
   toMatch: 'Open the match',
   status: {
+    pending: 'Pending',
     accepted: 'Accepted',
     declined: 'Declined',
     withdrawn: 'Withdrawn',
@@ -34,6 +35,10 @@ export const en = {
   otherTimes: 'Other times',
   sendOtherTimes: 'Suggest these times',
   countered: 'Other times suggested',
+  again: 'Offer new moments',
+  findAnother: 'Find another game',
+  sendOnline: 'A challenge needs a connection, since times may have changed.',
+  pickOnline: 'Picking a moment needs a connection.',
   open: 'Open that challenge',
   refusals: {
     opponent_unavailable: "You can't play this opponent right now",

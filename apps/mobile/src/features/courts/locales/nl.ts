@@ -6,7 +6,7 @@ export const nl: typeof en = {
   noneFree: 'Geen baan vrij',
   unknown: 'Baanstatus onbekend',
   notReserved: 'Nog niet gereserveerd',
-  booked: '{{court}} geboekt',
+  booked: '{{court}} gereserveerd',
   admin: {
     title: 'Banen',
     add: 'Baan toevoegen',

@@ -6,7 +6,7 @@ export const nl: typeof en = {
   invite: '{{name}} uitnodigen',
   invited: 'Uitgenodigd',
   sent: 'Uitnodiging naar {{name}} gestuurd',
-  formed: 'Jij en {{name}} zijn een duo',
+  formed: '{{name}} en jij zijn nu een duo',
   accept: 'Duo vormen',
   invitesYou: '{{name}} wil je partner worden',
   until: 'Duo-uitnodiging · {{sport}} · tot {{date}}',

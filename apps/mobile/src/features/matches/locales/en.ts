@@ -8,6 +8,8 @@ export const en = {
   cantMakeIt: "Can't make it",
   notPlayed: 'Not played',
   offTitle: 'Call this match off?',
+  notPlayedTitle: 'Was this match not played?',
+  offBooked: 'The other players will be told. Remember to cancel {{court}} at the club.',
   offMessage: 'The other players will be told.',
   status: {
     scheduled: 'Scheduled',

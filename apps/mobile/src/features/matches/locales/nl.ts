@@ -2,14 +2,16 @@ import type { en } from './en';
 
 export const nl: typeof en = {
   title: 'Wedstrijd',
-  book: 'Boek bij de club',
-  bookedCourt: 'Onze geboekte baan',
+  book: 'Baan reserveren',
+  bookedCourt: 'Gereserveerde baan',
   noCourt: 'Nog geen',
-  held: '{{court}} was vrij toen we keken. Boek de baan bij de club, dan weet je het zeker.',
+  held: '{{court}} was vrij toen we keken. Reserveer hem bij de club, dan weet je het zeker.',
   cancel: 'Wedstrijd afzeggen',
   cantMakeIt: 'Ik red het niet',
   notPlayed: 'Niet gespeeld',
   offTitle: 'Gaat deze wedstrijd niet door?',
+  notPlayedTitle: 'Is deze wedstrijd niet gespeeld?',
+  offBooked: 'De andere spelers krijgen bericht. Vergeet niet {{court}} bij de club te annuleren.',
   offMessage: 'De andere spelers krijgen bericht.',
   status: {
     scheduled: 'Gepland',
@@ -39,7 +41,7 @@ export const nl: typeof en = {
   openSeat: 'Bekijk',
   needsSubstitute: 'Invaller gezocht',
   partner: 'Jouw partner',
-  nextWeek: 'Volgende week weer',
+  nextWeek: 'Volgende week, zelfde tijd',
   refusals: {
     doubles_only: 'Padel speel je altijd met vier',
     same_time: 'Dan staat de wedstrijd al gepland',

@@ -1,6 +1,7 @@
 export const en = {
   ranking: { singles: 'Singles', duo: 'Duos', doubles: 'Doubles' },
   yourDuo: 'Your duo',
+  noDuo: 'You have no duo yet',
   position: 'no. {{position}} of {{of}}',
   noResultYet: 'no result yet',
   unranked: 'No result yet',

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const nl: typeof en = {
   ranking: { singles: 'Enkel', duo: "Duo's", doubles: 'Dubbel' },
   yourDuo: 'Je duo',
+  noDuo: 'Je hebt nog geen duo',
   position: '{{position}}e van {{of}}',
   noResultYet: 'nog geen uitslag',
   unranked: 'Nog geen uitslag',

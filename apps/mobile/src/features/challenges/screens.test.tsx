@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderScreen, setOnline } from '@/testing/render-screen';
+import { router } from 'expo-router';
+import { refuse, renderScreen, setOnline } from '@/testing/render-screen';
 import { tap } from '@/testing/tap';
 import { january, me, person } from '../matches/testing';
+import { ChallengeScreen } from './challenge-screen';
 import { ComposeScreen } from './compose-screen';
+import { aChallenge, offered } from './testing';
 
 const params = { sport: 'tennis', format: 'singles', opponent: 'sanne' };
 const evening = (day, times, freeCourts = 1) =>
@@ -14,7 +17,7 @@ const choices = [60, 90].map((minutes) => ({
   ),
 }));
 
-async function compose(challenges = []) {
+async function compose(challenges = [], dates = {}) {
   const send = jest.fn();
   const api = {
     'find.moments': () => ({
@@ -28,7 +31,7 @@ async function compose(challenges = []) {
     'agenda.get': () => ({ challenges, matches: [], duoInvites: [], games: [] }),
     'challenges.send': send,
   };
-  await renderScreen(<ComposeScreen />, { api, params });
+  await renderScreen(<ComposeScreen />, { api, params: { ...params, ...dates } });
   await screen.findByText('We picked the best moments');
   return async () => {
     await tap('Send challenge');
@@ -45,6 +48,11 @@ test('the moments with a court are picked already, and sending waits for a conne
   expect(await send()).toEqual(
     [8, 9].map((day) => ({ start: january(day, '19:00'), minutes: 90 })),
   );
+});
+
+test('the first picks lie in the dates that were searched', async () => {
+  const send = await compose([], { first: '2027-01-09', last: '2027-01-10' });
+  expect(await send()).toEqual([{ start: january(9, '19:00'), minutes: 90 }]);
 });
 
 test('what was picked by hand survives another duration, and any other time can be added', async () => {
@@ -67,4 +75,39 @@ test('an open challenge with the same opponent is offered in place of a second',
   await compose([{ id: 'open', sport: 'tennis', opponentId: 'sanne' }]);
   expect(await screen.findByRole('button', { name: 'Open that challenge' })).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Send challenge' })).toBeNull();
+});
+
+const openChallenge = (challenge, api = {}) =>
+  renderScreen(<ChallengeScreen />, {
+    params: { id: challenge.id },
+    api: { 'challenges.get': () => challenge, ...api },
+  });
+
+test('a moment that was taken meanwhile asks for another, and a pick opens the chat', async () => {
+  const theirMoments = [offered(7, '19:00'), offered(8, '19:00')];
+  await openChallenge(aChallenge({ theirMoments }), {
+    'challenges.accept': ({ start }) =>
+      start === theirMoments[0].start ? refuse('player_busy') : { matchId: 'match' },
+  });
+  await tap('Accept Thu 7 Jan · 19:00–20:30, 1 court free');
+  expect(await screen.findByText(/Pick another moment/)).toBeOnTheScreen();
+  await tap(/Accept Fri 8 Jan/);
+  await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/chat/thread'));
+});
+
+test('offline, a pick is blocked with a note', async () => {
+  await openChallenge(aChallenge());
+  await setOnline(false);
+  expect(screen.getByRole('button', { name: /Accept Thu 7 Jan/ })).toBeDisabled();
+  expect(screen.getByText('Picking a moment needs a connection.')).toBeOnTheScreen();
+});
+
+test('a challenge whose last moment has passed reads as expired, and can be made again', async () => {
+  await openChallenge(aChallenge({ theirMoments: [offered(6, '11:00')] }));
+  expect(await screen.findByText('Expired')).toBeOnTheScreen();
+  await tap('Offer new moments');
+  expect(router.push).toHaveBeenCalledWith({
+    pathname: '/challenge/new',
+    params: { ...params, opponent: 'daan' },
+  });
 });

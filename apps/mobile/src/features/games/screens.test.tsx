@@ -1,0 +1,77 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Share } from 'react-native';
+import { renderScreen } from '@/testing/render-screen';
+import { tap } from '@/testing/tap';
+import { january, me, person } from '../matches/testing';
+import { GameScreen } from './game-screen';
+import { NewGameScreen } from './new-game-screen';
+import { aGame } from './testing';
+
+const openGame = (game, api = {}) =>
+  renderScreen(<GameScreen />, {
+    params: { id: game.id },
+    api: { 'games.get': () => game, ...api },
+  });
+
+test('a new game is filled in: tomorrow evening, with a court, around the own level', async () => {
+  const create = jest.fn();
+  const items = [
+    { start: january(7, '19:00'), freeCourts: 0 },
+    { start: january(7, '20:30'), freeCourts: 1 },
+  ];
+  await renderScreen(<NewGameScreen />, {
+    params: { sport: 'padel', format: 'doubles' },
+    api: {
+      'games.list': () => ({ items: [], ownLevel: 2 }),
+      'duos.mine': () => ({
+        duos: [{ id: 'duo', sport: 'padel', partner: person('Lotte') }],
+        invites: [],
+      }),
+      'find.starts': () => ({ items }),
+      'games.create': create,
+    },
+  });
+  await tap('Keep a seat for Lotte', 'checkbox');
+  await screen.findByText('1 court free');
+  await tap('Open this game');
+  await waitFor(() => expect(router.replace).toHaveBeenCalled());
+  expect(create.mock.calls).toMatchObject([
+    [
+      {
+        start: items[1].start,
+        minutes: 90,
+        lowestLevel: 1.5,
+        highestLevel: 2.5,
+        partnerId: 'lotte',
+      },
+    ],
+  ]);
+});
+
+test('whoever takes the last seat lands on the match', async () => {
+  await openGame(aGame({ freeSeats: 1 }), {
+    'games.join': () => ({ state: 'in', matchId: 'match' }),
+  });
+  await tap('Join');
+  await waitFor(() => expect(router.push).toHaveBeenCalledWith('/match/match'));
+});
+
+test('a member outside the level range is told so, and offered no seat', async () => {
+  await openGame(aGame({ fits: false }));
+  expect(await screen.findByText(/Your level is outside the range/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Join/ })).toBeNull();
+});
+
+test('the host shares nothing but the link, and is asked before calling the game off', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const cancel = jest.fn();
+  const game = aGame({ host: me, players: [me], mine: 'in' });
+  await openGame(game, { 'games.cancel': cancel });
+  await tap(/Share the link/);
+  expect(share).toHaveBeenCalledWith({ message: game.link });
+  await tap('Call off this game');
+  expect(cancel).not.toHaveBeenCalled();
+  await tap('Call off this game');
+  await waitFor(() => expect(cancel).toHaveBeenCalledWith({ id: 'game' }));
+});
