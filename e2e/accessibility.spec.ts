@@ -65,7 +65,7 @@ test('accessibility: with the keyboard alone, a member enters times and sends a 
     await page.keyboard.press(key);
   }
 
-  await use('button', 'My times');
+  await use('button', /^My times/);
   await use('button', /Enter times/);
   await use('checkbox', /^Mon$/, 'Space');
   await use('button', /^Add$/);

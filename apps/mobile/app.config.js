@@ -12,25 +12,26 @@ const LINKED = [
 ];
 
 module.exports = ({ config }) => {
-  const { EXPO_PUBLIC_API_URL: server, EAS_BUILD_PROFILE: profile } = process.env;
-  const { APP_ID, EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
+  const server = process.env.EXPO_PUBLIC_API_URL;
+  const appId = process.env.APP_ID;
+  const projectId = process.env.EAS_PROJECT_ID;
   const host = server?.startsWith('https://') ? new URL(server).hostname : undefined;
-  if (profile && !host) {
+  if (process.env.EAS_BUILD_PROFILE && !host) {
     throw new Error("Set EXPO_PUBLIC_API_URL to your server's https:// address before building.");
   }
 
   return {
     ...config,
-    extra: { ...config.extra, ...(EAS_PROJECT_ID && { eas: { projectId: EAS_PROJECT_ID } }) },
+    extra: { ...config.extra, ...(projectId && { eas: { projectId } }) },
     ios: {
       ...config.ios,
-      bundleIdentifier: APP_ID ?? config.ios.bundleIdentifier,
+      ...(appId && { bundleIdentifier: appId }),
       associatedDomains: host && [`applinks:${host}`, `webcredentials:${host}`],
     },
     android: {
       ...config.android,
-      package: APP_ID ?? config.android.package,
-      googleServicesFile: GOOGLE_SERVICES_JSON,
+      ...(appId && { package: appId }),
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
       intentFilters: host && [
         {
           action: 'VIEW',

@@ -127,6 +127,8 @@ export async function arriveAt(page: Page, { path, taps = [] }: Omit<Stop, 'as'>
       .getByRole('progressbar', { name: /^(Loading|Laden)/ })
       .first()
       .waitFor({ state: 'detached' });
+    // A sheet gets its role once it has faded in.
+    await page.locator('[aria-modal]:not([role])').waitFor({ state: 'detached' });
   };
   await page.goto(path);
   await settled();

@@ -132,7 +132,6 @@ test.each(inOrder.map((route) => [route.name, route]))(
     for (const input of spoiledInputs(route)) {
       const shown = JSON.stringify(input).slice(0, 500);
       const code = await send(route, input);
-      require('node:fs').appendFileSync('/tmp/w/scratch-guard/codes', `${route.name} ${code}\n`); // DEBUG
       expect(['ok', ...REFUSALS], shown).toContain(code);
       if (route.access !== 'anyone')
         expect(code, shown).not.toMatch(/signed_out|admins_only|membership_inactive/);

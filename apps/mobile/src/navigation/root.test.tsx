@@ -15,6 +15,11 @@ jest.mock('@/platform/push', () => ({
   push: { permission: async () => 'unavailable', onTap: jest.fn(() => () => {}) },
 }));
 
+// Node 20 has no WebSocket. This one never connects.
+globalThis.WebSocket = class {
+  close() {}
+};
+
 const MATCH = `/match/${tom.id}`;
 
 async function start({ signedIn = true, link = '/' } = {}) {

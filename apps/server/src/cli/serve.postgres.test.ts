@@ -47,6 +47,23 @@ test('metrics have a port of their own, and name routes, not addresses', async (
   expect(text).not.toContain('secret');
 });
 
+test('the log names routes, and holds no address, token or body', async () => {
+  const server = await serve();
+  await fetch(`${server.url}/api/calendar/secret-link?secret-query`);
+  await fetch(`${server.url}/api/sign-in`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', authorization: 'Bearer secret-token' },
+    body: JSON.stringify({
+      email: 'secret@example.org',
+      password: 'secret words',
+      device: 'phone',
+    }),
+  });
+  await server.stop();
+  expect(server.log.join()).toContain('"route":"/api/sign-in"');
+  expect(server.log.join()).not.toContain('secret');
+});
+
 test('a server that is told to stop first answers the request under way', async () => {
   const server = await serve();
   await withClient(server.connection.pool, async (client) => {

@@ -16,7 +16,13 @@ jest.mock('@/platform/files', () => ({ saveFile: jest.fn(() => Promise.resolve()
 const type = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
-const signIn = (id, browser) => ({ id, browser, isThis: id === 'here', since: tom.club.now, usedAt: tom.club.now });
+const signIn = (id, browser) => ({
+  id,
+  browser,
+  isThis: id === 'here',
+  since: tom.club.now,
+  usedAt: tom.club.now,
+});
 const account = {
   'accounts.get': () => ({
     email: 'tom@example.org',
@@ -27,7 +33,11 @@ const account = {
 test('the password and the address change, with each refusal beside its field', async () => {
   const changePassword = jest.fn(({ password }) => password === 'old' || refuse('wrong_password'));
   await renderScreen(<AccountScreen />, {
-    api: { ...account, 'accounts.changePassword': changePassword, 'accounts.changeEmail': () => refuse('email_in_use') },
+    api: {
+      ...account,
+      'accounts.changePassword': changePassword,
+      'accounts.changeEmail': () => refuse('email_in_use'),
+    },
   });
   await tap('Change password');
   await type('Current password', 'a guess');
@@ -37,7 +47,10 @@ test('the password and the address change, with each refusal beside its field', 
   await type('Current password', 'old');
   await tap('Save');
   await screen.findByText('Your password has been changed');
-  expect(changePassword).toHaveBeenLastCalledWith({ password: 'old', newPassword: 'a new password' });
+  expect(changePassword).toHaveBeenLastCalledWith({
+    password: 'old',
+    newPassword: 'a new password',
+  });
 
   await tap(/Change e-mail address/);
   await type('New e-mail address', 'sanne@example.org');
@@ -58,7 +71,9 @@ test('a member ends another sign-in, and gets their data as a file', async () =>
   expect(end).toHaveBeenCalledWith({ id: 'laptop' });
   await tap(/Download my data/);
   await waitFor(() =>
-    expect(saveFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'clubmatch-2027-01-06.json', text: '{}' })),
+    expect(saveFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'clubmatch-2027-01-06.json', text: '{}' }),
+    ),
   );
 });
 
@@ -116,7 +131,11 @@ describe('a second club', () => {
   test('starts with nothing that was saved of the first', async () => {
     let me = tom;
     await renderScreen(<ClubsScreen />, {
-      api: { ...atLob('member'), 'members.me': () => me, 'accounts.switchClub': () => void (me = { ...tom, id: 'tom at De Lob' }) },
+      api: {
+        ...atLob('member'),
+        'members.me': () => me,
+        'accounts.switchClub': () => void (me = { ...tom, id: 'tom at De Lob' }),
+      },
     });
     const key = [tom.id, 'safety.blocks', undefined, false] as const;
     remember(key, [{ items: [] }]);
@@ -139,6 +158,8 @@ describe('a second club', () => {
       api: { ...atLob('member'), 'accounts.switchClub': () => Promise.reject(new Unreachable()) },
     });
     await tap('Switch: De Lob');
-    await waitFor(() => expect(session.get()).toEqual({ status: 'signedOut', reason: 'signed_out' }));
+    await waitFor(() =>
+      expect(session.get()).toEqual({ status: 'signedOut', reason: 'signed_out' }),
+    );
   });
 });

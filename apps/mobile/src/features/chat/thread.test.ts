@@ -90,7 +90,10 @@ it('reads every page again when something may have been erased, and closes after
   const { page } = line;
   line.page = async (...args) => {
     const { items, ...rest } = await page(...args);
-    return { ...rest, items: items.map((item) => ('ad'.includes(item.id) ? { ...item, body: null } : item)) };
+    return {
+      ...rest,
+      items: items.map((item) => ('ad'.includes(item.id) ? { ...item, body: null } : item)),
+    };
   };
   line.hear({ type: 'revised' });
   await settle();

@@ -11,7 +11,15 @@ import { askPermissionOnce } from '../notifications/permission';
 import { useDuos, useInvite } from './queries';
 
 /** Nothing for a member who has a duo in this sport. */
-export function InviteButton({ sport, person, grow }: { sport: Sport; person: Person; grow?: boolean }) {
+export function InviteButton({
+  sport,
+  person,
+  grow,
+}: {
+  sport: Sport;
+  person: Person;
+  grow?: boolean;
+}) {
   const { t } = useTranslation();
   const name = useFormat().firstName(person);
   const invite = useInvite();

@@ -12,12 +12,20 @@ export function OpenGames({ sport, format }: { sport: Sport; format: Format }) {
   const [all, showAll] = useState(false);
   const games = useGames(sport, format).data?.items ?? [];
   if (games.length === 0) return null;
-  const shown = all ? games : games.filter(({ freeSeats, mine }) => freeSeats > 0 || mine).slice(0, 2);
+  const shown = all
+    ? games
+    : games.filter(({ freeSeats, mine }) => freeSeats > 0 || mine).slice(0, 2);
   return (
     <Section title={t('games.toJoin')}>
-      {shown.map((game) => <GameCard key={game.id} game={game} linked />)}
+      {shown.map((game) => (
+        <GameCard key={game.id} game={game} linked />
+      ))}
       {shown.length < games.length && (
-        <Button variant="plain" label={t('games.more', { count: games.length - shown.length })} onPress={() => showAll(true)} />
+        <Button
+          variant="plain"
+          label={t('games.more', { count: games.length - shown.length })}
+          onPress={() => showAll(true)}
+        />
       )}
     </Section>
   );

@@ -32,7 +32,12 @@ test('a post is reported with a reason, and a retry is the same report', async (
   await tap('Send report');
   expect(await screen.findByText('Your report has gone to the admins')).toBeOnTheScreen();
   const [[first], [second]] = report.mock.calls;
-  expect(first).toMatchObject({ kind: 'post', subjectId: 'post', memberId: 'daan', reason: 'spam' });
+  expect(first).toMatchObject({
+    kind: 'post',
+    subjectId: 'post',
+    memberId: 'daan',
+    reason: 'spam',
+  });
   expect(second).toEqual(first);
 });
 
@@ -109,7 +114,11 @@ test("an admin records consent on a junior's entry, and lifts a suspension", asy
   const [setConsent, setSuspended] = [jest.fn(), jest.fn()];
   await renderScreen(<EntryScreen />, {
     params: { federationNo },
-    api: { 'members.entry': () => entry, 'safety.setConsent': setConsent, 'safety.setSuspended': setSuspended },
+    api: {
+      'members.entry': () => entry,
+      'safety.setConsent': setConsent,
+      'safety.setSuspended': setSuspended,
+    },
   });
   await tap('Other juniors', 'radio');
   await tap('Record this');
@@ -123,7 +132,9 @@ test.each(['en', 'nl'] as const)(
   'the privacy page in %s names every period that the clean-up keeps to',
   async (language) => {
     // Periods that are equal today could otherwise stand in for each other.
-    const periods = Object.keys(KEPT_DAYS).map((kind, index) => jest.replaceProperty(KEPT_DAYS, kind, 900 + index));
+    const periods = Object.keys(KEPT_DAYS).map((kind, index) =>
+      jest.replaceProperty(KEPT_DAYS, kind, 900 + index),
+    );
     await renderScreen(<PrivacyScreen />, { me: null, language });
     for (const days of Object.values(KEPT_DAYS))
       expect(screen.getByText(new RegExp(`\\b${days}\\b`))).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { openMailbox } from '../../platform/mail/testing';
-import { apiAt, nextFederationNo } from '../../testing/scenario';
+import { nextFederationNo } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { setAffiliated } from '../clubs/affiliation';
 import { PASSWORD as password, putOnList, registerAs, tablesHolding } from './testing';

@@ -10,15 +10,7 @@ import { notFound } from '../../platform/refusal';
 import { loadCourtPlan } from '../courts/plan';
 import { personIn } from '../members/people';
 import { mayMeet } from '../members/reach';
-import {
-  type GameRow,
-  idsOf,
-  levelsOf,
-  seatingOf,
-  selectGames,
-  stateOf,
-  takesPlayers,
-} from './game';
+import { idsOf, levelsOf, seatingOf, selectGames, stateOf, takesPlayers } from './game';
 import { levelFits } from './joining';
 
 const MOST_LISTED = 40;

@@ -12,7 +12,7 @@ export async function openMailbox() {
     disableReverseLookup: true,
     onMailFrom: (_from, _session, done) => done(mailbox.refusing ? new Error('Not now') : null),
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then(({ subject = '', text = '', html = false }) => {
         for (const { address } of envelope.rcptTo)
           received.push({ to: address, subject, text, html });
         done();
