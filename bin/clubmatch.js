@@ -10,5 +10,4 @@ if (existsSync(new URL('../scripts/build.js', import.meta.url))) {
   if (['serve', 'demo'].includes(command) && !rest.includes('--help')) await buildWebApp();
 }
 
-process.setSourceMapsEnabled(true);
 await import('../apps/server/dist/cli/main.js');

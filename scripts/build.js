@@ -75,11 +75,9 @@ export async function bundleServer(main, outdir) {
     outdir,
     bundle: true,
     splitting: true,
-    sourcemap: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    sourcesContent: false,
     // Only what has native code or files of its own is installed beside the bundle. Everything else
     // is in it, so a release runs the very versions that were tested.
     external: Object.keys(dependencies),

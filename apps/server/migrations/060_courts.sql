@@ -64,3 +64,16 @@ create table court_coverage (
 );
 call protect_club_table('court_coverage');
 call track_changes('court_coverage', '''courts''');
+
+-- A lesson entered for 19:00 stays at 19:00 when the club's zone is corrected. Files and feeds were
+-- read in the old zone, so no court is known until they are read again.
+create function follow_zone() returns trigger language plpgsql as $$
+begin
+  update court_booking set starts_at = timezone(new.zone, timezone(old.zone, starts_at)),
+    ends_at = timezone(new.zone, timezone(old.zone, starts_at)) + (ends_at - starts_at)
+  where club_id = new.id and source = 'manual';
+  delete from court_coverage where club_id = new.id;
+  return null;
+end $$;
+create trigger follow_zone after update of zone on club
+  for each row when (old.zone <> new.zone) execute function follow_zone();

@@ -12,6 +12,8 @@ export const agenda = {
     type({
       challenges: Challenge.array(),
       matches: Match.array(),
+      /** Called off by somebody else: until their start, or while a score can still be reported. */
+      calledOff: Match.array(),
       duoInvites: DuoInvite.array(),
       /** Open games with a seat, an invitation or a place on the waiting list. */
       games: Game.array(),

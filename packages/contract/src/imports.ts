@@ -181,6 +181,12 @@ export const imports = {
     .input(BookingUpload)
     .output(BookingImport),
 
+  removeBookings: adminRoute(
+    'DELETE',
+    '/admin/imports/bookings',
+    'Drop the imported bookings that are still to come',
+  ),
+
   feed: adminRoute('GET', '/admin/booking-feed', 'The booking feed and its last outcome').output(
     BookingFeed,
   ),

@@ -3,6 +3,7 @@ import { CourtForm } from '@clubmatch/contract/courts';
 import { DEFAULT_OPENING_HOURS } from '@clubmatch/domain/court-limits';
 import { sports } from '@clubmatch/domain/sports';
 import { Command, Option } from '@commander-js/extra-typings';
+import { logAdminAction } from '../features/clubs/admin-log';
 import { saveCourt } from '../features/courts/courts';
 import { inClub } from '../platform/database/scopes';
 import { clubOption, findClub } from './club-option';
@@ -12,7 +13,10 @@ const add = defineOperation(
   'court add',
   async (services, { club, courts }: { club?: string; courts: CourtForm[] }) =>
     inClub(services, await findClub(services, club), 'write', async (scope) => {
-      for (const court of courts) await saveCourt(scope, randomUUID(), court);
+      for (const court of courts) {
+        await saveCourt(scope, randomUUID(), court);
+        await logAdminAction(scope, 'court_saved', court.name);
+      }
     }),
 );
 

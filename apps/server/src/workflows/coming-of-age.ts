@@ -24,7 +24,7 @@ async function settleClub(scope: ClubScope): Promise<void> {
     await scope.db.updateTable('member').set({ consent: null }).where('id', '=', id).execute();
     await endImpossiblePlans(scope, id);
   }
-  await announceReach(scope);
+  announceReach(scope);
 }
 
 export const comeOfAge = defineRecurringJob('come of age', 6 * HOUR, async (services) => {

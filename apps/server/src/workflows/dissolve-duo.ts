@@ -17,11 +17,15 @@ export async function dissolveDuo(scope: ClubScope, duoId: string, memberId: str
     if ([challenge.challengerId, challenge.recipientId].includes(duoId))
       await endChallenge(scope, challenge, memberId);
   }
-  for (const { id } of await futureMatches(scope, sql`duo_id = ${duoId}`))
+  // A match in which one of the two makes way for a substitute is the duo's no longer.
+  const playsWhole = sql<boolean>`member_id = ${memberId} and 2 = (
+    select count(*) from match_player
+    where match_id = own.match_id and duo_id = ${duoId} and not dropped_out)`;
+  for (const { id } of await futureMatches(scope, playsWhole))
     await callOffMatch(scope, id, 'cancelled');
   await scope.db.deleteFrom('duoMember').where('duoId', '=', duoId).execute();
-  await notify(scope, duoNotices.dissolved, { to, values: null, path: '/profile' });
-  await announce(scope, ['duos', 'find', 'ratings', 'partners']);
+  notify(scope, duoNotices.dissolved, { to, values: null, path: '/profile' });
+  announce(scope, ['duos', 'find', 'ratings', 'partners']);
 }
 
 export const dissolveDuoRoutes = {

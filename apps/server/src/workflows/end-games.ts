@@ -12,20 +12,18 @@ import {
   takesPlayers,
 } from '../features/games/game';
 import { leaveGame } from '../features/games/joining';
+import { endLapsedInvitations } from '../features/games/seating';
 import { canMeet } from '../features/members/reach';
 import type { ClubScope } from '../platform/database/scopes';
-
-const fitsWith = (scope: ClubScope, memberId: string, others: string[]) =>
-  canMeet(scope, [...new Set([memberId, ...others])]);
 
 /** The member makes way for those who have a seat, and an invitation makes way for the member. */
 async function makeWay(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
   const seating = seatingOf(game, scope.now);
   const [players, invited] = [idsOf(seating.players), idsOf(seating.invited)];
   const seated = players.includes(memberId);
-  if (await fitsWith(scope, memberId, seated ? players : [...players, ...invited])) {
+  if (await canMeet(scope, seated ? players : [memberId, ...players, ...invited])) {
     for (const invitee of invited) {
-      if (!(await fitsWith(scope, memberId, [invitee])))
+      if (!(await canMeet(scope, [memberId, invitee])))
         await leaveGame(scope, await readGame(scope, game.id), invitee);
     }
   } else if (seated && players.length === 1) await endGame(scope, game, 'cancelled');
@@ -41,7 +39,7 @@ async function cutTies(scope: ClubScope, game: GameRow): Promise<void> {
   const [successor] = players;
   if (!successor) return;
   for (const { person, state } of game.seats) {
-    if (state !== 'out' || (await fitsWith(scope, person.id, idsOf([...players, ...invited]))))
+    if (state !== 'out' || (await canMeet(scope, idsOf([person, ...players, ...invited]))))
       continue;
     await leaveThread(scope, game.threadId, person.id);
     if (person.id !== game.hostId) continue;
@@ -50,7 +48,7 @@ async function cutTies(scope: ClubScope, game: GameRow): Promise<void> {
       .set({ hostId: successor.id, partnerId: null, note: '' })
       .where('id', '=', game.id)
       .execute();
-    await announceGame(scope, game);
+    announceGame(scope, game);
   }
 }
 
@@ -62,7 +60,7 @@ export async function endImpossibleGames(scope: ClubScope, memberId: string): Pr
     )
     .execute();
   for (const game of games.filter((each) => takesPlayers(each, scope.now))) {
-    await makeWay(scope, game, memberId);
+    await makeWay(scope, await endLapsedInvitations(scope, game), memberId);
     await cutTies(scope, await readGame(scope, game.id));
   }
 }

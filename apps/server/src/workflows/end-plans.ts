@@ -16,7 +16,7 @@ import { endImpossibleGames } from './end-games';
  */
 export async function endImpossiblePlans(scope: ClubScope, memberId: string): Promise<void> {
   const impossible = async (memberIds: string[]) =>
-    !(await canMeet(scope, [...new Set([memberId, ...memberIds])]));
+    !(await canMeet(scope, [memberId, ...memberIds]));
 
   for (const challenge of await pendingRows(scope, memberId))
     if (await impossible(playersOf(challenge))) await endChallenge(scope, challenge, memberId);

@@ -62,7 +62,7 @@ async function eraseInClub(scope: ClubScope, held: Held): Promise<void> {
     .set({ details: federationNo })
     .where('details', 'like', `% (${federationNo})`)
     .execute();
-  await announce(scope, [...topics]);
+  announce(scope, [...topics]);
   await tellAdmins(scope);
 }
 
@@ -96,7 +96,7 @@ export async function eraseMemberships(scope: Scope, memberships: Held[]): Promi
       .where('memberId', '=', memberId)
       .execute();
     const later = new Date(scope.now.getTime() + STRAGGLERS_AFTER);
-    await eraseStragglers.enqueue(scope, { clubId, memberId }, later);
+    eraseStragglers.enqueue(scope, { clubId, memberId }, later);
   }
 }
 

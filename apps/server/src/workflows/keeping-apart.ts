@@ -18,7 +18,7 @@ async function setSuspended(scope: MemberScope, federationNo: string, suspended:
   if (memberId === scope.memberId) throw new Refusal('own_suspension');
   await markSuspended(scope, federationNo, suspended);
   if (suspended && memberId) await settleDeparture(scope, [memberId]);
-  await announceReach(scope);
+  announceReach(scope);
   await logAdminAction(
     scope,
     suspended ? 'member_suspended' : 'member_reinstated',

@@ -18,7 +18,7 @@ export async function settleDeparture(scope: ClubScope, memberIds: string[]): Pr
   if (memberIds.length === 0) return;
   for (const memberId of memberIds) await endImpossiblePlans(scope, memberId);
   await closePosts(scope, memberIds);
-  await announce(scope, [...topics]);
+  announce(scope, [...topics]);
 }
 
 export const memberLeavesRoutes = {
@@ -31,7 +31,7 @@ export const memberLeavesRoutes = {
     const entry = await readEntry(scope, federationNo);
     if (entry.active === active) return;
     await settleDeparture(scope, await saveEntries(scope, [{ ...entry, active }]));
-    if (active) await announce(scope, SHOWS_PEOPLE);
+    if (active) announce(scope, SHOWS_PEOPLE);
     await logAdminAction(
       scope,
       active ? 'member_reactivated' : 'member_deactivated',

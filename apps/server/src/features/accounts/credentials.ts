@@ -77,6 +77,6 @@ export async function changeEmail(
   await inSystem(services, async (scope) => {
     await change(scope, account, { email });
     if (canMail(services))
-      await mailEmailChanged.enqueue(scope, { accountId, to: account.email, language });
+      mailEmailChanged.enqueue(scope, { accountId, to: account.email, language });
   });
 }

@@ -2,12 +2,12 @@ import { forMember } from '../../platform/http/implement';
 import { pendingChallenges } from '../challenges/own-challenges';
 import { pendingInvites } from '../duos/invites';
 import { ownGames } from '../games/listing';
-import { scheduledMatches } from '../matches/own-matches';
+import { agendaMatches } from '../matches/own-matches';
 
 export const agendaRoutes = {
   get: forMember.agenda.get.handler(async ({ context: { scope } }) => ({
     challenges: await pendingChallenges(scope),
-    matches: await scheduledMatches(scope),
+    ...(await agendaMatches(scope)),
     duoInvites: await pendingInvites(scope),
     games: await ownGames(scope),
   })),

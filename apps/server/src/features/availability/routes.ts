@@ -65,7 +65,7 @@ export const availabilityRoutes = {
       )
       .execute()
       .catch(refuseOn({ exception_in_order: 'ends_before_start' }));
-    await announce(scope, ['availability', 'find'], [scope.memberId]);
+    announce(scope, ['availability', 'find'], [scope.memberId]);
   }),
 
   removeException: route.removeException.handler(async ({ context: { scope }, input }) => {
@@ -75,6 +75,6 @@ export const availabilityRoutes = {
       .where('id', '=', input.id)
       .returning('id')
       .executeTakeFirstOrThrow(notFound);
-    await announce(scope, ['availability', 'find'], [scope.memberId]);
+    announce(scope, ['availability', 'find'], [scope.memberId]);
   }),
 };

@@ -21,7 +21,7 @@ async function keep(
     .values({ memberId: scope.memberId, sport, ...week })
     .onConflict((conflict) => conflict.columns(['clubId', 'memberId', 'sport']).doUpdateSet(week))
     .execute();
-  await announce(scope, ['availability', 'find'], [scope.memberId]);
+  announce(scope, ['availability', 'find'], [scope.memberId]);
 }
 
 export async function replaceWeek(scope: MemberScope, sport: Sport, blocks: Block[]) {

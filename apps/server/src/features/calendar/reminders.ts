@@ -71,7 +71,7 @@ async function duePlayers({ db, now }: Scope) {
 async function remindClub(scope: ClubScope) {
   for (const { matchId, memberId, startsAt, sport, zone } of await duePlayers(scope)) {
     await scope.db.insertInto('matchReminder').values({ matchId, memberId, startsAt }).execute();
-    await notify(scope, matchIsNear, {
+    notify(scope, matchIsNear, {
       to: [memberId],
       values: { sport, start: startsAt, zone },
       path: `/match/${matchId}`,

@@ -36,12 +36,12 @@ async function record(
   const { id, challengers, recipients } = challenge;
   await scope.db.updateTable('challenge').set(change).where('id', '=', id).execute();
   const players = playersOf(challenge);
-  await notify(scope, challengeNotices[notice], {
+  notify(scope, challengeNotices[notice], {
     to: players.filter((player) => player !== actorId),
     values: [...challengers, ...recipients].find((player) => player.id === actorId)?.name ?? '',
     path: change.matchId ? `/match/${change.matchId}` : `/challenge/${id}`,
   });
-  await announce(scope, ['challenges', 'agenda', 'find'], players);
+  announce(scope, ['challenges', 'agenda', 'find'], players);
 }
 
 export async function closeChallenge(

@@ -83,7 +83,7 @@ export async function sendChallenge(scope: MemberScope, input: NewChallenge): Pr
     .catch(refuseOn({ challenge_pkey: 'invalid_input' }));
 
   const about = { values: await nameOf(scope, memberId), path: `/challenge/${id}` };
-  await notify(scope, challengeNotices.pending, { to: others, ...about });
-  await notify(scope, challengeNotices.sentForDuo, { to: own, ...about });
-  await announce(scope, ['challenges', 'agenda'], memberIds);
+  notify(scope, challengeNotices.pending, { to: others, ...about });
+  notify(scope, challengeNotices.sentForDuo, { to: own, ...about });
+  announce(scope, ['challenges', 'agenda'], memberIds);
 }

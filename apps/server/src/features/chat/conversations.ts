@@ -4,7 +4,7 @@ import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
-import { personIn } from '../members/people';
+import { personIn } from '../clubs/people';
 import { mayMeet } from '../members/reach';
 import { toMessage } from './messages';
 
@@ -15,8 +15,10 @@ const others = sql<Person[]>`(
   from participant other where other.thread_id = thread.id and other.member_id <> own.member_id
 )`;
 
-const last = sql<Message | null>`(
-  select json_build_object('id', id, 'seq', seq, 'senderId', sender_id, 'body', body, 'sentAt', sent_at)
+const lastMessage = (scope: MemberScope) => sql<Message | null>`(
+  select json_build_object('id', id, 'seq', seq, 'senderId', sender_id, 'sentAt', sent_at, 'body', case
+    when exists (select from participant where thread_id = thread.id and member_id = sender_id) then body
+    when ${mayMeet(scope, 'message.senderId')} then body end)
   from message where thread_id = thread.id and seq = thread.last_seq
 )`;
 
@@ -30,7 +32,7 @@ const selectConversations = (scope: MemberScope) =>
     .selectFrom('participant as own')
     .innerJoin('thread', 'thread.id', 'own.threadId')
     .select(['thread.id', 'subjectKind', 'subjectId', 'sport', 'startsAt', 'unread'])
-    .select([others.as('others'), last.as('last')])
+    .select([others.as('others'), lastMessage(scope).as('last')])
     .where('own.memberId', '=', scope.memberId)
     .where(allInReach(scope));
 

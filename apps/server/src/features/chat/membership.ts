@@ -11,7 +11,7 @@ export async function joinThread(scope: ClubScope, threadId: string, memberId: s
       (select sent_at from message where thread_id = thread.id and seq = last_seq)
     from thread where id = ${threadId} for no key update
     on conflict do nothing`.execute(scope.db);
-  await announce(scope, ['chat'], [memberId]);
+  announce(scope, ['chat'], [memberId]);
 }
 
 export async function leaveThread(scope: ClubScope, threadId: string, memberId: string) {
@@ -20,5 +20,5 @@ export async function leaveThread(scope: ClubScope, threadId: string, memberId: 
     .where('threadId', '=', threadId)
     .where('memberId', '=', memberId)
     .execute();
-  await announce(scope, ['chat'], [memberId]);
+  announce(scope, ['chat'], [memberId]);
 }

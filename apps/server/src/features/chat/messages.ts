@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce, tellRoom } from '../../platform/live/announce';
 import { keepPace } from '../members/pace';
+import { withinReach } from '../members/reach';
 import { pushUnlessRead } from './message-push';
 import { participantsOf } from './participants';
 
@@ -22,7 +23,7 @@ export async function readMessages(
   scope: MemberScope,
   { id, after, before }: { id: string; after?: number; before?: number },
 ): Promise<MessagePage> {
-  const { lastSeq, reads } = await participantsOf(scope, id);
+  const { memberIds, lastSeq, reads } = await participantsOf(scope, id);
   const newest = Math.min(lastSeq, (before ?? Infinity) - 1);
   const from = after ?? Math.max(0, newest - PAGE_SIZE);
   const rows = await selectMessages(scope)
@@ -31,7 +32,15 @@ export async function readMessages(
     .where('seq', '<=', Math.min(newest, from + PAGE_SIZE))
     .orderBy('seq')
     .execute();
-  return { items: rows.map((row) => toMessage(scope, row)), lastSeq, reads };
+  // Somebody who has left the thread may be out of this member's reach, and then so are their words.
+  const left = [...new Set(rows.map(({ senderId }) => senderId))].filter(
+    (senderId) => !memberIds.includes(senderId),
+  );
+  const heard = memberIds.concat(left.length > 0 ? await withinReach(scope, left) : []);
+  const items = rows.map((row) =>
+    toMessage(scope, heard.includes(row.senderId) ? row : { ...row, body: null }),
+  );
+  return { items, lastSeq, reads };
 }
 
 export async function sendMessage(
@@ -62,9 +71,9 @@ export async function sendMessage(
     return toMessage(scope, await earlier.executeTakeFirstOrThrow());
   }
   await keepPace(scope, 'messages');
-  await tellRoom(scope, memberIds, { type: 'message', room: roomOf(threadId), seq: message.seq });
-  await announce(scope, ['chat'], memberIds);
-  await pushUnlessRead(scope, threadId, message.seq);
+  tellRoom(scope, memberIds, { type: 'message', room: roomOf(threadId), seq: message.seq });
+  announce(scope, ['chat'], memberIds);
+  pushUnlessRead(scope, threadId, message.seq);
   return toMessage(scope, message);
 }
 
@@ -88,6 +97,6 @@ export async function markRead(scope: MemberScope, threadId: string, upTo: numbe
     .returning('memberId')
     .executeTakeFirst();
   if (!moved) return;
-  await tellRoom(scope, memberIds, { type: 'read', room: roomOf(threadId), memberId, seq });
-  await announce(scope, ['chat'], [memberId]);
+  tellRoom(scope, memberIds, { type: 'read', room: roomOf(threadId), memberId, seq });
+  announce(scope, ['chat'], [memberId]);
 }

@@ -47,5 +47,5 @@ export async function setThreadSubject(scope: ClubScope, threadId: string, about
     .where('threadId', '=', threadId)
     .execute();
   const memberIds = participants.map(({ memberId }) => memberId);
-  await announce(scope, ['chat'], memberIds);
+  announce(scope, ['chat'], memberIds);
 }

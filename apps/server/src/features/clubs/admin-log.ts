@@ -1,8 +1,8 @@
 import type { AdminAction } from '@clubmatch/contract/clubs';
 import { toClubIso } from '@clubmatch/domain/zone';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
+import { personIn } from './people';
 
 const PAGE = 50;
 
@@ -36,7 +36,7 @@ export async function readAdminIds({ db }: ClubScope): Promise<string[]> {
 
 /** Makes the admins' open screens load the list, the checklist and the log again. */
 export async function tellAdmins(scope: ClubScope): Promise<void> {
-  await announce(scope, ['clubs', 'members', 'safety'], await readAdminIds(scope));
+  announce(scope, ['clubs', 'members', 'safety'], await readAdminIds(scope));
 }
 
 const MEMBER_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -55,14 +55,7 @@ export async function readAdminLog(scope: ClubScope, cursor: string | undefined)
   const rows = await db
     .selectFrom('adminAction')
     .select(['id', 'action', 'details', 'createdAt'])
-    .select((row) =>
-      jsonObjectFrom(
-        row
-          .selectFrom('member')
-          .select(['member.id', 'displayName as name', 'photoId'])
-          .whereRef('member.id', '=', 'adminAction.adminId'),
-      ).as('admin'),
-    )
+    .select(personIn('adminAction.adminId').as('admin'))
     .where('id', '<', Number(cursor ?? Number.MAX_SAFE_INTEGER))
     .orderBy('id', 'desc')
     .limit(PAGE + 1)
@@ -74,6 +67,10 @@ export async function readAdminLog(scope: ClubScope, cursor: string | undefined)
   );
   const items = rows
     .slice(0, PAGE)
-    .map((row) => ({ ...row, details: named(row.details), at: toClubIso(zone, row.createdAt) }));
+    .map(({ createdAt, ...row }) => ({
+      ...row,
+      details: named(row.details),
+      at: toClubIso(zone, createdAt),
+    }));
   return { items, next: rows.length > PAGE ? String(items.at(-1)?.id) : null };
 }

@@ -31,10 +31,8 @@ export async function saveSettings(scope: ClubScope, form: ClubSettings): Promis
   const movesClock = changed.includes('zone');
   // Weekly times are on the club's clock, so another zone changes who and what is free.
   if (movesClock) await sql`update club_version set version = version + 1`.execute(scope.db);
-  await announce(scope, movesClock ? [...topics] : ['clubs']);
-  await logAdminAction(
-    scope,
-    'settings_changed',
-    changed.flatMap((field) => form[field] ?? []).join(', '),
-  );
+  announce(scope, movesClock ? [...topics] : ['clubs']);
+  // The contact address is often an admin's own, and the log outlives their account.
+  const logged = changed.flatMap((field) => (field === 'contactEmail' ? [] : (form[field] ?? [])));
+  await logAdminAction(scope, 'settings_changed', logged.join(', '));
 }

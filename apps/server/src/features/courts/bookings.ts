@@ -18,7 +18,7 @@ export interface Delivery {
 /** The end of every change to courts or bookings. */
 export async function afterCourtChange(scope: ClubScope): Promise<void> {
   await settleHolds(scope);
-  await announce(scope, ['courts', 'find', 'challenges']);
+  announce(scope, ['courts', 'find', 'challenges']);
 }
 
 /** Replaces a source's bookings for what it covers. Twice gives the same as once. */
@@ -52,7 +52,7 @@ export async function replaceBookings(
   await afterCourtChange(scope);
 }
 
-/** For a feed that is switched off: its bookings to come go, and so does its word. */
+/** A source's bookings to come go, and so does its word. */
 export async function forgetSource(scope: ClubScope, source: Delivery['source']): Promise<void> {
   const { db, now } = scope;
   await db
@@ -65,9 +65,16 @@ export async function forgetSource(scope: ClubScope, source: Delivery['source'])
   await afterCourtChange(scope);
 }
 
-/** "Bookings are up to date": covers all courts and dates, unreadable rows included. */
+/**
+ * "Bookings are up to date": covers all courts and dates, and a file's unreadable rows too. What
+ * the feed could not place stays unknown, since no admin has been shown it.
+ */
 export async function vouchForBookings(scope: ClubScope): Promise<void> {
-  await scope.db.deleteFrom('courtCoverage').where('readable', '=', false).execute();
+  await scope.db
+    .deleteFrom('courtCoverage')
+    .where('readable', '=', false)
+    .where('source', '=', 'import')
+    .execute();
   await noteCoverage(scope, 'manual', await everything(scope));
   await afterCourtChange(scope);
 }

@@ -54,14 +54,14 @@ export async function holdCourt(
   await settleIn(scope, span);
 }
 
-/** Lets the courts of these matches go, to matches that had none if there are any. */
-export async function releaseCourt(scope: ClubScope, matchIds: string | string[]): Promise<void> {
+/** Lets a match's court go, to a match that had none if there is one. */
+export async function releaseCourt(scope: ClubScope, matchId: string): Promise<void> {
   const released = await scope.db
     .deleteFrom('courtHold')
-    .where('matchId', '=', sql<string>`any(${[matchIds].flat()})`)
+    .where('matchId', '=', matchId)
     .returning(['startsAt', 'endsAt'])
-    .execute();
-  for (const hold of released) await settleIn(scope, spanOfRow(hold));
+    .executeTakeFirst();
+  if (released) await settleIn(scope, spanOfRow(released));
 }
 
 /** Records the court that a match's players booked at the club, or with null takes that back. */

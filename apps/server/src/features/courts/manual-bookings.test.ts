@@ -49,3 +49,29 @@ test('"Bookings are up to date" lasts 24 hours', async () => {
   world.clock.advance(1);
   expect(await isFresh()).toBe(false);
 });
+
+test('another time zone keeps a booking at its time on the clock, and the courts unknown', async () => {
+  const club = await world.club();
+  const { courts, clubs } = (await club.member({ admin: true })).api;
+  const [courtIds, date] = [[await addCourt(club, 'Baan 1')], '2027-01-08'];
+  await courts.book({
+    id: randomUUID(),
+    courtIds,
+    date,
+    from: '19:00',
+    to: '20:00',
+    weeks: 1,
+    note: '',
+  });
+  await clubs.saveSettings({
+    name: club.name,
+    city: 'Leeds',
+    zone: 'Europe/London',
+    contactEmail: '',
+    bookingUrl: '',
+  });
+  expect(await courts.day({ date })).toMatchObject({
+    bookings: [{ start: '2027-01-08T19:00:00+00:00', end: '2027-01-08T20:00:00+00:00' }],
+    courts: [{ fresh: false }],
+  });
+});

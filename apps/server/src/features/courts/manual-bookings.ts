@@ -11,8 +11,10 @@ import { everything, noteCoverage } from './coverage';
 async function afterManualChange(scope: ClubScope): Promise<void> {
   const otherSource = await scope.db
     .selectFrom('courtCoverage')
-    .select('id')
+    .select('clubId')
     .where('source', '<>', 'manual')
+    .where('endsAt', '>', scope.now)
+    .unionAll(scope.db.selectFrom('bookingFeed').select('clubId'))
     .limit(1)
     .executeTakeFirst();
   if (!otherSource) await noteCoverage(scope, 'manual', await everything(scope));

@@ -28,9 +28,9 @@ export async function tellOfMovedHolds(
     .groupBy(['matchId', 'startsAt'])
     .execute();
   for (const { matchId, startsAt: start, players } of matches) {
-    await announce(scope, ['matches', 'agenda'], players);
+    announce(scope, ['matches', 'agenda'], players);
     if (!holds.some((hold) => hold.matchId === matchId && hold.lost)) continue;
-    await notify(scope, courtLost, {
+    notify(scope, courtLost, {
       to: players,
       values: { start, zone: scope.zone },
       path: `/match/${matchId}`,

@@ -7,7 +7,7 @@ import { type Expression, sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
-import { personIn } from '../members/people';
+import { personIn } from '../clubs/people';
 import { keepPace } from '../members/pace';
 import { canPlayTogether, nameOf } from '../members/playing';
 import { notify } from '../notifications/notices';
@@ -60,18 +60,17 @@ export async function withdrawInvites(scope: ClubScope, which: Expression<boolea
     .where(which)
     .returning(['inviterId', 'inviteeId'])
     .execute();
-  if (ended.length > 0)
-    await announce(scope, ['duos', 'agenda'], ended.flatMap(Object.values<string>));
+  if (ended.length > 0) announce(scope, ['duos', 'agenda'], ended.flatMap(Object.values<string>));
 }
 
 async function tell(scope: MemberScope, notice: keyof typeof duoNotices, otherId: string) {
   const path = notice === 'pending' ? '/agenda' : '/profile';
-  await notify(scope, duoNotices[notice], {
+  notify(scope, duoNotices[notice], {
     to: [otherId],
     values: await nameOf(scope, scope.memberId),
     path,
   });
-  await announce(scope, ['duos', 'agenda'], [scope.memberId, otherId]);
+  announce(scope, ['duos', 'agenda'], [scope.memberId, otherId]);
 }
 
 async function requireFreeToPair(scope: MemberScope, sport: Sport, otherId: string) {
@@ -105,7 +104,7 @@ export async function answerInvite(
     await requireFreeToPair(scope, sport, inviterId);
     await pairUp(scope, sport, inviterId, memberId);
     await withdrawInvites(scope, sql`sport = ${sport} and ${involving(pair)}`);
-    await announce(scope, ['find', 'ratings', 'partners']);
+    announce(scope, ['find', 'ratings', 'partners']);
   }
   await tell(scope, status, inviterId);
 }

@@ -1,7 +1,7 @@
 import type { Duo } from '@clubmatch/contract/duos';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { personIn } from '../members/people';
+import { personIn } from '../clubs/people';
 
 /** A member's active duos. */
 export const duosOf = ({ db }: ClubScope, memberId: string): Promise<Duo[]> =>

@@ -35,6 +35,6 @@ export async function setKudos(
         .onConflict((conflict) => conflict.doNothing())
     : db.deleteFrom('kudos').where('matchId', '=', matchId).where('memberId', '=', memberId);
   await change.execute();
-  await announce(scope, ['feed'], playerIds);
+  announce(scope, ['feed'], playerIds);
   return { given, count: kudos.count + (given ? 1 : -1) };
 }

@@ -46,7 +46,7 @@ async function bestFitting(scope: ClubScope, game: GameRow): Promise<string[]> {
     from.minutes,
     from.minutes + (+game.endsAt - +game.startsAt) / MINUTE,
   );
-  const visible = visibleTo(snapshot, seated);
+  const visible = visibleTo(snapshot, seated.concat(pool.get(game.hostId) ?? []));
   return pool.list
     .filter(
       (other) =>
@@ -71,16 +71,16 @@ async function tellNextFew(scope: ClubScope, game: GameRow, fitting: string[]): 
     .filter((id) => !spared.has(id) && !stateOf(game, id))
     .slice(0, TOLD_AT_A_TIME);
   await setSeats(scope, game.id, next, 'told');
-  await tell(scope, game, 'wanted', next);
+  tell(scope, game, 'wanted', next);
 }
 
 /** Those who had a part in it hear that it is off. */
 export async function endGame(scope: ClubScope, game: GameRow, status: 'lapsed' | 'cancelled') {
   const { players, invited, waiting } = seatingOf(game, scope.now);
   if (game.matchId) await callOffMatch(scope, game.matchId, 'cancelled');
-  else await tell(scope, game, status, idsOf([...players, ...invited, ...waiting]));
+  else tell(scope, game, status, idsOf([...players, ...invited, ...waiting]));
   await scope.db.updateTable('game').set({ status }).where('id', '=', game.id).execute();
-  await announceGame(scope, game);
+  announceGame(scope, game);
 }
 
 const isDue = ({ status, tendAt }: GameRow, now: Date) => status === 'open' && tendAt <= now;
@@ -114,7 +114,7 @@ export const tendGame = defineJob<{ clubId: string; gameId: string }>(
 /** Jobs that were queued for the game before find nothing to do. */
 export async function tendAt(scope: ClubScope, gameId: string, time: Date): Promise<void> {
   await scope.db.updateTable('game').set({ tendAt: time }).where('id', '=', gameId).execute();
-  await tendGame.enqueue(scope, { clubId: scope.clubId, gameId }, time);
+  tendGame.enqueue(scope, { clubId: scope.clubId, gameId }, time);
 }
 
 /** Those who were waiting did so for another time, so they hear of the new one and choose again. */
@@ -122,7 +122,7 @@ export async function followMove(scope: ClubScope, gameId: string): Promise<void
   const game = await readGame(scope, gameId);
   const waiting = idsOf(seatingOf(game, scope.now).waiting);
   await setSeats(scope, gameId, waiting, 'out');
-  await tell(scope, game, 'moved', waiting);
+  tell(scope, game, 'moved', waiting);
   if (game.status === 'open') await tendAt(scope, gameId, scope.now);
-  await announceGame(scope, game);
+  announceGame(scope, game);
 }

@@ -7,7 +7,7 @@ import type { DB } from '../../platform/database/schema.generated';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { notFound } from '../../platform/refusal';
-import { personIn } from '../members/people';
+import { personIn } from '../clubs/people';
 import { notify } from '../notifications/notices';
 import { gameNotices } from './notices';
 
@@ -100,9 +100,9 @@ export const tell = (
   });
 
 /** Anybody may be looking at the list of games, and those with a part in it have it in the Agenda. */
-export async function announceGame(scope: ClubScope, game: GameRow): Promise<void> {
-  await announce(scope, ['games']);
-  await announce(
+export function announceGame(scope: ClubScope, game: GameRow): void {
+  announce(scope, ['games']);
+  announce(
     scope,
     ['agenda', 'matches'],
     game.seats.map(({ person }) => person.id),

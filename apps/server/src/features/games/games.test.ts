@@ -319,3 +319,59 @@ test('a member who is deactivated gives up their seats and their duo', async () 
   expect(await host.api.games.get({ id })).toMatchObject({ status: 'open', freeSeats: 3 });
   expect((await partner.api.duos.mine()).duos).toEqual([]);
 });
+
+test('whoever dropped out has no say in the match, which outlives their duo', async () => {
+  const {
+    members: [a, b],
+    matchId: id,
+  } = await duoMatch();
+  await b.api.games.dropOut({ id });
+  await refused(b.api.matches.cancel({ id }), 'match_closed');
+  await refused(
+    b.api.matches.proposeMove({ id, start: '2027-01-08T10:00:00+01:00' }),
+    'match_closed',
+  );
+  await b.api.duos.dissolve({ id: (await b.api.duos.mine()).duos[0].id });
+  expect(await a.api.matches.get({ id })).toMatchObject({ status: 'scheduled' });
+});
+
+test('an invitation that ran out hides the game from nobody', async () => {
+  const {
+    members: [host, silent, other],
+  } = await clubOf(3, 3, 3);
+  await block(other, silent);
+  const id = await hostGame(host, START, { inviteeIds: [silent.id] });
+  world.clock.advance(DAY);
+  await other.api.games.join({ id });
+  expect(await other.api.games.get({ id })).toMatchObject({ mine: 'in' });
+});
+
+test('those invited hear that a game is off when its last player leaves', async () => {
+  const {
+    members: [host, invitee],
+    whoHears,
+  } = await clubOf(3, 3);
+  await host.api.games.leave({ id: await hostGame(host, START, { inviteeIds: [invitee.id] }) });
+  expect(await whoHears('Game is off')).toEqual([invitee.id]);
+});
+
+test('a newcomer to a game does not read what somebody they blocked said before leaving', async () => {
+  const {
+    members: [host, leaver, newcomer],
+  } = await clubOf(3, 3, 3);
+  await block(newcomer, leaver);
+  const id = await hostGame(host, START);
+  await leaver.api.games.join({ id });
+  const thread = { id: (await host.api.games.get({ id })).threadId };
+  await leaver.api.chat.send({ threadId: thread.id, id: randomUUID(), body: 'Hello' });
+  await leaver.api.games.leave({ id });
+  await newcomer.api.games.join({ id });
+
+  for (const [{ api }, body] of [
+    [host, 'Hello'],
+    [newcomer, null],
+  ]) {
+    expect((await api.chat.messages(thread)).items).toMatchObject([{ body }]);
+    expect((await api.chat.thread(thread)).last).toMatchObject({ body });
+  }
+});

@@ -62,8 +62,8 @@ export async function openGame(scope: MemberScope, input: NewGame): Promise<void
   await setSeats(scope, id, inviteeIds, 'invited');
   await tendAt(scope, id, now);
   const game = await readGame(scope, id);
-  await tell(scope, game, 'invited', inviteeIds);
-  await announceGame(scope, game);
+  tell(scope, game, 'invited', inviteeIds);
+  announceGame(scope, game);
 }
 
 export async function cancelGame(scope: MemberScope, id: string): Promise<void> {

@@ -73,7 +73,7 @@ export async function leaveGame(
   if (game.status !== 'open' || state === 'waiting' || state === 'told') return;
   await tendAt(scope, game.id, scope.now);
   if (game.matchId)
-    await tell(
+    tell(
       scope,
       game,
       'droppedOut',

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
 import { loadCourtPlan } from '../courts/plan';
-import { personIn } from '../members/people';
+import { personIn } from '../clubs/people';
 import { mayMeet } from '../members/reach';
 import { idsOf, levelsOf, seatingOf, selectGames, stateOf, takesPlayers } from './game';
 import { levelFits } from './joining';

@@ -62,7 +62,7 @@ async function substitute(scope: ClubScope, game: GameRow, matchId: string, memb
     .execute();
   if (leaver === memberId) return;
   await leaveThread(scope, game.threadId, leaver);
-  await tell(scope, game, 'replaced', [leaver]);
+  tell(scope, game, 'replaced', [leaver]);
 }
 
 export async function takeSeat(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
@@ -104,6 +104,17 @@ async function startMatch(scope: ClubScope, game: GameRow, memberIds: string[]):
   });
 }
 
+/** Otherwise the game stays hidden from those who may not meet somebody who never answered. */
+export async function endLapsedInvitations(scope: ClubScope, game: GameRow): Promise<GameRow> {
+  const kept = idsOf(seatingOf(game, scope.now).invited);
+  const lapsed = game.seats.flatMap(({ person: { id }, state }) =>
+    state === 'invited' && !kept.includes(id) ? id : [],
+  );
+  if (lapsed.length === 0) return game;
+  await setSeats(scope, game.id, lapsed, 'told');
+  return readGame(scope, game.id);
+}
+
 /** A seat in a game that is no match yet does not keep its player from accepting another. */
 async function unseatBusy(scope: ClubScope, game: GameRow): Promise<GameRow> {
   const busy = game.matchId
@@ -111,7 +122,7 @@ async function unseatBusy(scope: ClubScope, game: GameRow): Promise<GameRow> {
     : await busyAmong(scope, game, idsOf(seatingOf(game, scope.now).players));
   if (busy.length === 0) return game;
   for (const memberId of busy) await giveUpSeat(scope, game, memberId);
-  await tell(scope, game, 'unseated', busy);
+  tell(scope, game, 'unseated', busy);
   return readGame(scope, game.id);
 }
 
@@ -126,15 +137,17 @@ async function seatWaiting(scope: ClubScope, game: GameRow): Promise<GameRow> {
     (await busyAmong(scope, game, [next.id])).length === 0
   ) {
     await takeSeat(scope, game, next.id);
-    await tell(scope, game, 'seated', [next.id]);
+    tell(scope, game, 'seated', [next.id]);
   } else await setSeats(scope, game.id, [next.id], 'out');
   return seatWaiting(scope, await readGame(scope, game.id));
 }
 
 /** After any change of seats: free ones go to the waiting list, and a full game becomes a match. */
 export async function settleSeats(scope: ClubScope, gameId: string): Promise<GameRow> {
-  const game = await seatWaiting(scope, await unseatBusy(scope, await readGame(scope, gameId)));
-  const players = idsOf(seatingOf(game, scope.now).players);
+  const before = await endLapsedInvitations(scope, await readGame(scope, gameId));
+  const game = await seatWaiting(scope, await unseatBusy(scope, before));
+  const seating = seatingOf(game, scope.now);
+  const players = idsOf(seating.players);
   const full = players.length === seatsIn(game.format);
   const deserted = players.length === 0 && !game.matchId;
   const status = full ? 'full' : deserted ? 'cancelled' : 'open';
@@ -142,8 +155,9 @@ export async function settleSeats(scope: ClubScope, gameId: string): Promise<Gam
 
   if (status !== game.status) {
     await scope.db.updateTable('game').set({ status, matchId }).where('id', '=', gameId).execute();
-    if (full) await tell(scope, game, 'full', players, `/match/${matchId}`);
+    if (full) tell(scope, game, 'full', players, `/match/${matchId}`);
+    if (deserted) tell(scope, game, 'cancelled', idsOf(seating.invited));
   }
-  await announceGame(scope, game);
+  announceGame(scope, game);
   return { ...game, status, matchId };
 }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { DAY } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
+import { markBookingsUpToDate } from '../courts/testing';
 import { clubWithCourts } from './club-testing';
 import expected from './fixtures/bookings/expected.json';
 import { upload } from './testing';
@@ -152,4 +153,13 @@ test('a calendar is uploaded with its moved and deleted weeks, and an endless on
   expect(bookings.count).toBe(52);
   const times = ['05T19:00', '12T19:00', '19T19:00', '20T10:00', '26T19:00'];
   expect(await Promise.all(times.map((time) => free('padel', time)))).toEqual([0, 1, 1, 0, 0]);
+});
+
+test('removing an import leaves its courts unknown, and free once an admin vouches', async () => {
+  const { club, imports, free } = await clubWithCourts(world);
+  await imports.importBookings(csv('Padel 2,2027-01-06 19:00,20:00'));
+  await imports.removeBookings();
+  expect(await free('padel', '06T19:00')).toBeNull();
+  await markBookingsUpToDate(club);
+  expect(await free('padel', '06T19:00')).toBe(1);
 });

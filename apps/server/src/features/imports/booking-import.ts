@@ -6,6 +6,7 @@ import { toClubIso, wallTime } from '@clubmatch/domain/zone';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { notFound, Refusal } from '../../platform/refusal';
+import { logAdminAction } from '../clubs/admin-log';
 import { replaceBookings } from '../courts/bookings';
 import { loadCourtFinder, namesIn, rememberMapping } from './court-names';
 import { rangeAhead, toDelivery, type Coverage } from './delivery';
@@ -81,6 +82,7 @@ export async function importBookings(
   if (courtIds.length === 0 || to < from) throw new Refusal('import_covers_nothing');
   await rememberMapping(scope, choices.mapping);
   await replaceBookings(scope, { source: 'import', ...delivery });
-  await announce(scope, ['imports']);
+  await logAdminAction(scope, 'bookings_imported', String(report.bookings.count));
+  announce(scope, ['imports']);
   return report;
 }

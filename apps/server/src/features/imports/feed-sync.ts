@@ -60,7 +60,7 @@ export async function syncFeed(services: Services, clubId: string): Promise<void
       const summary = JSON.stringify(await takeIn(scope, fetched.reading, range));
       await scope.db.updateTable('bookingFeed').set({ syncedAt: triedAt, summary }).execute();
     }
-    await announce(scope, ['imports']);
+    announce(scope, ['imports']);
   });
 }
 

@@ -2,6 +2,7 @@ import { HOUR } from '@clubmatch/domain/dates';
 import { once } from 'node:events';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
+import { markBookingsUpToDate } from '../courts/testing';
 import { clubWithCourts } from './club-testing';
 import { startBookingSystem, upload } from './testing';
 import { TURNS } from './turns';
@@ -79,6 +80,8 @@ test('a booking for a court that is not mapped never makes courts look free', as
   expect(feed?.names).toEqual([{ name: 'Centre Court', bookings: 1, courtIds: null }]);
   expect(await club.free('tennis', '06T19:00')).toBeNull();
   expect(await club.free('tennis', '07T19:00')).toBe(2);
+  await markBookingsUpToDate(club.club);
+  expect(await club.free('tennis', '06T19:00')).toBeNull();
 
   await club.imports.syncFeed({ mapping: [{ name: 'Centre Court', courtIds: [club.courts.one] }] });
   expect(await club.free('tennis', '06T19:00')).toBe(1);

@@ -41,6 +41,6 @@ export async function removeFeed(scope: ClubScope): Promise<boolean> {
   const removed = await scope.db.deleteFrom('bookingFeed').returning('url').executeTakeFirst();
   if (!removed) return false;
   await forgetSource(scope, 'feed');
-  await announce(scope, ['imports']);
+  announce(scope, ['imports']);
   return true;
 }

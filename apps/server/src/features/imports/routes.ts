@@ -1,5 +1,6 @@
 import { forMember, forSlowWork } from '../../platform/http/implement';
 import { logAdminAction } from '../clubs/admin-log';
+import { forgetSource } from '../courts/bookings';
 import { importBookings, planBookingImport } from './booking-import';
 import { rememberMapping } from './court-names';
 import { describeFeed, removeFeed, setFeedAddress } from './feed';
@@ -30,11 +31,12 @@ export const importsRoutes = {
 
   importBookings: slow.importBookings.handler(async ({ context: { caller, transact }, input }) => {
     const reading = await takeTurn(caller, 'upload', () => readBookingUpload(caller, input));
-    return transact('write', async (scope) => {
-      const report = await importBookings(scope, reading, input);
-      await logAdminAction(scope, 'bookings_imported', String(report.bookings.count));
-      return report;
-    });
+    return transact('write', (scope) => importBookings(scope, reading, input));
+  }),
+
+  removeBookings: forMember.imports.removeBookings.handler(async ({ context: { scope } }) => {
+    await forgetSource(scope, 'import');
+    await logAdminAction(scope, 'import_removed');
   }),
 
   feed: forMember.imports.feed.handler(({ context: { scope } }) => describeFeed(scope)),
@@ -49,13 +51,16 @@ export const importsRoutes = {
   }),
 
   syncFeed: slow.syncFeed.handler(async ({ context: { caller, transact }, input }) => {
-    await transact('write', (scope) => rememberMapping(scope, input.mapping));
+    await transact('write', async (scope) => {
+      if (!input.mapping?.length) return;
+      await rememberMapping(scope, input.mapping);
+      await logAdminAction(scope, 'feed_mapped', input.mapping.map(({ name }) => name).join(', '));
+    });
     await takeTurn(caller, 'sync', () => syncFeed(caller.services, caller.clubId));
     return transact('read', describeFeed);
   }),
 
   removeFeed: forMember.imports.removeFeed.handler(async ({ context: { scope } }) => {
-    await removeFeed(scope);
-    await logAdminAction(scope, 'feed_removed');
+    if (await removeFeed(scope)) await logAdminAction(scope, 'feed_removed');
   }),
 };

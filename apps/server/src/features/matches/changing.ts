@@ -1,4 +1,5 @@
 /** Another time or other teams for a match that is still to be played. */
+import type { Match } from '@clubmatch/contract/matches';
 import { MINUTE } from '@clubmatch/domain/dates';
 import { otherSide } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
@@ -6,16 +7,24 @@ import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { setThreadSubject } from '../chat/threads';
 import { holdCourt, releaseCourt } from '../courts/holds';
+import { canMeet } from '../members/reach';
 import { readScheduled } from './own-matches';
 import { announceMatch, requireStarts, tellPlayers } from './scheduling';
 
 const NO_PROPOSAL = { proposedStart: null, proposedBy: null };
+
+/** A block or a departure leaves a match that has started standing, but it must not come back. */
+async function requirePlayable(scope: MemberScope, { sides, droppedOut }: Match): Promise<void> {
+  const players = [...sides.a, ...sides.b].flatMap(({ id }) => (droppedOut.includes(id) ? [] : id));
+  if (!(await canMeet(scope, players))) throw new Refusal('match_closed');
+}
 
 /** Replaces an earlier suggestion, whoever made it. */
 export async function proposeMove(scope: MemberScope, id: string, start: Date): Promise<void> {
   const match = await readScheduled(scope, id);
   requireStarts([+start], scope.now);
   if (+start === Date.parse(match.start)) throw new Refusal('same_time');
+  await requirePlayable(scope, match);
   await scope.db
     .updateTable('match')
     .set({ proposedStart: start, proposedBy: scope.memberId })
@@ -34,6 +43,7 @@ export async function answerMove(scope: MemberScope, id: string, start: Date, ag
   if (agree && Date.parse(match.start) === +start) return null;
   if (!proposal || Date.parse(proposal.start) !== +start) throw new Refusal('proposal_gone');
   if (agree && proposal.ours) throw notFound();
+  if (agree) await requirePlayable(scope, match);
 
   const span = { start: +start, end: +start + minutes * MINUTE };
   await scope.db

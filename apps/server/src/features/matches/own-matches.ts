@@ -8,7 +8,8 @@ import { type Expression, sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
 import { courtOf } from '../courts/holds';
-import { personIn } from '../members/people';
+import { personIn } from '../clubs/people';
+import { mayMeet } from '../members/reach';
 
 /** The players of the match in this column, for use in a select. */
 export const sidesOf = (matchIdColumn: string) => sql<Record<Side, Person[]>>`(
@@ -64,15 +65,26 @@ export async function readMatch(scope: MemberScope, id: string): Promise<Match> 
   return match;
 }
 
-/** Refuses a match that is off, or has a result. */
+/** Refuses a match that is off or has a result, and a member who has dropped out of it. */
 export async function readScheduled(scope: MemberScope, id: string): Promise<Match> {
   const match = await readMatch(scope, id);
-  if (match.status !== 'scheduled') throw new Refusal('match_closed');
+  if (match.status !== 'scheduled' || match.droppedOut.includes(scope.memberId))
+    throw new Refusal('match_closed');
   return match;
 }
 
-export const scheduledMatches = (scope: MemberScope) =>
-  ownMatches(
+export async function agendaMatches(scope: MemberScope) {
+  const { now, memberId } = scope;
+  const newsToMe = sql`(me.status = 'not_played' or me.status = 'cancelled' and me.starts_at > ${now})
+    and called_off_by is distinct from ${memberId} and not me.dropped_out
+    and (select bool_and(${mayMeet(scope, 'other.memberId')}) from match_player other
+         where other.match_id = me.match_id)`;
+  const all = await ownMatches(
     scope,
-    sql`me.status = 'scheduled' and me.starts_at > ${new Date(+scope.now - AGENDA_DAYS_BACK * DAY)}`,
+    sql`me.starts_at > ${new Date(+now - AGENDA_DAYS_BACK * DAY)} and (me.status = 'scheduled' or ${newsToMe})`,
   );
+  return {
+    matches: all.filter(({ status }) => status === 'scheduled'),
+    calledOff: all.filter(({ status }) => status !== 'scheduled'),
+  };
+}

@@ -74,7 +74,7 @@ export async function announceMatch(scope: ClubScope, id: string): Promise<strin
     .where('matchId', '=', id)
     .execute();
   const players = rows.map(({ memberId }) => memberId);
-  await announce(scope, ['matches', 'agenda', 'find', 'games'], players);
+  announce(scope, ['matches', 'agenda', 'find', 'games', 'results'], players);
   return players;
 }
 
@@ -85,7 +85,7 @@ export async function tellPlayers(
   start: Date,
 ): Promise<void> {
   const to = await announceMatch(scope, id);
-  await notify(scope, matchNotices[notice], {
+  notify(scope, matchNotices[notice], {
     to,
     values: { start, zone: scope.zone },
     path: `/match/${id}`,

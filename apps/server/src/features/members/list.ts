@@ -99,7 +99,7 @@ export async function setAdmin(
       .where('federationNo', '=', federationNo)
       .execute(),
   );
-  if (entry.claim) await announce(scope, ['members'], [entry.claim.person.id]);
+  if (entry.claim) announce(scope, ['members'], [entry.claim.person.id]);
   await logAdminAction(scope, isAdmin ? 'admin_appointed' : 'admin_removed', nameAndNumber(entry));
 }
 

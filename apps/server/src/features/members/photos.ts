@@ -36,7 +36,7 @@ export async function savePhoto(scope: MemberScope, jpeg: Buffer | null): Promis
     .set({ photoId: jpeg && id })
     .where('id', '=', memberId)
     .execute();
-  await announceProfile(scope);
+  announceProfile(scope);
 }
 
 /** Admins see every photo, since they answer for the list and judge reports. */

@@ -9,9 +9,9 @@ import { Refusal } from '../../platform/refusal';
 /** The screens on which clubmates see somebody's name, photo or level. */
 export const SHOWS_PEOPLE: Topic[] = ['find', 'ratings', 'duos', 'partners', 'games', 'agenda'];
 
-export async function announceProfile(scope: MemberScope): Promise<void> {
-  await announce(scope, SHOWS_PEOPLE);
-  await announce(scope, ['members'], [scope.memberId]);
+export function announceProfile(scope: MemberScope): void {
+  announce(scope, SHOWS_PEOPLE);
+  announce(scope, ['members'], [scope.memberId]);
 }
 
 /** A level is the member's to set until their first rated result in that sport. */
@@ -54,10 +54,10 @@ export async function saveProfile(
         .doUpdateSet((row) => ({ selfLevel: row.ref('excluded.selfLevel'), playing: true })),
     )
     .execute();
-  await announceProfile(scope);
+  announceProfile(scope);
 }
 
 export async function setLanguage(scope: MemberScope, language: Language): Promise<void> {
   await scope.db.updateTable('member').set({ language }).where('id', '=', scope.memberId).execute();
-  await announce(scope, ['members'], [scope.memberId]);
+  announce(scope, ['members'], [scope.memberId]);
 }

@@ -28,7 +28,8 @@ export async function withinReach(scope: Viewpoint, memberIds: string[]): Promis
 }
 
 /** Whether all of these members are active, and each may meet each of the others. */
-export async function canMeet(scope: ClubScope, memberIds: string[]): Promise<boolean> {
+export async function canMeet(scope: ClubScope, ids: string[]): Promise<boolean> {
+  const memberIds = [...new Set(ids)];
   const { rows } = await sql<{ circles: number; blocked: boolean }>`
     select circles_of(birth_date, consent, ${wallTime(scope.zone, scope.now).date}) as circles,
       blocked_with(id) && ${memberIds}::uuid[] as blocked

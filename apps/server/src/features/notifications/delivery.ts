@@ -47,7 +47,9 @@ function devicesFor({ db }: Scope, { clubId, memberIds, kind, retry }: Delivery)
         .onRef('session.memberId', '=', 'member.id'),
     )
     .innerJoin('pushDevice', 'pushDevice.sessionId', 'session.id')
+    .innerJoin('club', 'club.id', 'member.clubId')
     .select(['address', 'p256dh', 'auth', 'member.language'])
+    .where('club.affiliated', '=', true)
     .where('member.clubId', '=', clubId)
     .where('member.id', '=', sql<string>`any(${memberIds})`)
     .where((row) => row.not(row.exists(muted)))
@@ -83,7 +85,7 @@ async function followUp(scope: Scope, delivery: Delivery, results: Result[]) {
   const asked = busy.map(({ notBeforeMs = 0 }) => notBeforeMs);
   const delay = Math.min(Math.max(FIRST_RETRY * 2 ** (count - 1), ...asked), HOUR);
   const retry = { addresses: busy.map(({ address }) => address), count };
-  await deliverNotice.enqueue(scope, { ...delivery, retry }, new Date(+scope.now + delay));
+  deliverNotice.enqueue(scope, { ...delivery, retry }, new Date(+scope.now + delay));
 }
 
 export async function deliver(services: Services, delivery: Delivery): Promise<void> {
@@ -105,7 +107,7 @@ export async function deliver(services: Services, delivery: Delivery): Promise<v
   );
   await inSystem(services, async (scope) => {
     await followUp(scope, delivery, results);
-    await awaitReceipts(scope, { delivery, tickets, checks: 0 });
+    awaitReceipts(scope, { delivery, tickets, checks: 0 });
   });
 }
 
@@ -115,10 +117,10 @@ interface Receipts {
   checks: number;
 }
 
-async function awaitReceipts(scope: Scope, receipts: Receipts): Promise<void> {
+function awaitReceipts(scope: Scope, receipts: Receipts): void {
   if (receipts.tickets.length === 0 || receipts.checks >= MOST_RECEIPT_CHECKS) return;
   const delay = RECEIPT_DELAY * 2 ** receipts.checks;
-  await checkReceipts.enqueue(scope, receipts, new Date(+scope.now + delay));
+  checkReceipts.enqueue(scope, receipts, new Date(+scope.now + delay));
 }
 
 export const deliverNotice = defineJob('deliver notice', deliver);
@@ -134,7 +136,7 @@ export const checkReceipts = defineJob<Receipts>(
     const unknown = tickets.filter(({ id }) => !receipts.has(id));
     await inSystem(services, async (scope) => {
       await followUp(scope, delivery, results);
-      await awaitReceipts(scope, { delivery, tickets: unknown, checks: checks + 1 });
+      awaitReceipts(scope, { delivery, tickets: unknown, checks: checks + 1 });
     });
   },
 );

@@ -20,5 +20,5 @@ export async function switchKind(scope: MemberScope, kind: NoticeKind, on: boole
         .values({ memberId, kind })
         .onConflict((conflict) => conflict.doNothing());
   await change.execute();
-  await announce(scope, ['notifications'], [memberId]);
+  announce(scope, ['notifications'], [memberId]);
 }

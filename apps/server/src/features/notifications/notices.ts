@@ -24,14 +24,14 @@ export const wordNotice = <Values>(notice: Notice<Values>, values: Values) => ({
 });
 
 /** Pushes to these members' devices once the transaction commits. Whoever is acting gets none. */
-export async function notify<Values>(
+export function notify<Values>(
   scope: ClubScope & { memberId?: string },
   notice: Notice<Values>,
   { to, values, path }: Occasion<Values>,
-): Promise<void> {
+): void {
   const memberIds = to.filter((id) => id !== scope.memberId);
   if (memberIds.length === 0) return;
   const worded = wordNotice(notice, values);
   const quotes = notice.namesActor && scope.memberId;
-  await deliverNotice.enqueue(scope, { ...worded, clubId: scope.clubId, memberIds, path, quotes });
+  deliverNotice.enqueue(scope, { ...worded, clubId: scope.clubId, memberIds, path, quotes });
 }

@@ -20,7 +20,7 @@ export async function savePost(scope: MemberScope, sport: Sport, form: PostForm)
     .values({ memberId, sport, ...post })
     .onConflict((conflict) => conflict.columns(['clubId', 'memberId', 'sport']).doUpdateSet(post))
     .execute();
-  await announce(scope, ['partners']);
+  announce(scope, ['partners']);
 }
 
 /** In one sport, or in all. The text goes, and the chats stay. */
@@ -32,7 +32,7 @@ export async function closePosts(scope: ClubScope, memberIds: string[], sport?: 
       sql<boolean>`member_id = any (${memberIds}::uuid[]) and sport = coalesce(${sport ?? null}, sport)`,
     )
     .execute();
-  await announce(scope, ['partners']);
+  announce(scope, ['partners']);
 }
 
 /** A post has one thread for each person who replies. */

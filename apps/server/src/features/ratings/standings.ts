@@ -5,7 +5,7 @@ import { sports } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
-import { personIn } from '../members/people';
+import { personIn } from '../clubs/people';
 import { mayMeet } from '../members/reach';
 
 const HISTORY_LENGTH = 20;

@@ -38,7 +38,7 @@ const reminder = defineJob<Reported & { clubId: string }>(
     inClub(services, clubId, 'unlocked', async (scope) => {
       const result = await readResult(scope, matchId);
       const stillToCome = result.confirmsAt && Date.parse(result.confirmsAt) > Number(scope.now);
-      if (stillToCome && result.report?.id === reportId) await tellOfDeadline(scope, result);
+      if (stillToCome && result.report?.id === reportId) tellOfDeadline(scope, result);
     }),
 );
 

@@ -88,12 +88,11 @@ function pushToSide(
 /** Answers with the result as it now stands. */
 async function refreshScreens(scope: ClubScope, matchId: string): Promise<Result> {
   const result = await readResult(scope, matchId);
-  await announce(scope, ['matches', 'agenda', 'find'], playerIds(result));
+  announce(scope, ['matches', 'agenda', 'find'], playerIds(result));
   // A settled result moves the ranking and the feed, which anybody in the club may be looking at.
   const isSettled = result.status === 'confirmed' || result.status === 'void';
-  await (isSettled
-    ? announce(scope, ['results', 'ratings', 'feed'])
-    : announce(scope, ['results'], [...playerIds(result), ...(await readAdminIds(scope))]));
+  if (isSettled) announce(scope, ['results', 'ratings', 'feed']);
+  else announce(scope, ['results'], [...playerIds(result), ...(await readAdminIds(scope))]);
   return result;
 }
 
@@ -104,12 +103,12 @@ export async function tellOfReport(scope: MemberScope, matchId: string): Promise
   if (!result.report) return result;
   // A score can be corrected without end, which must be no way to reach somebody past a block.
   const reached = await withinReach(scope, playerIds(result));
-  await pushToSide(scope, reported, result, otherSide(result.report.side), reached);
+  pushToSide(scope, reported, result, otherSide(result.report.side), reached);
   return result;
 }
 
-export async function tellOfDeadline(scope: ClubScope, result: Result): Promise<void> {
-  if (result.report) await pushToSide(scope, aboutToConfirm, result, otherSide(result.report.side));
+export function tellOfDeadline(scope: ClubScope, result: Result): void {
+  if (result.report) pushToSide(scope, aboutToConfirm, result, otherSide(result.report.side));
 }
 
 export async function tellOfDispute(scope: MemberScope, matchId: string): Promise<Result> {
@@ -117,12 +116,12 @@ export async function tellOfDispute(scope: MemberScope, matchId: string): Promis
   const players = playerIds(result);
   const admins = (await readAdminIds(scope)).filter((id) => !players.includes(id));
   const values = aboutFor(scope, result, 'a');
-  await notify(scope, disputed, {
+  notify(scope, disputed, {
     to: await withinReach(scope, players),
     values,
     path: `/match/${matchId}`,
   });
-  await notify(scope, disputed, { to: admins, values, path: '/admin/disputes' });
+  notify(scope, disputed, { to: admins, values, path: '/admin/disputes' });
   return result;
 }
 
@@ -132,5 +131,5 @@ export async function tellOfRuling(
   ruling: keyof typeof rulings,
 ): Promise<void> {
   const result = await refreshScreens(scope, matchId);
-  for (const side of sides) await pushToSide(scope, rulings[ruling], result, side);
+  for (const side of sides) pushToSide(scope, rulings[ruling], result, side);
 }

@@ -5,7 +5,7 @@ import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
-import { personIn } from '../members/people';
+import { personIn } from '../clubs/people';
 import { mayMeet } from '../members/reach';
 
 /** The players of the row of `match` in a select. */

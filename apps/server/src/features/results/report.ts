@@ -73,7 +73,7 @@ export async function reportScore(
 async function reportFirst(scope: MemberScope, result: OwnResult, reportId: string) {
   const { match } = result;
   const contested = result.status === 'not_played' && !(await calledOffByOwnSide(scope, result));
-  const confirmsAt = contested ? null : await startCountdown(scope, match.id, reportId);
+  const confirmsAt = contested ? null : startCountdown(scope, match.id, reportId);
   await setStatus(scope, match.id, contested ? 'disputed' : 'awaiting_confirmation');
   await scope.db
     .insertInto('result')
@@ -90,7 +90,7 @@ async function reportFirst(scope: MemberScope, result: OwnResult, reportId: stri
 
 /** After a dispute only an answer or an admin settles it, or a correction would be a way round. */
 async function correct(scope: MemberScope, { match, dispute }: Result, reportId: string) {
-  const confirmsAt = dispute ? null : await startCountdown(scope, match.id, reportId);
+  const confirmsAt = dispute ? null : startCountdown(scope, match.id, reportId);
   await setStatus(scope, match.id, 'awaiting_confirmation');
   await scope.db
     .updateTable('result')
@@ -100,9 +100,9 @@ async function correct(scope: MemberScope, { match, dispute }: Result, reportId:
   return tellOfReport(scope, match.id);
 }
 
-async function startCountdown(scope: MemberScope, matchId: string, reportId: string) {
+function startCountdown(scope: MemberScope, matchId: string, reportId: string) {
   const confirmsAt = new Date(Number(scope.now) + CONFIRMS_AFTER);
-  await remindBeforeConfirming(scope, { matchId, reportId }, confirmsAt);
+  remindBeforeConfirming(scope, { matchId, reportId }, confirmsAt);
   return confirmsAt;
 }
 

@@ -50,7 +50,7 @@ export async function addBlock(scope: MemberScope, id: string): Promise<boolean>
     .onConflict((conflict) => conflict.doNothing())
     .returning('blockedNo')
     .executeTakeFirst();
-  if (added) await announceReach(scope);
+  if (added) announceReach(scope);
   return added !== undefined;
 }
 
@@ -62,5 +62,5 @@ export async function liftBlock(scope: MemberScope, id: string): Promise<void> {
     .where('blockedNo', '=', federationNo)
     .returning('blockedNo')
     .executeTakeFirst();
-  if (lifted) await announceReach(scope);
+  if (lifted) announceReach(scope);
 }

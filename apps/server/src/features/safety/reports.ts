@@ -6,7 +6,7 @@ import { announce } from '../../platform/live/announce';
 import { Refusal, notFound } from '../../platform/refusal';
 import { readAdminIds, tellAdmins } from '../clubs/admin-log';
 import { keepPace } from '../members/pace';
-import { personIn } from '../members/people';
+import { personIn } from '../clubs/people';
 import { SHOWS_PEOPLE } from '../members/profile';
 import { defineNotice, notify } from '../notifications/notices';
 import { clubmate } from './blocks';
@@ -62,7 +62,7 @@ export async function fileReport(scope: MemberScope, report: NewReport): Promise
     .execute();
 
   const to = (await readAdminIds(scope)).filter((adminId) => adminId !== reportedId);
-  await notify(scope, newReport, { to, values: undefined, path: '/admin/reports' });
+  notify(scope, newReport, { to, values: undefined, path: '/admin/reports' });
   await tellAdmins(scope);
 }
 
@@ -138,5 +138,5 @@ export async function removeReported(
     .where('id', '=', reportedId)
     .where('endedAt', 'is', null)
     .execute();
-  await announce(scope, [...SHOWS_PEOPLE, 'members']);
+  announce(scope, [...SHOWS_PEOPLE, 'members']);
 }

@@ -21,8 +21,8 @@ export async function readStanding({ db, zone, now }: MemberScope, memberId: str
 
 export async function setHidden(scope: MemberScope, hidden: boolean): Promise<void> {
   await scope.db.updateTable('member').set({ hidden }).where('id', '=', scope.memberId).execute();
-  await announce(scope, ['find']);
-  await announce(scope, ['safety'], [scope.memberId]);
+  announce(scope, ['find']);
+  announce(scope, ['safety'], [scope.memberId]);
 }
 
 export async function recordConsent(scope: MemberScope, memberId: string, consent: Consent) {
@@ -34,6 +34,6 @@ export async function recordConsent(scope: MemberScope, memberId: string, consen
     .set({ consent: consent === 'nobody' ? null : consent })
     .where('id', '=', memberId)
     .execute();
-  await announceReach(scope);
+  announceReach(scope);
   await logAdminAction(scope, `consent_${consent}`, nameAndNumber(junior));
 }

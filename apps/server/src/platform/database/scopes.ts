@@ -8,6 +8,8 @@ export interface Scope {
   db: Db;
   now: Date;
   services: Services;
+  /** What `defineBatch` has gathered so far. */
+  batches: Map<(db: Db, items: never[]) => Promise<unknown>, unknown[]>;
 }
 
 /** Sees one club. Its queries need no filter on `club_id`, and its inserts get that by default. */
@@ -34,17 +36,28 @@ export type Mode = 'read' | 'write' | 'unlocked';
 const begin = (mode: Mode) =>
   sql.raw(mode === 'read' ? 'begin isolation level repeatable read read only' : 'begin');
 
+/** For writes that the transaction itself never reads: they go as one, just before the commit. */
+export function defineBatch<Item>(write: (db: Db, items: Item[]) => Promise<unknown>) {
+  return ({ batches }: Scope, item: Item): void => {
+    const items = batches.get(write) ?? [];
+    items.push(item);
+    batches.set(write, items);
+  };
+}
+
 /** Beginning and choosing the role share one round trip, which is why `opening` has no parameters. */
 function transaction<Opened, T>(
   services: Services,
   mode: Mode,
   opening: RawBuilder<unknown>,
-  work: (scope: Scope, opened: Opened | undefined) => Promise<T>,
+  work: (scope: Scope, opened: Opened | undefined) => T | Promise<T>,
 ): Promise<T> {
   return services.database.connection().execute(async (db) => {
     try {
       const { rows } = await sql<Opened>`${begin(mode)}; ${opening}`.execute(db);
-      const result = await work({ db, now: services.now(), services }, rows[0]);
+      const scope: Scope = { db, now: services.now(), services, batches: new Map() };
+      const result = await work(scope, rows[0]);
+      for (const [write, items] of scope.batches) await write(db, items as never[]);
       // Postgres answers a commit after a failed statement with a rollback, and no error.
       const ending = await sql<{ command: string }>`commit`.execute(db);
       if (ending.rows[0]?.command !== 'COMMIT') throw new Error('The transaction was rolled back.');
@@ -58,7 +71,10 @@ function transaction<Opened, T>(
 }
 
 /** Across clubs: for sign-in, registration, jobs and the operator. */
-export function inSystem<T>(services: Services, work: (scope: Scope) => Promise<T>): Promise<T> {
+export function inSystem<T>(
+  services: Services,
+  work: (scope: Scope) => T | Promise<T>,
+): Promise<T> {
   return transaction(services, 'unlocked', sql`set local role clubmatch_system`, work);
 }
 

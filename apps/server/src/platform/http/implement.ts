@@ -1,7 +1,12 @@
 /** The three ways to implement a route of the contract. */
 import { contract } from '@clubmatch/contract';
 import type { RouteMeta } from '@clubmatch/contract/route';
-import { type AnyContractRouter, ContractProcedure, isContractProcedure } from '@orpc/contract';
+import {
+  type AnyContractRouter,
+  type AnySchema,
+  ContractProcedure,
+  isContractProcedure,
+} from '@orpc/contract';
 import { implement } from '@orpc/server';
 import { type Type, type } from 'arktype';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -19,6 +24,14 @@ export interface RequestContext {
 
 const Nothing = type('unknown').pipe(() => undefined);
 
+/** Stripping copies the whole reply, which one with nothing to strip is spared. */
+function stripping(declared: Type): AnySchema {
+  const exact = declared.onDeepUndeclaredKey('reject');
+  const stripped = declared.onDeepUndeclaredKey('delete')['~standard'];
+  const validate = (value: unknown) => (exact.allows(value) ? { value } : stripped.validate(value));
+  return { '~standard': { ...stripped, validate } };
+}
+
 /** oRPC would pass on whatever a handler returns. Only what the contract declares may leave. */
 function declaredOutputOnly<Router extends AnyContractRouter>(router: Router): Router {
   if (!isContractProcedure(router)) {
@@ -29,7 +42,7 @@ function declaredOutputOnly<Router extends AnyContractRouter>(router: Router): R
   }
   const definition = router['~orpc'];
   const declared = definition.outputSchema as Type | undefined;
-  const outputSchema = declared?.onDeepUndeclaredKey('delete') ?? Nothing;
+  const outputSchema = declared ? stripping(declared) : Nothing;
   return new ContractProcedure({ ...definition, outputSchema }) as Router;
 }
 

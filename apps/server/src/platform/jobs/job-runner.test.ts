@@ -15,7 +15,7 @@ function recording(kind: string) {
 test('three runners at once run each job once', async () => {
   const { ran, job } = recording('count');
   await inSystem(world.services, async (scope) => {
-    for (let index = 0; index < 60; index++) await job.enqueue(scope, { the_index: index });
+    for (let index = 0; index < 60; index++) job.enqueue(scope, { the_index: index });
   });
   await Promise.all(
     [1, 2, 3].map(async () => (await createJobRunner(world.services, [job])).runDue()),
@@ -30,7 +30,7 @@ test('a job waits for its time, and is gone with the transaction that caused it'
   const club = await world.club();
   await club.act((scope) => job.enqueue(scope, { kept: true }, new Date(+scope.now + HOUR)));
   const failing = club.act(async (scope) => {
-    await job.enqueue(scope, { kept: false });
+    job.enqueue(scope, { kept: false });
     throw new Error('undone');
   });
   await expect(failing).rejects.toThrow('undone');

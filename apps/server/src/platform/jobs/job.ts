@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Scope } from '../database/scopes';
+import { type Scope, defineBatch } from '../database/scopes';
 import type { Services } from '../services';
 
 export const JOB_CHANNEL = 'clubmatch_job';
@@ -15,6 +15,13 @@ export interface Job {
   run(services: Services, payload: never): Promise<void>;
 }
 
+const queue = defineBatch<{ kind: string; payload: object; runAt: Date }>((db, jobs) =>
+  sql`
+    insert into job (kind, payload, run_at)
+    select * from jsonb_to_recordset(${JSON.stringify(jobs)}) as queued (kind text, payload jsonb, "runAt" timestamptz)
+    returning pg_notify(${JOB_CHANNEL}, '')`.execute(db),
+);
+
 export function defineJob<Payload extends object>(
   kind: string,
   run: (services: Services, payload: Payload) => Promise<void>,
@@ -23,13 +30,8 @@ export function defineJob<Payload extends object>(
     kind,
     run,
     /** Part of the scope's transaction: the job exists only if its cause does. */
-    async enqueue({ db, now }: Scope, payload: Payload, runAt = now): Promise<void> {
-      await db
-        .insertInto('job')
-        .values({ kind, payload: JSON.stringify(payload), runAt })
-        .returning(sql`pg_notify(${JOB_CHANNEL}, '')`.as('woken'))
-        .execute();
-    },
+    enqueue: (scope: Scope, payload: Payload, runAt = scope.now) =>
+      queue(scope, { kind, payload, runAt }),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ServerFrame, Topic } from '@clubmatch/contract/live';
 import { sql } from 'kysely';
-import type { ClubScope } from '../database/scopes';
+import { type ClubScope, defineBatch } from '../database/scopes';
 
 export const LIVE_CHANNEL = 'clubmatch_live';
 
@@ -20,16 +20,18 @@ type Happening =
 
 export type LiveEvent = Happening & { clubId: string };
 
-async function publish({ db, clubId }: ClubScope, happening: Happening): Promise<void> {
-  const event = JSON.stringify({ ...happening, clubId });
-  await sql`select pg_notify(${LIVE_CHANNEL}, ${event})`.execute(db);
-}
+const send = defineBatch<string>((db, events) =>
+  sql`select pg_notify(${LIVE_CHANNEL}, unnest(${events}::text[]))`.execute(db),
+);
+
+const publish = (scope: ClubScope, happening: Happening) =>
+  send(scope, JSON.stringify({ ...happening, clubId: scope.clubId }));
 
 /**
  * Tells open screens, on any server process, to load these topics again once the transaction
  * commits. Without `memberIds` it reaches the whole club, so name the members where you can.
  */
-export function announce(scope: ClubScope, topics: Topic[], memberIds?: string[]): Promise<void> {
+export function announce(scope: ClubScope, topics: Topic[], memberIds?: string[]): void {
   const named = memberIds && memberIds.length <= MOST_NAMED ? memberIds : undefined;
   return publish(scope, { type: 'changed', topics, memberIds: named });
 }

@@ -60,7 +60,7 @@ export function serveSocket(socket: WebSocket, { services, tokens, hub, rooms }:
       return inSession(services, sessionId, 'unlocked', async (scope) => {
         const { memberId } = scope;
         const others = (await rooms.members(scope, room)).filter((id) => id !== memberId);
-        await tellRoom(scope, others, { type: 'typing', room, memberId });
+        tellRoom(scope, others, { type: 'typing', room, memberId });
       });
     if (!joined.has(room) && joined.size >= SOCKET_LIMITS.rooms)
       return send({ type: 'refused', code: 'too_many_tries', room });

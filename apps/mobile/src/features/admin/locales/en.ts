@@ -74,6 +74,8 @@ export const en = {
     bookings_vouched: 'Bookings marked up to date',
     bookings_imported: 'Bookings imported',
     feed_set: 'Booking feed set',
+    import_removed: 'Imported bookings removed',
+    feed_mapped: 'Court names of the feed matched',
     feed_removed: 'Booking feed removed',
     member_suspended: 'Member suspended',
     member_reinstated: 'Suspension lifted',

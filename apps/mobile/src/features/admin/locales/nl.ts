@@ -76,6 +76,8 @@ export const nl: typeof en = {
     bookings_vouched: 'Reserveringen als actueel gemarkeerd',
     bookings_imported: 'Reserveringen geïmporteerd',
     feed_set: 'Reserveringskoppeling ingesteld',
+    import_removed: 'Geïmporteerde reserveringen verwijderd',
+    feed_mapped: 'Baannamen van de koppeling toegewezen',
     feed_removed: 'Reserveringskoppeling verwijderd',
     member_suspended: 'Lid geschorst',
     member_reinstated: 'Schorsing opgeheven',

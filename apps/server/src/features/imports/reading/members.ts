@@ -81,6 +81,10 @@ function activeOf(cell: string): boolean {
   throw new RowFault('active_invalid', cell);
 }
 
+/** In a column that holds nothing but crosses, an empty cell says no. */
+const isTicked = (cells: string[]) =>
+  cells.some(Boolean) && cells.every((cell) => /^x?$/i.test(cell));
+
 function readRows(table: Table, layout: Layout<MemberField>, options: MemberOptions) {
   const birthDates = table.rows.map((row) => ({
     line: row.line,
@@ -90,6 +94,7 @@ function readRows(table: Table, layout: Layout<MemberField>, options: MemberOpti
     order: options.dateOrder ?? settleDateOrder(birthDates),
     latestYear: Number(options.today.slice(0, 4)),
   };
+  const ticked = isTicked(table.rows.map((row) => cellsOf(row, layout)('active')));
   const rows = new Map<string, MemberRow>();
   const problems: MemberProblem[] = [];
   for (const row of table.rows) {
@@ -110,6 +115,7 @@ function readRows(table: Table, layout: Layout<MemberField>, options: MemberOpti
         member.birthDate = birthDateOf(cell('birthDate'), habits, options.today);
       }
       if (cell('active')) member.active = activeOf(cell('active'));
+      else if (ticked) member.active = false;
       rows.set(number, member);
       if (digits !== number)
         problems.push({ ...about, number, code: 'number_padded', value: number });

@@ -166,3 +166,11 @@ test('any names survive any separator and line end', async () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  ['x', false],
+  ['ja', undefined],
+])('under an Active cell "%s", an empty one reads as %s', async (mark, active) => {
+  const { rows } = await read(`nummer;naam;actief\n12345678;Sanne;${mark}\n23456789;Daan;`);
+  expect(rows.map((row) => row.active)).toEqual([true, active]);
+});
