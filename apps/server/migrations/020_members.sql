@@ -25,6 +25,7 @@ create table list_entry (
   suspended boolean not null default false,
   primary key (club_id, federation_no)
 );
+create index list_entry_by_active on list_entry (club_id, active);
 create index list_entry_by_number on list_entry (federation_no);
 call protect_club_table('list_entry');
 call track_changes('list_entry', '''everyone''');
@@ -51,7 +52,8 @@ create table member (
   constraint claimed_entry foreign key (club_id, federation_no) references list_entry,
   check (ended_at is not null or (account_id is not null and display_name is not null))
 );
-create unique index member_claims_entry on member (club_id, federation_no) where ended_at is null;
+create unique index member_claims_entry on member (club_id, federation_no) include (created_at)
+  where ended_at is null;
 create unique index member_of_club_once on member (account_id, club_id) where ended_at is null;
 create index member_by_entry on member (club_id, federation_no);
 create index member_by_account on member (account_id);

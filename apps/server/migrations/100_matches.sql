@@ -25,7 +25,8 @@ create table match (
   check (starts_at < ends_at),
   check (sport <> 'padel' or format = 'doubles')
 );
-create index match_by_end on match (club_id, ends_at);
+create index match_played on match (club_id, starts_at)
+  where status not in ('cancelled', 'not_played', 'void');
 call protect_club_table('match');
 
 -- A row per player makes singles, duos and four individuals one thing. The foreign key keeps the

@@ -20,5 +20,6 @@ create table court_hold (
   ) where (court_id is not null) deferrable
 );
 create index court_hold_by_end on court_hold (club_id, ends_at);
+create index court_hold_by_court on court_hold (club_id, court_id);
 call protect_club_table('court_hold');
 call track_changes('court_hold', '''courts''');

@@ -50,6 +50,7 @@ create table game_seat (
   foreign key (club_id, game_id) references game on delete cascade,
   foreign key (club_id, member_id) references member
 );
+create index game_seat_by_member on game_seat (club_id, member_id);
 create index game_seat_told on game_seat (club_id, told_at) where told_at is not null;
 call protect_club_table('game_seat');
 

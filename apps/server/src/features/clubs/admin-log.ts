@@ -1,5 +1,6 @@
 import type { AdminAction } from '@clubmatch/contract/clubs';
 import { toClubIso } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { personIn } from './people';
@@ -28,7 +29,7 @@ export async function readAdminIds({ db }: ClubScope): Promise<string[]> {
   const admins = await db
     .selectFrom('activeMember')
     .select('id')
-    .where('isAdmin', '=', true)
+    .where('isAdmin', '=', sql.lit(true))
     .$narrowType<{ id: string }>()
     .execute();
   return admins.map(({ id }) => id);
@@ -65,12 +66,10 @@ export async function readAdminLog(scope: ClubScope, cursor: string | undefined)
     scope,
     rows.map(({ details }) => details),
   );
-  const items = rows
-    .slice(0, PAGE)
-    .map(({ createdAt, ...row }) => ({
-      ...row,
-      details: named(row.details),
-      at: toClubIso(zone, createdAt),
-    }));
+  const items = rows.slice(0, PAGE).map(({ createdAt, ...row }) => ({
+    ...row,
+    details: named(row.details),
+    at: toClubIso(zone, createdAt),
+  }));
   return { items, next: rows.length > PAGE ? String(items.at(-1)?.id) : null };
 }

@@ -4,6 +4,10 @@ import { renderSVG } from 'uqr';
 import type { ClubScope } from '../../platform/database/scopes';
 import type { Services } from '../../platform/services';
 
+/** For counting rows of `member`. Few entries are inactive, so this costs less than a join. */
+export const isRegistered = sql`ended_at is null
+  and federation_no not in (select federation_no from list_entry where not active)`;
+
 export const readProgress = ({ db }: ClubScope) =>
   db
     .selectFrom('club')
@@ -12,7 +16,7 @@ export const readProgress = ({ db }: ClubScope) =>
       sql<boolean>`exists (select from court_coverage)`.as('hasBookings'),
       sql<number>`(select count(*) from court)`.as('courts'),
       sql<number>`(select count(*) from list_entry where active)`.as('listed'),
-      sql<number>`(select count(*) from active_member)`.as('registered'),
+      sql<number>`(select count(*) from member where ${isRegistered})`.as('registered'),
     ])
     .executeTakeFirstOrThrow();
 

@@ -19,7 +19,11 @@ const spanOfRow = (row: { startsAt: Date; endsAt: Date }) => ({
 
 async function settleIn(scope: ClubScope, period: Span): Promise<void> {
   const around = { start: period.start - LONGEST_MATCH, end: period.end + LONGEST_MATCH };
-  const settled = settle(await loadCourtPlan(scope, around), period, +scope.now);
+  const plan = await loadCourtPlan(scope, around);
+  const held = new Map(plan.holds.map(({ matchId, courtId }) => [matchId, courtId]));
+  const settled = settle(plan, period, +scope.now).filter(
+    ({ matchId, courtId }) => !courtId || courtId !== held.get(matchId),
+  );
   if (settled.length === 0) return;
   const { rows } = await sql<{ matchId: string; lost: boolean }>`
     update court_hold set court_id = "courtId", full_until = to_timestamp("fullUntil" / 1000)

@@ -13,7 +13,7 @@ import { mayMeet } from '../members/reach';
 import { idsOf, levelsOf, seatingOf, selectGames, stateOf, takesPlayers } from './game';
 import { levelFits } from './joining';
 
-const MOST_LISTED = 40;
+const MOST_LISTED = 20;
 
 /** A game with somebody whom the member may not meet does not exist for them. */
 const visibleGames = (scope: MemberScope) =>
@@ -25,9 +25,10 @@ const visibleGames = (scope: MemberScope) =>
           and listed_as is not null)`.as('ownLevel'),
     ])
     .where(
-      sql<boolean>`${mayMeet(scope, 'game.hostId')} and not exists (
+      sql<boolean>`not exists (
         select from game_seat seat
-        where game_id = game.id and state in ('in', 'invited') and not ${mayMeet(scope, 'seat.memberId')})`,
+        where game_id = game.id and (state in ('in', 'invited') or member_id = host_id)
+          and not ${mayMeet(scope, 'seat.memberId')} offset 0)`,
     );
 
 type Row = Awaited<ReturnType<ReturnType<typeof visibleGames>['executeTakeFirstOrThrow']>>;
@@ -73,9 +74,13 @@ export async function viewGame(scope: MemberScope, id: string): Promise<Game> {
 const toCome = ({ now }: ClubScope) =>
   sql<boolean>`starts_at > ${now} and status in ('open', 'full')`;
 
+/** A game that is a match already stands in its players' Agenda as that match. */
+const isStillAGame = ({ now, memberId }: MemberScope, game: Row) =>
+  takesPlayers(game, now) && !(game.matchId && stateOf(game, memberId) === 'in');
+
 /** In the member's level range: those with a free seat first, and then the soonest. */
 export async function listGames(scope: MemberScope, which: { sport: Sport; format: Format }) {
-  const { now, memberId } = scope;
+  const { memberId } = scope;
   const ownLevel = (await levelsOf(scope, which, [memberId])).get(memberId) ?? null;
   const rows = await visibleGames(scope)
     .where(toCome(scope))
@@ -88,12 +93,10 @@ export async function listGames(scope: MemberScope, which: { sport: Sport; forma
     )
     .orderBy(sql`status = 'full'`)
     .orderBy('startsAt')
-    .limit(MOST_LISTED)
+    .limit(sql.lit(MOST_LISTED))
     .execute();
   const joinable = (game: Row) =>
-    takesPlayers(game, now) &&
-    levelFits(game, memberId, game.ownLevel ?? undefined) &&
-    !(game.matchId && stateOf(game, memberId) === 'in');
+    isStillAGame(scope, game) && levelFits(game, memberId, game.ownLevel ?? undefined);
   const items = await describe(scope, rows.filter(joinable));
   return {
     items: items.sort((one, other) => Number(!one.freeSeats) - Number(!other.freeSeats)),
@@ -101,11 +104,9 @@ export async function listGames(scope: MemberScope, which: { sport: Sport; forma
   };
 }
 
-const hasPart = (memberId: string) => sql<boolean>`(
-  select state in ('in', 'invited', 'waiting') from game_seat
-  where game_id = game.id and member_id = ${memberId})`;
+const hasPart = (memberId: string) => sql<boolean>`game.id = any (array(
+  select game_id from game_seat where member_id = ${memberId} and state in ('in', 'invited', 'waiting')))`;
 
-/** A game that is a match already stands in its players' Agenda as that match. */
 export async function ownGames(scope: MemberScope): Promise<Game[]> {
   const rows = await visibleGames(scope)
     .where(toCome(scope))
@@ -114,7 +115,7 @@ export async function ownGames(scope: MemberScope): Promise<Game[]> {
     .execute();
   const games = await describe(
     scope,
-    rows.filter((game) => takesPlayers(game, scope.now)),
+    rows.filter((game) => isStillAGame(scope, game)),
   );
-  return games.filter(({ mine, matchId }) => mine && !matchId);
+  return games.filter(({ mine }) => mine);
 }

@@ -11,11 +11,12 @@ import { notFound } from '../../platform/refusal';
 const PAGE = 50;
 
 const filtersOn = (today: string) => ({
-  without_consent: sql<boolean>`active and member.id is not null
-    and circles_of(birth_date, consent, ${today}) = 0`,
+  without_consent: sql<boolean>`active and member.id is not null and consent is null
+    and circles_of(birth_date, null, ${today}) = 0`,
   all: sql<boolean>`true`,
   registered: sql<boolean>`active and member.id is not null`,
-  unregistered: sql<boolean>`active and member.id is null`,
+  unregistered: sql<boolean>`active
+    and entry.federation_no not in (select federation_no from member where ended_at is null)`,
   without_code: sql<boolean>`active and not claimed_with_code`,
   admins: sql<boolean>`is_admin`,
   inactive: sql<boolean>`not active`,
@@ -72,16 +73,19 @@ export async function readEntry(scope: ClubScope, federationNo: string): Promise
   return toEntry(scope, row);
 }
 
-/** Every word of the search is part of the number, the listed name, the address or the name in the app. */
+export const hasWordsOf = (search: string) =>
+  sql`like all ((select search_patterns(${search}))::text[])`;
+
+/** A search looks in the number, the listed name and the address, and in the name in the app. */
 export async function searchEntries(
   scope: ClubScope,
   { search, filter = 'all', cursor }: EntrySearch,
 ) {
   let query = selectEntries(scope).where(filtersOn(wallTime(scope.zone, scope.now).date)[filter]);
   if (search) {
-    query = query.where(sql<boolean>`0 < all (
-      select strpos(concat_ws(' ', entry.federation_no, search_name, email, searchable(display_name)), word)
-      from unnest(regexp_split_to_array(searchable(${search}), '[\\s,]+')) word)`);
+    query = query.where(sql<boolean>`(
+      entry.federation_no || ' ' || search_name || ' ' || coalesce(email, '') ${hasWordsOf(search)}
+      or entry.federation_no in (select federation_no from member where shown_name ${hasWordsOf(search)}))`);
   }
   if (cursor) {
     query = query.where(sql<boolean>`(search_name, entry.federation_no) >
@@ -90,7 +94,7 @@ export async function searchEntries(
   const rows = await query
     .orderBy('searchName')
     .orderBy('entry.federationNo')
-    .limit(PAGE + 1)
+    .limit(sql.lit(PAGE + 1))
     .execute();
   const items = rows.slice(0, PAGE).map((row) => toEntry(scope, row));
   return { items, next: (rows.length > PAGE && items.at(-1)?.federationNo) || null };

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
-import { logAdminAction } from '../clubs/admin-log';
+import { logAdminAction, readAdminIds } from '../clubs/admin-log';
 import { readEntry } from './entries';
 
 type Named = Pick<EntryForm, 'federationNo' | 'fullName'>;
@@ -14,11 +14,11 @@ type Named = Pick<EntryForm, 'federationNo' | 'fullName'>;
 export const nameAndNumber = ({ fullName, federationNo }: Named) => `${fullName} (${federationNo})`;
 
 /** Refuses a change that leaves nobody who can run the club. An admin who has yet to register cannot. */
-async function keepingAnAdmin<T>({ db }: ClubScope, change: () => Promise<T>): Promise<T> {
-  const anAdmin = db.selectFrom('activeMember').select('id').where('isAdmin', '=', true).limit(1);
-  const hadOne = await anAdmin.executeTakeFirst();
+async function keepingAnAdmin<T>(scope: ClubScope, change: () => Promise<T>): Promise<T> {
+  const hasOne = async () => (await readAdminIds(scope)).length > 0;
+  const hadOne = await hasOne();
   const result = await change();
-  if (hadOne && !(await anAdmin.executeTakeFirst())) throw new Refusal('last_admin');
+  if (hadOne && !(await hasOne())) throw new Refusal('last_admin');
   return result;
 }
 

@@ -3,6 +3,7 @@ import { DAY } from '@clubmatch/domain/dates';
 import { POST_DAYS } from '@clubmatch/domain/duos';
 import { hourStarts } from '@clubmatch/domain/slots';
 import type { Sport } from '@clubmatch/domain/sports';
+import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { snapshotOf, visibleTo } from '../find/snapshot';
 
@@ -12,7 +13,7 @@ const FITTING_GAP = 0.75;
 export const openPosts = ({ db, now }: ClubScope) =>
   db
     .selectFrom('partnerPost')
-    .where('active', '=', true)
+    .where('active', '=', sql.lit(true))
     .where('postedAt', '>', new Date(+now - POST_DAYS * DAY));
 
 /** The posts of members without a duo: those that fit in level and times first, then the newest. */

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
 import { logAdminAction, readAdminIds } from '../clubs/admin-log';
+import { hasWordsOf } from '../members/entries';
 import { tellOfRuling } from './notices';
 import { pageOf, positionAt } from './paging';
 import { readResult, selectResults, toResult } from './read';
@@ -56,11 +57,11 @@ export function listDisputes(scope: MemberScope, { cursor }: { cursor?: string }
 /** Unlike the feed, this hides nobody: an admin must be able to void any result. */
 export function listConfirmed(
   scope: MemberScope,
-  { cursor, search }: { cursor?: string; search?: string },
+  { cursor, search = '' }: { cursor?: string; search?: string },
 ) {
   const ofPlayer = sql<boolean>`result.match_id = any (array(
     select match_id from match_player where member_id = any (array(
-      select id from member where strpos(searchable(display_name), searchable(${search})) > 0))))`;
+      select id from member where shown_name ${hasWordsOf(search)}))))`;
   return pageForAdmin(
     scope,
     selectResults(scope)

@@ -1,49 +1,19 @@
 /** The three ways to implement a route of the contract. */
 import { contract } from '@clubmatch/contract';
 import type { RouteMeta } from '@clubmatch/contract/route';
-import {
-  type AnyContractRouter,
-  type AnySchema,
-  ContractProcedure,
-  isContractProcedure,
-} from '@orpc/contract';
 import { implement } from '@orpc/server';
-import { type Type, type } from 'arktype';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { type MemberScope, type Mode, inSession } from '../database/scopes';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
+import { declaredOutputOnly } from './declared-output';
 
 export interface RequestContext {
   services: Services;
   tokens: AccessTokens;
   request: FastifyRequest;
   reply: FastifyReply;
-}
-
-const Nothing = type('unknown').pipe(() => undefined);
-
-/** Stripping copies the whole reply, which one with nothing to strip is spared. */
-function stripping(declared: Type): AnySchema {
-  const exact = declared.onDeepUndeclaredKey('reject');
-  const stripped = declared.onDeepUndeclaredKey('delete')['~standard'];
-  const validate = (value: unknown) => (exact.allows(value) ? { value } : stripped.validate(value));
-  return { '~standard': { ...stripped, validate } };
-}
-
-/** oRPC would pass on whatever a handler returns. Only what the contract declares may leave. */
-function declaredOutputOnly<Router extends AnyContractRouter>(router: Router): Router {
-  if (!isContractProcedure(router)) {
-    const entries = Object.entries<AnyContractRouter>(router as Record<string, AnyContractRouter>);
-    return Object.fromEntries(
-      entries.map(([name, child]) => [name, declaredOutputOnly(child)]),
-    ) as Router;
-  }
-  const definition = router['~orpc'];
-  const declared = definition.outputSchema as Type | undefined;
-  const outputSchema = declared ? stripping(declared) : Nothing;
-  return new ContractProcedure({ ...definition, outputSchema }) as Router;
 }
 
 /** For a public route. The handler opens the scopes that it needs. */

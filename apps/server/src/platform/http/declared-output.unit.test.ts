@@ -1,0 +1,25 @@
+import { type } from 'arktype';
+import { expect, test } from 'vitest';
+import { stripping } from './declared-output';
+
+const Named = type({ name: 'string' });
+const { validate } = stripping(
+  type({
+    list: Named.array(),
+    maybe: Named.or('null'),
+    pair: [Named, 'number'],
+    byKey: { '[string]': Named },
+    'absent?': Named,
+  }),
+)['~standard'];
+
+const replyWith = (named) => ({ list: [named], maybe: named, pair: [named, 1], byKey: { named } });
+
+test('undeclared keys go at every depth', () => {
+  const reply = { ...replyWith({ name: 'Sanne', email: 's@example.org' }), secret: 1 };
+  expect(validate(reply)).toStrictEqual({ value: replyWith({ name: 'Sanne' }) });
+});
+
+test('a reply that is not what the contract says does not leave', () => {
+  expect(validate(replyWith({ name: { first: 'Sanne' } }))).toHaveProperty('issues');
+});
