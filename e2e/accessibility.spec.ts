@@ -75,10 +75,11 @@ test('accessibility: with the keyboard alone, a member enters times and sends a 
   await use('radio', '60 min', 'Space');
   await use('button', /^Start time/);
   await use('radio', '19:30', 'Space');
-  await use('checkbox', /Mon 4 Jan/, 'Space');
+  await use('checkbox', /Mon 11 Jan/, 'Space');
   await use('button', 'Send challenge');
   await expect(page.getByText('Waiting for an answer')).toBeVisible();
   expect((await daan.api.agenda.get()).challenges[0].theirMoments).toMatchObject([
-    { start: '2027-01-11T19:30:00+01:00', minutes: 60 },
+    { start: '2027-01-04T19:30:00+01:00', minutes: 60 },
+    { start: '2027-01-11T19:00:00+01:00', minutes: 60 },
   ]);
 });

@@ -11,6 +11,7 @@ const publishedAsModules = [
   'arkregex',
   '@ark/',
   'temporal-',
+  'uuid',
 ];
 
 const project = (platform) => {

@@ -34,7 +34,6 @@ export function remember(key: QueryKey, replies: unknown[] | undefined) {
   entries.delete(id);
   if (replies) entries.set(id, [key, replies]);
   for (const oldest of [...entries.keys()].slice(0, -MAX_ENTRIES)) entries.delete(oldest);
-  lastUpdated.set(Date.now());
   saving ??= setTimeout(save, 0);
 }
 

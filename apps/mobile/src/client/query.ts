@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import useSWR from 'swr';
 import { callAny } from './api';
 import { recall, remember, type QueryKey } from './cache';
+import { lastUpdated } from './connection';
 import { isFinal, isUnreachable } from './failure';
 import type { Input, Output, Route } from './routes';
 import { memberIdOf, useSession } from './session';
@@ -36,6 +37,7 @@ async function fetchReplies(key: QueryKey) {
       if (!next) break;
       replies.push(await fetchPage(key, next));
     }
+    if (key[0]) lastUpdated.set(Date.now());
     remember(key, replies);
     return replies;
   } catch (error) {

@@ -7,6 +7,10 @@ import { ScreenStack } from './screen-stack';
 /** The link that somebody followed before they had signed in. */
 const wanted = createStore<string | null>(null);
 
+/** What a notification or a shared link leads to. It also outlasts setup and an expired sign-in. */
+const isPlan = (href: string | null): href is string =>
+  /^\/(game|match|challenge|chat)\//.test(href ?? '');
+
 /** Welcome, Register and Sign in. */
 export function SignedOutGate() {
   if (useSession().status !== 'signedIn') return <ScreenStack />;
@@ -19,24 +23,29 @@ export function SetupGate() {
   const session = useSession();
   if (session.status !== 'signedIn') return <Redirect href="/welcome" />;
   if (session.me.sports.length === 0) return <ScreenStack />;
-  return <Redirect href="/availability?first=1" withAnchor />;
+  const link = wanted.get();
+  return <Redirect href={isPlan(link) ? link : '/availability?first=1'} withAnchor />;
 }
 
 export function MemberGate({ children }: { children: ReactNode }) {
   const session = useSession();
   const signedIn = session.status === 'signedIn';
+  const isSetUp = signedIn && session.me.sports.length > 0;
   useEffect(() => {
-    if (signedIn) wanted.set(null);
-  }, [signedIn]);
+    if (isSetUp) wanted.set(null);
+  }, [isSetUp]);
 
-  if (!signedIn) return <ToWelcome comeBack={session.status === 'signedOut' && !session.reason} />;
-  if (session.me.sports.length === 0) return <Redirect href="/setup" />;
+  if (!signedIn) return <ToWelcome />;
+  if (!isSetUp) return <Redirect href="/setup" />;
   // Nothing that one membership had on screen carries over to the next.
   return <Fragment key={session.me.id}>{children}</Fragment>;
 }
 
-function ToWelcome({ comeBack }: { comeBack: boolean }) {
+function ToWelcome() {
+  const session = useSession();
+  const reason = session.status === 'signedOut' && session.reason;
   const [href] = useState(useUnstableGlobalHref());
+  const comeBack = !reason || (reason === 'signed_out' && isPlan(href));
   useEffect(() => wanted.set(comeBack ? href : null), [comeBack, href]);
   return <Redirect href="/welcome" />;
 }

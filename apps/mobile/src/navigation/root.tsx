@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 import { keepCurrent } from '@/client/keep-current';
 import { session, SessionContext } from '@/client/session';
 import { useStore } from '@/client/store';
+import { restoreDrafts } from '@/features/chat/drafts';
 import { restoreLanguage } from '@/i18n/language';
 import { Overlays } from '@/ui/overlays';
 import { restoreSport } from '@/ui/sport-picker';
@@ -26,6 +27,7 @@ export function Root() {
   useEffect(() => {
     void restoreLanguage();
     void restoreSport();
+    void restoreDrafts();
     return keepCurrent();
   }, []);
 

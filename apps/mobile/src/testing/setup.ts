@@ -40,6 +40,7 @@ jest.mock('expo-router', () => {
   const moves = ['push', 'replace', 'navigate', 'back', 'dismiss', 'dismissTo', 'setParams'];
   const router = Object.fromEntries(moves.map((move) => [move, jest.fn()]));
   router.canGoBack = jest.fn(() => true);
+  router.canDismiss = jest.fn(() => false);
   return {
     router,
     useRouter: () => router,

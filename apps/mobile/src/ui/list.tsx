@@ -43,6 +43,8 @@ export function List<Item>(props: ListProps<Item>) {
       estimatedItemSize={96}
       keyboardShouldPersistTaps="handled"
       onEndReached={query.loadMore}
+      // A keyboard must be able to scroll rows that hold no control.
+      tabIndex={0}
       style={{ flex: 1 }}
       renderItem={({ item, index }) => (
         <View style={[column, spacing]}>{renderItem(item, index)}</View>

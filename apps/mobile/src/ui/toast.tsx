@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '@/client/store';
 import { Text } from './text';
@@ -9,6 +9,8 @@ const shown = createStore<{ message: string; tone: 'good' | 'danger' } | null>(n
 
 /** Says briefly that something worked, or why it did not. */
 export function toast(message: string, tone: 'good' | 'danger' = 'good') {
+  // The keyboard would cover it.
+  if (tone === 'danger') Keyboard.dismiss();
   shown.set({ message, tone });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -18,7 +18,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Loaded, Skeleton } from '@/ui/states';
 import { useEntries } from '../members/queries';
-import { useReportsBadge } from './admin-row';
+import { useOpenBadges } from './admin-row';
 import { Checklist } from './checklist';
 import { useProgress } from './queries';
 
@@ -54,7 +54,7 @@ export function AdminScreen() {
   const { t } = useTranslation();
   const { club } = useMe();
   const query = useProgress();
-  const reportsBadge = useReportsBadge();
+  const badges = useOpenBadges();
   const waiting = useEntries({ filter: 'without_consent' }).items ?? [];
   const hints: Record<string, string | undefined> = query.data
     ? {
@@ -86,7 +86,7 @@ export function AdminScreen() {
                 icon={icon}
                 title={t(`admin.pages.${page}`)}
                 subtitle={hints[page]}
-                trailing={page === 'reports' ? reportsBadge : undefined}
+                trailing={badges[page]}
                 onPress={() => router.push(`/admin/${page}`)}
               />
             ))}

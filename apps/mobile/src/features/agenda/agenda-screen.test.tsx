@@ -20,7 +20,14 @@ const duoInvites = [
 const agendaWith = (parts, api = {}, options = {}) =>
   renderScreen(<AgendaScreen />, {
     api: {
-      'agenda.get': () => ({ challenges: [], matches: [], duoInvites: [], games: [], ...parts }),
+      'agenda.get': () => ({
+        challenges: [],
+        matches: [],
+        calledOff: [],
+        duoInvites: [],
+        games: [],
+        ...parts,
+      }),
       'results.open': () => ({ items: [] }),
       'chat.unread': () => ({ items: [] }),
       ...api,
@@ -78,4 +85,11 @@ test('a suggested move and a duo invite need an answer, in Dutch too', async () 
   await waitFor(() =>
     expect(answer).toHaveBeenCalledWith({ id: 'match', start: january(9, '11:00'), agree: true }),
   );
+});
+
+test('a match that the other side calls not played still takes a score', async () => {
+  await agendaWith({ calledOff: [aMatch({ status: 'not_played', start: january(5, '19:00') })] });
+  await screen.findByText('Called off');
+  await tap('Report result');
+  expect(router.push).toHaveBeenCalledWith('/match/match/report');
 });

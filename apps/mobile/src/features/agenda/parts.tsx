@@ -7,11 +7,12 @@ import { InviteCard } from '../duos/invite-card';
 import { GameCard } from '../games/game-card';
 import { MatchCard } from '../matches/match-card';
 import { MoveProposal } from '../matches/moving';
-import { useOpenResults } from '../results/queries';
+import { useOpenResults, useUnsentReports } from '../results/queries';
+import { RefusedReport } from '../results/report-action';
 import { ResultCard } from '../results/result-card';
 import { useAgenda } from './queries';
 
-export const partNames = ['incoming', 'coming', 'played', 'outgoing'] as const;
+export const partNames = ['incoming', 'coming', 'played', 'outgoing', 'calledOff'] as const;
 
 const openMatch = (id: string) => router.push(`/match/${id}`);
 
@@ -19,13 +20,21 @@ const openMatch = (id: string) => router.push(`/match/${id}`);
 export function useAgendaParts() {
   const query = useAgenda();
   const results = useOpenResults();
+  const unsent = useUnsentReports();
   const now = useNow();
-  const { challenges = [], matches = [], duoInvites = [], games = [] } = query.data ?? {};
+  const {
+    challenges = [],
+    matches = [],
+    calledOff = [],
+    duoInvites = [],
+    games = [],
+  } = query.data ?? {};
   const parts: Record<(typeof partNames)[number], ReactElement[]> = {
     incoming: [],
     coming: [],
     outgoing: [],
     played: [],
+    calledOff: calledOff.map((match) => <MatchCard key={match.id} match={match} linked />),
   };
   const turn = (mine: boolean) => (mine ? parts.incoming : parts.outgoing);
 
@@ -56,6 +65,20 @@ export function useAgendaParts() {
     parts.incoming.push(<ResultCard key={result.match.id} result={result} />);
   for (const result of results.waiting)
     parts.outgoing.push(<ResultCard key={result.match.id} result={result} />);
-  const refresh = () => Promise.all([query.refresh(), results.refresh()]);
-  return { query: { ...query, refresh }, parts };
+
+  // A score is usually refused because its match was settled meanwhile, and then has no card.
+  const carded = [...matches, ...calledOff, ...results.toAnswer.map(({ match }) => match)];
+  for (const report of unsent) {
+    if (report.refusal && !carded.some(({ id }) => id === report.input.id))
+      parts.incoming.push(<RefusedReport key={report.id} unsent={report} />);
+  }
+
+  // "Nothing planned" needs the word of both.
+  const known = results.data ?? partNames.some((name) => parts[name].length > 0);
+  const whole = {
+    data: known ? query.data : undefined,
+    error: query.error ?? results.error,
+    refresh: () => Promise.all([query.refresh(), results.refresh()]),
+  };
+  return { query: whole, parts };
 }

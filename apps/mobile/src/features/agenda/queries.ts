@@ -1,6 +1,6 @@
 import { useQuery } from '@/client/query';
 
 /** For a write that changes who plays when. */
-export const changesPlans = { invalidates: ['agenda', 'find', 'matches'] } as const;
+export const changesPlans = { invalidates: ['agenda', 'find', 'matches', 'results'] } as const;
 
 export const useAgenda = () => useQuery('agenda.get');

@@ -1,21 +1,20 @@
 import { type Exception, ExceptionForm } from '@clubmatch/contract/availability';
 import { DAY_HOURS } from '@clubmatch/domain/slots';
-import { randomUUID } from 'expo-crypto';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
-import { Button, IconButton } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ChipChoice } from '@/ui/chip';
 import { DateField } from '@/ui/date-fields';
-import { FormFailure, FormValue, useSchemaForm } from '@/ui/form';
+import { FormValue, useSchemaForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { ListRow } from '@/ui/list-row';
-import { OfflineNote } from '@/ui/offline-banner';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
-import { Sheet } from '@/ui/sheet';
 import { useSport } from '@/ui/sport-picker';
 import { HoursFields } from './hours-fields';
 import { useRemoveException, useSaveException } from './queries';
@@ -65,7 +64,7 @@ export function Exceptions({ exceptions }: { exceptions: Exception[] }) {
 function ExceptionSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const today = useFormat().today();
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const [hours, setHours] = useState(DAY_HOURS);
   const sports = useSport().options;
   const save = useSaveException();
@@ -94,20 +93,12 @@ function ExceptionSheet({ onClose }: { onClose: () => void }) {
     ...sports.map((value) => ({ value, label: t(`sport.${value}`) })),
   ];
   return (
-    <Sheet
+    <FormSheet
       title={t('availability.addException')}
       onClose={onClose}
-      footer={
-        <>
-          <OfflineNote action={save} />
-          <Button
-            label={t('app.save')}
-            busy={form.busy}
-            disabled={save.blocked || hours.to <= hours.from}
-            onPress={submit}
-          />
-        </>
-      }
+      form={form}
+      action={{ ...save, blocked: save.blocked || hours.to <= hours.from }}
+      onSubmit={submit}
     >
       <FormValue form={form} name="available">
         {({ value, onChange }) => (
@@ -145,7 +136,6 @@ function ExceptionSheet({ onClose }: { onClose: () => void }) {
           )}
         </FormValue>
       )}
-      <FormFailure form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

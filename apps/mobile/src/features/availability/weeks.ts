@@ -1,10 +1,10 @@
 import { weekOf } from '@clubmatch/domain/slots';
 import { type WeekChange, applyChange, changeBetween } from '@clubmatch/domain/week-changes';
 import type { Sport } from '@clubmatch/domain/sports';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { unshownFailures } from '@/client/action';
 import { useIsOnline } from '@/client/connection';
+import { newId } from '@/client/new-id';
 import { enqueue, outbox, useQueued } from '@/client/outbox';
 import type { Output } from '@/client/routes';
 import type { useAvailability } from './queries';
@@ -49,7 +49,7 @@ export function useWeeks(query: ReturnType<typeof useAvailability>, sport: Sport
       );
 
   function send(edit: Edit) {
-    const id = randomUUID();
+    const id = newId();
     enqueue(ROUTE, id, { ...edit, id }, ['availability', 'find']).catch(unshownFailures.emit);
   }
 

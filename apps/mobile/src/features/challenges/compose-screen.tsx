@@ -1,9 +1,9 @@
 import { MAX_NOTE } from '@clubmatch/domain/challenges';
-import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { useLeaveGuard } from '@/ui/leave-guard';
@@ -33,13 +33,12 @@ export function ComposeScreen() {
     last,
   } = useLocalSearchParams<ComposeParams>();
   const query = useSharedMoments(opponentId, sport, format);
-  const picks = usePicks(query.data?.choices, { first, last });
+  const other = usePendingWith(sport)(opponentId);
+  const picks = usePicks(query.data?.choices, { first, last }, other?.theirMoments);
   const [send, counter] = [useSendChallenge(), useCounter()];
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const [note, setNote] = useState('');
-  const pendingWith = usePendingWith(sport);
-  const other = answering ? undefined : pendingWith(opponentId);
-  const pending = other?.id === id ? undefined : other;
+  const pending = answering || other?.id === id ? undefined : other;
   useLeaveGuard(note !== '');
 
   function submit() {

@@ -1,3 +1,4 @@
+import type { Moment } from '@clubmatch/contract/fields';
 import { bestMoments, bestStart } from '@clubmatch/domain/challenges';
 import type { Duration } from '@clubmatch/domain/moments';
 import { useState } from 'react';
@@ -6,8 +7,15 @@ import type { Dates } from '../find/periods';
 
 type Choices = Output<'find.moments'>['choices'];
 
-/** The duration and starts of a challenge: the best ones, until the member changes them. */
-export function usePicks(choices: Choices = [], { first = '', last }: Partial<Dates> = {}) {
+/**
+ * The duration and starts of a challenge: the best ones, until the member changes them. Those are on
+ * other days than the `declined` moments.
+ */
+export function usePicks(
+  choices: Choices = [],
+  { first = '', last }: Partial<Dates> = {},
+  declined: Pick<Moment, 'start'>[] = [],
+) {
   const [length, setLength] = useState<Duration>();
   const [picked, setPicked] = useState<string[]>();
   const windowsFor = (minutes: Duration) =>
@@ -19,7 +27,8 @@ export function usePicks(choices: Choices = [], { first = '', last }: Partial<Da
   const likely = (minutes: Duration) =>
     windowsFor(minutes)
       .flat()
-      .filter((each) => !anySearched || searched(each));
+      .filter((each) => !anySearched || searched(each))
+      .filter((each) => !declined.some(({ start }) => each.start.startsWith(start.slice(0, 10))));
 
   // An hour and a half is the usual game, unless that would cost the free court.
   const onlyAnHour =

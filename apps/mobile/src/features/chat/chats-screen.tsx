@@ -12,7 +12,7 @@ import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { openChat } from './chat-button';
-import { Faces } from './faces';
+import { Huddle } from './huddle';
 import { useConversations } from './queries';
 import { useConversationWords } from './wording';
 
@@ -32,7 +32,7 @@ export function ChatsScreen() {
             icon={MessagesSquare}
             title={t('chat.none')}
             message={t('chat.noneHint')}
-            action={{ label: t('chat.findAGame'), onPress: () => router.navigate('/find') }}
+            action={{ label: t('chat.findAGame'), onPress: () => router.dismissTo('/find') }}
           />
         }
       />
@@ -50,7 +50,7 @@ function ConversationCard({ conversation }: { conversation: Conversation }) {
   return (
     <Card onPress={() => openChat(id)}>
       <Row gap="md">
-        <Faces people={others} />
+        <Huddle people={others} />
         <Column gap="none" grow>
           <Row>
             <Text variant="heading" numberOfLines={1} grow>

@@ -1,10 +1,10 @@
 import { MAX_MESSAGE_LENGTH } from '@clubmatch/domain/chat';
-import { randomUUID } from 'expo-crypto';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { unshownFailures } from '@/client/action';
+import { newId } from '@/client/new-id';
 import { useMe } from '@/client/session';
 import { askPermissionOnce } from '@/features/notifications/permission';
 import { IconButton } from '@/ui/button';
@@ -12,10 +12,8 @@ import { useInputStyle } from '@/ui/field';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useColors, useIsWide } from '@/ui/theme';
+import { readDraft, useDraft, writeDraft } from './drafts';
 import type { Thread } from './thread';
-
-/** Half a sentence outlasts a look at another screen. */
-const drafts = new Map<string, string>();
 
 export function Composer({ threadId, thread }: { threadId: string; thread: Thread }) {
   const { t } = useTranslation();
@@ -23,25 +21,21 @@ export function Composer({ threadId, thread }: { threadId: string; thread: Threa
   const isWide = useIsWide();
   const input = useRef<TextInput>(null);
   const draftKey = `${useMe().id} ${threadId}`;
-  const [draft, setDraft] = useState(drafts.get(draftKey) ?? '');
+  const draft = useDraft(draftKey);
   const body = draft.trim();
   const excess = body.length - MAX_MESSAGE_LENGTH;
   const error = excess > 0 ? t('chat.tooLong', { count: excess }) : undefined;
   const { box, text } = useInputStyle(error);
-
-  function write(next: string) {
-    drafts.set(draftKey, next);
-    setDraft(next);
-  }
+  const write = (next: string) => writeDraft(draftKey, next);
 
   function send() {
     // A second tap can come before the field is drawn empty.
-    if (!body || error || !drafts.get(draftKey)) return;
+    if (!body || error || !readDraft(draftKey)) return;
     write('');
     input.current?.focus();
     askPermissionOnce();
-    thread.send(randomUUID(), body).catch((failure: unknown) => {
-      write(body + (drafts.get(draftKey) ?? ''));
+    thread.send(newId(), body).catch((failure: unknown) => {
+      write(body + readDraft(draftKey));
       unshownFailures.emit(failure);
     });
   }

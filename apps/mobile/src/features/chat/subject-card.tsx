@@ -1,16 +1,13 @@
 import type { Conversation } from '@clubmatch/contract/chat';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
+import { useSport } from '@/ui/sport-picker';
 import { MatchCourtStatus } from '../courts/court-badge';
-import { Faces } from './faces';
+import { Huddle } from './huddle';
 import { useMatchOf } from './queries';
 import { useConversationWords } from './wording';
-
-const pathOf = ({ kind, id }: Conversation['about']) =>
-  kind === 'post' ? '/partners' : `/${kind}/${id}`;
 
 /** Who a thread is with and what it is about. It leads there. */
 export function SubjectCard({ conversation }: { conversation: Conversation }) {
@@ -18,20 +15,20 @@ export function SubjectCard({ conversation }: { conversation: Conversation }) {
   const words = useConversationWords();
   const { about, others } = conversation;
   const match = useMatchOf(about).data;
+  const sport = useSport();
+  function open() {
+    if (about.kind !== 'post') return router.navigate(`/${about.kind}/${about.id}`);
+    sport.onChange(about.sport);
+    router.navigate('/partners');
+  }
   return (
-    <Card onPress={() => router.navigate(pathOf(about))}>
+    <Card onPress={open}>
       <ListRow
         prominent
-        leading={<Faces people={others} />}
+        leading={<Huddle people={others} />}
         title={words.names(conversation)}
         subtitle={t(`sport.${about.sport}`)}
-        trailing={
-          match?.status === 'scheduled' && (
-            <View style={{ maxWidth: '45%' }}>
-              <MatchCourtStatus court={match.court} />
-            </View>
-          )
-        }
+        trailing={match?.status === 'scheduled' && <MatchCourtStatus court={match.court} />}
       />
     </Card>
   );

@@ -1,9 +1,9 @@
 import { InterestForm } from '@clubmatch/contract/clubs';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { Button } from '@/ui/button';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
 import { useLeaveGuard } from '@/ui/leave-guard';
@@ -14,7 +14,7 @@ import { useRegisterInterest } from './queries';
 
 export function InterestScreen() {
   const { t } = useTranslation();
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const [sent, setSent] = useState<typeof InterestForm.infer>();
   const send = useRegisterInterest();
   const form = useSchemaForm(InterestForm, { clubName: '', city: '', email: '' });

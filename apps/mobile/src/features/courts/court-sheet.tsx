@@ -1,9 +1,9 @@
 import { type Court, CourtForm } from '@clubmatch/contract/courts';
 import { DEFAULT_OPENING_HOURS, MAX_COURT_NAME } from '@clubmatch/domain/court-limits';
 import { sports } from '@clubmatch/domain/sports';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { TimeField } from '@/ui/date-fields';
@@ -29,7 +29,7 @@ type Props = { court?: Court; courts: Court[]; onClose: () => void };
 
 export function CourtSheet({ court, courts, onClose }: Props) {
   const { t } = useTranslation();
-  const [id, setId] = useState(() => court?.id ?? randomUUID());
+  const [id, setId] = useState(() => court?.id ?? newId());
   const [save, remove] = [useSaveCourt(), useRemoveCourt()];
   const last = courts.at(-1);
   const first: CourtForm = {
@@ -53,7 +53,7 @@ export function CourtSheet({ court, courts, onClose }: Props) {
 
   function startNext(saved: CourtForm) {
     toast(t('courts.admin.added', { court: saved.name }));
-    setId(randomUUID());
+    setId(newId());
     form.reset(courtAfter(saved));
   }
 

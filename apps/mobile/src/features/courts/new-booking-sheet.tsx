@@ -1,10 +1,10 @@
 import { BookingForm, type Court } from '@clubmatch/contract/courts';
 import { MAX_BOOKING_NOTE, MAX_WEEKLY_REPEATS } from '@clubmatch/domain/court-limits';
 import { addDays, isDate } from '@clubmatch/domain/dates';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { DateField, TimeField } from '@/ui/date-fields';
@@ -27,7 +27,7 @@ type Props = {
 export function NewBookingSheet({ date, courts, onBooked, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const book = useBook();
   const form = useSchemaForm(BookingForm, {
     courtIds: [],

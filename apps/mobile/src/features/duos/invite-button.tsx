@@ -1,9 +1,9 @@
 import type { Person } from '@clubmatch/contract/fields';
 import type { Sport } from '@clubmatch/domain/sports';
-import { randomUUID } from 'expo-crypto';
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { toast } from '@/ui/toast';
@@ -30,7 +30,7 @@ export function InviteButton({
 
   function send() {
     void askPermissionOnce();
-    return invite.attempt({ id: randomUUID(), sport, memberId: person.id }, ({ formed }) =>
+    return invite.attempt({ id: newId(), sport, memberId: person.id }, ({ formed }) =>
       toast(t(formed ? 'duos.formed' : 'duos.sent', { name })),
     );
   }
@@ -41,6 +41,7 @@ export function InviteButton({
       variant="secondary"
       icon={sent ? Check : UserPlus}
       label={t(sent ? 'duos.invited' : pending ? 'duos.accept' : 'duos.invite', { name })}
+      {...(!pending && { 'aria-label': t('duos.inviteNamed', { name }) })}
       busy={invite.busy}
       disabled={sent || invite.blocked}
       onPress={send}

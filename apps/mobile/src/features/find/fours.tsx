@@ -1,15 +1,15 @@
+import type { Person } from '@clubmatch/contract/fields';
 import type { Four } from '@clubmatch/contract/find';
 import { rangeAround } from '@clubmatch/domain/games';
 import type { Sport } from '@clubmatch/domain/sports';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
 import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { OfflineNote } from '@/ui/offline-banner';
@@ -17,12 +17,12 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { CourtBadge } from '../courts/court-badge';
-import { usePartner } from '../duos/queries';
 import { OpenGames } from '../games/open-games';
 import { useCreateGame } from '../games/queries';
 import { Teams } from '../matches/teams';
 import { askPermissionOnce } from '../notifications/permission';
 import { NobodyFound } from './nobody-found';
+import { PartnerChoice } from './partner-choice';
 import { useFours } from './queries';
 import type { Search } from './search';
 
@@ -31,11 +31,9 @@ const EVEN = 0.25;
 
 export function Fours({ search }: { search: Search }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { sport, period, tools } = search;
-  const partner = usePartner(sport, 'doubles');
-  const [together, setTogether] = useState(false);
-  const partnerId = together ? partner?.id : undefined;
+  const [partners, setPartners] = useState<Partial<Record<Sport, Person>>>({});
+  const partnerId = partners[sport]?.id;
   const query = useFours(sport, period, partnerId);
 
   const openGames = <OpenGames sport={sport} format="doubles" />;
@@ -52,13 +50,11 @@ export function Fours({ search }: { search: Search }) {
           <Section
             title={t('find.fours')}
             aside={
-              partner && (
-                <Chip
-                  label={t('find.withPartner', { name: format.firstName(partner) })}
-                  selected={together}
-                  onPress={() => setTogether(!together)}
-                />
-              )
+              <PartnerChoice
+                sport={sport}
+                value={partners[sport]}
+                onChange={(partner) => setPartners({ ...partners, [sport]: partner })}
+              />
             }
           />
         </>
@@ -86,7 +82,7 @@ function FourCard({ four, sport, partnerId }: { four: Four; sport: Sport; partne
   const { t } = useTranslation();
   const format = useFormat();
   const create = useCreateGame();
-  const [id] = useState(randomUUID);
+  const [id, setId] = useState(newId);
   const { start, minutes, teams, lowestLevel, highestLevel } = four;
   const [low, high] = [format.number(lowestLevel, 1), format.number(highestLevel, 1)];
 
@@ -102,6 +98,7 @@ function FourCard({ four, sport, partnerId }: { four: Four; sport: Sport; partne
       () => {
         toast(t('games.invitesSent'));
         router.push(`/game/${id}`);
+        setId(newId());
       },
     );
   }

@@ -1,11 +1,11 @@
 import type { Suggestion } from '@clubmatch/contract/find';
 import type { Sport } from '@clubmatch/domain/sports';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -63,7 +63,7 @@ function SuggestedBlock({
   const add = useAddBlock();
   const hours = `${format.weekday(block.weekday)} ${block.from}–${block.to}`;
   const save = () =>
-    add.attempt({ id: randomUUID(), sport, added: [block], removed: [] }, () =>
+    add.attempt({ id: newId(), sport, added: [block], removed: [] }, () =>
       toast(t('find.blockAdded', { hours })),
     );
   return (

@@ -1,11 +1,12 @@
+import type { Person } from '@clubmatch/contract/fields';
 import { MAX_NOTE } from '@clubmatch/domain/challenges';
 import { type LevelRange, rangeAround } from '@clubmatch/domain/games';
 import type { Duration } from '@clubmatch/domain/moments';
 import type { Format, Sport } from '@clubmatch/domain/sports';
-import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -17,9 +18,8 @@ import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { Checkbox } from '@/ui/toggles';
 import { DurationChoice } from '../challenges/moment-choice';
-import { usePartner } from '../duos/queries';
+import { PartnerChoice } from '../find/partner-choice';
 import { StartFields, useStartChoice } from '../find/start-fields';
 import { askPermissionOnce } from '../notifications/permission';
 import { useCreateGame, useGames } from './queries';
@@ -32,11 +32,10 @@ export function NewGameScreen() {
   const { sport, format } = useLocalSearchParams<{ sport: Sport; format: Format }>();
   const create = useCreateGame();
   const ownLevel = useGames(sport, format).data?.ownLevel;
-  const partner = usePartner(sport, format);
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const [minutes, setMinutes] = useState<Duration>(90);
   const [chosenRange, setRange] = useState<LevelRange>();
-  const [together, setTogether] = useState(false);
+  const [partner, setPartner] = useState<Person>();
   const [note, setNote] = useState('');
   const choice = useStartChoice(sport, minutes);
   const start = choice.chosen?.start;
@@ -47,7 +46,7 @@ export function NewGameScreen() {
   function submit() {
     if (!start) return;
     void askPermissionOnce();
-    const partnerId = together ? partner?.id : undefined;
+    const partnerId = partner?.id;
     const inviteeIds = partnerId ? [partnerId] : [];
     return create.attempt(
       { id, sport, format, start, minutes, ...range, note, inviteeIds, partnerId },
@@ -101,12 +100,8 @@ export function NewGameScreen() {
       {ownLevel ? (
         <Text variant="caption">{t('games.ownLevel', { level: words.number(ownLevel, 1) })}</Text>
       ) : null}
-      {partner && (
-        <Checkbox
-          label={t('games.keepSeatFor', { name: words.firstName(partner) })}
-          value={together}
-          onChange={setTogether}
-        />
+      {format === 'doubles' && (
+        <PartnerChoice sport={sport} value={partner} onChange={setPartner} />
       )}
       <TextField
         multiline

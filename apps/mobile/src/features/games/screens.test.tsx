@@ -28,11 +28,17 @@ test('a new game is filled in: tomorrow evening, with a court, around the own le
         duos: [{ id: 'duo', sport: 'padel', partner: person('Lotte') }],
         invites: [],
       }),
+      'ratings.ranking': () => ({
+        items: [{ holderId: 'bram', rating: 1000, position: null, players: [person('Bram')] }],
+        next: null,
+      }),
       'find.starts': () => ({ items }),
       'games.create': create,
     },
   });
-  await tap('Keep a seat for Lotte', 'checkbox');
+  await tap('With a partner');
+  await screen.findByText('Lotte');
+  await tap(/Bram/);
   await screen.findByText('1 court free');
   await tap('Open this game');
   await waitFor(() => expect(router.replace).toHaveBeenCalled());
@@ -43,7 +49,7 @@ test('a new game is filled in: tomorrow evening, with a court, around the own le
         minutes: 90,
         lowestLevel: 1.5,
         highestLevel: 2.5,
-        partnerId: 'lotte',
+        partnerId: 'bram',
       },
     ],
   ]);

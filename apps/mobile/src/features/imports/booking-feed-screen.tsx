@@ -6,7 +6,6 @@ import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { confirm } from '@/ui/confirm';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
 import { ListRow } from '@/ui/list-row';
 import { useLeaveGuard } from '@/ui/leave-guard';
@@ -17,7 +16,8 @@ import { Text } from '@/ui/text';
 import { CourtMapping } from './court-mapping';
 import { ProblemList } from './problem-list';
 import { useProblemWords } from './problem-words';
-import { useBookingFeed, useRemoveFeed, useSetFeed, useSyncFeed } from './queries';
+import { useBookingFeed, useSetFeed, useSyncFeed } from './queries';
+import { RemoveSource } from './remove-source';
 
 type Feed = NonNullable<BookingFeed['feed']>;
 
@@ -31,7 +31,7 @@ export function BookingFeedScreen() {
           <>
             {feed && <Outcome feed={feed} courts={courts} />}
             <Address key={feed?.url} url={feed?.url} />
-            {feed && <Remove />}
+            {feed && <RemoveSource source="feed" />}
           </>
         )}
       </Loaded>
@@ -120,26 +120,5 @@ function Address({ url }: { url: string | undefined }) {
         onPress={form.submit((values) => action.run(values).then(() => form.reset(values)))}
       />
     </Card>
-  );
-}
-
-function Remove() {
-  const { t } = useTranslation();
-  const action = useRemoveFeed();
-  const label = t('imports.feed.remove');
-  async function remove() {
-    const question = { title: `${label}?`, message: t('imports.feed.removeHint') };
-    if (await confirm({ ...question, confirmLabel: label, danger: true })) {
-      await action.attempt(undefined);
-    }
-  }
-  return (
-    <Button
-      variant="danger"
-      label={label}
-      busy={action.busy}
-      disabled={action.blocked}
-      onPress={remove}
-    />
   );
 }

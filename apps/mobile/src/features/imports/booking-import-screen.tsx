@@ -21,6 +21,7 @@ import { FileReading } from './file-reading';
 import { ImportFrame } from './import-frame';
 import { ProblemList } from './problem-list';
 import { previewBookings, useImportBookings } from './queries';
+import { RemoveSource } from './remove-source';
 import { ShortList } from './short-list';
 import { Tally } from './tally';
 import { useUpload } from './upload';
@@ -54,7 +55,12 @@ export function BookingImportScreen() {
   );
 
   return (
-    <ImportFrame kind="bookings" back={BACK} upload={upload} footer={footer}>
+    <ImportFrame
+      kind="bookings"
+      back={BACK}
+      upload={upload}
+      footer={input ? footer : <RemoveSource source="bookings" />}
+    >
       {(shown) => (
         <>
           {!shown.refusal && (

@@ -18,4 +18,5 @@ export const useImportBookings = () => useAction('imports.importBookings', court
 export const useBookingFeed = () => useQuery('imports.feed');
 export const useSetFeed = () => useAction('imports.setFeed', courtsChange);
 export const useSyncFeed = () => useAction('imports.syncFeed', courtsChange);
-export const useRemoveFeed = () => useAction('imports.removeFeed', courtsChange);
+export const useRemoveSource = (how: 'removeFeed' | 'removeBookings') =>
+  useAction(`imports.${how}`, courtsChange);

@@ -1,7 +1,6 @@
 import type { Match } from '@clubmatch/contract/matches';
 import { givesNotice } from '@clubmatch/domain/challenges';
 import { lapsesAt } from '@clubmatch/domain/games';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -9,7 +8,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
-import { useMe } from '@/client/session';
+import { newId } from '@/client/new-id';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
@@ -23,15 +22,13 @@ import { useCallOff } from './queries';
 /** The ways out of a scheduled match, the mildest first. */
 export function WaysOut({ match }: { match: Match }) {
   const { t } = useTranslation();
-  const me = useMe();
   const [now, start] = [useNow(), Date.parse(match.start)];
   const inTime = givesNotice(start, now);
   const [callOff, dropOut] = [useCallOff(inTime ? 'cancel' : 'callOff'), useDropOut()];
   const offLabel = t(
     inTime ? 'matches.cancel' : start > now ? 'matches.cantMakeIt' : 'matches.notPlayed',
   );
-  const mayDropOut =
-    match.format === 'doubles' && now < lapsesAt(start) && !match.droppedOut.includes(me.id);
+  const mayDropOut = match.format === 'doubles' && now < lapsesAt(start);
 
   async function askToCallOff() {
     const words = {
@@ -79,11 +76,12 @@ export function WaysOut({ match }: { match: Match }) {
 export function RepeatButton({ matchId }: { matchId: string }) {
   const { t } = useTranslation();
   const repeat = useRepeat();
-  const [id] = useState(randomUUID);
+  const [id, setId] = useState(newId);
   const ask = () =>
     repeat.attempt({ id, matchId }, ({ made }) => {
       toast(t(made === 'game' ? 'games.invitesSent' : 'challenges.sent'));
       router.push(`/${made}/${id}`);
+      setId(newId());
     });
   return (
     <Button

@@ -1,4 +1,6 @@
 import type { Match } from '@clubmatch/contract/matches';
+import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
+import { DAY } from '@clubmatch/domain/dates';
 import { otherSide } from '@clubmatch/domain/sports';
 import { router, useLocalSearchParams } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -41,20 +43,24 @@ export function MatchScreen() {
 }
 
 function Details({ match }: { match: Match }) {
-  const started = Date.parse(match.start) <= useNow();
+  const me = useMe();
+  const daysAhead = (Date.parse(match.start) - useNow()) / DAY;
+  const started = daysAhead <= 0;
   const scheduled = match.status === 'scheduled';
+  const hasSay = scheduled && !match.droppedOut.includes(me.id);
+  const mayRepeat = (started || !scheduled) && daysAhead + 7 <= MAX_DAYS_AHEAD;
   return (
     <>
       <MatchCard match={match} />
       {scheduled && <Substitutes match={match} />}
       {started && <MatchResult matchId={match.id} />}
-      <MoveProposal match={match} />
-      {scheduled && <Lineup match={match} />}
+      {hasSay && <MoveProposal match={match} />}
+      {hasSay && <Lineup match={match} />}
       {match.threadId && <ChatRow threadId={match.threadId} />}
-      {scheduled && !started && <BookedCourt match={match} />}
-      {scheduled && !started && <AddToCalendar matchId={match.id} />}
-      {(started || !scheduled) && <RepeatButton matchId={match.id} />}
-      {scheduled && <WaysOut match={match} />}
+      {hasSay && !started && <BookedCourt match={match} />}
+      {hasSay && !started && <AddToCalendar matchId={match.id} />}
+      {mayRepeat && <RepeatButton matchId={match.id} />}
+      {hasSay && <WaysOut match={match} />}
     </>
   );
 }

@@ -12,7 +12,10 @@ import { registerThisDevice } from './queries';
 export const registrationFailed = createStore(false);
 
 function open(path: unknown) {
-  if (typeof path === 'string' && /^\/\w/.test(path)) router.navigate(path);
+  if (typeof path !== 'string' || !/^\/\w/.test(path)) return;
+  // Navigating to a tab from a screen above the tabs would stack a second set of them.
+  if (/^\/(agenda|profile)$/.test(path) && router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
 }
 
 /** While a member is signed in: keeps this device registered, and follows a tapped notification. */

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
@@ -53,7 +53,7 @@ export function OwnPost({ post, sport, onEdit }: { post: Post; sport: Sport; onE
   }
   return (
     <PostCard post={post} title={t('partners.yours')}>
-      <Row>
+      <ButtonRow>
         <Button
           grow
           variant="secondary"
@@ -62,7 +62,7 @@ export function OwnPost({ post, sport, onEdit }: { post: Post; sport: Sport; onE
           onPress={askToClose}
         />
         <Button grow variant="secondary" label={t('app.edit')} onPress={onEdit} />
-      </Row>
+      </ButtonRow>
     </PostCard>
   );
 }
@@ -88,7 +88,7 @@ export function ClubmatePost({ post, sport }: { post: FittedPost; sport: Sport }
           {post.fitsTimes && <Badge tone="good" label={t('partners.fitsTimes')} />}
         </Row>
       )}
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           grow
           variant="secondary"
@@ -99,7 +99,7 @@ export function ClubmatePost({ post, sport }: { post: FittedPost; sport: Sport }
           onPress={() => reply.attempt({ id: post.id }, ({ threadId }) => openChat(threadId))}
         />
         <InviteButton grow sport={sport} person={post.author} />
-      </Row>
+      </ButtonRow>
     </PostCard>
   );
 }

@@ -4,22 +4,17 @@ import { selfLevels } from '@clubmatch/domain/joining';
 import type { Sport } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
-import { useFormat } from '@/i18n/format';
-import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
-import { Row } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
+import { WeekdayChoice } from '@/ui/weekday-choice';
 import { useSavePost } from './queries';
-
-const week = [0, 1, 2, 3, 4, 5, 6];
 
 type Props = { sport: Sport; post: Post | null | undefined; onClose: () => void };
 
 export function PostSheet({ sport, post, onClose }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
   const save = useSavePost();
   const ownLevel = useMe().sports.find((each) => each.sport === sport)?.selfLevel;
   const level = selfLevels.find((each) => each === (post?.level ?? ownLevel));
@@ -40,22 +35,7 @@ export function PostSheet({ sport, post, onClose }: Props) {
       onClose={onClose}
     >
       <FormValue form={form} name="weekdays">
-        {({ value, onChange, error }) => (
-          <Field label={t('partners.days')} error={error}>
-            <Row wrap gap="xs">
-              {week.map((day) => (
-                <Chip
-                  key={day}
-                  label={format.weekdayShort(day)}
-                  selected={value.includes(day)}
-                  onPress={() =>
-                    onChange(week.filter((each) => value.includes(each) !== (each === day)))
-                  }
-                />
-              ))}
-            </Row>
-          </Field>
-        )}
+        {(field) => <WeekdayChoice {...field} label={t('partners.days')} />}
       </FormValue>
       <FormValue form={form} name="level">
         {({ value, onChange, error }) => (

@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
+import { FormText, useSchemaForm } from '@/ui/form';
+import { FormSubmit } from '@/ui/form-sheet';
 import { Row } from '@/ui/layout';
-import { OfflineNote } from '@/ui/offline-banner';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useDispute } from './queries';
@@ -35,13 +35,11 @@ export function DisputeSheet({ matchId, reportId, open, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <FormFailure form={form} />
-          <OfflineNote action={dispute} />
-          <Button
-            label={t('results.sendDispute')}
-            busy={form.busy}
-            disabled={dispute.blocked}
-            onPress={send}
+          <FormSubmit
+            form={form}
+            action={dispute}
+            submitLabel={t('results.sendDispute')}
+            onSubmit={send}
           />
           <Button variant="plain" label={t('results.ownScoreInstead')} onPress={enterOwnScore} />
         </>

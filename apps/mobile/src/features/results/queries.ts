@@ -2,7 +2,7 @@ import type { Topic } from '@clubmatch/contract/live';
 import type { Match } from '@clubmatch/contract/matches';
 import type { Result } from '@clubmatch/contract/results';
 import { useAction } from '@/client/action';
-import { useIsOnline } from '@/client/connection';
+import { isFinal } from '@/client/failure';
 import { useQueued, useQueuedAction } from '@/client/outbox';
 import { usePagedQuery, useQuery } from '@/client/query';
 import { useMe } from '@/client/session';
@@ -12,13 +12,14 @@ const invalidates: Topic[] = ['agenda', 'matches', 'ratings', 'feed', 'find'];
 
 /**
  * A score is often entered on a court with no signal, for a match whose result was never loaded.
- * The saved Agenda then stands in.
+ * The saved Agenda stands in until it is.
  */
 export function useResult(id: string) {
   const query = useQuery('results.get', { id });
-  const standIn = useIsOnline() || query.data ? null : undefined;
+  const standIn = query.data || isFinal(query.error) ? null : undefined;
   const open = useQuery('results.open', standIn).data?.items.find(({ match }) => match.id === id);
-  const match = useQuery('agenda.get', standIn).data?.matches.find((each) => each.id === id);
+  const { matches = [], calledOff = [] } = useQuery('agenda.get', standIn).data ?? {};
+  const match = [...matches, ...calledOff].find((each) => each.id === id);
   return { ...query, data: query.data ?? open ?? (match && withoutScore(match)) };
 }
 
@@ -35,20 +36,22 @@ const withoutScore = (match: Match): Result => ({
 /** The member's unsettled results, by whose turn it is. */
 export function useOpenResults() {
   const me = useMe();
-  const { data, refresh } = useQuery('results.open');
-  const open = data?.items ?? [];
+  const query = useQuery('results.open');
+  const open = query.data?.items ?? [];
   return {
+    ...query,
     toAnswer: open.filter((result) => needsAnswer(result, me.id)),
     waiting: open.filter((result) => !needsAnswer(result, me.id)),
-    refresh,
   };
 }
 
 export const useReportScore = () => useQueuedAction('results.report', { invalidates });
 
-/** The latest score for this match that has not reached the server, or that it refused. */
+/** Scores that have not reached the server, or that it refused. */
+export const useUnsentReports = () => useQueued('results.report');
+
 export const useUnsentReport = (matchId: string) =>
-  useQueued('results.report')
+  useUnsentReports()
     .filter(({ input }) => input.id === matchId)
     .at(-1);
 

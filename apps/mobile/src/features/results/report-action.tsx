@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '@clubmatch/contract/matches';
 import type { PlayedMatch } from '@clubmatch/contract/results';
-import { outbox } from '@/client/outbox';
+import { outbox, type QueuedWrite } from '@/client/outbox';
 import { describeRefusal } from '@/i18n/failures';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -35,12 +35,23 @@ export function UnlessQueued({ match, children }: { match: PlayedMatch; children
   if (!unsent.refusal) return <Banner message={`${score} · ${t('offline.queued')}`} />;
   return (
     <>
-      <Banner
-        tone="danger"
-        message={t('results.notSent', { score, why: describeRefusal(unsent.refusal) })}
-        action={{ label: t('app.remove'), onPress: () => outbox.discard(unsent.id) }}
-      />
+      <RefusedReport unsent={unsent} score={score} />
       {children}
     </>
+  );
+}
+
+type RefusedProps = { unsent: QueuedWrite<'results.report'>; score?: string };
+
+export function RefusedReport({ unsent: { id, input, refusal }, score }: RefusedProps) {
+  const { t } = useTranslation();
+  if (!refusal) return null;
+  const sets = input.score.sets.map((set) => set.join('-')).join(' ');
+  return (
+    <Banner
+      tone="danger"
+      message={t('results.notSent', { score: score ?? sets, why: describeRefusal(refusal) })}
+      action={{ label: t('app.remove'), onPress: () => outbox.discard(id) }}
+    />
   );
 }

@@ -7,10 +7,10 @@ import {
   scoreFormatsOf,
 } from '@clubmatch/domain/scores';
 import { otherSide } from '@clubmatch/domain/sports';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { outbox } from '@/client/outbox';
 import { useMe } from '@/client/session';
 import { describeFailure } from '@/i18n/failures';
@@ -72,7 +72,7 @@ export function ReportForm({ result }: { result: Result }) {
   async function send() {
     if (!score || refusal) return setFailure(problem);
     try {
-      const reportId = randomUUID();
+      const reportId = newId();
       const delivery = await reporting.run(reportId, { id: match.id, reportId, score });
       if (unsent?.refusal) await outbox.discard(unsent.id);
       toast(t(delivery === 'sent' ? 'results.sent' : 'offline.queued'));

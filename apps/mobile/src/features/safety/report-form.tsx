@@ -1,9 +1,9 @@
 import type { Person } from '@clubmatch/contract/fields';
 import { ReportForm } from '@clubmatch/contract/safety';
 import { MAX_REPORT_NOTE, reportReasons } from '@clubmatch/domain/safety';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { ChipChoice } from '@/ui/chip';
 import { Field } from '@/ui/field';
@@ -17,7 +17,7 @@ export type Subject = { kind: 'message' | 'post'; id: string; body: string };
 
 /** One report, which the admins get once however often it is sent. */
 export function useReporting(subject: Subject | undefined) {
-  const [id] = useState(() => randomUUID());
+  const [id] = useState(newId);
   const [alsoBlock, setAlsoBlock] = useState(false);
   const report = useReport();
   const form = useSchemaForm(ReportForm, { note: '' });

@@ -6,6 +6,7 @@ export const nl: typeof en = {
   coming: 'Binnenkort',
   outgoing: 'Wacht op anderen',
   played: 'Nog geen uitslag',
+  calledOff: 'Afgezegd',
   emptyTitle: 'Niets gepland',
   emptyMessage: 'Daag een clubgenoot uit die kan wanneer jij kunt.',
   refusals: {},

@@ -1,7 +1,8 @@
 export const en = {
   title: 'Duos',
   findPartner: 'Look for a regular doubles partner',
-  invite: 'Invite {{name}}',
+  invite: 'Invite',
+  inviteNamed: 'Invite {{name}}',
   invited: 'Invited',
   sent: 'Duo invite sent to {{name}}',
   formed: 'You and {{name}} are a duo',

@@ -3,7 +3,8 @@ import type { en } from './en';
 export const nl: typeof en = {
   title: "Duo's",
   findPartner: 'Zoek een vaste dubbelpartner',
-  invite: '{{name}} uitnodigen',
+  invite: 'Uitnodigen',
+  inviteNamed: '{{name}} uitnodigen',
   invited: 'Uitgenodigd',
   sent: 'Uitnodiging naar {{name}} gestuurd',
   formed: '{{name}} en jij zijn nu een duo',

@@ -10,7 +10,6 @@ export const en = {
   ownLevel: 'Your own level is {{level}}.',
   lowestLevel: 'From level',
   highestLevel: 'Up to level',
-  keepSeatFor: 'Keep a seat for {{name}}',
   howItFills:
     'Free seats are offered to clubmates who fit and are free then. A game that is not full half an hour before the start is off.',
   invitesSent: 'Invitations sent',

@@ -12,7 +12,6 @@ export const nl: typeof en = {
   ownLevel: 'Je eigen niveau is {{level}}.',
   lowestLevel: 'Vanaf niveau',
   highestLevel: 'Tot en met niveau',
-  keepSeatFor: 'Houd een plek vrij voor {{name}}',
   howItFills:
     'Vrije plekken bieden we aan bij clubgenoten die passen en dan kunnen. Is de partij een half uur voor de start niet vol, dan gaat hij niet door.',
   invitesSent: 'Uitnodigingen verstuurd',

@@ -72,7 +72,11 @@ export const en = {
     file: 'members',
     failed: "The file couldn't be saved. Try again.",
   },
+  removed: 'Removed',
   bookings: {
+    remove: 'Remove imported bookings',
+    removeHint:
+      'All bookings to come from earlier files are removed. Manual bookings and the feed stay.',
     title: 'Import bookings',
     pick: 'Show members which courts are free',
     pickHint:

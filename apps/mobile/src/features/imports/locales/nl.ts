@@ -74,7 +74,11 @@ export const nl: typeof en = {
     file: 'leden',
     failed: 'Het bestand kon niet worden opgeslagen. Probeer het opnieuw.',
   },
+  removed: 'Verwijderd',
   bookings: {
+    remove: 'Eerdere import verwijderen',
+    removeHint:
+      'Alle komende reserveringen uit eerdere bestanden worden verwijderd. Handmatige reserveringen en de koppeling blijven.',
     title: 'Reserveringen importeren',
     pick: 'Laat leden zien welke banen vrij zijn',
     pickHint:
