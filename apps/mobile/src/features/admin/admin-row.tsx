@@ -13,7 +13,7 @@ export function useOpenBadges(): Record<string, ReactNode> {
   const { t } = useTranslation();
   const [reports, disputes] = [useReports().data?.total ?? 0, useDisputes().items?.length ?? 0];
   const badge = (count: number) =>
-    count ? <Badge tone="caution" label={t('safety.queue.open', { count })} /> : undefined;
+    count ? <Badge tone="caution" label={t('admin.waiting', { count })} /> : undefined;
   return { reports: badge(reports), disputes: badge(disputes), all: badge(reports + disputes) };
 }
 

@@ -5,6 +5,7 @@ export const en = {
   registered: '{{registered}} of {{listed}} registered',
   courts_one: '1 court',
   courts_other: '{{count}} courts',
+  waiting: '{{count}} open',
   juniorsWaiting_one: "A junior is waiting for a guardian's consent",
   juniorsWaiting_other: "Juniors are waiting for a guardian's consent",
   steps: {

@@ -7,6 +7,7 @@ export const nl: typeof en = {
   registered: '{{registered}} van {{listed}} aangemeld',
   courts_one: '1 baan',
   courts_other: '{{count}} banen',
+  waiting: '{{count}} open',
   juniorsWaiting_one: 'Een junior wacht op toestemming van een ouder',
   juniorsWaiting_other: 'Er wachten junioren op toestemming van een ouder',
   steps: {
