@@ -59,6 +59,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       'sanne',
       '/find',
       ['/find', 'Padel'],
+      ['/find', 'Padel', 'With a partner|Met een partner'],
       ['/find', 'Padel', "Duos|Duo's"],
       `/challenge/new?sport=tennis&format=singles&opponent=${clubmate?.id}`,
       [

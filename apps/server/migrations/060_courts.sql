@@ -73,7 +73,7 @@ begin
   update court_booking set starts_at = timezone(new.zone, timezone(old.zone, starts_at)),
     ends_at = timezone(new.zone, timezone(old.zone, starts_at)) + (ends_at - starts_at)
   where club_id = new.id and source = 'manual';
-  delete from court_coverage where club_id = new.id;
+  update court_coverage set noted_at = 'epoch' where club_id = new.id;
   return null;
 end $$;
 create trigger follow_zone after update of zone on club

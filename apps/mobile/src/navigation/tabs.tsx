@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
   },
   pill: {
     width: 54,
+    maxWidth: '100%',
     height: 28,
     borderRadius: radius.pill,
     alignItems: 'center',

@@ -119,7 +119,7 @@ export const FIXED_TEXT_SCALE = 1.4;
 export const useTextScale = () => Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
 
 /** True on a small phone or with large text, where things stack that otherwise share a line. */
-export const useIsNarrow = () => useWindowDimensions().width / useTextScale() < 350;
+export const useIsNarrow = (than = 350) => useWindowDimensions().width / useTextScale() < than;
 
 /** True on a laptop or tablet, where tabs become a rail and admin lists become tables. */
 export const useIsWide = () => useWindowDimensions().width >= 840;

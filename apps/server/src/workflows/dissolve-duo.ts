@@ -23,6 +23,10 @@ export async function dissolveDuo(scope: ClubScope, duoId: string, memberId: str
     where match_id = own.match_id and duo_id = ${duoId} and not dropped_out)`;
   for (const { id } of await futureMatches(scope, playsWhole))
     await callOffMatch(scope, id, 'cancelled');
+  await sql`
+    update match_player set duo_id = null
+    where member_id = any (${[memberId, ...to]}::uuid[]) and starts_at > ${scope.now}
+      and duo_id = ${duoId} and status = 'scheduled'`.execute(scope.db);
   await scope.db.deleteFrom('duoMember').where('duoId', '=', duoId).execute();
   notify(scope, duoNotices.dissolved, { to, values: null, path: '/profile' });
   announce(scope, ['duos', 'find', 'ratings', 'partners']);

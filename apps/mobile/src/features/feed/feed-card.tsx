@@ -12,7 +12,7 @@ import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
+import { Row, useShare } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 
@@ -22,6 +22,7 @@ export function FeedCard({ entry, onKudos }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
+  const share = useShare();
   const { match, score, tierChanges, kudos } = entry;
   const own = match.players.some(({ id }) => id === me.id);
   const counted = t('feed.kudos', { count: kudos.count });
@@ -30,8 +31,8 @@ export function FeedCard({ entry, onKudos }: Props) {
     <Card gap="xs" testID="feed-entry" style={{ paddingBottom: space.sm }}>
       <MatchHeading match={match} />
       <Scoreboard match={match} score={score} />
-      <Row>
-        <Row grow wrap gap="xs">
+      <Row wrap justify="flex-end" style={{ rowGap: 0 }}>
+        <Row wrap gap="xs" style={share}>
           {tierChanges.map(({ playerIds, tier, direction }) => {
             const players = match.players.filter(({ id }) => playerIds.includes(id));
             const label = t(`feed.${direction}`, {

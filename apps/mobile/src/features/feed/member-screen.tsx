@@ -7,7 +7,7 @@ import { SafetyButton } from '@/features/safety/safety-menu';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, useShare } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -19,6 +19,7 @@ export function MemberScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
+  const share = useShare();
   const { id } = useLocalSearchParams<{ id: string }>();
   const record = useStandings(id);
   const own = useStandings(me.id).data?.standings ?? [];
@@ -51,9 +52,9 @@ export function MemberScreen() {
           <>
             {id !== me.id && (
               <Card brand>
-                <Row gap="md">
+                <Row wrap gap="md">
                   <Avatar person={member} size={64} />
-                  <Column gap="none" grow>
+                  <Column gap="none" style={share}>
                     <Text variant="caption">{t('feed.headToHead')}</Text>
                     {meetings?.length === 0 && <Text variant="heading">{t('feed.neverMet')}</Text>}
                     {meetings?.map(({ sport, won, lost }) => (

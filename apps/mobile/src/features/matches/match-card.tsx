@@ -51,7 +51,7 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
         </Column>
         {linked && match.threadId && <ChatButton threadId={match.threadId} />}
       </Row>
-      {linked && match.droppedOut.length > 0 && (
+      {linked && match.status === 'scheduled' && match.droppedOut.length > 0 && (
         <Row>
           <Badge tone="accent" label={t('matches.needsSubstitute')} />
         </Row>

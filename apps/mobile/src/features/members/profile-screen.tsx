@@ -15,7 +15,7 @@ import { setLanguage } from '@/i18n/language';
 import { Avatar } from '@/ui/avatar';
 import { Card, RowGroup } from '@/ui/card';
 import { Chip } from '@/ui/chip';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, useShare } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -34,6 +34,7 @@ import { useSaveLanguage } from './queries';
 export function ProfileScreen() {
   const { t } = useTranslation();
   const me = useMe();
+  const share = useShare();
   const signOut = useSignOut();
   const saveLanguage = useSaveLanguage();
   const played = sports.filter((sport) => me.sports.some((mine) => mine.sport === sport));
@@ -56,9 +57,9 @@ export function ProfileScreen() {
       onRefresh={() => invalidate(['members', 'ratings', 'feed', 'duos', 'safety'])}
     >
       <Card brand>
-        <Row gap="md">
+        <Row wrap gap="md">
           <Avatar person={me} size={72} />
-          <Column gap="none" grow>
+          <Column gap="none" style={share}>
             <Text variant="title">{me.name}</Text>
             <Text color="muted">{me.club.name}</Text>
             <Text variant="tag" color="primary">

@@ -11,7 +11,7 @@ import { pageOpener } from '@/ui/faces';
 import { Column, Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
-import { FIXED_TEXT_SCALE, space, touchTarget, useTextScale } from '@/ui/theme';
+import { FIXED_TEXT_SCALE, space, touchTarget, useIsNarrow, useTextScale } from '@/ui/theme';
 import { playersOn } from './viewpoint';
 
 /** A row for each side, the winner's first. */
@@ -65,11 +65,13 @@ export function Scoreboard({ match, score }: { match: PlayedMatch; score: Score 
 
 function Player({ player, short, lost }: { player: Person; short: boolean; lost: boolean }) {
   const format = useFormat();
+  // With doubled text or zoom, three sets leave room for a first name only.
+  const cramped = useIsNarrow(280);
   const content = (
     <>
-      <Avatar person={player} size={34} />
+      {!cramped && <Avatar person={player} size={34} />}
       <Text variant="label" color={lost ? 'muted' : 'text'} style={{ flexShrink: 1 }}>
-        {short ? format.firstName(player) : format.name(player)}
+        {short || cramped ? format.firstName(player) : format.name(player)}
       </Text>
     </>
   );

@@ -13,7 +13,6 @@ async function afterManualChange(scope: ClubScope): Promise<void> {
     .selectFrom('courtCoverage')
     .select('clubId')
     .where('source', '<>', 'manual')
-    .where('endsAt', '>', scope.now)
     .unionAll(scope.db.selectFrom('bookingFeed').select('clubId'))
     .limit(1)
     .executeTakeFirst();

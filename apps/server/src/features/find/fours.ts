@@ -10,7 +10,7 @@ import {
   imbalanceOf,
 } from '@clubmatch/domain/fours';
 import { SLOT_MINUTES, firstSlot, startsOfRun } from '@clubmatch/domain/slots';
-import { notFound } from '../../platform/refusal';
+import { Refusal } from '../../platform/refusal';
 import { suggestBlock } from './demand';
 import type { Contender } from './pool';
 import type { Asker } from './search';
@@ -57,7 +57,7 @@ export function proposeFours(
   const partner = pools.doubles.get(partnerId);
   const mayPair = (other: Contender) =>
     (own.duoId && other.duoId === own.duoId && other !== own) || visibleTo(snapshot, [own])(other);
-  if (partnerId && !(partner && mayPair(partner))) throw notFound();
+  if (partnerId && !(partner && mayPair(partner))) throw new Refusal('player_unavailable');
   const fixed = partner ? [own, partner] : [own];
 
   // Starting after the asker spreads the invitations over clubmates who fit equally well.
