@@ -3,8 +3,13 @@ import { expect, type Page } from '@playwright/test';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+/** Until then a sheet has no role, and not its true colours. */
+export const sheetsFadedIn = (page: Page) =>
+  page.locator('[aria-modal]:not([role])').waitFor({ state: 'detached' });
+
 /** Checks what is on the screen now, so first wait for its content. */
 export async function expectAccessible(page: Page): Promise<void> {
+  await sheetsFadedIn(page);
   const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA).analyze();
   const found = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),

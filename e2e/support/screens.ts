@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { inSystem } from '../../apps/server/src/platform/database/scopes';
 import type { Server } from '../../apps/server/src/server';
 import { apiAt } from '../../apps/server/src/testing/scenario';
+import { sheetsFadedIn } from './accessibility';
 
 export interface Stop {
   /** The first name of one of the demo's cast, or `nobody`. */
@@ -128,8 +129,7 @@ export async function arriveAt(page: Page, { path, taps = [] }: Omit<Stop, 'as'>
       .getByRole('progressbar', { name: /^(Loading|Laden)/ })
       .first()
       .waitFor({ state: 'detached' });
-    // A sheet gets its role once it has faded in.
-    await page.locator('[aria-modal]:not([role])').waitFor({ state: 'detached' });
+    await sheetsFadedIn(page);
   };
   await page.goto(path);
   await settled();
