@@ -64,12 +64,13 @@ export async function gatherBelongings({ db }: ClubScope, memberId: string) {
 }
 
 export async function eraseBelongings({ db }: ClubScope, memberId: string): Promise<void> {
-  for (const belonging of BELONGINGS) {
+  const steps = BELONGINGS.flatMap((belonging, index) => {
     const { erase } = belonging;
-    if (!erase) continue;
+    if (!erase) return [];
     const table = sql.id(belonging.table);
     const change =
       erase === 'row' ? sql`delete from ${table}` : sql`update ${table} set ${sql.raw(erase)}`;
-    await sql`${change} where ${rowsOf(belonging, memberId)}`.execute(db);
-  }
+    return sql`${sql.id(`step${index}`)} as (${change} where ${rowsOf(belonging, memberId)})`;
+  });
+  await sql`with ${sql.join(steps)} select`.execute(db);
 }

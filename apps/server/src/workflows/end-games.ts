@@ -56,7 +56,7 @@ export async function endImpossibleGames(scope: ClubScope, memberId: string): Pr
   const games = await selectGames(scope)
     .where('startsAt', '>', scope.now)
     .where(
-      sql<boolean>`exists (select from game_seat where game_id = game.id and member_id = ${memberId})`,
+      sql<boolean>`(select true from game_seat where game_id = game.id and member_id = ${memberId})`,
     )
     .execute();
   for (const game of games.filter((each) => takesPlayers(each, scope.now))) {

@@ -8,7 +8,7 @@ import { personIn } from '../clubs/people';
 import { mayMeet } from '../members/reach';
 import { toMessage } from './messages';
 
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 10;
 
 const others = sql<Person[]>`(
   select coalesce(json_agg(${personIn('other.memberId')} order by other.member_id), '[]')
@@ -17,7 +17,7 @@ const others = sql<Person[]>`(
 
 const lastMessage = (scope: MemberScope) => sql<Message | null>`(
   select json_build_object('id', id, 'seq', seq, 'senderId', sender_id, 'sentAt', sent_at, 'body', case
-    when exists (select from participant where thread_id = thread.id and member_id = sender_id) then body
+    when (select true from participant where thread_id = thread.id and member_id = sender_id) then body
     when ${mayMeet(scope, 'message.senderId')} then body end)
   from message where thread_id = thread.id and seq = thread.last_seq
 )`;

@@ -37,10 +37,14 @@ async function pageForAdmin(scope: MemberScope, results: ReturnType<typeof selec
   });
 }
 
-function playedFrom(cursor: string | undefined, direction: '<' | '>') {
+function playedFrom(
+  cursor: string | undefined,
+  direction: '<' | '>',
+  key = sql`played_at, result.match_id`,
+) {
   if (!cursor) return sql.lit(true);
   const { startsAt, id } = positionAt(cursor);
-  return sql<boolean>`(played_at, result.match_id) ${sql.raw(direction)} (${startsAt}, ${id})`;
+  return sql<boolean>`(${key}) ${sql.raw(direction)} (${startsAt}, ${id})`;
 }
 
 export function listDisputes(scope: MemberScope, { cursor }: { cursor?: string }) {
@@ -60,8 +64,11 @@ export function listConfirmed(
   { cursor, search = '' }: { cursor?: string; search?: string },
 ) {
   const ofPlayer = sql<boolean>`result.match_id = any (array(
-    select match_id from match_player where member_id = any (array(
-      select id from member where shown_name ${hasWordsOf(search)}))))`;
+    select match_id from member, lateral (
+      select match_id from match_player
+      where member_id = member.id and status = 'confirmed' and ${playedFrom(cursor, '<', sql`starts_at, match_id`)}
+      order by starts_at desc limit ${sql.lit(PAGE_SIZE + 1)}) newest
+    where shown_name ${hasWordsOf(search)}))`;
   return pageForAdmin(
     scope,
     selectResults(scope)

@@ -19,15 +19,18 @@ export const clubmate = (scope: MemberScope, id: string) =>
 export const announceReach = (scope: ClubScope) =>
   announce(scope, [...SHOWS_PEOPLE, 'chat', 'feed', 'safety']);
 
+const latestHolder = sql<{ id: string }>`(
+  select id, display_name, consent,
+    (select birth_date from list_entry where federation_no = blocked_no) as birth_date
+  from member where federation_no = blocked_no order by ended_at desc limit 1)`;
+
 /** A block gives no view of a junior that their guardian has not allowed. */
 export async function listBlocks(scope: MemberScope) {
   const circles = sql`circles_of(birth_date, consent, ${wallTime(scope.zone, scope.now).date})`;
   const ownCircles = sql`(select ${circles} from active_member where id = ${scope.memberId})`;
   const holders = await scope.db
     .selectFrom('block')
-    .innerJoin('member as holder', 'holder.federationNo', 'blockedNo')
-    .innerJoin('listEntry as entry', 'entry.federationNo', 'blockedNo')
-    .distinctOn('blockedNo')
+    .crossJoinLateral(latestHolder.as('holder'))
     .select('holder.id')
     .select(
       sql<string | null>`case when ${circles} & ${ownCircles} <> 0 then display_name end`.as(
@@ -36,7 +39,6 @@ export async function listBlocks(scope: MemberScope) {
     )
     .where('blockerId', '=', scope.memberId)
     .orderBy('blockedNo')
-    .orderBy('holder.endedAt', 'desc')
     .execute();
   return holders.map((holder) => ({ ...holder, photoId: null }));
 }
