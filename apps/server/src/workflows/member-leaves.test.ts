@@ -54,6 +54,7 @@ describe.each(departures)('a member who is %s', (how, depart) => {
     expect(await partner.api.agenda.get()).toEqual({ ...nothing, games: [] });
     expect(await rival.api.agenda.get()).toMatchObject({
       ...nothing,
+      calledOff: [{ id: ids.match, status: 'cancelled' }],
       games: [{ id: ids.game, host: { id: rival.id }, players: [{ id: rival.id }], note: '' }],
     });
     expect(await club.act(({ db }) => db.selectFrom('courtHold').selectAll().execute())).toEqual(

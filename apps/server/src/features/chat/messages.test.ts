@@ -121,10 +121,11 @@ test('conversations come latest first, in pages, and leave out silent threads', 
 
   const first = await sanne.api.chat.conversations({});
   const second = await sanne.api.chat.conversations({ cursor: first.next });
-  const listed = [...first.items, ...second.items].map(({ id }) => id);
+  const third = await sanne.api.chat.conversations({ cursor: second.next });
+  const listed = [...first.items, ...second.items, ...third.items].map(({ id }) => id);
   expect(listed.toSorted()).toEqual(ids.toSorted());
   expect(listed).not.toContain(silent);
-  expect(second.next).toBeNull();
+  expect(third.next).toBeNull();
   expect(first.items[0]).toMatchObject({
     about: { ...about, startsAt: '2027-01-12T19:30:00+01:00' },
     others: [{ id: daan.id, name: 'Daan' }],
