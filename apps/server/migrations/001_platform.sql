@@ -45,8 +45,13 @@ language plpgsql as $$
 begin
   call protect_system_table(name);
   execute format('grant select, insert, update, delete on %s to clubmatch_member', name);
+  -- One plan serves every club, and one made for a small club would walk through all of a large one.
+  -- So the subquery hides from the planner which club asks. Told that there are only a few, it
+  -- reckons with the largest club's share of the table, up to a quarter, which still takes an index.
+  execute format('alter table %s alter %I set (n_distinct = 4)', name, club_column);
   execute format(
-    'create policy own_club on %s to clubmatch_member using (%I = current_club())', name, club_column);
+    'create policy own_club on %s to clubmatch_member using (%I = (select current_club()))',
+    name, club_column);
 end $$;
 
 create table server_secret (

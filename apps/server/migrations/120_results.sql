@@ -51,6 +51,7 @@ create table result (
 create index result_due on result (confirms_at) where confirms_at is not null;
 create index result_disputed on result (club_id, played_at, match_id) where disputed_at is not null;
 create index result_confirmed on result (club_id, played_at, match_id) where confirmed_at is not null;
+create index result_by_disputer on result (club_id, disputed_by) where disputed_by is not null;
 call protect_club_table('result');
 create index match_player_unsettled on match_player (club_id, member_id)
   where status in ('awaiting_confirmation', 'disputed');

@@ -29,4 +29,5 @@ create table challenge (
 );
 create index challenge_sent on challenge (club_id, challenger_id, expires_at);
 create index challenge_received on challenge (club_id, recipient_id, expires_at);
+create index challenge_by_sender on challenge (club_id, sender_id);
 call protect_club_table('challenge');

@@ -31,6 +31,7 @@ create table game (
   constraint levels_in_order check (lowest_level <= highest_level)
 );
 create index game_by_start on game (club_id, starts_at);
+create index game_by_host on game (club_id, host_id);
 call protect_club_table('game');
 
 -- 'invited' keeps a seat for a while, and 'told' keeps none. 'out' declined or left.

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
 import { refuseOn } from '../refusal';
+import { withClient } from './pool';
 import { inClub, inSystem } from './scopes';
 
 const world = setUpWorld();
@@ -38,6 +39,21 @@ test('a query with no filter sees one club, and cannot write to another or read 
   await expect(
     sanne.act(({ db }) => db.selectFrom('account').selectAll().execute()),
   ).rejects.toThrow(/permission denied/);
+});
+
+test('a query gets the same plan whichever club asks first', async () => {
+  const established = await world.club();
+  await established.act(({ db }) =>
+    sql`insert into list_entry (federation_no, full_name)
+        select number, 'Daan' from generate_series(20000001, 20000200) number`.execute(db),
+  );
+  await withClient(world.services.connection.pool, (client) => client.query('analyze list_entry'));
+  const [forEstablished, forNew] = await Promise.all(
+    [established, await world.club()].map((club) =>
+      club.act(({ db }) => sql`explain select * from list_entry`.execute(db)),
+    ),
+  );
+  expect(forNew.rows).toEqual(forEstablished.rows);
 });
 
 test('a swallowed database error does not pass for a commit', async () => {
