@@ -44,7 +44,7 @@ create table court_booking (
   check (starts_at < ends_at)
 );
 create index court_booking_by_end on court_booking (club_id, ends_at, starts_at);
-create index court_booking_by_court on court_booking (club_id, court_id);
+create index court_booking_by_court on court_booking (club_id, court_id, ends_at);
 create index court_booking_by_entry on court_booking (club_id, entry_id) where entry_id is not null;
 call protect_club_table('court_booking');
 call track_changes('court_booking', '''courts''');

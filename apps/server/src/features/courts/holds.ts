@@ -25,11 +25,12 @@ async function settleIn(scope: ClubScope, period: Span): Promise<void> {
     ({ matchId, courtId }) => !courtId || courtId !== held.get(matchId),
   );
   if (settled.length === 0) return;
+  // The bound on the end keeps the join away from the club's history.
   const { rows } = await sql<{ matchId: string; lost: boolean }>`
     update court_hold set court_id = "courtId", full_until = to_timestamp("fullUntil" / 1000)
     from json_to_recordset(${JSON.stringify(settled)})
       as settled ("matchId" uuid, "courtId" uuid, "fullUntil" float8, lost boolean)
-    where match_id = "matchId"
+    where match_id = "matchId" and ends_at > ${new Date(around.start)}
       and (court_id, full_until) is distinct from ("courtId", to_timestamp("fullUntil" / 1000))
     returning match_id, lost`.execute(scope.db);
   await tellOfMovedHolds(scope, rows);
