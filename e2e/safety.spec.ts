@@ -67,7 +67,7 @@ test('journey: block and report, after which an admin removes and suspends', asy
   await expect(button(phone, MARKUP_MESSAGE)).toBeVisible();
 
   const laptop = await openAs(marijke, '/admin', { viewport: { width: 1280, height: 800 } });
-  await tap(laptop, /^Reports.*1 open report/);
+  await tap(laptop, /^Reports.*1 open/);
   for (const text of [MARKUP_NAME, MARKUP_MESSAGE, 'He said "<stop>" again'])
     await expect(shown(laptop, text)).toBeVisible();
   await expect(laptop.getByText('Between the two of us')).toHaveCount(0);

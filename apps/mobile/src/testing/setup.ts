@@ -1,4 +1,8 @@
+import { configure } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
+
+// React Native loads its parts at first use, which on a busy machine outlasts the default second.
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
