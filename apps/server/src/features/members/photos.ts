@@ -5,15 +5,23 @@ import { Refusal, notFound } from '../../platform/refusal';
 import { announceProfile } from './profile';
 import { mayMeet } from './reach';
 
-/** A small, upright, square JPEG. Encoding it anew leaves the place and all other metadata behind. */
-export async function shrinkPhoto(upload: Buffer): Promise<Buffer> {
-  // On first use, since it is large and most processes never see a photo.
+/** On first use, since it is large and most processes never see a photo. */
+async function loadSharp() {
   const { default: sharp } = await import('sharp');
   // An SVG is a program for a renderer, and the other formats are more code than a photo needs.
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({
     operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
   });
+  return sharp;
+}
+
+// Only once: blocking again would fail a photo that another thread is reading just then.
+let loading: ReturnType<typeof loadSharp> | undefined;
+
+/** A small, upright, square JPEG. Encoding it anew leaves the place and all other metadata behind. */
+export async function shrinkPhoto(upload: Buffer): Promise<Buffer> {
+  const sharp = await (loading ??= loadSharp());
   try {
     return await sharp(upload, { limitInputPixels: PHOTO.maxPixels, autoOrient: true })
       .resize(PHOTO.side, PHOTO.side)
