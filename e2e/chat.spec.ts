@@ -98,7 +98,16 @@ test.describe(() => {
       await browser.send('ServiceWorker.enable');
       const { registrationId } = await known;
       const delivery = { origin: server.url, registrationId, data: received[0] };
+      // Chromium can lose a notification that is listed while it is still being shown.
+      const [worker] = his.context().serviceWorkers();
+      const showing = await worker.evaluateHandle(() => {
+        const { promise, resolve } = Promise.withResolvers();
+        const show = self.registration.showNotification.bind(self.registration);
+        self.registration.showNotification = (...what) => show(...what).then(resolve);
+        return { done: promise };
+      });
       await browser.send('ServiceWorker.deliverPushMessage', delivery);
+      await showing.evaluate(({ done }) => done);
       const shown = () =>
         his.evaluate(async () => {
           const all = await (await navigator.serviceWorker.ready).getNotifications();

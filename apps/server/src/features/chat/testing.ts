@@ -14,7 +14,7 @@ export const threadBetween = (club: Pick<TestClub, 'act'>, ...members: { id: str
 export const say = (member: TestMember, threadId: string, body: string) =>
   member.api.chat.send({ threadId, id: randomUUID(), body });
 
-/** Straight on the list, as any route or import that deactivates does in the end. */
+/** Straight on the list, as every route or import that deactivates does in the end. */
 export const deactivate = (club: TestClub, { federationNo }: TestMember) =>
   club.act(({ db }) =>
     db
