@@ -11,18 +11,21 @@ const PAGE = 50;
  * Part of every admin's write. In a scope with no member, it is the operator who acts. `details`
  * is shown as it is, in any language, so it holds names, numbers and dates, and no sentence. A
  * member's id in it reads as their name of today, so that the log keeps no name that was erased.
+ * Returns the id of the new line.
  */
 export async function logAdminAction(
   scope: ClubScope & { memberId?: string },
   action: AdminAction,
   details = '',
-): Promise<void> {
+): Promise<number> {
   const { db, now, memberId } = scope;
-  await db
+  const { id } = await db
     .insertInto('adminAction')
     .values({ adminId: memberId ?? null, action, details, createdAt: now })
-    .execute();
+    .returning('id')
+    .executeTakeFirstOrThrow();
   await tellAdmins(scope);
+  return id;
 }
 
 export async function readAdminIds({ db }: ClubScope): Promise<string[]> {
