@@ -1,5 +1,5 @@
 /** A server feature imports only the features before it. */
-const FEATURES = [
+const SERVER_FEATURES = [
   'clubs',
   'members',
   'accounts',
@@ -23,6 +23,34 @@ const FEATURES = [
   'safety',
 ];
 
+/** So does a feature of the app. A screen that gathers parts of many features comes late. */
+const APP_FEATURES = [
+  'clubs',
+  'notifications',
+  'safety',
+  'courts',
+  'imports',
+  'members',
+  'accounts',
+  'availability',
+  'chat',
+  'ratings',
+  'duos',
+  'plans',
+  'results',
+  'calendar',
+  'matches',
+  'challenges',
+  'games',
+  'partners',
+  'find',
+  'agenda',
+  'feed',
+  'overview',
+  'admin',
+  'profile',
+];
+
 const SERVER = '^apps/server/src';
 const APP = '^apps/mobile/src';
 const TEST_CODE = ['\\.test\\.tsx?$', '/testing/', '[/.-]testing\\.tsx?$'];
@@ -35,6 +63,22 @@ function forbid(name, from, to) {
     from: { path: from, pathNot: [...TEST_CODE, ...DEMO_CODE] },
     to,
   };
+}
+
+function inOrder(name, root, features) {
+  return [
+    ...features.map((feature, index) =>
+      forbid(`${name}-feature-order-${feature}`, `${root}/features/${feature}/`, {
+        path: `${root}/features/`,
+        pathNot: `${root}/features/(${features.slice(0, index + 1).join('|')})/`,
+      }),
+    ),
+    forbid(
+      `${name}-feature-has-no-place-in-the-order`,
+      `${root}/features/(?!(${features.join('|')})/)`,
+      {},
+    ),
+  ];
 }
 
 export default {
@@ -53,21 +97,12 @@ export default {
       path: SERVER,
       pathNot: `${SERVER}/(features|platform)/`,
     }),
-    ...FEATURES.map((feature, index) =>
-      forbid(`feature-order-${feature}`, `${SERVER}/features/${feature}/`, {
-        path: `${SERVER}/features/`,
-        pathNot: `${SERVER}/features/(${FEATURES.slice(0, index + 1).join('|')})/`,
-      }),
-    ),
-    forbid(
-      'feature-has-no-place-in-the-order',
-      `${SERVER}/features/(?!(${FEATURES.join('|')})/)`,
-      {},
-    ),
+    ...inOrder('server', SERVER, SERVER_FEATURES),
 
     forbid('app-foundation-knows-no-screen', `${APP}/(ui|client|platform)/`, {
       path: `${APP}/(features|app)/`,
     }),
+    ...inOrder('app', APP, APP_FEATURES),
     forbid('nothing-imports-a-route', `${APP}/features/`, { path: `${APP}/app/` }),
 
     forbid('product-has-no-test-code', '^(apps|packages)/[^/]+/src', { path: TEST_CODE }),

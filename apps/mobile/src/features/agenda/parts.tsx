@@ -10,7 +10,7 @@ import { MoveProposal } from '../matches/moving';
 import { useOpenResults, useUnsentReports } from '../results/queries';
 import { RefusedReport } from '../results/report-action';
 import { ResultCard } from '../results/result-card';
-import { useAgenda } from './queries';
+import { useAgenda } from '../plans/queries';
 
 export const partNames = ['incoming', 'coming', 'played', 'outgoing', 'calledOff'] as const;
 

@@ -12,7 +12,7 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { CourtBadge, describeFreeCourts } from '../courts/court-badge';
-import { useTeamName } from '../matches/team-name';
+import { useTeamName } from '../plans/team-name';
 import { openCompose } from './open-compose';
 import { useAccept, useClose } from './queries';
 import { asOf } from './standing';

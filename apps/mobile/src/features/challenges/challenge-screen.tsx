@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
 import { Button } from '@/ui/button';
-import { PlanScreen } from '../agenda/plan-screen';
+import { PlanScreen } from '../plans/plan-screen';
 import { ChatRow, openChat } from '../chat/chat-button';
 import { MatchButton } from '../matches/match-button';
 import { ChallengeCard } from './challenge-card';

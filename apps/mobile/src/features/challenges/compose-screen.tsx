@@ -12,14 +12,13 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
-import { useSharedMoments } from '../find/queries';
-import { useTeamName } from '../matches/team-name';
+import { useTeamName } from '../plans/team-name';
 import { askPermissionOnce } from '../notifications/permission';
 import { Stakes } from '../ratings/stakes';
 import { DurationChoice, MomentChoice } from './moment-choice';
 import type { ComposeParams } from './open-compose';
 import { usePicks } from './picks';
-import { useCounter, usePendingWith, useSendChallenge } from './queries';
+import { useCounter, usePendingWith, useSendChallenge, useSharedMoments } from './queries';
 
 export function ComposeScreen() {
   const { t } = useTranslation();

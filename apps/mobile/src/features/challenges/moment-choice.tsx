@@ -14,8 +14,8 @@ import { Select } from '@/ui/select';
 import { toast } from '@/ui/toast';
 import { Checkbox } from '@/ui/toggles';
 import { CourtBadge } from '../courts/court-badge';
-import { CourtAt } from '../find/court-at';
-import { StartSheet } from '../find/start-fields';
+import { CourtAt } from '../plans/court-at';
+import { StartSheet } from '../plans/start-fields';
 import type { usePicks } from './picks';
 
 export function DurationChoice(props: { value: Duration; onChange: (minutes: Duration) => void }) {

@@ -1,6 +1,6 @@
 import type { Format, Sport } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
-import type { Dates } from '../find/periods';
+import type { Dates } from '../plans/periods';
 
 /** The dates are those that the member searched, where the first picks are looked for. */
 export type ComposeParams = Partial<Dates> & {

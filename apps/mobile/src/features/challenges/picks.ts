@@ -3,7 +3,7 @@ import { bestMoments, bestStart } from '@clubmatch/domain/challenges';
 import type { Duration } from '@clubmatch/domain/moments';
 import { useState } from 'react';
 import type { Output } from '@/client/routes';
-import type { Dates } from '../find/periods';
+import type { Dates } from '../plans/periods';
 
 type Choices = Output<'find.moments'>['choices'];
 

@@ -1,8 +1,8 @@
-import type { Sport } from '@clubmatch/domain/sports';
+import type { Format, Sport } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/client/action';
 import { useQuery } from '@/client/query';
-import { changesPlans, useAgenda } from '../agenda/queries';
+import { changesPlans, useAgenda } from '../plans/queries';
 
 /** Never queued, since who and what is free may have changed by the time it would be sent. */
 function useTimely<How extends 'send' | 'counter' | 'accept'>(how: How) {
@@ -12,6 +12,8 @@ function useTimely<How extends 'send' | 'counter' | 'accept'>(how: How) {
 }
 
 export const useChallenge = (id: string) => useQuery('challenges.get', { id });
+export const useSharedMoments = (id: string, sport: Sport, format: Format) =>
+  useQuery('find.moments', { id, sport, format });
 export const useSendChallenge = () => useTimely('send');
 export const useCounter = () => useTimely('counter');
 export const useAccept = () => useTimely('accept');

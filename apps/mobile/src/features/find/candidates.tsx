@@ -13,7 +13,7 @@ import { usePartner } from '../duos/queries';
 import { OpenGames } from '../games/open-games';
 import { CandidateCard } from './candidate-card';
 import { NobodyFound } from './nobody-found';
-import { datesOf } from './periods';
+import { datesOf } from '../plans/periods';
 import { useSearch } from './queries';
 import type { Search } from './search';
 

@@ -18,7 +18,7 @@ import { StandingNote } from '../safety/standing-note';
 import { Candidates } from './candidates';
 import { Fours } from './fours';
 import { PeriodChip } from './period-chip';
-import { type PeriodChoice, periodOf } from './periods';
+import { type PeriodChoice, periodOf } from '../plans/periods';
 import type { Search } from './search';
 
 const ways = ['singles', 'four', 'duos', 'board'] as const;

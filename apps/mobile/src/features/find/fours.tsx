@@ -22,7 +22,7 @@ import { useCreateGame } from '../games/queries';
 import { Teams } from '../matches/teams';
 import { askPermissionOnce } from '../notifications/permission';
 import { NobodyFound } from './nobody-found';
-import { PartnerChoice } from './partner-choice';
+import { PartnerChoice } from '../duos/partner-choice';
 import { useFours } from './queries';
 import type { Search } from './search';
 

@@ -6,8 +6,8 @@ import { Button } from '@/ui/button';
 import { Chip, ChipChoice } from '@/ui/chip';
 import { FieldRow } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
-import { DayField } from './day-field';
-import { type PeriodChoice, datesOf, periodOf, presets } from './periods';
+import { DayField } from '../plans/day-field';
+import { type PeriodChoice, datesOf, periodOf, presets } from '../plans/periods';
 
 type Props = { value: PeriodChoice; onChange: (choice: PeriodChoice) => void };
 

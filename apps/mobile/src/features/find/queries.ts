@@ -5,11 +5,6 @@ import { usePagedQuery, useQuery } from '@/client/query';
 
 export const useSearch = (sport: Sport, format: Format, period: Period) =>
   usePagedQuery('find.search', { sport, format, ...period });
-export const useSharedMoments = (id: string, sport: Sport, format: Format) =>
-  useQuery('find.moments', { id, sport, format });
-export const useStarts = (sport: Sport, date: string, minutes: number) =>
-  useQuery('find.starts', { sport, date, minutes }, { keepPrevious: true });
 export const useFours = (sport: Sport, period: Period, partnerId: string | undefined) =>
   useQuery('find.fours', { sport, ...period, partnerId });
-export const useDemand = (sport: Sport) => useQuery('find.demand', { sport });
 export const useAddBlock = () => useAction('availability.changeWeek', { invalidates: ['find'] });

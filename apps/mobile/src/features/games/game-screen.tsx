@@ -16,7 +16,7 @@ import { pageOpener } from '@/ui/faces';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { PlanScreen } from '../agenda/plan-screen';
+import { PlanScreen } from '../plans/plan-screen';
 import { ChatRow } from '../chat/chat-button';
 import { copy } from '../clubs/copy';
 import { MatchButton } from '../matches/match-button';

@@ -19,8 +19,8 @@ import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { DurationChoice } from '../challenges/moment-choice';
-import { PartnerChoice } from '../find/partner-choice';
-import { StartFields, useStartChoice } from '../find/start-fields';
+import { PartnerChoice } from '../duos/partner-choice';
+import { StartFields, useStartChoice } from '../plans/start-fields';
 import { askPermissionOnce } from '../notifications/permission';
 import { useCreateGame, useGames } from './queries';
 

@@ -1,7 +1,7 @@
 import type { Format, Sport } from '@clubmatch/domain/sports';
 import { useAction } from '@/client/action';
 import { useQuery } from '@/client/query';
-import { changesPlans } from '../agenda/queries';
+import { changesPlans } from '../plans/queries';
 
 export const useGames = (sport: Sport, format: Format) => useQuery('games.list', { sport, format });
 export const useGame = (id: string) => useQuery('games.get', { id });
@@ -9,5 +9,3 @@ export const useCreateGame = () => useAction('games.create', changesPlans);
 export const useJoin = () => useAction('games.join', changesPlans);
 export const useLeave = () => useAction('games.leave', changesPlans);
 export const useCancelGame = () => useAction('games.cancel', changesPlans);
-export const useDropOut = () => useAction('games.dropOut', changesPlans);
-export const useRepeat = () => useAction('games.repeat', changesPlans);

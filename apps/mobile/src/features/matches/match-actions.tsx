@@ -15,9 +15,8 @@ import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { toast } from '@/ui/toast';
-import { useDropOut, useRepeat } from '../games/queries';
 import { MoveRow } from './moving';
-import { useCallOff } from './queries';
+import { useCallOff, useDropOut, useRepeat } from './queries';
 
 /** The ways out of a scheduled match, the mildest first. */
 export function WaysOut({ match }: { match: Match }) {

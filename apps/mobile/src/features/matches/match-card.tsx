@@ -17,7 +17,7 @@ import { useIsNarrow } from '@/ui/theme';
 import { ChatButton } from '../chat/chat-button';
 import { MatchCourtStatus } from '../courts/court-badge';
 import { ReportAction } from '../results/report-action';
-import { useTeamName } from './team-name';
+import { useTeamName } from '../plans/team-name';
 
 export function MatchCard({ match, linked }: { match: Match; linked?: boolean }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { useFormat } from '@/i18n/format';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { Select } from '@/ui/select';
-import { PlanScreen } from '../agenda/plan-screen';
+import { PlanScreen } from '../plans/plan-screen';
 import { AddToCalendar } from '../calendar/calendar-rows';
 import { ChatRow } from '../chat/chat-button';
 import { useCourts } from '../courts/queries';

@@ -10,10 +10,10 @@ import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Text } from '@/ui/text';
-import { CourtAt } from '../find/court-at';
-import { StartSheet } from '../find/start-fields';
+import { CourtAt } from '../plans/court-at';
+import { StartSheet } from '../plans/start-fields';
 import { useAnswerMove, useProposeMove } from './queries';
-import { useTeamName } from './team-name';
+import { useTeamName } from '../plans/team-name';
 
 export function MoveProposal({ match: { id, proposal, ...match } }: { match: Match }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { FaceLinks } from '@/ui/faces';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { FIXED_TEXT_SCALE } from '@/ui/theme';
-import { useTeamName } from './team-name';
+import { useTeamName } from '../plans/team-name';
 
 export function Teams({ teams }: { teams: [Person[], Person[]] }) {
   const { t } = useTranslation();

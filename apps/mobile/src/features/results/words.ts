@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { match as when } from 'ts-pattern';
 import { useNow } from '@/client/club-clock';
 import { useMe } from '@/client/session';
-import { useTeamName } from '../matches/team-name';
+import { useTeamName } from '../plans/team-name';
 import { opponentsOf, playersOn, sideOf, stageOf } from './viewpoint';
 
 /** Puts a score and its state into sentences, from where the member stands. */

@@ -1,4 +1,5 @@
 import type { Report } from '@clubmatch/contract/safety';
+import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,6 @@ import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { Checkbox } from '@/ui/toggles';
-import { openEntry } from '../members/entry';
 import { useReports, useSettleReport } from './queries';
 import { Quote } from './quote';
 
@@ -63,7 +63,7 @@ function ReportCard({ report }: { report: Report }) {
         }
         title={entry.fullName}
         subtitle={entry.federationNo}
-        onPress={() => openEntry(entry)}
+        onPress={() => router.push(`/admin/members/${entry.federationNo}`)}
       />
       <Row wrap gap="xs">
         <Badge tone="caution" label={t(`safety.reasons.${reason}`)} />

@@ -11,6 +11,7 @@ export { en as imports } from '@/features/imports/locales/en';
 export { en as matches } from '@/features/matches/locales/en';
 export { en as members } from '@/features/members/locales/en';
 export { en as notifications } from '@/features/notifications/locales/en';
+export { en as plans } from '@/features/plans/locales/en';
 export { en as ratings } from '@/features/ratings/locales/en';
 export { en as duos } from '@/features/duos/locales/en';
 export { en as partners } from '@/features/partners/locales/en';

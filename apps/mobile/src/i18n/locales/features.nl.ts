@@ -11,6 +11,7 @@ export { nl as imports } from '@/features/imports/locales/nl';
 export { nl as matches } from '@/features/matches/locales/nl';
 export { nl as members } from '@/features/members/locales/nl';
 export { nl as notifications } from '@/features/notifications/locales/nl';
+export { nl as plans } from '@/features/plans/locales/nl';
 export { nl as ratings } from '@/features/ratings/locales/nl';
 export { nl as duos } from '@/features/duos/locales/nl';
 export { nl as partners } from '@/features/partners/locales/nl';

@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/features/members/profile-screen';
+export { ProfileScreen as default } from '@/features/profile/profile-screen';

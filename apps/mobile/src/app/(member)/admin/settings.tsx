@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/features/clubs/settings-screen';
+export { SettingsScreen as default } from '@/features/admin/settings-screen';

@@ -15,6 +15,10 @@ export const en = {
   dissolveTitle: 'Dissolve your duo with {{name}}?',
   dissolveMessage:
     'Its open challenges and coming matches are called off. Its rating is kept, in case you pair up again.',
+  bringPartner: 'With a partner',
+  searchPartner: 'Search a clubmate',
+  noPartnerNamed: 'No clubmate found who plays this sport.',
+  withPartner: 'With {{name}}',
   refusals: {
     already_in_duo: 'You already have a duo in this sport',
     partner_unavailable: "You can't form a duo with this member right now",

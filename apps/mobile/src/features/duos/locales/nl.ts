@@ -17,6 +17,10 @@ export const nl: typeof en = {
   dissolveTitle: 'Je duo met {{name}} opheffen?',
   dissolveMessage:
     'Open uitdagingen en geplande wedstrijden vervallen. De rating blijft bewaard, voor als jullie weer samen gaan spelen.',
+  bringPartner: 'Met een partner',
+  searchPartner: 'Zoek een clubgenoot',
+  noPartnerNamed: 'Geen clubgenoot gevonden die deze sport speelt.',
+  withPartner: 'Met {{name}}',
   refusals: {
     already_in_duo: 'Je hebt al een duo in deze sport',
     partner_unavailable: 'Je kunt nu geen duo vormen met dit lid',

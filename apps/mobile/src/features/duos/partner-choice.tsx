@@ -14,7 +14,7 @@ import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { SearchField } from '@/ui/text-field';
-import { usePartner } from '../duos/queries';
+import { usePartner } from './queries';
 import { useRanking } from '../ratings/queries';
 
 const MOST_SHOWN = 6;
@@ -36,13 +36,13 @@ export function PartnerChoice({ sport, value, onChange }: Props) {
       {value ? (
         <Chip
           selected
-          label={t('find.withPartner', { name: format.firstName(value) })}
+          label={t('duos.withPartner', { name: format.firstName(value) })}
           onPress={() => onChange()}
         />
       ) : (
-        <Chip icon={UserPlus} label={t('find.bringPartner')} onPress={() => setChoosing(true)} />
+        <Chip icon={UserPlus} label={t('duos.bringPartner')} onPress={() => setChoosing(true)} />
       )}
-      <Sheet title={t('find.bringPartner')} open={choosing} onClose={() => setChoosing(false)}>
+      <Sheet title={t('duos.bringPartner')} open={choosing} onClose={() => setChoosing(false)}>
         <Clubmates sport={sport} usual={usual} onChoose={choose} />
       </Sheet>
     </Row>
@@ -64,11 +64,11 @@ function Clubmates({ sport, usual, onChoose }: ClubmatesProps) {
   const shown = [...first, ...others].slice(0, MOST_SHOWN);
   return (
     <>
-      <SearchField label={t('find.searchPartner')} value={search} onChangeText={setSearch} />
+      <SearchField label={t('duos.searchPartner')} value={search} onChangeText={setSearch} />
       <Loaded query={query}>
         {() =>
           shown.length === 0 ? (
-            <Text color="muted">{t('find.noPartnerNamed')}</Text>
+            <Text color="muted">{t('duos.noPartnerNamed')}</Text>
           ) : (
             <RowGroup>
               {shown.map((person) => (

@@ -46,7 +46,7 @@ export function StartFields({ choice }: { choice: ReturnType<typeof useStartChoi
   return (
     <>
       <FieldRow>
-        <DayField label={t('find.day')} value={choice.date} onChange={choice.setDate} />
+        <DayField label={t('plans.day')} value={choice.date} onChange={choice.setDate} />
         <Select
           grow
           dense
@@ -62,7 +62,7 @@ export function StartFields({ choice }: { choice: ReturnType<typeof useStartChoi
         </Row>
       ) : (
         <Text variant="caption">
-          {error ? describeFailure(error) : none ? t('find.noStarts') : t('app.loading')}
+          {error ? describeFailure(error) : none ? t('plans.noStarts') : t('app.loading')}
         </Text>
       )}
     </>

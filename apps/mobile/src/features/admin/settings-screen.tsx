@@ -16,8 +16,8 @@ import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { openEntry, personOf } from '../members/entry';
 import { useEntries } from '../members/queries';
-import { useSaveSettings, useSettings } from './queries';
-import { ZoneField } from './zone-field';
+import { useSaveSettings, useSettings } from '../clubs/queries';
+import { ZoneField } from '../clubs/zone-field';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

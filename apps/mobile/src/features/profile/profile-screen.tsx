@@ -28,8 +28,8 @@ import { OwnDuos } from '../duos/own-duos';
 import { PlayerRecord } from '../feed/player-record';
 import { NotificationsRow } from '../notifications/notifications-row';
 import { SafetySection } from '../safety/safety-section';
-import { LanguageChoice } from './language-choice';
-import { useSaveLanguage } from './queries';
+import { LanguageChoice } from '../members/language-choice';
+import { useSaveLanguage } from '../members/queries';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

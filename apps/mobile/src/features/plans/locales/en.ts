@@ -1,0 +1,4 @@
+export const en = {
+  day: 'Day',
+  noStarts: 'No start is possible on this day',
+};
