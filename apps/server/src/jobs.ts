@@ -5,7 +5,7 @@ import { tidyAccounts } from './features/accounts/tidy';
 import { remindPlayers } from './features/calendar/reminders';
 import { pushMessage } from './features/chat/message-push';
 import { syncDueFeeds } from './features/imports/feed-sync';
-import { checkReceipts, deliverNotice } from './features/notifications/delivery';
+import { checkReceipts, pushNotices } from './features/notifications/delivery';
 import { resultsJobs } from './features/results/jobs';
 import type { Job } from './platform/jobs/job';
 import { cleanUp } from './workflows/clean-up';
@@ -22,7 +22,7 @@ export const jobs: Job[] = [
   cleanUp,
   eraseStragglers,
   comeOfAge,
-  deliverNotice,
+  pushNotices,
   checkReceipts,
   pushMessage,
   syncDueFeeds,

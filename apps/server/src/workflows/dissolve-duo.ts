@@ -28,7 +28,7 @@ export async function dissolveDuo(scope: ClubScope, duoId: string, memberId: str
     where member_id = any (${[memberId, ...to]}::uuid[]) and starts_at > ${scope.now}
       and duo_id = ${duoId} and status = 'scheduled'`.execute(scope.db);
   await scope.db.deleteFrom('duoMember').where('duoId', '=', duoId).execute();
-  notify(scope, duoNotices.dissolved, { to, values: null, path: '/profile' });
+  notify(scope, duoNotices.dissolved, { to });
   announce(scope, ['duos', 'find', 'ratings', 'partners']);
 }
 

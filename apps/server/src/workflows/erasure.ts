@@ -6,8 +6,8 @@ import { membershipsOf } from '../features/accounts/memberships';
 import { resetMailsFor } from '../features/accounts/password-reset';
 import { tellAdmins } from '../features/clubs/admin-log';
 import { endMembership } from '../features/members/list';
-import { forgetPushes } from '../features/notifications/forgetting';
-import { type ClubScope, type Scope, inSystem, visitClub } from '../platform/database/scopes';
+import { forgetActs } from '../features/notifications/forgetting';
+import { type ClubScope, type Scope, inClub, visitClub } from '../platform/database/scopes';
 import { defineJob } from '../platform/jobs/job';
 import { announce } from '../platform/live/announce';
 import { Refusal } from '../platform/refusal';
@@ -51,6 +51,7 @@ async function eraseInClub(scope: ClubScope, held: Held): Promise<void> {
     await settleDeparture(scope, [memberId]);
   }
   await eraseBelongings(scope, memberId);
+  await forgetActs(scope, memberId);
   await db
     .updateTable('member')
     .set({ accountId: null, consent: null, hidden: false })
@@ -74,14 +75,11 @@ const endable = ({ db }: ClubScope, memberId: string) =>
     .where('endedAt', 'is', null)
     .executeTakeFirst();
 
-/** A message or a push does not wait for the club's lock, so one may have been under way. */
+/** A message does not wait for the club's lock, so one may have been under way. */
 export const eraseStragglers = defineJob<Pick<Held, 'clubId' | 'memberId'>>(
   'erase stragglers',
   (services, { clubId, memberId }) =>
-    inSystem(services, async (scope) => {
-      await visitClub(scope, clubId, (club) => eraseBelongings(club, memberId));
-      await forgetPushes(scope, clubId, memberId);
-    }),
+    inClub(services, clubId, 'write', (scope) => eraseBelongings(scope, memberId)),
 );
 
 /** In a system scope. They come in the order of their clubs, which is the order of the locks. */
@@ -89,7 +87,6 @@ export async function eraseMemberships(scope: Scope, memberships: Held[]): Promi
   for (const held of memberships) {
     const { clubId, memberId } = held;
     await visitClub(scope, clubId, (club) => eraseInClub(club, held));
-    await forgetPushes(scope, clubId, memberId);
     await scope.db
       .deleteFrom('session')
       .where('clubId', '=', clubId)

@@ -3,7 +3,6 @@ import { instantAt, wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { type ClubScope, type Scope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineRecurringJob } from '../../platform/jobs/job';
-import { sayMoment } from '../notifications/moment-words';
 import { defineNotice, notify } from '../notifications/notices';
 
 /** An hour more than the notice that cancelling needs. */
@@ -21,16 +20,10 @@ function reminderTime(zone: string, start: Date): number {
   return instantAt(zone, addDays(date, -1), EVENING);
 }
 
-const matchIsNear = defineNotice<{ sport: string; start: Date; zone: string }>({
+const matchIsNear = defineNotice<{ sport: string }>('match.near', {
   kind: 'reminders',
-  nl: ({ sport, ...when }) => ({
-    title: 'Je wedstrijd komt eraan',
-    body: `Je speelt ${sport} op ${sayMoment('nl', when)}.`,
-  }),
-  en: ({ sport, ...when }) => ({
-    title: 'Your match is coming up',
-    body: `You play ${sport} on ${sayMoment('en', when)}.`,
-  }),
+  nl: ({ sport, when }) => ['Je wedstrijd komt eraan', `Je speelt ${sport} op ${when}.`],
+  en: ({ sport, when }) => ['Your match is coming up', `You play ${sport} on ${when}.`],
 });
 
 /** In a club's scope that club's, and otherwise everybody's. */
@@ -69,12 +62,13 @@ async function duePlayers({ db, now }: Scope) {
 
 /** Looks again under the club's lock, so that a match that is being cancelled sends nothing. */
 async function remindClub(scope: ClubScope) {
-  for (const { matchId, memberId, startsAt, sport, zone } of await duePlayers(scope)) {
+  for (const { matchId, memberId, startsAt, sport } of await duePlayers(scope)) {
     await scope.db.insertInto('matchReminder').values({ matchId, memberId, startsAt }).execute();
     notify(scope, matchIsNear, {
       to: [memberId],
-      values: { sport, start: startsAt, zone },
-      path: `/match/${matchId}`,
+      subject: { kind: 'match', id: matchId },
+      start: startsAt,
+      values: { sport },
     });
   }
 }

@@ -33,13 +33,13 @@ async function record(
   notice: keyof typeof challengeNotices,
   change: Updateable<DB['challenge']>,
 ) {
-  const { id, challengers, recipients } = challenge;
+  const { id } = challenge;
   await scope.db.updateTable('challenge').set(change).where('id', '=', id).execute();
   const players = playersOf(challenge);
   notify(scope, challengeNotices[notice], {
-    to: players.filter((player) => player !== actorId),
-    values: [...challengers, ...recipients].find((player) => player.id === actorId)?.name ?? '',
-    path: change.matchId ? `/match/${change.matchId}` : `/challenge/${id}`,
+    to: players,
+    actorId,
+    subject: change.matchId ? { kind: 'match', id: change.matchId } : { kind: 'challenge', id },
   });
   announce(scope, ['challenges', 'agenda', 'find'], players);
 }

@@ -1,40 +1,45 @@
-import { deedNotice, plainNotice } from '../notifications/deeds';
+import { defineNotice } from '../notifications/notices';
 
 /** What the other players hear when somebody sends or answers a challenge. */
 export const challengeNotices = {
-  pending: deedNotice(
-    'challenges',
-    ['Nieuwe uitdaging', 'daagt je uit.'],
-    ['New challenge', 'challenges you.'],
-  ),
-  sentForDuo: deedNotice(
-    'challenges',
-    ['Uitdaging verstuurd', 'heeft namens jullie duo uitgedaagd.'],
-    ['Challenge sent', 'sent a challenge for your duo.'],
-  ),
-  countered: deedNotice(
-    'challenges',
-    ['Andere tijden', 'stelt andere momenten voor.'],
-    ['Other times', 'suggests other moments.'],
-  ),
-  accepted: deedNotice(
-    'challenges',
-    ['Jullie spelen', 'heeft een moment gekozen.'],
-    ['Game on', 'picked a moment.'],
-  ),
-  declined: deedNotice(
-    'challenges',
-    ['Deze keer niet', 'heeft de uitdaging afgeslagen.'],
-    ['Not this time', 'declined the challenge.'],
-  ),
-  withdrawn: deedNotice(
-    'challenges',
-    ['Uitdaging ingetrokken', 'heeft de uitdaging ingetrokken.'],
-    ['Challenge withdrawn', 'withdrew the challenge.'],
-  ),
-  lapsed: plainNotice(
-    'challenges',
-    ['Uitdaging vervallen', 'Een open uitdaging kan niet meer gespeeld worden.'],
-    ['Challenge is off', 'An open challenge can no longer be played.'],
-  ),
+  pending: defineNotice('challenge.pending', {
+    kind: 'challenges',
+    needsAnswer: true,
+    nl: ({ actor }) => ['Nieuwe uitdaging', `${actor} daagt je uit.`],
+    en: ({ actor }) => ['New challenge', `${actor} challenges you.`],
+  }),
+  sentForDuo: defineNotice('challenge.sentForDuo', {
+    kind: 'challenges',
+    nl: ({ actor }) => ['Uitdaging verstuurd', `${actor} heeft namens jullie duo uitgedaagd.`],
+    en: ({ actor }) => ['Challenge sent', `${actor} sent a challenge for your duo.`],
+  }),
+  countered: defineNotice('challenge.countered', {
+    kind: 'challenges',
+    needsAnswer: true,
+    nl: ({ actor }) => ['Andere tijden', `${actor} stelt andere momenten voor.`],
+    en: ({ actor }) => ['Other times', `${actor} suggests other moments.`],
+  }),
+  accepted: defineNotice('challenge.accepted', {
+    kind: 'challenges',
+    nl: ({ actor }) => ['Jullie spelen', `${actor} heeft een moment gekozen.`],
+    en: ({ actor }) => ['Game on', `${actor} picked a moment.`],
+  }),
+  declined: defineNotice('challenge.declined', {
+    kind: 'challenges',
+    endsPlan: true,
+    nl: ({ actor }) => ['Deze keer niet', `${actor} heeft de uitdaging afgeslagen.`],
+    en: ({ actor }) => ['Not this time', `${actor} declined the challenge.`],
+  }),
+  withdrawn: defineNotice('challenge.withdrawn', {
+    kind: 'challenges',
+    endsPlan: true,
+    nl: ({ actor }) => ['Uitdaging ingetrokken', `${actor} heeft de uitdaging ingetrokken.`],
+    en: ({ actor }) => ['Challenge withdrawn', `${actor} withdrew the challenge.`],
+  }),
+  lapsed: defineNotice('challenge.lapsed', {
+    kind: 'challenges',
+    endsPlan: true,
+    nl: () => ['Uitdaging vervallen', 'Een open uitdaging kan niet meer gespeeld worden.'],
+    en: () => ['Challenge is off', 'An open challenge can no longer be played.'],
+  }),
 };

@@ -10,7 +10,7 @@ import { openThread } from '../chat/threads';
 import { duosOf, membersOfDuo } from '../duos/own-duos';
 import { requireFormat, requireStarts } from '../matches/scheduling';
 import { keepPace } from '../members/pace';
-import { canPlayTogether, nameOf } from '../members/playing';
+import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { challengeNotices } from './notices';
 import { challengesOf, pendingRows } from './own-challenges';
@@ -82,8 +82,8 @@ export async function sendChallenge(scope: MemberScope, input: NewChallenge): Pr
     .execute()
     .catch(refuseOn({ challenge_pkey: 'invalid_input' }));
 
-  const about = { values: await nameOf(scope, memberId), path: `/challenge/${id}` };
-  notify(scope, challengeNotices.pending, { to: others, ...about });
-  notify(scope, challengeNotices.sentForDuo, { to: own, ...about });
+  const subject = { kind: 'challenge', id };
+  notify(scope, challengeNotices.pending, { to: others, subject });
+  notify(scope, challengeNotices.sentForDuo, { to: own, subject });
   announce(scope, ['challenges', 'agenda'], memberIds);
 }

@@ -1,8 +1,8 @@
+import { sql } from 'kysely';
 import { type ClubScope, inClub } from '../../platform/database/scopes';
 import { defineJob } from '../../platform/jobs/job';
-import { withinReach } from '../members/reach';
-import { deliver } from '../notifications/delivery';
-import { defineNotice, wordNotice } from '../notifications/notices';
+import { mayMeetEachOther } from '../members/reach';
+import { defineNotice, notify } from '../notifications/notices';
 
 /**
  * The app marks a message read only while its thread is in front of the member. Waiting for that
@@ -10,45 +10,53 @@ import { defineNotice, wordNotice } from '../notifications/notices';
  */
 export const TIME_TO_READ = 3_000;
 
-const asWritten = ({ name, body }: { name: string; body: string }) => ({ title: name, body });
-const newMessage = defineNotice({ kind: 'messages', nl: asWritten, en: asWritten });
+const asWritten = ({ actor, text }: { actor: string; text: string }): [string, string] => [
+  actor,
+  text,
+];
 
-/** Leaves out whoever has read it, and those to whom the thread does not exist any more. */
-async function unreadBy(scope: ClubScope, threadId: string, seq: number) {
-  const rows = await scope.db
-    .selectFrom('message')
-    .innerJoin('member', 'member.id', 'message.senderId')
-    .innerJoin('participant', 'participant.threadId', 'message.threadId')
-    .select(['participant.memberId', 'readSeq', 'senderId', 'member.displayName as name', 'body'])
-    .where('message.threadId', '=', threadId)
-    .where('message.seq', '=', seq)
-    .execute();
-  const everybody = rows.map(({ memberId }) => memberId);
-  const unread = [];
-  for (const row of rows) {
-    if (row.readSeq >= seq || row.memberId === row.senderId) continue;
-    const reached = await withinReach({ ...scope, memberId: row.memberId }, everybody);
-    if (reached.length === everybody.length) unread.push(row);
-  }
-  return unread;
-}
+const newMessage = defineNotice<{ seq: number }, { text: string }>('chat.message', {
+  kind: 'messages',
+  outsideInbox: true,
+  nl: asWritten,
+  en: asWritten,
+  // Leaves out whoever has read it, and those to whom the thread does not exist any more.
+  async lookUp(scope, notices) {
+    const { rows } = await sql<{ id: string; text: string }>`
+      select notice.id, body as text
+      from notice
+      join message on (thread_id, message.seq) = (subject_id, (details ->> 'seq')::integer)
+      join participant on (participant.thread_id, participant.member_id) = (subject_id, notice.member_id)
+      where notice.id = any (${notices.map(({ id }) => id)}::uuid[])
+        and body is not null and read_seq < message.seq
+        and not exists (
+          select from participant other where other.thread_id = subject_id
+            and not ${mayMeetEachOther(scope, 'notice.memberId', 'other.memberId')})`.execute(
+      scope.db,
+    );
+    return new Map(rows.map(({ id, text }) => [id, { text }]));
+  },
+});
 
 export const pushMessage = defineJob<{ clubId: string; threadId: string; seq: number }>(
   'push message',
-  async (services, { clubId, threadId, seq }) => {
-    const unread = await inClub(services, clubId, 'read', (scope) =>
-      unreadBy(scope, threadId, seq),
-    );
-    const { name, body, senderId } = unread[0] ?? {};
-    if (!name || !body) return;
-    await deliver(services, {
-      ...wordNotice(newMessage, { name, body }),
-      clubId,
-      memberIds: unread.map(({ memberId }) => memberId),
-      path: `/chat/${threadId}`,
-      quotes: senderId,
-    });
-  },
+  (services, { clubId, threadId, seq }) =>
+    inClub(services, clubId, 'unlocked', async (scope) => {
+      const unread = await scope.db
+        .selectFrom('message')
+        .innerJoin('participant', 'participant.threadId', 'message.threadId')
+        .select(['participant.memberId', 'senderId'])
+        .where('message.threadId', '=', threadId)
+        .where('message.seq', '=', seq)
+        .where('readSeq', '<', seq)
+        .execute();
+      notify(scope, newMessage, {
+        to: unread.map(({ memberId }) => memberId),
+        actorId: unread[0]?.senderId,
+        subject: { kind: 'chat', id: threadId },
+        values: { seq },
+      });
+    }),
 );
 
 export const pushUnlessRead = (scope: ClubScope, threadId: string, seq: number) =>

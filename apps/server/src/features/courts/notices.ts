@@ -1,19 +1,18 @@
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
-import { sayMoment } from '../notifications/moment-words';
 import { defineNotice, notify } from '../notifications/notices';
 
-const courtLost = defineNotice<{ start: Date; zone: string }>({
+const courtLost = defineNotice('court.lost', {
   kind: 'matches',
-  nl: (when) => ({
-    title: 'Geen baan meer',
-    body: `De baan voor ${sayMoment('nl', when)} is bezet, en we weten geen andere die vrij is.`,
-  }),
-  en: (when) => ({
-    title: 'No court any more',
-    body: `The court for ${sayMoment('en', when)} is taken, and we know of no other that is free.`,
-  }),
+  nl: ({ when }) => [
+    'Geen baan meer',
+    `De baan voor ${when} is bezet, en we weten geen andere die vrij is.`,
+  ],
+  en: ({ when }) => [
+    'No court any more',
+    `The court for ${when} is taken, and we know of no other that is free.`,
+  ],
 });
 
 export async function tellOfMovedHolds(
@@ -30,10 +29,6 @@ export async function tellOfMovedHolds(
   for (const { matchId, startsAt: start, players } of matches) {
     announce(scope, ['matches', 'agenda'], players);
     if (!holds.some((hold) => hold.matchId === matchId && hold.lost)) continue;
-    notify(scope, courtLost, {
-      to: players,
-      values: { start, zone: scope.zone },
-      path: `/match/${matchId}`,
-    });
+    notify(scope, courtLost, { to: players, subject: { kind: 'match', id: matchId }, start });
   }
 }

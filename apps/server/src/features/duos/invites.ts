@@ -9,7 +9,7 @@ import { announce } from '../../platform/live/announce';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { keepPace } from '../members/pace';
-import { canPlayTogether, nameOf } from '../members/playing';
+import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { pairUp } from './forming';
 import { duoNotices } from './notices';
@@ -63,13 +63,8 @@ export async function withdrawInvites(scope: ClubScope, which: Expression<boolea
   if (ended.length > 0) announce(scope, ['duos', 'agenda'], ended.flatMap(Object.values<string>));
 }
 
-async function tell(scope: MemberScope, notice: keyof typeof duoNotices, otherId: string) {
-  const path = notice === 'pending' ? '/agenda' : '/profile';
-  notify(scope, duoNotices[notice], {
-    to: [otherId],
-    values: await nameOf(scope, scope.memberId),
-    path,
-  });
+function tell(scope: MemberScope, notice: keyof typeof duoNotices, id: string, otherId: string) {
+  notify(scope, duoNotices[notice], { to: [otherId], subject: { kind: 'duo-invite', id } });
   announce(scope, ['duos', 'agenda'], [scope.memberId, otherId]);
 }
 
@@ -106,7 +101,7 @@ export async function answerInvite(
     await withdrawInvites(scope, sql`sport = ${sport} and ${involving(pair)}`);
     announce(scope, ['find', 'ratings', 'partners']);
   }
-  await tell(scope, status, inviterId);
+  tell(scope, status, id, inviterId);
 }
 
 /** Answers whether the two are a duo now, which they are if the other had asked first. */
@@ -138,6 +133,6 @@ export async function invite(
     .values({ id, sport, inviterId, inviteeId, expiresAt: new Date(+now + INVITE_DAYS * DAY) })
     .execute()
     .catch(refuseOn({ duo_invite_pkey: 'invalid_input' }));
-  await tell(scope, 'pending', inviteeId);
+  tell(scope, 'pending', id, inviteeId);
   return false;
 }

@@ -1,24 +1,29 @@
-import { deedNotice, plainNotice } from '../notifications/deeds';
+import { defineNotice } from '../notifications/notices';
 
 export const duoNotices = {
-  pending: deedNotice(
-    'duos',
-    ['Samen een duo?', 'wil een duo met je vormen.'],
-    ['Duo invite', 'wants to form a duo with you.'],
-  ),
-  accepted: deedNotice(
-    'duos',
-    ['Jullie zijn een duo', 'heeft je uitnodiging aangenomen.'],
-    ['You are a duo', 'accepted your invite.'],
-  ),
-  declined: deedNotice(
-    'duos',
-    ['Geen duo', 'heeft je uitnodiging afgeslagen.'],
-    ['No duo', 'declined your invite.'],
-  ),
-  dissolved: plainNotice(
-    'duos',
-    ['Duo opgeheven', 'Je kunt een nieuwe partner zoeken.'],
-    ['Duo dissolved', 'You can look for a new partner.'],
-  ),
+  pending: defineNotice('duo.pending', {
+    kind: 'duos',
+    needsAnswer: true,
+    opens: () => '/agenda',
+    nl: ({ actor }) => ['Samen een duo?', `${actor} wil een duo met je vormen.`],
+    en: ({ actor }) => ['Duo invite', `${actor} wants to form a duo with you.`],
+  }),
+  accepted: defineNotice('duo.accepted', {
+    kind: 'duos',
+    opens: () => '/profile',
+    nl: ({ actor }) => ['Jullie zijn een duo', `${actor} heeft je uitnodiging aangenomen.`],
+    en: ({ actor }) => ['You are a duo', `${actor} accepted your invite.`],
+  }),
+  declined: defineNotice('duo.declined', {
+    kind: 'duos',
+    opens: () => '/profile',
+    nl: ({ actor }) => ['Geen duo', `${actor} heeft je uitnodiging afgeslagen.`],
+    en: ({ actor }) => ['No duo', `${actor} declined your invite.`],
+  }),
+  dissolved: defineNotice('duo.dissolved', {
+    kind: 'duos',
+    opens: () => '/profile',
+    nl: () => ['Duo opgeheven', 'Je kunt een nieuwe partner zoeken.'],
+    en: () => ['Duo dissolved', 'You can look for a new partner.'],
+  }),
 };

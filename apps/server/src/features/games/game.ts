@@ -92,12 +92,10 @@ export const tell = (
   notice: keyof typeof gameNotices,
   to: string[],
   path = `/game/${game.id}`,
-) =>
-  notify(scope, gameNotices[notice], {
-    to,
-    values: { start: game.startsAt, zone: scope.zone },
-    path,
-  });
+) => {
+  const [, kind = '', id = ''] = path.split('/');
+  notify(scope, gameNotices[notice], { to, subject: { kind, id }, start: game.startsAt });
+};
 
 /** Anybody may be looking at the list of games, and those with a part in it have it in the Agenda. */
 export function announceGame(scope: ClubScope, game: GameRow): void {

@@ -85,11 +85,7 @@ export async function tellPlayers(
   start: Date,
 ): Promise<void> {
   const to = await announceMatch(scope, id);
-  notify(scope, matchNotices[notice], {
-    to,
-    values: { start, zone: scope.zone },
-    path: `/match/${id}`,
-  });
+  notify(scope, matchNotices[notice], { to, subject: { kind: 'match', id }, start });
 }
 
 export async function callOffMatch(

@@ -12,13 +12,3 @@ export async function canPlayTogether(scope: ClubScope, sport: Sport, memberIds:
     .execute();
   return playing.length === memberIds.length && canMeet(scope, memberIds);
 }
-
-/** For the text of a notice. */
-export async function nameOf({ db }: ClubScope, memberId: string): Promise<string> {
-  const member = await db
-    .selectFrom('member')
-    .select('displayName')
-    .where('id', '=', memberId)
-    .executeTakeFirst();
-  return member?.displayName ?? '';
-}

@@ -12,12 +12,22 @@ const circlesOf = ({ zone, now }: ClubScope, memberId: Expression<unknown>) => s
     consent, ${wallTime(zone, now).date})
   from member reached where reached.id = ${memberId} and ended_at is null), 1)`;
 
-/** Whether the member may see the one in this column, for use in a query. They see themselves. */
-export function mayMeet(scope: Viewpoint, memberIdColumn: string): RawBuilder<boolean> {
-  const [own, other] = [sql`${scope.memberId}::uuid`, sql.ref(memberIdColumn)];
+function reaches(
+  scope: ClubScope,
+  own: Expression<unknown>,
+  other: Expression<unknown>,
+): RawBuilder<boolean> {
   return sql`(${other} = ${own} or ${other} <> all ((select blocked_with(${own}))::uuid[])
     and ${circlesOf(scope, own)} & ${circlesOf(scope, other)} <> 0)`;
 }
+
+/** Whether the member may see the one in this column, for use in a query. They see themselves. */
+export const mayMeet = (scope: Viewpoint, memberIdColumn: string) =>
+  reaches(scope, sql`${scope.memberId}::uuid`, sql.ref(memberIdColumn));
+
+/** The same for the members in two columns. */
+export const mayMeetEachOther = (scope: ClubScope, oneColumn: string, otherColumn: string) =>
+  reaches(scope, sql.ref(oneColumn), sql.ref(otherColumn));
 
 /** Those of these members whom the member may see. */
 export async function withinReach(scope: Viewpoint, memberIds: string[]): Promise<string[]> {

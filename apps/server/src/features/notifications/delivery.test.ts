@@ -20,16 +20,17 @@ const world = setUpWorld(() => ({
 }));
 
 const words = (body) => ({ title: 'News', body });
-const news = defineNotice({ kind: 'matches', nl: words, en: words });
+const said = ({ body }) => ['News', body];
+const news = defineNotice('test.news', { kind: 'matches', nl: said, en: said });
 
 async function after(delay) {
   world.clock.advance(delay);
   await world.jobs.runDue();
 }
 
-async function tell(club, members, values = 'Hello') {
+async function tell(club, members, body = 'Hello') {
   const to = members.map(({ id }) => id);
-  await club.act((scope) => notify(scope, news, { to, values, path: '/agenda' }));
+  await club.act((scope) => notify(scope, news, { to, values: { body } }));
   await after(0);
 }
 

@@ -1,12 +1,13 @@
+/** Push, as a reader of notices. Its jobs hold ids only: no words, and no address of a device. */
 import { HOUR, MINUTE } from '@clubmatch/domain/dates';
-import type { Language } from '@clubmatch/domain/languages';
-import type { NoticeKind } from '@clubmatch/domain/notices';
 import { sql } from 'kysely';
-import { type Scope, inSystem } from '../../platform/database/scopes';
+import { type Scope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineJob } from '../../platform/jobs/job';
 import type { Outcome } from '../../platform/push/push-sender';
 import { pushSender } from '../../platform/push/senders';
 import type { Services } from '../../platform/services';
+import './carried-over';
+import { selectNotices, wordNotices } from './wording';
 
 const MOST_RETRIES = 6;
 const FIRST_RETRY = 15_000;
@@ -14,33 +15,35 @@ const FIRST_RETRY = 15_000;
 const RECEIPT_DELAY = 15 * MINUTE;
 const MOST_RECEIPT_CHECKS = 4;
 
-export interface Words {
-  title: string;
-  body: string;
+/** One notice on one device. */
+interface Target {
+  noticeId: string;
+  deviceId: string;
 }
 
-interface Delivery {
+interface Attempt {
   clubId: string;
-  memberIds: string[];
-  kind: NoticeKind;
-  words: Record<Language, Words>;
-  path: string;
-  /** The member whose name or text the words hold. They go when that member is erased. */
-  quotes?: string;
-  /** On a later try: only these devices still need it. */
-  retry?: { addresses: string[]; count: number };
+  retries: number;
+}
+
+interface Delivery extends Attempt {
+  noticeIds: string[];
+  /** On a later try: only these still need it. */
+  only?: Target[];
+}
+
+interface Receipts extends Attempt {
+  tickets: (Target & { id: string })[];
+  checks: number;
 }
 
 /** Read when a push goes out, so that a sign-out or a switch in between still stops it. */
-function devicesFor({ db }: Scope, { clubId, memberIds, kind, retry }: Delivery) {
-  const muted = db
-    .selectFrom('mutedNotice')
-    .select('memberId')
-    .where('clubId', '=', clubId)
-    .where('memberId', '=', sql.ref<string>('member.id'))
-    .where('kind', '=', kind);
-  return db
-    .selectFrom('activeMember as member')
+const devicesFor = ({ db }: Scope, { clubId, noticeIds }: Delivery) =>
+  db
+    .selectFrom('notice')
+    .innerJoin('activeMember as member', (join) =>
+      join.onRef('member.clubId', '=', 'notice.clubId').onRef('member.id', '=', 'notice.memberId'),
+    )
     .innerJoin('session', (join) =>
       join
         .onRef('session.clubId', '=', 'member.clubId')
@@ -48,17 +51,16 @@ function devicesFor({ db }: Scope, { clubId, memberIds, kind, retry }: Delivery)
     )
     .innerJoin('pushDevice', 'pushDevice.sessionId', 'session.id')
     .innerJoin('club', 'club.id', 'member.clubId')
-    .select(['address', 'p256dh', 'auth', 'member.language'])
-    .where('club.affiliated', '=', true)
-    .where('member.clubId', '=', clubId)
-    .where('member.id', '=', sql<string>`any(${memberIds})`)
-    .where((row) => row.not(row.exists(muted)))
-    .$if(retry !== undefined, (query) =>
-      query.where('address', '=', sql<string>`any(${retry?.addresses})`),
+    .select(['notice.id as noticeId', 'pushDevice.id as deviceId', 'address', 'p256dh', 'auth'])
+    .select(
+      sql<string[]>`array(
+        select kind::text from muted_notice muted
+        where (muted.club_id, muted.member_id) = (member.club_id, member.id))`.as('muted'),
     )
-    .$narrowType<{ language: Language }>()
+    .where('club.affiliated', '=', true)
+    .where('notice.clubId', '=', clubId)
+    .where('notice.id', '=', sql<string>`any(${noticeIds})`)
     .execute();
-}
 
 /** Keeps a push under the 4,096 bytes that both services take, whatever its characters. */
 function shorten(text: string) {
@@ -66,55 +68,50 @@ function shorten(text: string) {
   return characters.length > 240 ? `${characters.slice(0, 239).join('')}…` : text;
 }
 
-type Result = Outcome & { address: string };
+async function pushesFor(services: Services, delivery: Delivery) {
+  const { clubId, only } = delivery;
+  const devices = (await inSystem(services, (scope) => devicesFor(scope, delivery))).filter(
+    ({ noticeId, deviceId }) =>
+      !only || only.some((target) => target.noticeId === noticeId && target.deviceId === deviceId),
+  );
+  if (devices.length === 0) return [];
+  const worded = await inClub(services, clubId, 'read', async (scope) => {
+    const ids = sql<string>`any(${devices.map(({ noticeId }) => noticeId)})`;
+    return wordNotices(scope, await selectNotices(scope).where('notice.id', '=', ids).execute());
+  });
+  const notices = new Map(worded.map((notice) => [notice.id, notice]));
+  return devices.flatMap(({ noticeId, deviceId, address, p256dh, auth, muted }) => {
+    const notice = notices.get(noticeId);
+    if (!notice || muted.includes(notice.type.kind)) return [];
+    const device = { address, keys: p256dh && auth ? { p256dh, auth } : null };
+    const push = { title: shorten(notice.title), body: shorten(notice.body), path: notice.path };
+    return [{ target: { noticeId, deviceId }, push: { ...push, device } }];
+  });
+}
+
+type Result = Outcome & { target: Target };
 
 /** Forgets the devices that are gone, and tries again later on those that were busy. */
-async function followUp(scope: Scope, delivery: Delivery, results: Result[]) {
-  const gone = results.filter(({ status }) => status === 'gone').map(({ address }) => address);
+async function followUp(scope: Scope, { clubId, retries }: Attempt, results: Result[]) {
+  const gone = results.filter(({ status }) => status === 'gone');
   if (gone.length > 0)
     await scope.db
       .deleteFrom('pushDevice')
-      .where('address', '=', sql<string>`any(${gone})`)
+      .where('id', '=', sql<string>`any(${gone.map(({ target }) => target.deviceId)})`)
       .execute();
 
   const busy = results.filter((result) => result.status === 'retry');
   if (busy.length === 0) return;
-  const count = (delivery.retry?.count ?? 0) + 1;
-  if (count > MOST_RETRIES)
+  if (retries >= MOST_RETRIES)
     return scope.services.log.warn({ devices: busy.length }, 'gave up on a push');
   const asked = busy.map(({ notBeforeMs = 0 }) => notBeforeMs);
-  const delay = Math.min(Math.max(FIRST_RETRY * 2 ** (count - 1), ...asked), HOUR);
-  const retry = { addresses: busy.map(({ address }) => address), count };
-  deliverNotice.enqueue(scope, { ...delivery, retry }, new Date(+scope.now + delay));
-}
-
-export async function deliver(services: Services, delivery: Delivery): Promise<void> {
-  const devices = await inSystem(services, (scope) => devicesFor(scope, delivery));
-  if (devices.length === 0) return;
-  const pushes = devices.map(({ address, p256dh, auth, language }) => ({
-    title: shorten(delivery.words[language].title),
-    body: shorten(delivery.words[language].body),
-    path: delivery.path,
-    device: { address, keys: p256dh && auth ? { p256dh, auth } : null },
-  }));
-  const outcomes = await pushSender(services).send(pushes);
-  const results = devices.flatMap(({ address }, index) => {
-    const outcome = outcomes[index];
-    return outcome ? [{ ...outcome, address }] : [];
-  });
-  const tickets = results.flatMap(({ address, ...outcome }) =>
-    outcome.status === 'accepted' && outcome.receiptId ? [{ id: outcome.receiptId, address }] : [],
+  const delay = Math.min(Math.max(FIRST_RETRY * 2 ** retries, ...asked), HOUR);
+  const only = busy.map(({ target }) => target);
+  pushNotices.enqueue(
+    scope,
+    { clubId, noticeIds: only.map(({ noticeId }) => noticeId), only, retries: retries + 1 },
+    new Date(+scope.now + delay),
   );
-  await inSystem(services, async (scope) => {
-    await followUp(scope, delivery, results);
-    awaitReceipts(scope, { delivery, tickets, checks: 0 });
-  });
-}
-
-interface Receipts {
-  delivery: Delivery;
-  tickets: { id: string; address: string }[];
-  checks: number;
 }
 
 function awaitReceipts(scope: Scope, receipts: Receipts): void {
@@ -123,20 +120,40 @@ function awaitReceipts(scope: Scope, receipts: Receipts): void {
   checkReceipts.enqueue(scope, receipts, new Date(+scope.now + delay));
 }
 
-export const deliverNotice = defineJob('deliver notice', deliver);
+async function deliver(services: Services, delivery: Delivery): Promise<void> {
+  const pushes = await pushesFor(services, delivery);
+  if (pushes.length === 0) return;
+  const outcomes = await pushSender(services).send(pushes.map(({ push }) => push));
+  const results = pushes.flatMap(({ target }, index) => {
+    const outcome = outcomes[index];
+    return outcome ? [{ ...outcome, target }] : [];
+  });
+  const tickets = results.flatMap(({ target, ...outcome }) =>
+    outcome.status === 'accepted' && outcome.receiptId
+      ? [{ ...target, id: outcome.receiptId }]
+      : [],
+  );
+  await inSystem(services, async (scope) => {
+    await followUp(scope, delivery, results);
+    const { clubId, retries } = delivery;
+    awaitReceipts(scope, { clubId, retries, tickets, checks: 0 });
+  });
+}
+
+export const pushNotices = defineJob('deliver notice', deliver);
 
 export const checkReceipts = defineJob<Receipts>(
   'check push receipts',
-  async (services, { delivery, tickets, checks }) => {
+  async (services, { tickets, checks, ...attempt }) => {
     const receipts = await pushSender(services).receipts(tickets.map(({ id }) => id));
-    const results = tickets.flatMap(({ id, address }) => {
+    const results = tickets.flatMap(({ id, ...target }) => {
       const outcome = receipts.get(id);
-      return outcome ? [{ ...outcome, address }] : [];
+      return outcome ? [{ ...outcome, target }] : [];
     });
     const unknown = tickets.filter(({ id }) => !receipts.has(id));
     await inSystem(services, async (scope) => {
-      await followUp(scope, delivery, results);
-      awaitReceipts(scope, { delivery, tickets: unknown, checks: checks + 1 });
+      await followUp(scope, attempt, results);
+      awaitReceipts(scope, { ...attempt, tickets: unknown, checks: checks + 1 });
     });
   },
 );

@@ -15,7 +15,11 @@ export async function registerDevice({ db }: Scope, sessionId: string, { address
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (!session) return;
-  await db.deleteFrom('pushDevice').where('sessionId', '=', sessionId).execute();
+  await db
+    .deleteFrom('pushDevice')
+    .where('sessionId', '=', sessionId)
+    .where('address', '<>', address)
+    .execute();
   await db
     .insertInto('pushDevice')
     .values({ address, ...row })

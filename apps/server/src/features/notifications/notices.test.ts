@@ -8,15 +8,13 @@ import { givePhones, pushesAt } from './testing';
 
 const world = setUpWorld();
 
-const challenged = defineNotice<string>({
+const challenged = defineNotice('test.challenged', {
   kind: 'challenges',
-  nl: (name) => ({ title: 'Uitdaging', body: `${name} daagt je uit` }),
-  en: (name) => ({ title: 'Challenge', body: `${name} challenges you` }),
+  nl: ({ actor }) => ['Uitdaging', `${actor} daagt je uit`],
+  en: ({ actor }) => ['Challenge', `${actor} challenges you`],
 });
 const challenge = (from, ...to) =>
-  from.act((scope) =>
-    notify(scope, challenged, { to: to.map(({ id }) => id), values: from.name, path: '/agenda' }),
-  );
+  from.act((scope) => notify(scope, challenged, { to: to.map(({ id }) => id) }));
 const newToken = () => `ExponentPushToken[${randomUUID()}]`;
 const register = ({ api }, token) =>
   api.notifications.registerDevice({ device: { via: 'expo', token } });

@@ -1,37 +1,45 @@
-import type { Language } from '@clubmatch/domain/languages';
-import type { NoticeKind } from '@clubmatch/domain/notices';
-import type { ClubScope } from '../../platform/database/scopes';
-import { type Words, deliverNotice } from './delivery';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { type ClubScope, defineBatch } from '../../platform/database/scopes';
+import { announce } from '../../platform/live/announce';
+import { pushNotices } from './delivery';
+import type { NoticeType, Subject } from './notice-types';
 
-export type Notice<Values> = { kind: NoticeKind; namesActor?: true } & Record<
-  Language,
-  (values: Values) => Words
->;
+export { defineNotice } from './notice-types';
 
-/** Each feature words its own notices, in every language. */
-export const defineNotice = <Values>(notice: Notice<Values>) => notice;
-
-interface Occasion<Values> {
+type Occasion<Values> = {
   to: string[];
-  values: Values;
-  /** The app route that a tap opens. */
-  path: string;
-}
+  subject?: Subject;
+  /** The start of the plan, which a wording gets as `when`. */
+  start?: Date;
+  /** Whoever is acting in the scope, unless it is given. */
+  actorId?: string;
+} & (object extends Values ? { values?: Values } : { values: Values });
 
-export const wordNotice = <Values>(notice: Notice<Values>, values: Values) => ({
-  kind: notice.kind,
-  words: { nl: notice.nl(values), en: notice.en(values) },
-});
+const store = defineBatch<object>((db, rows) =>
+  sql`
+    insert into notice (
+      club_id, id, member_id, type, subject_kind, subject_id, actor_id, starts_at, details, created_at)
+    select * from jsonb_to_recordset(${JSON.stringify(rows)}) as given (
+      "clubId" uuid, id uuid, "memberId" uuid, type text, "subjectKind" text, "subjectId" uuid,
+      "actorId" uuid, start timestamptz, "values" jsonb, now timestamptz)`.execute(db),
+);
 
-/** Pushes to these members' devices once the transaction commits. Whoever is acting gets none. */
-export function notify<Values>(
+/** Leaves these members a notice, as part of the transaction. The actor gets none. */
+export function notify<Values, Found>(
   scope: ClubScope & { memberId?: string },
-  notice: Notice<Values>,
-  { to, values, path }: Occasion<Values>,
+  type: NoticeType<Values, Found>,
+  { to, subject, start, values, actorId = scope.memberId }: NoInfer<Occasion<Values>>,
 ): void {
-  const memberIds = to.filter((id) => id !== scope.memberId);
+  const { clubId, now } = scope;
+  const memberIds = [...new Set(to)].filter((id) => id !== actorId);
   if (memberIds.length === 0) return;
-  const worded = wordNotice(notice, values);
-  const quotes = notice.namesActor && scope.memberId;
-  deliverNotice.enqueue(scope, { ...worded, clubId: scope.clubId, memberIds, path, quotes });
+  const shared = { clubId, type: type.name, actorId, start, values: values ?? {}, now };
+  const noticeIds = memberIds.map((memberId) => {
+    const id = randomUUID();
+    store(scope, { ...shared, id, memberId, subjectKind: subject?.kind, subjectId: subject?.id });
+    return id;
+  });
+  pushNotices.enqueue(scope, { clubId, noticeIds, retries: 0 });
+  if (!type.outsideInbox) announce(scope, ['notifications'], memberIds);
 }

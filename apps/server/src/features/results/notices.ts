@@ -1,87 +1,97 @@
 /** Who hears of each step that a result takes, on their open screens and by push. */
 import type { Result } from '@clubmatch/contract/results';
-import type { Language } from '@clubmatch/domain/languages';
-import type { NoticeKind } from '@clubmatch/domain/notices';
 import { scoreLine } from '@clubmatch/domain/scores';
 import { type Side, otherSide, sides } from '@clubmatch/domain/sports';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { readAdminIds } from '../clubs/admin-log';
 import { withinReach } from '../members/reach';
-import { momentNotice } from '../notifications/deeds';
-import { type Notice, notify } from '../notifications/notices';
+import type { NoticeType } from '../notifications/notice-types';
+import { defineNotice, notify } from '../notifications/notices';
 import { readResult } from './read';
 
-interface About {
-  start: Date;
-  zone: string;
+interface Scored {
   /** With the reader's counts first, and empty for a walkover. */
   score: string;
 }
 
-type Wording = Parameters<typeof momentNotice>[1];
+const inBrackets = (score: string) => score && ` (${score})`;
 
-/** The body has `{when}` for the match's start, and may have `{score}`. */
-function resultNotice(kind: NoticeKind, nl: Wording, en: Wording): Notice<About> {
-  const notice = momentNotice(kind, nl, en);
-  const wordIn = (language: Language) => (about: About) => {
-    const { title, body } = notice[language](about);
-    return { title, body: body.replace(' {score}', about.score && ` (${about.score})`) };
-  };
-  return { kind, nl: wordIn('nl'), en: wordIn('en') };
-}
+const reported = defineNotice<Scored>('result.reported', {
+  kind: 'results',
+  needsAnswer: true,
+  nl: ({ when, score }) => [
+    'Klopt deze uitslag?',
+    `Bevestig de uitslag van ${when}${inBrackets(score)}.`,
+  ],
+  en: ({ when, score }) => [
+    'Is this result right?',
+    `Confirm the result of ${when}${inBrackets(score)}.`,
+  ],
+});
 
-const reported = resultNotice(
-  'results',
-  ['Klopt deze uitslag?', 'Bevestig de uitslag van {when} {score}.'],
-  ['Is this result right?', 'Confirm the result of {when} {score}.'],
-);
+const aboutToConfirm = defineNotice<Scored>('result.aboutToConfirm', {
+  kind: 'reminders',
+  needsAnswer: true,
+  nl: ({ when, score }) => [
+    'Nog een dag om te reageren',
+    `Daarna telt de uitslag van ${when}${inBrackets(score)} vanzelf.`,
+  ],
+  en: ({ when, score }) => [
+    'One day left to answer',
+    `After that, the result of ${when}${inBrackets(score)} counts by itself.`,
+  ],
+});
 
-const aboutToConfirm = resultNotice(
-  'reminders',
-  ['Nog een dag om te reageren', 'Daarna telt de uitslag van {when} {score} vanzelf.'],
-  ['One day left to answer', 'After that, the result of {when} {score} counts by itself.'],
-);
+const disputed = defineNotice('result.disputed', {
+  kind: 'results',
+  nl: ({ when }) => [
+    'Uitslag betwist',
+    `De spelers zijn het oneens over de wedstrijd van ${when}.`,
+  ],
+  en: ({ when }) => ['Result disputed', `The two sides disagree about the match of ${when}.`],
+});
 
-const disputed = resultNotice(
-  'results',
-  ['Uitslag betwist', 'De spelers zijn het oneens over de wedstrijd van {when}.'],
-  ['Result disputed', 'The two sides disagree about the match of {when}.'],
-);
+const toSettle = defineNotice('result.toSettle', { ...disputed, opens: () => '/admin/disputes' });
 
 const rulings = {
-  upheld: resultNotice(
-    'results',
-    ['Uitslag toegekend', 'Een beheerder stelde de uitslag van {when} vast {score}.'],
-    ['Result upheld', 'An admin settled the result of {when} {score}.'],
-  ),
-  voided: resultNotice(
-    'results',
-    ['Uitslag geschrapt', 'De wedstrijd van {when} telt niet mee.'],
-    ['Result voided', 'The match of {when} does not count.'],
-  ),
+  upheld: defineNotice<Scored>('result.upheld', {
+    kind: 'results',
+    nl: ({ when, score }) => [
+      'Uitslag toegekend',
+      `Een beheerder stelde de uitslag van ${when} vast${inBrackets(score)}.`,
+    ],
+    en: ({ when, score }) => [
+      'Result upheld',
+      `An admin settled the result of ${when}${inBrackets(score)}.`,
+    ],
+  }),
+  voided: defineNotice<Scored>('result.voided', {
+    kind: 'results',
+    nl: ({ when }) => ['Uitslag geschrapt', `De wedstrijd van ${when} telt niet mee.`],
+    en: ({ when }) => ['Result voided', `The match of ${when} does not count.`],
+  }),
 };
 
 const playerIds = ({ match }: Result) => match.players.map(({ id }) => id);
 
-const aboutFor = ({ zone }: ClubScope, { match, report }: Result, side: Side): About => ({
+const about = ({ match }: Result) => ({
+  subject: { kind: 'match', id: match.id },
   start: new Date(match.start),
-  zone,
-  score: report ? scoreLine(report.score, side) : '',
 });
 
-function pushToSide(
+function tellSide(
   scope: ClubScope,
-  notice: Notice<About>,
+  notice: NoticeType<Scored>,
   result: Result,
   side: Side,
   among = playerIds(result),
 ) {
-  const { id, players } = result.match;
+  const { players } = result.match;
   return notify(scope, notice, {
     to: among.filter((memberId) => players.some((one) => one.id === memberId && one.side === side)),
-    values: aboutFor(scope, result, side),
-    path: `/match/${id}`,
+    values: { score: result.report ? scoreLine(result.report.score, side) : '' },
+    ...about(result),
   });
 }
 
@@ -103,25 +113,20 @@ export async function tellOfReport(scope: MemberScope, matchId: string): Promise
   if (!result.report) return result;
   // A score can be corrected without end, which must be no way to reach somebody past a block.
   const reached = await withinReach(scope, playerIds(result));
-  pushToSide(scope, reported, result, otherSide(result.report.side), reached);
+  tellSide(scope, reported, result, otherSide(result.report.side), reached);
   return result;
 }
 
 export function tellOfDeadline(scope: ClubScope, result: Result): void {
-  if (result.report) pushToSide(scope, aboutToConfirm, result, otherSide(result.report.side));
+  if (result.report) tellSide(scope, aboutToConfirm, result, otherSide(result.report.side));
 }
 
 export async function tellOfDispute(scope: MemberScope, matchId: string): Promise<Result> {
   const result = await refreshScreens(scope, matchId);
   const players = playerIds(result);
   const admins = (await readAdminIds(scope)).filter((id) => !players.includes(id));
-  const values = aboutFor(scope, result, 'a');
-  notify(scope, disputed, {
-    to: await withinReach(scope, players),
-    values,
-    path: `/match/${matchId}`,
-  });
-  notify(scope, disputed, { to: admins, values, path: '/admin/disputes' });
+  notify(scope, disputed, { to: await withinReach(scope, players), ...about(result) });
+  notify(scope, toSettle, { to: admins, ...about(result) });
   return result;
 }
 
@@ -131,5 +136,5 @@ export async function tellOfRuling(
   ruling: keyof typeof rulings,
 ): Promise<void> {
   const result = await refreshScreens(scope, matchId);
-  for (const side of sides) pushToSide(scope, rulings[ruling], result, side);
+  for (const side of sides) tellSide(scope, rulings[ruling], result, side);
 }

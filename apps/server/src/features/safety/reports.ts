@@ -14,10 +14,11 @@ import { clubmate } from './blocks';
 const PAGE = 50;
 
 /** It names nobody, since it shows on a locked screen. */
-const newReport = defineNotice<void>({
+const newReport = defineNotice('report.filed', {
   kind: 'messages',
-  nl: () => ({ title: 'Nieuwe melding', body: 'Een lid heeft iets gemeld bij de beheerders.' }),
-  en: () => ({ title: 'New report', body: 'A member reported something to the admins.' }),
+  opens: () => '/admin/reports',
+  nl: () => ['Nieuwe melding', 'Een lid heeft iets gemeld bij de beheerders.'],
+  en: () => ['New report', 'A member reported something to the admins.'],
 });
 
 /** The server copies the words itself, so a report cannot put any in somebody's mouth. */
@@ -62,7 +63,7 @@ export async function fileReport(scope: MemberScope, report: NewReport): Promise
     .execute();
 
   const to = (await readAdminIds(scope)).filter((adminId) => adminId !== reportedId);
-  notify(scope, newReport, { to, values: undefined, path: '/admin/reports' });
+  notify(scope, newReport, { to });
   await tellAdmins(scope);
 }
 
