@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { countJobs, jobsLateSeconds } from './jobs/backlog';
 import type { Services } from './services';
+import { listTroubles, TROUBLES } from './troubles';
 
 function measure(app: FastifyInstance, services: Services): () => Promise<string> {
   const registry = new Registry();
@@ -32,8 +33,11 @@ function measure(app: FastifyInstance, services: Services): () => Promise<string
   const late = gauge('jobs_late_seconds', 'How long the longest-waiting job has been due');
   const due = gauge('jobs_due', 'Jobs that are waiting to run', ['kind']);
   const failing = gauge('jobs_failing', 'Jobs that are being retried', ['kind']);
+  const trouble = gauge('trouble', 'Whether this is wrong now', ['kind']);
 
   return async () => {
+    const present = listTroubles(services).map(({ kind }) => kind);
+    for (const kind of TROUBLES) trouble.set({ kind }, Number(present.includes(kind)));
     sockets.set(app.websocketServer.clients.size);
     try {
       late.set(await jobsLateSeconds(services));

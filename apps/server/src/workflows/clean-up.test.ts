@@ -57,3 +57,28 @@ test.each(inTheDatabase)('%s: kept for %i days, and no longer', async (kind, day
   expect(await tablesHolding(world.services, trace)).toEqual([]);
   expect(await bystander.api.members.me()).toMatchObject({ name: bystander.name });
 });
+
+test('a jump of the clock erases nothing and parks no job, and is believed after a week', async () => {
+  const club = await world.club();
+  const traces = [await makers.messages(club), await makers.adminLog(club)];
+  const tablesLeft = async () =>
+    (await Promise.all(traces.map((trace) => tablesHolding(world.services, trace)))).flat();
+  const after = async (days: number) => {
+    world.clock.advance(days * DAY);
+    await world.jobs.runDue();
+    return (await fetch(`${world.url}/api/health`)).json();
+  };
+  await letPass(world, 0);
+  const kept = await tablesLeft();
+
+  expect(await after(1096)).toMatchObject({ status: 'clock_jumped' });
+  expect(await after(-1096)).toMatchObject({ status: 'ok' });
+  expect(await tablesLeft()).toEqual(expect.arrayContaining(['message', 'admin_action']));
+  expect(await tablesLeft()).toEqual(kept);
+
+  await after(1096);
+  for (let day = 1; day < 7; day++) await after(1);
+  expect(await tablesLeft()).toEqual(kept);
+  expect(await after(1)).toMatchObject({ status: 'ok' });
+  expect(await tablesLeft()).toEqual([]);
+});

@@ -4,38 +4,38 @@ import { KEPT_DAYS } from '@clubmatch/domain/privacy';
 import { sql } from 'kysely';
 import { type Scope, inClub, inSystem } from '../platform/database/scopes';
 import { defineRecurringJob } from '../platform/jobs/job';
+import { trustedNow } from '../platform/trusted-time';
 import { deleteAccount } from './erasure';
 
-const limitOf = ({ now }: Scope, kind: keyof typeof KEPT_DAYS) =>
-  new Date(now.getTime() - KEPT_DAYS[kind] * DAY);
+/** What is this old or older has been kept long enough. */
+type LimitOf = (kind: keyof typeof KEPT_DAYS) => Date;
 
-async function eraseOldRecords(scope: Scope): Promise<void> {
-  const { db } = scope;
+async function eraseOldRecords({ db }: Scope, limitOf: LimitOf): Promise<void> {
   await db
     .deleteFrom('interestRequest')
-    .where('createdAt', '<=', limitOf(scope, 'interestRequest'))
+    .where('createdAt', '<=', limitOf('interestRequest'))
     .execute();
-  await db.deleteFrom('adminAction').where('createdAt', '<=', limitOf(scope, 'adminLog')).execute();
+  await db.deleteFrom('adminAction').where('createdAt', '<=', limitOf('adminLog')).execute();
   await db
     .updateTable('message')
     .set({ body: null })
     .where('body', 'is not', null)
-    .where('sentAt', '<=', limitOf(scope, 'messages'))
+    .where('sentAt', '<=', limitOf('messages'))
     .execute();
 }
 
-const isOldException = (scope: Scope) =>
-  sql<boolean>`last_date <= ${limitOf(scope, 'availabilityException').toISOString().slice(0, 10)}`;
+const isOldException = (limitOf: LimitOf) =>
+  sql<boolean>`last_date <= ${limitOf('availabilityException').toISOString().slice(0, 10)}`;
 
-const clubsWithOldExceptions = (scope: Scope) =>
+const clubsWithOldExceptions = (scope: Scope, limitOf: LimitOf) =>
   scope.db
     .selectFrom('availabilityException')
     .select('clubId')
     .distinct()
-    .where(isOldException(scope))
+    .where(isOldException(limitOf))
     .execute();
 
-const accountsWithoutClub = (scope: Scope) =>
+const accountsWithoutClub = (scope: Scope, limitOf: LimitOf) =>
   scope.db
     .selectFrom('account')
     .leftJoin('member', 'member.accountId', 'account.id')
@@ -43,20 +43,26 @@ const accountsWithoutClub = (scope: Scope) =>
     .groupBy('account.id')
     .having(
       sql<boolean>`count(member.id) = count(ended_at)
-        and coalesce(max(ended_at), account.created_at) <= ${limitOf(scope, 'accountWithoutClub')}`,
+        and coalesce(max(ended_at), account.created_at) <= ${limitOf('accountWithoutClub')}`,
     );
 
 export const cleanUp = defineRecurringJob('clean up', DAY, async (services) => {
-  await inSystem(services, eraseOldRecords);
+  const now = await trustedNow(services);
+  const limitOf: LimitOf = (kind) => new Date(now.getTime() - KEPT_DAYS[kind] * DAY);
+  await inSystem(services, (scope) => eraseOldRecords(scope, limitOf));
   // Club by club, since a change to availability takes its club's lock.
-  for (const { clubId } of await inSystem(services, clubsWithOldExceptions)) {
+  for (const { clubId } of await inSystem(services, (scope) =>
+    clubsWithOldExceptions(scope, limitOf),
+  )) {
     await inClub(services, clubId, 'write', (scope) =>
-      scope.db.deleteFrom('availabilityException').where(isOldException(scope)).execute(),
+      scope.db.deleteFrom('availabilityException').where(isOldException(limitOf)).execute(),
     );
   }
-  for (const { id } of await inSystem(services, (scope) => accountsWithoutClub(scope).execute())) {
+  for (const { id } of await inSystem(services, (scope) =>
+    accountsWithoutClub(scope, limitOf).execute(),
+  )) {
     await inSystem(services, async (scope) => {
-      const stillWithout = accountsWithoutClub(scope).where('account.id', '=', id);
+      const stillWithout = accountsWithoutClub(scope, limitOf).where('account.id', '=', id);
       if (await stillWithout.executeTakeFirst()) await deleteAccount(scope, id);
     });
   }

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { announceReach } from '../features/safety/blocks';
 import { type ClubScope, type Scope, inClub, inSystem } from '../platform/database/scopes';
 import { defineRecurringJob } from '../platform/jobs/job';
+import { trustedNow } from '../platform/trusted-time';
 import { endImpossiblePlans } from './end-plans';
 
 /** In a club's scope that club's, and otherwise everybody's. */
@@ -28,6 +29,9 @@ async function settleClub(scope: ClubScope): Promise<void> {
 }
 
 export const comeOfAge = defineRecurringJob('come of age', 6 * HOUR, async (services) => {
+  // A wrong clock must not cost a junior their consent and their plans.
+  const now = await trustedNow(services);
+  if (+services.now() - +now > HOUR) return;
   const adults = await inSystem(services, adultsWithConsent);
   for (const clubId of new Set(adults.map((adult) => adult.clubId)))
     await inClub(services, clubId, 'write', settleClub);

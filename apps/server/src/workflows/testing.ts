@@ -4,12 +4,13 @@ import { givePassword } from '../testing/passwords';
 import type { TestMember } from '../testing/scenario';
 import type { TestServer } from '../testing/test-server';
 
-/** Also runs the recurring jobs that an earlier test left waiting for a later time. */
+/** Time that has really passed, as opposed to a jump of the clock. Every recurring job then runs. */
 export async function letPass(server: TestServer, milliseconds: number): Promise<void> {
   server.clock.advance(milliseconds);
-  await inSystem(server.services, ({ db, now }) =>
-    db.updateTable('job').set({ runAt: now }).where('recurring', '=', true).execute(),
-  );
+  await inSystem(server.services, async ({ db, now }) => {
+    await db.updateTable('trustedTime').set({ trustedAt: now }).execute();
+    await db.updateTable('job').set({ runAt: now }).where('recurring', '=', true).execute();
+  });
   await server.jobs.runDue();
 }
 

@@ -40,7 +40,7 @@ const contents = ({ pool }: Connection) =>
       keys: await all(`select conrelid::regclass, conname, condeferrable from pg_constraint
         where contype = 'f'`),
       triggers: await all('select tgname, tgenabled from pg_trigger where not tgisinternal'),
-      guarded: await all('select relname from pg_class where relforcerowsecurity'),
+      guarded: await all('select relname from pg_class where relrowsecurity'),
       sequences: await all('select sequencename, last_value from pg_sequences'),
     };
     await client.query('set local role clubmatch_system');

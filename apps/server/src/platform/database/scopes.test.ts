@@ -7,11 +7,11 @@ import { inClub, inSystem } from './scopes';
 
 const world = setUpWorld();
 
-test('every table is under forced row-level security', async () => {
+test('every table is under row-level security, which is not forced on its owner and so on pg_dump', async () => {
   const { rows } = await inSystem(world.services, ({ db }) =>
     sql`select relname from pg_class
         where relnamespace = 'public'::regnamespace and relkind = 'r'
-          and not (relrowsecurity and relforcerowsecurity)`.execute(db),
+          and not (relrowsecurity and not relforcerowsecurity)`.execute(db),
   );
   expect(rows).toEqual([{ relname: 'migration' }]);
 });

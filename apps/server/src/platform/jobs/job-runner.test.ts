@@ -1,8 +1,8 @@
-import { HOUR, MINUTE } from '@clubmatch/domain/dates';
+import { DAY, HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { setUpWorld } from '../../testing/world';
 import { inSystem } from '../database/scopes';
-import { defineJob, defineRecurringJob } from './job';
+import { defineJob, defineRecurringJob, inLane, PermanentFailure } from './job';
 import { createJobRunner } from './job-runner';
 
 const world = setUpWorld(() => ({ env: { LOG_LEVEL: 'silent' } }));
@@ -77,4 +77,50 @@ test('a started runner picks up a new job by itself', async () => {
   onTestFinished(() => runner.stop());
   await inSystem(world.services, (scope) => job.enqueue(scope, {}));
   await vi.waitFor(() => expect(ran).toHaveLength(1), 20_000);
+});
+
+test('a permanent failure is not tried again', async () => {
+  const run = vi.fn().mockRejectedValue(new PermanentFailure('no such user'));
+  const job = defineJob('hopeless', run);
+  await inSystem(world.services, (scope) => job.enqueue(scope, {}));
+  const runner = await createJobRunner(world.services, [job]);
+  await runner.runDue();
+  world.clock.advance(DAY);
+  await runner.runDue();
+  expect(run).toHaveBeenCalledOnce();
+});
+
+test('jobs that a wrong clock put far off come back, and one that was planned far off waits', async () => {
+  const [recur, retry] = [vi.fn(), vi.fn().mockRejectedValueOnce(new Error('not now'))];
+  const [failing, planned] = [defineJob('retried', retry), recording('planned')];
+  const jobs = [defineRecurringJob('daily', DAY, recur), failing, planned.job];
+  const runner = await createJobRunner(world.services, jobs);
+  world.clock.advance(1000 * DAY);
+  await inSystem(world.services, (scope) => {
+    failing.enqueue(scope, {});
+    planned.job.enqueue(scope, {}, new Date(+scope.now + DAY));
+  });
+  await runner.runDue();
+  world.clock.advance(-1000 * DAY);
+  await runner.runDue();
+  expect([recur.mock.calls.length, retry.mock.calls.length, planned.ran.length]).toEqual([2, 2, 0]);
+});
+
+test('a lane that is stuck holds up no other, nor a stop, and its jobs are kept', async () => {
+  const hang = vi.fn(() => new Promise<void>(() => undefined));
+  const [stuck, push, plain] = [defineJob('stuck', hang), recording('push'), recording('plain')];
+  const jobs = [...inLane('mail', stuck), ...inLane('push', push.job), plain.job];
+  await inSystem(world.services, (scope) => {
+    for (let index = 0; index < 20; index++) stuck.enqueue(scope, {});
+    for (const { job } of [push, plain]) job.enqueue(scope, {});
+  });
+  const runner = await createJobRunner(world.services, jobs);
+  await runner.start();
+  await vi.waitFor(() => expect([...push.ran, ...plain.ran]).toHaveLength(2), 20_000);
+  expect(hang).toHaveBeenCalledTimes(2);
+  await runner.stop(0);
+
+  const again = recording('stuck');
+  await (await createJobRunner(world.services, [again.job])).runDue();
+  expect(again.ran).toHaveLength(20);
 });

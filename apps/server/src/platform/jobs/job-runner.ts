@@ -1,114 +1,102 @@
-import { HOUR, MINUTE } from '@clubmatch/domain/dates';
-import { sql } from 'kysely';
+import { setImmediate as letOthersIn, setTimeout as wait } from 'node:timers/promises';
 import { inSystem } from '../database/scopes';
 import type { Services } from '../services';
-import { JOB_CHANNEL, type Job } from './job';
+import { JOB_CHANNEL, type Job, LANES, PermanentFailure } from './job';
+import {
+  type Claimed,
+  claimJob,
+  LONGEST_RETRY_DELAY,
+  repairSchedule,
+  settleJob,
+} from './job-table';
 
-const LEASE = 5 * MINUTE;
 const POLL_INTERVAL = 5_000;
-const AT_ONCE = 4;
 const MOST_ATTEMPTS = 12;
+const STOP_GRACE_MS = 5_000;
 
-const retryDelay = (attempts: number) => Math.min(5_000 * 2 ** attempts, HOUR);
+const retryDelay = (attempts: number) => Math.min(5_000 * 2 ** attempts, LONGEST_RETRY_DELAY);
 
 export async function createJobRunner(services: Services, jobs: Job[]) {
-  const byKind = new Map(jobs.map((job) => [job.kind, job]));
+  const repair = () => inSystem(services, (scope) => repairSchedule(scope, jobs));
+  const outOfReach = (err: unknown) => services.log.error({ err }, 'the job queue is out of reach');
+  await repair();
 
-  await inSystem(services, async ({ db, now }) => {
-    for (const { kind } of jobs.filter((job) => job.every)) {
-      await db
-        .insertInto('job')
-        .values({ kind, payload: '{}', runAt: now, recurring: true })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
-  });
-
-  const claim = () =>
-    inSystem(services, ({ db, now }) => {
-      const due = db
-        .selectFrom('job')
-        .select('id')
-        .where('runAt', '<=', now)
-        .where('kind', '=', sql<string>`any(${[...byKind.keys()]})`)
-        .orderBy('runAt')
-        .orderBy('id')
-        .limit(1)
-        .forUpdate()
-        .skipLocked();
-      return (
-        db
-          .updateTable('job')
-          .set((row) => ({
-            runAt: new Date(now.getTime() + LEASE),
-            attempts: row('attempts', '+', 1),
-          }))
-          .where('id', '=', due)
-          // As text, or the keys inside the payload would be renamed like columns.
-          .returning(['id', 'kind', 'attempts', sql<string>`payload::text`.as('payload')])
-          .executeTakeFirst()
-      );
-    });
-
-  /** Without a delay the job is over. */
-  const settle = (id: number, delay: number | undefined, attempts: number) =>
-    inSystem(services, async ({ db, now }) => {
-      if (delay === undefined)
-        return void (await db.deleteFrom('job').where('id', '=', id).execute());
-      const runAt = new Date(now.getTime() + delay);
-      await db.updateTable('job').set({ runAt, attempts }).where('id', '=', id).execute();
-    });
-
-  async function runNext(onClaimed?: () => void): Promise<boolean> {
-    const claimed = await claim();
-    const job = claimed && byKind.get(claimed.kind);
-    if (!job) return false;
-    onClaimed?.();
-    const { id, kind, attempts } = claimed;
-    try {
-      await job.run(services, JSON.parse(claimed.payload) as never);
-    } catch (err) {
-      const again = attempts < MOST_ATTEMPTS;
-      services.log.error({ err, kind, attempts, again }, 'job failed');
-      const delay = again ? Math.min(retryDelay(attempts), job.every ?? Infinity) : job.every;
-      await settle(id, delay, again ? attempts : 0);
-      return true;
-    }
-    await settle(id, job.every, 0);
-    return true;
+  async function claim(among: Job[]) {
+    const kinds = among.map(({ kind }) => kind);
+    const claimed = await inSystem(services, (scope) => claimJob(scope, kinds));
+    const job = among.find(({ kind }) => kind === claimed?.kind);
+    return claimed && job && { ...claimed, job };
   }
 
-  const workers = new Set<Promise<void>>();
-  let poll: NodeJS.Timeout | undefined;
+  async function run({ job, id, kind, attempts, payload }: Claimed & { job: Job }): Promise<void> {
+    let next = { delay: job.every, attempts: 0 };
+    try {
+      await job.run(services, JSON.parse(payload) as never);
+    } catch (err) {
+      const again = attempts < MOST_ATTEMPTS && !(err instanceof PermanentFailure);
+      services.log.error({ err, kind, attempts, again }, 'job failed');
+      if (again) next = { delay: Math.min(retryDelay(attempts), job.every ?? Infinity), attempts };
+    }
+    await inSystem(services, (scope) => settleJob(scope, id, next));
+  }
 
-  // Each claim wakes another worker, so a slow job does not hold up the ones behind it.
-  function wake() {
-    if (!poll || workers.size >= AT_ONCE) return;
-    const worker = (async () => {
-      while (poll && (await runNext(wake)));
-    })()
-      .catch((err: unknown) => services.log.error({ err }, 'the job queue is out of reach'))
-      .finally(() => workers.delete(worker));
-    workers.add(worker);
+  const running = new Map<Claimed & { job: Job }, Promise<unknown>>();
+  let poll: NodeJS.Timeout | undefined;
+  let claiming: Promise<unknown> | undefined;
+  let woken = false;
+
+  function hasRoom({ lane = 'main' }: Job): boolean {
+    const inLane = [...running.keys()].filter(({ job }) => (job.lane ?? 'main') === lane);
+    return inLane.length < LANES[lane];
+  }
+
+  async function fillLanes(): Promise<void> {
+    while (poll && woken) {
+      woken = false;
+      // The embedded database answers without a turn of the event loop, in which requests arrive.
+      await letOthersIn();
+      const claimed = await claim(jobs.filter(hasRoom));
+      if (!claimed) continue;
+      woken = true;
+      const finished = run(claimed).catch(outOfReach);
+      running.set(claimed, finished);
+      void finished.then(() => running.delete(claimed)).then(wake);
+    }
+  }
+
+  function wake(): void {
+    woken = true;
+    claiming ??= fillLanes()
+      .catch(outOfReach)
+      .finally(() => {
+        claiming = undefined;
+        if (poll && woken) wake();
+      });
   }
 
   return {
     /** Runs what is due, one job after another, until nothing is. */
     async runDue(): Promise<void> {
-      while (await runNext());
+      await repair();
+      for (let claimed; (claimed = await claim(jobs));) await run(claimed);
     },
 
     async start(): Promise<void> {
-      poll = setInterval(wake, POLL_INTERVAL);
+      poll = setInterval(() => void repair().then(wake, outOfReach), POLL_INTERVAL);
       await services.connection.listen(JOB_CHANNEL, wake, wake);
       wake();
     },
 
-    /** Lets running jobs finish. */
-    async stop(): Promise<void> {
+    /** Gives running jobs a moment to finish. The rest are due again at once, for the next start. */
+    async stop(graceMs = STOP_GRACE_MS): Promise<void> {
       clearInterval(poll);
       poll = undefined;
-      await Promise.all(workers);
+      await claiming;
+      await Promise.race([Promise.all(running.values()), wait(graceMs, undefined, { ref: false })]);
+      for (const { id, attempts } of running.keys()) {
+        const unfinished = { delay: 0, attempts: attempts - 1 };
+        await inSystem(services, (scope) => settleJob(scope, id, unfinished)).catch(outOfReach);
+      }
     },
   };
 }

@@ -5,6 +5,26 @@ import type { Services } from '../services';
 export const JOB_CHANNEL = 'clubmatch_job';
 
 /**
+ * How many jobs of each lane a process runs at once. Whatever waits for an outside service has a
+ * lane of its own, so that a silent service holds up nothing else.
+ */
+export const LANES = {
+  /** Work on the database alone. */
+  main: 2,
+  /** Mail that somebody is waiting for, such as a code or a reset link. */
+  mail: 2,
+  /** Mail to many, such as notices and invitations. */
+  bulkMail: 2,
+  push: 4,
+  feeds: 1,
+};
+
+export type Lane = keyof typeof LANES;
+
+/** A job that throws this is not tried again. */
+export class PermanentFailure extends Error {}
+
+/**
  * A job runs at least once: again after it throws, and again if its process dies. So it checks
  * that its work still needs doing. It opens the scopes that it needs.
  */
@@ -12,8 +32,12 @@ export interface Job {
   kind: string;
   /** Milliseconds between the runs of a recurring job. */
   every?: number;
+  /** Without one, it is `main`. */
+  lane?: Lane;
   run(services: Services, payload: never): Promise<void>;
 }
+
+export const inLane = (lane: Lane, ...jobs: Job[]): Job[] => jobs.map((job) => ({ ...job, lane }));
 
 const queue = defineBatch<{ kind: string; payload: object; runAt: Date }>((db, jobs) =>
   sql`

@@ -1,5 +1,10 @@
 import { createTransport } from 'nodemailer';
+import { PermanentFailure } from '../jobs/job';
 import type { Services } from '../services';
+import { noteTrouble } from '../troubles';
+
+/** For the whole exchange, so that a server which answers a byte at a time is given up on too. */
+export const MAIL_DEADLINE_MS = 30_000;
 
 /** Plain text only, so nothing that a club typed can become markup. */
 export interface Mail {
@@ -7,20 +12,46 @@ export interface Mail {
   text: string;
 }
 
+/** The mail server said no for good, with a 5xx reply (RFC 5321, 4.2.1). */
+export class MailRefused extends PermanentFailure {
+  /** Whether it refused this recipient, as opposed to the sender, the login or the message. */
+  readonly isAboutRecipient: boolean;
+
+  constructor(message: string, isAboutRecipient: boolean) {
+    super(message);
+    this.isAboutRecipient = isAboutRecipient;
+  }
+}
+
+/** What nodemailer adds to the error of a command that the server answered. */
+type SmtpError = Error & { responseCode?: number; command?: string };
+
 export const canMail = ({ settings }: Services) => settings.smtpUrl !== undefined;
 
-/** For a job, which tries again if this throws. Never call it inside a transaction. */
-export async function sendMail({ settings }: Services, to: string, mail: Mail): Promise<void> {
-  if (!settings.smtpUrl) throw new Error('SMTP_URL is not set.');
-  await createTransport(settings.smtpUrl)
-    .sendMail({
-      ...mail,
-      from: settings.mailFrom,
-      to: { name: '', address: to },
-      headers: { 'Auto-Submitted': 'auto-generated' },
-    })
-    .catch((error: Error) => {
+/**
+ * For a job in a mail lane. That tries again if this throws, unless it throws `MailRefused`. Never
+ * call it inside a transaction.
+ */
+export async function sendMail(services: Services, to: string, mail: Mail): Promise<void> {
+  const { smtpUrl, mailFrom } = services.settings;
+  if (!smtpUrl) throw new Error('SMTP_URL is not set.');
+  const message = {
+    ...mail,
+    from: mailFrom,
+    to: { name: '', address: to },
+    headers: { 'Auto-Submitted': 'auto-generated' },
+    signal: AbortSignal.timeout(MAIL_DEADLINE_MS),
+  };
+  await createTransport(smtpUrl)
+    .sendMail(message)
+    .catch(({ message: reason, responseCode = 0, command }: SmtpError) => {
+      const isPermanent = responseCode >= 500;
+      // 5.7.x is the server's policy, such as a refusal to relay, and so not the address's fault.
+      const isAboutRecipient = command === 'RCPT TO' && !/\b[45]\.7\.\d/.test(reason);
+      if (!isAboutRecipient) noteTrouble(services, 'mail_failing', true);
       // A refusal quotes the address, which has no place in the log.
-      throw new Error(error.message.replaceAll(to, 'the recipient'));
+      const words = reason.replaceAll(to, 'the recipient');
+      throw isPermanent ? new MailRefused(words, isAboutRecipient) : new Error(words);
     });
+  noteTrouble(services, 'mail_failing', false);
 }

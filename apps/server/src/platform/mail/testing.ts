@@ -6,11 +6,25 @@ import { SMTPServer } from 'smtp-server';
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function openMailbox() {
   const received: { to: string; subject: string; text: string; html: string | false }[] = [];
-  const mailbox = { refusing: false };
+  const mailbox = {
+    /** For now, with a 451. */
+    refusing: false,
+    /** Addresses that it refuses for good, with a 550. */
+    unknown: [] as string[],
+    /** It greets, and then says nothing more. */
+    silent: false,
+  };
+  const refusal = (responseCode: number, text: string) =>
+    Object.assign(new Error(text), { responseCode });
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onMailFrom: (_from, _session, done) => done(mailbox.refusing ? new Error('Not now') : null),
+    closeTimeout: 100,
+    onMailFrom(_from, _session, done) {
+      if (!mailbox.silent) done(mailbox.refusing ? refusal(451, 'Not now') : null);
+    },
+    onRcptTo: ({ address }, _session, done) =>
+      done(mailbox.unknown.includes(address) ? refusal(550, `No user ${address}`) : null),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html = false }) => {
         for (const { address } of envelope.rcptTo)
