@@ -74,8 +74,6 @@ export type Person = typeof Person.infer;
 /** How many courts are free, or null when the club's bookings are missing or stale. */
 export const FreeCourts = type('number | null');
 
-/** Every paged route takes `cursor` and answers with `items` and the `next` cursor. */
-export const Paging = type({ 'cursor?': text(200) });
+/** Every paged route takes `cursor` and answers with `items` and the `next` cursor, which is null at the end. */
+export const Paging = type({ 'cursor?': text(1000) });
 export const NextCursor = type('string | null');
-/** The cursor of a list that is paged by position. */
-export const Offset = type(/^\d{1,7}$/).as<string>();

@@ -9,7 +9,7 @@ import {
   FreeCourts,
   Id,
   NextCursor,
-  Offset,
+  Paging,
   Person,
   Sport,
   queryNumber,
@@ -60,7 +60,7 @@ const Period = type({
 
 export const find = {
   search: memberRoute('GET', '/find', 'Clubmates or duos who are free when the member is')
-    .input(Period.merge({ sport: Sport, format: Format, 'cursor?': Offset }))
+    .input(Period.merge(Paging).merge({ sport: Sport, format: Format }))
     .output(
       type({
         /** In doubles, a member without a duo finds possible partners. */

@@ -1,7 +1,7 @@
 import { MAX_POST_LENGTH } from '@clubmatch/domain/duos';
 import { selfLevels } from '@clubmatch/domain/joining';
 import { type } from 'arktype';
-import { ById, NextCursor, Offset, Person, Sport, text } from './fields';
+import { ById, NextCursor, Paging, Person, Sport, text } from './fields';
 import { memberRoute } from './route';
 
 export const partnersRefusals = { sport_not_played: 409 } as const;
@@ -31,7 +31,7 @@ const BySport = type({ sport: Sport });
 
 export const partners = {
   board: memberRoute('GET', '/partner-board/{sport}', "Clubmates' posts, the best fitting first")
-    .input(BySport.merge({ 'cursor?': Offset }))
+    .input(BySport.merge(Paging))
     .output(type({ items: FittedPost.array(), next: NextCursor, own: Post.or('null') })),
   save: memberRoute('PUT', '/partner-board/{sport}', "Place or change the member's post").input(
     BySport.merge(PostForm),

@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { ById, Format, Id, NextCursor, Paging, Person, Sport, text } from './fields';
 import { memberRoute } from './route';
 
-export const ratingsRefusals = {} as const;
+export const ratingsRefusals = { id_already_used: 409 } as const;
 
 export const Ranking = type.enumerated(...rankings);
 const WhichRanking = type({ sport: Sport, ranking: Ranking });
@@ -34,6 +34,8 @@ export const Place = Standing.merge({
   of: 'number',
   /** Opens the ranking a few rows above this place. */
   cursor: 'string',
+  /** Whether that cursor is the top of the ranking. */
+  nearTop: 'boolean',
 });
 export type Place = typeof Place.infer;
 

@@ -56,7 +56,7 @@ export function List<Item>(props: ListProps<Item>) {
       }
       ListFooterComponent={
         <View style={[column, { paddingBottom: bottom }]}>
-          {items.length === 0 && <Loaded query={query}>{() => empty}</Loaded>}
+          {items.length === 0 && !query.hasMore && <Loaded query={query}>{() => empty}</Loaded>}
           {query.hasMore && (
             <Button
               variant="plain"

@@ -19,6 +19,7 @@ export const BELONGINGS: Belonging[] = [
   { table: 'availability_exception', erase: 'row' },
   { table: 'muted_notice', erase: 'row' },
   { table: 'notice', erase: 'row', withhold: ['actor_id'] },
+  { table: 'client_id', erase: 'row', withhold: ['fingerprint'] },
   { table: 'calendar_link', erase: 'row', withhold: ['token_hash'] },
   { table: 'block', owner: 'blocker_id', erase: 'row', withhold: ['blocked_no'] },
   { table: 'report', owner: 'reporter_id', withhold: ['quote'] },

@@ -9,6 +9,7 @@ const place = {
   ...own,
   of: 2000,
   cursor: '1200',
+  nearTop: false,
   level: 3.4,
   matchesPlayed: 2,
   history: [1100, 1138],

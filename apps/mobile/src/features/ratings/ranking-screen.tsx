@@ -88,7 +88,7 @@ function RankingList({ sport, ranking, search }: ListProps) {
   const [aroundMe, setAroundMe] = useState(false);
   const own = usePlace(sport, ranking);
   const place = search ? undefined : own.data?.place;
-  const farDown = place && place.cursor !== '0';
+  const farDown = place && !place.nearTop;
   const cursor = aroundMe && farDown ? place.cursor : undefined;
   const rows = useRanking({ sport, ranking, search, cursor });
   const plays = useMe().sports.some((each) => each.sport === sport);

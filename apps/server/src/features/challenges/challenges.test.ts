@@ -187,7 +187,7 @@ test('a repeated send is one challenge, and one that says something else is not 
       note: '',
     });
   await again('19:00');
-  await refused(again('20:00'), 'already_challenged');
+  await refused(again('20:00'), 'id_already_used');
   expect((await daan.api.agenda.get()).challenges).toHaveLength(1);
 });
 

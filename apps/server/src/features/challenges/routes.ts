@@ -1,3 +1,4 @@
+import { isRepeat } from '../../platform/client-ids';
 import { forMember } from '../../platform/http/implement';
 import { acceptChallenge, closeChallenge, counterChallenge } from './answering';
 import { readChallenge } from './own-challenges';
@@ -6,7 +7,9 @@ import { sendChallenge } from './sending';
 const route = forMember.challenges;
 
 export const challengesRoutes = {
-  send: route.send.handler(({ context, input }) => sendChallenge(context.scope, input)),
+  send: route.send.handler(async ({ context: { scope }, input }) => {
+    if (!(await isRepeat(scope, input.id, input))) await sendChallenge(scope, input);
+  }),
   get: route.get.handler(({ context, input }) => readChallenge(context.scope, input.id)),
   accept: route.accept.handler(async ({ context, input }) => ({
     matchId: await acceptChallenge(context.scope, input.id, Date.parse(input.start)),

@@ -1,8 +1,6 @@
 import type { NewChallenge } from '@clubmatch/contract/challenges';
 import type { Moment } from '@clubmatch/contract/fields';
 import { MAX_PENDING } from '@clubmatch/domain/challenges';
-import { spanOf } from '@clubmatch/domain/moments';
-import { isDeepStrictEqual } from 'node:util';
 import type { MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { Refusal, refuseOn } from '../../platform/refusal';
@@ -13,7 +11,7 @@ import { keepPace } from '../members/pace';
 import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { challengeNotices } from './notices';
-import { challengesOf, pendingRows } from './own-challenges';
+import { pendingRows } from './own-challenges';
 
 export const inOrder = (moments: Moment[]) =>
   moments
@@ -36,13 +34,6 @@ export async function sendChallenge(scope: MemberScope, input: NewChallenge): Pr
   const { db, now, memberId } = scope;
   const { id, sport, format, opponentId, note } = input;
   const moments = inOrder(input.moments);
-  const earlier = await challengesOf(scope, memberId).where('id', '=', id).executeTakeFirst();
-  if (earlier) {
-    // A retry says the same. Anything else would be reported as sent, and never arrive.
-    const said = [earlier.recipientId, earlier.note, earlier.moments.map(spanOf)];
-    if (isDeepStrictEqual(said, [opponentId, note, moments.map(spanOf)])) return;
-    throw new Refusal('already_challenged');
-  }
 
   await keepPace(scope, 'invitations');
   requireFormat(input);

@@ -1,14 +1,15 @@
 import type { Conversation, Message } from '@clubmatch/contract/chat';
-import { Id, type Person } from '@clubmatch/contract/fields';
+import { type Person } from '@clubmatch/contract/fields';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
-import { Refusal, notFound } from '../../platform/refusal';
+import { pageOf, pastTime } from '../../platform/paging';
+import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { mayMeet } from '../members/reach';
 import { toMessage } from './messages';
 
-const PAGE_SIZE = 10;
+const PAGE_SIZE = 20;
 
 const others = sql<Person[]>`(
   select coalesce(json_agg(${personIn('other.memberId')} order by other.member_id), '[]')
@@ -55,26 +56,18 @@ export async function readConversation(scope: MemberScope, id: string): Promise<
   return toConversation(scope, await query.executeTakeFirstOrThrow(notFound));
 }
 
-function olderThan(cursor: string) {
-  const [, time, id] = /^(\d{1,13}) (.+)$/.exec(cursor) ?? [];
-  if (!Id.allows(id)) throw new Refusal('invalid_input');
-  return sql<boolean>`(own.last_message_at, own.thread_id) < (${new Date(Number(time))}, ${id})`;
-}
-
 export async function listConversations(scope: MemberScope, cursor: string | undefined) {
   const rows = await selectConversations(scope)
+    .select('own.lastMessageAt')
     .where('own.lastMessageAt', 'is not', null)
-    .where(cursor ? olderThan(cursor) : sql.lit(true))
+    .$narrowType<{ lastMessageAt: Date }>()
+    .where(pastTime(cursor, sql`own.last_message_at, own.thread_id`, '<'))
     .orderBy('own.lastMessageAt', 'desc')
     .orderBy('own.threadId', 'desc')
     .limit(sql.lit(PAGE_SIZE + 1))
     .execute();
-  const page = rows.slice(0, PAGE_SIZE);
-  const oldest = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
-  return {
-    items: page.map((row) => toConversation(scope, row)),
-    next: oldest?.last ? `${Date.parse(oldest.last.sentAt)} ${oldest.id}` : null,
-  };
+  const { items, next } = pageOf(rows, PAGE_SIZE, (last) => [last.lastMessageAt, last.id]);
+  return { items: items.map((row) => toConversation(scope, row)), next };
 }
 
 export const unreadThreads = (scope: MemberScope) =>

@@ -2,8 +2,10 @@ import type { Message, MessagePage, NewMessage } from '@clubmatch/contract/chat'
 import { roomOf } from '@clubmatch/contract/live';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
+import { isRepeat } from '../../platform/client-ids';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce, tellRoom } from '../../platform/live/announce';
+import { refuseOn } from '../../platform/refusal';
 import { keepPace } from '../members/pace';
 import { withinReach } from '../members/reach';
 import { pushUnlessRead } from './message-push';
@@ -50,26 +52,26 @@ export async function sendMessage(
   const { db, memberId: senderId, now: sentAt } = scope;
   // The thread's lock makes the order of the numbers the order of the commits.
   const { memberIds, lastSeq } = await participantsOf(scope, threadId, true);
+  if (await isRepeat(scope, id, { threadId, body })) {
+    const earlier = selectMessages(scope).where('senderId', '=', senderId).where('id', '=', id);
+    return toMessage(scope, await earlier.executeTakeFirstOrThrow());
+  }
   const message = { id, seq: lastSeq + 1, senderId, body, sentAt };
 
-  const { rows: stored } = await sql`
+  await sql`
     with stored as (
       insert into message (thread_id, seq, id, sender_id, body, sent_at)
       values (${threadId}, ${message.seq}, ${id}, ${senderId}, ${body}, ${sentAt})
-      on conflict (club_id, sender_id, id) do nothing
       returning *
     ), numbered as (
       update thread set last_seq = stored.seq from stored where thread.id = stored.thread_id
     )
     update participant
     set last_message_at = stored.sent_at, unread = unread + (member_id <> stored.sender_id)::int
-    from stored where participant.thread_id = stored.thread_id
-    returning member_id`.execute(db);
+    from stored where participant.thread_id = stored.thread_id`
+    .execute(db)
+    .catch(refuseOn({ message_club_id_sender_id_id_key: 'id_already_used' }));
 
-  if (stored.length === 0) {
-    const earlier = selectMessages(scope).where('senderId', '=', senderId).where('id', '=', id);
-    return toMessage(scope, await earlier.executeTakeFirstOrThrow());
-  }
   await keepPace(scope, 'messages');
   tellRoom(scope, memberIds, { type: 'message', room: roomOf(threadId), seq: message.seq });
   announce(scope, ['chat'], memberIds);

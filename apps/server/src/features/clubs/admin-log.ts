@@ -3,6 +3,7 @@ import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
+import { numberIn, pageOf } from '../../platform/paging';
 import { personIn } from './people';
 
 const PAGE = 50;
@@ -60,7 +61,7 @@ export async function readAdminLog(scope: ClubScope, cursor: string | undefined)
     .selectFrom('adminAction')
     .select(['id', 'action', 'details', 'createdAt'])
     .select(personIn('adminAction.adminId').as('admin'))
-    .where('id', '<', Number(cursor ?? Number.MAX_SAFE_INTEGER))
+    .where('id', '<', numberIn(cursor) ?? Number.MAX_SAFE_INTEGER)
     .orderBy('id', 'desc')
     .limit(PAGE + 1)
     .$narrowType<{ action: AdminAction }>()
@@ -69,10 +70,11 @@ export async function readAdminLog(scope: ClubScope, cursor: string | undefined)
     scope,
     rows.map(({ details }) => details),
   );
-  const items = rows.slice(0, PAGE).map(({ createdAt, ...row }) => ({
+  const page = pageOf(rows, PAGE, (last) => [last.id]);
+  const items = page.items.map(({ createdAt, ...row }) => ({
     ...row,
     details: named(row.details),
     at: toClubIso(zone, createdAt),
   }));
-  return { items, next: rows.length > PAGE ? String(items.at(-1)?.id) : null };
+  return { items, next: page.next };
 }

@@ -6,6 +6,7 @@ import { defineThrottle } from '../../platform/throttle';
 
 const requests = defineThrottle('interest requests', { tries: 100, per: HOUR });
 
+/** Sent again under the same id, a request replaces the earlier one. */
 export async function registerInterest(
   services: Services,
   from: string,
@@ -16,7 +17,7 @@ export async function registerInterest(
     db
       .insertInto('interestRequest')
       .values({ id, clubName, city, email, createdAt: now })
-      .onConflict((conflict) => conflict.doNothing())
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ clubName, city, email }))
       .execute(),
   );
 }

@@ -104,26 +104,20 @@ export async function answerInvite(
   tell(scope, status, id, inviterId);
 }
 
-/** Answers whether the two are a duo now, which they are if the other had asked first. */
+/** If the other had asked first, this accepts their invite. */
 export async function invite(
   scope: MemberScope,
   { id, sport, memberId: inviteeId }: { id: string; sport: Sport; memberId: string },
-): Promise<boolean> {
+): Promise<void> {
   const { db, now, memberId: inviterId } = scope;
   const duos = await duosOf(scope, inviterId);
-  if (duos.some((duo) => duo.sport === sport && duo.partner.id === inviteeId)) return true;
-  const sent = db
-    .selectFrom('duoInvite')
-    .select('id')
-    .where('id', '=', id)
-    .where('inviterId', '=', inviterId);
-  if (await sent.executeTakeFirst()) return false;
+  if (duos.some((duo) => duo.sport === sport && duo.partner.id === inviteeId)) return;
   await keepPace(scope, 'invitations');
   await requireFreeToPair(scope, sport, inviteeId);
 
   const pending = await pendingInvites(scope);
   const between = pending.find((each) => each.sport === sport && each.other.id === inviteeId);
-  if (between?.incoming) return answerInvite(scope, between.id, 'accepted').then(() => true);
+  if (between?.incoming) return answerInvite(scope, between.id, 'accepted');
   if (between) throw new Refusal('already_invited');
   if (pending.filter(({ incoming }) => !incoming).length >= MAX_PENDING_INVITES)
     throw new Refusal('too_many_invites', { values: { limit: MAX_PENDING_INVITES } });
@@ -134,5 +128,4 @@ export async function invite(
     .execute()
     .catch(refuseOn({ duo_invite_pkey: 'invalid_input' }));
   tell(scope, 'pending', id, inviteeId);
-  return false;
 }

@@ -3,39 +3,50 @@ import type { Ranking } from '@clubmatch/domain/ratings';
 import { tierChange } from '@clubmatch/domain/tiers';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
-import { pageOf, positionAt } from '../results/paging';
+import { pageOf, pastTime } from '../../platform/paging';
 import { playersOfMatch, scoreOfReport, toPlayedMatch } from '../results/read';
 import { kudosOf } from './kudos';
 import { maySeeMatch } from './reach';
 
 const PAGE_SIZE = 10;
-// A junior may see few matches or none, and must not cost a walk through the club's whole history.
+// A junior may see few matches or none, and one request must not walk through the club's whole
+// history. Such a page is short or empty, and its cursor leads on.
 const MOST_SCANNED = 300;
 
 const ratingChanges = sql<[Ranking, holderId: string, before: number, change: number][]>`(
   select coalesce(json_agg(json_build_array(ranking, holder_id, rating_before, change)), '[]')
   from rating_change where rating_change.match_id = match.id)`;
 
-/** One page of match ids, straight from the index of the club or of the member. */
-function confirmedMatches(
-  scope: MemberScope,
-  { cursor, memberId }: { cursor?: string; memberId?: string },
-) {
-  const before = cursor && positionAt(cursor);
+interface Which {
+  cursor?: string;
+  memberId?: string;
+}
+
+/** Straight from the index of the club or of the member. */
+function newestFirst({ cursor, memberId }: Which) {
   const confirmed = memberId
     ? sql`select match_id, starts_at from match_player
           where member_id = ${memberId} and status = 'confirmed'`
     : sql`select match_id, played_at as starts_at from result where confirmed_at is not null`;
-  return sql<{ matchId: string; startsAt: Date }>`(
-    select * from (
-      select * from (${confirmed}) confirmed
-      ${before ? sql`where (starts_at, match_id) < (${before.startsAt}, ${before.id})` : sql``}
-      order by starts_at desc, match_id desc limit ${sql.lit(MOST_SCANNED)}
-    ) newest
-    where ${maySeeMatch(scope, 'newest.matchId')} limit ${sql.lit(PAGE_SIZE + 1)})`;
+  return sql`select * from (${confirmed}) confirmed
+    where ${pastTime(cursor, sql`starts_at, match_id`, '<')}
+    order by starts_at desc, match_id desc`;
 }
 
-export async function readFeed(scope: MemberScope, which: { cursor?: string; memberId?: string }) {
+type Played = { matchId: string; startsAt: Date };
+
+const confirmedMatches = (scope: MemberScope, which: Which) => sql<Played>`(
+  select * from (${newestFirst(which)} limit ${sql.lit(MOST_SCANNED)}) newest
+  where ${maySeeMatch(scope, 'newest.matchId')} limit ${sql.lit(PAGE_SIZE + 1)})`;
+
+/** Where a page that is not full goes on, if there are older matches than those that were scanned. */
+async function pastScanned({ db }: MemberScope, which: Which) {
+  const { rows } = await sql<Played>`
+    ${newestFirst(which)} offset ${sql.lit(MOST_SCANNED - 1)} limit 2`.execute(db);
+  return pageOf(rows, 1, (last) => [last.startsAt, last.matchId]).next;
+}
+
+export async function readFeed(scope: MemberScope, which: Which) {
   const rows = await scope.db
     .selectFrom(confirmedMatches(scope, which).as('page'))
     .innerJoin('match', 'match.id', 'page.matchId')
@@ -52,7 +63,8 @@ export async function readFeed(scope: MemberScope, which: { cursor?: string; mem
     .orderBy('page.matchId', 'desc')
     .execute();
 
-  return pageOf(rows, PAGE_SIZE, (row): FeedEntry => {
+  const page = pageOf(rows, PAGE_SIZE, (last) => [last.startsAt, last.id]);
+  const items = page.items.map((row): FeedEntry => {
     const tierChanges = row.changes.flatMap(([ranking, holderId, before, change]) => {
       const changed = tierChange(before, before + change);
       if (!changed) return [];
@@ -62,4 +74,5 @@ export async function readFeed(scope: MemberScope, which: { cursor?: string; mem
     const { score, kudos } = row;
     return { match: toPlayedMatch(scope.zone, row), score, tierChanges, kudos };
   });
+  return { items, next: page.next ?? (await pastScanned(scope, which)) };
 }

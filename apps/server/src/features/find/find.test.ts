@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, addDays, clockTime } from '@clubmatch/domain/dates';
 import { instantAt, toClubIso } from '@clubmatch/domain/zone';
 import { expect, test } from 'vitest';
+import { cursorAt } from '../../platform/paging';
 import { seededRandom } from '../../testing/seeded-random';
 import { setUpWorld } from '../../testing/world';
 import { arrangeMatch } from '../challenges/testing';
@@ -16,7 +17,7 @@ const upTo = (count: number) => [...Array(count).keys()];
 
 async function everyPage(member, format) {
   const items = [];
-  for (let cursor = '0'; cursor;) {
+  for (let cursor = cursorAt([0]); cursor;) {
     const page = await member.api.find.search({ sport: 'tennis', format, days: DAYS, cursor });
     items.push(...page.items);
     cursor = page.next;

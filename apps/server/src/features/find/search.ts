@@ -5,6 +5,7 @@ import { runsOf } from '@clubmatch/domain/slots';
 import type { Format } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
+import { cursorAt, numberIn } from '../../platform/paging';
 import { Refusal, notFound } from '../../platform/refusal';
 import { suggestBlock } from './demand';
 import { type Contender, UNPAIRED, levelGap } from './pool';
@@ -46,7 +47,7 @@ export function search(
   const mine = snapshot.timetable.playable(own.free, asker.now, period);
   const { circles, excluded } = reachOf(snapshot, [own]);
   const audience = finds === 'partners' ? circles << UNPAIRED : circles;
-  const offset = Number(cursor ?? 0);
+  const offset = numberIn(cursor) ?? 0;
   const end = offset + PAGE_SIZE;
   const { ranked, total } = rank(pool.columns, {
     level: own.level,
@@ -74,7 +75,7 @@ export function search(
       .filter(visibleTo(snapshot, [own]))
       .filter(({ duoId }) => finds === 'opponents' || !duoId);
   const suggestion = total > 0 ? null : suggestBlock(snapshot, asker, own, others(), period);
-  return { finds, items, next: end < total ? String(end) : null, total, suggestion };
+  return { finds, items, next: end < total ? cursorAt([end]) : null, total, suggestion };
 }
 
 const startsWithin = (

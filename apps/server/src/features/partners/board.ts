@@ -5,6 +5,7 @@ import { hourStarts } from '@clubmatch/domain/slots';
 import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { pageFrom } from '../../platform/paging';
 import { snapshotOf, visibleTo } from '../find/snapshot';
 
 const PAGE_SIZE = 20;
@@ -17,7 +18,7 @@ export const openPosts = ({ db, now }: ClubScope) =>
     .where('postedAt', '>', new Date(+now - POST_DAYS * DAY));
 
 /** The posts of members without a duo: those that fit in level and times first, then the newest. */
-export async function readBoard(scope: MemberScope, sport: Sport, offset: number) {
+export async function readBoard(scope: MemberScope, sport: Sport, cursor: string | undefined) {
   const rows = await openPosts(scope)
     .select(['id', 'memberId', 'weekdays', 'level', 'body'])
     .where('sport', '=', sport)
@@ -51,6 +52,5 @@ export async function readBoard(scope: MemberScope, sport: Sport, offset: number
 
   const fit = ({ fitsLevel, fitsTimes }: FittedPost) => 2 * Number(fitsLevel) + Number(fitsTimes);
   posts.sort((one, other) => fit(other) - fit(one));
-  const end = offset + PAGE_SIZE;
-  return { items: posts.slice(offset, end), next: end < posts.length ? String(end) : null, own };
+  return { ...pageFrom(posts, PAGE_SIZE, cursor), own };
 }

@@ -6,7 +6,7 @@ const route = forMember.partners;
 
 export const partnersRoutes = {
   board: route.board.handler(({ context, input }) =>
-    readBoard(context.scope, input.sport, Number(input.cursor ?? 0)),
+    readBoard(context.scope, input.sport, input.cursor),
   ),
   save: route.save.handler(({ context, input }) => savePost(context.scope, input.sport, input)),
   close: route.close.handler(({ context: { scope }, input }) =>

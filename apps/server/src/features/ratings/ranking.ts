@@ -3,7 +3,7 @@ import type { Ranking } from '@clubmatch/domain/ratings';
 import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
-import { Refusal } from '../../platform/refusal';
+import { cursorAt, numberIn } from '../../platform/paging';
 import { holdersInReach, holdersOfRating, selectStandings, withHistory } from './standings';
 
 const PAGE_SIZE = 30;
@@ -15,22 +15,15 @@ interface WhichRanking {
 }
 
 /**
- * A cursor is a number of rows to skip, which lets the app open the list at the member's own row.
+ * A cursor holds a number of rows to skip, which lets the app open the list at the member's own row.
  * Cursors and positions count those out of the member's reach too, so they are the same for all.
  */
 export async function readRanking(
   scope: MemberScope,
-  {
-    sport,
-    ranking,
-    cursor = '0',
-    search = '',
-  }: WhichRanking & { cursor?: string; search?: string },
+  { sport, ranking, cursor, search = '' }: WhichRanking & { cursor?: string; search?: string },
 ): Promise<{ items: RankingRow[]; next: string | null }> {
-  if (!/^\d{1,9}$/.test(cursor)) {
-    throw new Refusal('invalid_input', { fields: { cursor: { code: 'invalid' } } });
-  }
-  // Each OFFSET keeps the filter above it apart, so that reach is looked up for one page only.
+  // Postgres does not merge a subquery that has an OFFSET into the query around it. So the rows are
+  // first ordered, then numbered, then searched, and reach is looked up only until the page is full.
   const { rows } = await sql<RankingRow & { line: number }>`
     select holder_id, rating, position, line, ${holdersOfRating} as players
     from (
@@ -42,14 +35,17 @@ export async function readRanking(
           where sport = ${sport} and ranking = ${ranking} and listed_as is not null
           order by ranked_rating desc nulls last, listed_as, holder_id offset 0
         ) listed
-        window by_rating as (order by ranked_rating desc nulls last) offset ${Number(cursor)}
+        window by_rating as (order by ranked_rating desc nulls last) offset ${numberIn(cursor) ?? 0}
       ) placed
       where strpos(listed_as, (select searchable(${search}))) > 0 offset 0
     ) rating
     where ${holdersInReach(scope)}
     limit ${sql.lit(PAGE_SIZE + 1)}`.execute(scope.db);
   const following = rows[PAGE_SIZE];
-  return { items: rows.slice(0, PAGE_SIZE), next: following ? String(following.line - 1) : null };
+  return {
+    items: rows.slice(0, PAGE_SIZE),
+    next: following ? cursorAt([following.line - 1]) : null,
+  };
 }
 
 /** Null for a member who does not play the sport, or who has no duo in it. */
@@ -76,6 +72,7 @@ export async function readPlace(
   return {
     ...withHistory(mine),
     position: mine.matchesPlayed > 0 ? mine.higher + 1 : null,
-    cursor: String(Math.max(0, mine.above - ROWS_ABOVE_PLACE)),
+    cursor: cursorAt([Math.max(0, mine.above - ROWS_ABOVE_PLACE)]),
+    nearTop: mine.above <= ROWS_ABOVE_PLACE,
   };
 }

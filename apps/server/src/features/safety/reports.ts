@@ -47,13 +47,6 @@ async function quoteOf(scope: MemberScope, { memberId, kind, subjectId }: NewRep
 export async function fileReport(scope: MemberScope, report: NewReport): Promise<void> {
   const { db, now, memberId: reporterId } = scope;
   const { id, memberId: reportedId, kind, subjectId, reason, note } = report;
-  const repeat = db
-    .selectFrom('report')
-    .select('id')
-    .where('reporterId', '=', reporterId)
-    .where('id', '=', id);
-  if (await repeat.executeTakeFirst()) return;
-
   const quote = await quoteOf(scope, report);
   if (!quote) throw notFound();
   await keepPace(scope, 'reports');

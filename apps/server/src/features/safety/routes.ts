@@ -1,3 +1,4 @@
+import { isRepeat } from '../../platform/client-ids';
 import { forMember } from '../../platform/http/implement';
 import { liftBlock, listBlocks } from './blocks';
 import { fileReport, listReports } from './reports';
@@ -10,6 +11,8 @@ export const safetyRoutes = {
   hide: route.hide.handler(({ context, input }) => setHidden(context.scope, input.hidden)),
   blocks: route.blocks.handler(async ({ context }) => ({ items: await listBlocks(context.scope) })),
   unblock: route.unblock.handler(({ context, input }) => liftBlock(context.scope, input.id)),
-  report: route.report.handler(({ context, input }) => fileReport(context.scope, input)),
+  report: route.report.handler(async ({ context: { scope }, input }) => {
+    if (!(await isRepeat(scope, input.id, input))) await fileReport(scope, input);
+  }),
   reports: route.reports.handler(({ context }) => listReports(context.scope)),
 };
