@@ -7,7 +7,7 @@ import { pushMessage } from './features/chat/message-push';
 import { syncDueFeeds } from './features/imports/feed-sync';
 import { checkReceipts, pushNotices } from './features/notifications/delivery';
 import { resultsJobs } from './features/results/jobs';
-import type { Job } from './platform/jobs/job';
+import { type Job, inLane } from './platform/jobs/job';
 import { cleanUp } from './workflows/clean-up';
 import { comeOfAge } from './workflows/coming-of-age';
 import { eraseStragglers } from './workflows/erasure';
@@ -15,17 +15,14 @@ import { tendGame } from './features/games/calling';
 
 /** Every kind of job that a server runs. */
 export const jobs: Job[] = [
-  mailClaimCode,
-  mailResetLink,
-  mailEmailChanged,
+  ...inLane('mail', mailClaimCode, mailResetLink, mailEmailChanged),
   tidyAccounts,
   cleanUp,
   eraseStragglers,
   comeOfAge,
-  pushNotices,
-  checkReceipts,
+  ...inLane('push', pushNotices, checkReceipts),
   pushMessage,
-  syncDueFeeds,
+  ...inLane('feeds', syncDueFeeds),
   tendGame,
   remindPlayers,
   ...resultsJobs,

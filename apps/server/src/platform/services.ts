@@ -1,6 +1,7 @@
 import { type Logger, pino } from 'pino';
 import type { Connection } from './database/connection';
 import { type Db, createQueryBuilder } from './database/query-builder';
+import type { Mail } from './mail/mailer';
 import type { Settings } from './settings';
 
 /** What one server process works with. */
@@ -12,6 +13,8 @@ export interface Services {
   /** The only source of the current time, so that tests can move it. */
   now: () => Date;
   log: Logger;
+  /** Stands in for a mail server. The demo keeps its mails this way. */
+  keepMail?: (to: string, mail: Mail) => void;
 }
 
 export function createServices(

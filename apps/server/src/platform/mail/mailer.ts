@@ -6,10 +6,13 @@ import { noteTrouble } from '../troubles';
 /** For the whole exchange, so that a server which answers a byte at a time is given up on too. */
 export const MAIL_DEADLINE_MS = 30_000;
 
-/** Plain text only, so nothing that a club typed can become markup. */
+/** `writeMail` in layout.ts makes one. */
 export interface Mail {
   subject: string;
   text: string;
+  html?: string;
+  headers?: Record<string, string>;
+  attachments?: { filename: string; content: string; contentType: string }[];
 }
 
 /** The mail server said no for good, with a 5xx reply (RFC 5321, 4.2.1). */
@@ -26,7 +29,8 @@ export class MailRefused extends PermanentFailure {
 /** What nodemailer adds to the error of a command that the server answered. */
 type SmtpError = Error & { responseCode?: number; command?: string };
 
-export const canMail = ({ settings }: Services) => settings.smtpUrl !== undefined;
+export const canMail = ({ settings, keepMail }: Services) =>
+  settings.smtpUrl !== undefined || keepMail !== undefined;
 
 /**
  * For a job in a mail lane. That tries again if this throws, unless it throws `MailRefused`. Never
@@ -34,12 +38,13 @@ export const canMail = ({ settings }: Services) => settings.smtpUrl !== undefine
  */
 export async function sendMail(services: Services, to: string, mail: Mail): Promise<void> {
   const { smtpUrl, mailFrom } = services.settings;
+  if (!smtpUrl && services.keepMail) return services.keepMail(to, mail);
   if (!smtpUrl) throw new Error('SMTP_URL is not set.');
   const message = {
     ...mail,
     from: mailFrom,
     to: { name: '', address: to },
-    headers: { 'Auto-Submitted': 'auto-generated' },
+    headers: { ...mail.headers, 'Auto-Submitted': 'auto-generated' },
     signal: AbortSignal.timeout(MAIL_DEADLINE_MS),
   };
   await createTransport(smtpUrl)

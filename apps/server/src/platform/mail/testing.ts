@@ -1,11 +1,17 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { simpleParser } from 'mailparser';
+import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+
+type Received = Pick<ParsedMail, 'html' | 'headerLines' | 'attachments'> & {
+  to: string;
+  subject: string;
+  text: string;
+};
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function openMailbox() {
-  const received: { to: string; subject: string; text: string; html: string | false }[] = [];
+  const received: Received[] = [];
   const mailbox = {
     /** For now, with a 451. */
     refusing: false,
@@ -26,11 +32,14 @@ export async function openMailbox() {
     onRcptTo: ({ address }, _session, done) =>
       done(mailbox.unknown.includes(address) ? refusal(550, `No user ${address}`) : null),
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html = false }) => {
-        for (const { address } of envelope.rcptTo)
-          received.push({ to: address, subject, text, html });
-        done();
-      }, done);
+      simpleParser(stream).then(
+        ({ subject = '', text = '', html = false, headerLines, attachments }) => {
+          for (const { address } of envelope.rcptTo)
+            received.push({ to: address, subject, text, html, headerLines, attachments });
+          done();
+        },
+        done,
+      );
     },
   });
   const listener = server.listen(0, '127.0.0.1');
