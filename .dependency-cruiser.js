@@ -2,8 +2,8 @@
 const SERVER_FEATURES = [
   'clubs',
   'members',
-  'accounts',
   'notifications',
+  'accounts',
   'chat',
   'courts',
   'availability',

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_ZONE } from '@clubmatch/domain/zone';
 import { handOverCode } from '../apps/server/src/features/accounts/claim-codes';
 import { createClub } from '../apps/server/src/features/clubs/affiliation';
+import { invitationSecret } from '../apps/server/src/features/clubs/invitation';
 import { addEntry, setAdmin } from '../apps/server/src/features/members/list';
 import { inSystem, visitClub } from '../apps/server/src/platform/database/scopes';
 import { seededRandom } from '../apps/server/src/testing/seeded-random';
@@ -22,14 +23,17 @@ export async function joinClub(
   { members: size, days, seed }: { members: number; days: number; seed: number },
 ) {
   const club = { name: 'TV Duur', city: 'Goes', zone: DEFAULT_ZONE };
-  const { code } = await site.withDatabase((services) =>
+  const { code, invitation } = await site.withDatabase((services) =>
     inSystem(services, async (system) => {
       const clubId = await createClub(system, { ...club, contactEmail: null, bookingUrl: null });
       return visitClub(system, clubId, async (scope) => {
         const federationNo = numberOf(0);
         await addEntry(scope, { federationNo, fullName: 'Admin', email: null, birthDate: null });
         await setAdmin(scope, federationNo, true);
-        return handOverCode(scope, federationNo);
+        return {
+          ...(await handOverCode(scope, federationNo)),
+          invitation: await invitationSecret(scope),
+        };
       });
     }),
   );
@@ -42,7 +46,12 @@ export async function joinClub(
     const email = `${place}@members.example`;
     const account = { email, password: `${PRIVATE} ${place}`, device: 'phone' } as const;
     const federationNo = numberOf(place);
-    const claim = { federationNo, code: place === 0 ? code : '', acceptsRules: true } as const;
+    const claim = {
+      federationNo,
+      code: place === 0 ? code : '',
+      invitation,
+      acceptsRules: true,
+    } as const;
     await api.accounts
       .register({ ...account, ...claim, language: random.pick(['nl', 'en']) })
       // A server that died before answering may have made the account. Signing in will tell.

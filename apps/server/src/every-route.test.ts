@@ -1,9 +1,11 @@
 // Walks the contract, so a route is covered from the day it is added. The club that must stay
 // private is the demo club, because every feature puts its kind of data there.
 import { randomUUID } from 'node:crypto';
+import { OPEN_TO_UNCONFIRMED } from '@clubmatch/contract/access';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { inventClub } from './demo/invent-club';
+import { putOnList, registerAs } from './features/accounts/testing';
 import { addCourt } from './features/courts/testing';
 import { inClub, inSystem } from './platform/database/scopes';
 import { fullLife } from './testing/full-life';
@@ -120,6 +122,35 @@ describe.each(guarded.map((route) => [route.name, route]))('%s', (_name, route) 
 test('after all that, the club’s data is as it was', async () => {
   expect(theirs.someIds.length).toBeGreaterThan(1);
   expect(await rowsOf(theirs.clubId)).toEqual(theirs.rows);
+});
+
+test('an unconfirmed member is refused by all but a few routes, which show no clubmate', async () => {
+  const { club, mark, zoe, admin, partner, rival, other, ids } = await fullLife(world);
+  const federationNo = await putOnList(club, { fullName: `Listed ${mark}` });
+  const { api } = await registerAs(world, federationNo);
+  await api.members.saveProfile({ name: 'Stranger', sports: [{ sport: 'tennis', selfLevel: 3 }] });
+  const clubmates = [zoe, admin, partner, rival, other];
+  const traces = [mark, '"jpeg"', ...clubmates.flatMap(({ id, name }) => [id, name])];
+
+  for (const route of guarded.filter(({ name }) => name !== 'accounts.signOut')) {
+    const isOpen = OPEN_TO_UNCONFIRMED.includes(route.name);
+    for (const id of isOpen ? [ids.member, ids.photo, club.id] : [ids.member]) {
+      const { code, body } = await ask(api, route, inputFor(route, id));
+      expect(code === 'unconfirmed', route.name).toBe(!isOpen);
+      expect(code, route.name).not.toBe('server_error');
+      const answer = JSON.stringify(body ?? null);
+      expect(
+        traces.filter((trace) => answer.includes(trace)),
+        route.name,
+      ).toEqual([]);
+    }
+  }
+
+  const { id } = await api.members.me();
+  for (const route of guarded.filter(({ method }) => method === 'GET')) {
+    const { body } = await ask(zoe.api, route, inputFor(route, id));
+    expect(JSON.stringify(body ?? null), route.name).not.toMatch(new RegExp(`Stranger|${id}`));
+  }
 });
 
 /** No member's request can read these at all. */

@@ -16,6 +16,9 @@ export const accountsRefusals = {
   email_in_use: 409,
   club_in_use: 409,
   successor_needed: 409,
+  unconfirmed: 403,
+  wrong_invitation: 403,
+  only_member: 409,
 } as const;
 
 /** A browser keeps its refresh token in an HttpOnly cookie; a phone gets it in the reply. */
@@ -43,16 +46,24 @@ export const RegisterForm = NewAccount.merge({
   code: text(MAX_CODE_LENGTH, 0),
   acceptsRules: type('boolean').pipe((ticked) => ticked, type('true')),
 });
+export const HouseholdMemberForm = type({
+  federationNo: FederationNo,
+  code: text(MAX_CODE_LENGTH, 0),
+});
+export const OwnAddressForm = ChangePasswordForm.merge({ email: Email });
 export const ClaimCodeForm = type({ code: text(MAX_CODE_LENGTH) });
 export const ForgotPasswordForm = type({ email: Email });
 export const NewPasswordForm = type({ password: NewPassword });
 
-/** The club is needed only for a number that is on several lists. */
-const Claim = type({ federationNo: FederationNo, 'clubId?': Id });
+/** What shows that a number is somebody's own: a claim code, or the secret in the club's link. */
+const Proof = type({ 'code?': text(MAX_CODE_LENGTH, 0), 'invitation?': text(100, 0) });
+export type Proof = typeof Proof.infer;
+
+/** The club is needed only for a number that is on several lists, and an invitation names it too. */
+const Claim = Proof.pick('invitation').merge({ federationNo: FederationNo, 'clubId?': Id });
 export type Claim = typeof Claim.infer;
 
-const Registration = NewAccount.merge(Claim).merge({
-  'code?': text(MAX_CODE_LENGTH, 0),
+const Registration = NewAccount.merge(Claim).merge(Proof).merge({
   acceptsRules: 'true',
   language: Language,
   device: Device,
@@ -62,7 +73,14 @@ export type Registration = typeof Registration.infer;
 /** What stands between a number and an account. It never holds anything from the list entry. */
 export const Verdict = type.or(
   { status: "'open' | 'not_found'" },
-  { status: "'needs_code'", byMail: 'boolean' },
+  {
+    status: "'needs_code'",
+    byMail: 'boolean',
+    /** A code that was mailed earlier is still good. */
+    'mailed?': 'true',
+    /** Somebody has registered with the number and is unconfirmed. A code takes it from them. */
+    'contested?': 'true',
+  },
   { status: "'registered'", clubName: 'string', contactEmail: 'string | null' },
   {
     status: "'several_clubs'",
@@ -81,6 +99,20 @@ const Membership = type({
   byMail: 'boolean',
 });
 export type Membership = typeof Membership.infer;
+
+/** A member of the account: its owner at a club, or somebody of their household. */
+const AccountMember = type({
+  id: 'string',
+  name: 'string',
+  federationNo: 'string',
+  clubId: 'string',
+  clubName: 'string',
+  active: 'boolean',
+  confirmed: 'boolean',
+  /** How many unread notices and chats wait for them. */
+  waiting: 'number',
+});
+export type AccountMember = typeof AccountMember.infer;
 
 const SignIn = type({
   id: 'string',
@@ -102,9 +134,19 @@ export const accounts = {
     '/claim-code',
     "Mail a claim code to the address on the club's list",
   ).input(Claim.merge({ language: Language })),
-  register: publicRoute('POST', '/register', 'Create an account and claim a federation number')
+  register: publicRoute(
+    'POST',
+    '/register',
+    'Claim a federation number, for a new account or the one that has this address and password',
+  )
     .input(Registration)
     .output(Tokens),
+
+  confirm: memberRoute(
+    'POST',
+    '/me/confirmation',
+    "Get confirmed with a claim code or the club's invitation",
+  ).input(Proof),
 
   signIn: publicRoute('POST', '/sign-in', 'Sign in with an e-mail address and password')
     .input(SignInForm.merge({ device: Device }))
@@ -155,20 +197,42 @@ export const accounts = {
   clubs: memberRoute(
     'GET',
     '/account/clubs',
-    'The clubs that the account is in or can join',
-  ).output(type({ federationNo: 'string', clubs: Membership.array() })),
-  joinClub: memberRoute('POST', '/account/clubs', 'Claim the same number at another club').input(
-    ByClub.merge({ code: text(MAX_CODE_LENGTH, 0), language: Language }),
+    "The clubs that this number is in or can join, and all of the account's members",
+  ).output(
+    type({ federationNo: 'string', clubs: Membership.array(), members: AccountMember.array() }),
   ),
-  switchClub: memberRoute('PUT', '/account/club', 'Move this sign-in to another club').input(
-    ByClub,
-  ),
+  joinClub: memberRoute(
+    'POST',
+    '/account/clubs',
+    "Claim the same number at another club, or a household member's number",
+  ).input(ByClub.merge(Proof).merge({ 'federationNo?': FederationNo, language: Language })),
+  switchClub: memberRoute(
+    'PUT',
+    '/account/club',
+    'Move this sign-in to another club, or to another member of the account',
+  ).input(ByClub.merge({ 'memberId?': Id })),
   leaveClub: memberRoute(
     'DELETE',
     '/account/clubs/{clubId}',
     'End and erase the membership of another club',
   ).input(ByClub),
 
+  removeMember: memberRoute(
+    'DELETE',
+    '/account/members/{id}',
+    'End and erase a member of the account, other than the one in use',
+  ).input(ById),
+  moveMember: memberRoute(
+    'POST',
+    '/account/members/{id}/account',
+    'Move a member of the household to an account of their own',
+  ).input(OwnAddressForm.merge(ById)),
+
+  confirmMember: adminRoute(
+    'PUT',
+    '/admin/claims/{id}/confirmation',
+    'Let in somebody who registered with a number alone',
+  ).input(ById),
   handOverCode: adminRoute(
     'POST',
     '/admin/members/{federationNo}/claim-code',

@@ -82,6 +82,11 @@ export const clubs = {
   invitation: adminRoute('GET', '/admin/invitation', 'The link and QR code for members').output(
     type({ url: 'string', qrSvg: 'string' }),
   ),
+  renewInvitation: adminRoute(
+    'POST',
+    '/admin/invitation',
+    'Give the link a new secret. The old link confirms nobody any more',
+  ),
   settings: adminRoute('GET', '/admin/settings', "The club's settings, and all time zones").output(
     type({
       name: 'string',

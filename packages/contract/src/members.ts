@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH, PHOTO, selfLevels } from '@clubmatch/domain/joining';
+import { isReadableName, posesAsLabel } from '@clubmatch/domain/names';
 import { sports } from '@clubmatch/domain/sports';
 import { type } from 'arktype';
 import {
@@ -29,8 +30,11 @@ export const membersRefusals = {
 
 export const Me = type({
   id: 'string',
+  /** Empty for an unconfirmed member who has yet to choose one. */
   name: 'string',
   photoId: 'string | null',
+  /** Until then they see no clubmate, and nobody sees them. */
+  confirmed: 'boolean',
   isAdmin: 'boolean',
   language: Language,
   /** Empty until the profile has been set up. */
@@ -46,8 +50,12 @@ export const Me = type({
 });
 export type Me = typeof Me.infer;
 
+const DisplayName = text(MAX_NAME_LENGTH)
+  .to(type.string.narrow(isReadableName).configure({ problem: 'unreadable_name' }))
+  .to(type.string.narrow((name) => !posesAsLabel(name)).configure({ problem: 'reserved_name' }));
+
 export const ProfileForm = type({
-  name: text(MAX_NAME_LENGTH),
+  name: DisplayName,
   sports: type({ sport: Sport, selfLevel: type.enumerated(...selfLevels) })
     .array()
     .atLeastLength(1)
@@ -81,6 +89,7 @@ export const Entry = type({
     person: Person,
     at: ClubTime,
     withCode: 'boolean',
+    confirmed: 'boolean',
     /** Null for an adult. */
     consent: Consent.or('null'),
   }).or('null'),
@@ -91,6 +100,7 @@ export const entryFilters = [
   'all',
   'registered',
   'unregistered',
+  'unconfirmed',
   'without_code',
   'without_consent',
   'admins',

@@ -13,6 +13,8 @@ export interface FieldProblem {
     | 'email'
     | 'federation_no'
     | 'web_address'
+    | 'unreadable_name'
+    | 'reserved_name'
     | 'invalid';
   limit?: number;
 }

@@ -9,6 +9,8 @@ export const PHOTO = { side: 256, maxBytes: 4 * 1024 * 1024, maxPixels: 50_000_0
 
 export const CLAIM_CODE_LIFETIME = { byHand: 7 * DAY, byMail: HOUR } as const;
 export const RESET_LINK_LIFETIME = HOUR;
+/** A registration that nobody has confirmed after this many days ends, and frees its number. */
+export const UNCONFIRMED_DAYS = 14;
 
 export const JUNIOR_UNDER = 16;
 
@@ -25,7 +27,7 @@ interface Claimable {
   email: string | null;
 }
 
-/** A federation number is no secret, so where more is at stake or more can be checked, it is not enough. */
+/** Where more is at stake or more can be checked, neither a number nor the club's invitation is enough. */
 export function needsClaimCode(entry: Claimable, today: ClubDate, canMail: boolean): boolean {
   return (
     entry.isAdmin ||
@@ -34,3 +36,7 @@ export function needsClaimCode(entry: Claimable, today: ClubDate, canMail: boole
     (canMail && entry.email !== null)
   );
 }
+
+/** The app's address that first switches to another member of the account, and then opens `path`. */
+export const pathAs = (member: { clubId: string; memberId: string }, path: string) =>
+  `/switch?clubId=${member.clubId}&memberId=${member.memberId}&to=${encodeURIComponent(path)}`;

@@ -21,6 +21,7 @@ export const tom: Me = {
   id: '00000000-0000-4000-8000-000000000001',
   name: 'Tom Visser',
   photoId: null,
+  confirmed: true,
   isAdmin: false,
   language: 'en',
   sports: [

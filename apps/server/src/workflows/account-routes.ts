@@ -15,8 +15,14 @@ export const accountRoutes = {
 
   leaveClub: forSlowWork.accounts.leaveClub.handler(({ context: { services, caller }, input }) =>
     inSystem(services, async (scope) =>
-      eraseMemberships(scope, await otherMembership(scope, caller, input.clubId)),
+      eraseMemberships(scope, await otherMembership(scope, caller, { clubId: input.clubId })),
     ),
+  ),
+  removeMember: forSlowWork.accounts.removeMember.handler(
+    ({ context: { services, caller }, input }) =>
+      inSystem(services, async (scope) =>
+        eraseMemberships(scope, await otherMembership(scope, caller, input)),
+      ),
   ),
 
   delete: forAnyone.accounts.delete.handler(async ({ context: { services, request }, input }) => {

@@ -21,7 +21,7 @@ export const BELONGINGS: Belonging[] = [
   { table: 'notice', erase: 'row', withhold: ['actor_id'] },
   { table: 'client_id', erase: 'row', withhold: ['fingerprint'] },
   { table: 'calendar_link', erase: 'row', withhold: ['token_hash'] },
-  { table: 'block', owner: 'blocker_id', erase: 'row', withhold: ['blocked_no'] },
+  { table: 'block', owner: 'blocker_id', erase: 'row', withhold: ['blocked_no', 'blocked_name'] },
   { table: 'report', owner: 'reporter_id', withhold: ['quote'] },
   { table: 'participant' },
   // The row stays, so that the thread's numbering keeps no gaps.

@@ -16,16 +16,16 @@ async function gatherMembership(scope: ClubScope, memberId: string) {
   const member = await db
     .selectFrom('member')
     .select(['id', 'federationNo', 'displayName', 'language', 'hidden', 'consent'])
-    .select(['claimedWithCode', 'createdAt', 'endedAt'])
+    .select(['confirmed', 'claimedWithCode', 'createdAt', 'endedAt'])
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
-  // Anybody can claim a number that needs no code, so only a code shows whose entry it is.
+  // Anybody who has the club's invitation can claim a number, so only a code shows whose entry it is.
   const listEntry = await db
     .selectFrom('listEntry')
     .select(['fullName', 'active', 'suspended', 'isAdmin'])
     .$if(member.claimedWithCode, (query) => query.select(['email', 'birthDate']))
     .where('federationNo', '=', member.federationNo)
-    .where(sql.lit(member.endedAt === null))
+    .where(sql.lit(member.endedAt === null && member.confirmed))
     .executeTakeFirst();
   const photo = await readPhotoOf(scope, memberId);
   return {

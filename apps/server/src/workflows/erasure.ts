@@ -45,7 +45,7 @@ async function eraseInClub(scope: ClubScope, held: Held): Promise<void> {
   const { memberId, federationNo } = held;
   // Read again under the club's lock: an admin may have released the number meanwhile.
   if (await endable(scope, memberId)) {
-    await stepDown(scope, held);
+    if (held.confirmed) await stepDown(scope, held);
     // First, so that nothing that tells the others can carry the name.
     await endMembership(scope, memberId);
     await settleDeparture(scope, [memberId]);

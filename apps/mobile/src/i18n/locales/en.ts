@@ -76,12 +76,20 @@ export const en = {
     email: 'Enter an e-mail address, such as name@example.com',
     federation_no: 'A federation number has exactly 8 digits',
     web_address: 'Enter a web address that starts with https://',
+    unreadable_name: 'Enter a name that your clubmates can read',
+    reserved_name: 'Clubmatch uses this as a label. Enter your own name.',
     invalid: 'This is not valid',
   },
   refusals: {
     invalid_input: 'Something you entered is not valid. Check it and try again.',
     signed_out: 'You were signed out. Sign in again.',
     membership_inactive: 'Membership no longer active',
+    membership_inactive_ask_admin:
+      'Membership no longer active. Ask an admin of {{club}} about it.',
+    membership_inactive_ask_contact:
+      'Membership no longer active. Ask {{club}} about it, at {{contact}}.',
+    membership_inactive_never_confirmed:
+      'Your registration at {{club}} was not confirmed. Ask the club for its invitation link or a claim code, and register again.',
     other_site: 'This address is not the one that the server expects. Use your club’s link.',
     admins_only: 'Only club admins can do this',
     not_found: 'This is no longer here',

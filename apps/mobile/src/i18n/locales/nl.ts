@@ -84,6 +84,8 @@ export const nl: typeof en = {
     email: 'Vul een e-mailadres in, zoals naam@voorbeeld.nl',
     federation_no: 'Een bondsnummer heeft precies 8 cijfers',
     web_address: 'Vul een webadres in dat begint met https://',
+    unreadable_name: 'Vul een naam in die je clubgenoten kunnen lezen',
+    reserved_name: 'Dit woord gebruikt Clubmatch zelf. Vul je eigen naam in.',
     invalid: 'Dit klopt niet',
   },
   refusals: {
@@ -91,6 +93,12 @@ export const nl: typeof en = {
       'Er klopt iets niet in wat je hebt ingevuld. Kijk het na en probeer het opnieuw.',
     signed_out: 'Je bent uitgelogd. Log opnieuw in.',
     membership_inactive: 'Lidmaatschap niet meer actief',
+    membership_inactive_ask_admin:
+      'Lidmaatschap niet meer actief. Vraag het na bij een beheerder van {{club}}.',
+    membership_inactive_ask_contact:
+      'Lidmaatschap niet meer actief. Vraag het na bij {{club}}, via {{contact}}.',
+    membership_inactive_never_confirmed:
+      'Je aanmelding bij {{club}} is niet bevestigd. Vraag de club om de uitnodigingslink of een aanmeldcode, en meld je opnieuw aan.',
     other_site: 'De server verwacht een ander adres. Gebruik de link van je club.',
     admins_only: 'Alleen clubbeheerders kunnen dit doen',
     not_found: 'Dit is er niet meer',

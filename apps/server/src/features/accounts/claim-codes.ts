@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { CLAIM_CODE_LIFETIME } from '@clubmatch/domain/joining';
 import { toClubIso } from '@clubmatch/domain/zone';
-import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { digest } from '../../platform/digest';
 import { Refusal } from '../../platform/refusal';
@@ -19,46 +18,48 @@ const fourCharacters = () =>
 const hashOf = ({ clubId }: ClubScope, federationNo: string, typed: string) =>
   digest(`${clubId} ${federationNo} ${typed.toUpperCase().replace(/[^A-Z\d]/g, '')}`);
 
-/** Replaces the entry's previous code of the same kind. */
 export async function issueCode(scope: ClubScope, federationNo: string, mailedTo = BY_HAND) {
   const code = `${fourCharacters()}-${fourCharacters()}`;
   const lifetime = CLAIM_CODE_LIFETIME[mailedTo === BY_HAND ? 'byHand' : 'byMail'];
-  const fresh = {
-    hash: hashOf(scope, federationNo, code),
-    expiresAt: new Date(scope.now.getTime() + lifetime),
-  };
+  const expiresAt = new Date(scope.now.getTime() + lifetime);
   await scope.db
     .insertInto('claimCode')
-    .values({ federationNo, mailedTo, ...fresh })
-    .onConflict((conflict) =>
-      conflict.columns(['clubId', 'federationNo', 'mailedTo']).doUpdateSet(fresh),
-    )
+    .values({ federationNo, mailedTo, hash: hashOf(scope, federationNo, code), expiresAt })
     .execute();
-  return { code, expiresAt: toClubIso(scope.zone, fresh.expiresAt) };
+  return { code, expiresAt: toClubIso(scope.zone, expiresAt) };
 }
 
-/** For an admin or the operator. */
+/** For an admin or the operator. It replaces the code that was handed over before. */
 export async function handOverCode(scope: ClubScope, federationNo: string) {
   const entry = await readEntry(scope, federationNo);
-  if (entry.claim) throw new Refusal('number_registered');
+  if (entry.claim?.confirmed) throw new Refusal('number_registered');
   if (!entry.active || entry.suspended) throw new Refusal('entry_inactive');
   await logAdminAction(scope, 'code_issued', nameAndNumber(entry));
+  await scope.db
+    .deleteFrom('claimCode')
+    .where('federationNo', '=', federationNo)
+    .where('mailedTo', '=', BY_HAND)
+    .execute();
   return issueCode(scope, federationNo);
 }
 
-/** Ends all of an entry's codes as it is claimed, and says whether `typed` was one that held. */
-export async function spendCodes(
+/** Whether what was typed is one of the entry's codes, and still good. */
+export async function isClaimCode(
   scope: ClubScope,
   { federationNo, email }: { federationNo: string; email: string | null },
   typed: string,
 ): Promise<boolean> {
-  const codes = await scope.db
-    .deleteFrom('claimCode')
+  const code = await scope.db
+    .selectFrom('claimCode')
+    .select('hash')
     .where('federationNo', '=', federationNo)
-    .returning(
-      sql<boolean | null>`hash = ${hashOf(scope, federationNo, typed)} and expires_at > ${scope.now}
-        and mailed_to in (${BY_HAND}, ${email})`.as('fits'),
-    )
-    .execute();
-  return codes.some(({ fits }) => fits);
+    .where('hash', '=', hashOf(scope, federationNo, typed))
+    .where('expiresAt', '>', scope.now)
+    .where('mailedTo', 'in', [BY_HAND, email ?? BY_HAND])
+    .executeTakeFirst();
+  return code !== undefined;
+}
+
+export async function endClaimCodes({ db }: ClubScope, federationNo: string): Promise<void> {
+  await db.deleteFrom('claimCode').where('federationNo', '=', federationNo).execute();
 }

@@ -16,7 +16,7 @@ const mailsFor = defineThrottle('claim code mails for', { tries: 5, per: HOUR })
 type Order = Claim & { language: Language };
 
 /** The job makes the code, so that it never waits in the queue as plain text. */
-export const mailClaimCode = defineJob<Required<Order>>(
+export const mailClaimCode = defineJob<Order & { clubId: string }>(
   'mail claim code',
   async (services, order) => {
     const letter = await inClub(services, order.clubId, 'unlocked', async (scope) => {

@@ -5,7 +5,7 @@ import { listenAs } from '../../platform/live/testing';
 import { openMailbox } from '../../platform/mail/testing';
 import { setUpWorld } from '../../testing/world';
 import { makeResetLink } from './password-reset';
-import { PASSWORD as password, putOnList, registerAs, signInAs } from './testing';
+import { PASSWORD as password, putOnList, registerInvited, signInAs } from './testing';
 
 const mailbox = await openMailbox();
 afterAll(() => mailbox.close());
@@ -13,7 +13,8 @@ const world = setUpWorld(() => ({ env: { SMTP_URL: mailbox.url } }));
 const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 async function onTwoPhones() {
-  const first = await registerAs(world, await putOnList(await world.club()));
+  const club = await world.club();
+  const first = await registerInvited(world, club, await putOnList(club));
   const { email } = await first.api.accounts.get();
   const link = await inSystem(world.services, (scope) => makeResetLink(scope, email));
   const token = new URL(link).searchParams.get('token');

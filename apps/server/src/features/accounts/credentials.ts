@@ -14,7 +14,7 @@ import { endOtherSignIns } from './sign-ins';
 export type Caller = Omit<MemberScope, 'db'>;
 
 /** Each change mails somebody, and each refusal tells that an address has an account. */
-const emailChanges = defineThrottle('address changes of', { tries: 10, per: HOUR });
+export const emailChanges = defineThrottle('address changes of', { tries: 10, per: HOUR });
 
 export const readAccount = ({ db }: Scope, accountId: string) =>
   db
@@ -23,7 +23,11 @@ export const readAccount = ({ db }: Scope, accountId: string) =>
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow(() => new Refusal('signed_out'));
 
-async function confirmPassword({ services, accountId }: Caller, from: string, password: string) {
+export async function confirmPassword(
+  { services, accountId }: Caller,
+  from: string,
+  password: string,
+) {
   const { email } = await inSystem(services, (scope) => readAccount(scope, accountId));
   const account = await authenticate(services, from, { email, password });
   if (!account) throw new Refusal('wrong_password');

@@ -2,7 +2,14 @@ import { closeCodes } from '@clubmatch/contract/live';
 import { expect, test } from 'vitest';
 import { listenAs } from '../../platform/live/testing';
 import { setUpWorld } from '../../testing/world';
-import { PASSWORD as password, putOnList, registerAs, signInAs, tablesHolding } from './testing';
+import {
+  PASSWORD as password,
+  putOnList,
+  registerAs,
+  registerInvited,
+  signInAs,
+  tablesHolding,
+} from './testing';
 
 const world = setUpWorld();
 const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
@@ -12,7 +19,7 @@ async function onTwoLists(atBravo = {}) {
   const [alpha, bravo] = [await world.club({ name: 'Alpha' }), await world.club({ name: 'Bravo' })];
   const federationNo = await putOnList(alpha);
   await putOnList(bravo, { federationNo, ...atBravo });
-  const { api, accessToken } = await registerAs(world, federationNo, { clubId: alpha.id });
+  const { api, accessToken } = await registerInvited(world, alpha, federationNo);
   const { email } = await api.accounts.get();
   const join = (club, code = '') =>
     api.accounts.joinClub({ clubId: club.id, code, language: 'en' });
@@ -44,7 +51,7 @@ test('switching moves one sign-in, and each club has its own profile', async () 
   await api.accounts.switchClub({ clubId: bravo.id });
 
   expect(await api.members.me()).toMatchObject({
-    name: 'Robin Kuipers',
+    confirmed: false,
     sports: [],
     club: { name: 'Bravo' },
   });

@@ -10,8 +10,10 @@ import { networkOf } from '../../platform/http/network';
 import { canMail } from '../../platform/mail/mailer';
 import { handOverCode } from './claim-codes';
 import { requestClaimCode } from './claim-mail';
+import { confirmByAdmin } from './claims';
 import { changeEmail, changePassword, readAccount } from './credentials';
-import { joinClub, listClubs, switchClub } from './memberships';
+import { confirmSelf, joinClub, listClubs, switchMember } from './memberships';
+import { moveToOwnAccount } from './own-account';
 import { requestReset, resetPassword } from './password-reset';
 import { readRefreshCookie, writeRefreshCookie } from './refresh-cookie';
 import { register } from './registration';
@@ -47,6 +49,9 @@ export const accountsRoutes = {
       input.device,
       await register(context.services, visitorOf(context, input.device), input),
     ),
+  ),
+  confirm: own.confirm.handler(({ context: { caller, request }, input }) =>
+    confirmSelf(caller, networkOf(request), input),
   ),
 
   signIn: route.signIn.handler(async ({ context, input }) =>
@@ -99,11 +104,19 @@ export const accountsRoutes = {
   clubs: own.clubs.handler(({ context: { services, caller } }) =>
     inSystem(services, (scope) => listClubs(scope, caller)),
   ),
-  joinClub: own.joinClub.handler(({ context, input }) => joinClub(context.caller, input)),
+  joinClub: own.joinClub.handler(({ context: { caller, request }, input }) =>
+    joinClub(caller, networkOf(request), input),
+  ),
   switchClub: own.switchClub.handler(({ context: { services, caller }, input }) =>
-    inSystem(services, (scope) => switchClub(scope, caller, input.clubId)),
+    inSystem(services, (scope) => switchMember(scope, caller, input)),
+  ),
+  moveMember: own.moveMember.handler(({ context: { caller, request }, input }) =>
+    moveToOwnAccount(caller, networkOf(request), input),
   ),
 
+  confirmMember: forMember.accounts.confirmMember.handler(({ context, input }) =>
+    confirmByAdmin(context.scope, input.id),
+  ),
   handOverCode: forMember.accounts.handOverCode.handler(({ context, input }) =>
     handOverCode(context.scope, input.federationNo),
   ),

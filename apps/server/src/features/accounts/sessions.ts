@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
 import { KEPT_DAYS } from '@clubmatch/domain/privacy';
 import { sql } from 'kysely';
-import { type Scope, inSystem } from '../../platform/database/scopes';
+import { type Scope, inSystem, inactiveMembership } from '../../platform/database/scopes';
 import { digest } from '../../platform/digest';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
@@ -38,7 +38,7 @@ async function grant({ db, now }: Scope, sessionId: string, generation: number):
   return { sessionId, refreshToken };
 }
 
-/** The memberships with which somebody can use the app. */
+/** The memberships with which somebody can sign in, unconfirmed ones included. */
 export const liveMemberships = ({ db }: Scope) =>
   db
     .selectFrom('member')
@@ -53,24 +53,42 @@ export const liveMemberships = ({ db }: Scope) =>
       sql<boolean>`member.ended_at is null and entry.active and not entry.suspended and club.affiliated`,
     );
 
-/** Signs an account in to its newest membership, unless its password was reset since it was checked. */
+export async function rememberMember({ db }: Scope, accountId: string, lastMemberId: string) {
+  await db.updateTable('account').set({ lastMemberId }).where('id', '=', accountId).execute();
+}
+
+/** For an account that cannot sign in: the refusal that names the club that it was last in. */
+async function whyNoMembership(scope: Scope, accountId: string): Promise<Refusal> {
+  const last = await scope.db
+    .selectFrom('member')
+    .select(['clubId', 'id as memberId'])
+    .where('accountId', '=', accountId)
+    .orderBy('endedAt', 'desc')
+    .executeTakeFirst();
+  return last ? inactiveMembership(scope, last) : new Refusal('membership_inactive');
+}
+
+/** Signs an account in as the member that it used last, unless its password was reset since it was checked. */
 export async function openSession(
   scope: Scope,
   account: { id: string; passwordHash: string },
   { browser }: Visitor,
 ): Promise<Grant> {
   const { db, now } = scope;
-  await db
+  const { lastMemberId } = await db
     .selectFrom('account')
-    .select('id')
+    .select('lastMemberId')
     .where('id', '=', account.id)
     .where('passwordHash', '=', account.passwordHash)
     .forShare()
     .executeTakeFirstOrThrow(() => new Refusal('wrong_credentials'));
   const membership = await liveMemberships(scope)
     .where('member.accountId', '=', account.id)
+    .orderBy(sql`member.id = ${lastMemberId}`, 'desc')
+    .orderBy('member.confirmed', 'desc')
     .orderBy('member.createdAt', 'desc')
-    .executeTakeFirstOrThrow(() => new Refusal('membership_inactive'));
+    .executeTakeFirst();
+  if (!membership) throw await whyNoMembership(scope, account.id);
   const session = await db
     .insertInto('session')
     .values({ ...membership, accountId: account.id, browser, createdAt: now })
@@ -121,7 +139,7 @@ export async function refreshSession(services: Services, refreshToken: string): 
       .executeTakeFirst();
     if (spent || !live) {
       await endSession(scope, sessionId);
-      return new Refusal(spent ? 'signed_out' : 'membership_inactive');
+      return spent ? new Refusal('signed_out') : inactiveMembership(scope, token);
     }
 
     await sql`

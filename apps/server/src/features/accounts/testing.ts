@@ -5,6 +5,7 @@ import { inSystem } from '../../platform/database/scopes';
 import type { Services } from '../../platform/services';
 import { type TestClub, apiAt, nextFederationNo } from '../../testing/scenario';
 import type { TestServer } from '../../testing/test-server';
+import { invitationSecret } from '../clubs/invitation';
 
 interface Listed {
   federationNo?: string;
@@ -48,6 +49,14 @@ export const registerAs = async (
     server,
     await server.stranger.accounts.register({ ...registration(federationNo), ...more }),
   );
+
+/** Through the club's invitation link, which confirms the member. */
+export const registerInvited = async (
+  server: TestServer,
+  club: TestClub,
+  federationNo: string,
+  more: Partial<Registration> = {},
+) => registerAs(server, federationNo, { invitation: await club.act(invitationSecret), ...more });
 
 export const signInAs = async (server: TestServer, email: string, password = PASSWORD) =>
   signedIn(server, await server.stranger.accounts.signIn({ email, password, device: 'phone' }));

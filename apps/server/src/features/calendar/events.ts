@@ -1,7 +1,8 @@
 import type { Side } from '@clubmatch/domain/sports';
 import ICAL from 'ical.js';
-import type { Expression } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
+import { maskBlocked } from '../../platform/mask-blocked';
 import { courtOf } from '../courts/holds';
 import { sidesOf } from '../matches/own-matches';
 import { words } from './words';
@@ -16,6 +17,7 @@ export async function eventsOf(scope: ClubScope, memberId: string, which: Expres
     .select(['match.id', 'sport', 'revision', 'me.status', 'me.startsAt', 'me.endsAt'])
     .select(['droppedOut', 'member.language', 'club.name as club', 'club.city'])
     .select([sidesOf('me.matchId').as('sides'), courtOf('me.matchId', scope.now).as('court')])
+    .select(sql<string[]>`(select blocked_with(${memberId})::text[])`.as('blockedIds'))
     .where('me.memberId', '=', memberId)
     .where(which)
     .orderBy('me.startsAt')
@@ -23,7 +25,10 @@ export async function eventsOf(scope: ClubScope, memberId: string, which: Expres
 
   return matches.map(({ id, sport, sides, court, status, ...match }) => {
     const { and, against, formerMember } = words[match.language];
-    const team = (side: Side) => sides[side].map(({ name }) => name ?? formerMember).join(and);
+    const team = (side: Side) =>
+      maskBlocked(sides[side], match)
+        .map(({ name }) => name ?? formerMember)
+        .join(and);
     return {
       id,
       revision: match.revision,

@@ -79,7 +79,9 @@ test('progress follows what the club has done', async () => {
     listed: 2,
     registered: 1,
   });
-  expect(await api.clubs.invitation()).toMatchObject({ url: 'https://club.example/register' });
+  expect(await api.clubs.invitation()).toMatchObject({
+    url: expect.stringMatching(/^https:\/\/club\.example\/register\?invite=\w{32}$/),
+  });
   expect((await api.clubs.log({})).items.map(({ action }) => action)).toEqual([
     'bookings_vouched',
     'court_saved',

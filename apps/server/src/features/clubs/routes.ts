@@ -2,7 +2,8 @@ import { forAnyone, forMember } from '../../platform/http/implement';
 import { networkOf } from '../../platform/http/network';
 import { readAdminLog } from './admin-log';
 import { registerInterest } from './interest';
-import { invitation, readProgress } from './set-up';
+import { readInvitation, renewInvitation } from './invitation';
+import { readProgress } from './set-up';
 import { readSettings, saveSettings } from './settings';
 
 const route = forMember.clubs;
@@ -12,7 +13,8 @@ export const clubsRoutes = {
     registerInterest(context.services, networkOf(context.request), input),
   ),
   progress: route.progress.handler(({ context }) => readProgress(context.scope)),
-  invitation: route.invitation.handler(({ context }) => invitation(context.services)),
+  invitation: route.invitation.handler(({ context }) => readInvitation(context.scope)),
+  renewInvitation: route.renewInvitation.handler(({ context }) => renewInvitation(context.scope)),
   settings: route.settings.handler(async ({ context }) => ({
     ...(await readSettings(context.scope)),
     zones: Intl.supportedValuesOf('timeZone'),

@@ -1,11 +1,9 @@
 /** What takes a club from its first admin to members who play. */
 import { sql } from 'kysely';
-import { renderSVG } from 'uqr';
 import type { ClubScope } from '../../platform/database/scopes';
-import type { Services } from '../../platform/services';
 
 /** For counting rows of `member`. Few entries are inactive, so this costs less than a join. */
-export const isRegistered = sql`ended_at is null
+export const isRegistered = sql`ended_at is null and confirmed
   and federation_no not in (select federation_no from list_entry where not active)`;
 
 export const readProgress = ({ db }: ClubScope) =>
@@ -19,11 +17,3 @@ export const readProgress = ({ db }: ClubScope) =>
       sql<number>`(select count(*) from member where ${isRegistered})`.as('registered'),
     ])
     .executeTakeFirstOrThrow();
-
-export const registerUrl = ({ settings }: Services) => `${settings.publicUrl}/register`;
-
-export function invitation(services: Services) {
-  const url = registerUrl(services);
-  // Scanners need a quiet border of four modules.
-  return { url, qrSvg: renderSVG(url, { ecc: 'M', border: 4 }) };
-}

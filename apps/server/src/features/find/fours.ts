@@ -11,6 +11,7 @@ import {
 } from '@clubmatch/domain/fours';
 import { SLOT_MINUTES, firstSlot, startsOfRun } from '@clubmatch/domain/slots';
 import { Refusal } from '../../platform/refusal';
+import { mayMeetCached } from '../members/reach';
 import { suggestBlock } from './demand';
 import type { Contender } from './pool';
 import type { Asker } from './search';
@@ -68,7 +69,7 @@ export function proposeFours(
     (other) => Math.abs(tenthsOf(other) - tenthsOf(own)) <= MAX_SPREAD && visible(other),
   );
   const canPlay = ({ contender: one }: Player, { contender: other }: Player) =>
-    (one.circles & other.circles) !== 0 && !blocks.get(one.id)?.has(other.id);
+    mayMeetCached(blocks, one, other);
 
   const describe = timetable.windowsAt(asker.now);
   const momentAt = (day: number, slot: number) =>

@@ -6,6 +6,7 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { instantAt, wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
+import { readKeptApart } from '../members/reach';
 
 export type Standing = [level: number, rating: number, matchesPlayed: number];
 
@@ -43,7 +44,6 @@ interface Facts {
     to: number,
   ][];
   matches: [id: string, start: string, end: string][];
-  blocks: [blockerId: string, blockedId: string | null][];
 }
 
 const NO_WEEK = [0, 0, 0, 0, 0, 0, 0];
@@ -77,11 +77,7 @@ async function readFacts({ db, zone }: ClubScope, sport: Sport, today: ClubDate,
         order by available desc),
       'matches', array(
         select json_build_array(member_id, starts_at, ends_at) from match_player
-        where ${ofWanted} and status = 'scheduled' and ends_at > ${new Date(instantAt(zone, today, 0))}),
-      'blocks', array(
-        select json_build_array(blocker_id,
-          (select id from member where federation_no = blocked_no and ended_at is null))
-        from block)
+        where ${ofWanted} and status = 'scheduled' and ends_at > ${new Date(instantAt(zone, today, 0))})
     )::text as facts`.execute(db);
   return JSON.parse(rows[0]?.facts ?? '') as Facts;
 }
@@ -141,13 +137,5 @@ export async function readPlayers(
     change(id, dates.indexOf(from.date), (mask) => mask & ~busy);
   }
 
-  const blocks = new Map<string, Set<string>>();
-  const keepApart = (one: string, other: string) =>
-    blocks.set(one, (blocks.get(one) ?? new Set<string>()).add(other));
-  for (const [blocker, blocked] of facts.blocks) {
-    if (!blocked) continue;
-    keepApart(blocker, blocked);
-    keepApart(blocked, blocker);
-  }
-  return { players, blocks };
+  return { players, blocks: await readKeptApart(scope) };
 }

@@ -7,6 +7,7 @@ import { wallTime } from '@clubmatch/domain/zone';
 import { LRUCache } from 'lru-cache';
 import type { ClubScope } from '../../platform/database/scopes';
 import { perServer } from '../../platform/services';
+import type { KeptApart } from '../members/reach';
 import { type Player, readPlayers } from './players';
 import { type Contender, Pool, contenderOf } from './pool';
 import { type Timetable, readTimetable } from './timetable';
@@ -20,7 +21,7 @@ export interface Snapshot {
   dates: ClubDate[];
   players: Map<string, Player>;
   pools: Record<Ranking, Pool>;
-  blocks: Map<string, Set<string>>;
+  blocks: KeptApart;
   timetable: Timetable;
 }
 
@@ -125,7 +126,7 @@ export async function snapshotOf(scope: ClubScope, sport: Sport): Promise<Snapsh
   return snapshot;
 }
 
-/** The circles that these contenders share, and the ids of themselves and of those kept apart. */
+/** `mayMeetCached` turned around for a search: the circles to look in, and the ids to pass over. */
 export function reachOf({ blocks, players }: Snapshot, own: Contender[]) {
   const memberIds = own
     .flatMap((contender) => contender.players)

@@ -14,10 +14,11 @@ const filtersOn = (today: string) => ({
   without_consent: sql<boolean>`active and member.id is not null and consent is null
     and circles_of(birth_date, null, ${today}) = 0`,
   all: sql<boolean>`true`,
-  registered: sql<boolean>`active and member.id is not null`,
+  registered: sql<boolean>`active and confirmed`,
+  unconfirmed: sql<boolean>`active and not confirmed`,
   unregistered: sql<boolean>`active
     and entry.federation_no not in (select federation_no from member where ended_at is null)`,
-  without_code: sql<boolean>`active and not claimed_with_code`,
+  without_code: sql<boolean>`active and confirmed and not claimed_with_code`,
   admins: sql<boolean>`is_admin`,
   inactive: sql<boolean>`not active`,
   suspended: sql<boolean>`suspended`,
@@ -45,20 +46,31 @@ const selectEntries = ({ db }: ClubScope) =>
       'photoId',
       'member.createdAt',
       'claimedWithCode',
+      'confirmed',
       'consent',
     ]);
 
 type Row = InferResult<ReturnType<typeof selectEntries>>[number];
 
 function toEntry({ zone, now, services }: ClubScope, row: Row): Entry {
-  const { id, displayName: name, photoId, createdAt, claimedWithCode, consent, ...entry } = row;
+  const {
+    id,
+    displayName: name,
+    photoId,
+    createdAt,
+    claimedWithCode,
+    confirmed,
+    consent,
+    ...entry
+  } = row;
   const today = wallTime(zone, now).date;
   const claim =
     id && createdAt
       ? {
-          person: { id, name, photoId },
+          person: { id, name: name || entry.fullName, photoId },
           at: toClubIso(zone, createdAt),
           withCode: claimedWithCode === true,
+          confirmed: confirmed === true,
           consent: consentOf(entry.birthDate, consent, today),
         }
       : null;

@@ -124,6 +124,11 @@ export async function endMembership({ db, now }: ClubScope, memberId: string): P
     .returning('federationNo')
     .executeTakeFirstOrThrow(notFound);
   await db.deleteFrom('photo').where('memberId', '=', memberId).execute();
+  await db
+    .updateTable('block')
+    .set({ blockedName: null })
+    .where('blockedNo', '=', federationNo)
+    .execute();
   return federationNo;
 }
 

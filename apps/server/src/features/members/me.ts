@@ -9,6 +9,7 @@ export async function readMe({
   zone,
   clubId,
   memberId,
+  confirmed,
   isAdmin,
 }: MemberScope): Promise<Me> {
   const sports = db
@@ -24,5 +25,5 @@ export async function readMe({
     .$narrowType<{ displayName: string }>()
     .executeTakeFirstOrThrow();
   const club = { id: clubId, name, contactEmail, bookingUrl, now: toClubIso(zone, now) };
-  return { ...member, id: memberId, name: displayName, isAdmin, club };
+  return { ...member, id: memberId, name: displayName, confirmed, isAdmin, club };
 }

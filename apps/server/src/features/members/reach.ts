@@ -1,16 +1,22 @@
-/** Blocks and a junior's consent keep members apart. Neither is ever given as the reason. */
+/**
+ * Who may meet whom: members who share a circle (`circles_of`) and whom no block keeps apart
+ * (`kept_apart`). Every feature asks here, in a query or of a cache. The reason is never given.
+ */
 import { wallTime } from '@clubmatch/domain/zone';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 
 type Viewpoint = ClubScope & { memberId: string };
 
-/** A former member counts as an adult, since no name of theirs is left to protect. */
+/** An unconfirmed member is in none. A former one counts as an adult: no name is left to protect. */
 const circlesOf = ({ zone, now }: ClubScope, memberId: Expression<unknown>) => sql`coalesce((
-  select circles_of(
+  select case when confirmed then circles_of(
     (select birth_date from list_entry entry where entry.federation_no = reached.federation_no),
-    consent, ${wallTime(zone, now).date})
+    consent, ${wallTime(zone, now).date}) else 0 end
   from member reached where reached.id = ${memberId} and ended_at is null), 1)`;
+
+const inOneCircle = (scope: ClubScope, one: Expression<unknown>, other: Expression<unknown>) =>
+  sql<boolean>`${circlesOf(scope, one)} & ${circlesOf(scope, other)} <> 0`;
 
 function reaches(
   scope: ClubScope,
@@ -18,7 +24,7 @@ function reaches(
   other: Expression<unknown>,
 ): RawBuilder<boolean> {
   return sql`(${other} = ${own} or ${other} <> all ((select blocked_with(${own}))::uuid[])
-    and ${circlesOf(scope, own)} & ${circlesOf(scope, other)} <> 0)`;
+    and ${inOneCircle(scope, own, other)})`;
 }
 
 /** Whether the member may see the one in this column, for use in a query. They see themselves. */
@@ -39,15 +45,33 @@ export async function withinReach(scope: Viewpoint, memberIds: string[]): Promis
 
 /** Whether all of these members are active, and each may meet each of the others. */
 export async function canMeet(scope: ClubScope, ids: string[]): Promise<boolean> {
-  const memberIds = [...new Set(ids)];
-  const { rows } = await sql<{ circles: number; blocked: boolean }>`
-    select circles_of(birth_date, consent, ${wallTime(scope.zone, scope.now).date}) as circles,
-      blocked_with(id) && ${memberIds}::uuid[] as blocked
-    from unnest(${memberIds}::uuid[]) wanted,
-      lateral (select * from active_member where id = wanted limit 1) member`.execute(scope.db);
-  return (
-    rows.length === memberIds.length &&
-    !rows.some(({ blocked }) => blocked) &&
-    rows.reduce((shared, { circles }) => shared & circles, -1) !== 0
-  );
+  const { rows } = await sql<{ can: boolean }>`
+    select bool_and(
+      exists (select from active_member where id = one.id)
+      and (select bool_and(${mayMeetEachOther(scope, 'one.id', 'other.id')})
+           from unnest(${ids}::uuid[]) other (id))) as can
+    from unnest(${ids}::uuid[]) one (id)`.execute(scope.db);
+  return rows[0]?.can ?? true;
 }
+
+/** The half of the rule that is about juniors, for the list of whom a member has blocked. */
+export const sharesCircle = (scope: Viewpoint, memberIdColumn: string): RawBuilder<boolean> =>
+  inOneCircle(scope, sql`${scope.memberId}::uuid`, sql.ref(memberIdColumn));
+
+/** For each member, those whom a block keeps from them. */
+export type KeptApart = Map<string, Set<string>>;
+
+export async function readKeptApart({ db }: ClubScope): Promise<KeptApart> {
+  const { rows } = await sql<{ memberId: string; others: string[] }>`
+    select member_id, array_agg(other_id::text) as others from kept_apart group by 1`.execute(db);
+  return new Map(rows.map(({ memberId, others }) => [memberId, new Set(others)]));
+}
+
+interface Cached {
+  id: string;
+  circles: number;
+}
+
+/** The rule for a cache, which holds what `circles_of` and `readKeptApart` gave. */
+export const mayMeetCached = (keptApart: KeptApart, one: Cached, other: Cached) =>
+  (one.circles & other.circles) !== 0 && !keptApart.get(one.id)?.has(other.id);

@@ -1,5 +1,6 @@
 /** Push, as a reader of notices. Its jobs hold ids only: no words, and no address of a device. */
 import { HOUR, MINUTE } from '@clubmatch/domain/dates';
+import { pathAs } from '@clubmatch/domain/joining';
 import { sql } from 'kysely';
 import { type Scope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineJob } from '../../platform/jobs/job';
@@ -37,18 +38,30 @@ interface Receipts extends Attempt {
   checks: number;
 }
 
-/** Read when a push goes out, so that a sign-out or a switch in between still stops it. */
+/** Where an account has several members, a push names whose it is: the person, or else the club. */
+const addressee = sql<string | null>`(
+  select case
+    when count(distinct federation_no) > 1 then member.display_name
+    when count(*) > 1 then club.name end
+  from member other where other.account_id = member.account_id and ended_at is null)`;
+
+/** A sign-in whose own member was suspended or deactivated looks signed out on its device. */
+const isSignedIn = sql<boolean>`exists (
+  select from member used join list_entry entry using (club_id, federation_no)
+  where (used.club_id, used.id) = (session.club_id, session.member_id)
+    and ended_at is null and active and not suspended)`;
+
+/**
+ * A device gets the pushes of all its account's members. This is read when a push goes out, so that
+ * a sign-out or a switch in between still stops it.
+ */
 const devicesFor = ({ db }: Scope, { clubId, noticeIds }: Delivery) =>
   db
     .selectFrom('notice')
     .innerJoin('activeMember as member', (join) =>
       join.onRef('member.clubId', '=', 'notice.clubId').onRef('member.id', '=', 'notice.memberId'),
     )
-    .innerJoin('session', (join) =>
-      join
-        .onRef('session.clubId', '=', 'member.clubId')
-        .onRef('session.memberId', '=', 'member.id'),
-    )
+    .innerJoin('session', 'session.accountId', 'member.accountId')
     .innerJoin('pushDevice', 'pushDevice.sessionId', 'session.id')
     .innerJoin('club', 'club.id', 'member.clubId')
     .select(['notice.id as noticeId', 'pushDevice.id as deviceId', 'address', 'p256dh', 'auth'])
@@ -57,6 +70,8 @@ const devicesFor = ({ db }: Scope, { clubId, noticeIds }: Delivery) =>
         select kind::text from muted_notice muted
         where (muted.club_id, muted.member_id) = (member.club_id, member.id))`.as('muted'),
     )
+    .select(['notice.memberId', addressee.as('addressee')])
+    .where(isSignedIn)
     .where('club.affiliated', '=', true)
     .where('notice.clubId', '=', clubId)
     .where('notice.id', '=', sql<string>`any(${noticeIds})`)
@@ -80,13 +95,17 @@ async function pushesFor(services: Services, delivery: Delivery) {
     return wordNotices(scope, await selectNotices(scope).where('notice.id', '=', ids).execute());
   });
   const notices = new Map(worded.map((notice) => [notice.id, notice]));
-  return devices.flatMap(({ noticeId, deviceId, address, p256dh, auth, muted }) => {
-    const notice = notices.get(noticeId);
-    if (!notice || muted.includes(notice.type.kind)) return [];
-    const device = { address, keys: p256dh && auth ? { p256dh, auth } : null };
-    const push = { title: shorten(notice.title), body: shorten(notice.body), path: notice.path };
-    return [{ target: { noticeId, deviceId }, push: { ...push, device } }];
-  });
+  return devices.flatMap(
+    ({ noticeId, deviceId, address, p256dh, auth, muted, memberId, addressee }) => {
+      const notice = notices.get(noticeId);
+      if (!notice || muted.includes(notice.type.kind)) return [];
+      const device = { address, keys: p256dh && auth ? { p256dh, auth } : null };
+      const title = addressee ? `${addressee}: ${notice.title}` : notice.title;
+      const path = addressee ? pathAs({ clubId, memberId }, notice.path) : notice.path;
+      const push = { title: shorten(title), body: shorten(notice.body), path };
+      return [{ target: { noticeId, deviceId }, push: { ...push, device } }];
+    },
+  );
 }
 
 type Result = Outcome & { target: Target };

@@ -1,10 +1,10 @@
 /** A block is against a list entry, and the app names it by the last member who held that entry. */
-import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { notFound } from '../../platform/refusal';
 import { SHOWS_PEOPLE } from '../members/profile';
+import { sharesCircle } from '../members/reach';
 
 /** Whoever has blocked the asking member is found too, or the answer would give that away. */
 export const clubmate = (scope: MemberScope, id: string) =>
@@ -13,6 +13,7 @@ export const clubmate = (scope: MemberScope, id: string) =>
     .select(['federationNo', 'displayName'])
     .where('id', '=', id)
     .where('id', '<>', scope.memberId)
+    .where('confirmed', '=', true)
     .executeTakeFirstOrThrow(notFound);
 
 /** To the whole club, so that the other cannot tell from it that they were singled out. */
@@ -20,20 +21,16 @@ export const announceReach = (scope: ClubScope) =>
   announce(scope, [...SHOWS_PEOPLE, 'chat', 'feed', 'safety']);
 
 const latestHolder = sql<{ id: string }>`(
-  select id, display_name, consent,
-    (select birth_date from list_entry where federation_no = blocked_no) as birth_date
-  from member where federation_no = blocked_no order by ended_at desc limit 1)`;
+  select id from member where federation_no = blocked_no and confirmed order by ended_at desc limit 1)`;
 
-/** A block gives no view of a junior that their guardian has not allowed. */
+/** With the names as they were then. A block gives no view of a junior that their guardian has not allowed. */
 export async function listBlocks(scope: MemberScope) {
-  const circles = sql`circles_of(birth_date, consent, ${wallTime(scope.zone, scope.now).date})`;
-  const ownCircles = sql`(select ${circles} from active_member where id = ${scope.memberId})`;
   const holders = await scope.db
     .selectFrom('block')
     .crossJoinLateral(latestHolder.as('holder'))
     .select('holder.id')
     .select(
-      sql<string | null>`case when ${circles} & ${ownCircles} <> 0 then display_name end`.as(
+      sql<string | null>`case when ${sharesCircle(scope, 'holder.id')} then blocked_name end`.as(
         'name',
       ),
     )
@@ -45,10 +42,10 @@ export async function listBlocks(scope: MemberScope) {
 
 /** False if the block was there already. */
 export async function addBlock(scope: MemberScope, id: string): Promise<boolean> {
-  const { federationNo } = await clubmate(scope, id);
+  const { federationNo, displayName } = await clubmate(scope, id);
   const added = await scope.db
     .insertInto('block')
-    .values({ blockerId: scope.memberId, blockedNo: federationNo })
+    .values({ blockerId: scope.memberId, blockedNo: federationNo, blockedName: displayName })
     .onConflict((conflict) => conflict.doNothing())
     .returning('blockedNo')
     .executeTakeFirst();

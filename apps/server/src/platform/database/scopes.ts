@@ -1,5 +1,6 @@
 /** Every query runs in a scope: one transaction, under a role that limits what it can see. */
 import { type RawBuilder, sql } from 'kysely';
+import type { Reader } from '../mask-blocked';
 import { Refusal, notFound } from '../refusal';
 import type { Services } from '../services';
 import type { Db } from './query-builder';
@@ -20,10 +21,11 @@ export interface ClubScope extends Scope {
   version: number;
 }
 
-export interface MemberScope extends ClubScope {
+export interface MemberScope extends ClubScope, Reader {
   accountId: string;
   memberId: string;
   sessionId: string;
+  confirmed: boolean;
   isAdmin: boolean;
 }
 
@@ -111,17 +113,37 @@ export async function visitClub<T>(
 
 type Admitted = Omit<MemberScope, keyof Scope | 'sessionId'> & { active: boolean };
 
-/** On behalf of a signed-in member. Refuses an ended session and an inactive member. */
+/** The refusal for a membership that has ended or is out of use. It names the club and whom to ask. */
+export async function inactiveMembership(
+  { db }: Scope,
+  { clubId, memberId }: Pick<MemberScope, 'clubId' | 'memberId'>,
+): Promise<Refusal> {
+  const { name, contactEmail, confirmed } = await db
+    .selectFrom('member')
+    .innerJoin('club', 'club.id', 'member.clubId')
+    .select(['club.name', 'contactEmail', 'confirmed'])
+    .where('clubId', '=', clubId)
+    .where('member.id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  const whomToAsk = contactEmail ? 'ask_contact' : 'ask_admin';
+  const reason = confirmed ? whomToAsk : 'never_confirmed';
+  const values = { club: name, contact: contactEmail ?? '', reason };
+  return new Refusal('membership_inactive', { values });
+}
+
+/** On behalf of a signed-in member. Refuses an ended session, and an inactive or unconfirmed member. */
 export function inSession<T>(
   services: Services,
   sessionId: string,
   mode: Mode,
   work: (scope: MemberScope) => Promise<T>,
+  { evenUnconfirmed = false } = {},
 ): Promise<T> {
   const opening = sql`select * from admit(${sql.lit(sessionId)}, ${sql.lit(mode === 'write')})`;
-  return transaction<Admitted, T>(services, mode, opening, (scope, admitted) => {
+  return transaction<Admitted, T>(services, mode, opening, async (scope, admitted) => {
     if (!admitted) throw new Refusal('signed_out');
-    if (!admitted.active) throw new Refusal('membership_inactive');
+    if (!admitted.active) throw await inactiveMembership(scope, admitted);
+    if (!admitted.confirmed && !evenUnconfirmed) throw new Refusal('unconfirmed');
     return work({ ...scope, ...admitted, sessionId });
   });
 }

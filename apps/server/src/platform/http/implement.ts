@@ -1,9 +1,11 @@
 /** The three ways to implement a route of the contract. */
 import { contract } from '@clubmatch/contract';
+import { NAMES_THE_BLOCKED, OPEN_TO_UNCONFIRMED } from '@clubmatch/contract/access';
 import type { RouteMeta } from '@clubmatch/contract/route';
 import { implement } from '@orpc/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { type MemberScope, type Mode, inSession } from '../database/scopes';
+import { type Reader, maskBlocked } from '../mask-blocked';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
@@ -19,29 +21,50 @@ export interface RequestContext {
 /** For a public route. The handler opens the scopes that it needs. */
 export const forAnyone = implement(declaredOutputOnly(contract)).$context<RequestContext>();
 
-function transactor({ services, request }: RequestContext, meta: Partial<RouteMeta>) {
+function transactor(
+  { services, request }: RequestContext,
+  path: readonly string[],
+  meta: Partial<RouteMeta>,
+) {
+  const evenUnconfirmed = OPEN_TO_UNCONFIRMED.includes(path.join('.'));
   return <T>(mode: Mode, work: (scope: MemberScope) => Promise<T>): Promise<T> => {
     if (!request.sessionId) throw new Refusal('signed_out');
-    return inSession(services, request.sessionId, mode, (scope) => {
+    const ifAllowed = (scope: MemberScope) => {
       if (meta.access === 'admin' && !scope.isAdmin) throw new Refusal('admins_only');
       return work(scope);
-    });
+    };
+    return inSession(services, request.sessionId, mode, ifAllowed, { evenUnconfirmed });
   };
 }
 
+/** Every reply to a member passes here. Admin routes name everybody, since admins judge reports. */
+function masked<Result extends { output: unknown }>(
+  result: Result,
+  reader: Reader,
+  path: readonly string[],
+  meta: Partial<RouteMeta>,
+): Result {
+  if (meta.access === 'admin' || NAMES_THE_BLOCKED.includes(path.join('.'))) return result;
+  return { ...result, output: maskBlocked(result.output, reader) };
+}
+
 /** For a member's or an admin's route. The whole handler is one transaction: `context.scope`. */
-export const forMember = forAnyone.use(({ context, procedure, next }) => {
+export const forMember = forAnyone.use(({ context, path, procedure, next }) => {
   const { route, meta } = procedure['~orpc'];
   const mode = route.method === 'GET' ? 'read' : meta.unlocked ? 'unlocked' : 'write';
-  return transactor(context, meta)(mode, async (scope) => next({ context: { scope } }));
+  const transact = transactor(context, path, meta);
+  return transact(mode, async (scope) =>
+    masked(await next({ context: { scope } }), scope, path, meta),
+  );
 });
 
 /**
  * For a member's or an admin's route with slow work, such as hashing or reading a file, which must
  * hold neither a lock nor the embedded database. It opens its transactions with `context.transact`.
  */
-export const forSlowWork = forAnyone.use(async ({ context, procedure, next }) => {
-  const transact = transactor(context, procedure['~orpc'].meta);
+export const forSlowWork = forAnyone.use(async ({ context, path, procedure, next }) => {
+  const { meta } = procedure['~orpc'];
+  const transact = transactor(context, path, meta);
   const caller = await transact('read', ({ db: _ended, ...known }) => Promise.resolve(known));
-  return next({ context: { caller, transact } });
+  return masked(await next({ context: { caller, transact } }), caller, path, meta);
 });

@@ -71,7 +71,7 @@ export function serveSocket(socket: WebSocket, { services, tokens, hub, rooms }:
 
   function fail(error: unknown, frame: ClientFrame | undefined) {
     const code = error instanceof Refusal ? error.code : undefined;
-    if (code === 'signed_out') return close('signedOut');
+    if (code === 'signed_out' || code === 'unconfirmed') return close('signedOut');
     if (code === 'membership_inactive') return close('membershipInactive');
     if (code === 'not_found' && frame && 'room' in frame)
       return send({ type: 'refused', code, room: frame.room });

@@ -133,11 +133,14 @@ export const nl: typeof en = {
       'Dit nummer staat bij meer clubs op de lijst. Probeer het opnieuw en kies er een.',
     wrong_claim_code: 'Deze code klopt niet of is verlopen',
     email_taken:
-      'Er is al een account met dit adres. Log in, of gebruik hier het wachtwoord ervan als je weg bent bij je club.',
+      'Dit adres heeft al een account. Vul het wachtwoord ervan in om dit nummer toe te voegen, bijvoorbeeld voor je partner of kind.',
     cannot_mail: 'Hiervoor kan geen e-mail worden verstuurd. Vraag je club om hulp.',
     wrong_password: 'Dit is niet je huidige wachtwoord',
     email_in_use: 'Een ander account heeft dit adres al',
-    club_in_use: 'Wissel eerst naar een andere club',
+    club_in_use: 'Wissel eerst naar een ander lid of een andere club',
+    unconfirmed: 'Je club moet nog bevestigen dat je lid bent',
+    wrong_invitation: 'Deze uitnodigingslink is niet meer geldig. Vraag je club om de nieuwe.',
+    only_member: 'Niemand anders gebruikt dit account. Wijzig gewoon het e-mailadres.',
     successor_needed:
       'Je bent de enige beheerder van {{club}}. Maak eerst een ander lid beheerder.',
     reset_link_expired: 'Deze link is verlopen of al gebruikt',

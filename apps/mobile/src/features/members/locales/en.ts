@@ -51,6 +51,7 @@ export const en = {
     all: 'Everyone',
     registered: 'Registered',
     unregistered: 'Not registered',
+    unconfirmed: 'Waiting',
     without_code: 'Without code',
     admins: 'Admins',
     inactive: 'Inactive',

@@ -53,6 +53,7 @@ export const nl: typeof en = {
     all: 'Iedereen',
     registered: 'Aangemeld',
     unregistered: 'Niet aangemeld',
+    unconfirmed: 'Wacht op bevestiging',
     without_code: 'Zonder code',
     admins: 'Beheerders',
     inactive: 'Inactief',
