@@ -14,6 +14,7 @@ export const courtsRefusals = {
   closes_before_opening: 400,
   booking_ends_before_start: 400,
   court_booked_by_others: 409,
+  feed_in_use: 409,
 } as const;
 
 export const Court = type({
@@ -67,12 +68,22 @@ export const DayBooking = type({
   note: 'string',
   /** Whether the same manual entry has later weeks. */
   repeats: 'boolean',
+  /** From this week up to the entry's last, both included. */
+  weeks: 'number',
+  /** All the courts that the entry has this week. */
+  courtIds: 'string[]',
 });
 export type DayBooking = typeof DayBooking.infer;
+
+/** With `here`, the bookings in the app are all that there are, so they never go stale. */
+const BookingPlace = type("'elsewhere' | 'here'");
+export type BookingPlace = typeof BookingPlace.infer;
 
 export const CourtDay = type({
   courts: Court.merge({ fresh: 'boolean' }).array(),
   bookings: DayBooking.array(),
+  /** Null until an admin has said so, which counts as `elsewhere`. */
+  bookedAt: BookingPlace.or('null'),
   /** When any source last vouched for this day. */
   updatedAt: 'string | null',
 });
@@ -96,10 +107,18 @@ export const courts = {
     '/admin/bookings',
     'Enter a booking by hand; the same id has one effect',
   ).input(BookingForm.merge(ById)),
+  editBooking: adminRoute(
+    'PUT',
+    '/admin/bookings/{id}',
+    'Change a booking that was entered by hand, on all its courts',
+  ).input(BookingForm.merge(ById).merge({ 'laterWeeksToo?': 'boolean' })),
   unbook: adminRoute(
     'DELETE',
     '/admin/bookings/{id}',
     'Remove a booking that was entered by hand',
-  ).input(ById.merge({ 'laterWeeksToo?': 'boolean' })),
+  ).input(ById.merge({ 'laterWeeksToo?': 'boolean', 'allCourts?': 'boolean' })),
+  setBookingPlace: adminRoute('PUT', '/admin/booking-place', 'Say where courts are booked').input(
+    type({ bookedAt: BookingPlace }),
+  ),
   vouch: adminRoute('POST', '/admin/bookings/up-to-date', 'Declare all bookings up to date'),
 };

@@ -95,7 +95,7 @@ export type MemberImport = typeof MemberImport.infer;
 const CourtIds = Id.array().atMostLength(200);
 
 /** Which courts a file's name stands for. With none, its bookings are ignored. */
-const Mapping = type({ name: text(FILE_LIMITS.textLength), courtIds: CourtIds })
+const Mapping = type({ name: text(2 * FILE_LIMITS.textLength), courtIds: CourtIds })
   .array()
   .atMostLength(FILE_LIMITS.courtNames);
 export type Mapping = typeof Mapping.infer;
@@ -112,15 +112,21 @@ const BookingUpload = Upload.merge({
   'coverage?': { 'courtIds?': CourtIds, 'from?': ClubDate, 'to?': ClubDate },
 });
 
+const Bookings = type({
+  count: 'number',
+  items: type({ courtId: 'string', start: ClubTime, end: ClubTime }).array(),
+});
+
 export const BookingImport = FileReport.merge({
   courts: Courts,
   names: CourtName.array(),
   /** The courts and dates whose imported bookings this file replaces. */
   coverage: { courtIds: 'string[]', from: 'string', to: 'string' },
-  bookings: {
-    count: 'number',
-    items: type({ courtId: 'string', start: ClubTime, end: ClubTime }).array(),
-  },
+  bookings: Bookings,
+  /** Those of its bookings that the club does not have yet. */
+  added: Bookings,
+  /** Bookings from earlier imports that it covers and does not hold. */
+  removed: Bookings,
   /** Bookings in the file that are past, or on other courts or dates than it covers. */
   outside: 'number',
   /** Covered dates on which a court's status stays unknown, for a row unread or a name unmapped. */
@@ -196,7 +202,13 @@ export const imports = {
     .output(BookingFeed),
 
   syncFeed: adminRoute('POST', '/admin/booking-feed/sync', 'Sync now, with any new court mapping')
-    .input(type({ 'mapping?': Mapping }))
+    .input(
+      type({
+        'mapping?': Mapping,
+        /** Answers `feed_empty`: the club really has no bookings. */
+        'confirmEmpty?': 'boolean',
+      }),
+    )
     .output(BookingFeed),
 
   removeFeed: adminRoute('DELETE', '/admin/booking-feed', 'Stop the feed and drop its bookings'),

@@ -1,7 +1,7 @@
 /** Which courts are free, and how sure we are. */
 import { FRESH_FOR } from './court-limits';
-import { addDays } from './dates';
-import { type Span, overlaps } from './moments';
+import { MINUTE, addDays } from './dates';
+import { START_STEP_MINUTES, type Span, overlaps } from './moments';
 import { covers, firstEndingAfter, merge, without } from './spans';
 import type { Sport } from './sports';
 import { instantAt, wallTime } from './zone';
@@ -14,6 +14,11 @@ export interface Court {
   closes: number;
   /** Courts that share its ground: using one blocks the other. */
   linkedIds: string[];
+}
+
+interface NamedCourt {
+  name: string;
+  sport: Sport;
 }
 
 /** A source vouched for a court's bookings at `notedAt`, or had a row for it that was unreadable. */
@@ -37,6 +42,8 @@ export interface CourtFacts {
   bookings: (Span & { courtId: string })[];
   coverage: Coverage[];
   holds: Hold[];
+  /** The club books its courts nowhere else, so their bookings are always known. */
+  bookedOnlyHere?: boolean;
 }
 
 export interface PlannedCourt extends Court {
@@ -83,6 +90,10 @@ export function planCourts(facts: CourtFacts, zone: string, period: Span): Court
   for (let date = wallTime(zone, period.start).date; date <= last; date = addDays(date, 1))
     dates.push(date);
 
+  const always = { start: -Infinity, end: Infinity, readable: true, notedAt: Infinity };
+  const coverage = facts.coverage.concat(
+    facts.bookedOnlyHere ? facts.courts.map(({ id }) => ({ courtId: id, ...always })) : [],
+  );
   const courts = facts.courts.map((court) => {
     const onCourt = ({ courtId }: { courtId: string | null }) => blocks(courtId, court);
     const open = merge(
@@ -93,7 +104,7 @@ export function planCourts(facts: CourtFacts, zone: string, period: Span): Court
     );
     const unbooked = without(open, facts.bookings.filter(onCourt));
     const free = without(unbooked, facts.holds.filter(onCourt));
-    return { ...court, open, unbooked, free, known: knowledgeOf(court, facts.coverage) };
+    return { ...court, open, unbooked, free, known: knowledgeOf(court, coverage) };
   });
   return { courts, holds: facts.holds, unheld: facts.holds.filter(({ courtId }) => !courtId) };
 }
@@ -139,6 +150,43 @@ export function countFreeCourts(
     if (match.sport === sport && overlaps(match, span)) free--;
   }
   return free === 0 && (unsure || !hasCourts) ? null : free;
+}
+
+/**
+ * The longest part of a span, the earliest of equals, in which some court stays free for at least
+ * `least`, with the number of courts that do. Without one, it is the whole span with 0 or null.
+ */
+export function longestFreePart(
+  plan: CourtPlan,
+  sport: Sport,
+  span: Span,
+  least: number,
+  now: number,
+): Span & { freeCourts: number | null } {
+  const count = (start: number, end: number) => countFreeCourts(plan, sport, { start, end }, now);
+  const whole = count(span.start, span.end);
+  if (whole) return { ...span, freeCourts: whole };
+
+  const step = START_STEP_MINUTES * MINUTE;
+  let best = { ...span, freeCourts: 0 as number | null };
+  for (let start = span.start, length = least; start + length <= span.end;) {
+    const freeCourts = count(start, start + length);
+    if (freeCourts) {
+      best = { start, end: start + length, freeCourts };
+      length += step;
+    } else {
+      if (freeCourts === null && !best.freeCourts) best.freeCourts = null;
+      start += step;
+    }
+  }
+  return best;
+}
+
+/** A court's name, with its sport where a court of another sport has the same name. */
+export function courtLabel(court: NamedCourt, courts: NamedCourt[]): string {
+  const isNamesake = ({ name, sport }: NamedCourt) =>
+    sport !== court.sport && name.toLowerCase() === court.name.toLowerCase();
+  return courts.some(isNamesake) ? `${court.name} (${court.sport})` : court.name;
 }
 
 /** When any court of the sport is open, or null if the club has entered none. */

@@ -39,6 +39,7 @@ export const BOOKING_FIELDS = [
   'duration',
   'sport',
   'status',
+  'cancelled',
 ] as const;
 export type BookingField = (typeof BOOKING_FIELDS)[number];
 
@@ -84,12 +85,13 @@ export const FILE_PROBLEMS = [
   'format_unsupported',
   'quote_unclosed',
   'json_invalid',
+  'json_error',
   'calendar_invalid',
   'file_too_complex',
 ] as const;
 export type FileProblemCode = (typeof FILE_PROBLEMS)[number];
 
-/** Why a feed could not be fetched. What was fetched can still have a file problem. */
+/** Why a sync failed, if not for a file problem. An admin can answer `feed_empty`. */
 export const FEED_FAILURES = [
   'feed_address_refused',
   'feed_unreachable',
@@ -97,6 +99,8 @@ export const FEED_FAILURES = [
   'feed_status',
   'feed_redirects',
   'feed_cut_short',
+  'feed_empty',
+  'feed_unreadable',
 ] as const;
 
 export interface FeedFailure extends Omit<FileProblem, 'code'> {

@@ -65,8 +65,8 @@ const bookings = fileCommand('bookings', BOOKING_FIELDS)
     const reading = await readBookingFile(bytes, { ...choicesOf(options), zone, from, to });
     const spell = (instant: number) =>
       options.json ? new Date(instant).toISOString().replace('.000', '') : toClubIso(zone, instant);
-    const rows = reading.rows.map(({ court, start, end }) => ({
-      court,
+    const rows = reading.rows.map(({ start, end, ...where }) => ({
+      ...where,
       start: spell(start),
       end: spell(end),
     }));

@@ -48,6 +48,7 @@ const MESSAGES: Record<RowProblemCode | FileProblemCode, (value: string) => stri
     'This is not CSV or .xlsx (or, for bookings, JSON records or iCalendar).',
   quote_unclosed: () => 'A value opens a quote (") that is not closed where the value ends.',
   json_invalid: () => 'The JSON is cut short, misspelt or not a list of records.',
+  json_error: (value) => `The JSON reports an error instead of bookings. ${value}`.trim(),
   calendar_invalid: () => 'The calendar is cut short or damaged.',
   file_too_complex: () =>
     `The file could not be read within ${FILE_LIMITS.readSeconds} seconds and ${FILE_LIMITS.readMegabytes} MB of memory.`,

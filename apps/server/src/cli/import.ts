@@ -5,10 +5,11 @@ import {
   type BookingField,
   type MemberField,
 } from '@clubmatch/domain/imports';
+import { courtLabel } from '@clubmatch/domain/courts';
 import { Command, InvalidArgumentError, Option } from '@commander-js/extra-typings';
 import { listCourts } from '../features/courts/courts';
 import { importBookings, planBookingImport } from '../features/imports/booking-import';
-import { nameKey } from '../features/imports/court-names';
+import { courtsByName, nameKey } from '../features/imports/court-names';
 import { fileReport } from '../features/imports/report';
 import { readBookingUpload, readMemberUpload, type Upload } from '../features/imports/uploads';
 import { inClub, type ClubScope } from '../platform/database/scopes';
@@ -55,11 +56,15 @@ const importMemberFile = defineOperation(
 );
 
 async function mappingOf(scope: ClubScope, map: BookingOrder['map']) {
-  const courts = await listCourts(scope);
-  return map.map(([name, courtName]) => {
-    const court = courts.find((each) => nameKey(each.name) === nameKey(courtName));
-    if (courtName && !court) throw new Error(`The club has no court "${courtName}".`);
-    return { name, courtIds: court ? [court.id] : [] };
+  const courts = courtsByName(await listCourts(scope));
+  return map.map(([name, court]) => {
+    const courtIds = court ? courts.get(nameKey(court)) : [];
+    if (courtIds) return { name, courtIds };
+    throw new Error(
+      courtIds === null
+        ? `Several sports have a court "${court}". Put the sport before it: "padel ${court}".`
+        : `The club has no court "${court}".`,
+    );
   });
 }
 
@@ -67,7 +72,7 @@ function requireCourts({ names, coverage }: BookingImport, today: string): void 
   const unmapped = names.filter(({ courtIds }) => !courtIds).map(({ name }) => `"${name}"`);
   if (unmapped.length > 0) {
     throw new Error(
-      `Nothing was imported: the club has no court ${unmapped.join(', ')}. Add it with ` +
+      `Nothing was imported: the club has no court ${unmapped.join(', ')}, or several. Add it with ` +
         '"clubmatch court add", name it with --map "NAME=COURT", or ignore it with --map "NAME=".',
     );
   }
@@ -127,16 +132,23 @@ const bookings = fileCommand('bookings', BOOKING_FIELDS)
       .argParser(addMapping)
       .default([] as BookingOrder['map'], 'by name'),
   )
-  .option('--from <date>', 'the first date that the file covers (default: today)', dateArgument)
+  .option(
+    '--from <date>',
+    "the first date that the file covers (default: the file's first)",
+    dateArgument,
+  )
   .option('--to <date>', "the last date that it covers (default: the file's last)", dateArgument)
   .action(async (file, { club, skipBadRows, map, from, to, ...options }, command) => {
     const content = (await loadFile(file, command)).toString('base64');
     const order = { ...choicesOf(options), content, club, skipBadRows, map };
     const report = await importBookingFile({ ...order, coverage: { from, to } });
     const { coverage, courts, outside, unknownDays } = report;
-    const names = courts.filter(({ id }) => coverage.courtIds.includes(id)).map(({ name }) => name);
+    const names = courts
+      .filter(({ id }) => coverage.courtIds.includes(id))
+      .map((court) => courtLabel(court, courts));
     for (const line of problemLines(report)) console.log(line);
     console.log(`Bookings imported: ${report.bookings.count}. Not covered: ${outside}.`);
+    console.log(`Added: ${report.added.count}. Removed: ${report.removed.count}.`);
     console.log(
       `For 24 hours this covers ${names.join(', ')}, ${coverage.from} to ${coverage.to}.`,
     );

@@ -1,37 +1,32 @@
-import type { CourtDay, DayBooking } from '@clubmatch/contract/courts';
+import type { DayBooking } from '@clubmatch/contract/courts';
 import { addDays, isDate } from '@clubmatch/domain/dates';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Plus from 'lucide-react-native/icons/plus';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
-import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
-import { Chip } from '@/ui/chip';
 import { DateField } from '@/ui/date-fields';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
-import { toast } from '@/ui/toast';
+import { BookingFormSheet, type Edited } from './booking-form-sheet';
 import { BookingSheet } from './booking-sheet';
+import { BookingSources, Freshness } from './booking-sources';
 import { CourtTimeline } from './court-timeline';
-import { NewBookingSheet } from './new-booking-sheet';
-import { useCourtDay, useVouch } from './queries';
+import { useCourtDay } from './queries';
 
 export function BookingsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const [date, setDate] = useState(format.today);
-  const [open, setOpen] = useState<DayBooking | 'new'>();
+  const [shown, setShown] = useState<DayBooking>();
+  const [form, setForm] = useState<{ edited?: Edited }>();
   const query = useCourtDay(date);
   const courts = query.data?.courts ?? [];
-  const close = () => setOpen(undefined);
 
   return (
     <Screen
@@ -44,7 +39,7 @@ export function BookingsScreen() {
           icon={Plus}
           label={t('courts.bookings.add')}
           disabled={courts.length === 0}
-          onPress={() => setOpen('new')}
+          onPress={() => setForm({})}
         />
       }
     >
@@ -79,66 +74,35 @@ export function BookingsScreen() {
           ) : (
             <>
               {date >= format.today() && <Freshness day={day} />}
-              <CourtTimeline date={date} day={day} onPress={setOpen} />
+              <BookingSources day={day} />
+              <CourtTimeline date={date} day={day} onPress={setShown} />
             </>
           )
         }
       </Loaded>
-      {open === 'new' && (
-        <NewBookingSheet
+      {form && (
+        <BookingFormSheet
           date={date}
+          edited={form.edited}
           courts={courts}
-          onClose={close}
+          onClose={() => setForm(undefined)}
           onBooked={(booked) => {
             setDate(booked);
-            close();
+            setForm(undefined);
           }}
         />
       )}
-      {open && open !== 'new' && (
+      {shown && (
         <BookingSheet
-          booking={open}
-          courtName={courts.find(({ id }) => id === open.courtId)?.name ?? ''}
-          onClose={close}
+          booking={shown}
+          courts={courts}
+          onEdit={(laterWeeksToo) => {
+            setShown(undefined);
+            setForm({ edited: { booking: shown, laterWeeksToo } });
+          }}
+          onClose={() => setShown(undefined)}
         />
       )}
     </Screen>
-  );
-}
-
-/** Whether members can rely on this day, and the three ways to make it so. */
-function Freshness({ day: { courts, updatedAt } }: { day: CourtDay }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const vouch = useVouch();
-  return (
-    <Column gap="xs">
-      {updatedAt && courts.every(({ fresh }) => fresh) ? (
-        <Banner
-          tone="good"
-          message={t('courts.bookings.fresh', { when: format.recent(updatedAt) })}
-        />
-      ) : (
-        <Banner tone="caution" message={t('courts.bookings.stale')} />
-      )}
-      <Row wrap gap="xs">
-        <Chip
-          icon={CircleCheck}
-          label={t('courts.bookings.vouch')}
-          disabled={vouch.blocked || vouch.busy}
-          onPress={() => vouch.attempt(undefined, () => toast(t('courts.bookings.vouched')))}
-        />
-        <Chip
-          icon={Upload}
-          label={t('courts.bookings.import')}
-          onPress={() => router.push('/admin/import/bookings')}
-        />
-        <Chip
-          icon={RefreshCw}
-          label={t('courts.bookings.feed')}
-          onPress={() => router.push('/admin/feed')}
-        />
-      </Row>
-    </Column>
   );
 }

@@ -1,4 +1,5 @@
 import type { Court } from '@clubmatch/contract/courts';
+import { courtLabel } from '@clubmatch/domain/courts';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
@@ -19,8 +20,13 @@ export function CourtChoice({ courts, value, onChange, ...field }: Props) {
   return (
     <Field {...field}>
       <Row role="group" aria-label={field.label} wrap gap="xs">
-        {courts.map(({ id, name }) => (
-          <Chip key={id} label={name} selected={value.includes(id)} onPress={() => toggle(id)} />
+        {courts.map(({ id, ...court }) => (
+          <Chip
+            key={id}
+            label={courtLabel(court, courts)}
+            selected={value.includes(id)}
+            onPress={() => toggle(id)}
+          />
         ))}
       </Row>
     </Field>

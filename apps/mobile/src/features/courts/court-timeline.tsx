@@ -1,4 +1,5 @@
 import type { CourtDay, DayBooking } from '@clubmatch/contract/courts';
+import { courtLabel } from '@clubmatch/domain/courts';
 import { clockTime, minutesOf } from '@clubmatch/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,6 +33,8 @@ export function CourtTimeline({ date, day, onPress }: Props) {
     (_, index) => first + index * hoursPerLabel * 60,
   );
 
+  // When all are unknown, the screen says so once.
+  const anyFresh = day.courts.some(({ fresh }) => fresh);
   const describe = ({ start, end, source, note }: DayBooking) =>
     [format.range(start, end), source === 'app' ? t('courts.bookings.match') : note]
       .filter(Boolean)
@@ -52,13 +55,14 @@ export function CourtTimeline({ date, day, onPress }: Props) {
         ))}
       </View>
       {day.courts.map((court) => {
+        const name = courtLabel(court, day.courts);
         const bookings = day.bookings.filter(({ courtId }) => courtId === court.id);
         return (
-          <Column key={court.id} gap="sm" role="group" aria-label={court.name}>
+          <Column key={court.id} gap="sm" role="group" aria-label={name}>
             <Divider />
             <Row wrap justify="space-between">
-              <Text variant="label">{court.name}</Text>
-              {!court.fresh && <CourtBadge free={null} />}
+              <Text variant="label">{name}</Text>
+              {!court.fresh && anyFresh && <CourtBadge free={null} />}
               {court.fresh && bookings.length === 0 && (
                 <Text variant="caption">{t('courts.bookings.none')}</Text>
               )}

@@ -6,6 +6,7 @@ import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
 import { ListRow } from '@/ui/list-row';
 import { useLeaveGuard } from '@/ui/leave-guard';
@@ -48,6 +49,17 @@ function Outcome({ feed, courts }: Pick<BookingFeed, 'courts'> & { feed: Feed })
   const hasGaps = feed.problems.count > 0 || feed.names.some(({ courtIds }) => !courtIds);
   const status = failure ? 'failed' : hasGaps ? 'partly' : 'working';
   const tone = ({ failed: 'danger', partly: 'caution', working: 'good' } as const)[status];
+
+  async function confirmEmpty() {
+    const sure = await confirm({
+      title: t('imports.feed.confirmEmptyTitle'),
+      message: t('imports.feed.confirmEmptyHint'),
+      confirmLabel: t('imports.feed.showFree'),
+      danger: true,
+    });
+    if (sure) await sync.attempt({ confirmEmpty: true });
+  }
+
   return (
     <>
       <Card gap="md">
@@ -84,6 +96,14 @@ function Outcome({ feed, courts }: Pick<BookingFeed, 'courts'> & { feed: Feed })
           disabled={sync.blocked}
           onPress={() => sync.attempt({})}
         />
+        {failure?.code === 'feed_empty' && (
+          <Button
+            variant="secondary"
+            label={t('imports.feed.confirmEmpty')}
+            disabled={sync.blocked || sync.busy}
+            onPress={confirmEmpty}
+          />
+        )}
       </Card>
       <CourtMapping
         names={feed.names}

@@ -1,4 +1,5 @@
 import type { BookingImport } from '@clubmatch/contract/imports';
+import { courtLabel } from '@clubmatch/domain/courts';
 import { addDays } from '@clubmatch/domain/dates';
 import { BOOKING_FIELDS, FILE_LIMITS } from '@clubmatch/domain/imports';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,6 @@ const BACK = '/admin/bookings';
 
 export function BookingImportScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
   const upload = useUpload<Choices, BookingImport>(previewBookings);
   const action = useImportBookings();
   const { input } = upload;
@@ -63,15 +63,7 @@ export function BookingImportScreen() {
     >
       {(shown) => (
         <>
-          {!shown.refusal && (
-            <Tally
-              figures={[
-                [shown.bookings.count, t('imports.bookings.count')],
-                [shown.outside, t('imports.bookings.outside')],
-                [shown.problems.rowsLeftOut, t('imports.leftOut')],
-              ]}
-            />
-          )}
+          {!shown.refusal && <Outcome report={shown} />}
           <FileReading
             report={shown}
             fields={BOOKING_FIELDS}
@@ -97,20 +89,56 @@ export function BookingImportScreen() {
             />
           )}
           <ProblemList problems={shown.problems} />
-          <ShortList
-            title={t('imports.bookings.count')}
-            list={shown.bookings}
-            row={({ courtId, start, end }, key) => (
-              <ListRow
-                key={key}
-                title={shown.courts.find(({ id }) => id === courtId)?.name ?? ''}
-                subtitle={`${format.day(start)} · ${format.range(start, end)}`}
-              />
-            )}
-          />
+          <BookingList title={t('imports.bookings.added')} report={shown} list="added" />
         </>
       )}
     </ImportFrame>
+  );
+}
+
+/** What the import would do, before any detail of how the file was read. */
+function Outcome({ report }: { report: BookingImport }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { added, removed, bookings, outside, problems, coverage } = report;
+  const besides: [number, string][] = [
+    [outside, t('imports.bookings.outside')],
+    [problems.rowsLeftOut, t('imports.leftOut')],
+  ];
+  const dates = { from: format.date(coverage.from), to: format.date(coverage.to) };
+  return (
+    <>
+      <Tally
+        figures={[
+          [added.count, t('imports.bookings.added')],
+          [removed.count, t('imports.bookings.removed')],
+          [bookings.count - added.count, t('imports.bookings.unchanged')],
+          ...besides.filter(([count]) => count > 0),
+        ]}
+      />
+      {coverage.courtIds.length > 0 && <Text>{t('imports.bookings.dates', dates)}</Text>}
+      <BookingList title={t('imports.bookings.toRemove')} report={report} list="removed" />
+    </>
+  );
+}
+
+type ListProps = { title: string; report: BookingImport; list: 'added' | 'removed' };
+
+function BookingList({ title, report, list }: ListProps) {
+  const format = useFormat();
+  const names = new Map(report.courts.map((court) => [court.id, courtLabel(court, report.courts)]));
+  return (
+    <ShortList
+      title={title}
+      list={report[list]}
+      row={({ courtId, start, end }, key) => (
+        <ListRow
+          key={key}
+          title={names.get(courtId) ?? ''}
+          subtitle={`${format.day(start)} · ${format.range(start, end)}`}
+        />
+      )}
+    />
   );
 }
 
@@ -132,10 +160,10 @@ function Coverage({ report, chosen, onChange }: CoverageProps) {
       <Card gap="md">
         <Text color="muted">{t('imports.coverage.explain')}</Text>
         <Row wrap gap="xs" role="group" aria-label={t('imports.coverage.courts')}>
-          {report.courts.map(({ id, name }) => (
+          {report.courts.map(({ id, ...court }) => (
             <Chip
               key={id}
-              label={name}
+              label={courtLabel(court, report.courts)}
               selected={courtIds.includes(id)}
               onPress={() => onChange({ courtIds: toggled(courtIds, id) })}
             />

@@ -42,6 +42,8 @@ describe('importing bookings', () => {
       ...coverage,
     },
     bookings: { count: mapping ? 2 : 0, items: [] },
+    added: { count: mapping ? 2 : 0, items: [] },
+    removed: { count: 0, items: [] },
     outside: 0,
     unknownDays: 0,
   });
@@ -130,6 +132,20 @@ describe('the booking feed', () => {
 
     expect(await screen.findByText('Working')).toBeOnTheScreen();
     expect(screen.getByText('12 bookings → Baan 2')).toBeOnTheScreen();
+  });
+
+  test('asks before an empty feed frees every court', async () => {
+    const feed = { ...synced, failure: { code: 'feed_empty', line: null, value: '' } };
+    const sync = jest.fn(() => ({ courts, feed: synced }));
+    await renderScreen(<BookingFeedScreen />, {
+      api: { 'imports.feed': () => ({ courts, feed }), 'imports.syncFeed': sync },
+    });
+
+    await press('There really are no bookings');
+    expect(sync).not.toHaveBeenCalled();
+    await press('Show as free');
+
+    expect(sync).toHaveBeenCalledWith({ confirmEmpty: true });
   });
 
   test('says why a sync failed, and that the old bookings are kept', async () => {

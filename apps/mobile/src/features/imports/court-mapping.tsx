@@ -1,4 +1,5 @@
 import type { BookingFeed, CourtName, Mapping } from '@clubmatch/contract/imports';
+import { courtLabel } from '@clubmatch/domain/courts';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -33,7 +34,9 @@ export function CourtMapping({ names, courts, onMap }: Props) {
 
   function subtitle({ bookings, courtIds }: CourtName) {
     const count = t('imports.bookingCount', { count: bookings });
-    const chosen = courts.filter(({ id }) => courtIds?.includes(id)).map(({ name }) => name);
+    const chosen = courts
+      .filter(({ id }) => courtIds?.includes(id))
+      .map((court) => courtLabel(court, courts));
     return courtIds ? `${count} → ${format.list(chosen) || t('imports.mapping.ignored')}` : count;
   }
 

@@ -1,5 +1,6 @@
 import type { Court, CourtForm } from '@clubmatch/contract/courts';
 import { MAX_COURTS } from '@clubmatch/domain/court-limits';
+import { courtLabel } from '@clubmatch/domain/courts';
 import { clockTime, minutesOf } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
@@ -22,6 +23,13 @@ export async function listCourts({ db }: ClubScope): Promise<Court[]> {
   return courts
     .map((court) => ({ ...court, opens: clockTime(court.opens), closes: clockTime(court.closes) }))
     .sort((one, other) => byName.compare(one.name, other.name));
+}
+
+/** These courts as the admin log names them. */
+export async function nameCourts(scope: ClubScope, ids: string[]): Promise<string> {
+  const courts = await listCourts(scope);
+  const named = courts.filter(({ id }) => ids.includes(id));
+  return named.map((court) => courtLabel(court, courts)).join(', ');
 }
 
 /** Adds the court with this id, or changes it. */

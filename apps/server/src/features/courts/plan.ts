@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 
 const milliseconds = (column: string) => sql`round(date_part('epoch', ${sql.ref(column)}) * 1000)`;
-const span = sql`${milliseconds('starts_at')} as start, ${milliseconds('ends_at')} as end`;
+/** A row's times as a `Span`. */
+export const spanColumns = sql`${milliseconds('starts_at')} as start, ${milliseconds('ends_at')} as end`;
 
 /** Everything about the courts in a period. It holds until the club's version moves. */
 export async function loadCourtPlan({ db, zone }: ClubScope, period: Span): Promise<CourtPlan> {
@@ -16,13 +17,14 @@ export async function loadCourtPlan({ db, zone }: ClubScope, period: Span): Prom
         select id, name, sport, opens, closes,
                array(select linked_id from court_link where court_id = court.id) as "linkedIds"
         from court) court),
+      'bookedOnlyHere', exists (select from court_setting where not booked_elsewhere),
       'bookings', (select coalesce(json_agg(booking), '[]') from (
-        select court_id as "courtId", ${span} from court_booking where ${inPeriod}) booking),
+        select court_id as "courtId", ${spanColumns} from court_booking where ${inPeriod}) booking),
       'coverage', (select coalesce(json_agg(coverage), '[]') from (
-        select court_id as "courtId", ${span}, readable, ${milliseconds('noted_at')} as "notedAt"
+        select court_id as "courtId", ${spanColumns}, readable, ${milliseconds('noted_at')} as "notedAt"
         from court_coverage where ${inPeriod}) coverage),
       'holds', (select coalesce(json_agg(hold order by start, "matchId"), '[]') from (
-        select match_id as "matchId", sport, court_id as "courtId", booked, ${span}
+        select match_id as "matchId", sport, court_id as "courtId", booked, ${spanColumns}
         from court_hold where ${inPeriod}) hold)
     )::text as facts`.execute(db);
   return planCourts(JSON.parse(rows[0]?.facts ?? '') as CourtFacts, zone, period);

@@ -1,13 +1,22 @@
+import type { BookingForm } from '@clubmatch/contract/courts';
 import { clockTime } from '@clubmatch/domain/dates';
 import { wallTime } from '@clubmatch/domain/zone';
 import { forMember } from '../../platform/http/implement';
+import type { ClubScope } from '../../platform/database/scopes';
+import { Refusal } from '../../platform/refusal';
 import { logAdminAction } from '../clubs/admin-log';
+import { saveBookingPlace } from './booking-place';
 import { vouchForBookings } from './bookings';
-import { listCourts, removeCourt, saveCourt } from './courts';
+import { listCourts, nameCourts, removeCourt, saveCourt } from './courts';
 import { readCourtDay } from './day';
-import { enterBooking, removeBooking } from './manual-bookings';
+import { editBooking, enterBooking, removeBooking } from './manual-bookings';
 
 const route = forMember.courts;
+
+type LoggedBooking = Pick<BookingForm, 'courtIds' | 'date' | 'from'>;
+
+const describe = async (scope: ClubScope, { courtIds, date, from }: LoggedBooking) =>
+  `${await nameCourts(scope, courtIds)} · ${date} ${from}`;
 
 export const courtsRoutes = {
   list: route.list.handler(async ({ context }) => ({ items: await listCourts(context.scope) })),
@@ -25,14 +34,27 @@ export const courtsRoutes = {
 
   book: route.book.handler(async ({ context: { scope }, input }) => {
     if (await enterBooking(scope, input.id, input)) {
-      await logAdminAction(scope, 'booking_added', `${input.date} ${input.from}`);
+      await logAdminAction(scope, 'booking_added', await describe(scope, input));
     }
   }),
 
+  editBooking: route.editBooking.handler(async ({ context: { scope }, input }) => {
+    await editBooking(scope, input.id, input, input.laterWeeksToo);
+    await logAdminAction(scope, 'booking_added', await describe(scope, input));
+  }),
+
   unbook: route.unbook.handler(async ({ context: { scope }, input }) => {
-    const start = await removeBooking(scope, input.id, input.laterWeeksToo ?? false);
-    const { date, minutes } = wallTime(scope.zone, start);
-    await logAdminAction(scope, 'booking_removed', `${date} ${clockTime(minutes)}`);
+    const { startsAt, courtIds } = await removeBooking(scope, input.id, input);
+    const { date, minutes } = wallTime(scope.zone, startsAt);
+    const removed = { courtIds, date, from: clockTime(minutes) };
+    await logAdminAction(scope, 'booking_removed', await describe(scope, removed));
+  }),
+
+  setBookingPlace: route.setBookingPlace.handler(async ({ context: { scope }, input }) => {
+    const feed = await scope.db.selectFrom('bookingFeed').select('clubId').executeTakeFirst();
+    if (feed && input.bookedAt === 'here') throw new Refusal('feed_in_use');
+    await saveBookingPlace(scope, input.bookedAt);
+    await logAdminAction(scope, 'settings_changed');
   }),
 
   vouch: route.vouch.handler(async ({ context: { scope } }) => {

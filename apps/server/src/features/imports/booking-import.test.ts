@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { DAY } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
-import { markBookingsUpToDate } from '../courts/testing';
+import { addCourt, markBookingsUpToDate } from '../courts/testing';
 import { clubWithCourts } from './club-testing';
 import expected from './fixtures/bookings/expected.json';
 import { upload } from './testing';
@@ -26,13 +26,13 @@ test('every sample gives its expected result through upload', async () => {
   }
 });
 
-test('a file covers its sports from today to its last date, for 24 hours', async () => {
+test('a file covers its sports and its own dates, for 24 hours', async () => {
   const { imports, courts, free } = await clubWithCourts(world);
   const file = csv('baan 01,2027-01-06 19:00,20:00');
   const { coverage } = await imports.previewBookings(file);
   expect(coverage).toEqual({
     courtIds: [courts.one, courts.two],
-    from: '2027-01-04',
+    from: '2027-01-06',
     to: '2027-01-06',
   });
   expect(await free('tennis', '06T19:00')).toBeNull();
@@ -40,10 +40,72 @@ test('a file covers its sports from today to its last date, for 24 hours', async
   await imports.importBookings(file);
   expect(await free('tennis', '06T19:00')).toBe(1);
   expect(await free('tennis', '06T20:00')).toBe(2);
+  expect(await free('tennis', '05T19:00')).toBeNull();
   expect(await free('tennis', '07T19:00')).toBeNull();
   expect(await free('padel', '06T19:00')).toBeNull();
   world.clock.advance(DAY + 1);
   expect(await free('tennis', '06T20:00')).toBeNull();
+});
+
+test("next month's file leaves this month alone, and a preview counts what changes", async () => {
+  const { imports, free } = await clubWithCourts(world);
+  const january = ['Padel 2,2027-01-12 19:00,20:00', 'Padel 2,2027-01-20 19:00,20:00'];
+  await imports.importBookings(csv(...january));
+  const february = await imports.importBookings(csv('Padel 2,2027-02-01 19:00,20:00'));
+  expect(february).toMatchObject({ added: { count: 1 }, removed: { count: 0 } });
+  expect(await free('padel', '12T19:00')).toBe(0);
+
+  const moved = csv('Padel 2,2027-01-12 20:00,21:00', january[1]);
+  expect(await imports.previewBookings(moved)).toMatchObject({
+    bookings: { count: 2 },
+    added: { count: 1, items: [{ start: '2027-01-12T20:00:00+01:00' }] },
+    removed: { count: 1, items: [{ start: '2027-01-12T19:00:00+01:00' }] },
+  });
+});
+
+test("rows that are cancelled or past count towards a file's dates", async () => {
+  const { imports, free } = await clubWithCourts(world);
+  await imports.importBookings(csv('Padel 2,2027-01-20 19:00,20:00'));
+  const file = upload(`court,start,end,status
+Padel 2,2027-01-01 19:00,20:00,
+Padel 2,2027-01-12 19:00,20:00,
+Padel 2,2027-01-20 19:00,20:00,Geannuleerd`);
+  expect(await imports.importBookings(file)).toMatchObject({ coverage: { to: '2027-01-20' } });
+  expect(await free('padel', '08T19:00')).toBe(1);
+  expect(await free('padel', '20T19:00')).toBe(1);
+});
+
+test("a row's sport decides which court its name stands for, also after a mapping", async () => {
+  const { club, imports, courts } = await clubWithCourts(world);
+  const padelOne = await addCourt(club, 'Baan 1', { sport: 'padel' });
+  const file = (...names: string[]) =>
+    upload(
+      ['Sport;Baan;Van;Tot', ...names.map((name) => `${name};2027-01-12 19:00;20:00`)].join('\n'),
+    );
+  const courtsIn = async (input) =>
+    Object.fromEntries(
+      (await imports.previewBookings(input)).names.map(({ name, courtIds }) => [name, courtIds]),
+    );
+
+  expect(await courtsIn(file('Tennis;Baan 1', 'Padel;Baan 1', 'Padel;Baan 2', ';Baan 1'))).toEqual({
+    'Tennis Baan 1': [courts.one],
+    'Padel Baan 1': [padelOne],
+    'Padel Baan 2': null,
+    'Baan 1': null,
+  });
+  const mapping = [
+    { name: 'Padel Baan 2', courtIds: [courts.padel] },
+    { name: 'Centre', courtIds: [courts.one] },
+  ];
+  await imports.importBookings({ ...file('Padel;Baan 2'), mapping });
+  expect(
+    await courtsIn(file('Padel;Baan 2', 'Tennis;Baan 2', 'Tennis;Centre', 'Padel;Centre')),
+  ).toEqual({
+    'Padel Baan 2': [courts.padel],
+    'Tennis Baan 2': [courts.two],
+    'Tennis Centre': [courts.one],
+    'Padel Centre': null,
+  });
 });
 
 test('a padel-only file leaves the tennis bookings alone, and twice is the same as once', async () => {

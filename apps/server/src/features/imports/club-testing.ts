@@ -22,5 +22,5 @@ export async function clubWithCourts(world: World) {
       const span = { start, end: start + HOUR };
       return countFreeCourts(await loadCourtPlan(scope, span), sport, span, scope.now.getTime());
     });
-  return { club, imports: api.imports, courts, free };
+  return { club, api, imports: api.imports, courts, free };
 }

@@ -2,7 +2,7 @@ import { addDays } from '@clubmatch/domain/dates';
 import type { Span } from '@clubmatch/domain/moments';
 import { merge } from '@clubmatch/domain/spans';
 import { instantAt, wallTime } from '@clubmatch/domain/zone';
-import type { Delivery } from '../courts/bookings';
+import type { Delivery } from '../courts/deliveries';
 import type { CourtFinder } from './court-names';
 import type { BookingReading, DateRange } from './reading/booking';
 
@@ -44,8 +44,9 @@ export function toDelivery(
   // Some systems export a row per player.
   const bookings = new Map<string, Delivery['bookings'][number]>();
   let outside = 0;
-  for (const { court, start, end } of rows) {
-    const courtIds = courtsOf(court)?.filter((id) => covered.has(id));
+  for (const row of rows) {
+    const { start, end } = row;
+    const courtIds = courtsOf(row)?.filter((id) => covered.has(id));
     if (!courtIds)
       doubt(null, { from: wallTime(zone, start).date, to: wallTime(zone, end - 1).date });
     else if (courtIds.length === 0 || start >= span.end || end <= span.start) outside += 1;
@@ -53,8 +54,9 @@ export function toDelivery(
       for (const courtId of courtIds)
         bookings.set(`${courtId} ${start} ${end}`, { courtId, start, end });
   }
-  for (const { court, dates = coverage } of problems) {
-    for (const courtId of (court ? courtsOf(court) : null) ?? [null]) doubt(courtId, dates);
+  for (const { court, sport, dates = coverage } of problems) {
+    for (const courtId of (court ? courtsOf({ court, sport }) : null) ?? [null])
+      doubt(courtId, dates);
   }
 
   const anywhere = merge(doubts.get(null) ?? []);

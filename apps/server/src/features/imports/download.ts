@@ -1,4 +1,6 @@
 import type { IncomingMessage } from 'node:http';
+import { pipeline } from 'node:stream';
+import { createUnzip } from 'node:zlib';
 import { FEED_LIMITS, FILE_LIMITS, type FeedFailure } from '@clubmatch/domain/imports';
 import { isAddressRefused, requestPublic } from '../../platform/http/public-request';
 
@@ -8,12 +10,15 @@ const failed = (code: FeedFailure['code'], value = ''): Download => ({
   failure: { code, value, line: null },
 });
 
-const HEADERS = { accept: 'application/json, text/calendar, */*;q=0.1' };
+const HEADERS = { accept: 'application/json, text/calendar, */*;q=0.1', 'accept-encoding': 'gzip' };
 
+/** The limit on size counts the unpacked bytes. An error in either stream ends the loop. */
 async function readBody(response: IncomingMessage): Promise<Download> {
+  const isPacked = /gzip|deflate/i.test(response.headers['content-encoding'] ?? '');
+  const body = isPacked ? pipeline(response, createUnzip(), () => undefined) : response;
   const chunks: Buffer[] = [];
   let size = 0;
-  for await (const chunk of response as AsyncIterable<Buffer>) {
+  for await (const chunk of body as AsyncIterable<Buffer>) {
     size += chunk.length;
     if (size > FILE_LIMITS.bytes) return failed('file_too_large');
     chunks.push(chunk);

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { gzipSync } from 'node:zlib';
 import { FEED_LIMITS, FILE_LIMITS } from '@clubmatch/domain/imports';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { download } from './download';
@@ -41,6 +42,17 @@ test('an answer that is cut short, or too large, is not used', async () => {
   expect(await download(system.url, ALLOWED)).toMatchObject(failure('feed_cut_short'));
   system.serve(' '.repeat(FILE_LIMITS.bytes + 1));
   expect(await download(system.url, ALLOWED)).toMatchObject(failure('file_too_large'));
+});
+
+test('a gzip-coded answer is unpacked, within the same limits', async () => {
+  const serve = (body: Buffer) => {
+    system.answer = (_, reply) => reply.writeHead(200, { 'content-encoding': 'gzip' }).end(body);
+    return download(system.url, ALLOWED);
+  };
+  expect(await serve(gzipSync('[]'))).toEqual({ bytes: Buffer.from('[]') });
+  expect(await serve(gzipSync('[]').subarray(0, -6))).toMatchObject(failure('feed_cut_short'));
+  const huge = gzipSync(' '.repeat(FILE_LIMITS.bytes + 1));
+  expect(await serve(huge)).toMatchObject(failure('file_too_large'));
 });
 
 test.each(['before', 'during'])('a feed that hangs %s its answer is given up on', async (when) => {

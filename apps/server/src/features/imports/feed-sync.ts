@@ -1,11 +1,12 @@
 import { BOOKING_HORIZON_DAYS } from '@clubmatch/domain/court-limits';
 import { HOUR, MINUTE } from '@clubmatch/domain/dates';
 import type { FeedFailure } from '@clubmatch/domain/imports';
+import { instantAt } from '@clubmatch/domain/zone';
 import { inClub, inSystem, type ClubScope } from '../../platform/database/scopes';
 import { defineRecurringJob } from '../../platform/jobs/job';
 import { announce } from '../../platform/live/announce';
 import type { Services } from '../../platform/services';
-import { replaceBookings } from '../courts/bookings';
+import { replaceBookings } from '../courts/deliveries';
 import { loadCourtFinder, namesIn } from './court-names';
 import { rangeAhead, toDelivery } from './delivery';
 import { download } from './download';
@@ -16,11 +17,35 @@ import { problemsReport } from './report';
 
 type Fetched = { reading: BookingReading } | { failure: FeedFailure };
 
-async function fetchFeed(services: Services, url: string, range: BookingOptions): Promise<Fetched> {
+/** A time beyond this was written by a clock that ran ahead, and must not hold up syncing. */
+const farAhead = (now: Date) => new Date(now.getTime() + 2 * HOUR);
+
+interface FeedOrder {
+  url: string;
+  range: BookingOptions;
+  emptyConfirmed: boolean;
+}
+
+/** A cancelled booking shows that the feed is alive, as one that stands does. */
+const isEmpty = ({ rows, mentions = [] }: BookingReading, { zone, from }: BookingOptions) =>
+  rows.length === 0 && mentions.every(({ last }) => last < instantAt(zone, from, 0));
+
+/** A feed without one good booking is more often broken than right, and would free every court. */
+async function fetchFeed(
+  services: Services,
+  { url, range, emptyConfirmed }: FeedOrder,
+): Promise<Fetched> {
   const downloaded = await download(url, services.settings.feedAllowedAddresses);
   if ('failure' in downloaded) return downloaded;
   const reading = await readBookingFile(downloaded.bytes, { ...range, wholeOnly: true });
   if (reading.refusal) return { failure: reading.refusal };
+  const [problem] = reading.problems;
+  if (problem && reading.rows.length === 0) {
+    return { failure: { code: 'feed_unreadable', line: problem.line, value: problem.value } };
+  }
+  if (isEmpty(reading, range) && !emptyConfirmed) {
+    return { failure: { code: 'feed_empty', line: null, value: '' } };
+  }
   return { reading };
 }
 
@@ -39,12 +64,15 @@ async function takeIn(scope: ClubScope, reading: BookingReading, range: BookingO
 /** Fetches a club's feed, outside any transaction, and records how that went. */
 export async function syncFeed(services: Services, clubId: string): Promise<void> {
   const feed = await inClub(services, clubId, 'read', async (scope) => {
-    const row = await scope.db.selectFrom('bookingFeed').select('url').executeTakeFirst();
+    const row = await scope.db
+      .selectFrom('bookingFeed')
+      .select(['url', 'emptyConfirmed'])
+      .executeTakeFirst();
     return row && { ...row, triedAt: scope.now, range: rangeAhead(scope, BOOKING_HORIZON_DAYS) };
   });
   if (!feed) return;
   const { url, triedAt, range } = feed;
-  const fetched = await fetchFeed(services, url, range);
+  const fetched = await fetchFeed(services, feed);
 
   await inClub(services, clubId, 'write', async (scope) => {
     const failure = 'failure' in fetched ? JSON.stringify(fetched.failure) : null;
@@ -53,12 +81,20 @@ export async function syncFeed(services: Services, clubId: string): Promise<void
       .updateTable('bookingFeed')
       .set({ triedAt, failure, dueAt: new Date(triedAt.getTime() + HOUR) })
       .where('url', '=', url)
-      .where((row) => row('triedAt', 'is', null).or('triedAt', '<=', triedAt))
+      .where((row) =>
+        row('triedAt', 'is', null)
+          .or('triedAt', '<=', triedAt)
+          .or('triedAt', '>', farAhead(scope.now)),
+      )
       .returning('url')
       .executeTakeFirst();
     if (current && 'reading' in fetched) {
       const summary = JSON.stringify(await takeIn(scope, fetched.reading, range));
-      await scope.db.updateTable('bookingFeed').set({ syncedAt: triedAt, summary }).execute();
+      const emptyConfirmed = isEmpty(fetched.reading, range);
+      await scope.db
+        .updateTable('bookingFeed')
+        .set({ syncedAt: triedAt, summary, emptyConfirmed })
+        .execute();
     }
     announce(scope, ['imports']);
   });
@@ -69,7 +105,7 @@ const claimDueFeed = (services: Services) =>
     const due = db
       .selectFrom('bookingFeed')
       .select('clubId')
-      .where('dueAt', '<=', now)
+      .where((row) => row('dueAt', '<=', now).or('dueAt', '>', farAhead(now)))
       .where('clubId', 'in', db.selectFrom('club').select('id').where('affiliated', '=', true))
       .orderBy('dueAt')
       .limit(1)

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
 import { markBookingsUpToDate } from '../courts/testing';
+import { bookingTrouble } from './booking-trouble';
 import { clubWithCourts } from './club-testing';
 import { startBookingSystem, upload } from './testing';
 import { TURNS } from './turns';
@@ -31,7 +32,7 @@ test('the feed is synced every hour, and a booking dropped from it frees its cou
   expect(await club.free('padel', '06T19:00')).toBe(0);
   expect(await club.free('tennis', '17T19:00')).toBe(2);
 
-  system.serve([]);
+  system.serve([booking('Baan 1')]);
   world.clock.advance(HOUR / 2);
   await world.jobs.runDue();
   expect(system.requests).toBe(1);
@@ -39,7 +40,7 @@ test('the feed is synced every hour, and a booking dropped from it frees its cou
   await world.jobs.runDue();
   expect(await club.free('padel', '06T19:00')).toBe(1);
   const { feed } = await club.imports.feed();
-  expect(feed).toMatchObject({ syncedAt: '2027-01-04T10:00:00+01:00', failure: null, bookings: 0 });
+  expect(feed).toMatchObject({ syncedAt: '2027-01-04T10:00:00+01:00', failure: null, bookings: 1 });
 });
 
 test('a calendar is a feed too', async () => {
@@ -55,6 +56,9 @@ test('a failed sync keeps the old bookings, tells why, and refreshes nothing', a
     json_invalid: JSON.stringify([booking('Baan 1')]).slice(0, -1),
     calendar_invalid: 'BEGIN:VCALENDAR\nBEGIN:VEVENT\nEND:VEVENT\n',
     file_empty: '',
+    json_error: '{"success": false, "error": "Invalid API key", "data": []}',
+    feed_empty: 'BEGIN:VCALENDAR\nEND:VCALENDAR\n',
+    feed_unreadable: JSON.stringify([{ ...booking('Padel 2'), end: 'late' }]),
   };
   world.clock.advance(23 * HOUR);
   for (const [code, body] of Object.entries(failures)) {
@@ -70,14 +74,40 @@ test('a failed sync keeps the old bookings, tells why, and refreshes nothing', a
   expect((await club.imports.syncFeed({})).feed?.failure).toMatchObject({ value: '503' });
   expect(await club.free('padel', '06T19:00')).toBe(0);
   expect(await club.free('tennis', '06T19:00')).toBe(2);
+  expect(await club.club.act(bookingTrouble)).toEqual(['feed_failing']);
   world.clock.advance(HOUR + 1);
   expect(await club.free('tennis', '06T19:00')).toBeNull();
+  expect(await club.club.act(bookingTrouble)).toEqual(['feed_failing', 'bookings_stale']);
+});
+
+test('an empty feed counts once an admin says so, until it has had bookings again', async () => {
+  const failureOf = async (input = {}) => (await club.imports.syncFeed(input)).feed?.failure?.code;
+  system.serve([]);
+  expect(await failureOf()).toBe('feed_empty');
+  expect(await failureOf({ confirmEmpty: true })).toBeUndefined();
+  expect(await club.free('padel', '06T19:00')).toBe(1);
+  expect(await failureOf()).toBeUndefined();
+
+  system.serve([booking('Padel 2')]);
+  await failureOf();
+  system.serve([]);
+  expect(await failureOf()).toBe('feed_empty');
+  system.serve([{ ...booking('Padel 2'), cancelled: true }]);
+  expect(await failureOf()).toBeUndefined();
+});
+
+test('a club with a feed books elsewhere', async () => {
+  await expect(club.api.courts.setBookingPlace({ bookedAt: 'here' })).rejects.toMatchObject({
+    code: 'feed_in_use',
+  });
+  expect(await club.club.act(bookingTrouble)).toEqual([]);
 });
 
 test('a booking for a court that is not mapped never makes courts look free', async () => {
   system.serve([booking('Centre Court')]);
   const { feed } = await club.imports.syncFeed({});
   expect(feed?.names).toEqual([{ name: 'Centre Court', bookings: 1, courtIds: null }]);
+  expect(await club.club.act(bookingTrouble)).toEqual(['feed_incomplete']);
   expect(await club.free('tennis', '06T19:00')).toBeNull();
   expect(await club.free('tennis', '07T19:00')).toBe(2);
   await markBookingsUpToDate(club.club);

@@ -3,8 +3,9 @@ import type { FeedFailure } from '@clubmatch/domain/imports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
-import { forgetSource } from '../courts/bookings';
+import { saveBookingPlace } from '../courts/booking-place';
 import { listCourts } from '../courts/courts';
+import { forgetSource } from '../courts/deliveries';
 import { problemsReport } from './report';
 
 export type FeedSummary = Pick<NonNullable<BookingFeed['feed']>, 'bookings' | 'names' | 'problems'>;
@@ -28,13 +29,20 @@ export async function describeFeed(scope: ClubScope): Promise<BookingFeed> {
 }
 
 /** The bookings from an earlier address stay until the new one has been read. */
-export async function setFeedAddress({ db, now }: ClubScope, url: string): Promise<void> {
-  const feed = { url, dueAt: now, triedAt: null, failure: null };
+export async function setFeedAddress(scope: ClubScope, url: string): Promise<void> {
+  const { db, now } = scope;
+  const feed = { url, dueAt: now, triedAt: null, failure: null, emptyConfirmed: false };
+  await saveBookingPlace(scope, 'elsewhere');
   await db
     .insertInto('bookingFeed')
     .values(feed)
     .onConflict((conflict) => conflict.column('clubId').doUpdateSet(feed))
     .execute();
+}
+
+/** An admin's answer to `feed_empty`: there really are no bookings. */
+export async function confirmEmptyFeed({ db }: ClubScope): Promise<void> {
+  await db.updateTable('bookingFeed').set({ emptyConfirmed: true }).execute();
 }
 
 export async function removeFeed(scope: ClubScope): Promise<boolean> {

@@ -1,10 +1,11 @@
 import { forMember, forSlowWork } from '../../platform/http/implement';
 import { logAdminAction } from '../clubs/admin-log';
-import { forgetSource } from '../courts/bookings';
+import { forgetSource } from '../courts/deliveries';
 import { importBookings, planBookingImport } from './booking-import';
 import { rememberMapping } from './court-names';
-import { describeFeed, removeFeed, setFeedAddress } from './feed';
+import { confirmEmptyFeed, describeFeed, removeFeed, setFeedAddress } from './feed';
 import { syncFeed } from './feed-sync';
+import { closeUndo } from './history';
 import { exportMembers } from './member-export';
 import { planMemberImport } from './member-import';
 import { takeTurn } from './turns';
@@ -36,6 +37,7 @@ export const importsRoutes = {
 
   removeBookings: forMember.imports.removeBookings.handler(async ({ context: { scope } }) => {
     await forgetSource(scope, 'import');
+    await closeUndo(scope, 'bookings');
     await logAdminAction(scope, 'import_removed');
   }),
 
@@ -52,6 +54,10 @@ export const importsRoutes = {
 
   syncFeed: slow.syncFeed.handler(async ({ context: { caller, transact }, input }) => {
     await transact('write', async (scope) => {
+      if (input.confirmEmpty) {
+        await confirmEmptyFeed(scope);
+        await logAdminAction(scope, 'bookings_vouched');
+      }
       if (!input.mapping?.length) return;
       await rememberMapping(scope, input.mapping);
       await logAdminAction(scope, 'feed_mapped', input.mapping.map(({ name }) => name).join(', '));

@@ -26,6 +26,15 @@ export const en = {
     removeMessage:
       'Its bookings go with it. Matches stay: they get another court, or their players hear that none is free.',
   },
+  place: {
+    question: 'Where are courts booked?',
+    elsewhere: 'In another system',
+    elsewhereHint:
+      'Members see free courts after an import or with a feed. What you enter here only blocks courts.',
+    here: 'Nowhere else',
+    hereHint: 'What you enter here is all there is. At other times a court shows as free.',
+    chosen: 'Chosen',
+  },
   bookings: {
     title: 'Bookings',
     previous: 'Previous day',
@@ -35,6 +44,7 @@ export const en = {
     feed: 'Booking feed',
     none: 'No bookings',
     fresh: 'Members see which courts are free. Updated {{when}}.',
+    alwaysFresh: 'Members see which courts are free.',
     stale: 'Members see “Court status unknown” until the bookings are updated.',
     vouch: 'Bookings are up to date',
     vouched: 'Marked as up to date for 24 hours',
@@ -53,16 +63,21 @@ export const en = {
       feed: 'From the booking feed. Change it in the booking system.',
       app: 'Members have a match here. Unless they booked the court, it moves when you book it.',
     },
+    whichWeeks: 'Which weeks',
+    thisWeek: 'This week',
+    laterWeeks: 'Later weeks too',
+    edit: 'Edit booking',
     remove: 'Remove this booking',
     removeLater: 'Remove this week and later weeks',
     removeTitle: 'Remove the booking?',
-    removeMessage: 'The court will show as free then.',
+    removeMessage: 'It no longer blocks {{courts}}.',
   },
   refusals: {
-    court_name_taken: 'There is already a court with this name',
+    court_name_taken: 'This sport already has a court with this name',
     too_many_courts: 'A club can have up to {{limit}} courts',
     closes_before_opening: 'Choose a closing time after the opening time',
     booking_ends_before_start: 'Choose an end after the start',
+    feed_in_use: 'Your club has a booking feed. Remove that first.',
     court_booked_by_others: 'Other players have already recorded that court for this time',
   },
 };

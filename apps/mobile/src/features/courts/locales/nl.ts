@@ -29,6 +29,15 @@ export const nl: typeof en = {
     removeMessage:
       'De reserveringen verdwijnen ook. Wedstrijden blijven staan: ze krijgen een andere baan, of de spelers horen dat er geen vrij is.',
   },
+  place: {
+    question: 'Waar worden banen gereserveerd?',
+    elsewhere: 'In een ander systeem',
+    elsewhereHint:
+      'Leden zien vrije banen na een import of met een koppeling. Wat je hier invoert, houdt alleen banen bezet.',
+    here: 'Nergens anders',
+    hereHint: 'Er is niet meer dan wat je hier invoert. Op andere tijden staat een baan op vrij.',
+    chosen: 'Gekozen',
+  },
   bookings: {
     title: 'Reserveringen',
     previous: 'Vorige dag',
@@ -38,6 +47,7 @@ export const nl: typeof en = {
     feed: 'Reserveringskoppeling',
     none: 'Geen reserveringen',
     fresh: 'Leden zien welke banen vrij zijn. Bijgewerkt: {{when}}.',
+    alwaysFresh: 'Leden zien welke banen vrij zijn.',
     stale: 'Leden zien “Baanstatus onbekend” tot de reserveringen zijn bijgewerkt.',
     vouch: 'Reserveringen zijn actueel',
     vouched: 'De reserveringen gelden 24 uur als actueel',
@@ -56,16 +66,21 @@ export const nl: typeof en = {
       feed: 'Uit de reserveringskoppeling. Wijzig de reservering in het reserveringssysteem.',
       app: 'Leden hebben hier een wedstrijd. Hebben ze de baan niet geboekt, dan schuift die op als jij hem boekt.',
     },
+    whichWeeks: 'Welke weken',
+    thisWeek: 'Deze week',
+    laterWeeks: 'Ook latere weken',
+    edit: 'Reservering wijzigen',
     remove: 'Deze reservering verwijderen',
     removeLater: 'Deze en latere weken verwijderen',
     removeTitle: 'Reservering verwijderen?',
-    removeMessage: 'De baan staat dan weer op vrij.',
+    removeMessage: 'De reservering houdt {{courts}} dan niet meer bezet.',
   },
   refusals: {
-    court_name_taken: 'Er is al een baan met deze naam',
+    court_name_taken: 'Deze sport heeft al een baan met deze naam',
     too_many_courts: 'Een club kan maximaal {{limit}} banen hebben',
     closes_before_opening: 'Kies een sluitingstijd na de openingstijd',
     booking_ends_before_start: 'Kies een eindtijd na de begintijd',
+    feed_in_use: 'Je club heeft een reserveringskoppeling. Verwijder die eerst.',
     court_booked_by_others: 'Andere spelers hebben die baan al voor deze tijd opgegeven',
   },
 };

@@ -45,6 +45,7 @@ export const nl: typeof en = {
     duration: 'Duur',
     sport: 'Sport',
     status: 'Status',
+    cancelled: 'Geannuleerd',
   },
   members: {
     title: 'Leden importeren',
@@ -83,8 +84,12 @@ export const nl: typeof en = {
     pick: 'Laat leden zien welke banen vrij zijn',
     pickHint:
       'Een Excel-, CSV- of agendabestand (.ics) uit je reserveringssysteem. Je ziet eerst wat erin staat.',
-    count: 'Reserveringen',
+    added: 'Nieuw',
+    removed: 'Vervalt',
+    unchanged: 'Ongewijzigd',
     outside: 'Buiten bereik',
+    dates: 'Geldt van {{from}} t/m {{to}}. Andere dagen blijven zoals ze zijn.',
+    toRemove: 'Eerder geïmporteerd, niet in dit bestand',
     save_one: '{{count}} reservering importeren',
     save_other: '{{count}} reserveringen importeren',
     done_one: '{{count}} reservering geïmporteerd',
@@ -133,6 +138,10 @@ export const nl: typeof en = {
     notAFeed: 'Het adres geeft een webpagina of een ander soort bestand, geen agenda of JSON.',
     keeps:
       'De eerdere reserveringen blijven staan. Vanaf 24 uur na het laatste ophalen zien leden "Baanstatus onbekend".',
+    confirmEmpty: 'Er zijn echt geen reserveringen',
+    showFree: 'Als vrij tonen',
+    confirmEmptyTitle: 'Alle banen als vrij tonen?',
+    confirmEmptyHint: 'De eerdere reserveringen uit de koppeling worden verwijderd.',
     remove: 'Koppeling verwijderen',
     removeHint:
       'De reserveringen ervan verdwijnen ook. Geïmporteerde en zelf ingevoerde reserveringen blijven staan.',
@@ -174,6 +183,10 @@ export const nl: typeof en = {
     quote_unclosed: 'Hier begint een aanhalingsteken (") dat niet wordt gesloten.',
     json_invalid:
       'De JSON is afgebroken, bevat een fout of is geen volledige lijst van reserveringen.',
+    json_error:
+      'Het reserveringssysteem gaf een foutmelding in plaats van reserveringen. {{value}}',
+    feed_empty: 'De koppeling geeft geen reserveringen vanaf vandaag. Vaak is er dan iets mis.',
+    feed_unreadable: 'Geen enkele reservering uit de koppeling is te lezen.',
     calendar_invalid: 'De agenda is afgebroken of beschadigd.',
     file_too_complex: 'Het lezen van dit bestand duurt te lang. Probeer een kleinere export.',
     feed_address_refused:

@@ -41,6 +41,11 @@ export const BOOKING_VOCABULARY: Vocabulary<BookingField> = {
     duration: { titles: words('duur duration speelduur tijdsduur minuten minutes length') },
     sport: { titles: words('sport') },
     status: { titles: words('status bookingstatus reserveringsstatus') },
+    cancelled: {
+      titles: words(`
+        cancelled canceled iscancelled iscanceled geannuleerd vervallen deleted isdeleted
+        cancelledat canceledat geannuleerdop annuleringsdatum deletedat`),
+    },
   },
   untitled(columnsWhere) {
     const times = columnsWhere(isTime);

@@ -1,11 +1,18 @@
 import { addDays, clockTime, HOUR, MINUTE, type ClubDate } from '@clubmatch/domain/dates';
 import type { BookingField } from '@clubmatch/domain/imports';
 import { instantAt, wallTime } from '@clubmatch/domain/zone';
-import { checkCourtName, Findings, type BookingOptions, type DateRange } from './booking';
+import {
+  checkCourtName,
+  Findings,
+  type BookingOptions,
+  type DateRange,
+  type FileCourt,
+} from './booking';
 import { cellsOf, refuseExtraCells, type Cells } from './layout';
 import { RowFault, type Layout } from './reading';
 import {
   readDuration,
+  readEitherWay,
   readSpelledTime,
   settleDateOrder,
   splitTimeRange,
@@ -17,9 +24,14 @@ import type { Table } from './table';
 type Cell = Cells<BookingField>;
 
 const DATED_FIELDS = ['date', 'start', 'end', 'endDate'] as const;
-const CANCELLED = /^(cancell?ed|geannuleerd|vervallen|verwijderd|deleted)$/i;
+const CANCELLED =
+  /(?<![a-z])(cancell?ed|geannuleerd|afgezegd|afgelast|vervallen|verwijderd|deleted)/i;
+/** "Niet geannuleerd" stands, and so does a booking that is cancelled in part. */
+const STANDS = /(?<![a-z])(niet|not|non|deels|gedeeltelijk|part(ial)?ly)(?![a-z])/i;
+const YES = /^(true|waar|yes|y|ja|j|x|1)$/i;
 /** An end without a date that is before its start is the next morning, up to this hour. */
 const END_OF_NIGHT = 6 * 60;
+const NOON = 12 * 60;
 
 interface Spelled extends SpelledTime {
   text: string;
@@ -78,18 +90,20 @@ function datesTouched(start: Spelled, end: Spelled): DateRange | undefined {
   };
 }
 
-/** Court "1" of tennis is not court "1" of padel: a name that does not tell gets its sport. */
-function courtNamer(cells: Cell[]): (cell: Cell) => string {
-  const sports = new Map<string, Set<string>>();
-  for (const cell of cells.filter((each) => each('sport'))) {
-    const seen = sports.get(cell('court')) ?? new Set();
-    sports.set(cell('court'), seen.add(cell('sport').toLowerCase()));
-  }
-  return (cell) => {
-    const court = cell('court');
-    const needsSport = /^\d+$/.test(court) || (court && (sports.get(court)?.size ?? 0) > 1);
-    return needsSport ? `${cell('sport')} ${court}`.trim() : court;
-  };
+/** The column for cancellations holds a yes, or the date on which it happened. */
+function isCancelled(cell: Cell): boolean {
+  const says = (text: string) => CANCELLED.test(text) && !STANDS.test(text);
+  const flag = cell('cancelled');
+  const year = flag ? Number(readEitherWay(flag)?.date?.slice(0, 4)) : 0;
+  // Some databases write 1970 or 1900 for "never".
+  return says(cell('status')) || says(flag) || YES.test(flag) || year > 2000;
+}
+
+/** A bare number is no name, so court "2" of padel is "Padel 2". */
+function courtOf(cell: Cell): FileCourt {
+  const [court, sport] = [cell('court'), cell('sport')];
+  if (!court || !sport) return { court };
+  return { court: /^\d+$/.test(court) ? `${sport} ${court}` : court, sport };
 }
 
 export function readBookingRows(
@@ -97,29 +111,33 @@ export function readBookingRows(
   layout: Layout<BookingField>,
   options: BookingOptions,
 ): Findings {
-  const rows = table.rows
-    .map((row) => ({ row, cell: cellsOf(row, layout) }))
-    .filter(({ cell }) => !CANCELLED.test(cell('status')));
+  const rows = table.rows.map((row) => ({ row, cell: cellsOf(row, layout) }));
   const dates = () =>
     rows.flatMap(({ row, cell }) =>
       DATED_FIELDS.map((field) => ({ line: row.line, text: cell(field) })),
     );
   const habits = { order: options.dateOrder ?? settleDateOrder(dates()), latestYear: 2099 };
-  const courtOf = courtNamer(rows.map(({ cell }) => cell));
 
   const findings = new Findings(options);
   for (const { row, cell } of rows) {
-    const court = courtOf(cell);
+    const where = courtOf(cell);
     const [from, until] = startAndEnd(cell, habits);
+    const mention = () =>
+      from.date && findings.mention(where, instantAt(options.zone, from.date, NOON));
+    if (isCancelled(cell)) {
+      mention();
+      continue;
+    }
     try {
       refuseExtraCells(row, layout);
-      checkCourtName(court);
+      checkCourtName(where.court);
       const start = instantOf(from, options.zone, Math.floor);
       const end = endOf(until, start, cell, options.zone);
       if (end <= start) throw new RowFault('ends_before_start', until.text || cell('duration'));
-      findings.add({ court, start, end });
+      findings.add({ ...where, start, end });
     } catch (fault) {
-      findings.addFault(fault, row.line, court, datesTouched(from, until));
+      mention();
+      findings.addFault(fault, row.line, where, datesTouched(from, until));
     }
   }
   return findings;

@@ -8,8 +8,9 @@ import { readRecords } from './records';
 import { openSource } from './source';
 import { findTable } from './table';
 
-const found = ({ rows, problems }: Findings) => ({
+const found = ({ rows, problems, mentions }: Findings) => ({
   rows,
+  mentions: [...mentions.values()],
   problems: problems.sort((a, b) => a.line - b.line),
   refusal: null,
 });

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import expected from '../fixtures/bookings/expected.json';
+import untidy from '../fixtures/bookings-untidy/expected.json';
 import type { BookingOptions } from './booking';
 import { readBookings } from './bookings';
 
@@ -24,7 +25,15 @@ test.each(Object.entries(expected))(
   },
 );
 
+test.each(Object.entries(untidy))('%s gives its expected rows', async (name, { range, rows }) => {
+  const file = readFileSync(new URL(`../fixtures/bookings-untidy/${name}`, import.meta.url));
+  const reading = await read(file, range);
+  expect([reading.rows, reading.problems]).toEqual([rows, []]);
+});
+
 test.each([
+  'court,start,end,Geannuleerd op\nPadel 2,2027-03-27 19:00,20:30,\nBaan 1,2027-03-27 19:00,20:30,20-3-2027',
+  '{"success":true,"error":null,"errors":[],"data":[{"court":"Padel 2","start":"2027-03-27T18:00Z","end":"2027-03-27T19:30Z"}]}',
   'Court,Date,From,To\nPadel 2,3/27/2027,7:00 PM,8:30 pm',
   'Baan;Dag;Datum;Tijd\nPadel 2;za;zaterdag 27 maart 2027;19:00 - 20:30',
   'Baan;Datum;Begintijd;Duur (min)\nPadel 2;za 27-03-27;19u;90',
@@ -98,6 +107,9 @@ test.each([
   ['column_missing', 'court', 'start,end\n2027-03-27 19:00,20:00'],
   ['json_invalid', '', '[{"court":"A","start":"2027-03-27T19:00Z"'],
   ['json_invalid', '', '{"errors":[]}'],
+  ['json_error', 'Invalid API key', '{"success":false,"error":"Invalid API key","data":[]}'],
+  ['json_error', 'Expired', '{"errors":[{"message":"Expired"}],"data":[]}'],
+  ['json_error', '', '{"status":401,"items":[]}'],
   ['json_invalid', '', '{"data":[],"links":{"next":"?page=2"}}'],
 ])('stops with %s (%s)', async (code, value, file) => {
   expect(await read(file)).toMatchObject({ rows: [], refusal: { code, value } });

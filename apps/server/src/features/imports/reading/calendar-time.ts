@@ -1,6 +1,7 @@
 import { isDate, MINUTE, minutesOf, type ClubDate } from '@clubmatch/domain/dates';
 import { instantAt, isTimeZone } from '@clubmatch/domain/zone';
 import ICAL from 'ical.js';
+import { findIana } from 'windows-iana';
 import { RowFault } from './reading';
 
 /** Turns a wall time in one zone into an instant. */
@@ -20,6 +21,15 @@ const clockIn =
   (zone: string): Clock =>
   (date, minutes) =>
     instantAt(zone, date, minutes);
+
+/** Outlook writes "W. Europe Standard Time", or its label: "(UTC+01:00) Amsterdam, Berlin, …". */
+function windowsZone(name: string): string | undefined {
+  const cities = /^\((?:UTC|GMT)[^)]*\) (.+)$/.exec(name)?.[1]?.split(/, | \/ /) ?? [];
+  const zones = Intl.supportedValuesOf('timeZone');
+  const zoneOf = (city: string) =>
+    zones.filter((zone) => zone.endsWith(`/${city.replaceAll(' ', '_')}`));
+  return [...findIana(name, '001'), ...cities.flatMap(zoneOf)].find(isTimeZone);
+}
 
 /** The wall time as ical.js holds one, in no zone. */
 export const floatingTime = (date: ClubDate, minutes: number) =>
@@ -70,7 +80,10 @@ export class CalendarTimes {
     const known = [name, name.split('/').slice(-2).join('/')].find(isTimeZone);
     if (known) return clockIn(known);
     const described: ICAL.Timezone | null = this.calendar.getTimeZoneByID(name);
-    if (!described) return undefined;
+    if (!described) {
+      const zone = windowsZone(name);
+      return zone === undefined ? undefined : clockIn(zone);
+    }
     return (date, minutes) =>
       instantAt('UTC', date, minutes) -
       (described.utcOffset(floatingTime(date, minutes)) / 60) * MINUTE;

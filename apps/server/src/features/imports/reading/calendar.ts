@@ -1,7 +1,14 @@
 import { addDays, DAY, daysBetween, isDate, MINUTE } from '@clubmatch/domain/dates';
 import { FILE_LIMITS } from '@clubmatch/domain/imports';
 import ICAL from 'ical.js';
-import { checkCourtName, Findings, type BookingOptions, type DateRange } from './booking';
+import {
+  checkCourtName,
+  Findings,
+  type BookingOptions,
+  type DateRange,
+  type FileCourt,
+} from './booking';
+import { courtOfEvent } from './calendar-court';
 import { CalendarTimes, instantOf, type CalendarTime } from './calendar-time';
 import { FileRefused, RowFault } from './reading';
 import { ruleStarts } from './recurrence';
@@ -11,11 +18,18 @@ interface CalendarEvent {
   component: ICAL.Component;
   times: CalendarTimes;
   line: number;
+  where: FileCourt;
 }
 
-const textOf = ({ component }: CalendarEvent, name: string) =>
+const textOf = ({ component }: Pick<CalendarEvent, 'component'>, name: string) =>
   tidy(String(component.getFirstProperty(name)?.jCal[3] ?? ''));
-const courtOf = (event: CalendarEvent) => textOf(event, 'location') || textOf(event, 'summary');
+const resourcesOf = (component: ICAL.Component) =>
+  tidy(
+    component
+      .getAllProperties('resources')
+      .flatMap(({ jCal }): unknown[] => jCal.slice(3))
+      .join(', '),
+  );
 const isCancelled = (event: CalendarEvent) => textOf(event, 'status').toUpperCase() === 'CANCELLED';
 const isEdit = ({ component }: CalendarEvent) => component.hasProperty('recurrence-id');
 
@@ -41,7 +55,15 @@ function parseEvents(text: string, zone: string): CalendarEvent[] {
   });
   // An event without its END swallows the ones after it.
   if (events.length !== lines.length) throw new FileRefused('calendar_invalid');
-  return events.map((event, index) => ({ ...event, line: lines[index] ?? 1 }));
+  const locations = new Set(events.flatMap((event) => textOf(event, 'location') || []));
+  return events.map((event, index) => {
+    const texts = {
+      location: textOf(event, 'location'),
+      resources: resourcesOf(event.component),
+      summary: textOf(event, 'summary'),
+    };
+    return { ...event, line: lines[index] ?? 1, where: courtOfEvent(texts, locations.size === 1) };
+  });
 }
 
 /** The events that share a UID: a series and its edits, each in its latest version only. */
@@ -122,6 +144,7 @@ function addEvent(
   findings: Findings,
 ): void {
   const first = startOf(event);
+  findings.mention(event.where, instantOf(first));
   const length = endOf(event, first) - instantOf(first);
   if (length <= 0) {
     throw new RowFault('ends_before_start', textOf(event, 'dtend'));
@@ -147,12 +170,15 @@ function addEvent(
     // An edit to "this and following" moves each later occurrence as far as it moved its own.
     const change = onward.find(({ at }) => instantOf(at) <= instant);
     const source = change?.edit ?? event;
-    if (isCancelled(source)) continue;
+    if (isCancelled(source)) {
+      findings.mention(event.where, instant);
+      continue;
+    }
     const shift = change ? instantOf(startOf(source)) - instantOf(change.at) : 0;
     const booking = { start: instant + shift, end: (end ?? endOf(source, start)) + shift };
     if (booking.end <= findings.start || booking.start >= findings.end) continue;
-    checkCourtName(courtOf(source));
-    findings.add({ court: courtOf(source), ...booking });
+    checkCourtName(source.where.court);
+    findings.add({ ...source.where, ...booking });
   }
 }
 
@@ -165,20 +191,23 @@ function datesTouched(event: CalendarEvent): DateRange | undefined {
   return dates.every(isDate) ? { from: addDays(from, -1), to: addDays(to, 1) } : undefined;
 }
 
-/** An event's court is its LOCATION, or else its SUMMARY. An all-day event blocks the club's day. */
+/** An all-day event blocks the club's day. A cancelled one only adds to the file's dates. */
 export function readCalendar(text: string, options: BookingOptions): Findings {
   const findings = new Findings(options);
   for (const series of groupSeries(parseEvents(text, options.zone))) {
     const edits = series.filter(isEdit);
-    for (const event of series.filter((each) => !isCancelled(each))) {
+    // An occurrence that was moved before its whole series was cancelled is off too.
+    const isOff = series.some((event) => !isEdit(event) && isCancelled(event));
+    for (const event of isOff ? series.filter(isCancelled) : series) {
       try {
         addEvent(event, isEdit(event) ? [] : edits, options, findings);
       } catch (error) {
+        if (isCancelled(event)) continue;
         const isOurs = error instanceof RowFault || error instanceof FileRefused;
         // ical.js throws plain errors for a rule or a duration that it cannot make sense of.
         const repeats = event.component.hasProperty('rrule');
         const fault = isOurs ? error : new RowFault(repeats ? 'repeat_invalid' : 'time_invalid');
-        findings.addFault(fault, event.line, courtOf(event), datesTouched(event));
+        findings.addFault(fault, event.line, event.where, datesTouched(event));
       }
     }
   }

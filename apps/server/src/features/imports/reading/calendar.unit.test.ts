@@ -113,3 +113,20 @@ test('a calendar that is cut short anywhere is refused', async () => {
     expect((await read(whole.slice(0, length))).refusal?.code).toBe('calendar_invalid');
   }
 });
+
+test.each([
+  ['Baan 2', 'LOCATION:Sportlaan 12\\, 3511 AB Utrecht | SUMMARY:Baan 2'],
+  ['Baan 2', 'LOCATION:Oude Baan 12\\, Tilburg | SUMMARY:Les met Jan (Baan 2) 19:00'],
+  ['Centre', 'LOCATION:Sportlaan 12 | SUMMARY:Les | RESOURCES:Centre'],
+  ['Baan 1, Baan 2', 'LOCATION:TC De Bal | SUMMARY:Les | RESOURCES:Baan 1,Baan 2'],
+  ['Baan 1-3', 'LOCATION:TC De Bal | SUMMARY:Toernooi Baan 1-3'],
+  ['Baan 2', 'SUMMARY:Les | RESOURCES:Baan 2'],
+  ['Baan 2', 'SUMMARY:Baan 2 | RESOURCES:Ballenmachine'],
+  ['Centre Court', 'LOCATION:Centre Court | SUMMARY:Padel 4 kids'],
+  ['Federer', 'LOCATION:Federer | SUMMARY:Padel 2 uur'],
+])('the court is %s in %s', async (court, lines) => {
+  const { rows } = await read(
+    calendar(event(`${lines} | DTSTART:20270320T090000 | DURATION:PT1H`)),
+  );
+  expect(rows).toEqual([`${court} 03-20T09:00 03-20T10:00`]);
+});

@@ -18,6 +18,20 @@ const hasNextPage = (json: unknown): boolean =>
       : /^(next|has_?(more|next))/i.test(key) && Boolean(value),
   );
 
+/** What a service says went wrong, where it answers with an empty list and an error beside it. */
+function errorIn(json: unknown): string | undefined {
+  if (!isObject(json) || Array.isArray(json)) return undefined;
+  const fields = Object.fromEntries(Object.entries(json).map(([k, v]) => [k.toLowerCase(), v]));
+  const [error] = [fields.error, fields.errors].flat().filter(Boolean);
+  const hasError = isObject(error) ? Object.values(error).some(Boolean) : Boolean(error);
+  const failed =
+    hasError ||
+    [fields.success, fields.ok, fields.status].includes(false) ||
+    /^(error|fail|unauthori|[45]\d\d$)/i.test(valueText(fields.status));
+  const words = [isObject(error) ? error.message : error, fields.message];
+  return failed ? tidy(words.find((each) => typeof each === 'string') ?? '') : undefined;
+}
+
 function parse(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -48,12 +62,14 @@ function itemLines(text: string, listKey: string | undefined): number[] {
 
 function valueText(value: unknown): string {
   const plain = isObject(value) ? value.name : value;
-  return typeof plain === 'string' || typeof plain === 'number' ? tidy(String(plain)) : '';
+  return ['string', 'number', 'boolean'].includes(typeof plain) ? tidy(String(plain)) : '';
 }
 
 /** A JSON list of records as a table, with the keys as its headings. */
 export function readRecords(text: string): Table {
   const json = parse(text);
+  const error = errorIn(json);
+  if (error !== undefined) throw new FileRefused('json_error', error);
   const listKey = LIST_KEYS.find((key) => isObject(json) && Array.isArray(json[key]));
   const list = listKey && isObject(json) ? json[listKey] : json;
   if (!Array.isArray(list) || hasNextPage(json)) throw new FileRefused('json_invalid');

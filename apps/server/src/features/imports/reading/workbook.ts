@@ -1,6 +1,7 @@
 import { FILE_LIMITS } from '@clubmatch/domain/imports';
-import { unzipSync, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import { fillMergedCells, partText } from './merged-cells';
 import { FileRefused } from './reading';
 import { addRow, type Sheet, type SheetRow } from './sheet';
 import { tidy } from './text';
@@ -10,9 +11,9 @@ export const isWorkbook = (bytes: Uint8Array) =>
   ['504b0304', 'd0cf11e0'].includes(Buffer.from(bytes.subarray(0, 4)).toString('hex'));
 
 /** The workbook's XML parts, uncompressed. No part unpacks to more than the size it declares. */
-function unpackWithinLimit(bytes: Uint8Array): Uint8Array {
+function unpackWithinLimit(bytes: Uint8Array): Unzipped {
   let size = 0;
-  const parts = unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter(part) {
       if (!/\.(xml|rels)$/.test(part.name)) return false;
       size += Math.max(part.originalSize, part.size);
@@ -20,7 +21,16 @@ function unpackWithinLimit(bytes: Uint8Array): Uint8Array {
       return true;
     },
   });
-  return zipSync(parts, { level: 0 });
+}
+
+/** read-excel-file knows only "1" for the 1904 calendar, where XML also allows "true". */
+function repack(parts: Unzipped): Blob {
+  const workbook = partText(parts, 'xl/workbook.xml').replace(
+    /\b(date1904=["'])true/,
+    (_, start) => `${start}1`,
+  );
+  const packed = zipSync({ ...parts, 'xl/workbook.xml': strToU8(workbook) }, { level: 0 });
+  return new Blob([Buffer.from(packed)]);
 }
 
 /** Excel keeps a time of day as a moment on day zero of its 1900 or 1904 calendar. */
@@ -38,10 +48,12 @@ function cellText(cell: unknown): string {
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(new Blob([Buffer.from(unpackWithinLimit(bytes))]));
-    return sheets.map(({ sheet, data }) => {
+    const parts = unpackWithinLimit(bytes);
+    return (await readXlsxFile(repack(parts))).map(({ sheet, data }, position) => {
+      const grid = data.map((cells) => cells.map(cellText));
+      fillMergedCells(grid, parts, position);
       const rows: SheetRow[] = [];
-      data.forEach((cells, index) => addRow(rows, { line: index + 1, cells: cells.map(cellText) }));
+      grid.forEach((cells, index) => addRow(rows, { line: index + 1, cells }));
       return { name: sheet, rows };
     });
   } catch (error) {

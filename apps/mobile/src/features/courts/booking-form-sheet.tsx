@@ -1,4 +1,4 @@
-import { BookingForm, type Court } from '@clubmatch/contract/courts';
+import { BookingForm, type Court, type DayBooking } from '@clubmatch/contract/courts';
 import { MAX_BOOKING_NOTE, MAX_WEEKLY_REPEATS } from '@clubmatch/domain/court-limits';
 import { addDays, isDate } from '@clubmatch/domain/dates';
 import { useState } from 'react';
@@ -15,27 +15,33 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Select } from '@/ui/select';
 import { Sheet } from '@/ui/sheet';
 import { CourtChoice } from './court-choice';
-import { useBook } from './queries';
+import { useBook, useEditBooking } from './queries';
+
+export type Edited = { booking: DayBooking; laterWeeksToo: boolean };
 
 type Props = {
   date: string;
+  /** Without it, the form makes a new booking. */
+  edited?: Edited;
   courts: Court[];
   onBooked: (date: string) => void;
   onClose: () => void;
 };
 
-export function NewBookingSheet({ date, courts, onBooked, onClose }: Props) {
+export function BookingFormSheet({ date, edited, courts, onBooked, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const [id] = useState(newId);
   const book = useBook();
+  const edit = useEditBooking();
+  const { booking, laterWeeksToo } = edited ?? {};
   const form = useSchemaForm(BookingForm, {
-    courtIds: [],
-    date,
-    from: '19:00',
-    to: '20:00',
-    weeks: 1,
-    note: '',
+    courtIds: booking?.courtIds ?? [],
+    date: booking?.start.slice(0, 10) ?? date,
+    from: booking ? format.time(booking.start) : '19:00',
+    to: booking ? format.time(booking.end) : '20:00',
+    weeks: booking && laterWeeksToo ? booking.weeks : 1,
+    note: booking?.note ?? '',
   });
   const { isDirty } = form.formState;
 
@@ -53,7 +59,9 @@ export function NewBookingSheet({ date, courts, onBooked, onClose }: Props) {
   const submit = form.submit(
     async ({ to, ...values }) => {
       // A clock has no 24:00, so that is how the end of the day is entered.
-      await book.run({ ...values, id, to: to === '00:00' ? '24:00' : to });
+      const typed = { ...values, to: to === '00:00' ? '24:00' : to };
+      if (booking) await edit.run({ ...typed, id: booking.id, laterWeeksToo });
+      else await book.run({ ...typed, id });
       onBooked(values.date);
     },
     { booking_ends_before_start: 'to' },
@@ -61,7 +69,7 @@ export function NewBookingSheet({ date, courts, onBooked, onClose }: Props) {
 
   return (
     <Sheet
-      title={t('courts.bookings.add')}
+      title={t(booking ? 'courts.bookings.edit' : 'courts.bookings.add')}
       onClose={() => leaveForm(isDirty, onClose)}
       footer={
         <>
@@ -85,9 +93,11 @@ export function NewBookingSheet({ date, courts, onBooked, onClose }: Props) {
           </Column>
         ))}
       </Row>
-      <FormValue form={form} name="weeks">
-        {(field) => <Select {...field} label={t('courts.bookings.repeat')} options={repeats} />}
-      </FormValue>
+      {(!booking || laterWeeksToo || booking.weeks === 1) && (
+        <FormValue form={form} name="weeks">
+          {(field) => <Select {...field} label={t('courts.bookings.repeat')} options={repeats} />}
+        </FormValue>
+      )}
       <FormText
         form={form}
         name="note"
