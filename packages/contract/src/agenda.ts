@@ -3,20 +3,22 @@ import { Challenge } from './challenges';
 import { DuoInvite } from './duos';
 import { Game } from './games';
 import { Match } from './matches';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const agendaRefusals = {} as const;
 
 export const agenda = {
-  get: memberRoute('GET', '/agenda', 'What is pending, and matches without a result').output(
-    type({
-      challenges: Challenge.array(),
-      matches: Match.array(),
-      /** Called off by somebody else: until their start, or while a score can still be reported. */
-      calledOff: Match.array(),
-      duoInvites: DuoInvite.array(),
-      /** Open games with a seat, an invitation or a place on the waiting list. */
-      games: Game.array(),
-    }),
-  ),
+  get: memberRoute('GET', '/agenda', 'What is pending, and matches without a result')
+    .meta(madeFrom('plans', 'courts'))
+    .output(
+      type({
+        challenges: Challenge.array(),
+        matches: Match.array(),
+        /** Called off by somebody else: until their start, or while a score can still be reported. */
+        calledOff: Match.array(),
+        duoInvites: DuoInvite.array(),
+        /** Open games with a seat, an invitation or a place on the waiting list. */
+        games: Game.array(),
+      }),
+    ),
 };

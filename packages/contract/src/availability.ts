@@ -1,7 +1,7 @@
 import { SLOTS } from '@clubmatch/domain/slots';
 import { type } from 'arktype';
 import { ById, ClockTime, ClubDate, Sport } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const availabilityRefusals = { ends_before_start: 400, too_many_exceptions: 409 } as const;
 
@@ -22,9 +22,9 @@ const Exception = ExceptionForm.merge(ById);
 export type Exception = typeof Exception.infer;
 
 export const availability = {
-  get: memberRoute('GET', '/availability', 'When the member can play').output(
-    type({ weeks: Week.array(), exceptions: Exception.array() }),
-  ),
+  get: memberRoute('GET', '/availability', 'When the member can play')
+    .meta(madeFrom('profile'))
+    .output(type({ weeks: Week.array(), exceptions: Exception.array() })),
   saveWeek: memberRoute(
     'PUT',
     '/availability/weeks/{sport}',

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { ById, ClubTime } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 const CalendarEvent = type({
   title: 'string',
@@ -14,9 +14,9 @@ const CalendarEvent = type({
 export type CalendarEvent = typeof CalendarEvent.infer;
 
 export const calendar = {
-  get: memberRoute('GET', '/calendar', 'Since when the member has a calendar link').output(
-    type({ since: ClubTime.or('null') }),
-  ),
+  get: memberRoute('GET', '/calendar', 'Since when the member has a calendar link')
+    .meta(madeFrom('profile'))
+    .output(type({ since: ClubTime.or('null') })),
   renew: memberRoute('POST', '/calendar', 'Make a calendar link, and end the previous one')
     .meta({ access: 'member', unlocked: true })
     .output(type({ url: 'string' })),
@@ -25,6 +25,7 @@ export const calendar = {
     unlocked: true,
   }),
   event: memberRoute('GET', '/matches/{id}/calendar', 'One match, to add to a calendar')
+    .meta(madeFrom('plans', 'club', 'courtList'))
     .input(ById)
     .output(CalendarEvent),
 };

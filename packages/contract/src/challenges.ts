@@ -12,7 +12,7 @@ import {
   Sport,
   text,
 } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const challengesRefusals = {
   opponent_unavailable: 409,
@@ -61,6 +61,7 @@ export const challenges = {
     'Challenge a clubmate or a duo; the same id has one effect',
   ).input(NewChallenge),
   get: memberRoute('GET', '/challenges/{id}', 'A challenge to or from the member')
+    .meta(madeFrom('plans', 'courts'))
     .input(ById)
     .output(Challenge),
   accept: memberRoute('POST', '/challenges/{id}/accept', "Pick one of the other side's moments")

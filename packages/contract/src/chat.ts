@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH, subjectKinds } from '@clubmatch/domain/chat';
 import { type } from 'arktype';
 import { ById, ClubTime, Id, NextCursor, Paging, Person, Sport, queryNumber, text } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const chatRefusals = {} as const;
 
@@ -46,17 +46,22 @@ export type NewMessage = typeof NewMessage.infer;
 
 export const chat = {
   conversations: memberRoute('GET', '/threads', 'Threads with messages, the latest first')
+    .meta(madeFrom('chat', 'threads'))
     .input(Paging)
     .output(type({ items: Conversation.array(), next: NextCursor })),
-  unread: memberRoute('GET', '/unread-messages', 'The threads with unread messages').output(
-    type({ items: type({ threadId: 'string', unread: 'number' }).array() }),
-  ),
-  thread: memberRoute('GET', '/threads/{id}', 'One thread').input(ById).output(Conversation),
+  unread: memberRoute('GET', '/unread-messages', 'The threads with unread messages')
+    .meta(madeFrom('chat', 'threads'))
+    .output(type({ items: type({ threadId: 'string', unread: 'number' }).array() })),
+  thread: memberRoute('GET', '/threads/{id}', 'One thread')
+    .meta(madeFrom('chat', 'threads'))
+    .input(ById)
+    .output(Conversation),
   messages: memberRoute(
     'GET',
     '/threads/{id}/messages',
     'A page of messages: those after a number, those before one, or else the newest',
   )
+    .meta(madeFrom('chat', 'threads'))
     .input(ById.merge({ 'after?': queryNumber(0, MAX_SEQ), 'before?': queryNumber(1, MAX_SEQ) }))
     .output(MessagePage),
   send: memberRoute('POST', '/threads/{threadId}/messages', 'Send; the same id is one message')

@@ -6,7 +6,7 @@ import {
 } from '@clubmatch/domain/court-limits';
 import { type } from 'arktype';
 import { ById, ClockTime, ClubDate, ClubTime, Id, Sport, text } from './fields';
-import { adminRoute, memberRoute } from './route';
+import { adminRoute, madeFrom, memberRoute } from './route';
 
 export const courtsRefusals = {
   court_name_taken: 409,
@@ -90,7 +90,9 @@ export const CourtDay = type({
 export type CourtDay = typeof CourtDay.infer;
 
 export const courts = {
-  list: memberRoute('GET', '/courts', "The club's courts").output(type({ items: Court.array() })),
+  list: memberRoute('GET', '/courts', "The club's courts")
+    .meta(madeFrom('courtList'))
+    .output(type({ items: Court.array() })),
   save: adminRoute('PUT', '/admin/courts/{id}', 'Add a court under a new id, or change one').input(
     CourtForm.merge(ById),
   ),
@@ -100,6 +102,7 @@ export const courts = {
     'Remove a court; its matches get another',
   ).input(ById),
   day: adminRoute('GET', '/admin/bookings', 'The bookings of all courts on one day')
+    .meta(madeFrom('courtList', 'courts'))
     .input(type({ date: ClubDate }))
     .output(CourtDay),
   book: adminRoute(

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { ById, ClubTime, Id, Person, Sport } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const duosRefusals = {
   already_in_duo: 409,
@@ -25,9 +25,9 @@ export type Duo = typeof Duo.infer;
 const INVITE = '/duo-invites/{id}';
 
 export const duos = {
-  mine: memberRoute('GET', '/duos', "The member's duos and pending invites").output(
-    type({ duos: Duo.array(), invites: DuoInvite.array() }),
-  ),
+  mine: memberRoute('GET', '/duos', "The member's duos and pending invites")
+    .meta(madeFrom('plans', 'profile'))
+    .output(type({ duos: Duo.array(), invites: DuoInvite.array() })),
   invite: memberRoute('POST', '/duo-invites', 'Invite a clubmate. Inviting them back accepts')
     .input(ById.merge({ sport: Sport, memberId: Id }))
     .output(type({ formed: 'boolean' })),

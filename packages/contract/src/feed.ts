@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { ById, Id, NextCursor, Paging, Sport } from './fields';
 import { Ranking } from './ratings';
 import { PlayedMatch, Score } from './results';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const feedRefusals = { kudos_own_match: 403 } as const;
 
@@ -25,6 +25,7 @@ export type FeedEntry = typeof FeedEntry.infer;
 
 export const feed = {
   list: memberRoute('GET', '/feed', 'Confirmed matches of the club or one member, newest first')
+    .meta(madeFrom('results', 'reach'))
     .input(Paging.merge({ 'memberId?': Id }))
     .output(type({ items: FeedEntry.array(), next: NextCursor })),
 
@@ -34,6 +35,7 @@ export const feed = {
     .output(Kudos),
 
   headToHead: memberRoute('GET', '/members/{id}/head-to-head', 'My rated matches against a member')
+    .meta(madeFrom('plans'))
     .input(ById)
     .output(type({ items: type({ sport: Sport, won: 'number', lost: 'number' }).array() })),
 };

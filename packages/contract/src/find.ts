@@ -14,7 +14,7 @@ import {
   Sport,
   queryNumber,
 } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const findRefusals = { no_duo: 409 } as const;
 
@@ -60,6 +60,7 @@ const Period = type({
 
 export const find = {
   search: memberRoute('GET', '/find', 'Clubmates or duos who are free when the member is')
+    .meta(madeFrom('freeTime', 'ratings', 'reach', 'profile'))
     .input(Period.merge(Paging).merge({ sport: Sport, format: Format }))
     .output(
       type({
@@ -73,6 +74,7 @@ export const find = {
       }),
     ),
   moments: memberRoute('GET', '/find/{id}/moments', 'Every start shared with a clubmate or a duo')
+    .meta(madeFrom('freeTime', 'reach'))
     .input(ById.merge({ sport: Sport, format: Format }))
     .output(
       type({
@@ -84,6 +86,7 @@ export const find = {
       }),
     ),
   starts: memberRoute('GET', '/starts', 'Every start that can be offered on one day')
+    .meta(madeFrom('freeTime'))
     .input(
       type({
         sport: Sport,
@@ -93,9 +96,11 @@ export const find = {
     )
     .output(type({ items: Start.array() })),
   fours: memberRoute('GET', '/fours', 'Complete doubles games, the most even first')
+    .meta(madeFrom('freeTime', 'ratings', 'reach', 'profile'))
     .input(Period.merge({ sport: Sport, 'partnerId?': Id }))
     .output(type({ items: Four.array(), suggestion: Suggestion.or('null') })),
   demand: memberRoute('GET', '/demand', "When clubmates near the member's level are often free")
+    .meta(madeFrom('freeTime', 'ratings', 'reach'))
     .input(type({ sport: Sport }))
     /** For each weekday and half hour, from 0 (few or none) to 3. Null for a tiny group. */
     .output(type({ shade: 'number[][] | null' })),

@@ -43,9 +43,16 @@ export type ClientFrame = typeof ClientFrame.infer;
 
 export const ServerFrame = type.or(
   // Also sent again after the server itself may have missed events: load again, and rejoin rooms.
-  { type: "'ready'" },
+  { type: "'ready'", 'withinMs?': 'number' },
   { type: "'pong'" },
-  { type: "'changed'", topics: type.enumerated(...topics).array() },
+  {
+    type: "'changed'",
+    /** The groups of routes to read again. `isStale` narrows that down with `changes`. */
+    topics: 'string[]',
+    changes: type({ thing: 'string', 'about?': 'string[]' }).array(),
+    /** Zero for the member's own news. For the whole club's, ask at a random moment within it. */
+    withinMs: 'number',
+  },
   { type: "'joined'", room: 'string' },
   { type: "'message'", room: 'string', message: Message },
   { type: "'typing'", room: 'string', memberId: 'string' },

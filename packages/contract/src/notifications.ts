@@ -1,6 +1,6 @@
 import { noticeKinds } from '@clubmatch/domain/notices';
 import { type } from 'arktype';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const notificationsRefusals = {} as const;
 
@@ -20,16 +20,18 @@ export const PushAddress = type.or(
 export type PushAddress = typeof PushAddress.infer;
 
 export const notifications = {
-  settings: memberRoute('GET', '/notifications', 'Which kinds are switched off').output(
-    type({ muted: NoticeKind.array() }),
-  ),
+  settings: memberRoute('GET', '/notifications', 'Which kinds are switched off')
+    .meta(madeFrom('profile'))
+    .output(type({ muted: NoticeKind.array() })),
   switchKind: memberRoute('PUT', '/notifications/{kind}', 'Switch one kind on or off')
     .meta({ access: 'member', unlocked: true })
     .input(type({ kind: NoticeKind, on: 'boolean' })),
-  pushService: memberRoute('GET', '/push', 'What a device needs to subscribe').output(
-    /** Null on a server that sends no pushes, such as the demo. */
-    type({ webPushKey: 'string | null' }),
-  ),
+  pushService: memberRoute('GET', '/push', 'What a device needs to subscribe')
+    .meta(madeFrom())
+    .output(
+      /** Null on a server that sends no pushes, such as the demo. */
+      type({ webPushKey: 'string | null' }),
+    ),
   registerDevice: memberRoute(
     'PUT',
     '/push/device',

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { ClubDate } from './fields';
-import { adminRoute } from './route';
+import { adminRoute, madeFrom } from './route';
 
 const Overview = type({
   /** Active entries on the member list, and how many of those have an account. */
@@ -14,5 +14,7 @@ const Overview = type({
 export type Overview = typeof Overview.infer;
 
 export const overview = {
-  get: adminRoute('GET', '/admin/overview', 'How the club uses the app').output(Overview),
+  get: adminRoute('GET', '/admin/overview', 'How the club uses the app')
+    .meta(madeFrom('admin'))
+    .output(Overview),
 };

@@ -2,7 +2,7 @@ import { MAX_POST_LENGTH } from '@clubmatch/domain/duos';
 import { selfLevels } from '@clubmatch/domain/joining';
 import { type } from 'arktype';
 import { ById, NextCursor, Paging, Person, Sport, text } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const partnersRefusals = { sport_not_played: 409 } as const;
 
@@ -31,6 +31,7 @@ const BySport = type({ sport: Sport });
 
 export const partners = {
   board: memberRoute('GET', '/partner-board/{sport}', "Clubmates' posts, the best fitting first")
+    .meta(madeFrom('posts', 'freeTime', 'ratings', 'reach'))
     .input(BySport.merge(Paging))
     .output(type({ items: FittedPost.array(), next: NextCursor, own: Post.or('null') })),
   save: memberRoute('PUT', '/partner-board/{sport}', "Place or change the member's post").input(

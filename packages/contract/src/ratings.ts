@@ -1,7 +1,7 @@
 import { rankings } from '@clubmatch/domain/ratings';
 import { type } from 'arktype';
 import { ById, Format, Id, NextCursor, Paging, Person, Sport, text } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const ratingsRefusals = { id_already_used: 409 } as const;
 
@@ -41,18 +41,22 @@ export type Place = typeof Place.infer;
 
 export const ratings = {
   ranking: memberRoute('GET', '/rankings/{sport}/{ranking}', 'A ranking, from the top')
+    .meta(madeFrom('ratings', 'reach'))
     .input(WhichRanking.merge(Paging).merge({ 'search?': text(80, 0) }))
     .output(type({ items: RankingRow.array(), next: NextCursor })),
 
   place: memberRoute('GET', '/rankings/{sport}/{ranking}/place', 'Where I or my duo stand')
+    .meta(madeFrom('ratings', 'reach'))
     .input(WhichRanking)
     .output(type({ place: Place.or('null') })),
 
   standings: memberRoute('GET', '/members/{id}/standings', "A member's ratings and levels")
+    .meta(madeFrom('ratings', 'results'))
     .input(ById)
     .output(type({ member: Person, standings: Standing.array() })),
 
   stakes: memberRoute('GET', '/ratings/stakes', 'What a win and a loss would do to my rating')
+    .meta(madeFrom('ratings'))
     .input(type({ sport: Sport, format: Format, opponentId: Id }))
     .output(type({ win: 'number', loss: 'number', winChance: 'number' })),
 };

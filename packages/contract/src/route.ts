@@ -1,4 +1,5 @@
 import { oc } from '@orpc/contract';
+import type { Thing } from './changes';
 
 export interface RouteMeta {
   /** Who may call the route. The server enforces it before any handler runs. */
@@ -7,7 +8,12 @@ export interface RouteMeta {
   unlocked?: true;
   /** For a route that takes a file, in base64. Any other body is at most 64 KiB. */
   maxBodyBytes?: number;
+  /** For a GET: the things whose change can make its reply stale. */
+  madeFrom?: Thing[];
 }
+
+/** Every GET route declares this: `.meta(madeFrom('plans', 'courts'))`. */
+export const madeFrom = (...sources: Thing[]) => ({ madeFrom: sources }) as RouteMeta;
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { call } from './api';
 import { useIsOnline } from './connection';
 import { isFinal } from './failure';
-import { invalidate } from './invalidate';
-import { topicOf, type Input, type InputArgs, type Output, type Route } from './routes';
+import { reloadShown } from './reload';
+import type { Input, InputArgs, Output, Route } from './routes';
 import { createSignal } from './store';
 
 /** Failures that no screen shows by itself. They become a toast. */
@@ -25,7 +25,7 @@ export function useBusy() {
 }
 
 type Options = {
-  /** What goes stale besides the route's own topic. */
+  /** Ignored. Delete it. */
   invalidates?: readonly Topic[];
   /** Says why this cannot be done offline, in place of the general note. */
   blockedNote?: string;
@@ -36,18 +36,17 @@ export function useAction<R extends Route>(route: R, options: Options = {}) {
   const { t } = useTranslation();
   const blocked = !useIsOnline();
   const { busy, during } = useBusy();
-  const stale = [topicOf(route), ...(options.invalidates ?? [])];
 
   /** Resolves with the reply once open screens are current, and throws a failure. */
   const run = (...args: InputArgs<R>) =>
     during(async () => {
       try {
         const output = await call(route, ...args);
-        await invalidate(stale);
+        await reloadShown();
         return output;
       } catch (error) {
         // A refusal often means that the screen was out of date.
-        if (isFinal(error)) void invalidate(stale);
+        if (isFinal(error)) void reloadShown();
         throw error;
       }
     });

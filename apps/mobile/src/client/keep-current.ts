@@ -1,16 +1,17 @@
-import { topics } from '@clubmatch/contract/live';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { watchOtherTabs } from '@/platform/device';
 import { storage } from '@/platform/storage';
 import { versions } from '@/platform/versions';
+import { onEveryHalfHour } from './club-clock';
 import { lastUpdated, online } from './connection';
-import { invalidate } from './invalidate';
 import { finishSignOut } from './leaving';
 import { inForeground, live } from './live';
+import { reloadMe } from './me';
 import { lookForNewerVersion } from './newer-version';
 import { outbox } from './outbox';
 import { OUTBOX_PREFIX } from './outbox-queue';
+import { reloader, reloadShown } from './reload';
 import { serverUrl } from './server-address';
 import {
   endSession,
@@ -34,10 +35,9 @@ async function probe() {
   if (response?.ok) online.set(true);
 }
 
-function catchUp() {
+function resume() {
   live.wake();
   void outbox.flush();
-  void invalidate(topics);
   void lookForNewerVersion();
   finishSignOut().catch(() => {});
 }
@@ -67,8 +67,25 @@ export function keepCurrent() {
       if (isConnected === false) online.set(false);
       else if (!online.get()) void probe();
     }),
-    online.subscribe((isOnline) => isOnline && catchUp()),
-    inForeground.subscribe((isInFront) => isInFront && catchUp()),
+    online.subscribe((isOnline) => {
+      if (!isOnline) return;
+      resume();
+      reloader.catchUp();
+    }),
+    inForeground.subscribe((isInFront) => {
+      if (!isInFront) return;
+      resume();
+      void reloadShown();
+    }),
+    // Starts pass, invitations expire and the day changes without any write.
+    onEveryHalfHour(reloader.catchUp),
+    reloader.watch({
+      route: 'members.me',
+      input: undefined,
+      reply: () => session.get(),
+      isShown: inForeground.get,
+      load: reloadMe,
+    }),
     session.subscribe((next) => {
       if (memberIdOf(next) === member) return;
       member = memberIdOf(next);
@@ -78,10 +95,8 @@ export function keepCurrent() {
     }),
     live.subscribe((frame) => {
       lastUpdated.set(Date.now());
-      if (frame.type === 'changed') void invalidate(frame.topics);
+      reloader.hear(frame);
       if (frame.type !== 'ready') return;
-      // Whatever changed while there was no connection went unannounced.
-      if (online.get()) void invalidate(topics);
       void outbox.flush();
       void lookForNewerVersion();
       online.set(true);
@@ -94,7 +109,7 @@ export function keepCurrent() {
   versions.keepForOffline();
   void resumeSession()
     .catch(() => endSession(undefined))
-    .then(() => Promise.allSettled([invalidate(['members']), finishSignOut()]));
+    .then(() => Promise.allSettled([reloadMe(), finishSignOut()]));
 
   return () => {
     clearInterval(prober);

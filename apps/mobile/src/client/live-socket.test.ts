@@ -70,8 +70,10 @@ test('frames that are malformed or unknown are passed over', async () => {
   live.subscribe(heard);
   sockets[0].onmessage({ data: '{"type"' });
   sockets[0].says({ type: 'from-a-newer-server' });
-  sockets[0].says({ type: 'changed', topics: ['agenda'] });
-  expect(heard.mock.calls).toEqual([[{ type: 'changed', topics: ['agenda'] }]]);
+  sockets[0].says({ type: 'changed', topics: ['agenda'], changes: [], withinMs: 0 });
+  expect(heard.mock.calls).toEqual([
+    [{ type: 'changed', topics: ['agenda'], changes: [], withinMs: 0 }],
+  ]);
 });
 
 test('a member who is no longer active does not reconnect', async () => {

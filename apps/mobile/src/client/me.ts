@@ -14,6 +14,12 @@ export async function enter(me: Me, clockSkew = Date.parse(me.club.now) - Date.n
   await storage.set(SESSION_KEY, next);
 }
 
+const MOST_DRIFT_MS = 5000;
+
+/** Of the club's time it keeps only the offset. */
+const timeless = (me: Me) =>
+  JSON.stringify({ ...me, club: { ...me.club, now: me.club.now.slice(-6) } });
+
 let latest = 0;
 
 export async function reloadMe() {
@@ -21,5 +27,9 @@ export async function reloadMe() {
   if (!member) return;
   const mine = ++latest;
   const me = await call('members.me');
-  if (mine === latest && memberIdOf(session.get()) === member) await enter(me);
+  const known = session.get();
+  if (mine !== latest || known.status !== 'signedIn' || known.me.id !== member) return;
+  // A new session draws every screen again, which the passing of time alone does not call for.
+  const drift = Math.abs(Date.parse(me.club.now) - Date.now() - known.clockSkew);
+  if (drift > MOST_DRIFT_MS || timeless(me) !== timeless(known.me)) await enter(me);
 }

@@ -4,7 +4,7 @@ import { storage } from '@/platform/storage';
 import { refusalError, Unreachable } from './failure';
 import { createOutbox } from './outbox-queue';
 
-const write = (id: string) => ({ id, route: 'chat.send', input: { body: id }, invalidates: [] });
+const write = (id: string) => ({ id, route: 'chat.send', input: { body: id } });
 const waiting = (outbox) => outbox.entries.get().map((entry) => entry.id);
 const noNetwork = () => Promise.reject(new Unreachable());
 

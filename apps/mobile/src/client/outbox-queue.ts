@@ -1,4 +1,3 @@
-import type { Topic } from '@clubmatch/contract/live';
 import type { Storage } from '../platform/storage';
 import { backoff } from './backoff';
 import { isFinal, isRefusal, isUnreachable, refusalOf, type Refusal } from './failure';
@@ -10,7 +9,6 @@ export type Queued = {
   id: string;
   route: Route;
   input: unknown;
-  invalidates: readonly Topic[];
   queuedAt: number;
   /** Set once the server has said no. The entry then waits for the member, and holds up nothing. */
   refusal?: Refusal;

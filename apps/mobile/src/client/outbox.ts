@@ -5,9 +5,10 @@ import { storage } from '@/platform/storage';
 import { unshownFailures, useBusy } from './action';
 import { callAny } from './api';
 import { online, useIsOnline } from './connection';
-import { invalidate } from './invalidate';
+import { live } from './live';
 import { createOutbox, type Queued } from './outbox-queue';
-import { topicOf, type Input, type Route } from './routes';
+import { reloadShown } from './reload';
+import type { Input, Route } from './routes';
 import { useStore } from './store';
 
 export const outbox = createOutbox(storage, ({ route, input }) => callAny(route, input));
@@ -17,18 +18,14 @@ const awaited = new Set<string>();
 
 outbox.outcomes.subscribe((outcome) => {
   if (outcome.kind === 'delayed' || awaited.has(outcome.entry.id)) return;
-  void invalidate(outcome.entry.invalidates);
+  // The socket says what a write changed. A refusal often means that the screen was out of date.
+  if (outcome.kind === 'refused' || !live.ready.get()) void reloadShown();
   if (outcome.kind === 'refused') unshownFailures.emit(outcome.error);
 });
 
 /** Queues a write under its client-made id. It resolves once the write would survive a restart. */
-export function enqueue<R extends Route>(
-  route: R,
-  id: string,
-  input: Input<R>,
-  invalidates: readonly Topic[] = [topicOf(route)],
-) {
-  return outbox.add({ id, route, input, invalidates });
+export function enqueue<R extends Route>(route: R, id: string, input: Input<R>) {
+  return outbox.add({ id, route, input });
 }
 
 export type QueuedWrite<R extends Route> = Queued & { input: Input<R> };
@@ -43,16 +40,15 @@ export function useQueued<R extends Route>(route: R) {
 }
 
 /** A write from a form that is sent now if it can be, and otherwise when the network is back. */
-export function useQueuedAction<R extends Route>(route: R, options?: { invalidates?: Topic[] }) {
+export function useQueuedAction<R extends Route>(route: R, _options?: { invalidates?: Topic[] }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { busy, during } = useBusy();
-  const stale = [topicOf(route), ...(options?.invalidates ?? [])];
 
   /** An immediate refusal is thrown and leaves the outbox, since the form still has the text. */
   const run = (id: string, input: Input<R>) =>
     during(async (): Promise<'sent' | 'queued'> => {
-      if (!online.get()) return enqueue(route, id, input, stale).then(() => 'queued');
+      if (!online.get()) return enqueue(route, id, input).then(() => 'queued');
       let stop = () => {};
       const first = new Promise<Parameters<typeof outbox.outcomes.emit>[0]>((resolve) => {
         stop = outbox.outcomes.subscribe((outcome) => {
@@ -60,14 +56,14 @@ export function useQueuedAction<R extends Route>(route: R, options?: { invalidat
         });
       });
       awaited.add(id);
-      const outcome = await enqueue(route, id, input, stale)
+      const outcome = await enqueue(route, id, input)
         .then(() => first)
         .finally(() => {
           stop();
           awaited.delete(id);
         });
       if (outcome.kind === 'delayed') return 'queued';
-      await invalidate(stale);
+      await reloadShown();
       if (outcome.kind === 'sent') return 'sent';
       await outbox.discard(id);
       throw outcome.error;

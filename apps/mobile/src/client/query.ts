@@ -1,9 +1,12 @@
-import { useMemo, useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import useSWR from 'swr';
 import { callAny } from './api';
 import { recall, remember, type QueryKey } from './cache';
 import { lastUpdated } from './connection';
 import { isFinal, isUnreachable } from './failure';
+import { inForeground } from './live';
+import { reloader } from './reload';
 import type { Input, Output, Route } from './routes';
 import { memberIdOf, useSession } from './session';
 
@@ -46,6 +49,31 @@ async function fetchReplies(key: QueryKey) {
   }
 }
 
+/** Loads a query again when it has gone stale and its screen is in front. */
+function useReloading(key: QueryKey | null, replies: unknown, load: () => Promise<unknown>) {
+  const isFocused = useIsFocused();
+  const latest = useRef({ key, replies, load, isFocused });
+  useEffect(() => {
+    latest.current = { key, replies, load, isFocused };
+  });
+
+  const id = JSON.stringify(key);
+  useEffect(() => {
+    if (!latest.current.key) return;
+    const [, route, input] = latest.current.key;
+    return reloader.watch({
+      route,
+      input,
+      reply: () => latest.current.replies,
+      isShown: () => latest.current.isFocused && inForeground.get(),
+      load: () => latest.current.load(),
+    });
+  }, [id]);
+  useEffect(() => {
+    if (isFocused) reloader.loadWhatCameIntoView();
+  }, [isFocused]);
+}
+
 function useReplies(route: Route, paged: boolean, input: unknown, options?: Options) {
   const member = memberIdOf(useSession());
   const key: QueryKey | null = input === null ? null : [member, route, input ?? undefined, paged];
@@ -58,6 +86,7 @@ function useReplies(route: Route, paged: boolean, input: unknown, options?: Opti
     revalidateOnReconnect: false,
     shouldRetryOnError: (failure) => !isFinal(failure) && !isUnreachable(failure),
   });
+  useReloading(key, isValidating ? undefined : data, () => mutate());
   const change = (next: (replies: unknown[]) => unknown[], revalidate: boolean) =>
     mutate(
       (current = data) => {
@@ -72,7 +101,7 @@ function useReplies(route: Route, paged: boolean, input: unknown, options?: Opti
   return { key, replies, change, isValidating, query: { error, refresh: () => mutate() } };
 }
 
-/** Reads a route, and again whenever its topic is invalidated. */
+/** Reads a route, and again whenever something that it is made from changes. */
 export function useQuery<R extends Route>(route: R, ...[input, options]: Args<Input<R>>) {
   const { replies, change, query } = useReplies(route, false, input, options);
   return {

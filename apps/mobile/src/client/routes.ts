@@ -1,10 +1,11 @@
 import { contract, type Contract } from '@clubmatch/contract';
-import type { Topic } from '@clubmatch/contract/live';
 import type { RouteMeta } from '@clubmatch/contract/route';
 import type { Schema, InferContractRouterInputs, InferContractRouterOutputs } from '@orpc/contract';
 
 /** A route of the contract by name, such as `'members.me'`. */
-export type Route = { [Group in Topic]: `${Group}.${keyof Contract[Group] & string}` }[Topic];
+export type Route = {
+  [Group in keyof Contract]: `${Group}.${keyof Contract[Group] & string}`;
+}[keyof Contract];
 
 type At<Tree, R> = R extends `${infer Group extends keyof Tree & string}.${infer Name}`
   ? Tree[Group][Name & keyof Tree[Group]]
@@ -16,8 +17,6 @@ export type Output<R extends Route> = At<InferContractRouterOutputs<Contract>, R
 /** The input may be left out where the route takes none. */
 export type InputArgs<R extends Route> =
   undefined extends Input<R> ? [input?: Input<R>] : [Input<R>];
-
-export const topicOf = (route: Route) => route.slice(0, route.indexOf('.')) as Topic;
 
 type Procedure = { '~orpc': { meta: RouteMeta; outputSchema?: Schema<unknown, unknown> } };
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { invalidate } from '@/client/invalidate';
 import { usePagedQuery } from '@/client/query';
+import { reloader, reloadShown } from '@/client/reload';
 import { refuse, renderScreen, setOnline } from '@/testing/render-screen';
 import { List } from './list';
 import { Screen } from './screen';
@@ -31,24 +31,22 @@ function showNames(answer, options = {}) {
   return renderScreen(<Names />, { api: { 'chat.conversations': twoAtATime }, ...options });
 }
 
-test('a list keeps the pages it has when its topic changes, and ignores other topics', async () => {
+test('a list keeps the pages it has when it is loaded again', async () => {
   let names = ['Bram', 'Daan', 'Henk', 'Noor', 'Ria'];
   await showNames(() => names);
   fireEvent.press(await screen.findByRole('button', { name: 'Show more' }));
   await waitFor(() => expect(shown()).toEqual(['Bram', 'Daan', 'Henk', 'Noor']));
 
   names = ['Anna', ...names];
-  await act(() => invalidate(['agenda']));
-  expect(shown()[0]).toBe('Bram');
-  await act(() => invalidate(['chat']));
-  expect(shown()).toEqual(['Anna', 'Bram', 'Daan', 'Henk']);
+  reloader.hear({ type: 'changed', topics: ['chat'], changes: [{ thing: 'chat' }], withinMs: 0 });
+  await waitFor(() => expect(shown()).toEqual(['Anna', 'Bram', 'Daan', 'Henk']));
 });
 
 test('offline, a list stays and says how old it is', async () => {
   await showNames(() => ['Bram']);
   await screen.findByText('Bram');
   await setOnline(false);
-  await act(() => invalidate(['chat']));
+  await act(reloadShown);
   expect(shown()).toEqual(['Bram']);
   expect(screen.getByText('Offline · last updated 12:00')).toBeOnTheScreen();
 });
@@ -66,7 +64,7 @@ test('what the server no longer allows disappears', async () => {
   await showNames(answer);
   await screen.findByText('Bram');
   answer.mockImplementation(() => refuse('not_found'));
-  await act(() => invalidate(['chat']));
+  await act(reloadShown);
   expect(shown()).toEqual([]);
   expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
 });

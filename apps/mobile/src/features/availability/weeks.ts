@@ -50,7 +50,7 @@ export function useWeeks(query: ReturnType<typeof useAvailability>, sport: Sport
 
   function send(edit: Edit) {
     const id = newId();
-    enqueue(ROUTE, id, { ...edit, id }, ['availability', 'find']).catch(unshownFailures.emit);
+    enqueue(ROUTE, id, { ...edit, id }).catch(unshownFailures.emit);
   }
 
   function change(week: number[]) {

@@ -1,4 +1,5 @@
 import type { Message, NewMessage } from '@clubmatch/contract/chat';
+import type { Change } from '@clubmatch/contract/changes';
 import { roomOf } from '@clubmatch/contract/live';
 import type { call as callRoute } from '@/client/api';
 import type { createLiveSocket } from '@/client/live-socket';
@@ -10,6 +11,9 @@ type Client = {
   outbox: ReturnType<typeof createOutbox>;
   call: typeof callRoute;
 };
+
+/** A message can be erased, or its sender can get out of reach. */
+const revisesMessages = ({ thing }: Change) => thing === 'threads' || thing === 'everything';
 
 /** News comes over the WebSocket. Messages leave through the outbox, which outlasts any socket. */
 export function createSocketTransport({ live, outbox, call }: Client): ChatTransport {
@@ -23,7 +27,7 @@ export function createSocketTransport({ live, outbox, call }: Client): ChatTrans
       const subscriptions = [
         live.subscribe((frame) => {
           if (frame.type === 'ready') enter();
-          else if (frame.type === 'changed' && frame.topics.includes('safety'))
+          else if (frame.type === 'changed' && frame.changes.some(revisesMessages))
             onEvent({ type: 'revised' });
           else if (frame.type !== 'refused' && 'room' in frame && frame.room === room)
             onEvent(frame);
@@ -46,7 +50,7 @@ export function createSocketTransport({ live, outbox, call }: Client): ChatTrans
       };
     },
     page: (id, cursor) => call('chat.messages', { id, ...cursor }),
-    send: (input) => outbox.add({ id: input.id, route: 'chat.send', input, invalidates: [] }),
+    send: (input) => outbox.add({ id: input.id, route: 'chat.send', input }),
     typing: (threadId) => void live.send({ type: 'typing', room: roomOf(threadId) }),
     markRead: (id, seq) => call('chat.markRead', { id, seq }),
   };

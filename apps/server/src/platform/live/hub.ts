@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { inClub, inSession, inSystem } from '../database/scopes';
 import type { Services } from '../services';
 import { LIVE_CHANNEL, type LiveEvent } from './announce';
+import { type Announcement, byMember, changedFrame, spreadFor } from './changes';
 import type { Listener, Rooms } from './listener';
 
 const MOST_SOCKETS_A_MEMBER = 20;
@@ -10,6 +11,8 @@ interface Club {
   byMember: Map<string, Set<Listener>>;
   /** A club's events are handled in commit order, so nothing overtakes the news that access ended. */
   turn: Promise<void>;
+  /** Changes that came in together, and wait for their turn as one. */
+  gathering?: Announcement[];
 }
 
 export type Hub = Awaited<ReturnType<typeof openHub>>;
@@ -23,7 +26,7 @@ export async function openHub(services: Services, rooms: Rooms) {
   const listenersIn = ({ byMember }: Club, memberIds = [...byMember.keys()]) =>
     [...new Set(memberIds)].flatMap((id) => [...(byMember.get(id) ?? [])]);
 
-  function inTurn(club: Club, work: () => Promise<void>) {
+  function inTurn(club: Club, work: () => void | Promise<void>) {
     club.turn = club.turn.then(work).catch((err: unknown) => {
       services.log.error({ err }, 'a live event was lost');
       // Reconnecting admits them again and makes them catch up.
@@ -49,15 +52,36 @@ export async function openHub(services: Services, rooms: Rooms) {
     }
   }
 
-  async function handle(club: Club, event: LiveEvent) {
+  const spreadIn = (club: Club | undefined) => spreadFor(club?.byMember.size ?? 0);
+
+  const readyFrame = (clubId: string) =>
+    ({ type: 'ready', withinMs: spreadIn(clubs.get(clubId)) }) as const;
+
+  function tellChanges(club: Club, announcements: Announcement[]) {
+    for (const [memberId, own] of byMember(announcements))
+      for (const listener of listenersIn(club, [memberId])) listener.send(changedFrame(own, 0));
+
+    const shared = announcements.filter(({ memberIds }) => !memberIds);
+    if (shared.length === 0) return;
+    const frame = changedFrame(shared, spreadIn(club));
+    for (const listener of listenersIn(club)) listener.send(frame);
+  }
+
+  function gather(club: Club, announcement: Announcement) {
+    if (club.gathering) return void club.gathering.push(announcement);
+    const gathered = (club.gathering = [announcement]);
+    inTurn(club, () => {
+      if (club.gathering === gathered) club.gathering = undefined;
+      tellChanges(club, gathered);
+    });
+  }
+
+  async function handle(club: Club, event: Exclude<LiveEvent, { type: 'changed' }>) {
     if (event.type === 'doubt') {
       const { sessionId } = event;
       return readmit(listenersIn(club).filter((one) => !sessionId || one.sessionId === sessionId));
     }
     const named = listenersIn(club, event.memberIds);
-    if (event.type === 'changed')
-      return named.forEach((listener) => listener.send({ type: 'changed', topics: event.topics }));
-
     const { news } = event;
     const present = named.filter((listener) => listener.rooms.has(news.room));
     if (news.type !== 'message') return present.forEach((listener) => listener.send(news));
@@ -72,22 +96,27 @@ export async function openHub(services: Services, rooms: Rooms) {
     const event = JSON.parse(payload) as LiveEvent;
     if (event.type === 'doubt') doubts += 1;
     const club = clubs.get(event.clubId);
-    if (club) inTurn(club, () => handle(club, event));
+    if (!club) return;
+    if (event.type === 'changed') return gather(club, event);
+    club.gathering = undefined;
+    inTurn(club, () => handle(club, event));
   }
 
   /** Whatever was sent while the link was down is lost, news of ended access included. */
   function onRecovered() {
     doubts += 1;
-    for (const club of clubs.values())
+    for (const [clubId, club] of clubs)
       inTurn(club, async () => {
         await readmit(listenersIn(club));
-        for (const listener of listenersIn(club)) listener.send({ type: 'ready' });
+        for (const listener of listenersIn(club)) listener.send(readyFrame(clubId));
       });
   }
 
   await services.connection.listen(LIVE_CHANNEL, onEvent, onRecovered);
 
   return {
+    readyFrame,
+
     /** Refuses as a request would be refused. The listener hears events until it is removed. */
     async admit(sessionId: string, socket: Pick<Listener, 'send' | 'close'>): Promise<Listener> {
       let doubtsBefore, listener: Listener;

@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { LIVE_PATH, type ServerFrame } from '@clubmatch/contract/live';
+import { sql } from 'kysely';
 import { WebSocket } from 'ws';
+import type { ClubScope } from '../database/scopes';
+import { LIVE_CHANNEL } from './announce';
 
 type FrameOf<Type> = Extract<ServerFrame, { type: Type }>;
 
@@ -40,4 +44,26 @@ export async function listenAs(url: string, token: string, ...rooms: string[]) {
     await socket.next('joined');
   }
   return socket;
+}
+
+interface Club {
+  act(work: (scope: ClubScope) => Promise<unknown>): Promise<unknown>;
+}
+
+/** Takes all that a member's socket was sent before now: a club's events keep their order. */
+export async function heardBy(club: Club, socket: TestSocket): Promise<ServerFrame[]> {
+  const thing = `mark ${randomUUID()}`;
+  await club.act(({ db, clubId }) => {
+    const mark = JSON.stringify({ type: 'changed', clubId, thing });
+    return sql`select pg_notify(${LIVE_CHANNEL}, ${mark})`.execute(db);
+  });
+  const hasMark = (frame: ServerFrame) =>
+    frame.type === 'changed' && frame.changes.some((change) => change.thing === thing);
+  while (!socket.frames.some(hasMark)) await once(socket.socket, 'message');
+
+  return socket.frames.splice(0).flatMap((frame): ServerFrame[] => {
+    if (frame.type !== 'changed') return [frame];
+    const changes = frame.changes.filter((change) => !change.thing.startsWith('mark '));
+    return changes.length > 0 ? [{ ...frame, changes }] : [];
+  });
 }
