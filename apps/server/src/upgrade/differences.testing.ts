@@ -1,0 +1,25 @@
+/**
+ * Where today's replies differ from the release's on purpose. `where` is matched against a line
+ * such as `sanne games.get.host.name: "Daan" became "Lotte"`. Keep it as narrow as the reason.
+ */
+export const DIFFERENCES: { where: RegExp; why: string }[] = [
+  {
+    where: / ratings\.place\.place\.cursor: /,
+    why: 'A cursor is only ever passed back, and all lists share one format.',
+  },
+  {
+    where: / clubs\.invitation\.(url|qrSvg): /,
+    why: "The link holds the club's invitation code.",
+  },
+];
+
+/** Lists that have no order, and the fields to sort them by before they are compared. */
+export const UNORDERED: Record<string, string[]> = {
+  'availability.get.weeks': ['sport'],
+  'chat.messages.reads': ['memberId'],
+  'chat.unread.items': ['threadId'],
+  'feed.headToHead.items': ['sport'],
+  'members.levels.items': ['sport'],
+  'members.me.sports': ['sport'],
+  'overview.get.hours': ['weekday', 'hour'],
+};

@@ -1,0 +1,98 @@
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { pushesAt } from '../features/notifications/testing';
+import { openBackupFile } from '../platform/backup/backup-file';
+import { restore } from '../platform/backup/restore';
+import { migrate, readMigrations } from '../platform/database/migrate';
+import { inSystem } from '../platform/database/scopes';
+import { openMailbox } from '../platform/mail/testing';
+import { createTestDatabase } from '../testing/database';
+import { apiAt } from '../testing/scenario';
+import { movableClock, startTestServer } from '../testing/test-server';
+import { fixture, readFixture, unexplainedDifferences } from './release.testing';
+
+const { now, members, secrets, sentBefore, calendar } = readFixture('seen.json.gz');
+
+const ways = {
+  'a backup of the release': (connection, backup) => restore(connection, backup),
+  async 'a database of the release'(connection, backup) {
+    const migrations = readMigrations().filter(({ name }) => backup.migrations.includes(name));
+    await restore(connection, backup, { migrations });
+    await migrate(connection);
+  },
+};
+
+describe.each(Object.keys(ways))('%s', (way) => {
+  let server, mailbox;
+  const as = (name) => apiAt(server.url, () => server.tokens.sign(members[name].sessionId));
+
+  beforeAll(async () => {
+    const { connection } = await createTestDatabase({ empty: true });
+    await ways[way](connection, await openBackupFile(fixture('club.backup.gz')));
+    mailbox = await openMailbox();
+    const env = { SMTP_URL: mailbox.url, PUBLIC_URL: 'https://club.example.org' };
+    server = await startTestServer(connection, { clock: movableClock(now), env });
+  });
+  afterAll(async () => {
+    await server.stop();
+    await mailbox.close();
+  });
+
+  test('shows every member what they saw', async () => {
+    expect(await unexplainedDifferences(server, members)).toEqual([]);
+  });
+
+  test('keeps calendar subscriptions, with the same events', async () => {
+    const events = (text) => text.match(/^(UID|DTSTART|DTEND|STATUS).*/gm);
+    const today = await (await fetch(server.url + secrets.calendarPath)).text();
+    expect(events(today)).toEqual(events(calendar));
+  });
+
+  test('counts a write once that a device sends again', async () => {
+    const { message, weekChange } = sentBefore;
+    const sanne = as('sanne');
+    await sanne.chat.send(message);
+    expect((await sanne.chat.messages({ id: message.threadId })).items).toHaveLength(1);
+    await sanne.availability.saveWeek({ sport: 'tennis', blocks: [] });
+    expect((await sanne.availability.changeWeek(weekChange)).blocks).toEqual([]);
+  });
+
+  test('sends the pushes and mails that were queued', async () => {
+    const pushes = await pushesAt(server, `ExponentPushToken[${members.daan.sessionId}]`);
+    expect(pushes.map(({ body }) => body)).toEqual(
+      expect.arrayContaining([expect.stringContaining('Zoë'), 'Neem jij ballen mee?']),
+    );
+    expect(mailbox.take().map(({ to }) => to)).toEqual(
+      expect.arrayContaining(['daan@example.org', 'femke@example.org', 'wim@example.org']),
+    );
+  });
+
+  test('keeps passwords, sign-ins, reset links and claim codes', async () => {
+    const { accounts } = server.stranger;
+    const { password, refreshToken, resetToken, claim } = secrets;
+    const signedIn = { accessToken: expect.any(String) };
+    const email = 'sanne@example.org';
+    expect(await accounts.signIn({ email, password, device: 'phone' })).toMatchObject(signedIn);
+    expect(await accounts.refresh({ refreshToken })).toMatchObject(signedIn);
+    expect(await accounts.resetPassword({ token: resetToken, password })).toMatchObject({
+      email: 'lotte@example.org',
+    });
+    const rest = { password, acceptsRules: true, language: 'nl', device: 'phone' };
+    expect(await accounts.register({ ...claim, ...rest, email: 'yara@example.org' })).toMatchObject(
+      signedIn,
+    );
+  });
+
+  test('finishes every job that was waiting, and confirms the result that was due', async () => {
+    const { items } = await as('sanne').results.open();
+    const { match } = items.find(({ status }) => status === 'awaiting_confirmation');
+    const waiting = () =>
+      inSystem(server.services, ({ db }) =>
+        db.selectFrom('job').select(['id', 'kind']).where('recurring', '=', false).execute(),
+      );
+    const before = (await waiting()).map(({ id }) => id);
+    server.clock.set('2027-02-01T09:00:00+01:00');
+    await server.jobs.runDue();
+    expect((await waiting()).filter(({ id }) => before.includes(id))).toEqual([]);
+    expect((await as('sanne').results.get({ id: match.id })).status).toBe('confirmed');
+  });
+});
