@@ -2,7 +2,7 @@ import { mailClaimCode } from './features/accounts/claim-mail';
 import { mailEmailChanged } from './features/accounts/credentials';
 import { mailResetLink } from './features/accounts/password-reset';
 import { tidyAccounts } from './features/accounts/tidy';
-import { remindPlayers } from './features/calendar/reminders';
+import { remindOfMatch } from './features/calendar/reminders';
 import { pushMessage } from './features/chat/message-push';
 import { syncDueFeeds } from './features/imports/feed-sync';
 import { checkReceipts, pushNotices } from './features/notifications/delivery';
@@ -11,7 +11,7 @@ import { type Job, inLane } from './platform/jobs/job';
 import { cleanUp } from './workflows/clean-up';
 import { comeOfAge } from './workflows/coming-of-age';
 import { eraseStragglers } from './workflows/erasure';
-import { tendGame } from './features/games/calling';
+import { reviewGame } from './features/games/seating';
 
 /** Every kind of job that a server runs. */
 export const jobs: Job[] = [
@@ -23,7 +23,7 @@ export const jobs: Job[] = [
   ...inLane('push', pushNotices, checkReceipts),
   pushMessage,
   ...inLane('feeds', syncDueFeeds),
-  tendGame,
-  remindPlayers,
+  reviewGame,
+  remindOfMatch,
   ...resultsJobs,
 ];

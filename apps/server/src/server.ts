@@ -1,6 +1,8 @@
 import { mountCalendar } from './features/calendar/subscription';
 import { threadRooms } from './features/chat/rooms';
+import { subscribeToMatches } from './features/matches/life/events';
 import { jobs } from './jobs';
+import { matchSubscribers } from './match-subscribers';
 import { loadAccessTokens } from './platform/http/access-tokens';
 import { mountAppLinks } from './platform/http/app-links';
 import { createHttpServer } from './platform/http/http-server';
@@ -13,6 +15,7 @@ export type Server = Awaited<ReturnType<typeof createServer>>;
 
 /** The whole product on a migrated database. The caller starts `http` and `jobs`. */
 export async function createServer(services: Services) {
+  subscribeToMatches(services, matchSubscribers);
   const tokens = await loadAccessTokens(services);
   const http = createHttpServer(router, services, tokens);
   mountAppLinks(http, services.settings);

@@ -1,6 +1,19 @@
 import { MAX_NOTE } from '@clubmatch/domain/challenges';
 import { type } from 'arktype';
-import { ById, ClubTime, Format, FreeCourts, Id, Moment, Person, Sport, text } from './fields';
+import {
+  ById,
+  ClubTime,
+  Format,
+  FreeCourts,
+  Id,
+  Instant,
+  Moment,
+  NextCursor,
+  Paging,
+  Person,
+  Sport,
+  text,
+} from './fields';
 import { memberRoute } from './route';
 
 export const gamesRefusals = {
@@ -13,6 +26,10 @@ export const gamesRefusals = {
   you_are_busy: 409,
   waiting_list_full: 409,
 } as const;
+
+/** `wait` is `join` with `orWait`, and `decline` is `leave` by somebody who is invited. */
+const GameAction = type.enumerated('join', 'wait', 'decline', 'leave', 'cancel');
+export type GameAction = typeof GameAction.infer;
 
 export const Game = type({
   id: 'string',
@@ -40,6 +57,8 @@ export const Game = type({
   matchId: 'string | null',
   threadId: 'string | null',
   link: 'string',
+  /** What the member may do with it now. */
+  actions: GameAction.array(),
 });
 export type Game = typeof Game.infer;
 
@@ -53,15 +72,15 @@ const NewGame = Moment.merge({
   highestLevel: Level,
   note: text(MAX_NOTE, 0),
   inviteeIds: Id.array().atMostLength(3),
-  /** One of the invitees, who plays on the host's side. */
+  /** One of the invitees, who plays on the host's side. With three invitees, that sets both teams. */
   'partnerId?': Id,
 });
 export type NewGame = typeof NewGame.infer;
 
 export const games = {
   list: memberRoute('GET', '/games', 'Games to come that the member can join or wait for')
-    .input(type({ sport: Sport, format: Format }))
-    .output(type({ items: Game.array(), ownLevel: 'number | null' })),
+    .input(Paging.merge({ sport: Sport, format: Format }))
+    .output(type({ items: Game.array(), next: NextCursor, ownLevel: 'number | null' })),
   get: memberRoute('GET', '/games/{id}', 'One game').input(ById).output(Game),
   create: memberRoute('POST', '/games', 'Open a game; the same id has one effect').input(NewGame),
   join: memberRoute(
@@ -85,8 +104,8 @@ export const games = {
   repeat: memberRoute(
     'POST',
     '/matches/{matchId}/repeat',
-    'Ask the same players for the same time next week',
+    'Ask the same players for the same time next week, or for `start`',
   )
-    .input(ById.merge({ matchId: Id }))
+    .input(ById.merge({ matchId: Id, 'start?': Instant }))
     .output(type({ made: "'challenge' | 'game'" })),
 };

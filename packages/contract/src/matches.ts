@@ -16,6 +16,25 @@ export const matchesRefusals = {
   too_late_to_cancel: 409,
 } as const;
 
+/**
+ * `callOff` is "Can't make it" or "Not played", `report` is the first score, and `offerNewTime` is
+ * `games.repeat` with a start.
+ */
+const MatchAction = type.enumerated(
+  'cancel',
+  'callOff',
+  'dropOut',
+  'proposeMove',
+  'agreeMove',
+  'dropMove',
+  'choosePartner',
+  'recordCourt',
+  'report',
+  'repeat',
+  'offerNewTime',
+);
+export type MatchAction = typeof MatchAction.infer;
+
 /** A match as one of its players sees it. */
 export const Match = type({
   id: 'string',
@@ -27,7 +46,7 @@ export const Match = type({
     "'scheduled' | 'cancelled' | 'not_played' | 'awaiting_confirmation' | 'confirmed' | 'disputed' | 'void'",
   sides: { a: Person.array(), b: Person.array() },
   mySide: Side,
-  /** Four individuals, who can choose their partners until the result is in. */
+  /** Four who did not come as two duos in a challenge, and can choose their partners until the result is in. */
   looseTeams: 'boolean',
   /** The players for whom a substitute is being sought, through the game. */
   droppedOut: 'string[]',
@@ -36,6 +55,8 @@ export const Match = type({
   proposal: type({ start: ClubTime, ours: 'boolean' }).or('null'),
   court: MatchCourt,
   threadId: 'string | null',
+  /** What the member may do with it now. */
+  actions: MatchAction.array(),
 });
 export type Match = typeof Match.infer;
 

@@ -25,6 +25,7 @@ export const resultsRefusals = {
   result_own_side: 403,
   result_own_match: 403,
   result_match_overlaps: 409,
+  result_teams_changed: 409,
 } as const;
 
 export const Score = type({
@@ -43,8 +44,22 @@ export const PlayedMatch = type({
 });
 export type PlayedMatch = typeof PlayedMatch.infer;
 
-/** One side's version of the score. */
-export const Report = type({ id: 'string', side: Side, by: Person, score: Score });
+const Team = Id.array().atLeastLength(1).atMostLength(2);
+
+/** `correct` is for the side that reported, and the other two are for their opponents. */
+const ReportAction = type.enumerated('confirm', 'dispute', 'correct');
+export type ReportAction = typeof ReportAction.infer;
+
+/** One side's version of the match. Its `side` and its score go by its own `teams`. */
+export const Report = type({
+  id: 'string',
+  side: Side,
+  by: Person,
+  score: Score,
+  teams: { a: 'string[]', b: 'string[]' },
+  /** What the member may do with this version now. */
+  actions: ReportAction.array(),
+});
 export type Report = typeof Report.infer;
 
 export const Result = type({
@@ -91,7 +106,14 @@ export const results = {
   ),
 
   report: memberRoute('POST', '/matches/{id}/result', 'Report or correct the score')
-    .input(ById.merge({ reportId: Id, score: Score }))
+    .input(
+      ById.merge({
+        reportId: Id,
+        score: Score,
+        /** Who played with whom. Without it, the teams must not have changed since the start. */
+        'teams?': { a: Team, b: Team },
+      }),
+    )
     .output(Result),
 
   confirm: memberRoute('POST', '/matches/{id}/result/confirm', "Agree with the other side's score")
@@ -104,7 +126,7 @@ export const results = {
 
   disputes: adminRoute('GET', '/admin/disputes', 'Disputes that are still open, oldest first')
     .input(Paging)
-    .output(ResultsToRule),
+    .output(ResultsToRule.merge({ total: 'number' })),
 
   confirmed: adminRoute('GET', '/admin/results', 'Confirmed results, newest first')
     .input(Paging.merge({ 'search?': text(80, 0) }))

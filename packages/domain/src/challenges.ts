@@ -1,5 +1,6 @@
-import { MINUTE } from './dates';
+import { DAY, MINUTE, addDays } from './dates';
 import { NOTICE, START_STEP_MINUTES } from './moments';
+import { instantAt, wallTime } from './zone';
 
 export const MAX_DAYS_AHEAD = 14;
 export const MAX_MOMENTS = 3;
@@ -19,6 +20,17 @@ export const startsOnQuarter = (start: number) => start % (START_STEP_MINUTES * 
 
 /** Whether there is still time to offer a moment, or to cancel its match. */
 export const givesNotice = (start: number, now: number) => start - now >= NOTICE;
+
+export const nearEnough = (start: number, now: number) => start < now + (MAX_DAYS_AHEAD + 1) * DAY;
+
+/** The same weekday and time on the club's clock, in the first later week that can be arranged. */
+export function weekLater(zone: string, start: number, now: number): number {
+  const { date, minutes } = wallTime(zone, start);
+  for (let weeks = Math.max(1, Math.floor((now - start) / (7 * DAY))); ; weeks++) {
+    const next = instantAt(zone, addDays(date, 7 * weeks), minutes);
+    if (givesNotice(next, now)) return next;
+  }
+}
 
 interface Start {
   start: string;

@@ -1,4 +1,4 @@
-import type { Side, Sport } from './sports';
+import { type Side, type Sport, otherSide } from './sports';
 
 export const scoreFormats = ['sets', 'matchTiebreak', 'longSet', 'points'] as const;
 export type ScoreFormat = (typeof scoreFormats)[number];
@@ -122,6 +122,13 @@ export function refuseScore(sport: Sport, score: Score): ScoreRefusal | null {
   if (awardedTo) return { reason: 'winnerNotNeeded' };
   return ending === 'finished' && !leaderOf(sets) ? { reason: 'levelMatch' } : null;
 }
+
+/** The same score, told with the sides exchanged. */
+export const mirrored = (score: Score): Score => ({
+  ...score,
+  sets: score.sets.map(([a, b]) => [b, a]),
+  awardedTo: score.awardedTo && otherSide(score.awardedTo),
+});
 
 /** Whether two reports tell the same story. 6-4 6-4 is the same with or without a tiebreak in store. */
 export function sameScore(one: Score, other: Score): boolean {

@@ -1,4 +1,6 @@
 import { setTimeout as wait } from 'node:timers/promises';
+import { subscribeToMatches } from '../features/matches/life/events';
+import { matchSubscribers } from '../match-subscribers';
 import { DatabaseInUseError } from '../platform/database/folder-lock';
 import type { Services } from '../platform/services';
 import { readSettings } from '../platform/settings';
@@ -39,6 +41,7 @@ async function carryOut(call: Call, opening?: Opening): Promise<unknown> {
   for (let tries = 1; ; tries++) {
     try {
       const services = await openServices(settings, opening);
+      subscribeToMatches(services, matchSubscribers);
       return await perform(services, call).finally(() => services.connection.close());
     } catch (error) {
       if (!(error instanceof DatabaseInUseError) || tries === WAIT_FOR_TURN.tries) throw error;

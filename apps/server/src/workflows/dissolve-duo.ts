@@ -3,7 +3,9 @@ import { endChallenge } from '../features/challenges/answering';
 import { pendingRows } from '../features/challenges/own-challenges';
 import { duoNotices } from '../features/duos/notices';
 import { duosOf, membersOfDuo } from '../features/duos/own-duos';
-import { callOffMatch, futureMatches } from '../features/matches/scheduling';
+import { unmarkDuo } from '../features/matches/life/duos';
+import { callOffMatch } from '../features/matches/life/schedule';
+import { futureMatches } from '../features/matches/own-matches';
 import { notify } from '../features/notifications/notices';
 import type { ClubScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
@@ -17,16 +19,15 @@ export async function dissolveDuo(scope: ClubScope, duoId: string, memberId: str
     if ([challenge.challengerId, challenge.recipientId].includes(duoId))
       await endChallenge(scope, challenge, memberId);
   }
-  // A match in which one of the two makes way for a substitute is the duo's no longer.
-  const playsWhole = sql<boolean>`member_id = ${memberId} and 2 = (
-    select count(*) from match_player
-    where match_id = own.match_id and duo_id = ${duoId} and not dropped_out)`;
-  for (const { id } of await futureMatches(scope, playsWhole))
+  // A match in which one of the two makes way for a substitute goes ahead.
+  const playTogether = sql<boolean>`member_id = ${memberId} and 2 = (
+    select count(*) from match_player mate
+    join duo_member on duo_member.member_id = mate.member_id and duo_member.duo_id = ${duoId}
+    where mate.match_id = own.match_id and mate.side = own.side and not mate.dropped_out
+      and duo_member.sport = (select sport from match where id = own.match_id))`;
+  for (const { id } of await futureMatches(scope, playTogether))
     await callOffMatch(scope, id, 'cancelled');
-  await sql`
-    update match_player set duo_id = null
-    where member_id = any (${[memberId, ...to]}::uuid[]) and starts_at > ${scope.now}
-      and duo_id = ${duoId} and status = 'scheduled'`.execute(scope.db);
+  await unmarkDuo(scope, duoId);
   await scope.db.deleteFrom('duoMember').where('duoId', '=', duoId).execute();
   notify(scope, duoNotices.dissolved, { to });
   announce(scope, ['duos', 'find', 'ratings', 'partners']);

@@ -1,18 +1,16 @@
 /** The open games of a member who can no longer meet everybody in them. */
 import { sql } from 'kysely';
 import { leaveThread } from '../features/chat/membership';
-import { endGame } from '../features/games/calling';
 import {
   type GameRow,
-  announceGame,
   idsOf,
   readGame,
   seatingOf,
   selectGames,
   takesPlayers,
 } from '../features/games/game';
-import { leaveGame } from '../features/games/joining';
-import { endLapsedInvitations } from '../features/games/seating';
+import { removeFromGame } from '../features/games/joining';
+import { endGame, endLapsedInvitations } from '../features/games/seats';
 import { canMeet } from '../features/members/reach';
 import type { ClubScope } from '../platform/database/scopes';
 
@@ -24,31 +22,19 @@ async function makeWay(scope: ClubScope, game: GameRow, memberId: string): Promi
   if (await canMeet(scope, seated ? players : [memberId, ...players, ...invited])) {
     for (const invitee of invited) {
       if (!(await canMeet(scope, [memberId, invitee])))
-        await leaveGame(scope, await readGame(scope, game.id), invitee);
+        await removeFromGame(scope, await readGame(scope, game.id), invitee);
     }
   } else if (seated && players.length === 1) await endGame(scope, game, 'cancelled');
-  else await leaveGame(scope, game, memberId);
+  else await removeFromGame(scope, game, memberId);
 }
 
-/**
- * A host who left, and a player who dropped out, still belong to the game and its chat. That would
- * hide both from the players who cannot meet them.
- */
-async function cutTies(scope: ClubScope, game: GameRow): Promise<void> {
-  const { players, invited } = seatingOf(game, scope.now);
-  const [successor] = players;
-  if (!successor) return;
+/** A player who dropped out is still in the match's chat, which would hide it from those who cannot meet them. */
+async function removeLeaversFromChat(scope: ClubScope, game: GameRow): Promise<void> {
+  if (!game.matchId || !game.threadId) return;
+  const { players } = seatingOf(game, scope.now);
   for (const { person, state } of game.seats) {
-    if (state !== 'out' || (await canMeet(scope, idsOf([person, ...players, ...invited]))))
-      continue;
-    await leaveThread(scope, game.threadId, person.id);
-    if (person.id !== game.hostId) continue;
-    await scope.db
-      .updateTable('game')
-      .set({ hostId: successor.id, partnerId: null, note: '' })
-      .where('id', '=', game.id)
-      .execute();
-    announceGame(scope, game);
+    if (state === 'out' && !(await canMeet(scope, idsOf([person, ...players]))))
+      await leaveThread(scope, game.threadId, person.id);
   }
 }
 
@@ -61,6 +47,6 @@ export async function endImpossibleGames(scope: ClubScope, memberId: string): Pr
     .execute();
   for (const game of games.filter((each) => takesPlayers(each, scope.now))) {
     await makeWay(scope, await endLapsedInvitations(scope, game), memberId);
-    await cutTies(scope, await readGame(scope, game.id));
+    await removeLeaversFromChat(scope, await readGame(scope, game.id));
   }
 }

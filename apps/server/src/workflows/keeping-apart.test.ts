@@ -41,6 +41,7 @@ test('a block ends what the two had planned, leaves the rest, and is the blocker
   expect(await pushesOf(zoe)).toMatchObject([
     { title: 'Challenge is off' },
     { title: 'Match is off' },
+    { title: 'A seat is free again' },
   ]);
   expect((await zoe.api.safety.blocks()).items).toEqual([]);
   expect((await rival.api.safety.blocks()).items).toMatchObject([{ id: zoe.id, name: zoe.name }]);

@@ -69,7 +69,12 @@ describe.each(departures)('a member who is %s', (how, depart) => {
   test('has the others told, without a name or a reason', async () => {
     const { zoe, rival, partner, mark } = life;
     const [rivals, partners] = [await pushesOf(rival), await pushesOf(partner)];
-    expect(rivals.map(({ title }) => title)).toEqual(['Challenge is off', 'Match is off']);
+    expect(rivals.map(({ title }) => title)).toEqual([
+      'Challenge is off',
+      'Match is off',
+      'A seat is free again',
+      'You are the host now',
+    ]);
     expect(partners.map(({ title }) => title)).toEqual(['Challenge is off', 'Duo dissolved']);
     expect(JSON.stringify([rivals, partners])).not.toContain(mark);
     expect(await pushesOf(zoe)).toEqual([]);

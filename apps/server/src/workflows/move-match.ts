@@ -1,10 +1,3 @@
-import { followMove } from '../features/games/calling';
-import { answerMove } from '../features/matches/changing';
-import { forMember } from '../platform/http/implement';
+import { matchesRoutes } from '../features/matches/routes';
 
-export const moveMatchRoutes = {
-  answerMove: forMember.matches.answerMove.handler(async ({ context: { scope }, input }) => {
-    const moved = await answerMove(scope, input.id, new Date(input.start), input.agree);
-    if (moved?.gameId) await followMove(scope, moved.gameId);
-  }),
-};
+export const moveMatchRoutes = { answerMove: matchesRoutes.answerMove };

@@ -22,5 +22,6 @@ export const aGame = (changes: Partial<Game> = {}): Game => ({
   matchId: null,
   threadId: null,
   link: 'https://club.example/game/game',
+  actions: ['join'],
   ...changes,
 });

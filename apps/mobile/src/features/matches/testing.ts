@@ -23,5 +23,6 @@ export const aMatch = (changes: Partial<Match> = {}): Match => ({
   proposal: null,
   court: { state: 'unknown', id: null, name: null },
   threadId: null,
+  actions: ['cancel', 'proposeMove', 'recordCourt'],
   ...changes,
 });

@@ -30,6 +30,8 @@ export const lottesReport: Report = {
   side: 'a',
   by: lotte,
   score: scoreOf([6, 4], [6, 3]),
+  teams: { a: [lotte.id], b: [tom.id] },
+  actions: ['confirm', 'dispute'],
 };
 
 export const resultOf = (changes: Partial<Result> = {}): Result => ({

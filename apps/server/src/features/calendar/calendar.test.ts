@@ -1,9 +1,10 @@
-import { MINUTE } from '@clubmatch/domain/dates';
+import { DAY, MINUTE } from '@clubmatch/domain/dates';
 import ICAL from 'ical.js';
-import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
 import { addCourt } from '../courts/testing';
+import { dropOut } from '../matches/life/lineup';
+import { moveMatch } from '../matches/life/schedule';
 import { playMatch } from '../matches/testing';
 import { givePhones } from '../notifications/testing';
 
@@ -14,10 +15,12 @@ async function scene(start = '2027-01-12T19:30:00+01:00', name = 'Daan') {
   const sanne = await club.member({ name: 'Sanne' });
   const daan = await club.member({ name, language: 'nl' });
   const id = await playMatch(club, { a: [sanne], b: [daan], start });
-  const run = (query) => club.act(({ db }) => query.execute(db));
   const postponeADay = () =>
-    run(sql`update match set starts_at = starts_at + '24 hours', ends_at = ends_at + '24 hours'`);
-  return { club, sanne, daan, id, run, postponeADay };
+    club.act((scope) => moveMatch(scope, id, new Date(Date.parse(start) + DAY)));
+  const leave = (member) => club.act((scope) => dropOut(scope, id, member.id));
+  const standIn = async (member) =>
+    member.api.games.join({ id: (await sanne.api.matches.get({ id })).gameId });
+  return { club, sanne, daan, id, postponeADay, leave, standIn };
 }
 
 describe('the calendar link', () => {
@@ -32,7 +35,7 @@ describe('the calendar link', () => {
   const read = async (link) => eventsIn(await (await link()).text());
 
   test('keeps one UID, and raises SEQUENCE with every change up to the cancellation', async () => {
-    const { club, sanne, daan, id, run, postponeADay } = await scene();
+    const { club, sanne, daan, id, postponeADay, leave, standIn } = await scene();
     const link = await subscribe(sanne);
     let [last] = await read(link);
     expect(last).toMatchObject({
@@ -54,7 +57,8 @@ describe('the calendar link', () => {
     await postponeADay();
     await expectRevised({ dtstart: '2027-01-13T18:30:00Z' });
     const noor = await club.member({ name: 'Noor' });
-    await run(sql`update match_player set member_id = ${noor.id} where member_id = ${daan.id}`);
+    await leave(daan);
+    await standIn(noor);
     await expectRevised({ summary: 'Tennis: Sanne vs Noor' });
     await sanne.api.matches.cancel({ id });
     await expectRevised({ status: 'CANCELLED' });
@@ -136,15 +140,17 @@ describe('a reminder', () => {
   });
 
   test('follows a match that moves, and goes to a substitute instead of who dropped out', async () => {
-    const { club, sanne, daan, run, postponeADay } = await scene('2027-02-16T19:30:00+01:00');
+    const { club, sanne, daan, postponeADay, leave, standIn } = await scene(
+      '2027-02-16T19:30:00+01:00',
+    );
     const noor = await club.member();
-    const pushes = await givePhones(world, sanne, daan, noor);
-    await run(sql`update match_player set dropped_out = true where member_id = ${daan.id}`);
+    const allPushes = await givePhones(world, sanne, daan, noor);
+    const pushes = async (member) =>
+      (await allPushes(member)).filter(({ title }) => /coming up|komt eraan/.test(title));
+    await leave(daan);
     await at('2027-02-16T16:30:00+01:00');
     await postponeADay();
-    await run(
-      sql`update match_player set member_id = ${noor.id}, dropped_out = false where dropped_out`,
-    );
+    await standIn(noor);
     await at('2027-02-17T16:30:00+01:00');
 
     expect(await pushes(sanne)).toHaveLength(2);

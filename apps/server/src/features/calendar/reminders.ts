@@ -1,16 +1,20 @@
-import { HOUR, MINUTE, addDays } from '@clubmatch/domain/dates';
+import { HOUR, addDays } from '@clubmatch/domain/dates';
 import { instantAt, wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
-import { type ClubScope, type Scope, inClub, inSystem } from '../../platform/database/scopes';
-import { defineRecurringJob } from '../../platform/jobs/job';
+import { type ClubScope, inClub } from '../../platform/database/scopes';
+import { defineJob } from '../../platform/jobs/job';
+import {
+  type MatchState,
+  type MatchSubscriber,
+  loadMatch,
+  playingIn,
+} from '../matches/life/events';
 import { defineNotice, notify } from '../notifications/notices';
 
 /** An hour more than the notice that cancelling needs. */
 const AHEAD = 3 * HOUR;
 const MORNING = 8 * 60;
 const EVENING = 20 * 60;
-/** From 20:00 to just before 11:00, on the night that the clocks go back. */
-const LONGEST_AHEAD = 16 * HOUR;
 
 /** Three hours ahead, or the evening before if that would wake the player. */
 function reminderTime(zone: string, start: Date): number {
@@ -26,59 +30,36 @@ const matchIsNear = defineNotice<{ sport: string }>('match.near', {
   en: ({ sport, when }) => ['Your match is coming up', `You play ${sport} on ${when}.`],
 });
 
-/** In a club's scope that club's, and otherwise everybody's. */
-async function duePlayers({ db, now }: Scope) {
-  const players = await db
-    .selectFrom('matchPlayer as player')
-    .innerJoin('match', (join) =>
-      join.onRef('match.clubId', '=', 'player.clubId').onRef('match.id', '=', 'player.matchId'),
-    )
-    .innerJoin('club', 'club.id', 'player.clubId')
-    .select([
-      'player.clubId',
-      'matchId',
-      'memberId',
-      'player.startsAt',
-      'sport',
-      'zone',
-      'match.createdAt',
-    ])
-    .where(sql<boolean>`player.status = 'scheduled' and not player.dropped_out`)
-    .where('player.startsAt', '>', now)
-    .where('player.startsAt', '<=', new Date(+now + LONGEST_AHEAD))
-    .where(
-      sql<boolean>`not exists (
-        select from match_reminder sent
-        where (sent.club_id, sent.match_id, sent.member_id, sent.starts_at)
-          = (player.club_id, player.match_id, player.member_id, player.starts_at))`,
-    )
-    .execute();
-  return players.filter(({ zone, startsAt, createdAt }) => {
-    const time = reminderTime(zone, startsAt);
-    // A match that was made after that time is fresh in everybody's mind.
-    return +createdAt < time && time <= +now;
-  });
+/** Looks at the match as it stands, so the job for a start that it no longer has sends nothing. */
+export const remindOfMatch = defineJob<{ clubId: string; matchId: string }>(
+  'remind of match',
+  (services, { clubId, matchId }) =>
+    inClub(services, clubId, 'write', async (scope) => {
+      const { db, now } = scope;
+      const match = await loadMatch(scope, matchId);
+      const { startsAt, sport } = match;
+      if (match.status !== 'scheduled' || startsAt <= now) return;
+      if (reminderTime(scope.zone, startsAt) > +now) return queueReminder(scope, { match });
+
+      await db.deleteFrom('matchReminder').where('startsAt', '<', now).execute();
+      const { rows } = await sql<{ memberId: string }>`
+        insert into match_reminder (match_id, member_id, starts_at)
+        select ${matchId}, unnest(${playingIn(match)}::uuid[]), ${startsAt}
+        on conflict do nothing returning member_id`.execute(db);
+      notify(scope, matchIsNear, {
+        to: rows.map(({ memberId }) => memberId),
+        subject: { kind: 'match', id: matchId },
+        start: startsAt,
+        values: { sport },
+      });
+    }),
+);
+
+/** A start that was agreed after its reminder's time is fresh in everybody's mind. */
+function queueReminder(scope: ClubScope, { match }: { match: MatchState }): void {
+  const time = new Date(reminderTime(scope.zone, match.startsAt));
+  if (time > scope.now)
+    remindOfMatch.enqueue(scope, { clubId: scope.clubId, matchId: match.id }, time);
 }
 
-/** Looks again under the club's lock, so that a match that is being cancelled sends nothing. */
-async function remindClub(scope: ClubScope) {
-  for (const { matchId, memberId, startsAt, sport } of await duePlayers(scope)) {
-    await scope.db.insertInto('matchReminder').values({ matchId, memberId, startsAt }).execute();
-    notify(scope, matchIsNear, {
-      to: [memberId],
-      subject: { kind: 'match', id: matchId },
-      start: startsAt,
-      values: { sport },
-    });
-  }
-}
-
-/** Nothing is scheduled per match, so one that is moved, cancelled or changes players needs no care. */
-export const remindPlayers = defineRecurringJob('remind players', 5 * MINUTE, async (services) => {
-  const due = await inSystem(services, async (scope) => {
-    await scope.db.deleteFrom('matchReminder').where('startsAt', '<', scope.now).execute();
-    return duePlayers(scope);
-  });
-  for (const clubId of new Set(due.map((player) => player.clubId)))
-    await inClub(services, clubId, 'write', remindClub);
-});
+export const reminders: MatchSubscriber = { scheduled: queueReminder, moved: queueReminder };

@@ -1,12 +1,14 @@
 /** The club's lock lines answers up, so that of simultaneous ones only the first finds it pending. */
 import type { Moment } from '@clubmatch/contract/fields';
 import { spanOf } from '@clubmatch/domain/moments';
+import { teamsOfSides } from '@clubmatch/domain/teams';
 import type { Updateable } from 'kysely';
 import type { DB } from '../../platform/database/schema.generated';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { Refusal, notFound } from '../../platform/refusal';
-import { requireStarts, scheduleMatch } from '../matches/scheduling';
+import { scheduleMatch } from '../matches/life/schedule';
+import { requireStarts } from '../matches/offers';
 import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { challengeNotices } from './notices';
@@ -77,7 +79,7 @@ export async function acceptChallenge(
   start: number,
 ): Promise<string> {
   const challenge = await challengeFor(scope, id);
-  const { sport, threadId, challengers, recipients, challengerId, recipientId } = challenge;
+  const { sport, threadId, challengers, recipients } = challenge;
   const offered = isRecipient(challenge, scope.memberId)
     ? challenge.moments
     : challenge.counterMoments;
@@ -100,11 +102,8 @@ export async function acceptChallenge(
     sport,
     span,
     threadId,
-    players: {
-      a: challengers.map((player) => player.id),
-      b: recipients.map((player) => player.id),
-    },
-    duos: challenge.ranking === 'duo' ? { a: challengerId, b: recipientId } : {},
+    teams: teamsOfSides({ a: challengers, b: recipients }),
+    origin: { kind: 'challenge' },
   });
   await record(scope, challenge, scope.memberId, 'accepted', { status: 'accepted', matchId });
   return matchId;

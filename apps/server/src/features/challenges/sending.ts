@@ -6,7 +6,7 @@ import { announce } from '../../platform/live/announce';
 import { Refusal, refuseOn } from '../../platform/refusal';
 import { openThread } from '../chat/threads';
 import { duosOf, membersOfDuo } from '../duos/own-duos';
-import { requireFormat, requireStarts } from '../matches/scheduling';
+import { requireFormat, requireStarts } from '../matches/offers';
 import { keepPace } from '../members/pace';
 import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';

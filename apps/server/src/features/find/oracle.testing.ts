@@ -74,7 +74,7 @@ export async function findInSql(
         where coalesce(sport, ${sport}) = ${sport}
         union all
         select member_id, false, multirange(tstzrange(${halfHour('starts_at')}, ${halfHour("ends_at + interval '29 minutes'")}))
-        from match_player where status = 'scheduled' and ends_at > ${now}
+        from occupation where ends_at > ${now}
       ) stated group by member_id
     ), free as materialized (
       select id, hidden, time

@@ -43,7 +43,7 @@ interface Facts {
     from: number,
     to: number,
   ][];
-  matches: [id: string, start: string, end: string][];
+  plans: [id: string, start: string, end: string][];
 }
 
 const NO_WEEK = [0, 0, 0, 0, 0, 0, 0];
@@ -75,9 +75,9 @@ async function readFacts({ db, zone }: ClubScope, sport: Sport, today: ClubDate,
         from availability_exception
         where ${ofWanted} and last_date >= ${today} and (sport is null or sport = ${sport})
         order by available desc),
-      'matches', array(
-        select json_build_array(member_id, starts_at, ends_at) from match_player
-        where ${ofWanted} and status = 'scheduled' and ends_at > ${new Date(instantAt(zone, today, 0))})
+      'plans', array(
+        select json_build_array(member_id, starts_at, ends_at) from occupation
+        where ${ofWanted} and ends_at > ${new Date(instantAt(zone, today, 0))})
     )::text as facts`.execute(db);
   return JSON.parse(rows[0]?.facts ?? '') as Facts;
 }
@@ -128,7 +128,7 @@ export async function readPlayers(
       available ? mask | slotsWithin(from, to) : mask & ~slotsTouching(from, to);
     dates.forEach((date, day) => date >= first && date <= last && change(id, day, how));
   }
-  for (const [id, start, end] of facts.matches) {
+  for (const [id, start, end] of facts.plans) {
     const [from, to] = [
       wallTime(scope.zone, Date.parse(start)),
       wallTime(scope.zone, Date.parse(end)),

@@ -1,5 +1,5 @@
 import { forMember } from '../../platform/http/implement';
-import { requireFormat } from '../matches/scheduling';
+import { requireFormat } from '../matches/offers';
 import { shadeWeek } from './demand';
 import { proposeFours } from './fours';
 import { momentsWith, search, startsOn } from './search';

@@ -1,37 +1,19 @@
-/** An open game tells those who fit, a few at a time, until it is full or lapses. */
+/** An open game tells clubmates who fit, a few at a time. */
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
-import {
-  TOLD_AT_A_TIME,
-  TOLD_A_WEEK,
-  inRange,
-  lapsesAt,
-  mayCallAt,
-  nextCallAt,
-} from '@clubmatch/domain/games';
+import { TOLD_AT_A_TIME, TOLD_A_WEEK, inRange } from '@clubmatch/domain/games';
 import { slotsTouching } from '@clubmatch/domain/slots';
 import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
-import { type ClubScope, inClub } from '../../platform/database/scopes';
-import { defineJob } from '../../platform/jobs/job';
+import type { ClubScope } from '../../platform/database/scopes';
 import { snapshotOf, visibleTo } from '../find/snapshot';
-import { callOffMatch } from '../matches/scheduling';
-import {
-  type GameRow,
-  announceGame,
-  idsOf,
-  readGame,
-  seatingOf,
-  setSeats,
-  stateOf,
-  tell,
-} from './game';
-import { settleSeats } from './seating';
+import { type GameRow, seatingOf, setSeats, stateOf } from './game';
+import { tell } from './notices';
 
 /** More than enough to leave a few once those at their weekly cap are taken out. */
 const SHORTLIST = 200;
 
 /** In range, free for the whole game and not yet asked, those nearest the players' level first. */
-async function bestFitting(scope: ClubScope, game: GameRow): Promise<string[]> {
+export async function bestFitting(scope: ClubScope, game: GameRow): Promise<string[]> {
   const snapshot = await snapshotOf(scope, game.sport);
   const pool = snapshot.pools[game.format];
   const { players, invited } = seatingOf(game, scope.now);
@@ -58,7 +40,11 @@ async function bestFitting(scope: ClubScope, game: GameRow): Promise<string[]> {
     .map(({ id }) => id);
 }
 
-async function tellNextFew(scope: ClubScope, game: GameRow, fitting: string[]): Promise<void> {
+export async function tellNextFew(
+  scope: ClubScope,
+  game: GameRow,
+  fitting: string[],
+): Promise<void> {
   const capped = await scope.db
     .selectFrom('gameSeat')
     .select('memberId')
@@ -72,57 +58,4 @@ async function tellNextFew(scope: ClubScope, game: GameRow, fitting: string[]): 
     .slice(0, TOLD_AT_A_TIME);
   await setSeats(scope, game.id, next, 'told');
   tell(scope, game, 'wanted', next);
-}
-
-/** Those who had a part in it hear that it is off. */
-export async function endGame(scope: ClubScope, game: GameRow, status: 'lapsed' | 'cancelled') {
-  const { players, invited, waiting } = seatingOf(game, scope.now);
-  if (game.matchId) await callOffMatch(scope, game.matchId, 'cancelled');
-  else tell(scope, game, status, idsOf([...players, ...invited, ...waiting]));
-  await scope.db.updateTable('game').set({ status }).where('id', '=', game.id).execute();
-  announceGame(scope, game);
-}
-
-const isDue = ({ status, tendAt }: GameRow, now: Date) => status === 'open' && tendAt <= now;
-
-export const tendGame = defineJob<{ clubId: string; gameId: string }>(
-  'tend game',
-  async (services, { clubId, gameId }) => {
-    // The snapshot of who is free must not be read inside a write.
-    const fitting = await inClub(services, clubId, 'read', async (scope) => {
-      const game = await readGame(scope, gameId);
-      return isDue(game, scope.now) && bestFitting(scope, game);
-    });
-    if (!fitting) return;
-
-    await inClub(services, clubId, 'write', async (scope) => {
-      const { now, zone } = scope;
-      const before = await readGame(scope, gameId);
-      const start = +before.startsAt;
-      if (!isDue(before, now)) return;
-      if (+now >= lapsesAt(start)) return endGame(scope, before, 'lapsed');
-
-      const game = await settleSeats(scope, gameId);
-      if (game.status !== 'open') return;
-      if (seatingOf(game, now).freeSeats > 0 && mayCallAt(wallTime(zone, now).minutes, +now, start))
-        await tellNextFew(scope, game, fitting);
-      await tendAt(scope, gameId, new Date(nextCallAt(+now, start)));
-    });
-  },
-);
-
-/** Jobs that were queued for the game before find nothing to do. */
-export async function tendAt(scope: ClubScope, gameId: string, time: Date): Promise<void> {
-  await scope.db.updateTable('game').set({ tendAt: time }).where('id', '=', gameId).execute();
-  tendGame.enqueue(scope, { clubId: scope.clubId, gameId }, time);
-}
-
-/** Those who were waiting did so for another time, so they hear of the new one and choose again. */
-export async function followMove(scope: ClubScope, gameId: string): Promise<void> {
-  const game = await readGame(scope, gameId);
-  const waiting = idsOf(seatingOf(game, scope.now).waiting);
-  await setSeats(scope, gameId, waiting, 'out');
-  tell(scope, game, 'moved', waiting);
-  if (game.status === 'open') await tendAt(scope, gameId, scope.now);
-  announceGame(scope, game);
 }

@@ -102,9 +102,12 @@ test('a member hears of four games a week, and of none at night', async () => {
     members: [host, other],
     whoHears,
   } = await clubOf(3, 3);
+  const thursdays = ['07', '14'].flatMap((day) =>
+    ['18:00', '19:30', '21:00'].map((time) => `2027-01-${day}T${time}:00+01:00`),
+  );
   world.clock.set('2027-01-04T23:00:00+01:00');
-  for (let count = 0; count < 5; count++) await hostGame(host, START);
-  await refused(hostGame(host, START), 'too_many_games');
+  for (let count = 0; count < 5; count++) await hostGame(host, thursdays[count]);
+  await refused(hostGame(host, thursdays[5]), 'too_many_games');
   expect(await whoHears('Player wanted')).toEqual([]);
   world.clock.advance(10 * HOUR);
   expect(await whoHears('Player wanted')).toEqual(Array(4).fill(other.id));
@@ -167,10 +170,11 @@ test('a player who takes another match meanwhile loses the seat, and the game st
 async function duoMatch() {
   const scene = await clubOf(3, 3, 3, 3, 3);
   const [a, b, c, d] = scene.members;
-  const duos = { a: await formDuo(a, b, sport), b: await formDuo(c, d, sport) };
+  await formDuo(a, b, sport);
+  await formDuo(c, d, sport);
   return {
     ...scene,
-    matchId: await playMatch(scene.club, { sport, a: [a, b], b: [c, d], duos, start: START }),
+    matchId: await playMatch(scene.club, { sport, a: [a, b], b: [c, d], start: START }),
   };
 }
 
@@ -277,7 +281,8 @@ test('games for other levels do not crowd out one that fits', async () => {
     members: [beginner, host, ...experts],
   } = await clubOf(1, 1, ...Array(8).fill(5));
   for (const expert of experts)
-    for (let game = 0; game < 5; game++) await hostGame(expert, START, { lowestLevel: 4 });
+    for (let game = 0; game < 5; game++)
+      await hostGame(expert, `2027-01-07T${10 + 2 * game}:00:00+01:00`, { lowestLevel: 4 });
   const id = await hostGame(host, '2027-01-08T19:00:00+01:00');
   expect(ids((await beginner.api.games.list({ sport, format: 'doubles' })).items)).toEqual([id]);
 });

@@ -6,34 +6,21 @@ import type { Format, Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
-import { notFound } from '../../platform/refusal';
+import { pageFrom } from '../../platform/paging';
 import { loadCourtPlan } from '../courts/plan';
-import { personIn } from '../clubs/people';
-import { mayMeet } from '../members/reach';
-import { idsOf, levelsOf, seatingOf, selectGames, stateOf, takesPlayers } from './game';
-import { levelFits } from './joining';
+import { openActions } from '../matches/actions';
+import {
+  type VisibleGame,
+  gameRefusals,
+  levelFits,
+  readVisibleGame,
+  visibleGames,
+} from './actions';
+import { idsOf, levelsOf, seatingOf, stateOf, takesPlayers } from './game';
 
-const MOST_LISTED = 20;
+const PAGE_SIZE = 40;
 
-/** A game with somebody whom the member may not meet does not exist for them. */
-const visibleGames = (scope: MemberScope) =>
-  selectGames(scope)
-    .select([
-      personIn('game.hostId').as('host'),
-      sql<number | null>`(select level from rating
-        where holder_id = ${scope.memberId} and rating.sport = game.sport and ranking::text = game.format::text
-          and listed_as is not null)`.as('ownLevel'),
-    ])
-    .where(
-      sql<boolean>`not exists (
-        select from game_seat seat
-        where game_id = game.id and (state in ('in', 'invited') or member_id = host_id)
-          and not ${mayMeet(scope, 'seat.memberId')} offset 0)`,
-    );
-
-type Row = Awaited<ReturnType<ReturnType<typeof visibleGames>['executeTakeFirstOrThrow']>>;
-
-async function describe(scope: MemberScope, rows: Row[]): Promise<Game[]> {
+async function describe(scope: MemberScope, rows: VisibleGame[]): Promise<Game[]> {
   if (rows.length === 0) return [];
   const { now, zone, memberId, services } = scope;
   const plan = await loadCourtPlan(scope, {
@@ -55,53 +42,54 @@ async function describe(scope: MemberScope, rows: Row[]): Promise<Game[]> {
       status: lapsed ? 'lapsed' : game.status,
       waiting: waiting.length,
       mine: invited ? 'invited' : state === 'in' || state === 'waiting' ? state : null,
-      fits: levelFits(game, memberId, game.ownLevel ?? undefined),
+      fits: levelFits(game, memberId),
       scheduled: game.matchId !== null,
       freeCourts: countFreeCourts(plan, game.sport, span, +now),
       matchId: state === 'in' ? game.matchId : null,
       threadId: state === 'in' ? game.threadId : null,
       link: `${services.settings.publicUrl}/game/${game.id}`,
+      actions: openActions(gameRefusals(scope, game)),
     };
   });
 }
 
 export async function viewGame(scope: MemberScope, id: string): Promise<Game> {
-  const [game] = await describe(scope, await visibleGames(scope).where('id', '=', id).execute());
-  if (!game) throw notFound();
-  return game;
+  const [game] = await describe(scope, [await readVisibleGame(scope, id)]);
+  return game as Game;
 }
 
 const toCome = ({ now }: ClubScope) =>
   sql<boolean>`starts_at > ${now} and status in ('open', 'full')`;
 
 /** A game that is a match already stands in its players' Agenda as that match. */
-const isStillAGame = ({ now, memberId }: MemberScope, game: Row) =>
+const isStillAGame = ({ now, memberId }: MemberScope, game: VisibleGame) =>
   takesPlayers(game, now) && !(game.matchId && stateOf(game, memberId) === 'in');
 
 /** In the member's level range: those with a free seat first, and then the soonest. */
-export async function listGames(scope: MemberScope, which: { sport: Sport; format: Format }) {
+export async function listGames(
+  scope: MemberScope,
+  which: { sport: Sport; format: Format; cursor?: string },
+) {
   const { memberId } = scope;
   const ownLevel = (await levelsOf(scope, which, [memberId])).get(memberId) ?? null;
   const rows = await visibleGames(scope)
     .where(toCome(scope))
     .where('sport', '=', which.sport)
     .where('format', '=', which.format)
-    // Roughly, so that games for other levels do not use up the list.
+    // Roughly, so that games for other levels are not read at all.
     .where(
       sql<boolean>`(${ownLevel}::float8 between lowest_level - 0.1 and highest_level + 0.1
         or ${hasPart(memberId)})`,
     )
-    .orderBy(sql`status = 'full'`)
     .orderBy('startsAt')
-    .limit(sql.lit(MOST_LISTED))
+    .orderBy('id')
     .execute();
-  const joinable = (game: Row) =>
-    isStillAGame(scope, game) && levelFits(game, memberId, game.ownLevel ?? undefined);
-  const items = await describe(scope, rows.filter(joinable));
-  return {
-    items: items.sort((one, other) => Number(!one.freeSeats) - Number(!other.freeSeats)),
-    ownLevel,
-  };
+  const isFull = (game: VisibleGame) => Number(seatingOf(game, scope.now).freeSeats <= 0);
+  const ranked = rows
+    .filter((game) => isStillAGame(scope, game) && levelFits(game, memberId))
+    .sort((one, other) => isFull(one) - isFull(other));
+  const { items, next } = pageFrom(ranked, PAGE_SIZE, which.cursor);
+  return { items: await describe(scope, items), next, ownLevel };
 }
 
 const hasPart = (memberId: string) => sql<boolean>`game.id = any (array(

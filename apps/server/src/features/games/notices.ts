@@ -1,6 +1,8 @@
-import { defineNotice } from '../notifications/notices';
+import type { ActingScope } from '../matches/life/events';
+import { defineNotice, notify } from '../notifications/notices';
+import type { GameRow } from './game';
 
-export const gameNotices = {
+const gameNotices = {
   invited: defineNotice('game.invited', {
     kind: 'challenges',
     needsAnswer: true,
@@ -31,16 +33,11 @@ export const gameNotices = {
       `Somebody can't play on ${when}. We are asking others.`,
     ],
   }),
-  replaced: defineNotice('game.replaced', {
-    kind: 'matches',
-    nl: ({ when }) => ['Invaller gevonden', `Iemand neemt je plek op ${when} over.`],
-    en: ({ when }) => ['Substitute found', `Somebody takes your seat on ${when}.`],
-  }),
   unseated: defineNotice('game.unseated', {
     kind: 'matches',
     endsPlan: true,
-    nl: ({ when }) => ['Je plek is vrijgegeven', `Je hebt al een wedstrijd op ${when}.`],
-    en: ({ when }) => ['Your seat was given up', `You have another match on ${when}.`],
+    nl: ({ when }) => ['Je plek is vrijgegeven', `Je speelt al ergens anders op ${when}.`],
+    en: ({ when }) => ['Your seat was given up', `You already play elsewhere on ${when}.`],
   }),
   moved: defineNotice('game.moved', {
     kind: 'matches',
@@ -66,4 +63,65 @@ export const gameNotices = {
     nl: ({ when }) => ['Potje gaat niet door', `Het potje van ${when} is afgezegd.`],
     en: ({ when }) => ['Game is off', `The game on ${when} was called off.`],
   }),
+  declined: defineNotice('game.declined', {
+    kind: 'matches',
+    nl: ({ actor, when }) => [
+      'Uitnodiging afgeslagen',
+      `${actor} speelt niet mee op ${when}. We vragen anderen.`,
+    ],
+    en: ({ actor, when }) => [
+      'Invitation declined',
+      `${actor} will not play on ${when}. We are asking others.`,
+    ],
+  }),
+  left: defineNotice('game.left', {
+    kind: 'matches',
+    nl: ({ when }) => [
+      'Er is een plek vrij',
+      `Iemand speelt toch niet mee op ${when}. We vragen anderen.`,
+    ],
+    en: ({ when }) => [
+      'A seat is free again',
+      `Somebody will not play on ${when} after all. We are asking others.`,
+    ],
+  }),
+  unanswered: defineNotice('game.unanswered', {
+    kind: 'matches',
+    nl: ({ when }) => ['Uitnodiging verlopen', `We houden geen plek meer voor je vast op ${when}.`],
+    en: ({ when }) => ['Invitation ran out', `A seat is no longer kept for you on ${when}.`],
+  }),
+  removed: defineNotice('game.removed', {
+    kind: 'matches',
+    endsPlan: true,
+    nl: ({ when }) => ['Je speelt niet mee', `Je plek in het potje van ${when} is vervallen.`],
+    en: ({ when }) => ['You are not playing', `Your place in the game on ${when} has ended.`],
+  }),
+  hosting: defineNotice('game.hosting', {
+    kind: 'matches',
+    nl: ({ when }) => [
+      'Jij organiseert nu',
+      `De organisator van het potje van ${when} doet niet meer mee.`,
+    ],
+    en: ({ when }) => ['You are the host now', `The host of the game on ${when} has left it.`],
+  }),
+  waitEnded: defineNotice('game.waitEnded', {
+    kind: 'matches',
+    endsPlan: true,
+    nl: ({ when }) => ['Wachtlijst gesloten', `Er kwam geen plek voor je vrij op ${when}.`],
+    en: ({ when }) => ['Waiting list closed', `No seat came free for you on ${when}.`],
+  }),
 };
+
+/** A notice about a game opens the game, or with `matchId` the match that it became. */
+export const tell = (
+  scope: ActingScope,
+  game: Pick<GameRow, 'id' | 'startsAt'>,
+  notice: keyof typeof gameNotices,
+  to: string[],
+  matchId?: string | null,
+) =>
+  notify(scope, gameNotices[notice], {
+    to,
+    start: game.startsAt,
+    subject: matchId ? { kind: 'match', id: matchId } : { kind: 'game', id: game.id },
+  });

@@ -1,29 +1,36 @@
-import { addDays } from '@clubmatch/domain/dates';
-import { givesNotice } from '@clubmatch/domain/challenges';
 import { rangeAround } from '@clubmatch/domain/games';
 import type { Duration } from '@clubmatch/domain/moments';
 import { otherSide } from '@clubmatch/domain/sports';
-import { instantAt, toClubIso, wallTime } from '@clubmatch/domain/zone';
+import { toClubIso } from '@clubmatch/domain/zone';
+import { isRepeat } from '../../platform/client-ids';
 import type { MemberScope } from '../../platform/database/scopes';
 import { sendChallenge } from '../challenges/sending';
 import { duosOf } from '../duos/own-duos';
-import { readMatch } from '../matches/own-matches';
+import { readMatchFor } from '../matches/own-matches';
 import { idsOf, levelsOf } from './game';
 import { openGame } from './hosting';
 
-/** The same weekday and time on the club's clock, in the first later week that can be arranged. */
-function weekLater({ zone, now }: MemberScope, start: string): string {
-  const { date, minutes } = wallTime(zone, Date.parse(start));
-  for (let weeks = 1; ; weeks++) {
-    const next = instantAt(zone, addDays(date, 7 * weeks), minutes);
-    if (givesNotice(next, +now)) return toClubIso(zone, next);
-  }
+async function madeWith({ db }: MemberScope, id: string) {
+  const game = await db.selectFrom('game').select('id').where('id', '=', id).executeTakeFirst();
+  return game ? ('game' as const) : ('challenge' as const);
 }
 
-/** A challenge for singles and for two duos. Any other four get a game, with their seats kept. */
-export async function repeatMatch(scope: MemberScope, matchId: string, id: string) {
-  const { sport, format, sides, mySide, ...match } = await readMatch(scope, matchId);
-  const moment = { start: weekLater(scope, match.start), minutes: match.minutes as Duration };
+/**
+ * Asks the same players again, for `start` or for the same time next week. Singles and two duos get
+ * a challenge. Any other four get a game, with their seats kept and in the same teams.
+ */
+export async function repeatMatch(
+  scope: MemberScope,
+  input: { matchId: string; id: string; start?: string },
+) {
+  const { matchId, id, start } = input;
+  if (await isRepeat(scope, id, input)) return madeWith(scope, id);
+  const match = await readMatchFor(scope, matchId, start ? 'offerNewTime' : 'repeat');
+  const { sport, format, sides, mySide } = match;
+  const moment = {
+    start: start ?? toClubIso(scope.zone, match.nextWeek),
+    minutes: match.minutes as Duration,
+  };
   const [ours, theirs] = [idsOf(sides[mySide]), idsOf(sides[otherSide(mySide)])];
 
   async function sideIdOf([one = '', other]: string[]) {
@@ -40,6 +47,16 @@ export async function repeatMatch(scope: MemberScope, matchId: string, id: strin
   const players = [...ours, ...theirs];
   const range = rangeAround(...(await levelsOf(scope, { sport, format }, players)).values());
   const inviteeIds = players.filter((player) => player !== scope.memberId);
-  await openGame(scope, { id, sport, format, ...moment, ...range, note: '', inviteeIds });
+  const partnerId = ours.find((player) => player !== scope.memberId);
+  await openGame(scope, {
+    id,
+    sport,
+    format,
+    ...moment,
+    ...range,
+    note: '',
+    inviteeIds,
+    partnerId,
+  });
   return 'game' as const;
 }

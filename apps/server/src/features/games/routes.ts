@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
+import { isRepeat } from '../../platform/client-ids';
 import type { MemberScope } from '../../platform/database/scopes';
 import { forMember } from '../../platform/http/implement';
-import { Refusal, notFound } from '../../platform/refusal';
+import { Refusal } from '../../platform/refusal';
 import { duosOf } from '../duos/own-duos';
-import { readGame, stateOf } from './game';
 import { cancelGame, openGame } from './hosting';
-import { dropOut, joinGame, leaveGame } from './joining';
+import { dropOutOfMatch, joinGame, leaveGame } from './joining';
 import { listGames, viewGame } from './listing';
 import { repeatMatch } from './repeating';
 
@@ -26,20 +26,15 @@ export const gamesRoutes = {
   list: route.list.handler(({ context, input }) => listGames(context.scope, input)),
   get: route.get.handler(({ context, input }) => viewGame(context.scope, input.id)),
   create: route.create.handler(async ({ context: { scope }, input }) => {
+    if (await isRepeat(scope, input.id, input)) return;
     await requireFindable(scope, input.inviteeIds);
     await openGame(scope, input);
   }),
   join: route.join.handler(({ context, input }) => joinGame(context.scope, input.id, input.orWait)),
-  leave: route.leave.handler(async ({ context: { scope }, input }) => {
-    const game = await readGame(scope, input.id);
-    if (!stateOf(game, scope.memberId)) throw notFound();
-    if (game.matchId && game.format === 'singles' && stateOf(game, scope.memberId) === 'in')
-      throw new Refusal('game_closed');
-    await leaveGame(scope, game, scope.memberId);
-  }),
+  leave: route.leave.handler(({ context, input }) => leaveGame(context.scope, input.id)),
   cancel: route.cancel.handler(({ context, input }) => cancelGame(context.scope, input.id)),
-  dropOut: route.dropOut.handler(({ context, input }) => dropOut(context.scope, input.id)),
+  dropOut: route.dropOut.handler(({ context, input }) => dropOutOfMatch(context.scope, input.id)),
   repeat: route.repeat.handler(async ({ context, input }) => ({
-    made: await repeatMatch(context.scope, input.matchId, input.id),
+    made: await repeatMatch(context.scope, input),
   })),
 };

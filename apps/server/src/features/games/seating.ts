@@ -1,163 +1,138 @@
-/** Who gets a seat. The club's lock lines joiners up, so the last seat goes to exactly one. */
-import { evenTeams } from '@clubmatch/domain/fours';
-import { seatsIn } from '@clubmatch/domain/games';
+/**
+ * Who gets a seat: those who were invited, then the waiting list, then clubmates who fit. The
+ * club's lock lines joiners up, so the last seat goes to exactly one.
+ */
+import { lapsesAt, mayCallAt, nextCallAt, seatsIn } from '@clubmatch/domain/games';
+import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
-import type { ClubScope } from '../../platform/database/scopes';
-import { joinThread, leaveThread } from '../chat/membership';
-import { scheduleMatch } from '../matches/scheduling';
-import { canPlayTogether } from '../members/playing';
+import { type ClubScope, inClub } from '../../platform/database/scopes';
+import { defineJob } from '../../platform/jobs/job';
+import { scheduleMatch } from '../matches/life/schedule';
+import { bestFitting, tellNextFew } from './calling';
 import {
   type GameRow,
-  announceGame,
   idsOf,
-  levelsOf,
   readGame,
+  seatKeptUntil,
   seatingOf,
-  setSeats,
-  tell,
+  selectGames,
+  takesPlayers,
 } from './game';
+import { tell } from './notices';
+import {
+  endGame,
+  endLapsedInvitations,
+  endWaitingList,
+  passOnHosting,
+  seatNextWaiting,
+  unseatOccupied,
+} from './seats';
+import { teamsFor } from './teams';
 
-/** Those of these members who have another match during the game. */
-export async function busyAmong(
-  { db }: ClubScope,
-  game: Pick<GameRow, 'startsAt' | 'endsAt' | 'matchId'>,
-  memberIds: string[],
-) {
-  const rows = await db
-    .selectFrom('matchPlayer')
-    .select('memberId')
-    .where(
-      sql<boolean>`member_id = any (${memberIds}::uuid[])
-      and starts_at > ${game.startsAt}::timestamptz - interval '1 day' and starts_at < ${game.endsAt}
-      and ends_at > ${game.startsAt} and status not in ('cancelled', 'not_played', 'void')`,
-    )
-    .where('matchId', 'is distinct from', game.matchId)
-    .execute();
-  return rows.map(({ memberId }) => memberId);
+/**
+ * After any change of seats: whoever is occupied elsewhere makes way, free seats go to the waiting
+ * list, and a full game becomes a match. Answers with the game as it then stands.
+ */
+export async function settleSeats(scope: ClubScope, gameId: string): Promise<GameRow> {
+  const found = await readGame(scope, gameId);
+  if (!takesPlayers(found, scope.now)) return found;
+  const before = await endLapsedInvitations(scope, found);
+  const game = await unseatOccupied(scope, before);
+  if (game !== before && !game.matchId) await reviewGameAt(scope, gameId, scope.now);
+
+  const seated = await seatNextWaiting(scope, game);
+  if (seated) {
+    await settleGamesAround(scope, game, [seated]);
+    return settleSeats(scope, gameId);
+  }
+
+  const players = idsOf(seatingOf(game, scope.now).players);
+  if (players.length === 0) await endGame(scope, game, 'cancelled');
+  else {
+    await passOnHosting(scope, game, players);
+    if (!game.matchId && players.length === seatsIn(game.format))
+      await makeMatch(scope, game, players);
+  }
+  return readGame(scope, gameId);
 }
 
-/** Whether the member plays the sport and may meet everybody who has or is kept a seat. */
-export function mayJoin(scope: ClubScope, game: GameRow, memberId: string): Promise<boolean> {
-  const { players, invited } = seatingOf(game, scope.now);
-  return canPlayTogether(scope, game.sport, [
-    ...new Set([memberId, ...idsOf(players), ...idsOf(invited)]),
-  ]);
-}
-
-/** Somebody who dropped out and comes back gets their own place again. */
-async function substitute(scope: ClubScope, game: GameRow, matchId: string, memberId: string) {
-  const { db } = scope;
-  const { memberId: leaver } = await db
-    .selectFrom('matchPlayer')
-    .select('memberId')
-    .where('matchId', '=', matchId)
-    .where('droppedOut', '=', true)
-    .orderBy(sql`member_id <> ${memberId}`)
-    .executeTakeFirstOrThrow();
-  await db
-    .updateTable('matchPlayer')
-    .set({ memberId, droppedOut: false, ...(leaver !== memberId && { duoId: null }) })
-    .where('matchId', '=', matchId)
-    .where('memberId', '=', leaver)
-    .execute();
-  if (leaver === memberId) return;
-  await leaveThread(scope, game.threadId, leaver);
-  tell(scope, game, 'replaced', [leaver]);
-}
-
-export async function takeSeat(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
-  await setSeats(scope, game.id, [memberId], 'in');
-  await joinThread(scope, game.threadId, memberId);
-  if (game.matchId) await substitute(scope, game, game.matchId, memberId);
-}
-
-/** In a match they keep their place, marked, until somebody takes it. */
-export async function giveUpSeat(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
-  const { players } = seatingOf(game, scope.now);
-  await setSeats(scope, game.id, [memberId], 'out');
-  if (!idsOf(players).includes(memberId)) return;
-  if (!game.matchId) return leaveThread(scope, game.threadId, memberId);
-  await scope.db
-    .updateTable('matchPlayer')
-    .set({ droppedOut: true })
-    .where('matchId', '=', game.matchId)
-    .where('memberId', '=', memberId)
-    .execute();
-}
-
-async function startMatch(scope: ClubScope, game: GameRow, memberIds: string[]): Promise<string> {
-  const levels = await levelsOf(scope, game, memberIds);
-  const pair = [game.hostId, game.partnerId ?? ''];
-  const paired = pair.every((id) => memberIds.includes(id));
-  const entrants = memberIds
-    .map((id) => ({ id, tenths: Math.round((levels.get(id) ?? 0) * 10) }))
-    .sort((one, other) => Number(pair.includes(other.id)) - Number(pair.includes(one.id)));
-  const [a, b] =
-    game.format === 'singles'
-      ? [entrants.slice(0, 1), entrants.slice(1)]
-      : evenTeams(entrants, paired);
-  return scheduleMatch(scope, {
+async function makeMatch(scope: ClubScope, game: GameRow, players: string[]): Promise<void> {
+  const matchId = await scheduleMatch(scope, {
     sport: game.sport,
     span: { start: +game.startsAt, end: +game.endsAt },
-    players: { a: a.map(({ id }) => id), b: b.map(({ id }) => id) },
+    teams: await teamsFor(scope, game, players),
+    origin: { kind: 'game', gameId: game.id },
     threadId: game.threadId,
   });
+  tell(scope, game, 'full', players, matchId);
 }
 
-/** Otherwise the game stays hidden from those who may not meet somebody who never answered. */
-export async function endLapsedInvitations(scope: ClubScope, game: GameRow): Promise<GameRow> {
-  const kept = idsOf(seatingOf(game, scope.now).invited);
-  const lapsed = game.seats.flatMap(({ person: { id }, state }) =>
-    state === 'invited' && !kept.includes(id) ? id : [],
-  );
-  if (lapsed.length === 0) return game;
-  await setSeats(scope, game.id, lapsed, 'told');
-  return readGame(scope, game.id);
+/** These members have just become occupied by this game or match, so they leave others at its time. */
+export async function settleGamesAround(
+  scope: ClubScope,
+  plan: { id: string; startsAt: Date; endsAt: Date },
+  memberIds: string[],
+): Promise<void> {
+  const clashing = await selectGames(scope)
+    .clearSelect()
+    .select('id')
+    .where(
+      sql<boolean>`id = any (array(
+        select game_id from game_seat
+        where member_id = any (${memberIds}::uuid[]) and state in ('in', 'invited', 'waiting')))`,
+    )
+    .where('id', '<>', plan.id)
+    .where('startsAt', '<', plan.endsAt)
+    .where('endsAt', '>', plan.startsAt)
+    .execute();
+  for (const { id } of clashing) await settleSeats(scope, id);
 }
 
-/** A seat in a game that is no match yet does not keep its player from accepting another. */
-async function unseatBusy(scope: ClubScope, game: GameRow): Promise<GameRow> {
-  const busy = game.matchId
-    ? []
-    : await busyAmong(scope, game, idsOf(seatingOf(game, scope.now).players));
-  if (busy.length === 0) return game;
-  for (const memberId of busy) await giveUpSeat(scope, game, memberId);
-  tell(scope, game, 'unseated', busy);
-  return readGame(scope, game.id);
+const isDue = ({ status, tendAt }: GameRow, now: Date) =>
+  (status === 'open' || status === 'full') && tendAt <= now;
+
+/** When the next few are told, an invitation runs out, or the game stops taking players. */
+function nextReview(game: GameRow, now: Date): number {
+  const start = +game.startsAt;
+  if (game.status === 'full') return lapsesAt(start);
+  const invitations = game.seats.filter(({ state }) => state === 'invited');
+  const runOut = invitations.map((seat) => Math.ceil(seatKeptUntil(game, seat)));
+  return Math.min(nextCallAt(+now, start), ...runOut);
 }
 
-async function seatWaiting(scope: ClubScope, game: GameRow): Promise<GameRow> {
-  const {
-    freeSeats,
-    waiting: [next],
-  } = seatingOf(game, scope.now);
-  if (freeSeats <= 0 || !next) return game;
-  if (
-    (await mayJoin(scope, game, next.id)) &&
-    (await busyAmong(scope, game, [next.id])).length === 0
-  ) {
-    await takeSeat(scope, game, next.id);
-    tell(scope, game, 'seated', [next.id]);
-  } else await setSeats(scope, game.id, [next.id], 'out');
-  return seatWaiting(scope, await readGame(scope, game.id));
-}
+/** Asks the next few, and ends the game or its waiting list when the time is up. */
+export const reviewGame = defineJob<{ clubId: string; gameId: string }>(
+  'tend game',
+  async (services, { clubId, gameId }) => {
+    // The snapshot of who is free must not be read inside a write.
+    const fitting = await inClub(services, clubId, 'read', async (scope) => {
+      const game = await readGame(scope, gameId);
+      return isDue(game, scope.now) && (game.status === 'open' ? bestFitting(scope, game) : []);
+    });
+    if (!fitting) return;
 
-/** After any change of seats: free ones go to the waiting list, and a full game becomes a match. */
-export async function settleSeats(scope: ClubScope, gameId: string): Promise<GameRow> {
-  const before = await endLapsedInvitations(scope, await readGame(scope, gameId));
-  const game = await seatWaiting(scope, await unseatBusy(scope, before));
-  const seating = seatingOf(game, scope.now);
-  const players = idsOf(seating.players);
-  const full = players.length === seatsIn(game.format);
-  const deserted = players.length === 0 && !game.matchId;
-  const status = full ? 'full' : deserted ? 'cancelled' : 'open';
-  const matchId = game.matchId ?? (full ? await startMatch(scope, game, players) : null);
+    await inClub(services, clubId, 'write', async (scope) => {
+      const { now, zone } = scope;
+      const before = await readGame(scope, gameId);
+      const start = +before.startsAt;
+      if (!isDue(before, now)) return;
+      if (+now >= lapsesAt(start))
+        return before.status === 'open'
+          ? endGame(scope, before, 'lapsed')
+          : endWaitingList(scope, before, 'waitEnded');
 
-  if (status !== game.status) {
-    await scope.db.updateTable('game').set({ status, matchId }).where('id', '=', gameId).execute();
-    if (full) tell(scope, game, 'full', players, `/match/${matchId}`);
-    if (deserted) tell(scope, game, 'cancelled', idsOf(seating.invited));
-  }
-  announceGame(scope, game);
-  return { ...game, status, matchId };
+      const game = await settleSeats(scope, gameId);
+      const { freeSeats, waiting } = seatingOf(game, now);
+      if (game.status !== 'open' && waiting.length === 0) return;
+      if (freeSeats > 0 && mayCallAt(wallTime(zone, now).minutes, +now, start))
+        await tellNextFew(scope, game, fitting);
+      await reviewGameAt(scope, gameId, new Date(nextReview(game, now)));
+    });
+  },
+);
+
+/** Jobs that were queued for the game before find nothing to do. */
+export async function reviewGameAt(scope: ClubScope, gameId: string, time: Date): Promise<void> {
+  await scope.db.updateTable('game').set({ tendAt: time }).where('id', '=', gameId).execute();
+  reviewGame.enqueue(scope, { clubId: scope.clubId, gameId }, time);
 }

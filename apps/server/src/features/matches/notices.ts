@@ -1,6 +1,7 @@
-import { defineNotice } from '../notifications/notices';
+import { defineNotice, notify } from '../notifications/notices';
+import { type ActingScope, type MatchState, type MatchSubscriber, playingIn } from './life/events';
 
-export const matchNotices = {
+const notices = {
   off: defineNotice('match.off', {
     kind: 'matches',
     endsPlan: true,
@@ -23,4 +24,50 @@ export const matchNotices = {
     nl: ({ when }) => ['Wedstrijd niet verzet', `Het blijft ${when}.`],
     en: ({ when }) => ['Match not moved', `It stays on ${when}.`],
   }),
+  teamsChanged: defineNotice('match.teamsChanged', {
+    kind: 'matches',
+    nl: ({ actor, when }) => ['Andere teams', `${actor} heeft de teams voor ${when} veranderd.`],
+    en: ({ actor, when }) => ['Teams changed', `${actor} changed the teams for ${when}.`],
+  }),
+  substitute: defineNotice('match.substitute', {
+    kind: 'matches',
+    nl: ({ when }) => ['Invaller gevonden', `Er speelt een invaller mee op ${when}.`],
+    en: ({ when }) => ['Substitute found', `A substitute plays on ${when}.`],
+  }),
+  returned: defineNotice('match.returned', {
+    kind: 'matches',
+    nl: ({ actor, when }) => ['Toch compleet', `${actor} speelt toch mee op ${when}.`],
+    en: ({ actor, when }) => ['Back in', `${actor} plays on ${when} after all.`],
+  }),
+  replaced: defineNotice('match.replaced', {
+    kind: 'matches',
+    // The match is closed to whoever was replaced.
+    opens: () => '/agenda',
+    nl: ({ when }) => ['Invaller gevonden', `Iemand neemt je plek op ${when} over.`],
+    en: ({ when }) => ['Substitute found', `Somebody takes your seat on ${when}.`],
+  }),
+};
+
+const tell = (
+  scope: ActingScope,
+  match: MatchState,
+  notice: keyof typeof notices,
+  { to = playingIn(match), start = match.startsAt } = {},
+) => notify(scope, notices[notice], { to, start, subject: { kind: 'match', id: match.id } });
+
+/** Whoever dropped out may still take their place back, so they hear of a move or a cancellation. */
+const everybodyIn = ({ players }: MatchState) => ({ to: players.map(({ id }) => id) });
+
+/** Games tell of a match that they made and of a drop-out, and challenges of being accepted. */
+export const matchNotices: MatchSubscriber = {
+  moveSuggested: (scope, { match, start }) => tell(scope, match, 'moveProposed', { start }),
+  suggestionDropped: (scope, { match }) => tell(scope, match, 'notMoved'),
+  moved: (scope, { match }) => tell(scope, match, 'moved', everybodyIn(match)),
+  calledOff: (scope, { match }) => tell(scope, match, 'off', everybodyIn(match)),
+  teamsChanged: (scope, { match }) => tell(scope, match, 'teamsChanged'),
+  substituted(scope, { match, memberId, leaverId }) {
+    const others = playingIn(match).filter((id) => id !== memberId);
+    tell(scope, match, memberId === leaverId ? 'returned' : 'substitute', { to: others });
+    if (memberId !== leaverId) tell(scope, match, 'replaced', { to: [leaverId] });
+  },
 };

@@ -1,15 +1,17 @@
 import type { Person } from '@clubmatch/contract/fields';
-import type { Match } from '@clubmatch/contract/matches';
-import { AGENDA_DAYS_BACK } from '@clubmatch/domain/challenges';
+import type { Match, MatchAction } from '@clubmatch/contract/matches';
+import { AGENDA_DAYS_BACK, weekLater } from '@clubmatch/domain/challenges';
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
 import type { Side } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { type Expression, sql } from 'kysely';
-import type { MemberScope } from '../../platform/database/scopes';
-import { Refusal, notFound } from '../../platform/refusal';
-import { courtOf } from '../courts/holds';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
-import { mayMeet } from '../members/reach';
+import { courtOf } from '../courts/holds';
+import { mayMeet, mayMeetEachOther } from '../members/reach';
+import { type MatchFacts, matchRefusals, openActions, requireOpen } from './actions';
+import { isOccupied } from './occupied';
 
 /** The players of the match in this column, for use in a select. */
 export const sidesOf = (matchIdColumn: string) => sql<Record<Side, Person[]>>`(
@@ -17,38 +19,99 @@ export const sidesOf = (matchIdColumn: string) => sql<Record<Side, Person[]>>`(
     select side, json_agg(${personIn('player.memberId')} order by member_id) as players
     from match_player player where player.match_id = ${sql.ref(matchIdColumn)} group by side) sides)`;
 
-const players = <T>(aggregate: string) =>
-  sql<T>`(select ${sql.raw(aggregate)} from match_player player where player.match_id = me.match_id)`;
+const players = <T>(aggregate: Expression<unknown>) =>
+  sql<T>`(select ${aggregate} from match_player player where player.match_id = me.match_id)`;
 
-async function ownMatches(
-  { db, now, zone, memberId }: MemberScope,
-  which: Expression<boolean>,
-): Promise<Match[]> {
-  const rows = await db
+/** A match to come is not asked for again, and is called off if its players are kept apart. */
+const unlessToCome = (now: Date, fact: Expression<boolean>) =>
+  sql<boolean>`(me.status <> 'scheduled' or me.starts_at <= ${now}) and ${fact}`;
+
+const keptApart = (scope: ClubScope) =>
+  players<boolean>(sql`bool_or(
+    (select true from active_member where id = player.member_id) is null
+    or (select not bool_and(${mayMeetEachOther(scope, 'player.memberId', 'other.memberId')})
+        from match_player other where other.match_id = me.match_id and other.member_id > player.member_id) is true)`);
+
+const allPlaySport = players<boolean>(sql`bool_and(exists (
+  select from sport_profile profile
+  where profile.member_id = player.member_id and profile.sport = match.sport and playing))`);
+
+/** A side of a challenge is a member in singles, and a duo in doubles. */
+const challenged = (now: Date) => sql<boolean>`exists (
+  select from challenge, (
+    select case match.format when 'singles' then ${players(sql`array_agg(member_id)`)} else array(
+      select own.duo_id from match_player player join duo_member own using (member_id)
+      where player.match_id = me.match_id and own.sport = match.sport
+      group by side, own.duo_id having count(*) = 2) end as ids) holders
+  where challenger_id = any (ids) and recipient_id = any (ids) and challenge.sport = match.sport
+    and challenge.status = 'pending' and expires_at > ${now})`;
+
+function selectOwn(scope: MemberScope, which: Expression<boolean>) {
+  const { db, now, memberId } = scope;
+  return db
     .selectFrom('matchPlayer as me')
     .innerJoin('match', 'match.id', 'me.matchId')
     .select(['id', 'sport', 'format', 'me.status', 'threadId', 'me.startsAt', 'me.endsAt'])
     .select([
-      sidesOf('me.matchId').as('sides'),
-      'me.side as mySide',
-      courtOf('match.id', now).as('court'),
-    ])
-    .select([
       'proposedStart',
-      sql<boolean>`format = 'doubles' and ${players('bool_and(duo_id is null)')}`.as('looseTeams'),
-      players<string[]>(`coalesce(json_agg(member_id) filter (where dropped_out), '[]')`).as(
+      'me.side as mySide',
+      sidesOf('me.matchId').as('sides'),
+      courtOf('match.id', now).as('court'),
+      sql<boolean>`format = 'doubles'
+        and (origin = 'game' or ${players(sql`bool_and(duo_id is null)`)})`.as('looseTeams'),
+      players<string[]>(sql`coalesce(json_agg(member_id) filter (where dropped_out), '[]')`).as(
         'droppedOut',
       ),
-      players<boolean | null>('bool_or(side = me.side) filter (where member_id = proposed_by)').as(
-        'proposedByUs',
-      ),
+      players<boolean | null>(
+        sql`bool_or(side = me.side) filter (where member_id = proposed_by)`,
+      ).as('proposedByUs'),
       sql<string | null>`(select id from game where match_id = match.id)`.as('gameId'),
+      unlessToCome(now, keptApart(scope)).as('keptApart'),
+      unlessToCome(now, allPlaySport).as('allPlaySport'),
+      unlessToCome(now, challenged(now)).as('challenged'),
     ])
     .where('me.memberId', '=', memberId)
     .where(which)
-    .orderBy('me.startsAt')
-    .execute();
-  return rows.map(({ startsAt, endsAt, proposedStart, proposedByUs, ...match }) => ({
+    .orderBy('me.startsAt');
+}
+
+/** Finds out for all these matches at once whether a player is occupied at a time that matters. */
+async function markOccupied({ db, now }: ClubScope, matches: MatchFacts[]): Promise<void> {
+  const questions = matches.flatMap((match) => {
+    const { id, status, proposal, minutes } = match;
+    const start = Date.parse(match.start);
+    const times = [
+      ['start', status === 'not_played' && start],
+      ['proposal', proposal !== null && Date.parse(proposal.start)],
+      ['nextWeek', (status !== 'scheduled' || start <= +now) && match.nextWeek],
+    ] as const;
+    return times.flatMap(([time, from]) =>
+      from ? { id, time, from: new Date(from), to: new Date(from + minutes * MINUTE) } : [],
+    );
+  });
+  if (questions.length === 0) return;
+  const occupiedFor = (kind: 'match' | 'seat') =>
+    isOccupied(sql`player.member_id`, {
+      kind,
+      startsAt: sql`asked.from`,
+      endsAt: sql`asked.to`,
+      planId: sql`asked.id`,
+    });
+  const { rows } = await sql<{ id: string; time: keyof MatchFacts['occupiedAt'] }>`
+    select id, time
+    from json_to_recordset(${JSON.stringify(questions)})
+      as asked (id uuid, time text, "from" timestamptz, "to" timestamptz)
+    where (select bool_or(case time when 'nextWeek' then ${occupiedFor('seat')}
+                          else not dropped_out and ${occupiedFor('match')} end)
+           from match_player player where match_id = asked.id)`.execute(db);
+  const byId = new Map(matches.map((match) => [match.id, match.occupiedAt]));
+  for (const { id, time } of rows) Object.assign(byId.get(id) ?? {}, { [time]: true });
+}
+
+async function ownMatches(scope: MemberScope, which: Expression<boolean>): Promise<MatchFacts[]> {
+  const { now, zone } = scope;
+  const rows = await selectOwn(scope, which).execute();
+  const matches = rows.map(({ startsAt, endsAt, proposedStart, proposedByUs, ...match }) => ({
     ...match,
     proposal:
       match.status === 'scheduled' && proposedStart && proposedStart > now && proposedByUs !== null
@@ -56,20 +119,29 @@ async function ownMatches(
         : null,
     start: toClubIso(zone, startsAt),
     minutes: (+endsAt - +startsAt) / MINUTE,
+    nextWeek: weekLater(zone, +startsAt, +now),
+    occupiedAt: { start: false, proposal: false, nextWeek: false },
   }));
+  await markOccupied(scope, matches);
+  return matches;
 }
 
-export async function readMatch(scope: MemberScope, id: string): Promise<Match> {
+export const toReply = (scope: MemberScope, match: MatchFacts): Match => ({
+  ...match,
+  actions: openActions(matchRefusals(scope, match)),
+});
+
+/** To anybody who is not one of its players, the match does not exist. */
+export async function readMatch(scope: MemberScope, id: string): Promise<MatchFacts> {
   const [match] = await ownMatches(scope, sql`me.match_id = ${id}`);
   if (!match) throw notFound();
   return match;
 }
 
-/** Refuses a match that is off or has a result, and a member who has dropped out of it. */
-export async function readScheduled(scope: MemberScope, id: string): Promise<Match> {
+/** Refuses an action that the match's reply would not offer. */
+export async function readMatchFor(scope: MemberScope, id: string, action: MatchAction) {
   const match = await readMatch(scope, id);
-  if (match.status !== 'scheduled' || match.droppedOut.includes(scope.memberId))
-    throw new Refusal('match_closed');
+  requireOpen(matchRefusals(scope, match), action);
   return match;
 }
 
@@ -79,12 +151,29 @@ export async function agendaMatches(scope: MemberScope) {
     and called_off_by is distinct from ${memberId} and not me.dropped_out
     and (select bool_and(${mayMeet(scope, 'other.memberId')}) from match_player other
          where other.match_id = me.match_id)`;
-  const all = await ownMatches(
+  const found = await ownMatches(
     scope,
     sql`me.starts_at > ${new Date(+now - AGENDA_DAYS_BACK * DAY)} and (me.status = 'scheduled' or ${newsToMe})`,
   );
+  const all = found.map((match) => toReply(scope, match));
   return {
     matches: all.filter(({ status }) => status === 'scheduled'),
     calledOff: all.filter(({ status }) => status !== 'scheduled'),
   };
 }
+
+/** The matches to come that `which` picks out by a player, `own`, each with all who will play it. */
+export const futureMatches = ({ db, now }: ClubScope, which: Expression<boolean>) =>
+  db
+    .selectFrom('matchPlayer as own')
+    .select('matchId as id')
+    .select(
+      sql<string[]>`array(
+        select member_id from match_player where match_id = own.match_id and not dropped_out)`.as(
+        'players',
+      ),
+    )
+    .distinct()
+    .where(sql<boolean>`status = 'scheduled' and starts_at > ${now}`)
+    .where(which)
+    .execute();

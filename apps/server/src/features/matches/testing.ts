@@ -3,16 +3,15 @@ import { spanOf } from '@clubmatch/domain/moments';
 import type { Side, Sport } from '@clubmatch/domain/sports';
 import type { TestClub } from '../../testing/scenario';
 import { openThread } from '../chat/threads';
-import { scheduleMatch } from './scheduling';
+import { scheduleMatch } from './life/schedule';
 
 interface Plan extends Record<Side, { id: string }[]> {
   sport?: Sport;
   start: string;
-  duos?: Partial<Record<Side, string>>;
 }
 
 /** Schedules 90 minutes without a challenge, in the past too. Answers with the match's id. */
-export const playMatch = (club: TestClub, { sport = 'tennis', a, b, start, duos }: Plan) =>
+export const playMatch = (club: TestClub, { sport = 'tennis', a, b, start }: Plan) =>
   club.act(async (scope) => {
     const players = { a: a.map(({ id }) => id), b: b.map(({ id }) => id) };
     const threadId = await openThread(scope, {
@@ -20,5 +19,11 @@ export const playMatch = (club: TestClub, { sport = 'tennis', a, b, start, duos 
       about: { kind: 'match', id: randomUUID(), sport },
     });
     const span = spanOf({ start, minutes: 90 });
-    return scheduleMatch(scope, { sport, span, players, duos, threadId });
+    return scheduleMatch(scope, {
+      sport,
+      span,
+      teams: players,
+      threadId,
+      origin: { kind: 'challenge' },
+    });
   });

@@ -1,9 +1,8 @@
 import type { Result } from '@clubmatch/contract/results';
 import type { MemberScope } from '../../platform/database/scopes';
-import { Refusal } from '../../platform/refusal';
-import { tellOfConfirmation, tellOfDispute } from './notices';
-import { readOwnResult } from './read';
-import { confirmResult, isConfirmedWith, markDisputed, openReport } from './transitions';
+import { confirmMatch, markUnsettled } from '../matches/life/outcome';
+import { isConfirmedWith, reportFor } from './actions';
+import { readOwnResult, readResult } from './read';
 
 interface Answer {
   id: string;
@@ -14,9 +13,21 @@ interface Answer {
 export async function confirmReport(scope: MemberScope, { id, reportId }: Answer): Promise<Result> {
   const result = await readOwnResult(scope, id);
   if (isConfirmedWith(result, reportId)) return result;
-  if (openReport(result, reportId).side === result.ownSide) throw new Refusal('result_own_side');
-  await confirmResult(scope, id, reportId);
-  return tellOfConfirmation(scope, id);
+  await confirmMatch(scope, id, reportFor(scope.memberId, result, reportId, 'confirm'), 'player');
+  return readResult(scope, id);
+}
+
+export async function openDispute(
+  scope: MemberScope,
+  matchId: string,
+  grounds: { disputedBy: string; disputeReason?: string; counterReportId?: string },
+): Promise<void> {
+  await scope.db
+    .updateTable('result')
+    .set({ ...grounds, confirmsAt: null, disputedAt: scope.now })
+    .where('matchId', '=', matchId)
+    .execute();
+  await markUnsettled(scope, matchId, 'disputed');
 }
 
 export async function disputeReport(
@@ -24,10 +35,8 @@ export async function disputeReport(
   { id, reportId, reason }: Answer & { reason: string },
 ): Promise<Result> {
   const result = await readOwnResult(scope, id);
-  if (openReport(result, reportId).side === result.ownSide) throw new Refusal('result_own_side');
-  // Whoever reported first cannot overwrite the grounds on which their score was disputed.
-  if (reportId !== result.report?.id) return result;
+  reportFor(scope.memberId, result, reportId, 'dispute');
   if (result.status === 'disputed' && result.dispute?.reason === reason) return result;
-  await markDisputed(scope, result, { disputedBy: scope.memberId, disputeReason: reason });
-  return tellOfDispute(scope, id);
+  await openDispute(scope, id, { disputedBy: scope.memberId, disputeReason: reason });
+  return readResult(scope, id);
 }

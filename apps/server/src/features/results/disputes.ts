@@ -2,13 +2,13 @@ import type { Result } from '@clubmatch/contract/results';
 import { sides } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
+import { pageOf, pastTime } from '../../platform/paging';
 import { Refusal } from '../../platform/refusal';
 import { logAdminAction, readAdminIds } from '../clubs/admin-log';
+import { confirmMatch, voidMatch } from '../matches/life/outcome';
 import { hasWordsOf } from '../members/entries';
-import { tellOfRuling } from './notices';
-import { pageOf, positionAt } from './paging';
+import { isConfirmedWith, openReport } from './actions';
 import { readResult, selectResults, toResult } from './read';
-import { confirmResult, isConfirmedWith, openReport } from './transitions';
 
 const PAGE_SIZE = 10;
 
@@ -31,31 +31,31 @@ function describeMatch({ match }: Result): string {
 async function pageForAdmin(scope: MemberScope, results: ReturnType<typeof selectResults>) {
   const rows = await results.limit(sql.lit(PAGE_SIZE + 1)).execute();
   const adminIds = await readAdminIds(scope);
-  return pageOf(rows, PAGE_SIZE, (row) => {
-    const result = toResult(scope.zone, row);
+  const page = pageOf(rows, PAGE_SIZE, (last) => [last.startsAt, last.id]);
+  const items = page.items.map((row) => {
+    const result = toResult(scope, row);
     return { ...result, mayRule: mayRule(result, scope.memberId, adminIds) };
   });
+  return { ...page, items };
 }
 
-function playedFrom(
-  cursor: string | undefined,
-  direction: '<' | '>',
-  key = sql`played_at, result.match_id`,
-) {
-  if (!cursor) return sql.lit(true);
-  const { startsAt, id } = positionAt(cursor);
-  return sql<boolean>`(${key}) ${sql.raw(direction)} (${startsAt}, ${id})`;
-}
+const PLAYED = sql`played_at, result.match_id`;
 
-export function listDisputes(scope: MemberScope, { cursor }: { cursor?: string }) {
-  return pageForAdmin(
+export async function listDisputes(scope: MemberScope, { cursor }: { cursor?: string }) {
+  const { total } = await scope.db
+    .selectFrom('result')
+    .select(sql<number>`count(*)::int`.as('total'))
+    .where('disputedAt', 'is not', null)
+    .executeTakeFirstOrThrow();
+  const page = await pageForAdmin(
     scope,
     selectResults(scope)
       .where('result.disputedAt', 'is not', null)
-      .where(playedFrom(cursor, '>'))
+      .where(pastTime(cursor, PLAYED, '>'))
       .orderBy('result.playedAt')
       .orderBy('result.matchId'),
   );
+  return { ...page, total };
 }
 
 /** Unlike the feed, this hides nobody: an admin must be able to void any result. */
@@ -66,7 +66,7 @@ export function listConfirmed(
   const ofPlayer = sql<boolean>`result.match_id = any (array(
     select match_id from member, lateral (
       select match_id from match_player
-      where member_id = member.id and status = 'confirmed' and ${playedFrom(cursor, '<', sql`starts_at, match_id`)}
+      where member_id = member.id and status = 'confirmed' and ${pastTime(cursor, sql`starts_at, match_id`, '<')}
       order by starts_at desc limit ${sql.lit(PAGE_SIZE + 1)}) newest
     where shown_name ${hasWordsOf(search)}))`;
   return pageForAdmin(
@@ -74,7 +74,7 @@ export function listConfirmed(
     selectResults(scope)
       .where('result.confirmedAt', 'is not', null)
       .where(search ? ofPlayer : sql.lit(true))
-      .where(playedFrom(cursor, '<'))
+      .where(pastTime(cursor, PLAYED, '<'))
       .orderBy('result.playedAt', 'desc')
       .orderBy('result.matchId', 'desc'),
   );
@@ -95,20 +95,15 @@ export async function upholdReport(
 ): Promise<void> {
   const result = await readForRuling(scope, id);
   if (isConfirmedWith(result, reportId)) return;
-  openReport(result, reportId);
+  const report = openReport(result, reportId);
   if (!result.dispute) throw new Refusal('result_changed');
-  await confirmResult(scope, id, reportId);
+  await confirmMatch(scope, id, report, 'admin');
   await logAdminAction(scope, 'result_upheld', describeMatch(result));
-  await tellOfRuling(scope, id, 'upheld');
 }
 
 export async function voidResult(scope: MemberScope, matchId: string): Promise<void> {
   const result = await readForRuling(scope, matchId);
   if (result.status === 'void') return;
-  const { rows } = await sql<{ voided: boolean }>`select void_result(${matchId}) as voided`.execute(
-    scope.db,
-  );
-  if (!rows[0]?.voided) throw new Refusal('result_changed');
+  if (!(await voidMatch(scope, matchId))) throw new Refusal('result_changed');
   await logAdminAction(scope, 'result_voided', describeMatch(result));
-  await tellOfRuling(scope, matchId, 'voided');
 }

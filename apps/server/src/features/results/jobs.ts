@@ -1,20 +1,13 @@
 import { MINUTE } from '@clubmatch/domain/dates';
 import { REMINDS_BEFORE } from '@clubmatch/domain/results';
-import { sql } from 'kysely';
 import { type ClubScope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineJob, defineRecurringJob } from '../../platform/jobs/job';
-import { tellOfConfirmation, tellOfDeadline } from './notices';
+import { confirmOverdue } from '../matches/life/outcome';
+import { tellOfDeadline } from './notices';
 import { readResult } from './read';
 
 // After a long stop, a club's lock is let go between batches.
 const BATCH = 50;
-
-async function confirmBatch(scope: ClubScope): Promise<number> {
-  const { rows } = await sql<{ id: string }>`
-    select auto_confirm_results(${scope.now}, ${BATCH}) as id`.execute(scope.db);
-  for (const { id } of rows) await tellOfConfirmation(scope, id);
-  return rows.length;
-}
 
 const autoConfirm = defineRecurringJob('confirm-results', MINUTE, async (services) => {
   const clubs = await inSystem(services, ({ db, now }) =>
@@ -22,7 +15,7 @@ const autoConfirm = defineRecurringJob('confirm-results', MINUTE, async (service
   );
   for (const { clubId } of clubs) {
     let confirmed;
-    do confirmed = await inClub(services, clubId, 'write', confirmBatch);
+    do confirmed = await inClub(services, clubId, 'write', (scope) => confirmOverdue(scope, BATCH));
     while (confirmed === BATCH);
   }
 });

@@ -1,10 +1,10 @@
-/** Who hears of each step that a result takes, on their open screens and by push. */
+/** Who hears of each step that a result takes. */
 import type { Result } from '@clubmatch/contract/results';
 import { scoreLine } from '@clubmatch/domain/scores';
-import { type Side, otherSide, sides } from '@clubmatch/domain/sports';
-import type { ClubScope, MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
+import { type Side, otherSide } from '@clubmatch/domain/sports';
+import type { ClubScope } from '../../platform/database/scopes';
 import { readAdminIds } from '../clubs/admin-log';
+import type { ActingScope, MatchSubscriber } from '../matches/life/events';
 import { withinReach } from '../members/reach';
 import type { NoticeType } from '../notifications/notice-types';
 import { defineNotice, notify } from '../notifications/notices';
@@ -54,24 +54,45 @@ const disputed = defineNotice('result.disputed', {
 
 const toSettle = defineNotice('result.toSettle', { ...disputed, opens: () => '/admin/disputes' });
 
-const rulings = {
-  upheld: defineNotice<Scored>('result.upheld', {
-    kind: 'results',
-    nl: ({ when, score }) => [
-      'Uitslag toegekend',
-      `Een beheerder stelde de uitslag van ${when} vast${inBrackets(score)}.`,
-    ],
-    en: ({ when, score }) => [
-      'Result upheld',
-      `An admin settled the result of ${when}${inBrackets(score)}.`,
-    ],
-  }),
-  voided: defineNotice<Scored>('result.voided', {
-    kind: 'results',
-    nl: ({ when }) => ['Uitslag geschrapt', `De wedstrijd van ${when} telt niet mee.`],
-    en: ({ when }) => ['Result voided', `The match of ${when} does not count.`],
-  }),
-};
+interface Settled extends Scored {
+  /** Of the reader's rating. Null when the match is not rated. */
+  change: number | null;
+}
+
+const ratingLine = (label: string, change: number | null) =>
+  change === null ? '' : ` ${label}: ${change < 0 ? '−' : '+'}${Math.abs(change)}.`;
+
+const confirmed = defineNotice<Settled>('result.confirmed', {
+  kind: 'results',
+  nl: ({ when, score, change }) => [
+    'Uitslag bevestigd',
+    `De uitslag van ${when}${inBrackets(score)} staat vast.${ratingLine('Je rating', change)}`,
+  ],
+  en: ({ when, score, change }) => [
+    'Result confirmed',
+    `The result of ${when}${inBrackets(score)} stands.${ratingLine('Your rating', change)}`,
+  ],
+});
+
+const upheld = defineNotice<Settled>('result.upheld', {
+  kind: 'results',
+  nl: ({ when, score, change }) => [
+    'Uitslag toegekend',
+    `Een beheerder stelde de uitslag van ${when} vast${inBrackets(score)}.${ratingLine('Je rating', change)}`,
+  ],
+  en: ({ when, score, change }) => [
+    'Result upheld',
+    `An admin settled the result of ${when}${inBrackets(score)}.${ratingLine('Your rating', change)}`,
+  ],
+});
+
+const voided = defineNotice('result.voided', {
+  kind: 'results',
+  nl: ({ when }) => ['Uitslag geschrapt', `De wedstrijd van ${when} telt niet mee.`],
+  en: ({ when }) => ['Result voided', `The match of ${when} does not count.`],
+});
+
+const scoreFor = ({ report }: Result, side: Side) => (report ? scoreLine(report.score, side) : '');
 
 const playerIds = ({ match }: Result) => match.players.map(({ id }) => id);
 
@@ -90,51 +111,53 @@ function tellSide(
   const { players } = result.match;
   return notify(scope, notice, {
     to: among.filter((memberId) => players.some((one) => one.id === memberId && one.side === side)),
-    values: { score: result.report ? scoreLine(result.report.score, side) : '' },
+    values: { score: scoreFor(result, side) },
     ...about(result),
   });
-}
-
-/** Answers with the result as it now stands. */
-async function refreshScreens(scope: ClubScope, matchId: string): Promise<Result> {
-  const result = await readResult(scope, matchId);
-  announce(scope, ['matches', 'agenda', 'find'], playerIds(result));
-  // A settled result moves the ranking and the feed, which anybody in the club may be looking at.
-  const isSettled = result.status === 'confirmed' || result.status === 'void';
-  if (isSettled) announce(scope, ['results', 'ratings', 'feed']);
-  else announce(scope, ['results'], [...playerIds(result), ...(await readAdminIds(scope))]);
-  return result;
-}
-
-export const tellOfConfirmation = refreshScreens;
-
-export async function tellOfReport(scope: MemberScope, matchId: string): Promise<Result> {
-  const result = await refreshScreens(scope, matchId);
-  if (!result.report) return result;
-  // A score can be corrected without end, which must be no way to reach somebody past a block.
-  const reached = await withinReach(scope, playerIds(result));
-  tellSide(scope, reported, result, otherSide(result.report.side), reached);
-  return result;
 }
 
 export function tellOfDeadline(scope: ClubScope, result: Result): void {
   if (result.report) tellSide(scope, aboutToConfirm, result, otherSide(result.report.side));
 }
 
-export async function tellOfDispute(scope: MemberScope, matchId: string): Promise<Result> {
-  const result = await refreshScreens(scope, matchId);
-  const players = playerIds(result);
-  const admins = (await readAdminIds(scope)).filter((id) => !players.includes(id));
-  notify(scope, disputed, { to: await withinReach(scope, players), ...about(result) });
-  notify(scope, toSettle, { to: admins, ...about(result) });
-  return result;
-}
+/** A score can be corrected without end, which must be no way to reach somebody past a block. */
+const reachedPlayers = ({ memberId, ...scope }: ActingScope, result: Result) =>
+  memberId ? withinReach({ ...scope, memberId }, playerIds(result)) : playerIds(result);
 
-export async function tellOfRuling(
-  scope: MemberScope,
-  matchId: string,
-  ruling: keyof typeof rulings,
-): Promise<void> {
-  const result = await refreshScreens(scope, matchId);
-  for (const side of sides) tellSide(scope, rulings[ruling], result, side);
-}
+export const resultNotices: MatchSubscriber = {
+  async reported(scope, { match }) {
+    const result = await readResult(scope, match.id);
+    if (!result.report) return;
+    const reached = await reachedPlayers(scope, result);
+    tellSide(scope, reported, result, otherSide(result.report.side), reached);
+  },
+
+  async disputed(scope, { match }) {
+    const result = await readResult(scope, match.id);
+    const admins = (await readAdminIds(scope)).filter((id) => !playerIds(result).includes(id));
+    notify(scope, disputed, { to: await reachedPlayers(scope, result), ...about(result) });
+    notify(scope, toSettle, { to: admins, ...about(result) });
+  },
+
+  async confirmed(scope, { match, by }) {
+    const result = await readResult(scope, match.id);
+    const changes = await scope.db
+      .selectFrom('ratingChange')
+      .select(['holderId', 'change'])
+      .where('matchId', '=', match.id)
+      .execute();
+    for (const { id, side } of match.players) {
+      const change = changes.find(({ holderId }) => holderId === id)?.change ?? null;
+      notify(scope, by === 'admin' ? upheld : confirmed, {
+        to: [id],
+        values: { score: scoreFor(result, side), change },
+        ...about(result),
+      });
+    }
+  },
+
+  async voided(scope, { match }) {
+    const result = await readResult(scope, match.id);
+    notify(scope, voided, { to: playerIds(result), ...about(result) });
+  },
+};

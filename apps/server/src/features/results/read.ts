@@ -1,12 +1,16 @@
 import type { PlayedMatch, Report, Result } from '@clubmatch/contract/results';
 import type { Score } from '@clubmatch/domain/scores';
 import type { Side } from '@clubmatch/domain/sports';
+import { teamsOf, withTeam } from '@clubmatch/domain/teams';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
+import { openActions } from '../matches/actions';
+import type { ActingScope } from '../matches/life/events';
 import { mayMeet } from '../members/reach';
+import { reportRefusals } from './actions';
 
 /** The players of the row of `match` in a select. */
 export const playersOfMatch = sql<(PlayedMatch['players'][number] & { duoId: string | null })[]>`(
@@ -22,9 +26,12 @@ export const playersOfMatch = sql<(PlayedMatch['players'][number] & { duoId: str
 export const scoreOfReport = sql<Score>`json_build_object(
   'format', report.format, 'ending', report.ending, 'sets', report.sets, 'awardedTo', report.awarded_to)`;
 
-const reportIn = (column: string) => sql<Report | null>`(
+type StoredReport = Omit<Report, 'teams' | 'actions'> & { partnerId: string | null };
+
+const reportIn = (column: string) => sql<StoredReport | null>`(
   select json_build_object(
-    'id', report.id, 'side', report.side, 'by', ${personIn('report.reportedBy')}, 'score', ${scoreOfReport})
+    'id', report.id, 'side', report.side, 'by', ${personIn('report.reportedBy')},
+    'partnerId', partner_id, 'score', ${scoreOfReport})
   from score_report report where report.match_id = match.id and report.id = ${sql.ref(column)})`;
 
 const changesOf = (memberId: string | null) => sql<Result['changes']>`(
@@ -44,7 +51,7 @@ const reasonFor = (scope: ClubScope, memberId: string | undefined) =>
         then dispute_reason end`
     : sql<string | null>`dispute_reason`;
 
-export function selectResults(scope: ClubScope & { memberId?: string }) {
+export function selectResults(scope: ActingScope) {
   const { db, memberId } = scope;
   return db
     .selectFrom('match')
@@ -69,24 +76,32 @@ export function toPlayedMatch(
   return { id, sport, format, players, start: toClubIso(zone, startsAt) };
 }
 
-export function toResult(zone: string, row: ResultRow): Result {
-  const { status, report, counterReport, changes, confirmsAt } = row;
+export function toResult({ zone, memberId }: ActingScope, row: ResultRow): Result {
+  const { status, changes, confirmsAt } = row;
+  const lineup = teamsOf(row.players);
+  function describe(stored: StoredReport | null, stands: boolean): Report | null {
+    if (!stored) return null;
+    const { side, by, partnerId } = stored;
+    const teams = partnerId ? withTeam(lineup, side, [by.id, partnerId]) : lineup;
+    const refusals = reportRefusals(memberId, status, { side, teams, stands });
+    return { ...stored, teams, actions: openActions(refusals) };
+  }
   return {
     match: toPlayedMatch(zone, row),
     status,
-    report,
-    counterReport,
+    report: describe(row.report, true),
+    counterReport: describe(row.counterReport, false),
     changes,
     confirmsAt: confirmsAt && toClubIso(zone, confirmsAt),
     dispute: row.disputedAt && { by: row.disputedBy, reason: row.disputeReason },
   };
 }
 
-export async function readResult(scope: ClubScope, matchId: string): Promise<Result> {
+export async function readResult(scope: ActingScope, matchId: string): Promise<Result> {
   const row = await selectResults(scope)
     .where('match.id', '=', matchId)
     .executeTakeFirstOrThrow(notFound);
-  return toResult(scope.zone, row);
+  return toResult(scope, row);
 }
 
 /** To anybody who did not play in it, the match does not exist. */
@@ -110,5 +125,5 @@ export async function readOpenResults(scope: MemberScope): Promise<Result[]> {
     )
     .orderBy('match.startsAt', 'desc')
     .execute();
-  return rows.map((row) => toResult(scope.zone, row));
+  return rows.map((row) => toResult(scope, row));
 }

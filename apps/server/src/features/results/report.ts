@@ -1,20 +1,25 @@
-import type { Result } from '@clubmatch/contract/results';
+import type { Report, Result } from '@clubmatch/contract/results';
 import { CONFIRMS_AFTER } from '@clubmatch/domain/results';
 import {
   type Score,
   gamesWon,
   isRated,
+  mirrored,
   refuseScore,
   sameScore,
   winnerOf,
 } from '@clubmatch/domain/scores';
 import type { Side } from '@clubmatch/domain/sports';
+import { type Teams, samePairs, samePlayers, sideIn, teamsOf } from '@clubmatch/domain/teams';
+import { isRepeat } from '../../platform/client-ids';
 import type { MemberScope } from '../../platform/database/scopes';
-import { Refusal } from '../../platform/refusal';
+import { Refusal, refuseOn } from '../../platform/refusal';
+import { confirmMatch, markUnsettled } from '../matches/life/outcome';
+import { readMatch, readMatchFor } from '../matches/own-matches';
+import { isOnSideOf } from './actions';
+import { openDispute } from './answer';
 import { remindBeforeConfirming } from './jobs';
-import { tellOfConfirmation, tellOfDispute, tellOfReport } from './notices';
-import { readOwnResult } from './read';
-import { confirmResult, markDisputed, setStatus } from './transitions';
+import { readOwnResult, readResult } from './read';
 
 /** A score as the columns of `score_report`. */
 export function scoreColumns(score: Score) {
@@ -23,81 +28,118 @@ export function scoreColumns(score: Score) {
   return { ...score, sets: JSON.stringify(score.sets), ratedWinner, gamesA, gamesB };
 }
 
-type OwnResult = Result & { ownSide: Side };
+type Version = Pick<Report, 'teams' | 'score'>;
+type NewReport = Version & { id: string; side: Side };
 
-/** The first report, a correction, or the other side's own version: the result's state decides. */
-export async function reportScore(
-  scope: MemberScope,
-  { id: matchId, reportId, score }: { id: string; reportId: string; score: Score },
-): Promise<Result> {
+/** The same version, told so that this member is on this side. */
+const toldFrom = (memberId: string, side: Side, { teams, score }: Version): Version =>
+  sideIn(teams, memberId) === side
+    ? { teams, score }
+    : { teams: { a: teams.b, b: teams.a }, score: mirrored(score) };
+
+function sameVersion(memberId: string, one: Version, other: Version): boolean {
+  const scoreOf = (version: Version) => toldFrom(memberId, 'a', version).score;
+  return samePairs(one.teams, other.teams) && sameScore(scoreOf(one), scoreOf(other));
+}
+
+/** A score by side alone could land on other people than its reporter meant. */
+async function teamsMeant(scope: MemberScope, { match }: Result, named?: Teams): Promise<Teams> {
+  const lineup = teamsOf(match.players);
+  if (!named) {
+    const changed = await scope.db
+      .selectFrom('match')
+      .select('id')
+      .where('id', '=', match.id)
+      .whereRef('teamsChangedAt', '>=', 'startsAt')
+      .executeTakeFirst();
+    if (changed) throw new Refusal('result_teams_changed');
+    return lineup;
+  }
+  if (!samePlayers(named, lineup)) throw new Refusal('result_teams_changed');
+  if (!samePairs(named, lineup) && !(await readMatch(scope, match.id)).looseTeams)
+    throw new Refusal('teams_fixed');
+  return named;
+}
+
+interface Reporting {
+  id: string;
+  reportId: string;
+  score: Score;
+  teams?: Teams;
+}
+
+export async function reportScore(scope: MemberScope, input: Reporting): Promise<Result> {
+  const { db, memberId, now } = scope;
+  const { id: matchId, reportId: id } = input;
   const result = await readOwnResult(scope, matchId);
-  const { match, status, report, counterReport, ownSide } = result;
-  const refusal = refuseScore(match.sport, score);
+  const refusal = refuseScore(result.match.sport, input.score);
   if (refusal) throw new Refusal('score_refused', { values: { reason: refusal.reason } });
-  if (Date.parse(match.start) > Number(scope.now)) throw new Refusal('result_too_early');
+  if (await isRepeat(scope, id, input)) return result;
+  if (!result.report) await readMatchFor(scope, matchId, 'report');
 
-  const isNew = await scope.db
+  const side = result.ownSide;
+  const named = { teams: await teamsMeant(scope, result, input.teams), score: input.score };
+  const { teams, score } = toldFrom(memberId, side, named);
+  await db
     .insertInto('scoreReport')
     .values({
       ...scoreColumns(score),
       matchId,
-      id: reportId,
-      side: ownSide,
-      reportedBy: scope.memberId,
-      reportedAt: scope.now,
+      id,
+      side,
+      partnerId: teams[side].find((player) => player !== memberId),
+      reportedBy: memberId,
+      reportedAt: now,
     })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!isNew) return result;
-
-  const agreed = [report, counterReport].find((one) => one && sameScore(one.score, score));
-  if (status === 'confirmed' && agreed) return result;
-  if (status === 'confirmed' || status === 'void' || status === 'cancelled') {
-    throw new Refusal('result_settled');
-  }
-
-  if (!report) return reportFirst(scope, result, reportId);
-  if (agreed && agreed.side !== ownSide) {
-    await confirmResult(scope, matchId, agreed.id);
-    return tellOfConfirmation(scope, matchId);
-  }
-  if (report.side === ownSide) return agreed ? result : correct(scope, result, reportId);
-  if (agreed && status === 'disputed') return result;
-  // A teammate's reason stays under their name, and so goes when they are erased.
-  const disputedBy = result.dispute?.by?.id ?? scope.memberId;
-  await markDisputed(scope, result, { counterReportId: reportId, disputedBy });
-  return tellOfDispute(scope, matchId);
+    .execute()
+    .catch(refuseOn({ score_report_pkey: 'id_already_used' }));
+  await takeReport(scope, result, { id, side, teams, score });
+  return readResult(scope, matchId);
 }
 
-async function reportFirst(scope: MemberScope, result: OwnResult, reportId: string) {
-  const { match } = result;
-  const contested = result.status === 'not_played' && !(await calledOffByOwnSide(scope, result));
-  const confirmsAt = contested ? null : startCountdown(scope, match.id, reportId);
-  await setStatus(scope, match.id, contested ? 'disputed' : 'awaiting_confirmation');
+/** The first report, a correction, or the other side's own version: the result's state decides. */
+async function takeReport(scope: MemberScope, result: Result, sent: NewReport): Promise<void> {
+  const { memberId } = scope;
+  const { match, status, report, counterReport } = result;
+  if (!report) return reportFirst(scope, result, sent);
+
+  const agreed = [report, counterReport].find((one) => one && sameVersion(memberId, one, sent));
+  if (status === 'confirmed' && agreed) return;
+  if (status === 'confirmed' || status === 'void') throw new Refusal('result_settled');
+  if (agreed && !isOnSideOf(agreed, memberId))
+    return confirmMatch(scope, match.id, agreed, 'player');
+  if (isOnSideOf(report, memberId))
+    return agreed === report ? undefined : correct(scope, result, sent);
+  if (agreed && status === 'disputed') return;
+  // A teammate's reason stays under their name, and so goes when they are erased.
+  const disputedBy = result.dispute?.by?.id ?? memberId;
+  await openDispute(scope, match.id, { counterReportId: sent.id, disputedBy });
+}
+
+async function reportFirst(scope: MemberScope, { match, status }: Result, sent: NewReport) {
+  const contested = status === 'not_played' && !(await calledOffBySide(scope, match.id, sent));
   await scope.db
     .insertInto('result')
     .values({
       matchId: match.id,
       playedAt: new Date(match.start),
-      reportId,
-      confirmsAt,
+      reportId: sent.id,
+      confirmsAt: contested ? null : startCountdown(scope, match.id, sent.id),
       disputedAt: contested ? scope.now : null,
     })
     .execute();
-  return (contested ? tellOfDispute : tellOfReport)(scope, match.id);
+  await markUnsettled(scope, match.id, contested ? 'disputed' : 'reported', sent.teams);
 }
 
 /** After a dispute only an answer or an admin settles it, or a correction would be a way round. */
-async function correct(scope: MemberScope, { match, dispute }: Result, reportId: string) {
-  const confirmsAt = dispute ? null : startCountdown(scope, match.id, reportId);
-  await setStatus(scope, match.id, 'awaiting_confirmation');
+async function correct(scope: MemberScope, { match, dispute }: Result, sent: NewReport) {
+  const confirmsAt = dispute ? null : startCountdown(scope, match.id, sent.id);
   await scope.db
     .updateTable('result')
-    .set({ reportId, confirmsAt })
+    .set({ reportId: sent.id, confirmsAt })
     .where('matchId', '=', match.id)
     .execute();
-  return tellOfReport(scope, match.id);
+  await markUnsettled(scope, match.id, 'reported', sent.teams);
 }
 
 function startCountdown(scope: MemberScope, matchId: string, reportId: string) {
@@ -106,11 +148,11 @@ function startCountdown(scope: MemberScope, matchId: string, reportId: string) {
   return confirmsAt;
 }
 
-async function calledOffByOwnSide({ db }: MemberScope, { match, ownSide }: OwnResult) {
+async function calledOffBySide({ db }: MemberScope, matchId: string, sent: NewReport) {
   const { calledOffBy } = await db
     .selectFrom('match')
     .select('calledOffBy')
-    .where('id', '=', match.id)
+    .where('id', '=', matchId)
     .executeTakeFirstOrThrow();
-  return match.players.some(({ id, side }) => id === calledOffBy && side === ownSide);
+  return calledOffBy !== null && isOnSideOf(sent, calledOffBy);
 }

@@ -129,6 +129,8 @@ export const en = {
     result_changed: 'The result has just changed. Check it again.',
     result_own_side: 'The other side has to answer this',
     result_own_match: 'Another admin has to decide on your own match',
+    result_teams_changed:
+      'The teams changed after the match began. Report it again, and check who played with whom',
     result_match_overlaps:
       "A player had another match at that time, so this one can't have a result",
   },

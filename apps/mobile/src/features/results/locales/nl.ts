@@ -134,6 +134,8 @@ export const nl: typeof en = {
     result_changed: 'De uitslag is net gewijzigd. Bekijk hem opnieuw.',
     result_own_side: 'De tegenpartij moet hierop reageren',
     result_own_match: 'Een andere beheerder beslist over je eigen wedstrijd',
+    result_teams_changed:
+      'De teams zijn na het begin veranderd. Geef de uitslag opnieuw door en kijk wie met wie speelde',
     result_match_overlaps:
       'Een speler had toen een andere wedstrijd, dus deze kan geen uitslag krijgen',
   },

@@ -1,0 +1,102 @@
+/** The single steps by which seats change hands. `settleSeats` takes them in order. */
+import type { ClubScope } from '../../platform/database/scopes';
+import { joinThread, leaveThread } from '../chat/membership';
+import type { ActingScope } from '../matches/life/events';
+import { substitute } from '../matches/life/lineup';
+import { callOffMatch } from '../matches/life/schedule';
+import { occupiedAmong } from '../matches/occupied';
+import { canPlayTogether } from '../members/playing';
+import { type GameRow, idsOf, readGame, seatIn, seatingOf, setSeats } from './game';
+import { tell } from './notices';
+
+/** For a side effect that the acting member did not ask for, and so hears of like anybody else. */
+const byItself = (scope: ActingScope): ActingScope => ({ ...scope, memberId: undefined });
+
+export async function takeSeat(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
+  await setSeats(scope, game.id, [memberId], game.matchId ? 'matched' : 'in');
+  if (game.matchId) await substitute(scope, game.matchId, memberId);
+  else if (game.threadId) await joinThread(scope, game.threadId, memberId);
+}
+
+/** For a seat, an invitation or a place on the waiting list, but not for a place in the match. */
+export async function giveUpSeats(scope: ClubScope, game: GameRow, memberIds: string[]) {
+  await setSeats(scope, game.id, memberIds, 'out');
+  if (game.matchId || !game.threadId) return;
+  for (const memberId of memberIds) await leaveThread(scope, game.threadId, memberId);
+}
+
+/** Otherwise the game stays hidden from those who may not meet somebody who never answered. */
+export async function endLapsedInvitations(scope: ClubScope, game: GameRow): Promise<GameRow> {
+  const kept = idsOf(seatingOf(game, scope.now).invited);
+  const lapsed = game.seats.flatMap(({ person: { id }, state }) =>
+    state === 'invited' && !kept.includes(id) ? id : [],
+  );
+  if (lapsed.length === 0) return game;
+  await setSeats(scope, game.id, lapsed, 'told');
+  tell(scope, game, 'unanswered', lapsed);
+  return readGame(scope, game.id);
+}
+
+/** A seat gives way to a match. An invitation and a place on the waiting list also give way to a seat. */
+export async function unseatOccupied(scope: ClubScope, game: GameRow): Promise<GameRow> {
+  const { players, invited, waiting } = seatingOf(game, scope.now);
+  const seated = game.matchId ? [] : idsOf(players);
+  const occupied = [
+    ...(await occupiedAmong(scope, seated, { ...seatIn(game), kind: 'match' })),
+    ...(await occupiedAmong(scope, idsOf([...invited, ...waiting]), seatIn(game))),
+  ];
+  if (occupied.length === 0) return game;
+  await giveUpSeats(scope, game, occupied);
+  tell(byItself(scope), game, 'unseated', occupied);
+  if (idsOf([...players, ...invited]).some((id) => occupied.includes(id)))
+    tell(
+      scope,
+      game,
+      'left',
+      seated.filter((id) => !occupied.includes(id)),
+    );
+  return readGame(scope, game.id);
+}
+
+/** Gives a free seat to the first on the waiting list who can take it, and answers with their id. */
+export async function seatNextWaiting(scope: ClubScope, game: GameRow) {
+  const { freeSeats, players, invited, waiting } = seatingOf(game, scope.now);
+  if (freeSeats <= 0) return undefined;
+  for (const { id } of waiting) {
+    if (await canPlayTogether(scope, game.sport, [id, ...idsOf([...players, ...invited])])) {
+      await takeSeat(scope, game, id);
+      tell(scope, game, 'seated', [id]);
+      return id;
+    }
+    await setSeats(scope, game.id, [id], 'out');
+    tell(scope, game, 'waitEnded', [id]);
+  }
+  return undefined;
+}
+
+/** The host is always a player: the one who has been in longest takes over. The note was the old host's. */
+export async function passOnHosting(scope: ClubScope, game: GameRow, players: string[]) {
+  const [hostId] = players;
+  if (!hostId || players.includes(game.hostId)) return;
+  await scope.db.updateTable('game').set({ hostId, note: '' }).where('id', '=', game.id).execute();
+  // The host of a match has nothing to do.
+  if (!game.matchId) tell(scope, game, 'hosting', [hostId]);
+}
+
+export async function endWaitingList(
+  scope: ClubScope,
+  game: GameRow,
+  why: 'waitEnded' | 'moved' | 'cancelled',
+): Promise<void> {
+  const waiting = idsOf(seatingOf(game, scope.now).waiting);
+  await setSeats(scope, game.id, waiting, 'out');
+  tell(scope, game, why, waiting);
+}
+
+/** Those who had a part in it hear that it is off. */
+export async function endGame(scope: ClubScope, game: GameRow, status: 'lapsed' | 'cancelled') {
+  if (game.matchId) return callOffMatch(scope, game.matchId, 'cancelled');
+  const { players, invited, waiting } = seatingOf(game, scope.now);
+  await scope.db.updateTable('game').set({ status }).where('id', '=', game.id).execute();
+  tell(scope, game, status, idsOf([...players, ...invited, ...waiting]));
+}

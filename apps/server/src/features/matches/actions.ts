@@ -1,0 +1,76 @@
+/** What a player may do with a match. Replies list the open actions, and routes require them. */
+import type { Match, MatchAction } from '@clubmatch/contract/matches';
+import type { RefusalCode } from '@clubmatch/contract/refusals';
+import { givesNotice, nearEnough } from '@clubmatch/domain/challenges';
+import { lapsesAt } from '@clubmatch/domain/games';
+import { spanOf } from '@clubmatch/domain/moments';
+import type { MemberScope } from '../../platform/database/scopes';
+import { Refusal } from '../../platform/refusal';
+
+/** For each action, the refusal that it would meet. An action without one is open. */
+export type Refusals<Action extends string> = Record<Action, RefusalCode | false>;
+
+export const openActions = <Action extends string>(refusals: Refusals<Action>) =>
+  (Object.keys(refusals) as Action[]).filter((action) => !refusals[action]);
+
+export function requireOpen<Action extends string>(refusals: Refusals<Action>, action: Action) {
+  const code: RefusalCode | false = refusals[action];
+  if (code) throw new Refusal(code);
+}
+
+export interface MatchFacts extends Omit<Match, 'actions'> {
+  /** A block or a departure leaves a match that has started standing, but it must not come back. */
+  keptApart: boolean;
+  allPlaySport: boolean;
+  /** A challenge between these two sides awaits an answer. */
+  challenged: boolean;
+  nextWeek: number;
+  /** Whether any of the players is occupied at each of these times. */
+  occupiedAt: Record<'start' | 'proposal' | 'nextWeek', boolean>;
+}
+
+export function matchRefusals(
+  { memberId, now: date }: MemberScope,
+  match: MatchFacts,
+): Refusals<MatchAction> {
+  const { status, proposal, occupiedAt } = match;
+  const [now, { start, end }] = [+date, spanOf(match)];
+  const droppedOut = match.droppedOut.includes(memberId);
+  const calledOff = status === 'cancelled' || status === 'not_played';
+
+  const noSay = (status !== 'scheduled' || droppedOut) && 'match_closed';
+  const cannotMove = noSay || (match.keptApart && 'match_closed');
+  const noProposal = noSay || (!proposal && 'proposal_gone');
+  const cannotAskAgain =
+    ((match.keptApart || !match.allPlaySport) && 'opponent_unavailable') ||
+    (match.challenged && 'already_challenged');
+
+  return {
+    cancel: noSay || (!givesNotice(start, now) && 'too_late_to_cancel'),
+    callOff: noSay || (givesNotice(start, now) && 'match_closed'),
+    dropOut:
+      noSay ||
+      (match.format === 'singles' && 'not_found') ||
+      (now >= lapsesAt(start) && 'too_late_to_cancel'),
+    proposeMove: cannotMove,
+    dropMove: noProposal,
+    agreeMove:
+      noProposal ||
+      (proposal?.ours && 'not_found') ||
+      cannotMove ||
+      (occupiedAt.proposal && 'player_busy'),
+    choosePartner: noSay || (!match.looseTeams && 'teams_fixed'),
+    recordCourt: noSay || (now >= end && 'match_closed'),
+    report:
+      (now < start && 'result_too_early') ||
+      (status !== 'scheduled' && status !== 'not_played' && 'result_settled') ||
+      (droppedOut && 'match_closed') ||
+      (occupiedAt.start && 'result_match_overlaps'),
+    repeat:
+      (status === 'scheduled' && now < start && 'result_too_early') ||
+      (!nearEnough(match.nextWeek, now) && 'match_closed') ||
+      cannotAskAgain ||
+      (occupiedAt.nextWeek && 'player_unavailable'),
+    offerNewTime: (!calledOff && 'match_closed') || cannotAskAgain,
+  };
+}

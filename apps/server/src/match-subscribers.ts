@@ -1,0 +1,21 @@
+import { reminders } from './features/calendar/reminders';
+import { calendars } from './features/calendar/revisions';
+import { games } from './features/games/following';
+import { courtHolds, threads } from './features/matches/consequences';
+import type { MatchSubscriber } from './features/matches/life/events';
+import { matchNotices } from './features/matches/notices';
+import { resultNotices } from './features/results/notices';
+
+/**
+ * Everything that follows from a change to a match, in the order in which it runs. Games come
+ * last, because seating a substitute changes the match again.
+ */
+export const matchSubscribers: MatchSubscriber[] = [
+  courtHolds,
+  threads,
+  calendars,
+  reminders,
+  matchNotices,
+  resultNotices,
+  games,
+];
