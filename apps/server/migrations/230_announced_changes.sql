@@ -139,7 +139,7 @@ call announce_changes('list_entry', 'everything', 'holders_of_number(club_id, fe
   columns => 'club_id, federation_no, is_admin, birth_date');
 call announce_changes('member', 'profile', 'array[id]');
 call announce_changes('member', 'admin', 'admins_of(club_id)',
-  columns => 'club_id, id, display_name, consent, claimed_with_code, ended_at');
+  columns => 'club_id, id, display_name, consent, claimed_with_code, confirmed, ended_at');
 call announce_changes('member', 'people', about => 'array[id]',
   columns => 'club_id, id, display_name, photo_id, consent, ended_at');
 call announce_changes('member', 'freeTime', about => 'sports_of(club_id, id)',
@@ -155,10 +155,10 @@ call announce_changes('report', 'admin', 'admins_of(club_id)');
 
 -- Who may meet whom.
 call announce_changes('block', 'everything', 'blocker_id || holders_of_number(club_id, blocked_no)');
-call announce_changes('member', 'reach', columns => 'club_id, id, consent, ended_at',
-  only_if => 'consent is not null or ended_at is not null');
+call announce_changes('member', 'reach', columns => 'club_id, id, consent, confirmed, ended_at',
+  only_if => 'consent is not null or not confirmed or ended_at is not null');
 call announce_changes('member', 'everything', 'with_chat_partners(club_id, array[id])',
-  columns => 'club_id, id, consent, ended_at');
+  columns => 'club_id, id, consent, confirmed, ended_at');
 call announce_changes('list_entry', 'reach',
   columns => 'club_id, federation_no, active, suspended, birth_date',
   only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0');
@@ -185,6 +185,9 @@ call announce_changes('court_booking', 'courts', about => 'dates_of(club_id, sta
 call announce_changes('court_coverage', 'freeTime', about => 'sports_on(club_id, court_id)');
 call announce_changes('court_coverage', 'courts', about => 'dates_of(club_id, starts_at, ends_at)');
 call announce_changes('court_coverage', 'admin', 'admins_of(club_id)');
+call announce_changes('court_setting', 'freeTime');
+call announce_changes('court_setting', 'courts');
+call announce_changes('court_setting', 'courtList');
 call announce_changes('court_hold', 'freeTime', about => 'sport::text || sports_on(club_id, court_id)');
 call announce_changes('court_hold', 'courts', about => 'dates_of(club_id, starts_at, ends_at)');
 call announce_changes('court_hold', 'plans', 'players_of(club_id, match_id)');

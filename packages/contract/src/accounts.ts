@@ -1,7 +1,7 @@
 import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
 import { type } from 'arktype';
 import { ById, ClubTime, Email, FederationNo, Id, Language, text } from './fields';
-import { adminRoute, memberRoute, publicRoute } from './route';
+import { adminRoute, madeFrom, memberRoute, publicRoute } from './route';
 
 export const accountsRefusals = {
   wrong_credentials: 401,
@@ -168,9 +168,9 @@ export const accounts = {
     .input(NewPasswordForm.merge({ token: 'string <= 200' }))
     .output(type({ email: 'string' })),
 
-  get: memberRoute('GET', '/account', "The account's address and its sign-ins").output(
-    type({ email: 'string', signIns: SignIn.array() }),
-  ),
+  get: memberRoute('GET', '/account', "The account's address and its sign-ins")
+    .meta(madeFrom('profile'))
+    .output(type({ email: 'string', signIns: SignIn.array() })),
   changePassword: memberRoute(
     'PUT',
     '/account/password',
@@ -198,9 +198,11 @@ export const accounts = {
     'GET',
     '/account/clubs',
     "The clubs that this number is in or can join, and all of the account's members",
-  ).output(
-    type({ federationNo: 'string', clubs: Membership.array(), members: AccountMember.array() }),
-  ),
+  )
+    .meta(madeFrom('profile', 'club'))
+    .output(
+      type({ federationNo: 'string', clubs: Membership.array(), members: AccountMember.array() }),
+    ),
   joinClub: memberRoute(
     'POST',
     '/account/clubs',

@@ -43,7 +43,7 @@ export type ClientFrame = typeof ClientFrame.infer;
 
 export const ServerFrame = type.or(
   // Also sent again after the server itself may have missed events: load again, and rejoin rooms.
-  { type: "'ready'", 'withinMs?': 'number' },
+  { type: "'ready'", withinMs: 'number' },
   { type: "'pong'" },
   {
     type: "'changed'",

@@ -15,7 +15,7 @@ async function started() {
         says: (frame) => socket.onmessage({ data: JSON.stringify(frame) }),
         accept() {
           socket.onopen();
-          socket.says({ type: 'ready' });
+          socket.says({ type: 'ready', withinMs: 500 });
         },
       };
       sockets.push(socket);

@@ -98,7 +98,7 @@ export function createReloader(random: () => number = Math.random) {
         noteChanges(frame.changes, frame.withinMs);
       } else if (frame.type === 'ready') {
         // A server that has just started does not know yet how many apps will come back.
-        clubSpreadMs = Math.max(clubSpreadMs, frame.withinMs ?? 0);
+        clubSpreadMs = Math.max(clubSpreadMs, frame.withinMs);
         catchUp();
       }
     },

@@ -3,7 +3,6 @@ import { HOUR } from '@clubmatch/domain/dates';
 import { isJunior } from '@clubmatch/domain/joining';
 import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
-import { announceReach } from '../features/safety/blocks';
 import { type ClubScope, type Scope, inClub, inSystem } from '../platform/database/scopes';
 import { defineRecurringJob } from '../platform/jobs/job';
 import { trustedNow } from '../platform/trusted-time';
@@ -25,7 +24,6 @@ async function settleClub(scope: ClubScope): Promise<void> {
     await scope.db.updateTable('member').set({ consent: null }).where('id', '=', id).execute();
     await endImpossiblePlans(scope, id);
   }
-  announceReach(scope);
 }
 
 export const comeOfAge = defineRecurringJob('come of age', 6 * HOUR, async (services) => {

@@ -2,7 +2,7 @@
 import { logAdminAction } from '../features/clubs/admin-log';
 import { markSuspended, nameAndNumber } from '../features/members/list';
 import { readEntry } from '../features/members/entries';
-import { addBlock, announceReach } from '../features/safety/blocks';
+import { addBlock } from '../features/safety/blocks';
 import { closeReport, removeReported } from '../features/safety/reports';
 import { recordConsent } from '../features/safety/standing';
 import type { MemberScope } from '../platform/database/scopes';
@@ -18,7 +18,6 @@ async function setSuspended(scope: MemberScope, federationNo: string, suspended:
   if (memberId === scope.memberId) throw new Refusal('own_suspension');
   await markSuspended(scope, federationNo, suspended);
   if (suspended && memberId) await settleDeparture(scope, [memberId]);
-  announceReach(scope);
   await logAdminAction(
     scope,
     suspended ? 'member_suspended' : 'member_reinstated',

@@ -1,13 +1,10 @@
 /** Every way of leaving a club settles what the member still had coming. */
-import { topics } from '@clubmatch/contract/live';
 import { logAdminAction } from '../features/clubs/admin-log';
 import { closePosts } from '../features/partners/posts';
 import { readEntry } from '../features/members/entries';
 import { editEntry, nameAndNumber, releaseClaim, saveEntries } from '../features/members/list';
-import { SHOWS_PEOPLE } from '../features/members/profile';
 import type { ClubScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
-import { announce } from '../platform/live/announce';
 import { endImpossiblePlans } from './end-plans';
 
 /**
@@ -18,7 +15,6 @@ export async function settleDeparture(scope: ClubScope, memberIds: string[]): Pr
   if (memberIds.length === 0) return;
   for (const memberId of memberIds) await endImpossiblePlans(scope, memberId);
   await closePosts(scope, memberIds);
-  announce(scope, [...topics]);
 }
 
 export const memberLeavesRoutes = {
@@ -31,7 +27,6 @@ export const memberLeavesRoutes = {
     const entry = await readEntry(scope, federationNo);
     if (entry.active === active) return;
     await settleDeparture(scope, await saveEntries(scope, [{ ...entry, active }]));
-    if (active) announce(scope, SHOWS_PEOPLE);
     await logAdminAction(
       scope,
       active ? 'member_reactivated' : 'member_deactivated',

@@ -2,13 +2,13 @@ import type { Format, Sport } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/client/action';
 import { useQuery } from '@/client/query';
-import { changesPlans, useAgenda } from '../plans/queries';
+import { useAgenda } from '../plans/queries';
 
 /** Never queued, since who and what is free may have changed by the time it would be sent. */
 function useTimely<How extends 'send' | 'counter' | 'accept'>(how: How) {
   const { t } = useTranslation();
   const blockedNote = t(how === 'accept' ? 'challenges.pickOnline' : 'challenges.sendOnline');
-  return useAction(`challenges.${how}` as const, { ...changesPlans, blockedNote });
+  return useAction(`challenges.${how}` as const, { blockedNote });
 }
 
 export const useChallenge = (id: string) => useQuery('challenges.get', { id });
@@ -17,8 +17,7 @@ export const useSharedMoments = (id: string, sport: Sport, format: Format) =>
 export const useSendChallenge = () => useTimely('send');
 export const useCounter = () => useTimely('counter');
 export const useAccept = () => useTimely('accept');
-export const useClose = (how: 'decline' | 'withdraw') =>
-  useAction(`challenges.${how}`, changesPlans);
+export const useClose = (how: 'decline' | 'withdraw') => useAction(`challenges.${how}`);
 
 /** Looks up the one pending challenge that there can be with an opponent. */
 export function usePendingWith(sport: Sport) {

@@ -1,15 +1,13 @@
 import { useAction } from '@/client/action';
 import { useQuery } from '@/client/query';
 
-const changesCourts = { invalidates: ['find', 'agenda', 'matches', 'clubs'] } as const;
-
 export const useCourts = () => useQuery('courts.list', undefined);
 export const useCourtDay = (date: string) => useQuery('courts.day', { date });
 
-export const useSaveCourt = () => useAction('courts.save', changesCourts);
-export const useRemoveCourt = () => useAction('courts.remove', changesCourts);
-export const useBook = () => useAction('courts.book', changesCourts);
+export const useSaveCourt = () => useAction('courts.save');
+export const useRemoveCourt = () => useAction('courts.remove');
+export const useBook = () => useAction('courts.book');
 export const useEditBooking = () => useAction('courts.editBooking');
 export const useSetBookingPlace = () => useAction('courts.setBookingPlace');
-export const useUnbook = () => useAction('courts.unbook', changesCourts);
-export const useVouch = () => useAction('courts.vouch', changesCourts);
+export const useUnbook = () => useAction('courts.unbook');
+export const useVouch = () => useAction('courts.vouch');

@@ -2,8 +2,6 @@ import type { Format, Sport } from '@clubmatch/domain/sports';
 import { useAction } from '@/client/action';
 import { useQuery } from '@/client/query';
 
-const changesDuos = { invalidates: ['agenda', 'find', 'partners', 'ratings'] } as const;
-
 export const useDuos = () => useQuery('duos.mine');
 
 /** The other member of one's duo, which singles has no use for. */
@@ -12,7 +10,6 @@ export const usePartner = (sport: Sport, format: Format) =>
     (duo) => duo.sport === sport,
   )?.partner;
 
-export const useInvite = () => useAction('duos.invite', changesDuos);
-export const useAnswerInvite = (how: 'accept' | 'decline' | 'withdraw') =>
-  useAction(`duos.${how}`, changesDuos);
-export const useDissolve = () => useAction('duos.dissolve', changesDuos);
+export const useInvite = () => useAction('duos.invite');
+export const useAnswerInvite = (how: 'accept' | 'decline' | 'withdraw') => useAction(`duos.${how}`);
+export const useDissolve = () => useAction('duos.dissolve');

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { invalidate } from '@/client/invalidate';
+import { reloadShown } from '@/client/reload';
 import { useMe } from '@/client/session';
 import { useStandings } from '@/features/ratings/queries';
 import { SafetyButton } from '@/features/safety/safety-menu';
@@ -40,7 +40,7 @@ export function MemberScreen() {
           />
         )
       }
-      onRefresh={() => invalidate(['ratings', 'feed'])}
+      onRefresh={reloadShown}
       footer={
         opponents.length > 0 && (
           <ChallengeButton opponents={opponents} rematch={Boolean(meetings?.length)} />

@@ -7,4 +7,4 @@ export const useSearch = (sport: Sport, format: Format, period: Period) =>
   usePagedQuery('find.search', { sport, format, ...period });
 export const useFours = (sport: Sport, period: Period, partnerId: string | undefined) =>
   useQuery('find.fours', { sport, ...period, partnerId });
-export const useAddBlock = () => useAction('availability.changeWeek', { invalidates: ['find'] });
+export const useAddBlock = () => useAction('availability.changeWeek');

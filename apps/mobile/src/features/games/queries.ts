@@ -1,11 +1,10 @@
 import type { Format, Sport } from '@clubmatch/domain/sports';
 import { useAction } from '@/client/action';
 import { useQuery } from '@/client/query';
-import { changesPlans } from '../plans/queries';
 
 export const useGames = (sport: Sport, format: Format) => useQuery('games.list', { sport, format });
 export const useGame = (id: string) => useQuery('games.get', { id });
-export const useCreateGame = () => useAction('games.create', changesPlans);
-export const useJoin = () => useAction('games.join', changesPlans);
-export const useLeave = () => useAction('games.leave', changesPlans);
-export const useCancelGame = () => useAction('games.cancel', changesPlans);
+export const useCreateGame = () => useAction('games.create');
+export const useJoin = () => useAction('games.join');
+export const useLeave = () => useAction('games.leave');
+export const useCancelGame = () => useAction('games.cancel');

@@ -1,4 +1,3 @@
-import type { Topic } from '@clubmatch/contract/live';
 import type { Match } from '@clubmatch/contract/matches';
 import type { Result } from '@clubmatch/contract/results';
 import { useAction } from '@/client/action';
@@ -7,8 +6,6 @@ import { useQueued, useQueuedAction } from '@/client/outbox';
 import { usePagedQuery, useQuery } from '@/client/query';
 import { useMe } from '@/client/session';
 import { asPlayed, needsAnswer } from './viewpoint';
-
-const invalidates: Topic[] = ['agenda', 'matches', 'ratings', 'feed', 'find'];
 
 /**
  * A score is often entered on a court with no signal, for a match whose result was never loaded.
@@ -45,7 +42,7 @@ export function useOpenResults() {
   };
 }
 
-export const useReportScore = () => useQueuedAction('results.report', { invalidates });
+export const useReportScore = () => useQueuedAction('results.report');
 
 /** Scores that have not reached the server, or that it refused. */
 export const useUnsentReports = () => useQueued('results.report');
@@ -55,11 +52,11 @@ export const useUnsentReport = (matchId: string) =>
     .filter(({ input }) => input.id === matchId)
     .at(-1);
 
-export const useConfirm = () => useAction('results.confirm', { invalidates });
-export const useDispute = () => useAction('results.dispute', { invalidates });
+export const useConfirm = () => useAction('results.confirm');
+export const useDispute = () => useAction('results.dispute');
 
 export const useDisputes = () => usePagedQuery('results.disputes', {});
 export const useConfirmedResults = (search: string) =>
   usePagedQuery('results.confirmed', { search }, { keepPrevious: true });
-export const useUphold = () => useAction('results.uphold', { invalidates });
-export const useVoid = () => useAction('results.void', { invalidates });
+export const useUphold = () => useAction('results.uphold');
+export const useVoid = () => useAction('results.void');

@@ -3,7 +3,6 @@ import { MAX_EXCEPTIONS, blocksOf } from '@clubmatch/domain/slots';
 import { wallTime } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
 import { forMember } from '../../platform/http/implement';
-import { announce } from '../../platform/live/announce';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { changeWeek, replaceWeek } from './weeks';
 
@@ -65,7 +64,6 @@ export const availabilityRoutes = {
       )
       .execute()
       .catch(refuseOn({ exception_in_order: 'ends_before_start' }));
-    announce(scope, ['availability', 'find'], [scope.memberId]);
   }),
 
   removeException: route.removeException.handler(async ({ context: { scope }, input }) => {
@@ -75,6 +73,5 @@ export const availabilityRoutes = {
       .where('id', '=', input.id)
       .returning('id')
       .executeTakeFirstOrThrow(notFound);
-    announce(scope, ['availability', 'find'], [scope.memberId]);
   }),
 };

@@ -3,7 +3,6 @@ import { type WeekChange, applyChange } from '@clubmatch/domain/week-changes';
 import type { Sport } from '@clubmatch/domain/sports';
 import { isRepeat } from '../../platform/client-ids';
 import type { MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal } from '../../platform/refusal';
 
 function requireInOrder(blocks: Block[]) {
@@ -16,7 +15,6 @@ async function keep(scope: MemberScope, sport: Sport, week: { days: number[] }) 
     .values({ memberId: scope.memberId, sport, ...week })
     .onConflict((conflict) => conflict.columns(['clubId', 'memberId', 'sport']).doUpdateSet(week))
     .execute();
-  announce(scope, ['availability', 'find'], [scope.memberId]);
 }
 
 export async function replaceWeek(scope: MemberScope, sport: Sport, blocks: Block[]) {

@@ -1,7 +1,6 @@
 /** For threads whose players come and go. */
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 
 /** The newcomer can read what was said, and none of it counts as unread. */
 export async function joinThread(scope: ClubScope, threadId: string, memberId: string) {
@@ -11,7 +10,6 @@ export async function joinThread(scope: ClubScope, threadId: string, memberId: s
       (select sent_at from message where thread_id = thread.id and seq = last_seq)
     from thread where id = ${threadId} for no key update
     on conflict do nothing`.execute(scope.db);
-  announce(scope, ['chat'], [memberId]);
 }
 
 export async function leaveThread(scope: ClubScope, threadId: string, memberId: string) {
@@ -20,5 +18,4 @@ export async function leaveThread(scope: ClubScope, threadId: string, memberId: 
     .where('threadId', '=', threadId)
     .where('memberId', '=', memberId)
     .execute();
-  announce(scope, ['chat'], [memberId]);
 }

@@ -4,7 +4,7 @@ import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { isRepeat } from '../../platform/client-ids';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
-import { announce, tellRoom } from '../../platform/live/announce';
+import { tellRoom } from '../../platform/live/announce';
 import { refuseOn } from '../../platform/refusal';
 import { keepPace } from '../members/pace';
 import { withinReach } from '../members/reach';
@@ -74,7 +74,6 @@ export async function sendMessage(
 
   await keepPace(scope, 'messages');
   tellRoom(scope, memberIds, { type: 'message', room: roomOf(threadId), seq: message.seq });
-  announce(scope, ['chat'], memberIds);
   pushUnlessRead(scope, threadId, message.seq);
   return toMessage(scope, message);
 }
@@ -100,5 +99,4 @@ export async function markRead(scope: MemberScope, threadId: string, upTo: numbe
     .executeTakeFirst();
   if (!moved) return;
   tellRoom(scope, memberIds, { type: 'read', room: roomOf(threadId), memberId, seq });
-  announce(scope, ['chat'], [memberId]);
 }

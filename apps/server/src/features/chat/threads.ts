@@ -2,7 +2,6 @@ import type { SubjectKind } from '@clubmatch/domain/chat';
 import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 
 /** What a thread is about. A match has a start. */
 export interface Subject {
@@ -38,14 +37,5 @@ export async function openThread(
 
 /** For when a challenge becomes a match. */
 export async function setThreadSubject(scope: ClubScope, threadId: string, about: Subject) {
-  const participants = await scope.db
-    .with('changed', (query) =>
-      query.updateTable('thread').set(columnsOf(about)).where('id', '=', threadId),
-    )
-    .selectFrom('participant')
-    .select('memberId')
-    .where('threadId', '=', threadId)
-    .execute();
-  const memberIds = participants.map(({ memberId }) => memberId);
-  announce(scope, ['chat'], memberIds);
+  await scope.db.updateTable('thread').set(columnsOf(about)).where('id', '=', threadId).execute();
 }

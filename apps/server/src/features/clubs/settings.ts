@@ -1,9 +1,7 @@
 import type { ClubSettings } from '@clubmatch/contract/clubs';
-import { topics } from '@clubmatch/contract/live';
 import { isTimeZone } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal } from '../../platform/refusal';
 import { logAdminAction } from './admin-log';
 
@@ -31,7 +29,6 @@ export async function saveSettings(scope: ClubScope, form: ClubSettings): Promis
   const movesClock = changed.includes('zone');
   // Weekly times are on the club's clock, so another zone changes who and what is free.
   if (movesClock) await sql`update club_version set version = version + 1`.execute(scope.db);
-  announce(scope, movesClock ? [...topics] : ['clubs']);
   // The contact address is often an admin's own, and the log outlives their account.
   const logged = changed.flatMap((field) => (field === 'contactEmail' ? [] : (form[field] ?? [])));
   await logAdminAction(scope, 'settings_changed', logged.join(', '));

@@ -1,12 +1,10 @@
 import type { ClubScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { everything, noteCoverage } from './coverage';
 import { settleHolds } from './holds';
 
 /** The end of every change to courts or bookings. */
 export async function afterCourtChange(scope: ClubScope): Promise<void> {
   await settleHolds(scope);
-  announce(scope, ['courts', 'find', 'challenges']);
 }
 
 /**

@@ -7,7 +7,7 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { type RawBuilder, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
-import { tellOfMovedHolds } from './notices';
+import { tellOfLostCourts } from './notices';
 import { loadCourtPlan } from './plan';
 
 const LONGEST_MATCH = Math.max(...durations) * MINUTE;
@@ -33,7 +33,10 @@ async function settleIn(scope: ClubScope, period: Span): Promise<void> {
     where match_id = "matchId" and ends_at > ${new Date(around.start)}
       and (court_id, full_until) is distinct from ("courtId", to_timestamp("fullUntil" / 1000))
     returning match_id, lost`.execute(scope.db);
-  await tellOfMovedHolds(scope, rows);
+  await tellOfLostCourts(
+    scope,
+    rows.filter(({ lost }) => lost).map(({ matchId }) => matchId),
+  );
 }
 
 /** After any change to courts or bookings: moves holds off booked courts and onto freed ones. */

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { defineNotice, notify } from '../notifications/notices';
 
 const courtLost = defineNotice('court.lost', {
@@ -15,20 +14,14 @@ const courtLost = defineNotice('court.lost', {
   ],
 });
 
-export async function tellOfMovedHolds(
-  scope: ClubScope,
-  holds: { matchId: string; lost: boolean }[],
-): Promise<void> {
-  if (holds.length === 0) return;
+export async function tellOfLostCourts(scope: ClubScope, matchIds: string[]): Promise<void> {
+  if (matchIds.length === 0) return;
   const matches = await scope.db
     .selectFrom('matchPlayer')
     .select(['matchId', 'startsAt', sql<string[]>`array_agg(member_id)`.as('players')])
-    .where('matchId', '=', sql<string>`any(${holds.map(({ matchId }) => matchId)})`)
+    .where('matchId', '=', sql<string>`any(${matchIds})`)
     .groupBy(['matchId', 'startsAt'])
     .execute();
-  for (const { matchId, startsAt: start, players } of matches) {
-    announce(scope, ['matches', 'agenda'], players);
-    if (!holds.some((hold) => hold.matchId === matchId && hold.lost)) continue;
+  for (const { matchId, startsAt: start, players } of matches)
     notify(scope, courtLost, { to: players, subject: { kind: 'match', id: matchId }, start });
-  }
 }

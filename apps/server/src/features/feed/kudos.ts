@@ -1,7 +1,6 @@
 import type { FeedEntry } from '@clubmatch/contract/feed';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal, notFound } from '../../platform/refusal';
 import { playersOfMatch } from '../results/read';
 import { maySeeMatch } from './reach';
@@ -24,8 +23,7 @@ export async function setKudos(
     .where('status', '=', 'confirmed')
     .where(maySeeMatch(scope, 'match.id'))
     .executeTakeFirstOrThrow(notFound);
-  const playerIds = players.map(({ id }) => id);
-  if (playerIds.includes(memberId)) throw new Refusal('kudos_own_match');
+  if (players.some(({ id }) => id === memberId)) throw new Refusal('kudos_own_match');
   if (kudos.given === given) return kudos;
 
   const change = given
@@ -35,6 +33,5 @@ export async function setKudos(
         .onConflict((conflict) => conflict.doNothing())
     : db.deleteFrom('kudos').where('matchId', '=', matchId).where('memberId', '=', memberId);
   await change.execute();
-  announce(scope, ['feed'], playerIds);
   return { given, count: kudos.count + (given ? 1 : -1) };
 }

@@ -4,7 +4,6 @@ import type { FeedFailure } from '@clubmatch/domain/imports';
 import { instantAt } from '@clubmatch/domain/zone';
 import { inClub, inSystem, type ClubScope } from '../../platform/database/scopes';
 import { defineRecurringJob } from '../../platform/jobs/job';
-import { announce } from '../../platform/live/announce';
 import type { Services } from '../../platform/services';
 import { replaceBookings } from '../courts/deliveries';
 import { loadCourtFinder, namesIn } from './court-names';
@@ -96,7 +95,6 @@ export async function syncFeed(services: Services, clubId: string): Promise<void
         .set({ syncedAt: triedAt, summary, emptyConfirmed })
         .execute();
     }
-    announce(scope, ['imports']);
   });
 }
 

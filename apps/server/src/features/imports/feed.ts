@@ -2,7 +2,6 @@ import type { BookingFeed } from '@clubmatch/contract/imports';
 import type { FeedFailure } from '@clubmatch/domain/imports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { ClubScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { saveBookingPlace } from '../courts/booking-place';
 import { listCourts } from '../courts/courts';
 import { forgetSource } from '../courts/deliveries';
@@ -49,6 +48,5 @@ export async function removeFeed(scope: ClubScope): Promise<boolean> {
   const removed = await scope.db.deleteFrom('bookingFeed').returning('url').executeTakeFirst();
   if (!removed) return false;
   await forgetSource(scope, 'feed');
-  announce(scope, ['imports']);
   return true;
 }

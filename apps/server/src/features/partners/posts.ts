@@ -2,7 +2,6 @@ import type { PostForm } from '@clubmatch/contract/partners';
 import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal, notFound } from '../../platform/refusal';
 import { openThread } from '../chat/threads';
 import { keepPace } from '../members/pace';
@@ -20,7 +19,6 @@ export async function savePost(scope: MemberScope, sport: Sport, form: PostForm)
     .values({ memberId, sport, ...post })
     .onConflict((conflict) => conflict.columns(['clubId', 'memberId', 'sport']).doUpdateSet(post))
     .execute();
-  announce(scope, ['partners']);
 }
 
 /** In one sport, or in all. The text goes, and the chats stay. */
@@ -32,7 +30,6 @@ export async function closePosts(scope: ClubScope, memberIds: string[], sport?: 
       sql<boolean>`member_id = any (${memberIds}::uuid[]) and sport = coalesce(${sport ?? null}, sport)`,
     )
     .execute();
-  announce(scope, ['partners']);
 }
 
 /** A post has one thread for each person who replies. */

@@ -1,9 +1,7 @@
 /** A block is against a list entry, and the app names it by the last member who held that entry. */
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { notFound } from '../../platform/refusal';
-import { SHOWS_PEOPLE } from '../members/profile';
 import { sharesCircle } from '../members/reach';
 
 /** Whoever has blocked the asking member is found too, or the answer would give that away. */
@@ -15,10 +13,6 @@ export const clubmate = (scope: MemberScope, id: string) =>
     .where('id', '<>', scope.memberId)
     .where('confirmed', '=', true)
     .executeTakeFirstOrThrow(notFound);
-
-/** To the whole club, so that the other cannot tell from it that they were singled out. */
-export const announceReach = (scope: ClubScope) =>
-  announce(scope, [...SHOWS_PEOPLE, 'chat', 'feed', 'safety']);
 
 const latestHolder = sql<{ id: string }>`(
   select id from member where federation_no = blocked_no and confirmed order by ended_at desc limit 1)`;
@@ -49,17 +43,14 @@ export async function addBlock(scope: MemberScope, id: string): Promise<boolean>
     .onConflict((conflict) => conflict.doNothing())
     .returning('blockedNo')
     .executeTakeFirst();
-  if (added) announceReach(scope);
   return added !== undefined;
 }
 
 export async function liftBlock(scope: MemberScope, id: string): Promise<void> {
   const { federationNo } = await clubmate(scope, id);
-  const lifted = await scope.db
+  await scope.db
     .deleteFrom('block')
     .where('blockerId', '=', scope.memberId)
     .where('blockedNo', '=', federationNo)
-    .returning('blockedNo')
-    .executeTakeFirst();
-  if (lifted) announceReach(scope);
+    .execute();
 }

@@ -2,11 +2,9 @@
 import { type Consent, consentOf } from '@clubmatch/domain/safety';
 import { wallTime } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal, notFound } from '../../platform/refusal';
 import { logAdminAction } from '../clubs/admin-log';
 import { nameAndNumber } from '../members/list';
-import { announceReach } from './blocks';
 
 export async function readStanding({ db, zone, now }: MemberScope, memberId: string) {
   const { birthDate, consent, ...member } = await db
@@ -21,8 +19,6 @@ export async function readStanding({ db, zone, now }: MemberScope, memberId: str
 
 export async function setHidden(scope: MemberScope, hidden: boolean): Promise<void> {
   await scope.db.updateTable('member').set({ hidden }).where('id', '=', scope.memberId).execute();
-  announce(scope, ['find']);
-  announce(scope, ['safety'], [scope.memberId]);
 }
 
 export async function recordConsent(scope: MemberScope, memberId: string, consent: Consent) {
@@ -34,6 +30,5 @@ export async function recordConsent(scope: MemberScope, memberId: string, consen
     .set({ consent: consent === 'nobody' ? null : consent })
     .where('id', '=', memberId)
     .execute();
-  announceReach(scope);
   await logAdminAction(scope, `consent_${consent}`, nameAndNumber(junior));
 }

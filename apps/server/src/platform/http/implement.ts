@@ -6,7 +6,7 @@ import { implement } from '@orpc/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { type MemberScope, type Mode, inSession } from '../database/scopes';
 import { type Reader, maskBlocked } from '../mask-blocked';
-import { Refusal } from '../refusal';
+import { Refusal, notFound } from '../refusal';
 import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
 import { declaredOutputOnly } from './declared-output';
@@ -30,6 +30,8 @@ function transactor(
   return <T>(mode: Mode, work: (scope: MemberScope) => Promise<T>): Promise<T> => {
     if (!request.sessionId) throw new Refusal('signed_out');
     const ifAllowed = (scope: MemberScope) => {
+      // Whoever gave up while this waited for the database reads no reply. A write is still made.
+      if (request.method === 'GET' && request.socket.destroyed) throw notFound();
       if (meta.access === 'admin' && !scope.isAdmin) throw new Refusal('admins_only');
       return work(scope);
     };

@@ -47,7 +47,7 @@ export function serveSocket(socket: WebSocket, { services, tokens, hub, rooms }:
     if (frame?.type !== 'hello') return close('noHello');
     clearTimeout(helloDeadline);
     listener = await hub.admit(await tokens.sessionOf(frame.token), { send, close });
-    if (isOpen()) send({ type: 'ready' });
+    if (isOpen()) send(hub.readyFrame(listener.clubId));
     else hub.remove(listener);
   }
 
