@@ -68,6 +68,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
         'Another time|Een ander moment',
       ],
       '/agenda',
+      '/inbox',
       `/challenge/${challenges[0]?.id}`,
       `/match/${matches.at(-1)?.id}`,
       `/match/${result?.match.id}`,

@@ -23,7 +23,12 @@ create table notice (
 );
 create index notice_of_member on notice (club_id, member_id, seq);
 create index notice_unread on notice (club_id, member_id) where read_at is null;
+create index notice_about on notice (club_id, subject_id);
 call protect_club_table('notice');
+
+-- For telling of what expired unanswered.
+create index challenge_expiring on challenge (expires_at) where status = 'pending';
+create index duo_invite_expiring on duo_invite (expires_at) where status = 'pending';
 
 -- Jobs name a device by this id, so that no job holds its address.
 alter table push_device add id uuid not null unique default gen_random_uuid();

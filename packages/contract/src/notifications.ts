@@ -1,5 +1,6 @@
-import { noticeKinds } from '@clubmatch/domain/notices';
+import { MOST_MARKED_READ, noticeKinds } from '@clubmatch/domain/notices';
 import { type } from 'arktype';
+import { ClubTime, Id, NextCursor, Paging } from './fields';
 import { madeFrom, memberRoute } from './route';
 
 export const notificationsRefusals = {} as const;
@@ -19,7 +20,46 @@ export const PushAddress = type.or(
 );
 export type PushAddress = typeof PushAddress.infer;
 
+/** Worded in the member's language. */
+const Notice = type({
+  id: 'string',
+  kind: 'string',
+  title: 'string',
+  body: 'string',
+  /** The app route that a tap opens. */
+  path: 'string',
+  /** Whoever acted, if the member may meet them. */
+  actorId: 'string | null',
+  at: ClubTime,
+  /** Of the plan that it is about. */
+  start: ClubTime.or('null'),
+  endsPlan: 'boolean',
+  unread: 'boolean',
+});
+export type Notice = typeof Notice.infer;
+
+const Unread = type({
+  items: type({ id: 'string', subjectId: 'string | null', needsAnswer: 'boolean' }).array(),
+  /** Those that ended a plan which had yet to start, soonest first. */
+  endedPlans: Notice.array(),
+});
+export type Unread = typeof Unread.infer;
+
 export const notifications = {
+  inbox: memberRoute('GET', '/notices', "The member's notices, newest first")
+    .meta(madeFrom('notices', 'reach', 'profile'))
+    .input(Paging)
+    .output(type({ items: Notice.array(), next: NextCursor })),
+  unread: memberRoute('GET', '/notices/unread', 'The notices that the member has not seen')
+    .meta(madeFrom('notices', 'reach', 'profile'))
+    .output(Unread),
+  markRead: memberRoute(
+    'POST',
+    '/notices/read',
+    'Mark notices as seen, so that they are not mailed',
+  )
+    .meta({ access: 'member', unlocked: true })
+    .input(type({ ids: Id.array().atMostLength(MOST_MARKED_READ) })),
   settings: memberRoute('GET', '/notifications', 'Which kinds are switched off')
     .meta(madeFrom('profile'))
     .output(type({ muted: NoticeKind.array() })),

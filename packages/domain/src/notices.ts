@@ -1,3 +1,5 @@
+import { HOUR } from './dates';
+
 /** The kinds of notification, each of which a member can switch off. */
 export const noticeKinds = [
   'challenges',
@@ -9,3 +11,9 @@ export const noticeKinds = [
   'games',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
+
+/** News of a plan this close cannot wait: it is mailed at once, and its end tops the Agenda. */
+export const isSoon = (start: number, now: number) => start > now && start <= now + 48 * HOUR;
+
+/** How many notices one request marks as read. */
+export const MOST_MARKED_READ = 500;

@@ -5,6 +5,8 @@ export const KEPT_DAYS = {
   /** From the end of its last membership. */
   accountWithoutClub: 90,
   messages: 730,
+  /** Notices, and the links in the mails that tell of them. */
+  notices: 90,
   /** From its last date. */
   availabilityException: 30,
   adminLog: 730,

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Count } from './badge';
 import { Icon, type Glyph } from './icon';
 import { Press, type PressProps } from './press';
 import { Text } from './text';
@@ -12,9 +13,11 @@ type Props = Omit<PressProps, 'children'> & {
   selected?: boolean;
   icon?: Glyph;
   trailingIcon?: Glyph;
+  /** How many things wait behind it. */
+  count?: number;
 };
 
-export function Chip({ label, selected, icon, trailingIcon, style, ...rest }: Props) {
+export function Chip({ label, selected, icon, trailingIcon, count = 0, style, ...rest }: Props) {
   const colors = useColors();
   const color = selected ? 'onPrimary' : 'text';
   const surface = selected
@@ -24,7 +27,7 @@ export function Chip({ label, selected, icon, trailingIcon, style, ...rest }: Pr
     <Press
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      aria-label={label}
+      aria-label={count > 0 ? `${label}, ${count}` : label}
       {...rest}
       style={[styles.target, style]}
     >
@@ -33,6 +36,7 @@ export function Chip({ label, selected, icon, trailingIcon, style, ...rest }: Pr
         <Text variant="label" color={color} style={styles.label}>
           {label}
         </Text>
+        <Count value={count} />
         {trailingIcon && <Icon glyph={trailingIcon} size={16} color={color} />}
       </View>
     </Press>

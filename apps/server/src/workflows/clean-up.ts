@@ -15,6 +15,7 @@ async function eraseOldRecords({ db }: Scope, limitOf: LimitOf): Promise<void> {
     .deleteFrom('interestRequest')
     .where('createdAt', '<=', limitOf('interestRequest'))
     .execute();
+  await db.deleteFrom('notice').where('createdAt', '<=', limitOf('notices')).execute();
   await db.deleteFrom('adminAction').where('createdAt', '<=', limitOf('adminLog')).execute();
   await db
     .updateTable('message')

@@ -40,6 +40,7 @@ test('a block ends what the two had planned, leaves the rest, and is the blocker
   expect((await zoe.api.duos.mine()).duos).toHaveLength(1);
   expect(await pushesOf(zoe)).toMatchObject([
     { title: 'Challenge is off' },
+    { title: 'Invite is off' },
     { title: 'Match is off' },
     { title: 'A seat is free again' },
   ]);

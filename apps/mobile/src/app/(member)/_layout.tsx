@@ -1,4 +1,5 @@
 import { PushLink } from '@/features/notifications/push-link';
+import { SeenOnScreen } from '@/features/notifications/seen';
 import { MemberGate } from '@/navigation/gates';
 import { ScreenStack } from '@/navigation/screen-stack';
 
@@ -10,6 +11,7 @@ export default function MemberLayout() {
     <MemberGate>
       <ScreenStack />
       <PushLink />
+      <SeenOnScreen />
     </MemberGate>
   );
 }

@@ -30,6 +30,7 @@ const agendaWith = (parts, api = {}, options = {}) =>
       }),
       'results.open': () => ({ items: [] }),
       'chat.unread': () => ({ items: [] }),
+      'notifications.unread': () => ({ items: [], endedPlans: [] }),
       ...api,
     },
     ...options,
@@ -92,4 +93,52 @@ test('a match that the other side calls not played still takes a score', async (
   await screen.findByText('Called off');
   await tap('Report result');
   expect(router.push).toHaveBeenCalledWith('/match/match/report');
+});
+
+test('the end of a plan that was soon stands on top until it is seen, and a later one does not', async () => {
+  const off = (id, start) => ({
+    id,
+    start,
+    title: `Match ${id} is off`,
+    body: 'Called off.',
+    path: `/match/${id}`,
+    kind: 'matches',
+    actorId: null,
+    endsPlan: true,
+    at: january(6, '11:00'),
+    unread: true,
+  });
+  let endedPlans = [off('soon', january(7, '19:00')), off('later', january(20, '19:00'))];
+  const items = () => endedPlans.map(({ id }) => ({ id, subjectId: id, needsAnswer: false }));
+  await agendaWith(
+    {},
+    {
+      'notifications.unread': () => ({ items: items(), endedPlans }),
+      'notifications.markRead': ({ ids }) => {
+        endedPlans = endedPlans.filter(({ id }) => !ids.includes(id));
+      },
+    },
+  );
+  await screen.findByText('Match soon is off');
+  expect(screen.queryByText('Match later is off')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Inbox, 2' })).toBeTruthy();
+  await tap('Got it');
+  await screen.findByRole('button', { name: 'Inbox, 1' });
+  expect(screen.queryByText('Match soon is off')).toBeNull();
+});
+
+test('a challenge that the Agenda shows counts as seen, and other news does not', async () => {
+  const markRead = jest.fn();
+  const items = [
+    { id: 'asked', subjectId: 'challenge', needsAnswer: true },
+    { id: 'news', subjectId: 'match', needsAnswer: false },
+  ];
+  await agendaWith(
+    { challenges: [aChallenge()] },
+    {
+      'notifications.unread': () => ({ items, endedPlans: [] }),
+      'notifications.markRead': markRead,
+    },
+  );
+  await waitFor(() => expect(markRead.mock.calls).toEqual([[{ ids: ['asked'] }]]));
 });

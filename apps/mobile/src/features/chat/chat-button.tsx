@@ -4,6 +4,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
 import { Count } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -29,9 +30,8 @@ export function ChatButton({ threadId }: { threadId: string }) {
 export function ChatsButton() {
   const { t } = useTranslation();
   return (
-    <IconButton
+    <Chip
       icon={MessagesSquare}
-      variant="secondary"
       label={t('chat.title')}
       count={useUnread()}
       onPress={() => router.push('/chats')}

@@ -1,22 +1,15 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useIsOnline } from '@/client/connection';
 import { inForeground } from '@/client/live';
 import { beforeSignOut } from '@/client/sign-in';
 import { createStore, useStore } from '@/client/store';
 import { push } from '@/platform/push';
+import { openNotice } from './open-notice';
 import { usePermission } from './permission';
 import { registerThisDevice } from './queries';
 
 /** True when notifications are allowed, and still this device could not be signed up for them. */
 export const registrationFailed = createStore(false);
-
-function open(path: unknown) {
-  if (typeof path !== 'string' || !/^\/\w/.test(path)) return;
-  // Navigating to a tab from a screen above the tabs would stack a second set of them.
-  if (/^\/(agenda|profile)$/.test(path) && router.canDismiss()) router.dismissTo(path);
-  else router.navigate(path);
-}
 
 /** While a member is signed in: keeps this device registered, and follows a tapped notification. */
 export function PushLink() {
@@ -33,7 +26,7 @@ export function PushLink() {
     );
   }, [allowed, isOnline, isInFront]);
 
-  useEffect(() => push.onTap(open), []);
+  useEffect(() => push.onTap(openNotice), []);
   // Signing out does not wait for a push service.
   useEffect(() => beforeSignOut(() => Promise.resolve(void push.forget().catch(() => {}))), []);
   return null;

@@ -1,7 +1,13 @@
 import { useAction } from '@/client/action';
 import { call } from '@/client/api';
-import { useQuery } from '@/client/query';
+import { usePagedQuery, useQuery } from '@/client/query';
 import { push } from '@/platform/push';
+
+export const useInbox = () => usePagedQuery('notifications.inbox', {});
+
+export const useUnreadNotices = () => useQuery('notifications.unread');
+
+export const useMarkRead = () => useAction('notifications.markRead');
 
 export const useNotificationSettings = () => useQuery('notifications.settings');
 

@@ -14,6 +14,7 @@ const stored = [
   'profile',
   'play',
   'messages',
+  'notices',
   'signIns',
   'reports',
   'log',

@@ -36,6 +36,12 @@ export const challengeNotices = {
     nl: ({ actor }) => ['Uitdaging ingetrokken', `${actor} heeft de uitdaging ingetrokken.`],
     en: ({ actor }) => ['Challenge withdrawn', `${actor} withdrew the challenge.`],
   }),
+  expired: defineNotice('challenge.expired', {
+    kind: 'challenges',
+    endsPlan: true,
+    nl: ({ when }) => ['Uitdaging verlopen', `Er is geen moment gekozen. Het laatste was ${when}.`],
+    en: ({ when }) => ['Challenge expired', `No moment was picked. The last one was ${when}.`],
+  }),
   lapsed: defineNotice('challenge.lapsed', {
     kind: 'challenges',
     endsPlan: true,

@@ -5,7 +5,6 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { type Expression, sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { keepPace } from '../members/pace';
@@ -58,14 +57,16 @@ export async function withdrawInvites(scope: ClubScope, which: Expression<boolea
     .set({ status: 'withdrawn' })
     .where(isPending(scope.now))
     .where(which)
-    .returning(['inviterId', 'inviteeId'])
+    .returning(['id', 'inviterId', 'inviteeId'])
     .execute();
-  if (ended.length > 0) announce(scope, ['duos', 'agenda'], ended.flatMap(Object.values<string>));
+  for (const { id, inviterId, inviteeId } of ended) {
+    const to = [inviterId, inviteeId];
+    notify(scope, duoNotices.withdrawn, { to, subject: { kind: 'duo-invite', id } });
+  }
 }
 
 function tell(scope: MemberScope, notice: keyof typeof duoNotices, id: string, otherId: string) {
   notify(scope, duoNotices[notice], { to: [otherId], subject: { kind: 'duo-invite', id } });
-  announce(scope, ['duos', 'agenda'], [scope.memberId, otherId]);
 }
 
 async function requireFreeToPair(scope: MemberScope, sport: Sport, otherId: string) {
@@ -99,7 +100,6 @@ export async function answerInvite(
     await requireFreeToPair(scope, sport, inviterId);
     await pairUp(scope, sport, inviterId, memberId);
     await withdrawInvites(scope, sql`sport = ${sport} and ${involving(pair)}`);
-    announce(scope, ['find', 'ratings', 'partners']);
   }
   tell(scope, status, id, inviterId);
 }

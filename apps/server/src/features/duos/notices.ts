@@ -20,8 +20,25 @@ export const duoNotices = {
     nl: ({ actor }) => ['Geen duo', `${actor} heeft je uitnodiging afgeslagen.`],
     en: ({ actor }) => ['No duo', `${actor} declined your invite.`],
   }),
+  expired: defineNotice('duo.expired', {
+    kind: 'duos',
+    opens: () => '/profile',
+    nl: ({ actor }) => [
+      'Uitnodiging verlopen',
+      `${actor} heeft niet op je duo-uitnodiging geantwoord.`,
+    ],
+    en: ({ actor }) => ['Invite expired', `${actor} did not answer your duo invite.`],
+  }),
+  // It gives no reason and no name, since a block may be what ended it.
+  withdrawn: defineNotice('duo.withdrawn', {
+    kind: 'duos',
+    opens: () => '/profile',
+    nl: () => ['Uitnodiging vervallen', 'Een uitnodiging om een duo te vormen geldt niet meer.'],
+    en: () => ['Invite is off', 'An invite to form a duo no longer stands.'],
+  }),
   dissolved: defineNotice('duo.dissolved', {
     kind: 'duos',
+    endsPlan: true,
     opens: () => '/profile',
     nl: () => ['Duo opgeheven', 'Je kunt een nieuwe partner zoeken.'],
     en: () => ['Duo dissolved', 'You can look for a new partner.'],

@@ -1,6 +1,5 @@
 import type { NoticeKind } from '@clubmatch/domain/notices';
 import type { MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 
 export async function mutedKinds({ db, memberId }: MemberScope): Promise<NoticeKind[]> {
   const muted = await db
@@ -20,5 +19,4 @@ export async function switchKind(scope: MemberScope, kind: NoticeKind, on: boole
         .values({ memberId, kind })
         .onConflict((conflict) => conflict.doNothing());
   await change.execute();
-  announce(scope, ['notifications'], [memberId]);
 }

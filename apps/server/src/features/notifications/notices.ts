@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { type ClubScope, defineBatch } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { pushNotices } from './delivery';
 import type { NoticeType, Subject } from './notice-types';
 
@@ -20,9 +19,13 @@ const store = defineBatch<object>((db, rows) =>
   sql`
     insert into notice (
       club_id, id, member_id, type, subject_kind, subject_id, actor_id, starts_at, details, created_at)
-    select * from jsonb_to_recordset(${JSON.stringify(rows)}) as given (
+    select given.* from jsonb_to_recordset(${JSON.stringify(rows)}) as given (
       "clubId" uuid, id uuid, "memberId" uuid, type text, "subjectKind" text, "subjectId" uuid,
-      "actorId" uuid, start timestamptz, "values" jsonb, now timestamptz)`.execute(db),
+      "actorId" uuid, start timestamptz, "values" jsonb, now timestamptz)
+    -- A former member keeps none, also when it is their own leaving that others are told of.
+    where (select ended_at is null from member where (club_id, id) = (given."clubId", given."memberId"))`.execute(
+    db,
+  ),
 );
 
 /** Leaves these members a notice, as part of the transaction. The actor gets none. */
@@ -41,5 +44,4 @@ export function notify<Values, Found>(
     return id;
   });
   pushNotices.enqueue(scope, { clubId, noticeIds, retries: 0 });
-  if (!type.outsideInbox) announce(scope, ['notifications'], memberIds);
 }

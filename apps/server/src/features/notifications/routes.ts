@@ -2,9 +2,17 @@ import { inSystem } from '../../platform/database/scopes';
 import { forMember, forSlowWork } from '../../platform/http/implement';
 import { vapidKeys } from '../../platform/push/vapid-keys';
 import { deviceAt, registerDevice } from './devices';
+import { markRead, readInbox, readUnread } from './inbox';
 import { mutedKinds, switchKind } from './kinds';
 
 export const notificationsRoutes = {
+  inbox: forMember.notifications.inbox.handler(({ context, input }) =>
+    readInbox(context.scope, input.cursor),
+  ),
+  unread: forMember.notifications.unread.handler(({ context }) => readUnread(context.scope)),
+  markRead: forMember.notifications.markRead.handler(({ context, input }) =>
+    markRead(context.scope, input.ids),
+  ),
   settings: forMember.notifications.settings.handler(async ({ context: { scope } }) => ({
     muted: await mutedKinds(scope),
   })),

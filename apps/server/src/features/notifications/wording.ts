@@ -13,7 +13,7 @@ export const selectNotices = (scope: ClubScope) =>
     .selectFrom('notice')
     .innerJoin('member as reader', 'reader.id', 'notice.memberId')
     .select(['notice.id', 'seq', 'notice.memberId', 'type', 'subjectKind', 'subjectId'])
-    .select(['startsAt', 'notice.createdAt', 'readAt', 'reader.language'])
+    .select(['actorId', 'startsAt', 'notice.createdAt', 'readAt', 'reader.language'])
     .select(sql<object>`details`.as('values'))
     .select(
       sql<string | null>`(

@@ -1,5 +1,16 @@
 export const en = {
   title: 'Notifications',
+  inbox: {
+    title: 'Inbox',
+    new: 'New',
+    view: 'View',
+    seen: 'Got it',
+    settings: 'Notification settings',
+    emptyTitle: 'No news yet',
+    emptyMessage:
+      'Answers to your challenges, changes to your matches and your results arrive here.',
+    toAgenda: 'Back to the Agenda',
+  },
   invitation: 'Hear at once about challenges and messages',
   turnOn: 'Turn on',
   off: 'Notifications are off, so you may miss a challenge',
@@ -30,7 +41,7 @@ export const en = {
   hints: {
     challenges: 'New, accepted or declined',
     matches: 'Cancelled, or no court free',
-    reminders: 'Before a match, and before a result confirms itself',
+    reminders: 'Before a match, and before a result counts without your answer',
     messages: 'Unless you have the chat open',
     results: 'To confirm, or disputed',
     duos: 'Invites and answers',

@@ -2,6 +2,17 @@ import type { en } from './en';
 
 export const nl: typeof en = {
   title: 'Meldingen',
+  inbox: {
+    title: 'Inbox',
+    new: 'Nieuw',
+    view: 'Bekijken',
+    seen: 'Gezien',
+    settings: 'Meldingen instellen',
+    emptyTitle: 'Nog geen nieuws',
+    emptyMessage:
+      'Hier komen antwoorden op je uitdagingen, wijzigingen in je wedstrijden en je uitslagen.',
+    toAgenda: 'Terug naar de Agenda',
+  },
   invitation: 'Hoor het meteen bij een uitdaging of bericht',
   turnOn: 'Aanzetten',
   off: 'Meldingen staan uit, dus je kunt een uitdaging missen',
@@ -27,7 +38,7 @@ export const nl: typeof en = {
     messages: 'Berichten',
     results: 'Uitslagen',
     duos: "Duo's",
-    games: 'Open partijen',
+    games: 'Open potjes',
   },
   hints: {
     challenges: 'Nieuw, aangenomen of afgeslagen',
@@ -36,7 +47,7 @@ export const nl: typeof en = {
     messages: 'Behalve als je de chat open hebt',
     results: 'Om te bevestigen, of betwist',
     duos: 'Uitnodigingen en antwoorden',
-    games: 'Partijen die bij je niveau en tijden passen, een paar per week',
+    games: 'Potjes die bij je niveau en tijden passen, een paar per week',
   },
   footnote: 'Dit geldt voor al je apparaten. Wat op je antwoord wacht, staat altijd in je Agenda.',
   refusals: {},

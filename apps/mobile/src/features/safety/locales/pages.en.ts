@@ -60,6 +60,11 @@ export const privacy = {
       text: 'What you wrote and when, and how far you have read.',
       kept: 'The text is erased after {{messages}} days, or when your account is deleted.',
     },
+    notices: {
+      title: 'Your inbox and mails',
+      text: 'What you were told and when you read it, a hash of each link that was mailed to you, and when your last mails went out. Mails hold no tracking.',
+      kept: '{{notices}} days, or until your account is deleted.',
+    },
     signIns: {
       title: 'Your sign-ins',
       text: 'The kind of browser, when it was used, and its address for notifications. To limit guessing, tries are counted under a hash of the network address or e-mail address.',

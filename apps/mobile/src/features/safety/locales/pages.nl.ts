@@ -65,6 +65,11 @@ export const privacy: typeof en.privacy = {
       text: 'Wat je schreef en wanneer, en tot waar je hebt gelezen.',
       kept: 'De tekst wordt na {{messages}} dagen gewist, of als je account wordt verwijderd.',
     },
+    notices: {
+      title: 'Je inbox en mails',
+      text: 'Wat je te horen kreeg en wanneer je het las, een hash van elke link die je is gemaild, en wanneer je laatste mails zijn verstuurd. Mails bevatten geen trackers.',
+      kept: '{{notices}} dagen, of tot je account is verwijderd.',
+    },
     signIns: {
       title: 'Waar je bent ingelogd',
       text: 'Het soort browser, wanneer die is gebruikt, en het adres voor meldingen. Om raden tegen te gaan worden pogingen geteld onder een hash van het netwerkadres of e-mailadres.',
