@@ -18,7 +18,15 @@ import { madeFrom, memberRoute } from './route';
 
 export const findRefusals = { no_duo: 409 } as const;
 
-const Window = type({ start: ClubTime, end: ClubTime, freeCourts: FreeCourts });
+const Window = type({
+  start: ClubTime,
+  end: ClubTime,
+  /** The courts that are free for the whole window, or for the part of it named below. */
+  freeCourts: FreeCourts,
+  /** Null where that part starts or ends with the window. */
+  freeFrom: ClubTime.or('null'),
+  freeUntil: ClubTime.or('null'),
+});
 export type Window = typeof Window.infer;
 
 /** A member or a duo. */
@@ -29,7 +37,7 @@ const Candidate = type({
   matchesPlayed: 'number',
   /** Their level minus one's own, to one decimal. */
   levelDifference: 'number',
-  /** The first few, each with the court count of its best hour. */
+  /** The first few. */
   windows: Window.array(),
   moreWindows: 'number',
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { blocks, countFreeCourts, planCourts } from './courts';
+import { blocks, countFreeCourts, longestFreePart, planCourts } from './courts';
 import { DAY, HOUR, MINUTE } from './dates';
 import { settle } from './holds';
 import { overlaps } from './moments';
@@ -112,4 +112,33 @@ test('settled holds never share ground with each other or a booking, and settlin
     }),
     { seed: 3, numRuns: 500 },
   );
+});
+
+test('the free part of a span is the longest, then the earliest, for which a count holds', () => {
+  let parts = 0;
+  fc.assert(
+    fc.property(club, span(20), (facts, asked) => {
+      const plan = planCourts({ ...facts, holds: [] }, 'UTC', { start: 0, end: DAY });
+      const counted = [];
+      for (let start = asked.start; start < asked.end; start += quarter)
+        for (let end = start + HOUR; end <= asked.end; end += quarter)
+          counted.push({
+            start,
+            end,
+            freeCourts: countFreeCourts(plan, 'tennis', { start, end }, 0),
+          });
+      fc.pre(counted.length > 0);
+      const [longest] = counted
+        .filter(({ freeCourts }) => freeCourts)
+        .sort((one, other) => other.end - other.start - (one.end - one.start));
+      const unsure = counted.some((one) => one.freeCourts === null && one.end - one.start === HOUR);
+
+      expect(longestFreePart(plan, 'tennis', asked, HOUR, 0)).toEqual(
+        longest ?? { ...asked, freeCourts: unsure ? null : 0 },
+      );
+      parts += Number(longest?.start > asked.start);
+    }),
+    { seed: 6, numRuns: 300 },
+  );
+  expect(parts).toBeGreaterThan(10);
 });

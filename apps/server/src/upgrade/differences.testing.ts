@@ -11,6 +11,10 @@ export const DIFFERENCES: { where: RegExp; why: string }[] = [
     where: / clubs\.invitation\.(url|qrSvg): /,
     why: "The link holds the club's invitation code.",
   },
+  {
+    where: / find\.search\.items.*\.windows.*\.freeCourts: [1-9]\d* became [1-9]/,
+    why: "A window's count holds for all of it, or for the part that it names, not for its best hour.",
+  },
 ];
 
 /** Lists that have no order, and the fields to sort them by before they are compared. */

@@ -11,7 +11,7 @@ import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { CourtBadge, describeFreeCourts } from '../courts/court-badge';
+import { CourtBadge, UnknownCourts, describeFreeCourts } from '../courts/court-badge';
 import { useTeamName } from '../plans/team-name';
 import { openCompose } from './open-compose';
 import { useAccept, useClose } from './queries';
@@ -75,6 +75,7 @@ function Answers({ challenge, onAccepted }: Omit<Props, 'onOpen'>) {
       {theirs.length > 0 && !accept.blocked && (
         <Text variant="caption">{t('challenges.pick')}</Text>
       )}
+      <UnknownCourts times={[...theirs, ...ours]} />
       {theirs.map((moment) => (
         <Card
           key={moment.start}
@@ -120,7 +121,7 @@ function MomentRow({ moment }: { moment: Offered }) {
   return (
     <Row wrap justify="space-between" style={{ rowGap: 2 }}>
       <Text variant="label">{format.span(moment)}</Text>
-      <CourtBadge free={moment.freeCourts} />
+      <CourtBadge inList free={moment.freeCourts} />
     </Row>
   );
 }

@@ -13,7 +13,7 @@ import { Segmented } from '@/ui/segmented';
 import { Select } from '@/ui/select';
 import { toast } from '@/ui/toast';
 import { Checkbox } from '@/ui/toggles';
-import { CourtBadge } from '../courts/court-badge';
+import { CourtBadge, UnknownCourts } from '../courts/court-badge';
 import { CourtAt } from '../plans/court-at';
 import { StartSheet } from '../plans/start-fields';
 import type { usePicks } from './picks';
@@ -41,6 +41,7 @@ export function MomentChoice({ sport, picks }: Props) {
     hint: format.range(start, minutes),
   });
   const pickedIn = windows.map((window) => window.find(({ start }) => starts.includes(start)));
+  const shownIn = windows.map((window, index) => pickedIn[index] ?? bestStart(window));
   const added = starts.filter((start) => !pickedIn.some((picked) => picked?.start === start));
   const title = picks.byHand ? 'moments' : windows.length === 0 ? 'noMoments' : 'picked';
 
@@ -49,10 +50,11 @@ export function MomentChoice({ sport, picks }: Props) {
       title={t(`challenges.${title}`)}
       aside={t('challenges.count', { count: starts.length, limit: MAX_MOMENTS })}
     >
+      <UnknownCourts times={shownIn.flatMap((shown) => shown ?? [])} />
       <RowGroup>
         {windows.map((window, index) => {
           const picked = pickedIn[index];
-          const shown = picked ?? bestStart(window);
+          const shown = shownIn[index];
           if (!shown) return null;
           const { start } = shown;
           const courtsAt = new Map(window.map((each) => [each.start, each.freeCourts]));
@@ -65,7 +67,7 @@ export function MomentChoice({ sport, picks }: Props) {
                   onChange={() =>
                     picked ? setStarts(without(start)) : ifRoom(() => setStarts([...starts, start]))
                   }
-                  trailing={<CourtBadge free={shown.freeCourts} />}
+                  trailing={<CourtBadge inList free={shown.freeCourts} />}
                 />
               </Column>
               {picked && window.length > 1 && (
@@ -76,7 +78,7 @@ export function MomentChoice({ sport, picks }: Props) {
                     value: each.start,
                     label: format.time(each.start),
                   }))}
-                  aside={(other) => <CourtBadge free={courtsAt.get(other) ?? null} />}
+                  aside={(other) => <CourtBadge inList free={courtsAt.get(other) ?? null} />}
                   value={start}
                   onChange={(other) => setStarts([...without(start), other])}
                 />

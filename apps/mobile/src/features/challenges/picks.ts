@@ -30,9 +30,14 @@ export function usePicks(
       .filter((each) => !anySearched || searched(each))
       .filter((each) => !declined.some(({ start }) => each.start.startsWith(start.slice(0, 10))));
 
-  // An hour and a half is the usual game, unless that would cost the free court.
+  // An hour and a half is the usual game, unless that would cost the free court on one of the days.
+  const costsCourt = ({ start, freeCourts }: { start: string; freeCourts: number | null }) => {
+    const longer = likely(90).filter((each) => each.start.startsWith(start.slice(0, 10)));
+    return Boolean(freeCourts) && longer.length > 0 && !longer.some((each) => each.freeCourts);
+  };
   const onlyAnHour =
-    likely(60).length > 0 && likely(90).every(({ freeCourts }) => freeCourts === 0);
+    bestMoments(likely(60)).some(costsCourt) ||
+    (likely(60).length > 0 && likely(90).every(({ freeCourts }) => freeCourts === 0));
   const minutes = length ?? (onlyAnHour ? 60 : 90);
   const windows = windowsFor(minutes);
   const starts = picked ?? bestMoments(likely(minutes)).map(({ start }) => start);

@@ -17,14 +17,14 @@ const choices = [60, 90].map((minutes) => ({
   ),
 }));
 
-async function compose(challenges = [], dates = {}) {
+async function compose(challenges = [], dates = {}, offers = choices) {
   const send = jest.fn();
   const api = {
     'find.moments': () => ({
       ownPlayers: [me],
       players: [person('Sanne')],
       levelDifference: 0,
-      choices,
+      choices: offers,
     }),
     'find.starts': ({ date }) => ({ items: evening(Number(date.slice(8)), ['19:00', '21:15']) }),
     'ratings.stakes': () => ({ win: 20, loss: -20, winChance: 0.5 }),
@@ -48,6 +48,18 @@ test('the moments with a court are picked already, and sending waits for a conne
   expect(await send()).toEqual(
     [8, 9].map((day) => ({ start: january(day, '19:00'), minutes: 90 })),
   );
+});
+
+test('a day whose court is free for just an hour makes the challenge an hour', async () => {
+  const late = [...evening(7, ['19:00'], 0), ...evening(7, ['21:00'])];
+  const send = await compose([], {}, [
+    { minutes: 60, windows: [late, evening(8, ['19:00'])] },
+    choices[1],
+  ]);
+  expect(await send()).toEqual([
+    { start: january(7, '21:00'), minutes: 60 },
+    { start: january(8, '19:00'), minutes: 60 },
+  ]);
 });
 
 test('the first picks lie in the dates that were searched', async () => {

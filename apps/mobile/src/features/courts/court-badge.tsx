@@ -1,8 +1,11 @@
 import type { MatchCourt } from '@clubmatch/contract/courts';
+import type { Window } from '@clubmatch/contract/find';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
+import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
+import { Text } from '@/ui/text';
 
 /** The badge's words, for a label that a screen reader speaks. */
 export function describeFreeCourts(t: TFunction, free: number | null): string {
@@ -10,10 +13,41 @@ export function describeFreeCourts(t: TFunction, free: number | null): string {
   return free === 0 ? t('courts.noneFree') : t('courts.free', { count: free });
 }
 
-export function CourtBadge({ free }: { free: number | null }) {
+type Props = {
+  free: number | null;
+  /** In a list, `UnknownCourts` says once that courts are unknown, and the badge says nothing. */
+  inList?: boolean;
+};
+
+export function CourtBadge({ free, inList }: Props) {
   const { t } = useTranslation();
+  if (inList && free === null) return null;
   const tone = free === null ? 'neutral' : free === 0 ? 'caution' : 'good';
   return <Badge label={describeFreeCourts(t, free)} tone={tone} />;
+}
+
+/** Stands above a list of times. */
+export function UnknownCourts({ times }: { times: { freeCourts: number | null }[] }) {
+  const { t } = useTranslation();
+  const unknown = times.filter(({ freeCourts }) => freeCourts === null).length;
+  if (unknown === 0) return null;
+  return (
+    <Text variant="caption">
+      {t(unknown === times.length ? 'courts.unknown' : 'courts.partlyUnknown')}
+    </Text>
+  );
+}
+
+/** Holds for all the hours of a window, or says for which of them. */
+export function WindowBadge({ window: { freeCourts, freeFrom, freeUntil } }: { window: Window }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const free = describeFreeCourts(t, freeCourts);
+  const badge = (label: string) => <Badge label={label} tone="good" />;
+  if (freeFrom && freeUntil) return badge(`${free} ${format.range(freeFrom, freeUntil)}`);
+  if (freeFrom) return badge(t('courts.freeFrom', { free, time: format.time(freeFrom) }));
+  if (freeUntil) return badge(t('courts.freeUntil', { free, time: format.time(freeUntil) }));
+  return <CourtBadge inList free={freeCourts} />;
 }
 
 export function MatchCourtStatus({ court }: { court: MatchCourt }) {

@@ -10,7 +10,7 @@ import { FaceLinks, Faces } from '@/ui/faces';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsNarrow } from '@/ui/theme';
-import { CourtBadge } from '../courts/court-badge';
+import { WindowBadge } from '../courts/court-badge';
 
 function LevelBadge({ difference }: { difference: number }) {
   const { t } = useTranslation();
@@ -55,13 +55,13 @@ export function CandidateCard({ candidate, challenged, onPress, children }: Prop
         </Column>
         {!namesFillTheLine && level}
       </Row>
-      {windows.map(({ start, end, freeCourts }) => (
-        <Row key={start} wrap style={{ rowGap: 2 }}>
+      {windows.map((window) => (
+        <Row key={window.start} wrap style={{ rowGap: 2 }}>
           <Text variant="label" style={!narrow && { minWidth: 84 }}>
-            {format.day(start)}
+            {format.day(window.start)}
           </Text>
-          <Text style={{ flexGrow: 1 }}>{format.range(start, end)}</Text>
-          <CourtBadge free={freeCourts} />
+          <Text style={{ flexGrow: 1 }}>{format.range(window.start, window.end)}</Text>
+          <WindowBadge window={window} />
         </Row>
       ))}
       {notes.length > 0 && <Text variant="caption">{notes.join(' · ')}</Text>}

@@ -8,6 +8,7 @@ import { List } from '@/ui/list';
 import { Section } from '@/ui/section';
 import { openCompose } from '../challenges/open-compose';
 import { usePendingWith } from '../challenges/queries';
+import { UnknownCourts } from '../courts/court-badge';
 import { InviteButton } from '../duos/invite-button';
 import { usePartner } from '../duos/queries';
 import { OpenGames } from '../games/open-games';
@@ -42,6 +43,7 @@ export function Candidates({ search }: { search: Search }) {
           {format === 'singles' && <OpenGames sport={sport} format={format} />}
           {partners && total > 0 && <Banner tone="good" icon={Users} message={t('find.noDuo')} />}
           {total > 0 && <Section title={t(counted, { count: total })} />}
+          <UnknownCourts times={query.items?.flatMap(({ windows }) => windows) ?? []} />
         </>
       }
       renderItem={(candidate) =>

@@ -5,7 +5,13 @@ import { tap } from '@/testing/tap';
 import { january, me, person } from '../matches/testing';
 import { FindScreen } from './find-screen';
 
-const window = { start: january(7, '19:30'), end: january(7, '21:00'), freeCourts: 1 };
+const window = {
+  start: january(7, '19:30'),
+  end: january(7, '21:00'),
+  freeCourts: 1,
+  freeFrom: null,
+  freeUntil: null,
+};
 const sanne = {
   id: 'sanne',
   players: [person('Sanne')],
@@ -28,6 +34,18 @@ const quiet = {
   'duos.mine': () => ({ duos: [], invites: [] }),
   'find.search': () => found([]),
 };
+
+test('a badge says from when a court is free, and unknown courts are named once', async () => {
+  const windows = [
+    { ...window, freeFrom: january(7, '20:00') },
+    ...[8, 9].map((day) => ({ ...window, start: january(day, '19:30'), freeCourts: null })),
+  ];
+  await renderScreen(<FindScreen />, {
+    api: { ...quiet, 'find.search': () => found([{ ...sanne, windows }]) },
+  });
+  expect(await screen.findByText('1 court free from 20:00')).toBeTruthy();
+  expect(screen.getAllByText(/Court status unknown/)).toHaveLength(1);
+});
 
 test('a clubmate shows with their window and court, and leads to compose', async () => {
   await renderScreen(<FindScreen />, { api: { ...quiet, 'find.search': () => found([sanne]) } });

@@ -16,7 +16,7 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { CourtBadge } from '../courts/court-badge';
+import { CourtBadge, UnknownCourts } from '../courts/court-badge';
 import { OpenGames } from '../games/open-games';
 import { useCreateGame } from '../games/queries';
 import { Teams } from '../matches/teams';
@@ -57,6 +57,7 @@ export function Fours({ search }: { search: Search }) {
               />
             }
           />
+          <UnknownCourts times={query.data?.items ?? []} />
         </>
       }
       renderItem={(four, index) => (
@@ -107,7 +108,7 @@ function FourCard({ four, sport, partnerId }: { four: Four; sport: Sport; partne
     <Card gap="md">
       <Row wrap justify="space-between">
         <Text variant="heading">{format.moment(start)}</Text>
-        <CourtBadge free={four.freeCourts} />
+        <CourtBadge inList free={four.freeCourts} />
       </Row>
       <Teams teams={teams} />
       <Row wrap>

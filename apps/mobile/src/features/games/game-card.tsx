@@ -45,7 +45,7 @@ export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
         <>
           <Row wrap gap="xs" justify="space-between">
             <Seats game={game} />
-            {!game.scheduled && <CourtBadge free={game.freeCourts} />}
+            {!game.scheduled && <CourtBadge inList={linked} free={game.freeCourts} />}
             {game.scheduled && game.freeSeats > 0 && (
               <Badge tone="accent" label={t('matches.needsSubstitute')} />
             )}

@@ -59,22 +59,6 @@ export async function setEntry(
   await afterCourtChange(scope);
 }
 
-/** False if this entry was made before, and nothing changed. */
-export async function enterBooking(
-  scope: ClubScope,
-  entryId: string,
-  form: BookingForm,
-): Promise<boolean> {
-  const earlier = await scope.db
-    .selectFrom('courtBooking')
-    .select('id')
-    .where('entryId', '=', entryId)
-    .limit(1)
-    .executeTakeFirst();
-  if (!earlier) await setEntry(scope, entryId, form);
-  return !earlier;
-}
-
 /** Which rows of an entry a change is for, beside the one that was picked. */
 interface Extent {
   laterWeeksToo?: boolean;

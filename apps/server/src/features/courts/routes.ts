@@ -1,6 +1,7 @@
 import type { BookingForm } from '@clubmatch/contract/courts';
 import { clockTime } from '@clubmatch/domain/dates';
 import { wallTime } from '@clubmatch/domain/zone';
+import { isRepeat } from '../../platform/client-ids';
 import { forMember } from '../../platform/http/implement';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
@@ -9,7 +10,7 @@ import { saveBookingPlace } from './booking-place';
 import { vouchForBookings } from './bookings';
 import { listCourts, nameCourts, removeCourt, saveCourt } from './courts';
 import { readCourtDay } from './day';
-import { editBooking, enterBooking, removeBooking } from './manual-bookings';
+import { editBooking, removeBooking, setEntry } from './manual-bookings';
 
 const route = forMember.courts;
 
@@ -33,9 +34,9 @@ export const courtsRoutes = {
   day: route.day.handler(({ context, input }) => readCourtDay(context.scope, input.date)),
 
   book: route.book.handler(async ({ context: { scope }, input }) => {
-    if (await enterBooking(scope, input.id, input)) {
-      await logAdminAction(scope, 'booking_added', await describe(scope, input));
-    }
+    if (await isRepeat(scope, input.id, input)) return;
+    await setEntry(scope, input.id, input);
+    await logAdminAction(scope, 'booking_added', await describe(scope, input));
   }),
 
   editBooking: route.editBooking.handler(async ({ context: { scope }, input }) => {

@@ -30,6 +30,13 @@ export async function findInSql(
           from free, lateral (select duo_id from duo_member where member_id = id and sport = ${sport} limit 1) duo
           group by duo_id having count(*) = 2`;
 
+  const courtCount = sql`lateral (
+    select coalesce(bool_or(not known @> part), not exists (select from courts)) as unsure,
+      count(*) filter (where known @> part and not used && part) - (
+        select count(*) from court_hold
+        where court_id is null and sport = ${sport} and tstzrange(starts_at, ends_at) && part) as free
+    from courts where open @> part) counts`;
+
   const { rows } = await sql<{ found: string }>`
     with dates as materialized (
       select (${now}::timestamptz at time zone ${zone})::date + ahead as date
@@ -97,16 +104,17 @@ export async function findInSql(
     ), shown as materialized (
       select id, span from page, unnest(shared) with ordinality each_window (span, place) where place <= 2
     ), badges as materialized (
-      select span, case when max(free) > 0 then max(free) when not bool_or(unsure) then 0 end as courts
-      from (select distinct span from shown) each_window,
-        generate_series(lower(span), upper(span) - interval '1 hour', '15 minutes') start,
-        tstzrange(start, start + interval '1 hour') hour, lateral (
-          select coalesce(bool_or(not known @> hour), not exists (select from courts)) as unsure,
-            count(*) filter (where known @> hour and not used && hour) - (
-              select count(*) from court_hold
-              where court_id is null and sport = ${sport} and tstzrange(starts_at, ends_at) && hour) as free
-          from courts where open @> hour) counts
-      group by span
+      select span, coalesce(
+        (select free from (
+            select tstzrange(start, finish) as part, finish - start as length, start
+            from generate_series(lower(span), upper(span) - interval '1 hour', '15 minutes') start,
+              generate_series(start + interval '1 hour', upper(span), '15 minutes') finish
+            order by length desc, start) parts, ${courtCount}
+          where free > 0 order by length desc, start limit 1),
+        (select case when not bool_or(unsure) then 0 end
+          from generate_series(lower(span), upper(span) - interval '1 hour', '15 minutes') start,
+            tstzrange(start, start + interval '1 hour') part, ${courtCount})) as courts
+      from (select distinct span from shown) each_window
     )
     select json_build_object('id', id, 'gap', gap + 0, 'count', (select count(*) from unnest(shared)), 'windows', (
       select json_agg(json_build_array(extract(epoch from lower(span)) * 1000, extract(epoch from upper(span)) * 1000, courts) order by span)

@@ -1,7 +1,7 @@
 /** The coming days as slots, with what the courts of one sport have to say about them. */
 import type { Window } from '@clubmatch/contract/find';
 import { type Period, givesNotice } from '@clubmatch/domain/challenges';
-import { countFreeCourts, openSpans } from '@clubmatch/domain/courts';
+import { countFreeCourts, longestFreePart, openSpans } from '@clubmatch/domain/courts';
 import { type ClubDate, DAY, MINUTE } from '@clubmatch/domain/dates';
 import { START_STEP_MINUTES, type Span, durations } from '@clubmatch/domain/moments';
 import { SLOTS, slotMinutes, slotRange } from '@clubmatch/domain/slots';
@@ -67,7 +67,7 @@ export async function readTimetable(scope: ClubScope, sport: Sport, dates: ClubD
         return (free[day] ?? 0) & (open[day] ?? 0) & slotRange(first, SLOTS);
       }),
 
-    /** Describes runs of slots. Each has the court count of its best `minutes`. */
+    /** Describes runs of slots. A court counts if it is free for at least `minutes` of one. */
     windowsAt(now: Date) {
       const expiredNow = expiries.filter((until) => until < +now).length;
       if (expiredNow !== expired) windows.clear();
@@ -78,12 +78,13 @@ export async function readTimetable(scope: ClubScope, sport: Sport, dates: ClubD
         let window = windows.get(key);
         if (!window) {
           const span = spanOf(day, first, end);
-          const counts = startsIn(span, minutes, now).map(({ freeCourts }) => freeCourts);
-          const most = Math.max(...counts.map(Number));
+          const free = longestFreePart(plan, sport, span, minutes * MINUTE, +now);
           window = {
             start: toClubIso(zone, span.start),
             end: toClubIso(zone, span.end),
-            freeCourts: most === 0 && counts.includes(null) ? null : most,
+            freeCourts: free.freeCourts,
+            freeFrom: free.start > span.start ? toClubIso(zone, free.start) : null,
+            freeUntil: free.end < span.end ? toClubIso(zone, free.end) : null,
           };
           windows.set(key, window);
         }

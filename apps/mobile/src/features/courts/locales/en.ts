@@ -3,6 +3,9 @@ export const en = {
   free_other: '{{count}} courts free',
   noneFree: 'No court free',
   unknown: 'Court status unknown',
+  partlyUnknown: 'Court status unknown for times without a label',
+  freeFrom: '{{free}} from {{time}}',
+  freeUntil: '{{free}} until {{time}}',
   notReserved: 'Not reserved yet',
   booked: '{{court}} booked',
   admin: {

@@ -5,6 +5,9 @@ export const nl: typeof en = {
   free_other: '{{count}} banen vrij',
   noneFree: 'Geen baan vrij',
   unknown: 'Baanstatus onbekend',
+  partlyUnknown: 'Baanstatus onbekend bij tijden zonder label',
+  freeFrom: '{{free}} vanaf {{time}}',
+  freeUntil: '{{free}} tot {{time}}',
   notReserved: 'Nog niet gereserveerd',
   booked: '{{court}} gereserveerd',
   admin: {
