@@ -1,7 +1,9 @@
 // One member's app: it sends a request again until there is an answer, and keeps its sign-in alive.
 import { setTimeout as wait } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { contract } from '@clubmatch/contract';
 import type { Tokens } from '@clubmatch/contract/accounts';
+import type { Result } from '@clubmatch/contract/results';
 import { createORPCClient, ORPCError } from '@orpc/client';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { WebSocket } from 'ws';
@@ -13,6 +15,25 @@ import type { Logbook } from './logbook';
 
 const RETRY = { tries: 400, pauseMs: 300 };
 const LOST_ANSWERS = 0.05;
+
+const whole = (answer: unknown) => answer;
+
+/**
+ * The writes that take an id from the client, each with the part of its answer that a repeat must
+ * give again. The rest says how things stand, and other members may have changed that meanwhile.
+ */
+const WITH_CLIENT_ID: Record<string, (answer: never) => unknown> = {
+  'availability.changeWeek': whole,
+  'availability.saveException': whole,
+  'challenges.send': whole,
+  'chat.send': whole,
+  'courts.book': whole,
+  'duos.invite': () => undefined,
+  'games.create': whole,
+  'games.repeat': whole,
+  'results.report': ({ match }: Result) => match.id,
+  'safety.report': whole,
+};
 
 export const isRefusal = (error: unknown): error is ORPCError<string, unknown> =>
   error instanceof ORPCError && error.status < 500;
@@ -62,10 +83,19 @@ export function switchOn(
       if (!random.chance(LOST_ANSWERS)) return answer;
       // As if the answer had been lost on its way. The write was acknowledged whatever comes now.
       logbook.counts.repeated++;
-      return send(path, input).catch((error: unknown) => {
-        if (isRefusal(error) && error.code !== 'signed_out') return answer;
-        throw error;
-      });
+      const route = path.join('.');
+      const lasting = WITH_CLIENT_ID[route];
+      try {
+        const again = await send(path, input);
+        if (lasting && !isDeepStrictEqual(lasting(again as never), lasting(answer as never))) {
+          logbook.breach(`The repeat of ${route} was answered differently`);
+        }
+        return again;
+      } catch (error) {
+        if (!isRefusal(error) || error.code === 'signed_out') throw error;
+        if (lasting) logbook.breach(`The repeat of ${route} was refused with ${error.code}`);
+        return answer;
+      }
     },
   });
 

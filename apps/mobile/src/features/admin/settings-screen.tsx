@@ -2,11 +2,13 @@ import { ClubForm } from '@clubmatch/contract/clubs';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
+import { call } from '@/client/api';
 import type { Output } from '@/client/routes';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { withEdits } from '@/ui/form-edits';
 import { useLeaveGuard } from '@/ui/leave-guard';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
@@ -30,24 +32,25 @@ export function SettingsScreen() {
   );
 }
 
-function SettingsForm({
-  settings: { zones, ...settings },
-}: {
-  settings: Output<'clubs.settings'>;
-}) {
+type Settings = Output<'clubs.settings'>;
+
+const asTyped = ({ zones: _zones, ...settings }: Settings) => ({
+  ...settings,
+  contactEmail: settings.contactEmail ?? '',
+  bookingUrl: settings.bookingUrl ?? '',
+});
+
+function SettingsForm({ settings }: { settings: Settings }) {
   const { t } = useTranslation();
   const save = useSaveSettings();
-  const form = useSchemaForm(ClubForm, {
-    ...settings,
-    contactEmail: settings.contactEmail ?? '',
-    bookingUrl: settings.bookingUrl ?? '',
-  });
+  const form = useSchemaForm(ClubForm, asTyped(settings));
   useLeaveGuard(form.formState.isDirty);
   const submit = form.submit(
     async () => {
-      const typed = form.getValues();
-      await save.run(typed);
-      form.reset(typed, { keepValues: true });
+      const latest = asTyped(await call('clubs.settings'));
+      const saved = withEdits(latest, form.formState.defaultValues, form.getValues());
+      await save.run(saved);
+      form.reset(saved);
       toast(t('app.saved'));
     },
     { unknown_time_zone: 'zone' },
@@ -82,7 +85,7 @@ function SettingsForm({
         hint={t('clubs.settings.bookingHint')}
       />
       <FormValue form={form} name="zone">
-        {(field) => <ZoneField {...field} zones={zones} />}
+        {(field) => <ZoneField {...field} zones={settings.zones} />}
       </FormValue>
       <Admins />
     </Screen>

@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newId } from '@/client/new-id';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { useLeaveGuard } from '@/ui/leave-guard';
@@ -12,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
+import { useNewPlan } from '../plans/new-plan';
 import { useTeamName } from '../plans/team-name';
 import { askPermissionOnce } from '../notifications/permission';
 import { Stakes } from '../ratings/stakes';
@@ -35,9 +35,9 @@ export function ComposeScreen() {
   const other = usePendingWith(sport)(opponentId);
   const picks = usePicks(query.data?.choices, { first, last }, other?.theirMoments);
   const [send, counter] = [useSendChallenge(), useCounter()];
-  const [id] = useState(newId);
+  const plan = useNewPlan('challenge');
   const [note, setNote] = useState('');
-  const pending = answering || other?.id === id ? undefined : other;
+  const pending = answering || other?.id === plan.id ? undefined : other;
   useLeaveGuard(note !== '');
 
   function submit() {
@@ -49,7 +49,7 @@ export function ComposeScreen() {
     };
     return answering
       ? counter.attempt({ id: answering, moments }, done)
-      : send.attempt({ id, sport, format, opponentId, moments, note }, done);
+      : plan.attempt((id) => send.run({ id, sport, format, opponentId, moments, note }), done);
   }
 
   const name = query.data && nameOf(query.data.players);

@@ -3,11 +3,13 @@ import { DEFAULT_OPENING_HOURS, MAX_COURT_NAME } from '@clubmatch/domain/court-l
 import { sports } from '@clubmatch/domain/sports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { call } from '@/client/api';
 import { newId } from '@/client/new-id';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { TimeField } from '@/ui/date-fields';
 import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { withEdits } from '@/ui/form-edits';
 import { Column, Row } from '@/ui/layout';
 import { leaveForm } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
@@ -45,7 +47,11 @@ export function CourtSheet({ court, courts, onClose }: Props) {
   const saveThen = (next: (saved: CourtForm) => void) =>
     form.submit(
       async (values) => {
-        await save.run({ ...values, id });
+        const latest = court && (await call('courts.list')).items.find((each) => each.id === id);
+        const saved = latest
+          ? withEdits<CourtForm>(latest, form.formState.defaultValues, values)
+          : values;
+        await save.run({ ...saved, id });
         next(values);
       },
       { court_name_taken: 'name', closes_before_opening: 'closes' },

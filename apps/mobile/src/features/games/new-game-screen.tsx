@@ -6,7 +6,6 @@ import type { Format, Sport } from '@clubmatch/domain/sports';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -20,6 +19,7 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { DurationChoice } from '../challenges/moment-choice';
 import { PartnerChoice } from '../duos/partner-choice';
+import { useNewPlan } from '../plans/new-plan';
 import { StartFields, useStartChoice } from '../plans/start-fields';
 import { askPermissionOnce } from '../notifications/permission';
 import { useCreateGame, useGames } from './queries';
@@ -32,7 +32,7 @@ export function NewGameScreen() {
   const { sport, format } = useLocalSearchParams<{ sport: Sport; format: Format }>();
   const create = useCreateGame();
   const ownLevel = useGames(sport, format).data?.ownLevel;
-  const [id] = useState(newId);
+  const plan = useNewPlan('game');
   const [minutes, setMinutes] = useState<Duration>(90);
   const [chosenRange, setRange] = useState<LevelRange>();
   const [partner, setPartner] = useState<Person>();
@@ -48,9 +48,10 @@ export function NewGameScreen() {
     void askPermissionOnce();
     const partnerId = partner?.id;
     const inviteeIds = partnerId ? [partnerId] : [];
-    return create.attempt(
-      { id, sport, format, start, minutes, ...range, note, inviteeIds, partnerId },
-      () => router.replace(`/game/${id}`),
+    const game = { sport, format, start, minutes, ...range, note, inviteeIds, partnerId };
+    return plan.attempt(
+      (id) => create.run({ ...game, id }),
+      () => router.replace(`/game/${plan.id}`),
     );
   }
 

@@ -10,7 +10,7 @@ import { useGames } from './queries';
 export function OpenGames({ sport, format }: { sport: Sport; format: Format }) {
   const { t } = useTranslation();
   const [all, showAll] = useState(false);
-  const games = useGames(sport, format).data?.items ?? [];
+  const { items: games = [], hasMore, isLoadingMore, loadMore } = useGames(sport, format);
   if (games.length === 0) return null;
   const shown = all
     ? games
@@ -20,12 +20,23 @@ export function OpenGames({ sport, format }: { sport: Sport; format: Format }) {
       {shown.map((game) => (
         <GameCard key={game.id} game={game} linked />
       ))}
-      {shown.length < games.length && (
+      {shown.length < games.length ? (
         <Button
           variant="plain"
-          label={t('games.more', { count: games.length - shown.length })}
+          label={
+            hasMore ? t('app.showMore') : t('games.more', { count: games.length - shown.length })
+          }
           onPress={() => showAll(true)}
         />
+      ) : (
+        hasMore && (
+          <Button
+            variant="plain"
+            label={t('app.showMore')}
+            busy={isLoadingMore}
+            onPress={loadMore}
+          />
+        )
       )}
     </Section>
   );

@@ -1,8 +1,9 @@
 import type { Format, Sport } from '@clubmatch/domain/sports';
 import { useAction } from '@/client/action';
-import { useQuery } from '@/client/query';
+import { usePagedQuery, useQuery } from '@/client/query';
 
-export const useGames = (sport: Sport, format: Format) => useQuery('games.list', { sport, format });
+export const useGames = (sport: Sport, format: Format) =>
+  usePagedQuery('games.list', { sport, format });
 export const useGame = (id: string) => useQuery('games.get', { id });
 export const useCreateGame = () => useAction('games.create');
 export const useJoin = () => useAction('games.join');

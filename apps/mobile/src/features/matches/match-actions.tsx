@@ -5,10 +5,9 @@ import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClientId } from '@/client/client-id';
 import { useNow } from '@/client/club-clock';
-import { newId } from '@/client/new-id';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
@@ -75,12 +74,12 @@ export function WaysOut({ match }: { match: Match }) {
 export function RepeatButton({ matchId }: { matchId: string }) {
   const { t } = useTranslation();
   const repeat = useRepeat();
-  const [id, setId] = useState(newId);
+  const { id, renew } = useClientId();
   const ask = () =>
     repeat.attempt({ id, matchId }, ({ made }) => {
       toast(t(made === 'game' ? 'games.invitesSent' : 'challenges.sent'));
       router.push(`/${made}/${id}`);
-      setId(newId());
+      renew();
     });
   return (
     <Button

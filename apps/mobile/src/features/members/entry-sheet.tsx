@@ -1,27 +1,32 @@
 import { EntryForm, type Entry } from '@clubmatch/contract/members';
 import { useTranslation } from 'react-i18next';
+import { call } from '@/client/api';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-fields';
 import { FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { withEdits } from '@/ui/form-edits';
 import { FormSheet } from '@/ui/form-sheet';
 import { toast } from '@/ui/toast';
 import { useSaveEntry } from './queries';
+
+const asTyped = (entry: Entry | undefined) => ({
+  federationNo: entry?.federationNo ?? '',
+  fullName: entry?.fullName ?? '',
+  email: entry?.email ?? '',
+  birthDate: entry?.birthDate ?? '',
+});
 
 /** Adds to the club's list or, given an entry, changes it. */
 export function EntrySheet({ entry, onClose }: { entry?: Entry; onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const save = useSaveEntry(!entry);
-  const form = useSchemaForm(EntryForm, {
-    federationNo: entry?.federationNo ?? '',
-    fullName: entry?.fullName ?? '',
-    email: entry?.email ?? '',
-    birthDate: entry?.birthDate ?? '',
-  });
+  const form = useSchemaForm(EntryForm, asTyped(entry));
   const submit = form.submit(
     async ({ fullName }) => {
-      await save.run(form.getValues());
+      const latest = entry && (await call('members.entry', { federationNo: entry.federationNo }));
+      await save.run(withEdits(asTyped(latest), form.formState.defaultValues, form.getValues()));
       onClose();
       toast(entry ? t('app.saved') : t('members.list.added', { name: fullName }));
     },

@@ -1,60 +1,54 @@
 import type { Overview } from '@clubmatch/contract/overview';
-import { HOUR, addDays, weekdayOf } from '@clubmatch/domain/dates';
+import { addDays, weekdayOf } from '@clubmatch/domain/dates';
 import { instantAt, wallTime } from '@clubmatch/domain/zone';
-import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { forMember } from '../../platform/http/implement';
 import { isRegistered } from '../clubs/set-up';
 
 const WEEKS = 12;
 
-interface Counts {
-  listed: number;
-  /** By day, from 1; those who registered before the first day are under 0. */
-  joined: [day: number, members: number][] | null;
-  /** In seconds since the first day began. */
-  starts: number[] | null;
-}
-
 async function readOverview({ db, zone, now }: ClubScope): Promise<Overview> {
   const today = wallTime(zone, now).date;
-  const firstDay = addDays(today, 7 * (1 - WEEKS) - weekdayOf(today));
-  const midnight = (day: number) => instantAt(zone, addDays(firstDay, day), 0);
-  const midnights = Array.from({ length: 7 * WEEKS + 1 }, (_, day) => midnight(day));
-  const [from, until] = [new Date(midnight(0)), new Date(midnight(7 * WEEKS))];
+  const mondayOf = (week: number) => addDays(today, 7 * (week + 1 - WEEKS) - weekdayOf(today));
+  const startOf = (week: number) => new Date(instantAt(zone, mondayOf(week), 0));
 
-  const { rows } = await sql<Counts>`select
-    (select count(*) from list_entry where active) as listed,
-    (select json_agg(array[day, members]) from (
-      select width_bucket(date_part('epoch', created_at) * 1000, ${midnights}::float8[]) as day, count(*) as members
-      from member where ${isRegistered} group by 1) days) as joined,
-    (select json_agg(date_part('epoch', starts_at - ${from}::timestamptz)::int) from match
-      where starts_at >= ${from} and starts_at < ${until}
-        and status not in ('cancelled', 'not_played', 'void')) as starts`.execute(db);
-  const registeredBy = (lastDay: number) =>
-    (rows[0]?.joined ?? []).reduce(
-      (sum, [day, members]) => (day <= lastDay ? sum + members : sum),
-      0,
-    );
+  const { listed } = await db
+    .selectFrom('listEntry')
+    .select(({ fn }) => fn.countAll<number>().as('listed'))
+    .where('active', '=', true)
+    .executeTakeFirstOrThrow();
+  const members = await db
+    .selectFrom('member')
+    .select('createdAt')
+    .where(isRegistered.$castTo<boolean>())
+    .execute();
+  const starts = await db
+    .selectFrom('match')
+    .select(['startsAt', ({ fn }) => fn.countAll<number>().as('matches')])
+    .where('startsAt', '>=', startOf(0))
+    .where('startsAt', '<', startOf(WEEKS))
+    .where('status', 'not in', ['cancelled', 'not_played', 'void'])
+    .groupBy('startsAt')
+    .execute();
 
-  const weeks = Array.from({ length: WEEKS }, (_, week) => ({
-    monday: addDays(firstDay, 7 * week),
-    registered: registeredBy(7 * (week + 1)),
-    matches: 0,
-  }));
-  const hours = new Map<number, Overview['hours'][number]>();
-  for (const seconds of rows[0]?.starts ?? []) {
-    const start = +from + seconds * 1000;
-    const day = midnights.findIndex((each) => each > start) - 1;
-    // Counted back from the day's end, since clocks change in the small hours.
-    const hour = Math.max(0, 24 - Math.ceil(((midnights[day + 1] ?? 0) - start) / HOUR));
-    const [weekday, week] = [day % 7, weeks[Math.floor(day / 7)]];
-    const key = weekday * 24 + hour;
-    hours.set(key, { weekday, hour, matches: 1 + (hours.get(key)?.matches ?? 0) });
-    if (week) week.matches++;
+  const weeks = Array.from({ length: WEEKS }, (_, week) => {
+    const [from, until] = [startOf(week), startOf(week + 1)];
+    return {
+      monday: mondayOf(week),
+      registered: members.filter(({ createdAt }) => createdAt < until).length,
+      matches: starts
+        .filter(({ startsAt }) => from <= startsAt && startsAt < until)
+        .reduce((sum, { matches }) => sum + matches, 0),
+    };
+  });
+  const hours = new Map<string, Overview['hours'][number]>();
+  for (const { startsAt, matches } of starts) {
+    const { date, minutes } = wallTime(zone, startsAt);
+    const [weekday, hour] = [weekdayOf(date), Math.floor(minutes / 60)];
+    const key = `${weekday} ${hour}`;
+    hours.set(key, { weekday, hour, matches: matches + (hours.get(key)?.matches ?? 0) });
   }
-  const listed = rows[0]?.listed ?? 0;
-  return { listed, registered: registeredBy(Infinity), weeks, hours: [...hours.values()] };
+  return { listed, registered: members.length, weeks, hours: [...hours.values()] };
 }
 
 export const overviewRoutes = {

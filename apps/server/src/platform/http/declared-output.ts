@@ -5,47 +5,22 @@ import {
   isContractProcedure,
 } from '@orpc/contract';
 import { type Type, type } from 'arktype';
+import serializerFor, { type Schema } from 'fast-json-stringify';
 
-/** As much of JSON Schema as says which keys a value may have. */
-interface Shape {
-  anyOf?: Shape[];
-  items?: Shape | false;
-  prefixItems?: Shape[];
-  properties?: Record<string, Shape>;
-  additionalProperties?: Shape;
-}
-
-const asItIs = (value: unknown) => value;
-
-/** arktype can strip undeclared keys too, but that took a fifth of the server's time. */
-function stripper(shapes: Shape[]): (value: unknown) => unknown {
-  const branches = shapes.flatMap((shape) => shape.anyOf ?? shape);
-  const items = branches.flatMap(({ prefixItems = [], items }) => prefixItems.concat(items || []));
-  const properties = branches.flatMap((branch) => Object.entries(branch.properties ?? {}));
-  const others = branches.flatMap((branch) => branch.additionalProperties ?? []);
-  if (items.length + properties.length + others.length === 0) return asItIs;
-
-  const shapesOf = (key: string) => branches.flatMap((branch) => branch.properties?.[key] ?? []);
-  const fields = new Map(properties.map(([key]) => [key, stripper(shapesOf(key))]));
-  const otherField = others.length > 0 ? stripper(others) : undefined;
-  const item = stripper(items);
-  return (value) => {
-    if (typeof value !== 'object' || value === null) return value;
-    if (Array.isArray(value)) return value.map(item);
-    const kept: Record<string, unknown> = {};
-    for (const [key, held] of Object.entries(value)) {
-      const field = fields.get(key) ?? otherField;
-      if (field) kept[key] = field(held);
-    }
-    return kept;
-  };
-}
-
+/**
+ * Checks a reply, and copies it with Fastify's serializer, which writes declared keys only.
+ * arktype's own `onDeepUndeclaredKey` takes about four times as long.
+ */
 export function stripping(declared: Type): AnySchema {
   const standard = declared['~standard'];
-  const strip = stripper([declared.toJsonSchema({ fallback: ({ base }) => base }) as Shape]);
-  const validate = (value: unknown) =>
-    declared.allows(value) ? { value: strip(value) } : standard.validate(value);
+  let serialize: ((value: unknown) => string) | undefined;
+  function validate(value: unknown) {
+    if (!declared.allows(value)) return standard.validate(value);
+    serialize ??= serializerFor(
+      declared.toJsonSchema({ target: 'draft-07', fallback: ({ base }) => base }) as Schema,
+    );
+    return { value: JSON.parse(serialize(value)) as unknown };
+  }
   return { '~standard': { ...standard, validate } };
 }
 
