@@ -67,7 +67,7 @@ test('journey: admin, from the claim code to a member who finds a game', async (
 
   await expect(laptop.getByText('4 of 5 done')).toBeVisible();
   await tap(laptop, /Invite your members/);
-  const phone = await open(await laptop.getByText(/^http.*register$/).innerText());
+  const phone = await open(await laptop.getByText(/^http\S+invite=\w+$/).innerText());
   await becomeMember(phone, '34567890');
   await expect(phone.getByRole('button', { name: /Marijke Smit.*1 court free/ })).toBeVisible();
 

@@ -50,14 +50,21 @@ test('journey: first club, from the first command to an accepted challenge', asy
       'Bookings imported: 16',
     );
 
-    async function register(number: string, code?: string) {
-      const phone = await open(`${server.url}/register`);
+    async function register(link: string, number: string, code?: string) {
+      const phone = await open(link);
       await becomeMember(phone, number, code);
       return phone;
     }
-    const sanne = await register('12345678', /\w{4}-\w{4}/.exec(created)[0]);
+    const sanne = await register(
+      `${server.url}/register`,
+      '12345678',
+      /\w{4}-\w{4}/.exec(created)[0],
+    );
     await expect(sanne.getByText('No overlaps. Widen your availability.')).toBeVisible();
-    const daan = await register('34567890');
+    await sanne.goto(`${server.url}/admin/invite`);
+    const link = await sanne.getByText(/^http\S+invite=\w+$/).innerText();
+    await sanne.goto(`${server.url}/find`);
+    const daan = await register(link, '34567890');
 
     const candidate = daan.getByRole('button', { name: /Sanne de Vries/ });
     await expect(candidate.getByText('2 courts free')).toHaveCount(2);

@@ -1,7 +1,8 @@
-import { isRefusal, Unreachable } from './failure';
+import { isRefusal, refusalOf, Unreachable } from './failure';
 import { finishSignOut } from './leaving';
 import { accessOf, type Input, type InputArgs, type Output, type Route } from './routes';
 import { accessToken, endSession, memberIdOf, session } from './session';
+import { finishSwitchBack } from './switch-back';
 import { send } from './transport';
 
 /** Calls a route as the signed-in member. Screens use the hooks that are built on it. */
@@ -15,7 +16,8 @@ export async function call<R extends Route>(route: R, ...args: InputArgs<R>): Pr
 
   const member = memberIdOf(session.get());
   const stillHere = () => memberIdOf(session.get()) === member;
-  const sendWith = (token: string) => {
+  const sendWith = async (token: string) => {
+    await finishSwitchBack(token);
     if (!stillHere()) throw new Unreachable('Another member signed in');
     return send(route, input, token);
   };
@@ -27,7 +29,7 @@ export async function call<R extends Route>(route: R, ...args: InputArgs<R>): Pr
     });
   } catch (error) {
     if (isRefusal(error, 'membership_inactive') && stillHere()) {
-      await endSession('membership_inactive');
+      await endSession('membership_inactive', refusalOf(error)?.values);
     }
     throw error;
   }

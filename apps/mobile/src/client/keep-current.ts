@@ -53,6 +53,7 @@ async function followOtherTab() {
 /** Ties the session, socket, outbox and queries to the network and the app's state. */
 export function keepCurrent() {
   let member: string | null = null;
+  let listener: string | null = null;
   const prober = setInterval(() => {
     if (!online.get() && inForeground.get()) void probe();
   }, PROBE_INTERVAL);
@@ -90,7 +91,13 @@ export function keepCurrent() {
       if (memberIdOf(next) === member) return;
       member = memberIdOf(next);
       void outbox.open(member);
-      if (member) live.start();
+    }),
+    session.subscribe((next) => {
+      // The server gives an unconfirmed member no socket.
+      const confirmed = next.status === 'signedIn' && next.me.confirmed ? next.me.id : null;
+      if (confirmed === listener) return;
+      listener = confirmed;
+      if (listener) live.start();
       else live.stop();
     }),
     live.subscribe((frame) => {

@@ -4,7 +4,7 @@ import { createContext, use } from 'react';
 import { refreshTokens } from '@/platform/device';
 import { storage } from '@/platform/storage';
 import { forgetSaved } from './cache';
-import { isRefusal, refusalError } from './failure';
+import { isRefusal, refusalError, refusalOf, type Refusal } from './failure';
 import { createStore } from './store';
 import { send } from './transport';
 
@@ -14,7 +14,12 @@ export type SignedIn = {
   /** How far the server's clock is ahead of this device's, in milliseconds. */
   clockSkew: number;
 };
-type SignedOut = { status: 'signedOut'; reason?: 'left' | 'signed_out' | 'membership_inactive' };
+type SignedOut = {
+  status: 'signedOut';
+  reason?: 'left' | 'signed_out' | 'membership_inactive';
+  /** With `membership_inactive`: which club, and whom to ask. */
+  values?: Refusal['values'];
+};
 export type Session = { status: 'starting' } | SignedOut | SignedIn;
 
 export const SESSION_KEY = 'session';
@@ -63,7 +68,8 @@ function refresh() {
       if (access === attempt) {
         access = undefined;
         if (isRefusal(error, 'signed_out')) await endSession('signed_out');
-        if (isRefusal(error, 'membership_inactive')) await endSession('membership_inactive');
+        if (isRefusal(error, 'membership_inactive'))
+          await endSession('membership_inactive', refusalOf(error)?.values);
       }
       throw error;
     });
@@ -80,12 +86,13 @@ export async function accessToken(rejected?: string): Promise<string> {
 }
 
 /** The outbox stays, so that nothing typed is lost if the same member signs in again. */
-export async function endSession(reason: SignedOut['reason']) {
+export async function endSession(reason: SignedOut['reason'], values?: SignedOut['values']) {
   const wasSignedIn = session.get().status === 'signedIn';
   access = undefined;
   session.set({
     status: 'signedOut',
     reason: wasSignedIn || reason === 'left' ? reason : undefined,
+    values,
   });
   await Promise.all([storage.remove(SESSION_KEY), forgetSaved()]);
 }

@@ -5,7 +5,7 @@ import { call } from './api';
 import { isFinal } from './failure';
 import { beginSignOut, finishSignOut, isLeaving } from './leaving';
 import { live } from './live';
-import { enter, reloadMe } from './me';
+import { enter } from './me';
 import { outbox } from './outbox';
 import { isReplyOf } from './routes';
 import {
@@ -16,18 +16,20 @@ import {
   SESSION_KEY,
   type SignedIn,
 } from './session';
+import { beginSwitchBack, forgetSwitchBack, restoreSwitchBack } from './switch-back';
 import { send } from './transport';
 
 /** Takes the tokens from signing in or registering. The layouts then move on. */
 export async function startSession(tokens: Tokens) {
   const me = await send('members.me', undefined, tokens.accessToken);
+  await forgetSwitchBack();
   await keepTokens(tokens);
   await enter(me);
 }
 
 /** Picks up where the app left off. A member who was signed in needs no network for that. */
 export async function resumeSession() {
-  const saved = await storage.get<SignedIn>(SESSION_KEY);
+  const [saved] = await Promise.all([storage.get<SignedIn>(SESSION_KEY), restoreSwitchBack()]);
   if (saved && (await isReplyOf('members.me', saved.me))) return enter(saved.me, saved.clockSkew);
   // Safari empties a site's storage after a week away but keeps its cookie. An iPhone's keychain
   // outlives a reinstall, and is not to sign anyone in.
@@ -41,19 +43,18 @@ export async function resumeSession() {
   session.set({ status: 'signedOut' });
 }
 
-/** Moves this sign-in to another club. The outbox must have nothing left to send to this one. */
-export async function switchClub(clubId: string) {
+/** Moves this sign-in to another member of the account. The outbox must have nothing left to send. */
+export async function switchMember(wanted: { clubId: string; memberId: string }) {
+  const before = session.get();
+  if (before.status !== 'signedIn') return;
   live.stop();
   try {
-    await call('accounts.switchClub', { clubId });
-    await reloadMe();
+    await call('accounts.switchClub', wanted);
+    await enter(await call('members.me'));
   } catch (error) {
-    if (isFinal(error)) {
-      if (session.get().status === 'signedIn') live.start();
-    } else {
-      // The sign-in may be at either club now, and what is written next could reach the wrong one.
-      await beginSignOut();
-      await endSession('signed_out');
+    if (session.get().status === 'signedIn') {
+      if (!isFinal(error)) await beginSwitchBack(before.me);
+      if (before.me.confirmed) live.start();
     }
     throw error;
   }
@@ -68,10 +69,10 @@ export function beforeSignOut(farewell: () => Promise<unknown>) {
 }
 
 /** Leaves nothing of the member on this device. `useSignOut` asks first if writes are unsent. */
-export async function signOut() {
+export async function signOut({ keepUnsent = false } = {}) {
   await Promise.allSettled([...farewells].map((farewell) => farewell()));
   await beginSignOut();
-  await outbox.clear();
+  if (!keepUnsent) await outbox.clear();
   await endSession('left');
   await finishSignOut().catch(() => {});
 }

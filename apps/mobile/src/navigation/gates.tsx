@@ -1,7 +1,9 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import type { Me } from '@clubmatch/contract/members';
+import { Redirect, useGlobalSearchParams, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
-import { useMe, useSession } from '@/client/session';
+import { memberIdOf, useMe, useSession } from '@/client/session';
 import { createStore } from '@/client/store';
+import { heldInvitation } from '@/features/accounts/invitation';
 import { ScreenStack } from './screen-stack';
 
 /** The link that somebody followed before they had signed in. */
@@ -11,18 +13,26 @@ const wanted = createStore<string | null>(null);
 const isPlan = (href: string | null): href is string =>
   /^\/(game|match|challenge|chat)\//.test(href ?? '');
 
+const isIn = (me: Me) => me.confirmed && me.sports.length > 0;
+
 /** Welcome, Register and Sign in. */
 export function SignedOutGate() {
+  const { invite } = useGlobalSearchParams<{ invite?: string }>();
+  useEffect(() => {
+    if (invite) heldInvitation.set(invite);
+  }, [invite]);
   if (useSession().status !== 'signedIn') return <ScreenStack />;
   const link = wanted.get();
   return <Redirect href={link ?? '/find'} withAnchor={link ? true : undefined} />;
 }
 
-/** For a member who has yet to say which sports they play. */
+/** For a member who has yet to say which sports they play, or to be confirmed. */
 export function SetupGate() {
   const session = useSession();
+  const [newcomer] = useState(memberIdOf(session));
   if (session.status !== 'signedIn') return <Redirect href="/welcome" />;
-  if (session.me.sports.length === 0) return <ScreenStack />;
+  if (!isIn(session.me)) return <ScreenStack key={session.me.id} />;
+  if (session.me.id !== newcomer) return <Redirect href="/find" />;
   const link = wanted.get();
   return <Redirect href={isPlan(link) ? link : '/availability?first=1'} withAnchor />;
 }
@@ -30,7 +40,7 @@ export function SetupGate() {
 export function MemberGate({ children }: { children: ReactNode }) {
   const session = useSession();
   const signedIn = session.status === 'signedIn';
-  const isSetUp = signedIn && session.me.sports.length > 0;
+  const isSetUp = signedIn && isIn(session.me);
   useEffect(() => {
     if (isSetUp) wanted.set(null);
   }, [isSetUp]);

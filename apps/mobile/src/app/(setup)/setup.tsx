@@ -1,1 +1,1 @@
-export { SetupScreen as default } from '@/features/members/setup-screen';
+export { NewcomerScreen as default } from '@/features/accounts/newcomer-screen';

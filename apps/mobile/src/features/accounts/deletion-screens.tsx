@@ -7,6 +7,7 @@ import { call } from '@/client/api';
 import { refusalError, refusalOf } from '@/client/failure';
 import { useSession } from '@/client/session';
 import { signOut } from '@/client/sign-in';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
@@ -16,7 +17,8 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { Passage } from '../safety/passage';
 import { DownloadRow } from './download-row';
-import { showUnreachable, useAccount } from './queries';
+import { isHousehold, personName } from './household';
+import { showUnreachable, useAccount, useClubs } from './queries';
 import { typedEmail } from './typed-email';
 
 export function OwnDeletionScreen() {
@@ -32,6 +34,7 @@ export function OwnDeletionScreen() {
   }
   return (
     <DeletionForm email={query.data.email} onDeleted={leave}>
+      <HouseholdWarning />
       <RowGroup>
         <DownloadRow />
       </RowGroup>
@@ -39,11 +42,26 @@ export function OwnDeletionScreen() {
   );
 }
 
+function HouseholdWarning() {
+  const { t } = useTranslation();
+  const members = useClubs().data?.members ?? [];
+  if (!isHousehold(members)) return null;
+  const names = [...new Set(members.map(personName))].join(', ');
+  const action = { label: t('accounts.deletion.onlyOne'), onPress: () => router.push('/clubs') };
+  return <Banner message={t('accounts.deletion.household', { names })} action={action} />;
+}
+
 /** Needs no sign-in, which an inactive or suspended member cannot get. */
 export function PublicDeletionScreen() {
   const { t } = useTranslation();
   const [deleted, setDeleted] = useState(false);
-  if (useSession().status === 'signedIn') return <Redirect href="/account/delete" withAnchor />;
+  const session = useSession();
+  const isSignedIn = session.status === 'signedIn';
+  if (isSignedIn && session.me.confirmed) return <Redirect href="/account/delete" withAnchor />;
+  async function finish() {
+    if (isSignedIn) await signOut();
+    setDeleted(true);
+  }
   if (deleted) {
     const action = { label: t('app.done'), onPress: () => goBack('/welcome') };
     return (
@@ -53,7 +71,7 @@ export function PublicDeletionScreen() {
     );
   }
   return (
-    <DeletionForm onDeleted={() => setDeleted(true)}>
+    <DeletionForm onDeleted={finish}>
       <Button
         variant="plain"
         label={t('accounts.forgot.title')}

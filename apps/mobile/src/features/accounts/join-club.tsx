@@ -1,13 +1,16 @@
 import { ClaimCodeForm, type Membership } from '@clubmatch/contract/accounts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { unshownFailures } from '@/client/action';
 import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
 import { FormText, useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
 import { toast } from '@/ui/toast';
 import { CodeRequest, codeInput } from './code-request';
+import { proofIn } from './invitation';
 import { useJoinClub, useMailClaimCode } from './queries';
+import { checkNumber } from './registration';
 
 type Props = { club: Membership; federationNo: string };
 
@@ -19,18 +22,19 @@ export function JoinButton({ club: { clubId, clubName, standing, byMail }, feder
   const mailCode = useMailClaimCode();
   const form = useSchemaForm(ClaimCodeForm, { code: '' });
   const [asking, setAsking] = useState(false);
-  const [mailed, setMailed] = useState(false);
   const label = t('accounts.clubs.join');
   const mail = (onSent: () => void) => mailCode.attempt({ federationNo, clubId, language }, onSent);
   const welcome = () => toast(t('accounts.clubs.joined', { club: clubName }));
-  const submit = form.submit(({ code }) => join.run({ clubId, code, language }).then(welcome), {
-    wrong_claim_code: 'code',
-  });
+  const submit = form.submit(
+    ({ code }) => join.run({ clubId, ...proofIn(code), language }).then(welcome),
+    {
+      wrong_claim_code: 'code',
+    },
+  );
 
   async function begin() {
-    if (standing === 'open') return join.attempt({ clubId, code: '', language }, welcome);
-    // A new mail would void the code that the member may just have gone to fetch.
-    if (byMail && !mailed) await mail(() => setMailed(true));
+    if (standing === 'open') return join.attempt({ clubId, ...proofIn(''), language }, welcome);
+    if (byMail) await checkNumber({ federationNo, clubId }, language).catch(unshownFailures.emit);
     return setAsking(true);
   }
 
@@ -52,7 +56,7 @@ export function JoinButton({ club: { clubId, clubName, standing, byMail }, feder
           onSubmit={submit}
           onClose={() => setAsking(false)}
         >
-          <CodeRequest byMail={mailed} mailAgain={mail}>
+          <CodeRequest byMail={byMail} mailAgain={mail}>
             <FormText
               form={form}
               name="code"

@@ -6,7 +6,7 @@ import { isUnreachable } from '@/client/failure';
 import { useQuery } from '@/client/query';
 import { serverUrl } from '@/client/server-address';
 import { session } from '@/client/session';
-import { startSession } from '@/client/sign-in';
+import { signOut, startSession } from '@/client/sign-in';
 import { i18n, setLanguage } from '@/i18n/language';
 import { device } from '@/platform/device';
 
@@ -23,7 +23,9 @@ export const useDownload = () => useAction('accounts.download');
 
 export const useClubs = () => useQuery('accounts.clubs');
 export const useJoinClub = () => useAction('accounts.joinClub');
-export const useLeaveClub = () => useAction('accounts.leaveClub');
+export const useRemoveMember = () => useAction('accounts.removeMember');
+export const useMoveMember = () => useAction('accounts.moveMember');
+export const useConfirm = () => useAction('accounts.confirm');
 
 async function fetchGuide(path: string) {
   const response = await fetch(serverUrl(path));
@@ -36,15 +38,19 @@ export const useDemoGuide = () => useSWR(DEMO_PATH, fetchGuide, { revalidateOnFo
 type Credentials = { email: string; password: string };
 
 export async function signIn(credentials: Credentials) {
+  // A reset link can be opened while somebody else is signed in, whose sign-in must end.
+  if (session.get().status === 'signedIn') await signOut({ keepUnsent: true });
   await startSession(await call('accounts.signIn', { ...credentials, device }));
 }
 
 /** A member gets the language that they chose, whatever this device speaks. */
-export async function signInAsMyself(credentials: Credentials) {
-  await signIn(credentials);
+export async function speakMembersLanguage() {
   const current = session.get();
   if (current.status === 'signedIn') await setLanguage(current.me.language);
 }
+
+export const signInAsMyself = (credentials: Credentials) =>
+  signIn(credentials).then(speakMembersLanguage);
 
 type Form = { setError: (name: 'root', error: { message: string }) => void };
 

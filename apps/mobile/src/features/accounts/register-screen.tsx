@@ -131,8 +131,9 @@ function NextStep({ form, verdict, mailAgain, submit }: Registration) {
         ) : null}
       </Card>
     ))
-    .with({ status: 'needs_code' }, ({ byMail }) => (
+    .with({ status: 'needs_code' }, ({ byMail, contested }) => (
       <Card>
+        {contested && <Text>{t('accounts.register.contested')}</Text>}
         <CodeRequest byMail={byMail} mailAgain={mailAgain}>
           <FormText
             form={form}

@@ -1,4 +1,5 @@
 import { RegisterForm, type Claim, type Verdict } from '@clubmatch/contract/accounts';
+import type { Language } from '@clubmatch/domain/languages';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { call } from '@/client/api';
@@ -8,12 +9,28 @@ import { useLanguage } from '@/i18n/language';
 import { device } from '@/platform/device';
 import { describeProblem } from '@/i18n/failures';
 import { useSchemaForm } from '@/ui/form';
+import { heldInvitation } from './invitation';
 import { showUnreachable, useMailClaimCode } from './queries';
 
 export type Clubs = Extract<Verdict, { status: 'several_clubs' }>['clubs'];
 
 /** What is known about the number as it was `typed`. Typing another starts afresh. */
 type Progress = { typed: string; clubs?: Clubs; clubId?: string; verdict?: Verdict };
+
+/** True if nothing more is needed. It has a claim code mailed, unless one is under way already. */
+export async function checkNumber(
+  claim: Claim,
+  language: Language,
+  note?: (answer: Verdict) => void,
+) {
+  const answer = await call('accounts.verifyMember', claim);
+  note?.(answer);
+  if (answer.status === 'not_found') throw refusalError({ code: 'number_not_found' });
+  if (answer.status === 'registered') throw refusalError({ code: 'number_registered' });
+  if (answer.status === 'needs_code' && answer.byMail && !answer.mailed)
+    await call('accounts.mailClaimCode', { ...claim, language });
+  return answer.status === 'open';
+}
 
 /** One form that grows: the server may ask for a club, and then for a claim code. */
 export function useRegistration(firstNumber: string) {
@@ -31,19 +48,19 @@ export function useRegistration(firstNumber: string) {
   const known: Progress = progress?.typed === typed ? progress : { typed };
   const { clubs, clubId, verdict } = known;
   const askedForCode = verdict?.status === 'needs_code';
+  const claimOf = (federationNo: string): Claim => ({
+    federationNo,
+    ...(clubId && { clubId }),
+    ...(heldInvitation.get() && { invitation: heldInvitation.get() }),
+  });
 
-  /** True if nothing more is needed from the member. */
-  async function verify(claim: Claim) {
-    const answer = await call('accounts.verifyMember', claim);
-    setProgress({ ...known, verdict: answer, ...('clubs' in answer && { clubs: answer.clubs }) });
-    if (answer.status === 'not_found') throw refusalError({ code: 'number_not_found' });
-    if (answer.status === 'registered') throw refusalError({ code: 'number_registered' });
-    if (answer.status === 'needs_code' && answer.byMail) await mailCode.run({ ...claim, language });
-    return answer.status === 'open';
-  }
+  const verify = (claim: Claim) =>
+    checkNumber(claim, language, (answer) =>
+      setProgress({ ...known, verdict: answer, ...('clubs' in answer && { clubs: answer.clubs }) }),
+    );
 
   async function register({ code, ...account }: typeof RegisterForm.infer) {
-    const claim = { federationNo: account.federationNo, ...(clubId && { clubId }) };
+    const claim = claimOf(account.federationNo);
     if (askedForCode && !code) {
       return form.setError(
         'code',
@@ -65,8 +82,7 @@ export function useRegistration(firstNumber: string) {
       form.clearErrors('federationNo');
       setProgress({ typed, clubs, clubId: chosen });
     },
-    mailAgain: (onSent: () => void) =>
-      mailCode.attempt({ federationNo: typed, ...(clubId && { clubId }), language }, onSent),
+    mailAgain: (onSent: () => void) => mailCode.attempt({ ...claimOf(typed), language }, onSent),
     submit: form.submit((values) => register(values).catch(showUnreachable(form)), {
       number_not_found: 'federationNo',
       number_registered: 'federationNo',

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/client/session';
+import { describeRefusal } from '@/i18n/failures';
 import { setLanguage } from '@/i18n/language';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -16,7 +17,7 @@ export function WelcomeScreen() {
   const { t } = useTranslation();
   const session = useSession();
   const guide = useDemoGuide();
-  const reason = session.status === 'signedOut' ? session.reason : undefined;
+  const { reason, values } = session.status === 'signedOut' ? session : {};
 
   return (
     <Screen
@@ -46,10 +47,12 @@ export function WelcomeScreen() {
         </>
       }
     >
-      {reason && reason !== 'left' ? <Banner message={t(`refusals.${reason}`)} /> : null}
+      {reason && reason !== 'left' ? (
+        <Banner message={describeRefusal({ code: reason, values })} />
+      ) : null}
       <Hero />
       {guide ? <DemoCard guide={guide} /> : null}
-      <PageLinks withDeletion />
+      <PageLinks />
     </Screen>
   );
 }

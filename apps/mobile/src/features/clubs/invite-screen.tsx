@@ -7,6 +7,7 @@ import { useMe } from '@/client/session';
 import { saveFile } from '@/platform/files';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -14,7 +15,7 @@ import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { copy } from './copy';
-import { useInvitation } from './queries';
+import { useInvitation, useRenewInvitation } from './queries';
 
 const QR_SIZE = 220;
 
@@ -61,9 +62,33 @@ export function InviteScreen() {
                 />
               </Card>
             </Section>
+            <Renewal />
           </>
         )}
       </Loaded>
     </Screen>
+  );
+}
+
+function Renewal() {
+  const { t } = useTranslation();
+  const renew = useRenewInvitation();
+  const label = t('clubs.invite.renew');
+  const question = {
+    title: t('clubs.invite.renewQuestion'),
+    message: t('clubs.invite.renewEffect'),
+    confirmLabel: label,
+  };
+  return (
+    <>
+      <Text variant="caption">{t('clubs.invite.secret')}</Text>
+      <Button
+        variant="plain"
+        label={label}
+        busy={renew.busy}
+        disabled={renew.blocked}
+        onPress={async () => (await confirm(question)) && renew.attempt(undefined)}
+      />
+    </>
   );
 }

@@ -2,7 +2,6 @@ import type { Language } from '@clubmatch/domain/languages';
 import { sports } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
-import House from 'lucide-react-native/icons/house';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,6 +20,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { useSignOut } from '@/ui/sign-out';
 import { Text } from '@/ui/text';
+import { ClubsRow } from '../accounts/clubs-screen';
 import { AdminRow } from '../admin/admin-row';
 import { CalendarRow } from '../calendar/calendar-rows';
 import { ContactRow } from '../clubs/contact';
@@ -90,12 +90,7 @@ export function ProfileScreen() {
       <SafetySection />
       <Section title={t('members.clubAndAccount')}>
         <RowGroup>
-          <ListRow
-            icon={House}
-            title={t('accounts.clubs.title')}
-            subtitle={me.club.name}
-            onPress={() => router.push('/clubs')}
-          />
+          <ClubsRow />
           <ContactRow />
           <ListRow
             icon={UserCog}

@@ -6,8 +6,8 @@ import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
 import { space, touchTarget } from '@/ui/theme';
 
-/** The pages that need no sign-in. A member who has been shut out can still delete their account. */
-export function PageLinks({ withDeletion = false }: { withDeletion?: boolean }) {
+/** The pages that need no sign-in. */
+export function PageLinks() {
   const { t } = useTranslation();
   const link = (label: string, href: Href) => (
     <Press role="link" onPress={() => router.push(href)} style={styles.link}>
@@ -20,7 +20,6 @@ export function PageLinks({ withDeletion = false }: { withDeletion?: boolean }) 
     <Row wrap justify="center" gap="none">
       {link(t('safety.rules.title'), '/house-rules')}
       {link(t('safety.privacy.title'), '/privacy')}
-      {withDeletion && link(t('accounts.deletion.title'), '/delete-account')}
     </Row>
   );
 }

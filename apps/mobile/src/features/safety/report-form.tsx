@@ -24,7 +24,7 @@ export function useReporting(subject: Subject | undefined) {
   const about = subject
     ? { kind: subject.kind, subjectId: subject.id }
     : { kind: 'member' as const };
-  const submit = (person: Person, onSent: (alsoBlock: boolean) => Promise<void>) =>
+  const submit = (person: Person, onSent: (alsoBlock: boolean) => unknown) =>
     form.submit(async (values) => {
       await report.run({ ...values, ...about, id, memberId: person.id });
       await onSent(alsoBlock);
@@ -32,9 +32,9 @@ export function useReporting(subject: Subject | undefined) {
   return { subject, report, form, alsoBlock, setAlsoBlock, submit };
 }
 
-type Props = { reporting: ReturnType<typeof useReporting>; person: Person };
+type Props = { reporting: ReturnType<typeof useReporting>; person: Person; isBlocked?: boolean };
 
-export function ReportFields({ reporting, person }: Props) {
+export function ReportFields({ reporting, person, isBlocked }: Props) {
   const { subject, form, alsoBlock, setAlsoBlock } = reporting;
   const { t } = useTranslation();
   const name = useFormat().name(person);
@@ -58,7 +58,7 @@ export function ReportFields({ reporting, person }: Props) {
         label={t('safety.report.note')}
         maxLength={MAX_REPORT_NOTE}
       />
-      {person.name !== null && (
+      {person.name !== null && !isBlocked && (
         <Checkbox
           label={t('safety.report.alsoBlock', { name })}
           hint={t('safety.report.alsoBlockHint')}

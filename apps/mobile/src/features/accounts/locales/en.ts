@@ -12,6 +12,7 @@ export const en = {
     title: 'Try the demo club {{club}}',
     signInAs: 'Tap a name to sign in',
     admin: '{{name}} (admin)',
+    useInvitation: "Use the demo club's invitation link",
     registerWith: 'Or register with a free number',
   },
   signIn: {
@@ -29,6 +30,8 @@ export const en = {
     severalClubs: 'You are a member of more than one club. Which one do you want to use?',
     notFoundHint:
       'Check the number, or ask your club to add you to its list. Your club may also not have joined yet.',
+    contested:
+      "Somebody has registered with this number and waits to be confirmed. Was that you? Then sign in. If it wasn't, a claim code or your club's invitation link gives the number to you.",
     registeredHint:
       "Was that you? Then sign in. If it wasn't, ask an admin of {{club}} to release your number.",
   },
@@ -39,6 +42,36 @@ export const en = {
       'We have e-mailed a claim code to the address that your club has for you. An admin of your club can also give you one.',
     again: 'Send a new code',
     sent: 'A new code is on its way',
+  },
+  waiting: {
+    title: 'Waiting for your club',
+    told: "The club's admins know that you are here",
+    why: 'Anybody can look up a federation number, so you see your clubmates once an admin has confirmed that it is you. After {{days}} days without that, your registration ends.',
+    faster:
+      "To get in straight away, open your club's invitation link or scan its QR code. A claim code from an admin works too.",
+    field: 'Claim code or invitation link',
+    submit: 'Let me in',
+  },
+  household: {
+    add: 'Add a family member',
+    addHint: 'A partner or child who shares your e-mail address',
+    addIntro:
+      'They get their own profile, agenda and rating, and sign in with your address and password.',
+    addSubmit: 'Add',
+    added: 'Added. Switch to them to set up their profile.',
+    back: 'Back',
+    backTo: 'Back to {{name}}',
+    move: 'Move to own address',
+    moveIntro:
+      '{{name}} gets an account of their own and keeps everything. This account can no longer open their profile.',
+    sharedPassword: 'Password of the shared account',
+    moved: '{{name}} now signs in with {{email}}',
+    remove: {
+      label: 'Delete',
+      question: 'Delete {{name}} from Clubmatch?',
+      effect:
+        'Their profile and message texts are erased, their coming matches are cancelled and their ratings are lost. This cannot be undone. The others on this account stay.',
+    },
   },
   forgot: {
     title: 'Forgot your password?',
@@ -87,7 +120,7 @@ export const en = {
     title: 'Delete account',
     goes: 'What goes',
     goesText:
-      'Your sign-in, profile, photo, times, posts and message texts, at all your clubs. Your duos, challenges and coming matches end.',
+      'Your sign-in, profile, photo, times, posts and message texts, at all your clubs and for everybody who shares the account. Your duos, challenges and coming matches end.',
     stays: 'What stays',
     staysText:
       'Matches that you played, as "Former member". The club keeps its member list, with any suspension, block or open report. Your number can be registered again.',
@@ -95,11 +128,14 @@ export const en = {
     submit: 'Delete my account',
     question: 'Delete your account for good?',
     final: 'The account of {{email}} and its ratings cannot be brought back.',
+    household: 'This deletes everybody on the account: {{names}}.',
+    onlyOne: 'Delete only one',
     successor: 'Choose a successor',
     done: 'Your account has been deleted',
   },
   clubs: {
-    title: 'My clubs',
+    title: 'Family and clubs',
+    waiting: '{{count}} new',
     current: 'In use',
     standing: {
       open: "Your number is on this club's list.",
@@ -108,18 +144,20 @@ export const en = {
       inactive: 'Your membership here is not active. Ask this club if that is wrong.',
     },
     apart:
-      'Each club has its own profile, agenda and ranking. This device gets the notifications of the club in use. To leave that one, switch first.',
+      'Each has their own profile, agenda and ranking. This device gets the notifications of all. To remove the one in use, switch first.',
     another:
       'Do you play at another club too? It shows here once it uses Clubmatch and has your number, {{number}}, on its list.',
     join: 'Join',
     joined: 'You can now switch to {{club}}',
     switch: 'Switch',
-    switched: 'You are now at {{club}}',
+    switched: 'You are now {{name}} at {{club}}',
     unsent: 'You can switch once your messages and changes have been sent.',
-    leave: 'Leave',
-    leaveQuestion: 'Leave {{club}} in Clubmatch?',
-    leaveEffect:
-      'Your profile and message texts there are erased, your coming matches are cancelled and your ratings are lost. This cannot be undone. It does not end your membership of the club itself.',
+    leave: {
+      label: 'Leave',
+      question: 'Leave {{name}} in Clubmatch?',
+      effect:
+        'Your profile and message texts there are erased, your coming matches are cancelled and your ratings are lost. This cannot be undone. It does not end your membership of the club itself.',
+    },
   },
   refusals: {
     wrong_credentials: 'Wrong e-mail address or password',

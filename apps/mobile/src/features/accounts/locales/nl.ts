@@ -14,6 +14,7 @@ export const nl: typeof en = {
     title: 'Probeer de democlub {{club}}',
     signInAs: 'Tik op een naam om in te loggen',
     admin: '{{name}} (beheerder)',
+    useInvitation: 'Gebruik de uitnodigingslink van de democlub',
     registerWith: 'Of meld je aan met een vrij nummer',
   },
   signIn: {
@@ -31,6 +32,8 @@ export const nl: typeof en = {
     severalClubs: 'Je bent lid van meer clubs. Welke wil je gebruiken?',
     notFoundHint:
       'Controleer het nummer, of vraag je club om je op de lijst te zetten. Misschien doet je club ook nog niet mee.',
+    contested:
+      'Iemand heeft zich met dit nummer aangemeld en wacht op bevestiging. Was jij dat? Log dan in. Zo niet, dan krijg je het nummer met een aanmeldcode of via de uitnodigingslink van je club.',
     registeredHint:
       'Was jij dat? Log dan in. Zo niet, vraag dan een beheerder van {{club}} om je nummer vrij te geven.',
   },
@@ -41,6 +44,36 @@ export const nl: typeof en = {
       'We hebben een aanmeldcode gemaild naar het adres dat je club van je heeft. Een beheerder van je club kan je er ook een geven.',
     again: 'Stuur een nieuwe code',
     sent: 'Er is een nieuwe code onderweg',
+  },
+  waiting: {
+    title: 'Wachten op je club',
+    told: 'De beheerders weten dat je er bent',
+    why: 'Iedereen kan een bondsnummer opzoeken. Daarom zie je je clubgenoten pas als een beheerder heeft bevestigd dat jij het bent. Gebeurt dat niet binnen {{days}} dagen, dan vervalt je aanmelding.',
+    faster:
+      'Meteen naar binnen? Open de uitnodigingslink van je club of scan de QR-code. Een aanmeldcode van een beheerder werkt ook.',
+    field: 'Aanmeldcode of uitnodigingslink',
+    submit: 'Laat me binnen',
+  },
+  household: {
+    add: 'Gezinslid toevoegen',
+    addHint: 'Een partner of kind met hetzelfde e-mailadres',
+    addIntro:
+      'Je gezinslid krijgt een eigen profiel, agenda en rating, en logt in met jouw adres en wachtwoord.',
+    addSubmit: 'Toevoegen',
+    added: 'Toegevoegd. Wissel om het profiel in te vullen.',
+    back: 'Terug',
+    backTo: 'Terug naar {{name}}',
+    move: 'Eigen e-mailadres geven',
+    moveIntro:
+      '{{name}} krijgt een eigen account en houdt alles. Met dit account kun je dat profiel daarna niet meer openen.',
+    sharedPassword: 'Wachtwoord van het gedeelde account',
+    moved: '{{name}} logt nu in met {{email}}',
+    remove: {
+      label: 'Verwijderen',
+      question: '{{name}} uit Clubmatch verwijderen?',
+      effect:
+        'Het profiel en de berichtteksten worden gewist, komende wedstrijden vervallen en de ratings gaan verloren. Dit kun je niet terugdraaien. De anderen op dit account blijven.',
+    },
   },
   forgot: {
     title: 'Wachtwoord vergeten?',
@@ -90,7 +123,7 @@ export const nl: typeof en = {
     title: 'Account verwijderen',
     goes: 'Wat verdwijnt',
     goesText:
-      'Je inloggegevens, profiel, foto, tijden, oproepen en berichtteksten, bij al je clubs. Je duo’s, uitdagingen en komende wedstrijden vervallen.',
+      'Je inloggegevens, profiel, foto, tijden, oproepen en berichtteksten, bij al je clubs en van iedereen die het account deelt. Je duo’s, uitdagingen en komende wedstrijden vervallen.',
     stays: 'Wat blijft',
     staysText:
       'Wedstrijden die je speelde, als "Oud-lid". De club houdt de ledenlijst, met een eventuele schorsing, blokkade of open melding. Je nummer kan opnieuw worden aangemeld.',
@@ -98,11 +131,14 @@ export const nl: typeof en = {
     submit: 'Verwijder mijn account',
     question: 'Je account voorgoed verwijderen?',
     final: 'Het account van {{email}} en de ratings ervan zijn niet terug te halen.',
+    household: 'Hiermee verwijder je iedereen op dit account: {{names}}.',
+    onlyOne: 'Eén lid verwijderen',
     successor: 'Kies een opvolger',
     done: 'Je account is verwijderd',
   },
   clubs: {
-    title: 'Mijn clubs',
+    title: 'Gezin en clubs',
+    waiting: '{{count}} nieuw',
     current: 'In gebruik',
     standing: {
       open: 'Je nummer staat op de lijst van deze club.',
@@ -112,18 +148,20 @@ export const nl: typeof en = {
       inactive: 'Je lidmaatschap is hier niet actief. Klopt dat niet, vraag het dan aan deze club.',
     },
     apart:
-      'Elke club heeft een eigen profiel, agenda en ranglijst. Dit apparaat krijgt de meldingen van de club die in gebruik is. Wil je die verlaten, wissel dan eerst.',
+      'Profiel, agenda en ranglijst zijn voor elk apart. Dit apparaat krijgt alle meldingen. Wil je het profiel weghalen dat in gebruik is, wissel dan eerst.',
     another:
       'Speel je ook bij een andere club? Die staat hier zodra ze Clubmatch gebruikt en je nummer, {{number}}, op de lijst heeft.',
     join: 'Aanmelden',
     joined: 'Je kunt nu wisselen naar {{club}}',
     switch: 'Wisselen',
-    switched: 'Je bent nu bij {{club}}',
+    switched: 'Je bent nu {{name}} bij {{club}}',
     unsent: 'Je kunt wisselen zodra je berichten en wijzigingen zijn verstuurd.',
-    leave: 'Verlaten',
-    leaveQuestion: '{{club}} verlaten in Clubmatch?',
-    leaveEffect:
-      'Je profiel en berichtteksten daar worden gewist, je komende wedstrijden vervallen en je ratings gaan verloren. Dit kun je niet terugdraaien. Je zegt er je lidmaatschap van de club zelf niet mee op.',
+    leave: {
+      label: 'Verlaten',
+      question: '{{name}} verlaten in Clubmatch?',
+      effect:
+        'Je profiel en berichtteksten daar worden gewist, je komende wedstrijden vervallen en je ratings gaan verloren. Dit kun je niet terugdraaien. Je zegt er je lidmaatschap van de club zelf niet mee op.',
+    },
   },
   refusals: {
     wrong_credentials: 'Onjuist e-mailadres of wachtwoord',

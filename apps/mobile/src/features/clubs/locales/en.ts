@@ -21,6 +21,12 @@ export const en = {
     copy: 'Copy invitation',
     clubhouse: 'For the clubhouse',
     qr: 'QR code of the link to register',
+    secret:
+      'Whoever registers through this link or QR code is in at once. So share them with members only, not on a public website.',
+    renew: 'Renew the link',
+    renewQuestion: 'Renew the invitation link?',
+    renewEffect:
+      'Whoever then uses the old link or QR code waits for an admin to confirm them. Members who are in stay in.',
     saveQr: 'Save QR code',
     notSaved: 'The QR code could not be saved',
   },

@@ -23,6 +23,12 @@ export const nl: typeof en = {
     copy: 'Uitnodiging kopiëren',
     clubhouse: 'Voor in het clubhuis',
     qr: 'QR-code van de aanmeldlink',
+    secret:
+      'Wie zich via deze link of QR-code aanmeldt, is meteen binnen. Deel ze dus alleen met leden, niet op een openbare website.',
+    renew: 'Link vernieuwen',
+    renewQuestion: 'De uitnodigingslink vernieuwen?',
+    renewEffect:
+      'Wie daarna de oude link of QR-code gebruikt, wacht op bevestiging door een beheerder. Wie al binnen is, blijft binnen.',
     saveQr: 'QR-code opslaan',
     notSaved: 'De QR-code kon niet worden opgeslagen',
   },

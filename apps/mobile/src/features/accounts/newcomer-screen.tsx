@@ -1,0 +1,106 @@
+import { ClaimCodeForm } from '@clubmatch/contract/accounts';
+import { UNCONFIRMED_DAYS } from '@clubmatch/domain/joining';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { call } from '@/client/api';
+import { inForeground } from '@/client/live';
+import { reloadMe } from '@/client/me';
+import { useMe } from '@/client/session';
+import { useStore } from '@/client/store';
+import { Button } from '@/ui/button';
+import { Card, RowGroup } from '@/ui/card';
+import { FormText, useSchemaForm } from '@/ui/form';
+import { FormSubmit } from '@/ui/form-sheet';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { ContactRow } from '../clubs/contact';
+import { ProfileFormScreen } from '../members/profile-form';
+import { PageLinks } from '../safety/page-links';
+import { codeInput } from './code-request';
+import { heldInvitation, proofIn } from './invitation';
+import { useConfirm, useDemoGuide } from './queries';
+import { WayOut } from './way-out';
+
+/** An unconfirmed member has no socket, so the app asks. */
+const ASK_EVERY = 5000;
+
+/** All that a member sees until they have a profile and are confirmed. */
+export function NewcomerScreen() {
+  const { t } = useTranslation();
+  const { sports, confirmed, club } = useMe();
+  const invitation = useStore(heldInvitation);
+  useEffect(() => {
+    // A link that is out of date leaves them waiting, with the ways on that the screen names.
+    if (!confirmed && invitation) call('accounts.confirm', { invitation }).then(reloadMe, () => {});
+  }, [confirmed, invitation]);
+
+  if (sports.length > 0) return <WaitingScreen />;
+  return (
+    <ProfileFormScreen
+      title={t('members.setup.title')}
+      overline={t('members.setup.welcome', { club: club.name })}
+      back={false}
+      action={<WayOut />}
+      levels={[]}
+      submitLabel={t('members.setup.next')}
+    />
+  );
+}
+
+function WaitingScreen() {
+  const { t } = useTranslation();
+  const { club } = useMe();
+  const guide = useDemoGuide();
+  const confirm = useConfirm();
+  const form = useSchemaForm(ClaimCodeForm, { code: '' });
+  const submit = form.submit(({ code }) => confirm.run(proofIn(code)).then(reloadMe), {
+    wrong_claim_code: 'code',
+    wrong_invitation: 'code',
+  });
+  useEffect(() => {
+    const timer = setInterval(() => inForeground.get() && reloadMe().catch(() => {}), ASK_EVERY);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <Screen
+      title={t('accounts.waiting.title')}
+      overline={club.name}
+      back={false}
+      action={<WayOut />}
+      footer={
+        <FormSubmit
+          form={form}
+          action={confirm}
+          submitLabel={t('accounts.waiting.submit')}
+          onSubmit={submit}
+        />
+      }
+    >
+      <Card brand>
+        <Text variant="heading">{t('accounts.waiting.told')}</Text>
+        <Text color="muted">{t('accounts.waiting.why', { days: UNCONFIRMED_DAYS })}</Text>
+      </Card>
+      <Text>{t('accounts.waiting.faster')}</Text>
+      <FormText
+        form={form}
+        name="code"
+        label={t('accounts.waiting.field')}
+        {...codeInput}
+        autoFocus={false}
+        onSubmitEditing={submit}
+      />
+      {guide && (
+        <Button
+          variant="secondary"
+          label={t('accounts.demo.useInvitation')}
+          onPress={() => heldInvitation.set(guide.invitation)}
+        />
+      )}
+      <RowGroup>
+        <ContactRow />
+      </RowGroup>
+      <PageLinks />
+    </Screen>
+  );
+}
