@@ -36,7 +36,7 @@ function filesIn(/** @type {string} */ path, skip = /^$/) {
  */
 async function whenStale(name, sources, build) {
   const hash = createHash('sha256');
-  for (const source of [...SHARED_SOURCES, ...sources]) {
+  for (const source of sources) {
     for (const file of filesIn(join(root, source), NOT_SOURCE)) {
       hash.update(file.slice(root.length)).update(fs.readFileSync(file));
     }
@@ -88,8 +88,27 @@ const require = makeRequire(import.meta.url);`,
   });
 }
 
-export function buildServer() {
-  return whenStale('cli', ['apps/server/src'], (folder) =>
+/** Made here, because initdb takes more memory than a small server has. See `blank-folder.ts`. */
+async function zipBlankDatabase(/** @type {string} */ folder) {
+  const { PGlite } = await import('@electric-sql/pglite');
+  const { zipSync } = await import('fflate');
+  const data = join(folder, 'data');
+  fs.mkdirSync(folder, { recursive: true });
+  await (await PGlite.create(data)).close();
+  const entries = fs.readdirSync(data, { recursive: true, encoding: 'utf8' }).map((name) => {
+    const path = join(data, name);
+    return [
+      name.replaceAll('\\', '/'),
+      fs.statSync(path).isDirectory() ? {} : fs.readFileSync(path),
+    ];
+  });
+  fs.writeFileSync(join(folder, 'blank.zip'), zipSync(Object.fromEntries(entries)));
+  fs.rmSync(data, { recursive: true });
+}
+
+export async function buildServer() {
+  await whenStale('database', ['apps/server/package.json'], zipBlankDatabase);
+  await whenStale('cli', [...SHARED_SOURCES, 'apps/server/src'], (folder) =>
     bundleServer('apps/server/src/cli/main.ts', folder),
   );
 }
@@ -102,7 +121,7 @@ async function precompress(/** @type {string} */ file) {
 }
 
 export function buildWebApp() {
-  return whenStale('web', ['apps/mobile'], async (folder) => {
+  return whenStale('web', [...SHARED_SOURCES, 'apps/mobile'], async (folder) => {
     console.error('Building the web app. The first time takes a minute or so…');
     const { status, stdout, stderr } = spawnSync(
       process.execPath,

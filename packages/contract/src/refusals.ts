@@ -30,6 +30,7 @@ export const refusals = {
   too_large: 413,
   too_many_tries: 429,
   server_error: 500,
+  disk_full: 507,
   ...clubsRefusals,
   ...membersRefusals,
   ...accountsRefusals,

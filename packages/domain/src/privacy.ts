@@ -11,6 +11,6 @@ export const KEPT_DAYS = {
   availabilityException: 30,
   adminLog: 730,
   interestRequest: 365,
-  /** The daily backups of the embedded database. */
-  backup: 14,
+  /** The oldest of the daily, weekly and monthly backups. */
+  backup: 250,
 } as const;

@@ -27,5 +27,8 @@ export function refusalError({ code, ...data }: Refusal) {
 
 /** True when the same request would get the same no. */
 export function isFinal(error: unknown) {
-  return refusalOf(error) !== undefined && !isRefusal(error, 'server_error', 'too_many_tries');
+  return (
+    refusalOf(error) !== undefined &&
+    !isRefusal(error, 'server_error', 'disk_full', 'too_many_tries')
+  );
 }

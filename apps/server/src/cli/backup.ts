@@ -2,11 +2,16 @@ import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { Command } from '@commander-js/extra-typings';
 import { backUp } from '../platform/backup/back-up';
-import { openBackupFile } from '../platform/backup/backup-file';
-import { backupFolder } from '../platform/backup/daily';
+import { type Backup, openBackupFile } from '../platform/backup/backup-file';
+import { backupFolder } from '../platform/backup/history';
 import { holdsData, isUsedByOthers, restore } from '../platform/backup/restore';
-import { DatabaseInUseError } from '../platform/database/folder-lock';
-import { readSettings } from '../platform/settings';
+import { isDamage } from '../platform/database/failures';
+import {
+  databaseFolder,
+  DatabaseInUseError,
+  moveDatabaseAside,
+} from '../platform/database/folder-lock';
+import { readSettings, type Settings } from '../platform/settings';
 import { openServices } from './open-services';
 import { defineOperation } from './operation';
 import { withProgress } from './progress';
@@ -14,7 +19,9 @@ import { withProgress } from './progress';
 const STOP_THE_SERVER = 'Clubmatch is running on this database. Stop it, then restore.';
 
 // A backup taken before an upgrade must not be what upgrades the database.
-const takeBackup = defineOperation('backup', backUp, { upgrade: false });
+const takeBackup = defineOperation('backup', (services, file: string) => backUp(services, file), {
+  upgrade: false,
+});
 
 export const backupCommand = new Command('backup')
   .description('write everything to one file, also while the server runs')
@@ -25,11 +32,34 @@ export const backupCommand = new Command('backup')
       throw new Error(`${file} exists. Choose another name, or add --replace.`);
     }
     const { databaseUrl, dataDir } = readSettings(process.env);
-    if (!databaseUrl && !existsSync(dataDir)) {
+    if (!databaseUrl && !existsSync(databaseFolder(dataDir))) {
       throw new Error(`There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL.`);
     }
     console.log(`Backed up ${await takeBackup(resolve(file))} rows to ${file}.`);
   });
+
+const moment = () => new Date().toISOString().replaceAll(':', '');
+
+async function restoreOver(settings: Settings, backup: Backup, replace = false): Promise<void> {
+  const services = await openServices(settings, { upgrade: false });
+  const { connection } = services;
+  try {
+    if (await isUsedByOthers(connection)) throw new Error(STOP_THE_SERVER);
+    if (await holdsData(connection)) {
+      if (!replace) throw new Error('This database holds data. To replace it, add --replace.');
+      const kept = join(backupFolder(settings), `before-restore-${moment()}.backup`);
+      await withProgress('Backing up what is there', () => backUp(services, kept));
+      console.log(`What was there is kept in ${kept}.`);
+    }
+    await withProgress('Restoring', (report) =>
+      restore(connection, backup, {
+        onProgress: (rows) => report(`${rows} of ${backup.rows} rows`),
+      }),
+    );
+  } finally {
+    await connection.close();
+  }
+}
 
 export const restoreCommand = new Command('restore')
   .description('load a backup into the embedded database or PostgreSQL; stop the server first')
@@ -38,26 +68,12 @@ export const restoreCommand = new Command('restore')
   .action(async (file, { replace }) => {
     const settings = readSettings(process.env);
     const backup = await withProgress('Checking the backup', () => openBackupFile(file));
-    const services = await openServices(settings, { upgrade: false }).catch((error: unknown) => {
-      throw error instanceof DatabaseInUseError ? new Error(STOP_THE_SERVER) : error;
+    await restoreOver(settings, backup, replace).catch(async (error: unknown) => {
+      if (error instanceof DatabaseInUseError) throw new Error(STOP_THE_SERVER);
+      if (!replace || settings.databaseUrl || !isDamage(error)) throw error;
+      const aside = moveDatabaseAside(settings.dataDir, `damaged-${moment()}`);
+      console.log(`The database that was there cannot be read. Its folder is kept as ${aside}.`);
+      await restoreOver(settings, backup, replace);
     });
-    const { connection } = services;
-    try {
-      if (await isUsedByOthers(connection)) throw new Error(STOP_THE_SERVER);
-      if (await holdsData(connection)) {
-        if (!replace) throw new Error('This database holds data. To replace it, add --replace.');
-        const moment = services.now().toISOString().replaceAll(':', '');
-        const kept = join(backupFolder(settings), `before-restore-${moment}.backup`);
-        await withProgress('Backing up what is there', () => backUp(services, kept));
-        console.log(`What was there is kept in ${kept}.`);
-      }
-      await withProgress('Restoring', (report) =>
-        restore(connection, backup, {
-          onProgress: (rows) => report(`${rows} of ${backup.rows} rows`),
-        }),
-      );
-    } finally {
-      await connection.close();
-    }
     console.log(`Restored ${backup.rows} rows, as they were at ${backup.takenAt}.`);
   });

@@ -1,3 +1,4 @@
+import { refuseEmptyBesideBackups } from '../platform/backup/daily';
 import { openConnection } from '../platform/database/connection';
 import { migrate } from '../platform/database/migrate';
 import { createServices, type Services } from '../platform/services';
@@ -18,11 +19,13 @@ export async function openServices(
     if (!settings.databaseUrl) throw cause;
     throw new Error(`Cannot use the database in DATABASE_URL: ${explain(cause)}`, { cause });
   });
+  const services = createServices(settings, connection, now);
   try {
     if (upgrade) await migrate(connection);
+    if (upgrade && settings.dailyBackups) await refuseEmptyBesideBackups(services);
   } catch (error) {
     await connection.close();
     throw error;
   }
-  return createServices(settings, connection, now);
+  return services;
 }

@@ -13,3 +13,5 @@ const serverFolder = findServerFolder(dirname(fileURLToPath(import.meta.url)));
 
 export const MIGRATIONS_FOLDER = join(serverFolder, 'migrations');
 export const WEB_APP_FOLDER = join(serverFolder, 'dist/web');
+/** An embedded database with nothing in it, which the build makes. */
+export const BLANK_DATABASE = join(serverFolder, 'dist/database/blank.zip');

@@ -8,6 +8,12 @@ export function sharedSecret(
   make: () => string,
 ): Promise<string> {
   return inSystem(services, async ({ db }) => {
+    const known = await db
+      .selectFrom('serverSecret')
+      .select('value')
+      .where('name', '=', name)
+      .executeTakeFirst();
+    if (known) return known.value;
     const secret = await db
       .insertInto('serverSecret')
       .values({ name, value: make() })

@@ -34,6 +34,7 @@ const Environment = type({
   'HOST?': 'string',
   'DATA_DIR?': 'string',
   'DATABASE_URL?': address('postgres', 'postgresql'),
+  'DAILY_BACKUPS?': "'on' | 'off'",
   'PUBLIC_URL?': address('https', 'http'),
   'TRUSTED_PROXIES?': IpAddresses,
   'SMTP_URL?': address('smtp', 'smtps'),
@@ -65,6 +66,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     host: given.HOST ?? '127.0.0.1',
     dataDir: resolve(given.DATA_DIR ?? 'data'),
     databaseUrl: given.DATABASE_URL,
+    /** A PostgreSQL usually has somebody who looks after it. The embedded database has not. */
+    dailyBackups: given.DAILY_BACKUPS ? given.DAILY_BACKUPS === 'on' : !given.DATABASE_URL,
     /** Links in mail and calendars are built from this, never from a request's Host header. */
     publicUrl: publicUrl.origin,
     /** Whose X-Forwarded-For says where a request came from, which is what throttles count by. */

@@ -34,19 +34,22 @@ export async function serveInOwnProcess(env: Environment) {
   const child = launch(['serve'], { PORT: '0', ...env });
   const closed = once(child, 'close');
   const log: string[] = [];
+  const stderr = text(child.stderr);
   const { address: url, metrics } = await new Promise<{ address: string; metrics?: string }>(
     (resolve, reject) => {
       createInterface(child.stdout).on('line', (line) => {
         log.push(line);
         if (line.includes('"serving"')) resolve(JSON.parse(line) as { address: string });
       });
-      void text(child.stderr).then((stderr) => reject(new Error(stderr)));
+      void stderr.then((words) => reject(new Error(words)));
     },
   );
   return {
     url,
     metrics,
     log,
+    /** For a server that ends by itself. */
+    ended: async () => (await closed) && { exitCode: child.exitCode, stderr: await stderr },
     /** Resolves to the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

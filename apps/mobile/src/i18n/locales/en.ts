@@ -96,6 +96,7 @@ export const en = {
     id_already_used: 'Your earlier try did arrive, without your latest changes.',
     too_large: 'This is too large to send',
     too_many_tries: 'Too many tries. Wait a little and try again.',
+    disk_full: 'The server is out of storage, so nothing can be saved for now. Tell your club.',
     server_error: 'Something went wrong on our side. Try again.',
   },
 };

@@ -105,6 +105,7 @@ export const nl: typeof en = {
     id_already_used: 'Je eerdere poging is toch aangekomen, zonder je laatste wijzigingen.',
     too_large: 'Dit is te groot om te versturen',
     too_many_tries: 'Te veel pogingen. Wacht even en probeer het opnieuw.',
+    disk_full: 'De opslag van de server is vol, dus opslaan kan even niet. Meld het aan je club.',
     server_error: 'Er ging bij ons iets mis. Probeer het opnieuw.',
   },
 };

@@ -13,24 +13,48 @@ async function loadSharp() {
   sharp.unblock({
     operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
   });
+  // Each photo is read once, so a cache and more threads would only take memory.
+  sharp.cache(false);
+  sharp.concurrency(1);
   return sharp;
 }
 
 // Only once: blocking again would fail a photo that another thread is reading just then.
 let loading: ReturnType<typeof loadSharp> | undefined;
 
-/** A small, upright, square JPEG. Encoding it anew leaves the place and all other metadata behind. */
-export async function shrinkPhoto(upload: Buffer): Promise<Buffer> {
+/** Most pictures are read a few rows at a time. These limits are for those that cannot be. */
+const LONGEST_SIDE = 20_000;
+const MOST_PROGRESSIVE_SAMPLES = 40_000_000;
+
+async function shrink(upload: Buffer): Promise<Buffer> {
   const sharp = await (loading ??= loadSharp());
   try {
-    return await sharp(upload, { limitInputPixels: PHOTO.maxPixels, autoOrient: true })
+    const picture = sharp(upload, { limitInputPixels: PHOTO.maxPixels, autoOrient: true });
+    const { width, height, channels, isProgressive } = await picture.metadata();
+    const samplesHeld = isProgressive ? width * height * channels : 0;
+    if (Math.max(width, height) > LONGEST_SIDE || samplesHeld > MOST_PROGRESSIVE_SAMPLES) {
+      throw new Refusal('too_large');
+    }
+    return await picture
       .resize(PHOTO.side, PHOTO.side)
       .flatten({ background: 'white' })
       .jpeg()
       .toBuffer();
-  } catch {
-    throw new Refusal('photo_unreadable');
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('photo_unreadable');
   }
+}
+
+let latest: Promise<unknown> = Promise.resolve();
+
+/**
+ * A small, upright, square JPEG. Encoding it anew leaves the place and all other metadata behind.
+ * Photos take turns, so that many at once need no more memory than one.
+ */
+export function shrinkPhoto(upload: Buffer): Promise<Buffer> {
+  const shrunk = latest.then(() => shrink(upload));
+  latest = shrunk.catch(() => undefined);
+  return shrunk;
 }
 
 /** Replaces the member's photo. Without a new one, they have none. */

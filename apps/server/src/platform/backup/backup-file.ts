@@ -8,8 +8,12 @@ import { pipeline as connect } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { type } from 'arktype';
+import { freeBytes, MEGABYTE } from '../disk';
 
 export const FORMAT = 'clubmatch backup 1';
+
+/** A backup must not be what fills the disk that the database is on. */
+const LEAST_FREE = 32 * MEGABYTE;
 
 const Heading = type({
   format: type.unit(FORMAT),
@@ -29,7 +33,11 @@ export async function writeBackupFile(file: string, lines: AsyncIterable<Heading
   try {
     await pipeline(
       async function* () {
-        for await (const line of lines) yield `${JSON.stringify(line)}\n`;
+        for await (const line of lines) {
+          if (freeBytes(dirname(file)) < LEAST_FREE)
+            throw new Error(`There is no room for ${file}.`);
+          yield `${JSON.stringify(line)}\n`;
+        }
       },
       createGzip({ level: 3 }),
       createWriteStream(draft, { mode: 0o600, flush: true }),
@@ -57,6 +65,17 @@ async function* linesOf(file: string): AsyncGenerator<Heading | Batch> {
   } finally {
     input.destroy();
   }
+}
+
+/** Reads no further than it must. A damaged file holds what comes before the damage. */
+export async function holdsRowsOf(file: string, table: string): Promise<boolean> {
+  try {
+    for await (const line of linesOf(file))
+      if ('table' in line && line.table === table) return true;
+  } catch {
+    // Restoring it says what is wrong.
+  }
+  return false;
 }
 
 /** Reads the file to its end first, so that damage shows before anything is touched. */

@@ -5,15 +5,15 @@ import type { Backup, Batch } from './backup-file';
 import { dropEverything, listTables, type Table, withRulesLifted } from './catalog';
 
 /** A server fills these by merely starting. */
-const NOBODYS_DATA = ['job', 'server_secret', 'throttle'];
+const NOBODYS_DATA = ['job', 'server_secret', 'throttle', 'trusted_time'];
 
 const id = pg.escapeIdentifier;
 
-export function holdsData({ pool }: Connection): Promise<boolean> {
-  return inTransaction(pool, 'begin read only', async (client) => {
+export function holdsData(connection: Connection): Promise<boolean> {
+  return inTransaction(connection.pool, 'begin read only', async (client) => {
     const tables = (await listTables(client)).filter(({ name }) => !NOBODYS_DATA.includes(name));
     if (tables.length === 0) return false;
-    await client.query('set local role clubmatch_system');
+    await client.query(`set local role ${id(connection.systemRole())}`);
     const anyRow = tables.map(({ name }) => `exists (select from ${id(name)})`).join(' or ');
     return (await client.query(`select where ${anyRow}`)).rowCount === 1;
   });

@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 
@@ -21,4 +21,18 @@ export function lockFolder(dataDir: string): { unlock(): void } {
     throw new DatabaseInUseError(dataDir);
   }
   return { unlock: () => closeSync(file) };
+}
+
+export const databaseFolder = (dataDir: string) => join(dataDir, 'database');
+
+/** Makes way for a new database, and returns where the old one is. */
+export function moveDatabaseAside(dataDir: string, label: string): string {
+  const lock = lockFolder(dataDir);
+  try {
+    const aside = `${databaseFolder(dataDir)}-${label}`;
+    renameSync(databaseFolder(dataDir), aside);
+    return aside;
+  } finally {
+    lock.unlock();
+  }
 }

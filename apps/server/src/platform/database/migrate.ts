@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { PoolClient } from 'pg';
 import { MIGRATIONS_FOLDER } from '../installation';
 import { type Connection, inTransaction } from './pool';
+import { choosePrefix, prefixInUse, restoreAccess, withRoles } from './roles';
 
 export interface Migration {
   name: string;
@@ -36,14 +37,22 @@ export async function appliedMigrations(client: PoolClient): Promise<string[]> {
 /** Inside a transaction. Processes that start together take turns. */
 export async function applyMissing(client: PoolClient, migrations: Migration[]): Promise<void> {
   await client.query(`select pg_advisory_xact_lock(hashtext('clubmatch migrations'))`);
-  await client.query('create table if not exists migration (name text primary key)');
   const applied = await appliedMigrations(client);
+  // Not otherwise, so that a database with nothing to migrate also opens while it takes no writes.
+  if (applied.length === 0)
+    await client.query('create table if not exists migration (name text primary key)');
 
   const unknown = applied.filter((name) => !migrations.some((known) => known.name === name));
   if (unknown.length > 0) throw new NewerDatabaseError(unknown);
 
+  const prefix = await choosePrefix(client);
+  const done = migrations.filter(({ name }) => applied.includes(name)).map(({ sql }) => sql);
+  const namesRoles = done.some((sql) => sql.includes('clubmatch_system'));
+  if (namesRoles && prefix !== (await prefixInUse(client)))
+    await restoreAccess(client, done, prefix);
+
   for (const { name, sql } of migrations.filter(({ name }) => !applied.includes(name))) {
-    await client.query(sql).catch((cause: Error) => {
+    await client.query(withRoles(sql, prefix)).catch((cause: Error) => {
       throw new Error(`Migration ${name} failed: ${cause.message}`, { cause });
     });
     await client.query('insert into migration (name) values ($1)', [name]);

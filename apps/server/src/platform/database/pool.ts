@@ -15,7 +15,16 @@ export interface Connection {
     onPayload: (payload: string) => void,
     onRecovered: () => void,
   ): Promise<void>;
-  /** Reads the database's own types again, after a migration may have added some. */
+  /** The role that sees every club. See `roles.ts` for why its name may differ. */
+  systemRole(): string;
+  /** Only for an embedded database on disk. */
+  folder?: {
+    /** So nearly that it takes no writes. */
+    isFull(): boolean;
+    /** Whether a query has met a bad page or a missing file. */
+    isDamaged(): boolean;
+  };
+  /** Reads the database's own types and roles again, after a migration may have changed them. */
   learnTypes(): Promise<void>;
   close(): Promise<void>;
 }

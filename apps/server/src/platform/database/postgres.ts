@@ -1,7 +1,8 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import pg from 'pg';
 import { createColumnTypes, SESSION_SETTINGS } from './column-types';
-import type { ClientPool, Connection } from './pool';
+import { type ClientPool, type Connection, withClient } from './pool';
+import { prefixInUse, USUAL_PREFIX } from './roles';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -35,7 +36,12 @@ export async function openPostgres(databaseUrl: string): Promise<Connection> {
     connect: () => clients.connect(),
     end: () => (ended ??= clients.end()),
   };
-  await types.learn(pool);
+  let rolePrefix = USUAL_PREFIX;
+  async function learnTypes() {
+    await types.learn(pool);
+    rolePrefix = (await withClient(pool, prefixInUse)) ?? USUAL_PREFIX;
+  }
+  await learnTypes();
 
   const closing = new AbortController();
   const links = new Set<pg.Client>();
@@ -70,7 +76,8 @@ export async function openPostgres(databaseUrl: string): Promise<Connection> {
 
   return {
     pool,
-    learnTypes: () => types.learn(pool),
+    systemRole: () => `${rolePrefix}_system`,
+    learnTypes,
 
     async listen(channel, onPayload, onRecovered) {
       const recover = async () => {

@@ -72,12 +72,14 @@ function transaction<Opened, T>(
   });
 }
 
+const asSystem = ({ connection }: Services) => sql.raw(`set local role ${connection.systemRole()}`);
+
 /** Across clubs: for sign-in, registration, jobs and the operator. */
 export function inSystem<T>(
   services: Services,
   work: (scope: Scope) => T | Promise<T>,
 ): Promise<T> {
-  return transaction(services, 'unlocked', sql`set local role clubmatch_system`, work);
+  return transaction(services, 'unlocked', asSystem(services), work);
 }
 
 type Entered = Pick<ClubScope, 'zone' | 'version'>;
@@ -107,7 +109,7 @@ export async function visitClub<T>(
   const [entered] = (await entering(clubId, 'write').execute(scope.db)).rows;
   if (!entered) throw notFound();
   const result = await work({ ...scope, ...entered, clubId });
-  await sql`set local role clubmatch_system; set local clubmatch.club_id = ''`.execute(scope.db);
+  await sql`${asSystem(scope.services)}; set local clubmatch.club_id = ''`.execute(scope.db);
   return result;
 }
 

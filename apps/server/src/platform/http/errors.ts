@@ -2,11 +2,13 @@ import { fieldProblems } from '@clubmatch/contract/problems';
 import { ORPCError, ValidationError } from '@orpc/server';
 import type { ArkError } from 'arktype';
 import type { FastifyBaseLogger } from 'fastify';
+import { isOutOfRoom } from '../database/failures';
 import { Refusal } from '../refusal';
 
 /** Whatever went wrong, the client gets one of the contract's codes, and never its own input. */
 export function toRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
   if (error instanceof Refusal) return error;
+  if (isOutOfRoom(error)) return new Refusal('disk_full');
 
   if (error instanceof ORPCError && error.code === 'BAD_REQUEST') {
     const issues = error.cause instanceof ValidationError ? error.cause.issues : [];

@@ -12,6 +12,7 @@ import { mountApi } from './api';
 import { guardAgainstOtherSites } from './browser-guards';
 import { toRefusal } from './errors';
 import { mountHealth } from './health';
+import { limitJson } from './json-limits';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
@@ -37,6 +38,7 @@ export function createHttpServer(
   guardAgainstOtherSites(app, services.settings.publicUrl);
   // JSON only, which a form on another site cannot send.
   app.removeContentTypeParser('text/plain');
+  limitJson(app);
   app.setErrorHandler((error, _request, reply) => refuse(error, reply));
   app.setNotFoundHandler((_request, reply) => refuse(notFound(), reply));
 

@@ -1,4 +1,5 @@
 import { setImmediate as letOthersIn, setTimeout as wait } from 'node:timers/promises';
+import { isOutOfRoom } from '../database/failures';
 import { inSystem } from '../database/scopes';
 import type { Services } from '../services';
 import { JOB_CHANNEL, type Job, LANES, PermanentFailure } from './job';
@@ -18,8 +19,12 @@ const retryDelay = (attempts: number) => Math.min(5_000 * 2 ** attempts, LONGEST
 
 export async function createJobRunner(services: Services, jobs: Job[]) {
   const repair = () => inSystem(services, (scope) => repairSchedule(scope, jobs));
-  const outOfReach = (err: unknown) => services.log.error({ err }, 'the job queue is out of reach');
-  await repair();
+  function outOfReach(err: unknown): void {
+    // Jobs wait while the disk is full, which is logged once, as a trouble.
+    if (isOutOfRoom(err)) return;
+    services.log.error({ err }, 'the job queue is out of reach');
+  }
+  await repair().catch(outOfReach);
 
   async function claim(among: Job[]) {
     const kinds = among.map(({ kind }) => kind);

@@ -1,5 +1,6 @@
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { PermanentFailure } from '../jobs/job';
+import { createServices } from '../services';
 import { readSettings } from '../settings';
 import { listTroubles } from '../troubles';
 import { MAIL_DEADLINE_MS, MailRefused, sendMail } from './mailer';
@@ -7,7 +8,7 @@ import { openMailbox } from './testing';
 
 const mailbox = await openMailbox();
 afterAll(() => mailbox.close());
-const services = { settings: readSettings({ SMTP_URL: mailbox.url }), now: () => new Date(0) };
+const services = createServices(readSettings({ SMTP_URL: mailbox.url, LOG_LEVEL: 'silent' }), {});
 const send = (to = 'sanne@example.org') =>
   sendMail(services, to, { subject: 'Hoi', text: 'Hoi' }).catch((error) => error);
 const troubles = () => listTroubles(services).map(({ kind }) => kind);

@@ -88,7 +88,7 @@ export const privacy = {
     backups: {
       title: 'Backups',
       text: 'Copies of all this, in which deleted data lives on for a while.',
-      kept: "Clubmatch's own daily backups: the last {{backup}}. Whoever runs the server may keep others; your club can ask for how long.",
+      kept: "Clubmatch's own daily, weekly and monthly backups: up to {{backup}} days. Whoever runs the server may keep others; your club can ask for how long.",
     },
   },
   who: 'Who sees it',

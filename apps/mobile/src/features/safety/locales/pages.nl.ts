@@ -93,7 +93,7 @@ export const privacy: typeof en.privacy = {
     backups: {
       title: 'Back-ups',
       text: 'Kopieën van dit alles, waarin verwijderde gegevens nog een tijd blijven staan.',
-      kept: 'De dagelijkse back-ups van Clubmatch zelf: de laatste {{backup}}. Wie de server draait kan er meer bewaren; je club kan navragen hoe lang.',
+      kept: 'De dagelijkse, wekelijkse en maandelijkse back-ups van Clubmatch zelf: tot {{backup}} dagen. Wie de server draait kan er meer bewaren; je club kan navragen hoe lang.',
     },
   },
   who: 'Wie het ziet',
