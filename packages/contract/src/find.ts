@@ -82,7 +82,7 @@ export const find = {
       }),
     ),
   moments: memberRoute('GET', '/find/{id}/moments', 'Every start shared with a clubmate or a duo')
-    .meta(madeFrom('freeTime', 'reach'))
+    .meta(madeFrom('freeTime', 'ratings', 'reach'))
     .input(ById.merge({ sport: Sport, format: Format }))
     .output(
       type({

@@ -51,7 +51,7 @@ export const notifications = {
     .input(Paging)
     .output(type({ items: Notice.array(), next: NextCursor })),
   unread: memberRoute('GET', '/notices/unread', 'The notices that the member has not seen')
-    .meta(madeFrom('notices', 'reach', 'profile'))
+    .meta(madeFrom('notices', 'profile'))
     .output(Unread),
   markRead: memberRoute(
     'POST',

@@ -9,6 +9,7 @@ import type { Api } from './scenario';
 interface Route {
   name: string;
   access: RouteMeta['access'];
+  madeFrom: RouteMeta['madeFrom'];
   method: string;
   path: string;
   inputSchema?: Type;
@@ -20,7 +21,13 @@ traverseContractProcedures({ router: contract, path: [] }, ({ contract: procedur
     meta: RouteMeta;
     route: Pick<Route, 'method' | 'path'>;
   };
-  routes.push({ name: path.join('.'), access: meta.access, ...route, inputSchema });
+  routes.push({
+    name: path.join('.'),
+    access: meta.access,
+    madeFrom: meta.madeFrom,
+    ...route,
+    inputSchema,
+  });
 });
 
 /** For routes whose rules span several fields, which `sampleInput` cannot guess. */

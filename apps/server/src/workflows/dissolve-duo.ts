@@ -9,7 +9,6 @@ import { futureMatches } from '../features/matches/own-matches';
 import { notify } from '../features/notifications/notices';
 import type { ClubScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
-import { announce } from '../platform/live/announce';
 import { notFound } from '../platform/refusal';
 
 /** Ends what the duo had planned. Its rating stays, and a match that was played still settles. */
@@ -30,7 +29,6 @@ export async function dissolveDuo(scope: ClubScope, duoId: string, memberId: str
   await unmarkDuo(scope, duoId);
   await scope.db.deleteFrom('duoMember').where('duoId', '=', duoId).execute();
   notify(scope, duoNotices.dissolved, { to });
-  announce(scope, ['duos', 'find', 'ratings', 'partners']);
 }
 
 export const dissolveDuoRoutes = {

@@ -5,7 +5,6 @@ import { teamsOfSides } from '@clubmatch/domain/teams';
 import type { Updateable } from 'kysely';
 import type { DB } from '../../platform/database/schema.generated';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal, notFound } from '../../platform/refusal';
 import { scheduleMatch } from '../matches/life/schedule';
 import { requireStarts } from '../matches/offers';
@@ -43,7 +42,6 @@ async function record(
     actorId,
     subject: change.matchId ? { kind: 'match', id: change.matchId } : { kind: 'challenge', id },
   });
-  announce(scope, ['challenges', 'agenda', 'find'], players);
 }
 
 export async function closeChallenge(

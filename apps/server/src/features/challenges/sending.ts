@@ -2,7 +2,6 @@ import type { NewChallenge } from '@clubmatch/contract/challenges';
 import type { Moment } from '@clubmatch/contract/fields';
 import { MAX_PENDING } from '@clubmatch/domain/challenges';
 import type { MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal, refuseOn } from '../../platform/refusal';
 import { openThread } from '../chat/threads';
 import { duosOf, membersOfDuo } from '../duos/own-duos';
@@ -76,5 +75,4 @@ export async function sendChallenge(scope: MemberScope, input: NewChallenge): Pr
   const subject = { kind: 'challenge', id };
   notify(scope, challengeNotices.pending, { to: others, subject });
   notify(scope, challengeNotices.sentForDuo, { to: own, subject });
-  announce(scope, ['challenges', 'agenda'], memberIds);
 }
