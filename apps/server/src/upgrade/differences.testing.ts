@@ -15,6 +15,10 @@ export const DIFFERENCES: { where: RegExp; why: string }[] = [
     where: / find\.search\.items.*\.windows.*\.freeCourts: [1-9]\d* became [1-9]/,
     why: "A window's count holds for all of it, or for the part that it names, not for its best hour.",
   },
+  {
+    where: /games\S*\.host\.(id: "942c3593|name: "Zoë|photoId: null)/,
+    why: 'Zoë left two games that she hosted, and hosting passes to somebody who stayed.',
+  },
 ];
 
 /** Lists that have no order, and the fields to sort them by before they are compared. */

@@ -16,6 +16,8 @@ async function eraseOldRecords({ db }: Scope, limitOf: LimitOf): Promise<void> {
     .where('createdAt', '<=', limitOf('interestRequest'))
     .execute();
   await db.deleteFrom('notice').where('createdAt', '<=', limitOf('notices')).execute();
+  // A message's id is as old as the message, and its fingerprint goes with the text.
+  await db.deleteFrom('clientId').where('usedAt', '<=', limitOf('messages')).execute();
   await db.deleteFrom('adminAction').where('createdAt', '<=', limitOf('adminLog')).execute();
   await db
     .updateTable('message')

@@ -5,7 +5,6 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -21,6 +20,7 @@ import { OpenGames } from '../games/open-games';
 import { useCreateGame } from '../games/queries';
 import { Teams } from '../matches/teams';
 import { askPermissionOnce } from '../notifications/permission';
+import { useNewPlan } from '../plans/new-plan';
 import { NobodyFound } from './nobody-found';
 import { PartnerChoice } from '../duos/partner-choice';
 import { useFours } from './queries';
@@ -63,7 +63,7 @@ export function Fours({ search }: { search: Search }) {
       renderItem={(four, index) => (
         <Column>
           {index === 1 && <Section title={t('find.moreFours')} />}
-          <FourCard four={four} sport={sport} partnerId={partnerId} />
+          <FourCard four={four} sport={sport} />
           {index === 0 && openGames}
         </Column>
       )}
@@ -79,11 +79,11 @@ export function Fours({ search }: { search: Search }) {
   );
 }
 
-function FourCard({ four, sport, partnerId }: { four: Four; sport: Sport; partnerId?: string }) {
+function FourCard({ four, sport }: { four: Four; sport: Sport }) {
   const { t } = useTranslation();
   const format = useFormat();
   const create = useCreateGame();
-  const [id, setId] = useState(newId);
+  const plan = useNewPlan('game');
   const { start, minutes, teams, lowestLevel, highestLevel } = four;
   const [low, high] = [format.number(lowestLevel, 1), format.number(highestLevel, 1)];
 
@@ -94,12 +94,13 @@ function FourCard({ four, sport, partnerId }: { four: Four; sport: Sport; partne
       .slice(1)
       .map((player) => player.id);
     const range = rangeAround(lowestLevel, highestLevel);
-    return create.attempt(
-      { id, sport, format: 'doubles', start, minutes, ...range, note: '', inviteeIds, partnerId },
+    const game = { sport, start, minutes, ...range, inviteeIds, partnerId: teams[0][1]?.id };
+    return plan.attempt(
+      (id) => create.run({ ...game, id, format: 'doubles', note: '' }),
       () => {
         toast(t('games.invitesSent'));
-        router.push(`/game/${id}`);
-        setId(newId());
+        router.push(`/game/${plan.id}`);
+        plan.renew();
       },
     );
   }

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import type { TestClub, TestMember } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { block, makeJunior } from '../members/reach-testing';
+import { insertSeason } from '../results/season-testing';
 import { confirmedMatch, reportedMatch, score } from '../results/testing';
 
 const world = setUpWorld();
@@ -100,4 +102,18 @@ test.each([
       await expect(ask()).rejects.toMatchObject({ code: 'not_found' });
     }
   }
+});
+
+test('the feed goes on past hundreds of matches that the member may not see', async () => {
+  const own = await confirmedMatch(cas, bram);
+  world.clock.set('2027-06-01T12:00:00Z');
+  const season = Array.from({ length: 310 }, (_, hours) => ({
+    ...{ id: randomUUID(), sport: 'tennis', score: score('6-4 6-4'), kudosFrom: [] },
+    start: new Date(Date.UTC(2027, 1, 1, hours)),
+    a: { memberIds: [anna.id] },
+    b: { memberIds: [bram.id] },
+  }));
+  await club.act((scope) => insertSeason(scope, season));
+  await block(anna, cas);
+  expect(await everyPage()).toEqual([own]);
 });

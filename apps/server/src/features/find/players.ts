@@ -58,6 +58,7 @@ async function readFacts({ db, zone }: ClubScope, sport: Sport, today: ClubDate,
     select json_build_array(level, rating, matches_played) from rating
     where holder_id = ${sql.ref(holder)} and sport = ${sport} and ranking = ${sql.lit(ranking)})`;
 
+  // A LIMIT makes Postgres look each wanted member up in an index. A plain join may read them all.
   const { rows } = await sql<{ facts: string }>`
     select json_build_object(
       'players', array(
