@@ -107,6 +107,8 @@ test.each([
   ['column_missing', 'court', 'start,end\n2027-03-27 19:00,20:00'],
   ['json_invalid', '', '[{"court":"A","start":"2027-03-27T19:00Z"'],
   ['json_invalid', '', '{"errors":[]}'],
+  ['json_invalid', '', '{"data":[{}],"meta":{"total":120}}'],
+  ['json_invalid', '', '{"items":[{}],"page":1,"totalPages":3}'],
   ['json_error', 'Invalid API key', '{"success":false,"error":"Invalid API key","data":[]}'],
   ['json_error', 'Expired', '{"errors":[{"message":"Expired"}],"data":[]}'],
   ['json_error', '', '{"status":401,"items":[]}'],

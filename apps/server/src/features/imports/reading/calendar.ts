@@ -165,15 +165,13 @@ function addEvent(
     // A series may have run for years, and placing a time in its zone is the slow part.
     if (start.date < earliest && end === undefined && onward.length === 0) continue;
     const instant = instantOf(start);
+    findings.mention(event.where, instant);
     if (done.has(instant) || done.has(start.date)) continue;
     done.add(instant);
     // An edit to "this and following" moves each later occurrence as far as it moved its own.
     const change = onward.find(({ at }) => instantOf(at) <= instant);
     const source = change?.edit ?? event;
-    if (isCancelled(source)) {
-      findings.mention(event.where, instant);
-      continue;
-    }
+    if (isCancelled(source)) continue;
     const shift = change ? instantOf(startOf(source)) - instantOf(change.at) : 0;
     const booking = { start: instant + shift, end: (end ?? endOf(source, start)) + shift };
     if (booking.end <= findings.start || booking.start >= findings.end) continue;
@@ -191,7 +189,7 @@ function datesTouched(event: CalendarEvent): DateRange | undefined {
   return dates.every(isDate) ? { from: addDays(from, -1), to: addDays(to, 1) } : undefined;
 }
 
-/** An all-day event blocks the club's day. A cancelled one only adds to the file's dates. */
+/** An all-day event blocks the club's day. A cancelled or deleted one only adds to the file's dates. */
 export function readCalendar(text: string, options: BookingOptions): Findings {
   const findings = new Findings(options);
   for (const series of groupSeries(parseEvents(text, options.zone))) {

@@ -10,13 +10,14 @@ const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
 /** One page of several would leave the courts on the others looking free. */
-const hasNextPage = (json: unknown): boolean =>
+const hasNextPage = (json: unknown, listed: number): boolean =>
   isObject(json) &&
-  Object.entries(json).some(([key, value]) =>
-    /^(links|meta|pagination|paging)$/.test(key)
-      ? hasNextPage(value)
-      : /^(next|has_?(more|next))/i.test(key) && Boolean(value),
-  );
+  Object.entries(json).some(([key, value]) => {
+    if (/^(links|meta|pagination|paging)$/.test(key)) return hasNextPage(value, listed);
+    if (/^total(_?(count|items|records|results))?$/i.test(key)) return Number(value) > listed;
+    if (/^(total_?pages|last_?page|page_?count)$/i.test(key)) return Number(value) > 1;
+    return /^(next|has_?(more|next))/i.test(key) && Boolean(value);
+  });
 
 /** What a service says went wrong, where it answers with an empty list and an error beside it. */
 function errorIn(json: unknown): string | undefined {
@@ -72,7 +73,7 @@ export function readRecords(text: string): Table {
   if (error !== undefined) throw new FileRefused('json_error', error);
   const listKey = LIST_KEYS.find((key) => isObject(json) && Array.isArray(json[key]));
   const list = listKey && isObject(json) ? json[listKey] : json;
-  if (!Array.isArray(list) || hasNextPage(json)) throw new FileRefused('json_invalid');
+  if (!Array.isArray(list) || hasNextPage(json, list.length)) throw new FileRefused('json_invalid');
   if (list.length > FILE_LIMITS.rows) throw new FileRefused('too_many_rows');
 
   const records = list.map((item: unknown) => (isObject(item) ? item : {}));
