@@ -199,7 +199,7 @@ export const accounts = {
     '/account/clubs',
     "The clubs that this number is in or can join, and all of the account's members",
   )
-    .meta(madeFrom('profile', 'club', 'notices'))
+    .meta(madeFrom('profile', 'club', 'notices', 'chat'))
     .output(
       type({ federationNo: 'string', clubs: Membership.array(), members: AccountMember.array() }),
     ),
