@@ -29,7 +29,7 @@ test('check 1: a listed number reaches Profile setup, which shows the club', asy
   await button(page, 'Continue').click();
   await expect(page.getByRole('alert')).toHaveText('Choose at least one sport');
   await page.getByRole('checkbox', { name: 'Padel' }).click();
-  await page.getByRole('radio', { name: '4' }).click();
+  await page.getByRole('radio', { name: 'Advanced' }).click();
   await expectAccessible(page);
   await button(page, 'Continue').click();
   await expect(page.getByRole('heading', { name: 'Waiting for your club' })).toBeVisible();

@@ -42,7 +42,7 @@ export async function becomeMember(page: Page, number: string, code?: string) {
 
 export async function setUpProfile(page: Page) {
   await page.getByRole('checkbox', { name: 'Tennis' }).click();
-  await page.getByRole('radio', { name: '3' }).click();
+  await page.getByRole('radio', { name: 'Club player' }).click();
   await tap(page, 'Continue');
   await tap(page, '+ Evenings');
   await page.getByText('Saved').waitFor();

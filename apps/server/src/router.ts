@@ -20,6 +20,7 @@ import { forAnyone } from './platform/http/implement';
 import { accountRoutes } from './workflows/account-routes';
 import { keepingApartRoutes } from './workflows/keeping-apart';
 import { memberImportRoutes } from './workflows/member-import';
+import { undoImportRoutes } from './workflows/undo-import';
 import { memberLeavesRoutes } from './workflows/member-leaves';
 import { duosRoutes } from './features/duos/routes';
 import { partnersRoutes } from './features/partners/routes';
@@ -37,7 +38,7 @@ export const router = forAnyone.router({
   availability: availabilityRoutes,
   ratings: ratingsRoutes,
   matches: { ...matchesRoutes, ...moveMatchRoutes },
-  imports: { ...importsRoutes, ...memberImportRoutes },
+  imports: { ...importsRoutes, ...memberImportRoutes, ...undoImportRoutes },
   results: resultsRoutes,
   find: findRoutes,
   challenges: challengesRoutes,

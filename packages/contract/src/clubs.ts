@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { type } from 'arktype';
 import { ClubTime, Email, Id, NextCursor, Person, optional, text } from './fields';
+import { LoggedImport } from './import-history';
 import { adminRoute, publicRoute } from './route';
 
 export const clubsRefusals = { unknown_time_zone: 400 } as const;
@@ -39,6 +40,7 @@ export const adminActions = [
   'member_deactivated',
   'member_reactivated',
   'members_imported',
+  'members_import_undone',
   'number_released',
   'code_issued',
   'admin_appointed',
@@ -49,6 +51,7 @@ export const adminActions = [
   'booking_removed',
   'bookings_vouched',
   'bookings_imported',
+  'bookings_import_undone',
   'import_removed',
   'feed_set',
   'feed_mapped',
@@ -110,6 +113,7 @@ export const clubs = {
           admin: Person.or('null'),
           action: type.enumerated(...adminActions),
           details: 'string',
+          imported: LoggedImport.or('null'),
         }).array(),
         next: NextCursor,
       }),

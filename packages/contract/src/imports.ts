@@ -1,18 +1,17 @@
 import {
   BOOKING_FIELDS,
-  DATE_ORDERS,
   FEED_FAILURES,
   FEED_LIMITS,
   FILE_LIMITS,
   FILE_PROBLEMS,
-  MEMBER_FIELDS,
-  ROW_PROBLEMS,
   type BookingField,
   type ChosenColumns,
-  type MemberField,
 } from '@clubmatch/domain/imports';
 import { type } from 'arktype';
-import { ClubDate, ClubTime, Id, Language, Sport, text } from './fields';
+import { ClubDate, ClubTime, Id, Sport, text } from './fields';
+import { columnsOf, FileProblem, FileReport, Problems, Upload, withFile } from './import-files';
+import { importHistory } from './import-history';
+import { memberImports } from './member-imports';
 import { adminRoute } from './route';
 
 export const importsRefusals = {
@@ -20,77 +19,8 @@ export const importsRefusals = {
   file_refused: 422,
   reader_busy: 429,
   import_covers_nothing: 422,
+  import_not_undoable: 409,
 } as const;
-
-const BASE64_LENGTH = Math.ceil(FILE_LIMITS.bytes / 3) * 4;
-const withFile = { access: 'admin', maxBodyBytes: BASE64_LENGTH + 512 * 1024 } as const;
-
-const Position = type('number.integer >= 0').atMost(FILE_LIMITS.columns);
-
-const columnsOf = (fields: readonly string[]) =>
-  type(Object.fromEntries(fields.map((field) => [`${field}?`, Position.or('null')])));
-
-/** A file, with the answers to what its reader asked. Nothing is kept between preview and import. */
-const Upload = type({
-  content: type.string.atMostLength(BASE64_LENGTH).describe("the file's bytes in base64"),
-  'dateOrder?': type.enumerated(...DATE_ORDERS),
-  'sheet?': 'string <= 200',
-});
-
-const MemberUpload = Upload.merge({
-  'columns?': columnsOf(MEMBER_FIELDS).as<ChosenColumns<MemberField>>(),
-});
-
-const FileProblem = type({
-  code: type.enumerated(...FILE_PROBLEMS),
-  line: 'number | null',
-  value: 'string',
-});
-
-const RowProblem = type({
-  code: type.enumerated(...ROW_PROBLEMS),
-  line: 'number',
-  value: 'string',
-});
-
-/** Lists in a preview hold their first items only; `count` is the whole. */
-const Problems = type({ count: 'number', rowsLeftOut: 'number', items: RowProblem.array() });
-
-const Layout = type({
-  sheets: 'string[]',
-  sheet: 'string | null',
-  headings: type({ title: 'string', example: 'string' }).array(),
-  columns: type({ field: 'string', position: 'number' }).array(),
-});
-
-const FileReport = type({
-  /** Why the file cannot be imported as it is, or the question that must be answered first. */
-  refusal: FileProblem.or('null'),
-  layout: Layout.or('null'),
-  problems: Problems,
-});
-export type FileReport = typeof FileReport.infer;
-
-const Entry = type({
-  number: 'string',
-  name: 'string',
-  email: 'string | null',
-  birthDate: 'string | null',
-  active: 'boolean',
-});
-export type ImportedEntry = typeof Entry.infer;
-const Entries = type({ count: 'number', items: Entry.array() });
-
-export const MemberImport = FileReport.merge({
-  added: Entries,
-  changed: { count: 'number', items: type({ before: Entry, after: Entry }).array() },
-  unchanged: 'number',
-  /** Active members whom the file does not mention. */
-  absent: Entries,
-  /** Admins who are absent, or inactive in the file. No import deactivates an admin. */
-  adminsKept: 'string[]',
-});
-export type MemberImport = typeof MemberImport.infer;
 
 const CourtIds = Id.array().atMostLength(200);
 
@@ -163,19 +93,8 @@ export const FeedForm = type({
 });
 
 export const imports = {
-  previewMembers: adminRoute('POST', '/admin/imports/members/preview', 'What a list would change')
-    .meta(withFile)
-    .input(MemberUpload)
-    .output(MemberImport),
-
-  importMembers: adminRoute('POST', '/admin/imports/members', 'Import a member list')
-    .meta(withFile)
-    .input(MemberUpload.merge({ 'deactivateAbsent?': 'boolean' }))
-    .output(MemberImport),
-
-  exportMembers: adminRoute('GET', '/admin/exports/members', 'The member list as CSV')
-    .input(type({ 'language?': Language }))
-    .output(type({ csv: 'string' })),
+  ...memberImports,
+  ...importHistory,
 
   previewBookings: adminRoute('POST', '/admin/imports/bookings/preview', 'What a file would book')
     .meta(withFile)

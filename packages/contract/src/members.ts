@@ -1,4 +1,10 @@
+import { genders } from '@clubmatch/domain/genders';
 import { MAX_NAME_LENGTH, PHOTO, selfLevels } from '@clubmatch/domain/joining';
+import {
+  LIST_RATINGS,
+  type ListRatings as Ratings,
+  readFederationRating,
+} from '@clubmatch/domain/known-levels';
 import { isReadableName, posesAsLabel } from '@clubmatch/domain/names';
 import { sports } from '@clubmatch/domain/sports';
 import { type } from 'arktype';
@@ -54,9 +60,29 @@ const DisplayName = text(MAX_NAME_LENGTH)
   .to(type.string.narrow(isReadableName).configure({ problem: 'unreadable_name' }))
   .to(type.string.narrow((name) => !posesAsLabel(name)).configure({ problem: 'reserved_name' }));
 
+export const Gender = type.enumerated(...genders);
+
+/** The speelsterkte or rating that the club's list has for a member, by sport and format. */
+export const ListRatings = type(
+  Object.fromEntries(LIST_RATINGS.map((field) => [`${field}?`, 'number'])),
+).as<Ratings>();
+
+/** A speelsterkte or rating, as a number or as typed. Null or an empty text means none. */
+const FederationRating = type('number | string <= 20 | null').pipe((given, context) => {
+  const typed = String(given ?? '').trim();
+  return typed ? (readFederationRating(typed) ?? context.error('a rating from 1 to 9')) : null;
+});
+
 export const ProfileForm = type({
   name: DisplayName,
-  sports: type({ sport: Sport, selfLevel: type.enumerated(...selfLevels) })
+  'gender?': Gender.or('null'),
+  sports: type({
+    sport: Sport,
+    selfLevel: type.enumerated(...selfLevels),
+    /** With either of these, the level starts from it and not from `selfLevel`. */
+    'singlesRating?': FederationRating,
+    'doublesRating?': FederationRating,
+  })
     .array()
     .atLeastLength(1)
     .atMostLength(sports.length)
@@ -83,6 +109,8 @@ export const Entry = type({
   active: 'boolean',
   isAdmin: 'boolean',
   suspended: 'boolean',
+  gender: Gender.or('null'),
+  ratings: ListRatings,
   needsCode: 'boolean',
   /** Null until somebody has registered with the number. */
   claim: type({
@@ -120,8 +148,22 @@ const ENTRY = '/admin/members/{federationNo}';
 
 export const members = {
   me: memberRoute('GET', '/me', 'The signed-in member and their club').output(Me),
-  levels: memberRoute('GET', '/me/levels', 'Self-rated levels, of dropped sports too').output(
-    type({ items: type({ sport: Sport, selfLevel: 'number', locked: 'boolean' }).array() }),
+  levels: memberRoute(
+    'GET',
+    '/me/levels',
+    'Starting levels, of dropped sports too, and gender',
+  ).output(
+    type({
+      items: type({
+        sport: Sport,
+        selfLevel: 'number',
+        singlesRating: 'number | null',
+        doublesRating: 'number | null',
+        locked: 'boolean',
+      }).array(),
+      listed: ListRatings,
+      gender: Gender.or('null'),
+    }),
   ),
   saveProfile: memberRoute('PUT', '/me', 'Set the name, the sports and their levels').input(
     ProfileForm,

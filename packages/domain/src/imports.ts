@@ -1,5 +1,7 @@
 /** What a club's files may hold, and the words in which a reader reports on them. */
 
+import { LIST_RATINGS } from './known-levels';
+
 const MEGABYTE = 1024 * 1024;
 
 export const FILE_LIMITS = {
@@ -26,7 +28,14 @@ export const MEMBER_FIELDS = [
   'lastName',
   'email',
   'birthDate',
+  'birthYear',
+  'age',
+  'gender',
   'active',
+  'status',
+  'endDate',
+  'sport',
+  ...LIST_RATINGS,
 ] as const;
 export type MemberField = (typeof MEMBER_FIELDS)[number];
 
@@ -46,17 +55,25 @@ export type BookingField = (typeof BOOKING_FIELDS)[number];
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-/** Problems with one row. All but `number_padded` leave the row out. */
-export const ROW_PROBLEMS = [
+/** Problems with one value, after which the rest of the row is still read. */
+const ROW_NOTICES = [
   'number_padded',
+  'email_invalid',
+  'birth_date_invalid',
+  'active_invalid',
+  'end_date_invalid',
+  'gender_invalid',
+  'rating_invalid',
+] as const;
+
+/** Problems with one row. All but the notices leave the row out. */
+export const ROW_PROBLEMS = [
+  ...ROW_NOTICES,
   'number_missing',
   'number_invalid',
   'number_rounded',
   'number_repeated',
   'name_missing',
-  'email_invalid',
-  'birth_date_invalid',
-  'active_invalid',
   'court_missing',
   'time_invalid',
   'time_skipped',
@@ -113,6 +130,8 @@ export interface RowProblem {
   line: number;
   /** The text at fault. */
   value: string;
+  /** The member whom the row is about. */
+  name?: string;
 }
 
 export interface FileProblem {
@@ -132,4 +151,5 @@ export interface FileChoices<Field extends string> {
   sheet?: string;
 }
 
-export const leavesRowOut = (problem: { code: RowProblemCode }) => problem.code !== 'number_padded';
+export const leavesRowOut = (problem: { code: RowProblemCode }) =>
+  !ROW_NOTICES.some((code) => code === problem.code);

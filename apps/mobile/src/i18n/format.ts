@@ -78,6 +78,9 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
     minutes: (minutes: number): string => t('time.minutes', { minutes }),
     /** 1,142 */
     number,
+    /** 6, or 6.4321 */
+    federationRating: (value: number) =>
+      value.toLocaleString(language, { maximumFractionDigits: 4 }),
     /** +12, −0.4 */
     signed: (value: number, digits = 0) => (value > 0 ? '+' : '') + number(value || 0, digits),
     /** Tennis singles */

@@ -18,6 +18,11 @@ function zoneArgument(text: string): string {
   return text;
 }
 
+function spellValue([field, value]: [string, unknown]): string {
+  if (field === 'active') return value === false ? 'inactive' : 'active?';
+  return typeof value === 'string' ? value : JSON.stringify(value);
+}
+
 function report(reading: Reading<object, RowProblem, string>, json: boolean | undefined): void {
   const { rows, layout, refusal } = reading;
   const problems = refusal ? [refusal] : reading.problems;
@@ -27,6 +32,7 @@ function report(reading: Reading<object, RowProblem, string>, json: boolean | un
     const explained = problems.map((problem) => ({
       line: problem.line,
       code: problem.code,
+      name: 'name' in problem ? problem.name : undefined,
       message: problemMessage(problem),
     }));
     console.log(JSON.stringify({ rows, problems: explained }));
@@ -37,7 +43,7 @@ function report(reading: Reading<object, RowProblem, string>, json: boolean | un
     const use = fields.map(([field]) => field).join(', ') || 'not used';
     console.log(`Column ${position + 1} (${title || example}): ${use}`);
   }
-  for (const row of rows) console.log(Object.values(row).join('\t'));
+  for (const row of rows) console.log(Object.entries(row).map(spellValue).join('\t'));
   for (const problem of problems) console.log(problemLine(problem));
   console.log(refusal ? 'The file was not read.' : `Read: ${rows.length}. Left out: ${leftOut}.`);
 }
@@ -48,7 +54,9 @@ const members = fileCommand('members', MEMBER_FIELDS)
   .action(async (file, options, command) => {
     const today = wallTime(DEFAULT_ZONE, Date.now()).date;
     const bytes = await loadFile(file, command);
-    report(await readMemberFile(bytes, { ...choicesOf(options), today }), options.json);
+    const reading = await readMemberFile(bytes, { ...choicesOf(options), today });
+    const rows = reading.rows.map(({ bornFrom: _, ...row }) => row);
+    report({ ...reading, rows }, options.json);
   });
 
 const bookings = fileCommand('bookings', BOOKING_FIELDS)

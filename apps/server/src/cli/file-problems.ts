@@ -14,11 +14,16 @@ const MESSAGES: Record<RowProblemCode | FileProblemCode, (value: string) => stri
   number_invalid: (value) => `"${value}" is not a federation number of 8 digits.`,
   number_rounded: (value) =>
     `A spreadsheet rounded this number to "${value}". Format the column as text and export again.`,
-  number_repeated: (value) => `Number ${value} is already on an earlier line.`,
+  number_repeated: (value) => `Number ${value} is on an earlier line, with another name.`,
   name_missing: (value) => `Number ${value} has no name.`,
-  email_invalid: (value) => `"${value}" is not an e-mail address.`,
-  birth_date_invalid: (value) => `"${value}" is not a birth date.`,
-  active_invalid: (value) => `"${value}" does not say whether the member is active: use yes or no.`,
+  email_invalid: (value) => `"${value}" is not an e-mail address, and is passed over.`,
+  birth_date_invalid: (value) =>
+    `"${value}" is not a birth date or an age. A junior without one counts as an adult.`,
+  active_invalid: (value) =>
+    `"${value}" does not say whether the member is active. A known member stays as they are, and a new one is active.`,
+  end_date_invalid: (value) => `"${value}" is not an end date, and is passed over.`,
+  gender_invalid: (value) => `"${value}" is not a gender, and is passed over. Use M, V or F.`,
+  rating_invalid: (value) => `"${value}" is not a rating from 1 to 9, and is passed over.`,
   court_missing: () => 'There is no court.',
   time_invalid: (value) =>
     value ? `No date and time can be read from "${value}".` : 'A date or time is missing.',
@@ -56,5 +61,7 @@ const MESSAGES: Record<RowProblemCode | FileProblemCode, (value: string) => stri
 
 export const problemMessage = ({ code, value }: RowProblem | FileProblem) => MESSAGES[code](value);
 
-export const problemLine = (problem: RowProblem | FileProblem) =>
-  `${problem.line === null ? '' : `Line ${problem.line}: `}${problemMessage(problem)}`;
+export function problemLine(problem: RowProblem | FileProblem): string {
+  const who = 'name' in problem && problem.name ? ` (${problem.name})` : '';
+  return `${problem.line === null ? '' : `Line ${problem.line}: `}${problemMessage(problem)}${who}`;
+}

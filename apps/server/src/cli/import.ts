@@ -1,59 +1,25 @@
-import type { BookingImport, FileReport } from '@clubmatch/contract/imports';
-import {
-  BOOKING_FIELDS,
-  MEMBER_FIELDS,
-  type BookingField,
-  type MemberField,
-} from '@clubmatch/domain/imports';
+import type { BookingImport } from '@clubmatch/contract/imports';
+import { BOOKING_FIELDS, type BookingField } from '@clubmatch/domain/imports';
 import { courtLabel } from '@clubmatch/domain/courts';
 import { Command, InvalidArgumentError, Option } from '@commander-js/extra-typings';
 import { listCourts } from '../features/courts/courts';
 import { importBookings, planBookingImport } from '../features/imports/booking-import';
 import { courtsByName, nameKey } from '../features/imports/court-names';
 import { fileReport } from '../features/imports/report';
-import { readBookingUpload, readMemberUpload, type Upload } from '../features/imports/uploads';
+import { readBookingUpload } from '../features/imports/uploads';
 import { inClub, type ClubScope } from '../platform/database/scopes';
-import { importMembers } from '../workflows/member-import';
 import { clubOption, findClub } from './club-option';
 import { choicesOf, dateArgument, fileCommand, loadFile } from './file-options';
-import { problemLine } from './file-problems';
+import { importMembersCommand } from './import-members';
+import { clockOf, type Order, problemLines, requireReadable, skipOption } from './import-order';
+import { undoCommand } from './import-undo';
 import { defineOperation } from './operation';
-
-interface Order<Field extends string> extends Upload<Field> {
-  club: string | undefined;
-  skipBadRows: boolean | undefined;
-}
 
 interface BookingOrder extends Order<BookingField> {
   /** A name in the file, and the name of its court; none to ignore it. */
   map: [string, string][];
   coverage: { from?: string; to?: string };
 }
-
-const clockOf = ({ zone, now }: ClubScope) => Promise.resolve({ zone, now });
-
-function problemLines({ problems }: FileReport): string[] {
-  const unlisted = problems.count - problems.items.length;
-  return [...problems.items.map(problemLine), ...(unlisted > 0 ? [`And ${unlisted} more.`] : [])];
-}
-
-/** There is no preview to agree to, so a bad row stops the import unless the operator said so. */
-function requireReadable(report: FileReport, { skipBadRows }: Order<string>): void {
-  if (report.refusal) throw new Error(problemLine(report.refusal));
-  if (report.problems.rowsLeftOut === 0 || skipBadRows) return;
-  const advice = 'Nothing was imported. Correct these lines, or add --skip-bad-rows.';
-  throw new Error([advice, ...problemLines(report)].join('\n'));
-}
-
-const importMemberFile = defineOperation(
-  'import members',
-  async (services, order: Order<MemberField> & { deactivateAbsent: boolean | undefined }) => {
-    const clubId = await findClub(services, order.club);
-    const reading = await readMemberUpload(await inClub(services, clubId, 'read', clockOf), order);
-    requireReadable(fileReport(reading), order);
-    return inClub(services, clubId, 'write', (scope) => importMembers(scope, reading, order));
-  },
-);
 
 async function mappingOf(scope: ClubScope, map: BookingOrder['map']) {
   const courts = courtsByName(await listCourts(scope));
@@ -102,27 +68,6 @@ function addMapping(text: string, map: BookingOrder['map']): BookingOrder['map']
   return [...map, [name, court ?? '']];
 }
 
-const skipOption = () => new Option('--skip-bad-rows', 'import the rows that can be read');
-
-const members = fileCommand('members', MEMBER_FIELDS)
-  .description("add to and update a club's member list")
-  .addOption(clubOption())
-  .addOption(skipOption())
-  .option('--deactivate-absent', 'deactivate the members who are not in the file')
-  .action(async (file, { club, skipBadRows, deactivateAbsent, ...options }, command) => {
-    const content = (await loadFile(file, command)).toString('base64');
-    const order = { ...choicesOf(options), content, club, skipBadRows, deactivateAbsent };
-    const report = await importMemberFile(order);
-    const { added, changed, unchanged, absent, adminsKept } = report;
-    for (const line of problemLines(report)) console.log(line);
-    console.log(`Added: ${added.count}. Changed: ${changed.count}. Unchanged: ${unchanged}.`);
-    if (absent.count > 0) {
-      const fate = deactivateAbsent ? 'deactivated' : 'left as they are (see --deactivate-absent)';
-      console.log(`Not in the file, and ${fate}: ${absent.count}.`);
-    }
-    if (adminsKept.length > 0) console.log(`Admins stay active: ${adminsKept.join(', ')}.`);
-  });
-
 const bookings = fileCommand('bookings', BOOKING_FIELDS)
   .description("replace a club's imported bookings, for the sports and dates in the file")
   .addOption(clubOption())
@@ -157,5 +102,6 @@ const bookings = fileCommand('bookings', BOOKING_FIELDS)
 
 export const importCommand = new Command('import')
   .description("import a club's members or bookings from a file")
-  .addCommand(members)
-  .addCommand(bookings);
+  .addCommand(importMembersCommand)
+  .addCommand(bookings)
+  .addCommand(undoCommand);

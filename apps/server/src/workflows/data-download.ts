@@ -15,14 +15,14 @@ async function gatherMembership(scope: ClubScope, memberId: string) {
   const { db } = scope;
   const member = await db
     .selectFrom('member')
-    .select(['id', 'federationNo', 'displayName', 'language', 'hidden', 'consent'])
+    .select(['id', 'federationNo', 'displayName', 'language', 'hidden', 'consent', 'gender'])
     .select(['confirmed', 'claimedWithCode', 'createdAt', 'endedAt'])
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
   // Anybody who has the club's invitation can claim a number, so only a code shows whose entry it is.
   const listEntry = await db
     .selectFrom('listEntry')
-    .select(['fullName', 'active', 'suspended', 'isAdmin'])
+    .select(['fullName', 'active', 'suspended', 'isAdmin', 'gender', 'ratings'])
     .$if(member.claimedWithCode, (query) => query.select(['email', 'birthDate']))
     .where('federationNo', '=', member.federationNo)
     .where(sql.lit(member.endedAt === null && member.confirmed))

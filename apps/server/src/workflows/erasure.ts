@@ -5,7 +5,9 @@ import { sql } from 'kysely';
 import { membershipsOf } from '../features/accounts/memberships';
 import { resetMailsFor } from '../features/accounts/password-reset';
 import { tellAdmins } from '../features/clubs/admin-log';
+import { forgetChangesOf } from '../features/imports/member-history';
 import { endMembership } from '../features/members/list';
+import { clearGenderAndRatings } from '../features/members/saving';
 import { forgetActs } from '../features/notifications/forgetting';
 import { type ClubScope, type Scope, inClub, visitClub } from '../platform/database/scopes';
 import { defineJob } from '../platform/jobs/job';
@@ -49,6 +51,10 @@ async function eraseInClub(scope: ClubScope, held: Held): Promise<void> {
     // First, so that nothing that tells the others can carry the name.
     await endMembership(scope, memberId);
     await settleDeparture(scope, [memberId]);
+    if (held.confirmed) {
+      await clearGenderAndRatings(scope, federationNo);
+      await forgetChangesOf(scope, federationNo);
+    }
   }
   await eraseBelongings(scope, memberId);
   await forgetActs(scope, memberId);

@@ -1,12 +1,15 @@
+import { router } from 'expo-router';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import type { Output } from '@/client/routes';
 import { capitalize, useFormat } from '@/i18n/format';
-import { Column } from '@/ui/layout';
+import { Chip } from '@/ui/chip';
+import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Table } from '@/ui/table';
 import { Text } from '@/ui/text';
+import { useImportSummary } from '../imports/import-summary';
 import { useAdminLog } from './queries';
 
 type Line = Output<'clubs.log'>['items'][number];
@@ -18,6 +21,19 @@ export function LogScreen() {
   const when = ({ at }: Line) => capitalize(`${format.relativeDay(at)} ${format.time(at)}`);
   const who = ({ admin }: Line) => (admin ? format.name(admin) : t('admin.log.operator'));
   const what = ({ action }: Line) => t(`admin.actions.${action}`);
+  const summaryOf = useImportSummary();
+  const details = ({ details: text, imported }: Line) =>
+    imported ? (
+      <Column gap="none" align="flex-start">
+        <Text>{summaryOf(imported)}</Text>
+        <Chip
+          label={t('admin.log.showImport')}
+          onPress={() => router.push(`/admin/import/${imported.id}`)}
+        />
+      </Column>
+    ) : (
+      text !== '' && <Text grow>{text}</Text>
+    );
 
   return (
     <Screen wide scroll={false} title={t('admin.pages.log')} back="/admin">
@@ -29,12 +45,12 @@ export function LogScreen() {
           { title: t('admin.log.when'), flex: 2, cell: when },
           { title: t('admin.log.who'), flex: 2, cell: who },
           { title: t('admin.log.what'), flex: 3, cell: what },
-          { title: t('admin.log.details'), flex: 4, cell: ({ details }) => details },
+          { title: t('admin.log.details'), flex: 4, cell: details },
         ]}
         renderCompact={(line) => (
           <Column gap="none">
             <Text variant="label">{what(line)}</Text>
-            {line.details ? <Text>{line.details}</Text> : null}
+            <Row>{details(line)}</Row>
             <Text variant="caption">{`${when(line)} · ${who(line)}`}</Text>
           </Column>
         )}

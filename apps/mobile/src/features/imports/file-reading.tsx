@@ -1,4 +1,4 @@
-import type { FileReport } from '@clubmatch/contract/imports';
+import type { FileReport } from '@clubmatch/contract/import-files';
 import {
   DATE_ORDERS,
   type BookingField,
@@ -82,6 +82,9 @@ function Columns<Field extends MemberField | BookingField>({
     })),
     { value: NO_COLUMN, label: t('imports.columns.none') },
   ];
+  const ignored = layout.headings.flatMap(({ example }, position) =>
+    !example || layout.columns.some((each) => each.position === position) ? [] : titleAt(position),
+  );
   const isOpen = opened || asked !== undefined;
 
   const editor = (field: Field) => (
@@ -117,10 +120,15 @@ function Columns<Field extends MemberField | BookingField>({
   );
   return (
     <Section title={t('imports.columns.title')} aside={toggle}>
-      <Card>
+      <Card gap="md">
         <Row wrap gap="md" align="flex-start">
           {fields.map(isOpen ? editor : summary)}
         </Row>
+        {ignored.length > 0 && (
+          <Text variant="caption">
+            {t('imports.columns.ignored', { titles: ignored.join(', ') })}
+          </Text>
+        )}
       </Card>
     </Section>
   );

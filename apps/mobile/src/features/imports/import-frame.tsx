@@ -9,6 +9,7 @@ import { Chip } from '@/ui/chip';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
+import { LatestImport } from './latest-import';
 
 type Props<Report> = {
   kind: 'members' | 'bookings';
@@ -24,12 +25,15 @@ export function ImportFrame<Report>({ kind, back, upload, footer, children }: Pr
   return (
     <Screen title={t(`imports.${kind}.title`)} back={back} footer={footer}>
       {upload.fileName === undefined ? (
-        <EmptyState
-          icon={FileUp}
-          title={t(`imports.${kind}.pick`)}
-          message={t(`imports.${kind}.pickHint`)}
-          action={{ label: t('imports.file.choose'), onPress: upload.pick }}
-        />
+        <>
+          <EmptyState
+            icon={FileUp}
+            title={t(`imports.${kind}.pick`)}
+            message={t(`imports.${kind}.pickHint`)}
+            action={{ label: t('imports.file.choose'), onPress: upload.pick }}
+          />
+          <LatestImport kind={kind} />
+        </>
       ) : (
         <>
           <Card>

@@ -6,7 +6,15 @@ import { MemberImportScreen } from './member-import-screen';
 jest.mock('@/platform/files', () => ({ pickFile: jest.fn() }));
 
 const none = { count: 0, items: [] };
-const entry = { number: '12345678', name: 'Sanne', email: null, birthDate: null, active: true };
+const entry = {
+  number: '12345678',
+  name: 'Sanne',
+  email: null,
+  birthDate: null,
+  active: true,
+  gender: null,
+  ratings: {},
+};
 const report = {
   refusal: null,
   layout: null,
@@ -16,6 +24,15 @@ const report = {
   unchanged: 3,
   absent: { count: 1, items: [entry] },
   adminsKept: [],
+  shutOut: none,
+  plansEnding: none,
+};
+const losses = {
+  shutOut: { count: 1, items: [{ ...entry, becomes: 'inactive', registered: true }] },
+  plansEnding: {
+    count: 1,
+    items: [{ kind: 'duo', sport: 'padel', start: null, players: ['Sanne', 'Bram'] }],
+  },
 };
 
 async function choose(size: number, api: object) {
@@ -27,12 +44,19 @@ async function choose(size: number, api: object) {
 
 test('the absent are deactivated only after a choice and a confirmation', async () => {
   const save = jest.fn(() => report);
-  await choose(10, { 'imports.previewMembers': () => report, 'imports.importMembers': save });
+  await choose(10, {
+    'imports.previewMembers': ({ deactivateAbsent }) => ({
+      ...report,
+      ...(deactivateAbsent && losses),
+    }),
+    'imports.importMembers': save,
+  });
   expect(await screen.findByRole('button', { name: 'Nothing to change' })).toBeDisabled();
 
   fireEvent.press(screen.getByRole('checkbox', { name: /Deactivate these members/ }));
   fireEvent.press(screen.getByRole('button', { name: 'Import members' }));
-  const confirmation = await screen.findByRole('button', { name: 'Import and deactivate' });
+  const confirmation = await screen.findByRole('button', { name: 'Import anyway' });
+  expect(screen.getByText('Sanne and Bram')).toBeOnTheScreen();
   expect(save).not.toHaveBeenCalled();
   fireEvent.press(confirmation);
   await waitFor(() =>

@@ -1,4 +1,4 @@
-import type { ImportedEntry, MemberImport } from '@clubmatch/contract/imports';
+import type { Losses, MemberImport } from '@clubmatch/contract/member-imports';
 import { MEMBER_FIELDS } from '@clubmatch/domain/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,50 +6,55 @@ import type { Input } from '@/client/routes';
 import { useFormat } from '@/i18n/format';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
-import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { goBack } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { Checkbox } from '@/ui/toggles';
+import { EntryChanges, EntryRow } from './entry-rows';
 import { FileReading } from './file-reading';
 import { ImportFrame } from './import-frame';
+import { LossLists } from './losses';
 import { ProblemList } from './problem-list';
-import { previewMembers, useImportMembers } from './queries';
+import { previewMembers, useImportMembers, useLastPreview } from './queries';
 import { ShortList } from './short-list';
 import { Tally } from './tally';
 import { useUpload } from './upload';
 
 const BACK = '/admin/members';
 
+const tellsAges = ({ layout }: MemberImport) =>
+  layout?.columns.some(({ field }) => ['birthDate', 'birthYear', 'age'].includes(field));
+
 export function MemberImportScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const upload = useUpload<Input<'imports.previewMembers'>, MemberImport>(previewMembers);
-  const action = useImportMembers();
+  const [lastPreview, action] = [useLastPreview(), useImportMembers()];
   // The choice is about the people in one preview, so any new preview takes it back.
   const [deactivateIn, setDeactivateIn] = useState<MemberImport>();
-  const { input } = upload;
+  const [losses, setLosses] = useState<Losses>();
   const report = upload.query.data;
   const deactivateAbsent = report !== undefined && deactivateIn === report;
+  const input = upload.input && { ...upload.input, deactivateAbsent };
 
-  async function save({ absent, changed, added }: MemberImport) {
-    const count = absent.count;
-    const sure =
-      !deactivateAbsent ||
-      (await confirm({
-        title: t('imports.members.deactivate', { count }),
-        message: t('imports.members.deactivateHint'),
-        confirmLabel: t('imports.members.confirm'),
-        danger: true,
-      }));
-    if (!input || !sure) return;
-    await action.attempt({ ...input, deactivateAbsent }, () => {
-      const all = changed.count + (deactivateAbsent ? count : 0);
+  const save = () =>
+    input &&
+    action.attempt(input, ({ added, changed, absent }) => {
+      const all = changed.count + (deactivateAbsent ? absent.count : 0);
+      setLosses(undefined);
       toast(t('imports.members.done', { added: added.count, changed: all }));
       goBack(BACK);
     });
-  }
+
+  // The preview on screen can be minutes old, and members make plans meanwhile.
+  const checkAndSave = () =>
+    input &&
+    lastPreview.attempt(input, (latest) => {
+      if (latest.shutOut.count > 0) setLosses(latest);
+      else void save();
+    });
 
   const changes = report
     ? report.added.count + report.changed.count > 0 || deactivateAbsent
@@ -59,19 +64,11 @@ export function MemberImportScreen() {
       <OfflineNote action={action} />
       <Button
         label={t(changes ? 'imports.members.save' : 'imports.members.nothing')}
-        busy={action.busy || upload.isBehind}
+        busy={lastPreview.busy || action.busy || upload.isBehind}
         disabled={action.blocked || !changes}
-        onPress={() => save(report)}
+        onPress={checkAndSave}
       />
     </>
-  );
-
-  const details = ({ number, email, birthDate, active }: ImportedEntry) =>
-    [number, email, birthDate && format.date(birthDate), !active && t('imports.members.inactive')]
-      .filter(Boolean)
-      .join(' · ');
-  const entryRow = (entry: ImportedEntry) => (
-    <ListRow key={entry.number} title={entry.name} subtitle={details(entry)} />
   );
 
   return (
@@ -88,20 +85,22 @@ export function MemberImportScreen() {
               ]}
             />
           )}
+          {shown.added.count > 0 && !tellsAges(shown) && (
+            <Banner message={t('imports.members.noAges')} />
+          )}
           <FileReading
             report={shown}
             fields={MEMBER_FIELDS}
-            choices={input ?? {}}
+            choices={upload.input ?? {}}
             onChoose={upload.choose}
           />
           <ProblemList problems={shown.problems} />
-          <ShortList title={t('imports.members.added')} list={shown.added} row={entryRow} />
+          <EntryChanges {...shown} />
           <ShortList
-            title={t('imports.members.changed')}
-            list={shown.changed}
-            row={(change) => <Change key={change.after.number} {...change} />}
-          />
-          <ShortList title={t('imports.members.absent')} list={shown.absent} row={entryRow}>
+            title={t('imports.members.absent')}
+            list={shown.absent}
+            row={(entry) => <EntryRow key={entry.number} entry={entry} />}
+          >
             <Checkbox
               label={t('imports.members.deactivateThese')}
               hint={t('imports.members.deactivateTheseHint')}
@@ -115,26 +114,28 @@ export function MemberImportScreen() {
               message={t('imports.members.adminsKept', { names: format.list(shown.adminsKept) })}
             />
           )}
+          {losses && (
+            <Sheet
+              title={t('imports.losses.title', { count: losses.shutOut.count })}
+              onClose={() => setLosses(undefined)}
+              footer={
+                <Button
+                  variant="danger"
+                  label={t('imports.members.confirm')}
+                  busy={action.busy}
+                  disabled={action.blocked}
+                  onPress={save}
+                />
+              }
+            >
+              <LossLists {...losses} />
+              <Text color="muted">
+                {t(losses.plansEnding.count > 0 ? 'imports.losses.told' : 'imports.losses.noPlans')}
+              </Text>
+            </Sheet>
+          )}
         </>
       )}
     </ImportFrame>
   );
-}
-
-function Change({ before, after }: MemberImport['changed']['items'][number]) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const shown = (entry: ImportedEntry) => ({
-    name: entry.name,
-    email: entry.email,
-    birthDate: entry.birthDate && format.date(entry.birthDate),
-    active: t(entry.active ? 'imports.members.active' : 'imports.members.inactive'),
-  });
-  const [was, is] = [shown(before), shown(after)];
-  const lines = (['name', 'email', 'birthDate', 'active'] as const)
-    .filter((field) => was[field] !== is[field])
-    .map((field) =>
-      was[field] ? `${was[field]} → ${is[field]}` : `${t(`imports.field.${field}`)}: ${is[field]}`,
-    );
-  return <ListRow title={after.name} subtitle={lines.join('\n')} />;
 }

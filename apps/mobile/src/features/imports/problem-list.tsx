@@ -1,4 +1,4 @@
-import type { FileReport } from '@clubmatch/contract/imports';
+import type { FileReport } from '@clubmatch/contract/import-files';
 import { leavesRowOut } from '@clubmatch/domain/imports';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/ui/badge';
@@ -16,7 +16,9 @@ export function ProblemList({ problems }: Pick<FileReport, 'problems'>) {
       row={(problem, key) => (
         <ListRow
           key={key}
-          title={t('imports.line', { line: problem.line })}
+          title={[t('imports.line', { line: problem.line }), problem.name]
+            .filter(Boolean)
+            .join(' · ')}
           subtitle={words(problem)}
           trailing={
             leavesRowOut(problem) ? (

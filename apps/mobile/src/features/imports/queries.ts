@@ -9,6 +9,10 @@ export const previewMembers = (input: Input<'imports.previewMembers'>) =>
   call('imports.previewMembers', input);
 export const useImportMembers = () =>
   useAction('imports.importMembers', { invalidates: ['members', 'clubs'] });
+export const useLastPreview = () => useAction('imports.previewMembers');
+export const useUndoable = () => useQuery('imports.undoable');
+export const usePastImport = (id: string) => useQuery('imports.details', { id });
+export const useUndoImport = () => useAction('imports.undo');
 export const useExportMembers = () => useAction('imports.exportMembers');
 
 export const previewBookings = (input: Input<'imports.previewBookings'>) =>

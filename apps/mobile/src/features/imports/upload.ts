@@ -1,4 +1,4 @@
-import type { FileReport } from '@clubmatch/contract/imports';
+import type { FileReport } from '@clubmatch/contract/import-files';
 import { FILE_LIMITS } from '@clubmatch/domain/imports';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';

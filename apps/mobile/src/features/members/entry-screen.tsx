@@ -1,4 +1,5 @@
 import type { Entry } from '@clubmatch/contract/members';
+import { LIST_RATINGS } from '@clubmatch/domain/known-levels';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
@@ -65,12 +66,13 @@ export function EntryScreen() {
   );
 }
 
-function Facts({ entry: { federationNo, email, birthDate, claim } }: { entry: Entry }) {
+function Facts({ entry }: { entry: Entry }) {
+  const { federationNo, email, birthDate, gender, ratings, claim } = entry;
   const { t } = useTranslation();
   const format = useFormat();
   const fact = (label: string, value: string | null | undefined) =>
     value ? (
-      <Column gap="none">
+      <Column key={label} gap="none">
         <Text variant="caption">{label}</Text>
         <Text selectable>{value}</Text>
       </Column>
@@ -80,6 +82,11 @@ function Facts({ entry: { federationNo, email, birthDate, claim } }: { entry: En
       {fact(t('members.federationNo'), federationNo)}
       {fact(t('accounts.email'), email)}
       {fact(t('members.entry.birthDate'), birthDate && format.date(birthDate))}
+      {fact(t('imports.field.gender'), gender && t(`members.genders.${gender}`))}
+      {LIST_RATINGS.map((field) => {
+        const rating = ratings[field];
+        return fact(t(`imports.field.${field}`), rating ? format.federationRating(rating) : null);
+      })}
       {fact(t('members.entry.nameInApp'), claim?.person.name)}
       {fact(t('members.entry.registeredOn'), claim && format.date(claim.at))}
     </RowGroup>

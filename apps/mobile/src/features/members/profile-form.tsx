@@ -1,30 +1,45 @@
 import { ProfileForm } from '@clubmatch/contract/members';
+import { genders } from '@clubmatch/domain/genders';
 import { useEffect, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
+import { ChipChoice } from '@/ui/chip';
+import { Field } from '@/ui/field';
 import { FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { FormSubmit } from '@/ui/form-sheet';
 import { useLeaveGuard } from '@/ui/leave-guard';
 import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
 import { PhotoField } from './photo-field';
-import { useSaveProfile } from './queries';
-import { SportsField, asLevel, type SavedLevels } from './sports-field';
+import { useLevels, useSaveProfile } from './queries';
+import { SportsField, useStartOf, type SavedLevels } from './sports-field';
 
 type Props = Pick<ComponentProps<typeof Screen>, 'title' | 'overline' | 'back' | 'action'> & {
-  levels: SavedLevels;
   submitLabel: string;
   onSaved?: () => void;
 };
 
 /** The screen that both sets a profile up and edits it. */
-export function ProfileFormScreen({ levels, submitLabel, onSaved, ...frame }: Props) {
+export function ProfileFormScreen(props: Props) {
+  const query = useLevels();
+  if (query.data) return <Form {...props} levels={query.data} />;
+  return (
+    <Screen {...props}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function Form({ levels, submitLabel, onSaved, ...frame }: Props & { levels: SavedLevels }) {
   const { t } = useTranslation();
   const me = useMe();
   const save = useSaveProfile();
   const [saved, setSaved] = useState(false);
+  const startOf = useStartOf(levels);
   const form = useSchemaForm(ProfileForm, {
     name: me.name,
-    sports: me.sports.map(({ sport, selfLevel }) => ({ sport, selfLevel: asLevel(selfLevel) })),
+    gender: levels.gender,
+    sports: me.sports.map(({ sport }) => startOf(sport)),
   });
   useLeaveGuard(form.formState.isDirty && !saved);
   // After the guard has been lifted, or it would question the way back.
@@ -51,7 +66,22 @@ export function ProfileFormScreen({ levels, submitLabel, onSaved, ...frame }: Pr
         autoCapitalize="words"
       />
       <FormValue form={form} name="sports">
-        {(field) => <SportsField {...field} saved={levels} />}
+        {(field) => <SportsField {...field} saved={levels} checked={form.formState.isSubmitted} />}
+      </FormValue>
+      <FormValue form={form} name="gender">
+        {({ value, onChange }) => (
+          <Field label={t('members.gender')} hint={t('members.genderHint')}>
+            <ChipChoice
+              label={t('members.gender')}
+              options={[...genders, 'none' as const].map((each) => ({
+                value: each,
+                label: t(`members.genders.${each}`),
+              }))}
+              value={value ?? 'none'}
+              onChange={(chosen) => onChange(chosen === 'none' ? null : chosen)}
+            />
+          </Field>
+        )}
       </FormValue>
     </Screen>
   );

@@ -15,7 +15,6 @@ export function SetupScreen() {
       overline={t('members.setup.welcome', { club: club.name })}
       back={false}
       action={<IconButton icon={LogOut} label={t('members.signOut')} onPress={signOut.run} />}
-      levels={[]}
       submitLabel={t('members.setup.next')}
     />
   );

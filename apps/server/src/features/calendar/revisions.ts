@@ -8,6 +8,7 @@ const revise = ({ db }: ActingScope, { match }: { match: MatchState }) =>
 export const calendars: MatchSubscriber = {
   moved: revise,
   calledOff: revise,
+  reinstated: revise,
   teamsChanged: revise,
   droppedOut: revise,
   substituted: revise,

@@ -1,4 +1,5 @@
 import type { AdminAction } from '@clubmatch/contract/clubs';
+import type { LoggedImport } from '@clubmatch/contract/import-history';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
@@ -61,6 +62,11 @@ export async function readAdminLog(scope: ClubScope, cursor: string | undefined)
     .selectFrom('adminAction')
     .select(['id', 'action', 'details', 'createdAt'])
     .select(personIn('adminAction.adminId').as('admin'))
+    .select(
+      sql<LoggedImport | null>`(
+        select json_build_object('id', run.id, 'kind', kind, 'summary', summary)
+        from import_run run where log_id = admin_action.id)`.as('imported'),
+    )
     .where('id', '<', numberIn(cursor) ?? Number.MAX_SAFE_INTEGER)
     .orderBy('id', 'desc')
     .limit(PAGE + 1)

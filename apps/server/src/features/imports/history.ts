@@ -1,7 +1,10 @@
 /** The imports that a club has made. The latest of each kind can be undone. */
-import type { ImportKind, ImportSummary } from '@clubmatch/contract/import-history';
+import type { ImportKind, ImportSummary, PastImport } from '@clubmatch/contract/import-history';
+import { toClubIso } from '@clubmatch/domain/zone';
 import type { ClubScope } from '../../platform/database/scopes';
+import { notFound } from '../../platform/refusal';
 import { logAdminAction } from '../clubs/admin-log';
+import { personIn } from '../clubs/people';
 
 interface NewImport {
   kind: ImportKind;
@@ -34,4 +37,35 @@ export async function recordImport(
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
+}
+
+const selectImports = ({ db }: ClubScope) =>
+  db
+    .selectFrom('importRun as run')
+    .innerJoin('adminAction as logged', 'logged.id', 'run.logId')
+    .select(['run.id', 'kind', 'summary', 'undone', 'logged.createdAt'])
+    .select(personIn('logged.adminId').as('admin'))
+    .$narrowType<{ summary: ImportSummary }>();
+
+/** At most one of each kind. */
+export async function listUndoable(scope: ClubScope): Promise<PastImport[]> {
+  const runs = await selectImports(scope).where('undo', 'is not', null).execute();
+  return runs.map((run) => ({ ...run, at: toClubIso(scope.zone, run.createdAt), canUndo: true }));
+}
+
+export async function readImport(scope: ClubScope, id: string) {
+  const { undo, createdAt, ...run } = await selectImports(scope)
+    .select('undo')
+    .where('run.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const at = toClubIso(scope.zone, createdAt);
+  return { ...run, at, canUndo: undo !== null, undo: undo as unknown };
+}
+
+export async function markUndone({ db }: ClubScope, id: string): Promise<void> {
+  await db
+    .updateTable('importRun')
+    .set({ undo: null, undone: true })
+    .where('id', '=', id)
+    .execute();
 }

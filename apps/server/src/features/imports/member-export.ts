@@ -1,3 +1,4 @@
+import { LIST_RATINGS } from '@clubmatch/domain/known-levels';
 import type { Language } from '@clubmatch/domain/languages';
 import Papa from 'papaparse';
 import type { ClubScope } from '../../platform/database/scopes';
@@ -6,23 +7,54 @@ import { loadEntries } from './member-import';
 /** What a spreadsheet would run, and what the reader would take for a guard against that. */
 const FORMULA = /^'*[=+\-@\t\r\n]/;
 
-const HEADINGS = {
-  nl: ['Bondsnummer', 'Naam', 'E-mail', 'Geboortedatum', 'Actief'],
-  en: ['Federation number', 'Name', 'Email', 'Birth date', 'Active'],
+const SPELLING = {
+  nl: {
+    titles: ['Bondsnummer', 'Naam', 'E-mail', 'Geboortedatum', 'Actief', 'Geslacht'],
+    tennisSingles: 'Speelsterkte tennis enkel',
+    tennisDoubles: 'Speelsterkte tennis dubbel',
+    padelDoubles: 'Speelsterkte padel',
+    pickleballSingles: 'Speelsterkte pickleball enkel',
+    pickleballDoubles: 'Speelsterkte pickleball dubbel',
+    yes: 'ja',
+    no: 'nee',
+    female: 'V',
+    male: 'M',
+    decimalSign: ',',
+    delimiter: ';',
+  },
+  en: {
+    titles: ['Federation number', 'Name', 'Email', 'Birth date', 'Active', 'Gender'],
+    tennisSingles: 'Tennis singles rating',
+    tennisDoubles: 'Tennis doubles rating',
+    padelDoubles: 'Padel rating',
+    pickleballSingles: 'Pickleball singles rating',
+    pickleballDoubles: 'Pickleball doubles rating',
+    yes: 'yes',
+    no: 'no',
+    female: 'F',
+    male: 'M',
+    decimalSign: '.',
+    delimiter: ',',
+  },
 };
 
 /** The list as Excel opens it in the admin's language, and as the reader reads it back. */
 export async function exportMembers(scope: ClubScope, language: Language): Promise<string> {
-  const [yes, no, delimiter] = language === 'nl' ? ['ja', 'nee', ';'] : ['yes', 'no', ','];
-  const data = (await loadEntries(scope)).map(({ number, name, email, birthDate, active }) => [
+  const spelling = SPELLING[language];
+  const entries = await loadEntries(scope);
+  const rated = LIST_RATINGS.filter((field) => entries.some(({ ratings }) => ratings[field]));
+  const fields = [...spelling.titles, ...rated.map((field) => spelling[field])];
+  const data = entries.map(({ number, name, email, birthDate, active, gender, ratings }) => [
     number,
     name,
     email,
     birthDate,
-    active ? yes : no,
+    active ? spelling.yes : spelling.no,
+    gender && spelling[gender],
+    ...rated.map((field) => ratings[field]?.toString().replace('.', spelling.decimalSign)),
   ]);
   // Every value is quoted, so that a spreadsheet that expects the other separator splits none.
-  const options = { delimiter, escapeFormulae: FORMULA, quotes: true };
+  const options = { delimiter: spelling.delimiter, escapeFormulae: FORMULA, quotes: true };
   // Without the byte order mark Excel does not take the file for UTF-8.
-  return `\ufeff${Papa.unparse({ fields: HEADINGS[language], data }, options)}\r\n`;
+  return `\ufeff${Papa.unparse({ fields, data }, options)}\r\n`;
 }

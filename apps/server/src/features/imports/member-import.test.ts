@@ -19,7 +19,7 @@ test('every sample gives its expected result through upload, and a preview chang
   for (const [name, want] of Object.entries(expected)) {
     const file = readFileSync(new URL(`fixtures/members/${name}`, import.meta.url));
     const { added, problems } = await imports.previewMembers(upload(file));
-    const blank = { email: null, birthDate: null, active: true };
+    const blank = { email: null, birthDate: null, active: true, gender: null, ratings: {} };
     expect(added.items, name).toEqual(want.rows.map((row) => ({ ...blank, ...row })));
     expect(problems.items, name).toMatchObject(want.problems);
   }
@@ -90,9 +90,13 @@ test.each(['nl', 'en'] as const)(
       (name, i) => `0${1234560 + i}\t"${name}"\t1988-03-04\t${i ? 'ja' : 'nee'}`,
     );
     await imports.importMembers(upload(['number\tname\tdob\tactive', ...rows].join('\n')));
+    await imports.importMembers(
+      upload('number;name;gender;padel rating\n01234561;@SUM(A1);V;6,25'),
+    );
 
     const { csv } = await imports.exportMembers({ language });
     expect(csv).toContain(`"'=1+1"`);
+    expect(csv).toMatch(/"[VF]"."6.25"/);
     expect(csv).not.toMatch(/"[=+\-@]/);
     expect(await imports.previewMembers(upload(csv))).toMatchObject({
       unchanged: names.length + 1,
@@ -100,3 +104,17 @@ test.each(['nl', 'en'] as const)(
     });
   },
 );
+
+test('a year or an age keeps the date that agrees with it, and an unknown status changes nobody', async () => {
+  const { imports } = await clubWithAdmin();
+  await imports.importMembers(upload('number;name;dob;active\n12345678;Noa;2014-03-20;no'));
+  const changesBy = async (title: string, cell: string) => {
+    const file = upload(`number;name;status;${title}\n12345678;Noa;Donateur;${cell}`);
+    const { changed, problems } = await imports.previewMembers(file);
+    expect(problems.items).toMatchObject([{ code: 'active_invalid', name: 'Noa' }]);
+    return changed.items.map(({ after }) => after.birthDate);
+  };
+  expect(await changesBy('age', '12')).toEqual([]);
+  expect(await changesBy('birth year', '2014')).toEqual([]);
+  expect(await changesBy('birth year', '2015')).toEqual(['2015-12-31']);
+});

@@ -1,63 +1,111 @@
-import type { ImportedEntry, MemberImport } from '@clubmatch/contract/imports';
+import type { ImportedEntry } from '@clubmatch/contract/member-imports';
+import { leavesRowOut } from '@clubmatch/domain/imports';
+import { LIST_RATINGS, type ListRatings } from '@clubmatch/domain/known-levels';
 import type { ClubScope } from '../../platform/database/scopes';
 import type { MemberReading, MemberRow } from './reading/members';
 import { fileReport, firstOf } from './report';
+
+/** One entry of the list. `before` is null for one that is new. */
+export interface EntryChange {
+  before: ImportedEntry | null;
+  after: ImportedEntry;
+}
 
 export const loadEntries = ({ db }: ClubScope) =>
   db
     .selectFrom('listEntry')
     .select(['federationNo as number', 'fullName as name', 'email', 'birthDate'])
-    .select(['active', 'isAdmin'])
+    .select(['active', 'gender', 'ratings', 'isAdmin'])
     .orderBy('federationNo')
+    .$narrowType<{ ratings: ListRatings }>()
     .execute();
+
+/** A year or an age does not replace a date that agrees with it. */
+function birthDateOf({ birthDate, bornFrom }: MemberRow, known: string | null) {
+  if (!birthDate) return known;
+  return known && bornFrom && bornFrom <= known && known <= birthDate ? known : birthDate;
+}
 
 /** An empty cell erases nothing: a birth date protects a junior, and an address a number. */
 const merge = (row: MemberRow, before?: ImportedEntry): ImportedEntry => ({
   number: row.number,
   name: row.name,
   email: row.email ?? before?.email ?? null,
-  birthDate: row.birthDate ?? before?.birthDate ?? null,
-  active: row.active ?? true,
+  birthDate: birthDateOf(row, before?.birthDate ?? null),
+  // A status that was not understood changes nobody's.
+  active: row.active === null ? (before?.active ?? true) : (row.active ?? true),
+  gender: row.gender ?? before?.gender ?? null,
+  ratings: { ...before?.ratings, ...row.ratings },
 });
 
-const isSame = (a: ImportedEntry, b: ImportedEntry) =>
-  a.name === b.name && a.email === b.email && a.birthDate === b.birthDate && a.active === b.active;
+export const ENTRY_FIELDS = ['name', 'email', 'birthDate', 'active', 'gender', 'ratings'] as const;
 
-/** Compares a file with the club's list. `report` shows it, and the rest is what to write. */
-export async function planMemberImport(scope: ClubScope, reading: MemberReading) {
+export const agreeOn = (
+  field: (typeof ENTRY_FIELDS)[number],
+  a: ImportedEntry,
+  b: ImportedEntry,
+) =>
+  field === 'ratings'
+    ? LIST_RATINGS.every((rating) => a.ratings[rating] === b.ratings[rating])
+    : a[field] === b[field];
+
+export const isSame = (a: ImportedEntry, b: ImportedEntry) =>
+  ENTRY_FIELDS.every((field) => agreeOn(field, a, b));
+
+export const deactivates = ({ before, after }: EntryChange) =>
+  before?.active === true && !after.active;
+
+/** The new entries and the changed ones, as a preview and the log list them. */
+export const listChanges = (changes: EntryChange[]) => ({
+  added: firstOf(changes.flatMap(({ before, after }) => (before ? [] : after))),
+  changed: firstOf(changes.flatMap(({ before, after }) => (before ? { before, after } : []))),
+});
+
+/** Compares a file with the club's list. `report` shows it, and `changes` is what to write. */
+export async function planMemberImport(
+  scope: ClubScope,
+  reading: MemberReading,
+  deactivateAbsent: boolean,
+) {
   const entries = reading.refusal ? [] : await loadEntries(scope);
-  const listed = new Map(entries.map((entry) => [entry.number, entry]));
-  const added: ImportedEntry[] = [];
-  const changed: { before: ImportedEntry; after: ImportedEntry }[] = [];
+  const admins = new Set(entries.filter(({ isAdmin }) => isAdmin).map(({ number }) => number));
+  const listed = new Map(entries.map(({ isAdmin: _, ...entry }) => [entry.number, entry]));
+  const changes: EntryChange[] = [];
   const adminsKept: string[] = [];
 
   for (const row of reading.rows) {
     const before = listed.get(row.number);
     listed.delete(row.number);
     const after = merge(row, before);
-    if (before?.isAdmin && before.active && !after.active) {
+    if (admins.has(row.number) && before?.active && !after.active) {
       after.active = true;
       adminsKept.push(after.name);
     }
-    if (!before) added.push(after);
-    else if (!isSame(before, after)) changed.push({ before, after });
+    if (!before || !isSame(before, after)) changes.push({ before: before ?? null, after });
   }
 
   // Somebody whose row could not be read is still in the file, by number or by name.
-  const unread = new Set(reading.problems.flatMap(({ number, name }) => [number, name]));
+  const unread = new Set(
+    reading.problems.filter(leavesRowOut).flatMap(({ number, name }) => [number, name]),
+  );
   const missing = [...listed.values()].filter(
     (entry) => entry.active && !unread.has(entry.number) && !unread.has(entry.name),
   );
-  const absent = missing.filter((entry) => !entry.isAdmin);
-  adminsKept.push(...missing.filter((entry) => entry.isAdmin).map((entry) => entry.name));
+  const absent = missing.filter(({ number }) => !admins.has(number));
+  adminsKept.push(...missing.filter(({ number }) => admins.has(number)).map(({ name }) => name));
 
-  const report: MemberImport = {
+  const report = {
     ...fileReport(reading),
-    added: firstOf(added),
-    changed: firstOf(changed),
-    unchanged: reading.rows.length - added.length - changed.length,
+    ...listChanges(changes),
+    unchanged: reading.rows.length - changes.length,
     absent: firstOf(absent),
     adminsKept,
   };
-  return { report, entries: added.concat(changed.map(({ after }) => after)), absent };
+  const leaving = deactivateAbsent ? absent : [];
+  return {
+    report,
+    changes: changes.concat(
+      leaving.map((before) => ({ before, after: { ...before, active: false } })),
+    ),
+  };
 }

@@ -1,7 +1,7 @@
-import type { FileReport } from '@clubmatch/contract/imports';
+import type { FileReport } from '@clubmatch/contract/import-files';
 import { leavesRowOut, type RowProblem } from '@clubmatch/domain/imports';
 import { Refusal } from '../../platform/refusal';
-import type { Reading } from './reading/reading';
+import { excerpt, type Reading } from './reading/reading';
 
 /** More than anybody reads in a preview, and few enough for a phone to show. */
 const LISTED = 500;
@@ -18,7 +18,12 @@ export function problemsReport(problems: RowProblem[]): FileReport['problems'] {
   return {
     count,
     rowsLeftOut: leftOut.length,
-    items: items.map(({ line, code, value }) => ({ line, code, value })),
+    items: items.map(({ line, code, value, name }) => ({
+      line,
+      code,
+      value,
+      name: name && excerpt(name),
+    })),
   };
 }
 

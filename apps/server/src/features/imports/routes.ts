@@ -5,19 +5,17 @@ import { importBookings, planBookingImport } from './booking-import';
 import { rememberMapping } from './court-names';
 import { confirmEmptyFeed, describeFeed, removeFeed, setFeedAddress } from './feed';
 import { syncFeed } from './feed-sync';
-import { closeUndo } from './history';
+import { closeUndo, listUndoable } from './history';
 import { exportMembers } from './member-export';
-import { planMemberImport } from './member-import';
 import { takeTurn } from './turns';
-import { readBookingUpload, readMemberUpload } from './uploads';
+import { readBookingUpload } from './uploads';
 
 const slow = forSlowWork.imports;
 
 export const importsRoutes = {
-  previewMembers: slow.previewMembers.handler(async ({ context: { caller, transact }, input }) => {
-    const reading = await takeTurn(caller, 'upload', () => readMemberUpload(caller, input));
-    return (await transact('read', (scope) => planMemberImport(scope, reading))).report;
-  }),
+  undoable: forMember.imports.undoable.handler(async ({ context: { scope } }) => ({
+    items: await listUndoable(scope),
+  })),
 
   exportMembers: forMember.imports.exportMembers.handler(async ({ context: { scope }, input }) => ({
     csv: await exportMembers(scope, input.language ?? 'en'),

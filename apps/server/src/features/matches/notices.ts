@@ -8,6 +8,14 @@ const notices = {
     nl: ({ when }) => ['Wedstrijd gaat niet door', `Je wedstrijd van ${when} is afgezegd.`],
     en: ({ when }) => ['Match is off', `Your match on ${when} was called off.`],
   }),
+  backOn: defineNotice('match.backOn', {
+    kind: 'matches',
+    nl: ({ when }) => [
+      'Wedstrijd gaat toch door',
+      `Je wedstrijd van ${when} was per ongeluk afgezegd.`,
+    ],
+    en: ({ when }) => ['Match is back on', `Your match on ${when} was called off by mistake.`],
+  }),
   moveProposed: defineNotice('match.moveProposed', {
     kind: 'matches',
     needsAnswer: true,
@@ -64,6 +72,16 @@ export const matchNotices: MatchSubscriber = {
   suggestionDropped: (scope, { match }) => tell(scope, match, 'notMoved'),
   moved: (scope, { match }) => tell(scope, match, 'moved', everybodyIn(match)),
   calledOff: (scope, { match }) => tell(scope, match, 'off', everybodyIn(match)),
+  async reinstated(scope, { match }) {
+    // Otherwise the Agenda would go on saying that the match is off.
+    await scope.db
+      .deleteFrom('notice')
+      .where('memberId', 'in', playingIn(match))
+      .where('type', '=', notices.off.name)
+      .where('subjectId', '=', match.id)
+      .execute();
+    tell(scope, match, 'backOn');
+  },
   teamsChanged: (scope, { match }) => tell(scope, match, 'teamsChanged'),
   substituted(scope, { match, memberId, leaverId }) {
     const others = playingIn(match).filter((id) => id !== memberId);

@@ -1,6 +1,7 @@
 /** The member list as admins read it. */
 import type { Entry, EntrySearch } from '@clubmatch/contract/members';
 import { needsClaimCode } from '@clubmatch/domain/joining';
+import type { ListRatings } from '@clubmatch/domain/known-levels';
 import { consentOf } from '@clubmatch/domain/safety';
 import { toClubIso, wallTime } from '@clubmatch/domain/zone';
 import { type InferResult, sql } from 'kysely';
@@ -39,6 +40,8 @@ const selectEntries = ({ db }: ClubScope) =>
       'isAdmin',
       'released',
       'suspended',
+      'entry.gender',
+      'ratings',
     ])
     .select([
       'member.id',
@@ -48,7 +51,8 @@ const selectEntries = ({ db }: ClubScope) =>
       'claimedWithCode',
       'confirmed',
       'consent',
-    ]);
+    ])
+    .$narrowType<{ ratings: ListRatings }>();
 
 type Row = InferResult<ReturnType<typeof selectEntries>>[number];
 

@@ -66,6 +66,8 @@ test('pages hold everybody once, namesakes too', async () => {
     email: null,
     birthDate: null,
     active: true,
+    gender: null,
+    ratings: {},
   });
   await club.act((scope) => saveEntries(scope, Array.from({ length: 70 }, jansen)));
   const first = await list.list({});

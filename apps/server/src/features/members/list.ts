@@ -1,12 +1,12 @@
 /** Changes to a club's member list. */
 import type { EntryForm } from '@clubmatch/contract/members';
 import { wallTime } from '@clubmatch/domain/zone';
-import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { logAdminAction, readAdminIds } from '../clubs/admin-log';
 import { readEntry } from './entries';
+import { type WholeEntry, whoLosesReach, writeEntries } from './saving';
 
 type Named = Pick<EntryForm, 'federationNo' | 'fullName'>;
 
@@ -27,29 +27,11 @@ async function keepingAnAdmin<T>(scope: ClubScope, change: () => Promise<T>): Pr
  * members who became inactive, or whose new birth date puts clubmates out of their reach. The
  * caller settles their departure.
  */
-export function saveEntries(
-  scope: ClubScope,
-  entries: (EntryForm & { active: boolean })[],
-): Promise<string[]> {
-  const today = wallTime(scope.zone, scope.now).date;
+export function saveEntries(scope: ClubScope, entries: WholeEntry[]): Promise<string[]> {
   return keepingAnAdmin(scope, async () => {
-    // The last select sees the list as it was before the insert.
-    const { rows } = await sql<{ id: string }>`
-      with saved as (
-        insert into list_entry (federation_no, full_name, email, birth_date, active)
-        select * from json_to_recordset(${JSON.stringify(entries)})
-          as entry ("federationNo" text, "fullName" text, email text, "birthDate" date, active boolean)
-        on conflict (club_id, federation_no) do update set
-          full_name = excluded.full_name, email = excluded.email, birth_date = excluded.birth_date,
-          active = excluded.active, is_admin = list_entry.is_admin and excluded.active
-        returning federation_no, active, birth_date
-      )
-      select member.id
-      from saved join list_entry before using (federation_no) join member using (federation_no)
-      where before.active and member.ended_at is null and (not saved.active
-        or circles_of(before.birth_date, consent, ${today})
-          & ~circles_of(saved.birth_date, consent, ${today}) <> 0)`.execute(scope.db);
-    return rows.map(({ id }) => id);
+    const losing = await whoLosesReach(scope, entries);
+    await writeEntries(scope, entries);
+    return losing.map(({ id }) => id);
   });
 }
 
@@ -118,7 +100,7 @@ export async function markSuspended(scope: ClubScope, federationNo: string, susp
 export async function endMembership({ db, now }: ClubScope, memberId: string): Promise<string> {
   const { federationNo } = await db
     .updateTable('member')
-    .set({ endedAt: now, displayName: null, photoId: null })
+    .set({ endedAt: now, displayName: null, photoId: null, gender: null })
     .where('id', '=', memberId)
     .where('endedAt', 'is', null)
     .returning('federationNo')

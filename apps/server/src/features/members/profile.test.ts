@@ -28,8 +28,8 @@ test('a level can be changed until the first rated result, also after dropping t
   await save(level('tennis', 4), level('padel', 1));
   expect((await api.members.levels()).items).toEqual(
     expect.arrayContaining([
-      { ...level('tennis', 4), locked: true },
-      { ...level('padel', 1), locked: false },
+      expect.objectContaining({ ...level('tennis', 4), locked: true }),
+      expect.objectContaining({ ...level('padel', 1), locked: false }),
     ]),
   );
   for (const sports of [[], [level('padel', 6)], [level('padel', 1), level('padel', 2)]]) {

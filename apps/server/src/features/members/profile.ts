@@ -1,6 +1,8 @@
 import type { Topic } from '@clubmatch/contract/live';
 import type { ProfileForm } from '@clubmatch/contract/members';
+import { type ListRatings, listRatingOf } from '@clubmatch/domain/known-levels';
 import type { Language } from '@clubmatch/domain/languages';
+import { type Format, formatsOf } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { announce } from '../../platform/live/announce';
@@ -15,10 +17,10 @@ export function announceProfile(scope: MemberScope): void {
 }
 
 /** A level is the member's to set until their first rated result in that sport. */
-export const readLevels = ({ db, memberId }: MemberScope) =>
+const readLevels = ({ db, memberId }: MemberScope) =>
   db
     .selectFrom('sportProfile')
-    .select(['sport', 'selfLevel'])
+    .select(['sport', 'selfLevel', 'singlesRating', 'doublesRating'])
     .select(
       sql<boolean>`exists (
         select from rating
@@ -28,17 +30,53 @@ export const readLevels = ({ db, memberId }: MemberScope) =>
     .where('memberId', '=', memberId)
     .execute();
 
+/** What the profile form starts from. `listed` serves for the sports that the member adds. */
+export async function readProfileStart(scope: MemberScope) {
+  const own = await scope.db
+    .selectFrom('member')
+    .innerJoin('listEntry', 'listEntry.federationNo', 'member.federationNo')
+    .select('member.gender')
+    // An unconfirmed member may be a stranger, who must learn nothing from the list.
+    .select(sql<ListRatings>`case when confirmed then ratings else '{}' end`.as('listed'))
+    .where('member.id', '=', scope.memberId)
+    .executeTakeFirstOrThrow();
+  return { ...own, items: await readLevels(scope) };
+}
+
+const LEVEL_FIELDS = ['selfLevel', 'singlesRating', 'doublesRating'] as const;
+
+/** A gender or a rating that is left out stays as it is. A new sport then takes the list's rating. */
 export async function saveProfile(
   scope: MemberScope,
-  { name, sports }: ProfileForm,
+  { name, gender, sports }: ProfileForm,
 ): Promise<void> {
   const { db, memberId } = scope;
-  for (const { sport, selfLevel, locked } of await readLevels(scope)) {
-    const wanted = sports.find((chosen) => chosen.sport === sport);
-    if (locked && wanted && wanted.selfLevel !== selfLevel) throw new Refusal('level_locked');
-  }
+  const { items, listed } = await readProfileStart(scope);
+  const profiles = sports.map((wanted) => {
+    const { sport, selfLevel } = wanted;
+    const saved = items.find((each) => each.sport === sport);
+    const ratingIn = (format: Format) => {
+      const typed = wanted[`${format}Rating`];
+      if (!formatsOf(sport).includes(format)) return null;
+      if (typed !== undefined) return typed;
+      return saved ? saved[`${format}Rating`] : (listed[listRatingOf(sport, format)] ?? null);
+    };
+    const levels = {
+      selfLevel,
+      singlesRating: ratingIn('singles'),
+      doublesRating: ratingIn('doubles'),
+    };
+    if (saved?.locked && LEVEL_FIELDS.some((field) => levels[field] !== saved[field])) {
+      throw new Refusal('level_locked');
+    }
+    return { memberId, sport, ...levels };
+  });
 
-  await db.updateTable('member').set({ displayName: name }).where('id', '=', memberId).execute();
+  await db
+    .updateTable('member')
+    .set({ displayName: name, gender })
+    .where('id', '=', memberId)
+    .execute();
   await db
     .updateTable('sportProfile')
     .set({ playing: false })
@@ -47,11 +85,14 @@ export async function saveProfile(
     .execute();
   await db
     .insertInto('sportProfile')
-    .values(sports.map(({ sport, selfLevel }) => ({ memberId, sport, selfLevel })))
+    .values(profiles)
     .onConflict((conflict) =>
-      conflict
-        .columns(['clubId', 'memberId', 'sport'])
-        .doUpdateSet((row) => ({ selfLevel: row.ref('excluded.selfLevel'), playing: true })),
+      conflict.columns(['clubId', 'memberId', 'sport']).doUpdateSet((row) => ({
+        selfLevel: row.ref('excluded.selfLevel'),
+        singlesRating: row.ref('excluded.singlesRating'),
+        doublesRating: row.ref('excluded.doublesRating'),
+        playing: true,
+      })),
     )
     .execute();
   announceProfile(scope);

@@ -1,7 +1,7 @@
 /** How to tell the column of one field. Titles are compared in lower case, letters and digits only. */
 interface FieldSigns {
-  /** Titles that settle it, best first. */
-  titles: string[];
+  /** Titles that settle it, best first, or a function that ranks a title: 0 is best. */
+  titles: string[] | ((key: string) => number);
   /** Titles that count only when most values in the column pass `fits`. */
   hint?: { title: RegExp; fits: (value: string) => boolean };
 }
@@ -28,6 +28,7 @@ const titleKey = (title: string) =>
 
 /** Lower is better. "Naam (ouder)" still names a name, but loses to any plain title. */
 function rank(title: string, { titles }: FieldSigns): number {
+  if (typeof titles === 'function') return titles(titleKey(title));
   const exact = titles.indexOf(titleKey(title));
   if (exact >= 0) return exact;
   const bare = titles.indexOf(titleKey(title.split(/[([]/)[0] ?? ''));

@@ -21,14 +21,31 @@ function separatorOf(text: string): string {
 }
 
 /** Undoes what keeps a cell text in a spreadsheet: `="0123"`, and an apostrophe before a formula. */
-const unguard = (cell: string) => cell.replace(/^=?"(.*)"$/, '$1').replace(/^'(?='*[=+\-@])/, '');
+const unguard = (cell: string) =>
+  cell.replace(/^=?"([^"]*)"$/, '$1').replace(/^'(?='*[=+\-@])/, '');
 
-export function readDelimited(text: string): Sheet {
+/**
+ * A typed value can open with a quoted word, as in `"Open" toernooi`. Papa Parse would look for its
+ * closing quote in the rows after it, so such a value is put between quotes as a whole.
+ */
+function quoteStrayQuotes(text: string, delimiter: string): string {
+  const ends = `${delimiter}\\n`;
+  const quoted = `"[^"]*(?:""[^"]*)*" *(?![^${ends}])`;
+  const stray = `"[^"\\n]*"[^${ends}]*`;
+  return text.replace(
+    new RegExp(`(?<![^${ends}])(?:${quoted}|(${stray}))`, 'g'),
+    (value, isStray?: string) => (isStray ? `"${value.replaceAll('"', '""')}"` : value),
+  );
+}
+
+export function readDelimited(saved: string): Sheet {
+  const delimiter = separatorOf(saved);
+  const text = quoteStrayQuotes(saved, delimiter);
   const rows: SheetRow[] = [];
   const lineAt = lineCounter(text);
   let rowStart = 0;
   Papa.parse<string[]>(text, {
-    delimiter: separatorOf(text),
+    delimiter,
     newline: '\n',
     step({ data, errors, meta }) {
       const line = lineAt(rowStart);

@@ -3,20 +3,29 @@ import {
   type FileChoices,
   type MemberField,
   type RowProblem,
+  type RowProblemCode,
 } from '@clubmatch/domain/imports';
-import { cellsOf, layOut, refuseExtraCells, type Cells } from './layout';
+import { cellsOf, layOut, refuseExtraCells } from './layout';
 import { MEMBER_VOCABULARY } from './member-columns';
-import { FileRefused, refusedReading, RowFault, type Layout, type Reading } from './reading';
+import { isPlaceholderDate } from './member-dates';
+import { nameOf } from './member-name';
+import { detailsOf, type ListHabits, type MemberDetails } from './member-row';
+import { digitsOf, NUMBER_LENGTH, sportsIn } from './member-values';
+import {
+  excerpt,
+  FileRefused,
+  refusedReading,
+  RowFault,
+  type Layout,
+  type Reading,
+} from './reading';
 import { openSource } from './source';
-import { readSpelledTime, settleDateOrder, type DateHabits } from './spelled-time';
+import { settleDateOrder } from './spelled-time';
 import { findTable, type Table } from './table';
 
-export interface MemberRow {
+export interface MemberRow extends MemberDetails {
   number: string;
   name: string;
-  email?: string;
-  birthDate?: string;
-  active?: boolean;
 }
 
 /** Names who the row was about, as far as that could be read: they are not absent from the file. */
@@ -32,96 +41,64 @@ export interface MemberOptions extends FileChoices<MemberField> {
 
 export type MemberReading = Reading<MemberRow, MemberProblem, MemberField>;
 
-const NUMBER_LENGTH = 8;
-/** Shorter than this is a club's own number, not a federation number that lost its zeros. */
-const SHORTEST_NUMBER = 6;
-const NOT_FILLED_IN = /^([-–?.:x0]*|n\.?v\.?t\.?|n\/?a|geen|none|onbekend|unknown|null)$/i;
-const EMAIL = /^[^\s@<>(),;:"]{1,64}@([\p{L}\p{N}-]+\.)+\p{L}{2,}$/u;
-const LONGEST_EMAIL = 254;
-
-/** The digits of a federation number, without what a spreadsheet adds to a number. */
-function digitsOf(cell: string): string {
-  if (!cell) throw new RowFault('number_missing');
-  const text = cell.normalize('NFKC').replace(/^'/, '');
-  const [, lead, decimals = '', exponent] = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i.exec(text) ?? [];
-  if (exponent && decimals.length < +exponent) throw new RowFault('number_rounded', cell);
-  const digits = exponent
-    ? String(Number(`${lead}.${decimals}e${exponent}`))
-    : text.replace(/[.,]00?$/, '').replace(/[.,](?=\d{3}\b)| /g, '');
-  const fits = digits.length >= SHORTEST_NUMBER && digits.length <= NUMBER_LENGTH;
-  if (!fits || !/^\d+$/.test(digits)) throw new RowFault('number_invalid', cell);
-  return digits;
+function habitsOf(table: Table, layout: Layout<MemberField>, options: MemberOptions): ListHabits {
+  const column = (field: MemberField) => table.rows.map((row) => cellsOf(row, layout)(field));
+  const dates = table.rows.flatMap((row) =>
+    (['birthDate', 'endDate'] as const)
+      .map((field) => ({ line: row.line, text: cellsOf(row, layout)(field) }))
+      .filter(({ text }) => !isPlaceholderDate(text)),
+  );
+  const titleOf = (field: MemberField) => layout.headings[layout.columns[field] ?? -1]?.title ?? '';
+  const [active, genders] = [column('active'), column('gender')];
+  return {
+    today: options.today,
+    order: options.dateOrder ?? settleDateOrder(dates),
+    ticked: active.some(Boolean) && active.every((cell) => /^x?$/i.test(cell)),
+    boysAndGirls:
+      genders.some((cell) => /^j$/i.test(cell)) && !genders.some((cell) => /^[vf]$/i.test(cell)),
+    // Beside a column for padel, one without a sport is for tennis.
+    ratingsByRow: (['tennisSingles', 'tennisDoubles'] as const).filter(
+      (field) => layout.columns.padelDoubles === undefined && sportsIn(titleOf(field)).length === 0,
+    ),
+  };
 }
 
-function nameOf(cell: Cells<MemberField>): string {
-  const [name, first, last] = [cell('name'), cell('firstName'), cell('lastName')];
-  // Beside a "Voornaam" and no "Achternaam", a "Naam" is often the surname alone.
-  const isWhole = last ? !first : !first || name.includes(first) || /[.,]/.test(name + first);
-  if (name && isWhole) return name;
-  return [first, cell('infix'), last || name].filter(Boolean).join(' ');
-}
+const sameName = new Intl.Collator('nl', { sensitivity: 'base', ignorePunctuation: true });
 
-/** Of several addresses in one cell, the first. */
-function emailOf(cell: string): string {
-  const address = /<(.+?)>/.exec(cell.slice(0, LONGEST_EMAIL))?.[1] ?? cell.split(/[;,] ?| \/ /)[0];
-  const email = (address ?? '').toLowerCase().replace(/^mailto:/, '');
-  if (email.length > LONGEST_EMAIL || !EMAIL.test(email)) throw new RowFault('email_invalid', cell);
-  return email;
+/** Some lists have a row per sport or per membership. The member is active if any of them is. */
+function combine(earlier: MemberRow, later: MemberRow): MemberRow {
+  if (sameName.compare(earlier.name, later.name) !== 0) {
+    throw new RowFault('number_repeated', later.number);
+  }
+  const { active, ...member } = { ...later, ...earlier };
+  const ratings = { ...later.ratings, ...earlier.ratings };
+  const isActive = earlier.active === undefined || later.active === undefined;
+  return { ...member, ...(!isActive && { active }), ...(member.ratings && { ratings }) };
 }
-
-function birthDateOf(cell: string, habits: DateHabits, today: string): string {
-  const date = readSpelledTime(cell, habits)?.date;
-  if (!date || date < '1900' || date > today) throw new RowFault('birth_date_invalid', cell);
-  return date;
-}
-
-function activeOf(cell: string): boolean {
-  if (/^(ja?|y|yes|true|waar|1|x|actief|active)$/i.test(cell)) return true;
-  if (/^(n|nee|no|false|onwaar|0|inactief|inactive)$/i.test(cell)) return false;
-  throw new RowFault('active_invalid', cell);
-}
-
-/** In a column that holds nothing but crosses, an empty cell says no. */
-const isTicked = (cells: string[]) =>
-  cells.some(Boolean) && cells.every((cell) => /^x?$/i.test(cell));
 
 function readRows(table: Table, layout: Layout<MemberField>, options: MemberOptions) {
-  const birthDates = table.rows.map((row) => ({
-    line: row.line,
-    text: cellsOf(row, layout)('birthDate'),
-  }));
-  const habits = {
-    order: options.dateOrder ?? settleDateOrder(birthDates),
-    latestYear: Number(options.today.slice(0, 4)),
-  };
-  const ticked = isTicked(table.rows.map((row) => cellsOf(row, layout)('active')));
+  const habits = habitsOf(table, layout, options);
   const rows = new Map<string, MemberRow>();
   const problems: MemberProblem[] = [];
   for (const row of table.rows) {
     const cell = cellsOf(row, layout);
-    const about = { line: row.line, name: nameOf(cell) };
+    const name = nameOf(cell);
     let number: string | undefined;
+    const report = (code: RowProblemCode, value: string) =>
+      problems.push({ line: row.line, name, number, code, value: excerpt(value) });
     try {
       const digits = digitsOf(cell('number'));
       number = digits.padStart(NUMBER_LENGTH, '0');
       refuseExtraCells(row, layout);
-      if (rows.has(number)) throw new RowFault('number_repeated', number);
-      if (!about.name) throw new RowFault('name_missing', number);
-      if (about.name.length > FILE_LIMITS.textLength)
-        throw new RowFault('text_too_long', about.name);
-      const member: MemberRow = { number, name: about.name };
-      if (!NOT_FILLED_IN.test(cell('email'))) member.email = emailOf(cell('email'));
-      if (!NOT_FILLED_IN.test(cell('birthDate'))) {
-        member.birthDate = birthDateOf(cell('birthDate'), habits, options.today);
-      }
-      if (cell('active')) member.active = activeOf(cell('active'));
-      else if (ticked) member.active = false;
-      rows.set(number, member);
-      if (digits !== number)
-        problems.push({ ...about, number, code: 'number_padded', value: number });
+      if (!name) throw new RowFault('name_missing', number);
+      if (name.length > FILE_LIMITS.textLength) throw new RowFault('text_too_long', name);
+      const member = { number, name, ...detailsOf(cell, habits, report) };
+      const earlier = rows.get(number);
+      rows.set(number, earlier ? combine(earlier, member) : member);
+      if (digits !== number) report('number_padded', number);
     } catch (fault) {
       if (!(fault instanceof RowFault)) throw fault;
-      problems.push({ ...about, number, code: fault.code, value: fault.value });
+      report(fault.code, fault.value);
     }
   }
   return { rows: [...rows.values()], problems };

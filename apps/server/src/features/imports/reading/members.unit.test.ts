@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import expected from '../fixtures/members/expected.json';
+import untidy from '../fixtures/members-untidy/expected.json';
 import { readMembers, type MemberOptions } from './members';
 
 const today = '2027-01-06';
@@ -60,6 +61,17 @@ test.each([
   ['a number with decimals', 'number,name\n12345678.0,Sanne\u00a0de  Vries '],
   ['an exact exponent', 'number;name\n1,2345678E+07;Sanne de Vries'],
   ['a number guarded as text', 'number,name\n="12345678", "Sanne de Vries"'],
+  [
+    'colour codes',
+    `number;name;note\n12345678;\x1b[1;32mSanne de Vries\x1b[0m;${'a note '.repeat(50)}`,
+  ],
+  ['a quoted word', 'number,note,name\n12345678,"Open" of "dicht",Sanne de Vries'],
+  [
+    'a row per sport',
+    'number;name;sport\n12345678;Sanne de Vries;Tennis\n12345678;Sanne De Vries;Padel',
+  ],
+  ['initials beside a first name', 'Bondsnr;Naam;Roepnaam\n12345678;Vries, S.J. de;Sanne'],
+  ['a surname with its prefix last', 'Bondsnr;Achternaam;Voornaam\n12345678;Vries, de;Sanne'],
   ['dashes for what is unknown', 'number;name;email;dob\n12345678;Sanne de Vries;-;n.v.t.'],
 ])('reads a list with %s', async (_, text) => {
   expect(await read(text)).toMatchObject({ rows: [SANNE], problems: [], refusal: null });
@@ -83,7 +95,11 @@ test('names each bad row by its line in the file, also after a line break in a c
     'number,name,email,birth date\n12345678,"Sanne\nde Vries",,\n\n22222222,B,b@,\n' +
       '33333333,C,,2030-01-01\n44444444,Vries, D,d@example.org,1990-01-01\n101,E,,',
   );
-  expect(rows).toEqual([SANNE]);
+  expect(rows).toEqual([
+    SANNE,
+    { number: '22222222', name: 'B' },
+    { number: '33333333', name: 'C' },
+  ]);
   expect(problems.map(({ line, code }) => [line, code])).toEqual([
     [5, 'email_invalid'],
     [6, 'birth_date_invalid'],
@@ -153,7 +169,7 @@ test.each(['utf8', 'latin1'] as const)(
 );
 
 test('any names survive any separator and line end', async () => {
-  const name = fc.stringMatching(/^[A-Zé][a-zë,;|"']{0,8}( [a-z,;]{1,5})?$/);
+  const name = fc.stringMatching(/^[A-Zé][a-zë;|"']{0,8}( [a-z;]{1,5},1)?$/);
   const layout = fc.record({
     delimiter: fc.constantFrom(',', ';', '\t'),
     newline: fc.constantFrom('\n', '\r\n', '\r'),
@@ -172,5 +188,104 @@ test.each([
   ['ja', undefined],
 ])('under an Active cell "%s", an empty one reads as %s', async (mark, active) => {
   const { rows } = await read(`nummer;naam;actief\n12345678;Sanne;${mark}\n23456789;Daan;`);
-  expect(rows.map((row) => row.active)).toEqual([true, active]);
+  expect(rows.map((row) => row.active)).toEqual([undefined, active]);
+});
+
+test.each(Object.entries(untidy))('the untidy %s gives its expected rows', async (name, want) => {
+  const file = readFileSync(new URL(`../fixtures/members-untidy/${name}`, import.meta.url));
+  const { rows } = await read(file);
+  expect(rows.map((row) => ({ ...row, bornFrom: undefined }))).toEqual(want.rows);
+});
+
+/** Sanne's row under these titles, and the codes of its notices. */
+async function readSanne(titles: string, cells: string) {
+  const { rows, problems } = await read(`Bondsnr;Naam;${titles}\n12345678;Sanne de Vries;${cells}`);
+  expect(rows).toHaveLength(1);
+  return { ...rows[0], notices: problems.map(({ code }) => code) };
+}
+
+test.each([
+  ['Berg, van den, Bram', 'Bram van den Berg'],
+  ['van den Berg,Bram', 'Bram van den Berg'],
+  ['B.J. van den Berg (Bram)', 'Bram van den Berg'],
+  ['Bos-de Wit, Anne-Marie (jeugd)', 'Anne-Marie Bos-de Wit (jeugd)'],
+  ['Hof, D. van ’t', 'D. van ’t Hof'],
+  ['Jan Bos, jr.', 'Jan Bos, jr.'],
+  ['Jan Bos (Trainer)', 'Jan Bos (Trainer)'],
+])('the name %s is %s', async (listed, name) => {
+  expect((await read(`Bondsnr;Naam\n12345678;${listed}`)).rows[0]?.name).toBe(name);
+});
+
+test.each([
+  ['Leeftijd', '12', '2015-01-06', []],
+  ['Leeftijd (jaren)', '15 jaar', '2012-01-06', []],
+  ['Geb. jaar', '15', '2015-12-31', []],
+  ['Geboortedatum;Leeftijd', ';12', '2015-01-06', []],
+  ['Geboortedatum;Leeftijd', '24-03-1988;12', '1988-03-24', []],
+  ['Geboortedatum', '02-2016', '2016-02-29', []],
+  ['Geboortedatum', '0000-00-00', undefined, []],
+  ['Geboortedatum', '31-02-2015', '2015-12-31', ['birth_date_invalid']],
+  ['Geboortedatum', '31-02-1980', undefined, ['birth_date_invalid']],
+  ['Leeftijd', 'jong', undefined, ['birth_date_invalid']],
+])('%s of %s is born on %s', async (titles, cells, birthDate, notices) => {
+  const row = await readSanne(titles, cells);
+  expect([row.birthDate, row.notices]).toEqual([birthDate, notices]);
+});
+
+test.each([
+  ['Status', 'Opgezegd', false],
+  ['Status', 'Oud-lid', false],
+  ['Status', 'Niet actief', false],
+  ['Status', 'Senior', undefined],
+  ['Status', 'Donateur', null],
+  ['Opgezegd', 'ja', false],
+  ['Opgezegd', 'nee', undefined],
+  ['Lid tot', '2027-01-05', false],
+  ['Lid tot', '2027-01-06', undefined],
+  ['Einddatum', '31-12-27', undefined],
+  ['Einddatum', '30-12-1899', undefined],
+  ['Einddatum', 'binnenkort', null],
+  ['Opzegdatum;Einddatum', '15-11-2026;31-12-2027', undefined],
+  ['Actief;Einddatum', 'nee;31-12-2027', false],
+])('%s of %s makes active %s', async (titles, cells, active) => {
+  const row = await readSanne(titles, cells);
+  expect([row.active, row.notices.length]).toEqual([active, active === null ? 1 : 0]);
+});
+
+test.each([
+  ['Speelsterkte enkel;Speelsterkte dubbel', '6;5', { tennisSingles: 6, tennisDoubles: 5 }],
+  ['Speelsterkte enkel;Rating enkel', '6;6,4321', { tennisSingles: 6.4321 }],
+  ['Speelsterkte (padel);Rating (padel)', '8;7.9', { padelDoubles: 7.9 }],
+  ['Sport;Speelsterkte', 'Padel;7', { padelDoubles: 7 }],
+  ['Sport;Tennis speelsterkte', 'Padel;7', { tennisSingles: 7 }],
+  ['Pickleball doubles rating', '4', { pickleballDoubles: 4 }],
+  ['DUPR rating;Bondsstatus', '3.5;1', undefined],
+  ['Speelsterkte', '0', undefined],
+])('%s of %s gives the ratings %o', async (titles, cells, ratings) => {
+  const row = await readSanne(titles, cells);
+  expect([row.ratings, row.notices]).toEqual([ratings, []]);
+});
+
+test('a rating or a gender that is not understood is reported, and the member is kept', async () => {
+  expect(await readSanne('Geslacht;Rating', '2;64321')).toEqual({
+    ...SANNE,
+    notices: ['gender_invalid', 'rating_invalid'],
+  });
+});
+
+test.each([
+  ['M', 'V', ['male', 'female']],
+  ['M', 'J', ['female', 'male']],
+  ['Man', 'X', ['male', undefined]],
+])('the genders %s and %s', async (one, other, genders) => {
+  const { rows } = await read(`nummer;naam;geslacht\n12345678;Sam;${one}\n23456789;Kim;${other}`);
+  expect(rows.map((row) => row.gender)).toEqual(genders);
+});
+
+test('rows for one member add up, and one membership that runs keeps them active', async () => {
+  const { rows } = await read(
+    'nummer;naam;sport;speelsterkte;status\n' +
+      '12345678;Sanne de Vries;Tennis;5;Opgezegd\n12345678;Sanne de Vries;Padel;7;Actief',
+  );
+  expect(rows).toEqual([{ ...SANNE, ratings: { tennisSingles: 5, padelDoubles: 7 } }]);
 });

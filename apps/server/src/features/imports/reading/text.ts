@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { FileRefused } from './reading';
@@ -12,12 +13,14 @@ export function decodeText(bytes: Uint8Array): string {
     maxBytes: Math.max(1, bytes.length),
   });
   if (!encoding) throw new FileRefused('format_unsupported');
-  return iconv.decode(Buffer.from(bytes), encoding).replace(/\r\n?/g, '\n');
+  // A terminal's colour codes go before the text is split, since they can hold a semicolon.
+  const text = stripVTControlCharacters(iconv.decode(Buffer.from(bytes), encoding));
+  return text.replace(/\r\n?/g, '\n');
 }
 
 /** A value as a person reads it: composed accents, single spaces, nothing invisible. */
 export function tidy(text: string): string {
-  return text
+  return stripVTControlCharacters(text)
     .normalize('NFC')
     .replace(/[\u200b\u200e\u200f\u00ad\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')

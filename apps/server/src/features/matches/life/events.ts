@@ -44,6 +44,8 @@ interface Details {
   suggestionDropped: object;
   moved: { from: Date };
   calledOff: object;
+  /** Follows `scheduled`, for a match that had been called off by mistake. */
+  reinstated: object;
   teamsChanged: object;
   droppedOut: { memberId: string };
   /** The two ids are the same when a player takes their own place back. */

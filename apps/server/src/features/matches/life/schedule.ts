@@ -98,3 +98,15 @@ export async function callOffMatch(
     .execute();
   await raise(scope, 'calledOff', id, {});
 }
+
+/** For a match that was cancelled by mistake. It is scheduled again, under the same id. */
+export async function reinstateMatch(scope: ActingScope, id: string): Promise<void> {
+  await scope.db
+    .updateTable('match')
+    .set({ status: 'scheduled', calledOffBy: null })
+    .where('id', '=', id)
+    .execute();
+  await markDuos(scope, id);
+  await raise(scope, 'scheduled', id, {});
+  await raise(scope, 'reinstated', id, {});
+}
