@@ -41,7 +41,6 @@ export function NewcomerScreen() {
       overline={t('members.setup.welcome', { club: club.name })}
       back={false}
       action={<WayOut />}
-      levels={[]}
       submitLabel={t('members.setup.next')}
     />
   );
