@@ -5,19 +5,19 @@ services:
   clubmatch:
     build: .
     restart: unless-stopped
-    init: true
     stop_grace_period: 30s
+    # Every setting in .env reaches the server. Those below are this file's own.
+    env_file: .env
     environment:
+      HOST: 0.0.0.0
+      PORT: 3000
+      DATA_DIR: /data
       DATABASE_URL: postgres://clubmatch@postgres/clubmatch
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
       PUBLIC_URL: https://${DOMAIN:?Set DOMAIN in .env}
+      DAILY_BACKUPS: ${DAILY_BACKUPS:-on}
       # Docker's own ranges. Only the services below can reach this one.
-      TRUSTED_PROXIES: 172.16.0.0/12, 192.168.0.0/16
-      SMTP_URL:
-      MAIL_FROM:
-      IOS_APP:
-      ANDROID_APP:
-      EXPO_ACCESS_TOKEN:
+      TRUSTED_PROXIES: ${TRUSTED_PROXIES:-172.16.0.0/12, 192.168.0.0/16}
     volumes: [data:/data]
     depends_on:
       postgres: { condition: service_healthy }
