@@ -8,10 +8,10 @@ const PLAYED = sql`status not in ('cancelled', 'not_played', 'void')`;
 
 /** Each finds the rows that break it. */
 const NEVER = {
-  'somebody is in two matches': sql`
-    with playing as (select * from match_player where ${PLAYED})
+  'somebody is in two matches or games': sql`
+    with playing as (select * from occupation where kind <> 'invitation')
     select one.member_id from playing one join playing other using (member_id)
-    where one.match_id < other.match_id
+    where one.plan_id < other.plan_id
       and one.starts_at < other.ends_at and other.starts_at < one.ends_at`,
   'a match lacks players, or has too many': sql`
     select id from match where (select count(*) from match_player where match_id = match.id)

@@ -36,7 +36,11 @@ alter domain seat_state add constraint seat_state_check
 alter table game_seat add side side;
 alter table game
   alter starts_at drop not null, alter ends_at drop not null, alter status drop not null,
-  alter thread_id drop not null;
+  alter thread_id drop not null,
+  -- Wrote the note. Hosting can pass to somebody else.
+  add opened_by uuid,
+  add foreign key (club_id, opened_by) references member;
+create index game_by_opener on game (club_id, opened_by);
 
 update match set origin = 'game'
 where (club_id, id) in (select club_id, match_id from game)
@@ -59,8 +63,9 @@ update game_seat seat set side = 'a' from game
 where (game.club_id, game.id) = (seat.club_id, seat.game_id)
   and partner_id is not null and member_id in (host_id, partner_id);
 
+update game set opened_by = host_id;
 -- The host is one of the players.
-update game set note = '', host_id = seated.first_id
+update game set host_id = seated.first_id
 from (
   select club_id, game_id, array_agg(member_id) as ids, (array_agg(member_id order by turn))[1] as first_id
   from game_seat where state = 'in' group by club_id, game_id
@@ -95,12 +100,12 @@ alter table game drop partner_id, add constraint match_takes_over
 
 -- Every game with its time, status and thread. Once it has become a match, they are the match's.
 create view game_now with (security_invoker) as
-select club_id, id, sport, format, lowest_level, highest_level, host_id, note, tend_at, match_id,
-       starts_at, ends_at, thread_id, status
+select club_id, id, sport, format, lowest_level, highest_level, host_id, opened_by, note, tend_at,
+       match_id, starts_at, ends_at, thread_id, status
 from game where match_id is null
 union all
-select game.club_id, game.id, game.sport, game.format, lowest_level, highest_level, host_id, note,
-       tend_at, match_id, match.starts_at, match.ends_at, match.thread_id,
+select game.club_id, game.id, game.sport, game.format, lowest_level, highest_level, host_id, opened_by,
+       note, tend_at, match_id, match.starts_at, match.ends_at, match.thread_id,
        case
          when match.status in ('cancelled', 'not_played') then 'cancelled'
          when match.status = 'scheduled' and exists (
@@ -203,3 +208,33 @@ begin
   on conflict (club_id, member_id, opponent_id, sport) do update
     set won = head_to_head.won + excluded.won, lost = head_to_head.lost + excluded.lost;
 end $$;
+
+-- A game that has become a match changes with that match.
+create function sport_of_game_for(club uuid, played uuid) returns text[] language plpgsql stable as $$
+begin
+  return array(select sport::text from game where club_id = club and match_id = played);
+end $$;
+call announce_changes('match_player', 'games', about => 'sport_of_game_for(club_id, match_id)',
+  columns => 'club_id, match_id, member_id, starts_at, status, dropped_out',
+  only_if => $$status = 'scheduled' and sport_of_game_for(club_id, match_id) <> '{}'$$);
+call announce_changes('game_seat', 'freeTime', about => 'sports_of(club_id, member_id)',
+  columns => 'club_id, game_id, member_id, state', only_if => $$state in ('in', 'invited')$$);
+call announce_changes('game', 'freeTime', columns => 'club_id, id, starts_at, ends_at, status',
+  about => 'array(select unnest(sports_of(club_id, seated)) from unnest(seated_in(club_id, id)) seated)',
+  only_if => $$status = 'open'$$);
+
+-- Whether a match can be moved, reported or asked for again depends on its players' other plans.
+-- These are the players of the member's matches for which a plan at this time can matter.
+create function fellow_players(club uuid, player uuid, planned timestamptz) returns uuid[]
+language plpgsql stable as $$
+begin
+  return array(
+    select unnest(players_of(club, match_id)) from match_player own
+    where club_id = club and member_id = player and status in ('scheduled', 'cancelled', 'not_played')
+      and starts_at between planned - interval '30 days' and planned + interval '16 days'
+      and (status <> 'scheduled' or starts_at < planned - interval '6 days'
+        or (select proposed_start is not null from match where club_id = club and id = own.match_id)));
+end $$;
+call announce_changes('match_player', 'plans',
+  $$member_id || players_of(club_id, match_id)
+    || case when status = 'scheduled' then fellow_players(club_id, member_id, starts_at) end$$);

@@ -26,7 +26,6 @@ import { duosRoutes } from './features/duos/routes';
 import { partnersRoutes } from './features/partners/routes';
 import { gamesRoutes } from './features/games/routes';
 import { dissolveDuoRoutes } from './workflows/dissolve-duo';
-import { moveMatchRoutes } from './workflows/move-match';
 
 export const router = forAnyone.router({
   clubs: clubsRoutes,
@@ -37,7 +36,7 @@ export const router = forAnyone.router({
   courts: courtsRoutes,
   availability: availabilityRoutes,
   ratings: ratingsRoutes,
-  matches: { ...matchesRoutes, ...moveMatchRoutes },
+  matches: matchesRoutes,
   imports: { ...importsRoutes, ...memberImportRoutes, ...undoImportRoutes },
   results: resultsRoutes,
   find: findRoutes,

@@ -14,7 +14,7 @@ import {
   Sport,
   text,
 } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const gamesRefusals = {
   levels_out_of_order: 400,
@@ -50,6 +50,8 @@ export const Game = type({
   mine: "'in' | 'invited' | 'waiting' | null",
   /** Whether the member's level lets them join. */
   fits: 'boolean',
+  /** The member has another match or seat at its time. */
+  busy: 'boolean',
   /** It is a match already, so a free seat is a substitute's. */
   scheduled: 'boolean',
   freeCourts: FreeCourts,
@@ -79,9 +81,13 @@ export type NewGame = typeof NewGame.infer;
 
 export const games = {
   list: memberRoute('GET', '/games', 'Games to come that the member can join or wait for')
+    .meta(madeFrom('games', 'plans', 'courts', 'profile', 'reach'))
     .input(Paging.merge({ sport: Sport, format: Format }))
     .output(type({ items: Game.array(), next: NextCursor, ownLevel: 'number | null' })),
-  get: memberRoute('GET', '/games/{id}', 'One game').input(ById).output(Game),
+  get: memberRoute('GET', '/games/{id}', 'One game')
+    .meta(madeFrom('games', 'plans', 'courts', 'profile', 'reach'))
+    .input(ById)
+    .output(Game),
   create: memberRoute('POST', '/games', 'Open a game; the same id has one effect').input(NewGame),
   join: memberRoute(
     'POST',

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { MatchCourt } from './courts';
 import { ById, ClubTime, Format, Id, Instant, Person, Side, Sport } from './fields';
-import { memberRoute } from './route';
+import { madeFrom, memberRoute } from './route';
 
 export const matchesRefusals = {
   doubles_only: 400,
@@ -57,11 +57,16 @@ export const Match = type({
   threadId: 'string | null',
   /** What the member may do with it now. */
   actions: MatchAction.array(),
+  /** What takes the place of `actions` as time passes, for an app that is offline by then. */
+  laterActions: type({ from: ClubTime, actions: MatchAction.array() }).array(),
 });
 export type Match = typeof Match.infer;
 
 export const matches = {
-  get: memberRoute('GET', '/matches/{id}', "One of the member's matches").input(ById).output(Match),
+  get: memberRoute('GET', '/matches/{id}', "One of the member's matches")
+    .meta(madeFrom('plans', 'freeTime', 'reach'))
+    .input(ById)
+    .output(Match),
   cancel: memberRoute('POST', '/matches/{id}/cancel', 'Cancel, up to two hours ahead').input(ById),
   callOff: memberRoute(
     'POST',

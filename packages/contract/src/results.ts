@@ -14,7 +14,7 @@ import {
   text,
 } from './fields';
 import { Ranking } from './ratings';
-import { adminRoute, memberRoute } from './route';
+import { adminRoute, madeFrom, memberRoute } from './route';
 
 export const resultsRefusals = {
   /** `values` holds the `reason`, one of the domain's `scoreRefusals`. */
@@ -73,6 +73,8 @@ export const Result = type({
     'disputed',
     'void',
   ),
+  /** Whether a report may name other teams than the match has. */
+  looseTeams: 'boolean',
   /** The version that stands or awaits an answer. */
   report: Report.or('null'),
   /** The other side's version, when it differs. */
@@ -98,12 +100,13 @@ const ResultsToRule = type({
 
 export const results = {
   get: memberRoute('GET', '/matches/{id}/result', 'The result of one of my matches')
+    .meta(madeFrom('plans', 'reach'))
     .input(ById)
     .output(Result),
 
-  open: memberRoute('GET', '/results/open', 'My results that await an answer or a ruling').output(
-    type({ items: Result.array() }),
-  ),
+  open: memberRoute('GET', '/results/open', 'My results that await an answer or a ruling')
+    .meta(madeFrom('plans', 'reach'))
+    .output(type({ items: Result.array() })),
 
   report: memberRoute('POST', '/matches/{id}/result', 'Report or correct the score')
     .input(
@@ -125,10 +128,12 @@ export const results = {
     .output(Result),
 
   disputes: adminRoute('GET', '/admin/disputes', 'Disputes that are still open, oldest first')
+    .meta(madeFrom('admin'))
     .input(Paging)
     .output(ResultsToRule.merge({ total: 'number' })),
 
   confirmed: adminRoute('GET', '/admin/results', 'Confirmed results, newest first')
+    .meta(madeFrom('results', 'admin'))
     .input(Paging.merge({ 'search?': text(80, 0) }))
     .output(ResultsToRule),
 

@@ -34,7 +34,7 @@ export const BELONGINGS: Belonging[] = [
   { table: 'duo_invite', owner: 'invitee_id', erase: 'row' },
   { table: 'partner_post', erase: 'row' },
   { table: 'post_reply' },
-  { table: 'game', owner: 'host_id', erase: "note = ''" },
+  { table: 'game', owner: 'opened_by', erase: "note = ''" },
   { table: 'game_seat' },
   { table: 'match_player' },
   { table: 'score_report', owner: 'reported_by' },

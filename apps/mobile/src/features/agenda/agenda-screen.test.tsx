@@ -78,7 +78,12 @@ test('a duo invite is accepted in one tap', async () => {
 });
 
 test('a suggested move and a duo invite need an answer, in Dutch too', async () => {
-  const matches = [aMatch({ proposal: { start: january(9, '11:00'), ours: false } })];
+  const matches = [
+    aMatch({
+      proposal: { start: january(9, '11:00'), ours: false },
+      actions: ['dropMove', 'agreeMove'],
+    }),
+  ];
   const answer = jest.fn();
   await agendaWith({ matches, duoInvites }, { 'matches.answerMove': answer }, { language: 'nl' });
   expect(await screen.findByText('Bram wil je partner worden')).toBeTruthy();
@@ -89,9 +94,11 @@ test('a suggested move and a duo invite need an answer, in Dutch too', async () 
 });
 
 test('a match that the other side calls not played still takes a score', async () => {
-  await agendaWith({ calledOff: [aMatch({ status: 'not_played', start: january(5, '19:00') })] });
+  await agendaWith({
+    calledOff: [aMatch({ status: 'not_played', start: january(5, '19:00'), actions: ['report'] })],
+  });
   await screen.findByText('Called off');
-  await tap('Report result');
+  await tap('Played after all? Report the result');
   expect(router.push).toHaveBeenCalledWith('/match/match/report');
 });
 

@@ -6,7 +6,6 @@ import Link from 'lucide-react-native/icons/link';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
-import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -73,11 +72,9 @@ function Players({ game }: { game: Game }) {
   );
 }
 
-function Actions({ game: { id, link, mine, host, scheduled } }: { game: Game }) {
+function Actions({ game: { id, link, actions } }: { game: Game }) {
   const { t } = useTranslation();
-  const me = useMe();
   const [leave, cancel] = [useLeave(), useCancelGame()];
-  const mayLeave = mine === 'waiting' || (mine === 'in' && !scheduled);
 
   // A desktop browser has no share sheet.
   const share = () =>
@@ -101,7 +98,7 @@ function Actions({ game: { id, link, mine, host, scheduled } }: { game: Game }) 
         subtitle={t('games.shareHint')}
         onPress={share}
       />
-      {mayLeave && (
+      {actions.includes('leave') && (
         <ListRow
           icon={UserMinus}
           title={t('games.leave')}
@@ -109,7 +106,7 @@ function Actions({ game: { id, link, mine, host, scheduled } }: { game: Game }) 
           onPress={() => ask('leave')}
         />
       )}
-      {host.id === me.id && !scheduled && (
+      {actions.includes('cancel') && (
         <ListRow
           danger
           icon={CalendarX}

@@ -11,14 +11,20 @@ import { toast } from '@/ui/toast';
 import { askPermissionOnce } from '../notifications/permission';
 import { useJoin, useLeave } from './queries';
 
-export function JoinButtons({ game: { id, mine, fits, freeSeats, invited } }: { game: Game }) {
+export function JoinButtons({ game }: { game: Game }) {
+  const { id, mine, fits, freeSeats, invited, actions } = game;
   const { t } = useTranslation();
   const [join, leave] = [useJoin(), useLeave()];
   const lacking = freeSeats + invited.length;
   if (mine === 'in')
     return lacking > 0 && <Text variant="caption">{t('games.lacking', { count: lacking })}</Text>;
   if (mine === 'waiting') return <Text variant="caption">{t('games.youWait')}</Text>;
-  if (!fits) return <Text variant="caption">{t('games.refusals.level_outside_range')}</Text>;
+  const hasSeat = actions.includes('join');
+  const welcome = hasSeat || actions.includes('wait');
+  if (!welcome && !actions.includes('decline')) {
+    const why = !fits ? 'level_outside_range' : game.busy ? 'you_are_busy' : 'waiting_list_full';
+    return <Text variant="caption">{t(`games.refusals.${why}`)}</Text>;
+  }
 
   async function takeSeat(orWait: boolean) {
     void askPermissionOnce();
@@ -33,13 +39,12 @@ export function JoinButtons({ game: { id, mine, fits, freeSeats, invited } }: { 
     }
   }
 
-  const hasSeat = freeSeats > 0 || mine === 'invited';
   const disabled = join.blocked || leave.busy;
   return (
     <>
       <OfflineNote action={join} />
       <ButtonRow>
-        {mine === 'invited' && (
+        {actions.includes('decline') && (
           <Button
             grow
             variant="secondary"
@@ -48,14 +53,16 @@ export function JoinButtons({ game: { id, mine, fits, freeSeats, invited } }: { 
             onPress={() => leave.attempt({ id })}
           />
         )}
-        <Button
-          grow
-          variant={hasSeat ? 'primary' : 'secondary'}
-          label={t(hasSeat ? 'games.join' : 'games.wait')}
-          busy={join.busy}
-          disabled={disabled}
-          onPress={() => takeSeat(!hasSeat)}
-        />
+        {welcome && (
+          <Button
+            grow
+            variant={hasSeat ? 'primary' : 'secondary'}
+            label={t(hasSeat ? 'games.join' : 'games.wait')}
+            busy={join.busy}
+            disabled={disabled}
+            onPress={() => takeSeat(!hasSeat)}
+          />
+        )}
       </ButtonRow>
     </>
   );

@@ -64,7 +64,7 @@ test('whoever takes the last seat lands on the match', async () => {
 });
 
 test('a member outside the level range is told so, and offered no seat', async () => {
-  await openGame(aGame({ fits: false }));
+  await openGame(aGame({ fits: false, actions: [] }));
   expect(await screen.findByText(/Your level is outside the range/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Join/ })).toBeNull();
 });
@@ -72,7 +72,7 @@ test('a member outside the level range is told so, and offered no seat', async (
 test('the host shares nothing but the link, and is asked before calling the game off', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const cancel = jest.fn();
-  const game = aGame({ host: me, players: [me], mine: 'in' });
+  const game = aGame({ host: me, players: [me], mine: 'in', actions: ['leave', 'cancel'] });
   await openGame(game, { 'games.cancel': cancel });
   await tap(/Share the link/);
   expect(share).toHaveBeenCalledWith({ message: game.link });
@@ -80,4 +80,10 @@ test('the host shares nothing but the link, and is asked before calling the game
   expect(cancel).not.toHaveBeenCalled();
   await tap('Call off this game');
   await waitFor(() => expect(cancel).toHaveBeenCalledWith({ id: 'game' }));
+});
+
+test('a member who plays elsewhere then is told so, and offered no seat', async () => {
+  await openGame(aGame({ busy: true, actions: [] }));
+  expect(await screen.findByText('You already play elsewhere then')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Join/ })).toBeNull();
 });

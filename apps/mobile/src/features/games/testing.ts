@@ -18,6 +18,7 @@ export const aGame = (changes: Partial<Game> = {}): Game => ({
   waiting: 0,
   mine: null,
   fits: true,
+  busy: false,
   scheduled: false,
   matchId: null,
   threadId: null,

@@ -1,32 +1,29 @@
 import type { Match } from '@clubmatch/contract/matches';
-import { givesNotice } from '@clubmatch/domain/challenges';
-import { lapsesAt } from '@clubmatch/domain/games';
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Repeat from 'lucide-react-native/icons/repeat';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
-import { useClientId } from '@/client/client-id';
 import { useNow } from '@/client/club-clock';
-import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { toast } from '@/ui/toast';
+import { useMay } from '../plans/use-may';
 import { MoveRow } from './moving';
-import { useCallOff, useDropOut, useRepeat } from './queries';
+import { useCallOff, useDropOut } from './queries';
 
 /** The ways out of a scheduled match, the mildest first. */
 export function WaysOut({ match }: { match: Match }) {
   const { t } = useTranslation();
   const [now, start] = [useNow(), Date.parse(match.start)];
-  const inTime = givesNotice(start, now);
+  const may = useMay(match);
+  const inTime = may('cancel');
   const [callOff, dropOut] = [useCallOff(inTime ? 'cancel' : 'callOff'), useDropOut()];
   const offLabel = t(
     inTime ? 'matches.cancel' : start > now ? 'matches.cantMakeIt' : 'matches.notPlayed',
   );
-  const mayDropOut = match.format === 'doubles' && now < lapsesAt(start);
+  if (!inTime && !may('callOff')) return null;
 
   async function askToCallOff() {
     const words = {
@@ -42,15 +39,19 @@ export function WaysOut({ match }: { match: Match }) {
   }
   async function askToDropOut() {
     const words = { title: t('matches.dropOutTitle'), message: t('matches.dropOutMessage') };
-    if (await confirm({ ...words, confirmLabel: t('matches.dropOut') }))
-      await dropOut.attempt({ id: match.id });
+    if (!(await confirm({ ...words, confirmLabel: t('matches.dropOut') }))) return;
+    // A substitute may take the seat at once, and the match is then closed to the member.
+    await dropOut.attempt({ id: match.id }, () => {
+      toast(t('matches.droppedOut'));
+      router.dismissTo('/agenda');
+    });
   }
 
   return (
     <>
       <RowGroup>
-        <MoveRow match={match} />
-        {mayDropOut && (
+        {may('proposeMove') && <MoveRow match={match} />}
+        {may('dropOut') && (
           <ListRow
             icon={UserMinus}
             title={t('matches.dropOut')}
@@ -68,27 +69,5 @@ export function WaysOut({ match }: { match: Match }) {
       </RowGroup>
       <OfflineNote action={callOff} />
     </>
-  );
-}
-
-export function RepeatButton({ matchId }: { matchId: string }) {
-  const { t } = useTranslation();
-  const repeat = useRepeat();
-  const { id, renew } = useClientId();
-  const ask = () =>
-    repeat.attempt({ id, matchId }, ({ made }) => {
-      toast(t(made === 'game' ? 'games.invitesSent' : 'challenges.sent'));
-      router.push(`/${made}/${id}`);
-      renew();
-    });
-  return (
-    <Button
-      variant="secondary"
-      icon={Repeat}
-      label={t('matches.nextWeek')}
-      busy={repeat.busy}
-      disabled={repeat.blocked}
-      onPress={ask}
-    />
   );
 }

@@ -16,7 +16,9 @@ import { Text } from '@/ui/text';
 import { useIsNarrow } from '@/ui/theme';
 import { ChatButton } from '../chat/chat-button';
 import { MatchCourtStatus } from '../courts/court-badge';
+import { useMay } from '../plans/use-may';
 import { ReportAction } from '../results/report-action';
+import { NewTimeButton } from './asking-again';
 import { useTeamName } from '../plans/team-name';
 
 export function MatchCard({ match, linked }: { match: Match; linked?: boolean }) {
@@ -68,8 +70,19 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
           )}
         </Row>
       )}
-      {linked && !toCome && <ReportAction match={match} />}
+      {linked && <NextStep match={match} />}
     </Card>
+  );
+}
+
+/** A match that was played asks for its score, and one that is off for a new time. */
+export function NextStep({ match }: { match: Match }) {
+  const may = useMay(match);
+  return (
+    <>
+      {may('offerNewTime') && <NewTimeButton match={match} />}
+      <ReportAction match={match} />
+    </>
   );
 }
 

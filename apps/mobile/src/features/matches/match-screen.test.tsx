@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderScreen } from '@/testing/render-screen';
 import { tap } from '@/testing/tap';
 import { MatchScreen } from './match-screen';
@@ -11,12 +12,14 @@ const open = (match, api = {}) =>
   });
 
 test.each([
-  ['14:30', 'Cancel match', 'matches.cancel', 'Call this match off?'],
-  ['13:30', "Can't make it", 'matches.callOff', 'Call this match off?'],
-  ['10:00', 'Not played', 'matches.callOff', 'Was this match not played?'],
-])('at noon, a match at %s offers "%s"', async (time, label, route, question) => {
+  ['14:30', 'Cancel match', 'cancel', 'Call this match off?'],
+  ['13:30', "Can't make it", 'callOff', 'Call this match off?'],
+  ['10:00', 'Not played', 'callOff', 'Was this match not played?'],
+])('at noon, a match at %s offers "%s"', async (time, label, action, question) => {
   const callOff = jest.fn();
-  await open(aMatch({ start: january(6, time) }), { [route]: callOff });
+  const match = aMatch({ start: january(6, time), actions: [action] });
+  await open(match, { [`matches.${action}`]: callOff });
+  expect(screen.queryByText('Suggest another time')).toBeNull();
   await tap(label);
   await screen.findByText(question);
   await tap(label);
@@ -26,11 +29,48 @@ test.each([
 test('four individuals see who dropped out, and can choose a partner', async () => {
   const sides = { a: [me, person('Lotte')], b: [person('Bram'), person('Noor')] };
   const choose = jest.fn();
-  await open(aMatch({ format: 'doubles', sides, looseTeams: true, droppedOut: ['bram'] }), {
-    'matches.choosePartner': choose,
-  });
+  await open(
+    aMatch({ format: 'doubles', sides, actions: ['choosePartner'], droppedOut: ['bram'] }),
+    {
+      'matches.choosePartner': choose,
+    },
+  );
   expect(await screen.findByText('Looking for a substitute for Bram')).toBeTruthy();
   await tap('Your partner: Lotte');
   await tap('Noor', 'radio');
   await waitFor(() => expect(choose).toHaveBeenCalledWith({ id: 'match', partnerId: 'noor' }));
+});
+
+test('a reply from before the start offers the result once the match has begun', async () => {
+  const start = january(6, '10:00');
+  await open(aMatch({ start, laterActions: [{ from: start, actions: ['report', 'callOff'] }] }));
+  expect(await screen.findByText('Report result')).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel match')).toBeNull();
+});
+
+test('a drop-out ends on the Agenda', async () => {
+  await open(aMatch({ format: 'doubles', actions: ['cancel', 'dropOut'] }), {
+    'games.dropOut': jest.fn(),
+  });
+  await tap('Find a substitute for me');
+  await screen.findByText('Give up your seat?');
+  await tap('Find a substitute for me');
+  await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/agenda'));
+});
+
+test('a match that was called off offers a new time, and a result only in passing', async () => {
+  const repeat = jest.fn(() => ({ made: 'challenge' }));
+  const start = january(7, '19:00');
+  const actions = ['report', 'offerNewTime'];
+  await open(aMatch({ start: january(6, '10:00'), status: 'not_played', actions }), {
+    'find.starts': () => ({ items: [{ start, freeCourts: 1 }] }),
+    'games.repeat': repeat,
+  });
+  expect(await screen.findByText('Played after all? Report the result')).toBeOnTheScreen();
+  await tap('Offer a new time');
+  await screen.findByText('1 court free');
+  await tap('Suggest this time');
+  await waitFor(() =>
+    expect(repeat).toHaveBeenCalledWith(expect.objectContaining({ matchId: 'match', start })),
+  );
 });

@@ -1,6 +1,4 @@
 import type { Match } from '@clubmatch/contract/matches';
-import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
-import { DAY } from '@clubmatch/domain/dates';
 import { otherSide } from '@clubmatch/domain/sports';
 import { router, useLocalSearchParams } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -16,8 +14,10 @@ import { AddToCalendar } from '../calendar/calendar-rows';
 import { ChatRow } from '../chat/chat-button';
 import { useCourts } from '../courts/queries';
 import { MatchResult } from '../results/match-result';
-import { RepeatButton, WaysOut } from './match-actions';
-import { MatchCard } from './match-card';
+import { useMay } from '../plans/use-may';
+import { RepeatButton } from './asking-again';
+import { WaysOut } from './match-actions';
+import { MatchCard, NextStep } from './match-card';
 import { MoveProposal } from './moving';
 import { useChoosePartner, useMatch, useRecordCourt } from './queries';
 import { Teams } from './teams';
@@ -44,23 +44,23 @@ export function MatchScreen() {
 
 function Details({ match }: { match: Match }) {
   const me = useMe();
-  const daysAhead = (Date.parse(match.start) - useNow()) / DAY;
-  const started = daysAhead <= 0;
+  const may = useMay(match);
+  const started = Date.parse(match.start) <= useNow();
   const scheduled = match.status === 'scheduled';
-  const hasSay = scheduled && !match.droppedOut.includes(me.id);
-  const mayRepeat = (started || !scheduled) && daysAhead + 7 <= MAX_DAYS_AHEAD;
+  const playing = scheduled && !match.droppedOut.includes(me.id);
   return (
     <>
       <MatchCard match={match} />
       {scheduled && <Substitutes match={match} />}
+      <NextStep match={match} />
       {started && <MatchResult matchId={match.id} />}
-      {hasSay && <MoveProposal match={match} />}
-      {hasSay && <Lineup match={match} />}
+      <MoveProposal match={match} />
+      {playing && <Lineup match={match} />}
       {match.threadId && <ChatRow threadId={match.threadId} />}
-      {hasSay && !started && <BookedCourt match={match} />}
-      {hasSay && !started && <AddToCalendar matchId={match.id} />}
-      {mayRepeat && <RepeatButton matchId={match.id} />}
-      {hasSay && <WaysOut match={match} />}
+      {may('recordCourt') && <BookedCourt match={match} />}
+      {playing && !started && <AddToCalendar matchId={match.id} />}
+      {may('repeat') && <RepeatButton matchId={match.id} />}
+      <WaysOut match={match} />
     </>
   );
 }
@@ -84,7 +84,9 @@ function Substitutes({ match: { sides, droppedOut, gameId } }: { match: Match })
   );
 }
 
-function Lineup({ match: { id, sides, mySide, looseTeams } }: { match: Match }) {
+function Lineup({ match }: { match: Match }) {
+  const { id, sides, mySide } = match;
+  const may = useMay(match);
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
@@ -94,7 +96,7 @@ function Lineup({ match: { id, sides, mySide, looseTeams } }: { match: Match }) 
   return (
     <Card gap="md">
       <Teams teams={[ours, theirs]} />
-      {looseTeams && (
+      {may('choosePartner') && (
         <Select
           label={t('matches.partner')}
           options={others.map((player) => ({ value: player.id, label: format.name(player) }))}

@@ -12,15 +12,18 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Text } from '@/ui/text';
 import { CourtAt } from '../plans/court-at';
 import { StartSheet } from '../plans/start-fields';
+import { useMay } from '../plans/use-may';
 import { useAnswerMove, useProposeMove } from './queries';
 import { useTeamName } from '../plans/team-name';
 
-export function MoveProposal({ match: { id, proposal, ...match } }: { match: Match }) {
+export function MoveProposal({ match }: { match: Match }) {
+  const { id, proposal } = match;
+  const may = useMay(match);
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useTeamName();
   const answer = useAnswerMove();
-  if (!proposal) return null;
+  if (!proposal || !may('dropMove')) return null;
   const { start, ours } = proposal;
   const reply = (agree: boolean) => ({
     disabled: answer.blocked || answer.busy,
@@ -41,6 +44,7 @@ export function MoveProposal({ match: { id, proposal, ...match } }: { match: Mat
         })}
         subtitle={t('matches.stands', { moment: format.moment(match.start) })}
       />
+      {!ours && !may('agreeMove') && <Text variant="caption">{t('matches.cannotMove')}</Text>}
       <OfflineNote action={answer} />
       <ButtonRow>
         <Button
@@ -49,7 +53,7 @@ export function MoveProposal({ match: { id, proposal, ...match } }: { match: Mat
           label={t(ours ? 'challenges.withdraw' : 'matches.keepTime')}
           {...reply(false)}
         />
-        {!ours && <Button grow label={t('matches.agree')} {...reply(true)} />}
+        {may('agreeMove') && <Button grow label={t('matches.agree')} {...reply(true)} />}
       </ButtonRow>
     </Card>
   );

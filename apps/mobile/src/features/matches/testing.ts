@@ -24,5 +24,6 @@ export const aMatch = (changes: Partial<Match> = {}): Match => ({
   court: { state: 'unknown', id: null, name: null },
   threadId: null,
   actions: ['cancel', 'proposeMove', 'recordCourt'],
+  laterActions: [],
   ...changes,
 });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useNow } from '@/client/club-clock';
 import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
@@ -10,16 +9,13 @@ import { ResultActions } from './result-actions';
 import { Versions } from './versions';
 import { useResultWords } from './words';
 
-/** The result in Match detail. It shows nothing until the match has started. */
+/** The result in Match detail. It shows nothing until a score is reported. */
 export function MatchResult({ matchId }: { matchId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useResultWords();
-  const now = useNow();
   const result = useResult(matchId).data;
-  if (!result || result.status === 'cancelled') return null;
-  if (Date.parse(result.match.start) > Number(now)) return null;
-  if (!result.report) return <ResultActions result={result} />;
+  if (!result?.report) return null;
 
   return (
     <Card testID="match-result">

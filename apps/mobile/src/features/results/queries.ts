@@ -23,6 +23,7 @@ export function useResult(id: string) {
 const withoutScore = (match: Match): Result => ({
   match: asPlayed(match),
   status: match.status,
+  looseTeams: match.looseTeams,
   report: null,
   counterReport: null,
   confirmsAt: null,

@@ -7,19 +7,26 @@ import { outbox, type QueuedWrite } from '@/client/outbox';
 import { describeRefusal } from '@/i18n/failures';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { useMay } from '../plans/use-may';
 import { useUnsentReport } from './queries';
-import { asPlayed } from './viewpoint';
+import { asPlayed, isForOtherTeams, withTeams } from './viewpoint';
 import { useResultWords } from './words';
 
-/** For a match in the Agenda that has started and has no score yet. */
+/** For a match without a score. One that was called off may have been played all the same. */
 export function ReportAction({ match }: { match: Match }) {
   const { t } = useTranslation();
+  const may = useMay(match);
+  const calledOff = match.status === 'not_played' || match.status === 'cancelled';
+  if (!calledOff && match.status !== 'scheduled') return null;
   return (
     <UnlessQueued match={asPlayed(match)}>
-      <Button
-        label={t('results.report')}
-        onPress={() => router.push(`/match/${match.id}/report`)}
-      />
+      {may('report') && (
+        <Button
+          variant={calledOff ? 'plain' : 'primary'}
+          label={t(calledOff ? 'results.playedAfterAll' : 'results.report')}
+          onPress={() => router.push(`/match/${match.id}/report`)}
+        />
+      )}
     </UnlessQueued>
   );
 }
@@ -31,11 +38,11 @@ export function UnlessQueued({ match, children }: { match: PlayedMatch; children
   const unsent = useUnsentReport(match.id);
   if (!unsent) return children;
 
-  const score = words.outcome(match, unsent.input.score);
+  const score = words.outcome(withTeams(match, unsent.input.teams), unsent.input.score);
   if (!unsent.refusal) return <Banner message={`${score} · ${t('offline.queued')}`} />;
   return (
     <>
-      <RefusedReport unsent={unsent} score={score} />
+      <RefusedReport unsent={unsent} score={isForOtherTeams(unsent) ? undefined : score} />
       {children}
     </>
   );

@@ -7,6 +7,7 @@ import {
   scoreFormatsOf,
 } from '@clubmatch/domain/scores';
 import { otherSide } from '@clubmatch/domain/sports';
+import { teamsOf } from '@clubmatch/domain/teams';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,10 +28,11 @@ import { FIXED_TEXT_SCALE } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { Keypad } from './keypad';
 import { MatchHeading } from './match-heading';
+import { PartnerField } from './partner-field';
 import { useReportScore, useUnsentReport } from './queries';
 import { ScoreCells } from './score-cells';
 import { type Draft, draftOf, enter, erase, scoreOf } from './score-draft';
-import { sideOf, versionsOf } from './viewpoint';
+import { isForOtherTeams, sideOf, versionsFor, withTeams } from './viewpoint';
 import { useResultWords } from './words';
 
 export function ReportForm({ result }: { result: Result }) {
@@ -38,16 +40,18 @@ export function ReportForm({ result }: { result: Result }) {
   const me = useMe();
   const words = useResultWords();
   const reporting = useReportScore();
-  const { match } = result;
-  const unsent = useUnsentReport(match.id);
-  const ownSide = sideOf(match, me.id);
-  const formats = scoreFormatsOf[match.sport];
-  const { ours, theirs } = versionsOf(result, me.id);
+  const unsent = useUnsentReport(result.match.id);
+  const formats = scoreFormatsOf[result.match.sport];
+  const [ours] = versionsFor(result, 'correct');
+  const queued = unsent && !isForOtherTeams(unsent) ? unsent.input : undefined;
+  const earlier = queued ?? ours ?? versionsFor(result, 'confirm')[0];
 
+  // The teams on screen are the ones that are sent, whatever happens to the match meanwhile.
+  const [teams, setTeams] = useState(earlier?.teams ?? teamsOf(result.match.players));
+  const match = withTeams(result.match, teams);
+  const ownSide = sideOf(match, me.id);
   const blank: Score = { format: formats[0], ending: 'finished', sets: [], awardedTo: null };
-  const [start] = useState(
-    draftOf(unsent?.input.score ?? (ours ?? theirs)?.score ?? blank, ownSide),
-  );
+  const [start] = useState(draftOf(earlier?.score ?? blank, ownSide));
   const [draft, setDraft] = useState(start);
   const [failure, setFailure] = useState<string>();
   useLeaveGuard(draft.cells !== start.cells);
@@ -73,7 +77,7 @@ export function ReportForm({ result }: { result: Result }) {
     if (!score || refusal) return setFailure(problem);
     try {
       const reportId = newId();
-      const delivery = await reporting.run(reportId, { id: match.id, reportId, score });
+      const delivery = await reporting.run(reportId, { id: match.id, reportId, score, teams });
       if (unsent?.refusal) await outbox.discard(unsent.id);
       toast(t(delivery === 'sent' ? 'results.sent' : 'offline.queued'));
       router.dismissTo('/agenda');
@@ -128,6 +132,7 @@ export function ReportForm({ result }: { result: Result }) {
       }
     >
       <MatchHeading match={match} />
+      {result.looseTeams && <PartnerField match={match} teams={teams} onChange={setTeams} />}
       {hasSets && formats.length > 1 && (
         <Segmented
           label={t('results.formatLabel')}

@@ -2,8 +2,6 @@ import type { Report, Result } from '@clubmatch/contract/results';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { match as when } from 'ts-pattern';
-import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
 import { Button, ButtonRow } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
@@ -12,36 +10,28 @@ import { toast } from '@/ui/toast';
 import { DisputeSheet } from './dispute-sheet';
 import { useConfirm } from './queries';
 import { UnlessQueued } from './report-action';
-import { stageOf, versionsOf } from './viewpoint';
+import { versionsFor, withTeams } from './viewpoint';
 import { useResultWords } from './words';
 
 /** What a player can do about a result now. */
 export function ResultActions({ result }: { result: Result }) {
   const { t } = useTranslation();
-  const me = useMe();
-  const { match } = result;
-  const { ours, theirs } = versionsOf(result, me.id);
-  const report = (label: string, variant: 'primary' | 'secondary') => (
-    <Button
-      label={label}
-      variant={variant}
-      onPress={() => router.push(`/match/${match.id}/report`)}
-    />
+  const { match, status } = result;
+  const mayCorrect = versionsFor(result, 'correct').length > 0;
+  return (
+    <UnlessQueued match={match}>
+      {(mayCorrect || status === 'disputed') && (
+        <Button
+          variant="secondary"
+          label={t(mayCorrect ? 'results.correct' : 'results.ownScore')}
+          onPress={() => router.push(`/match/${match.id}/report`)}
+        />
+      )}
+      {versionsFor(result, 'confirm').map((report) => (
+        <Answers key={report.id} result={result} report={report} />
+      ))}
+    </UnlessQueued>
   );
-
-  const actions = when(stageOf(result, me.id))
-    .with('toReport', () => report(t('results.report'), 'primary'))
-    .with('toAnswer', () => theirs && <Answers result={result} report={theirs} />)
-    .with('waiting', () => report(t('results.correct'), 'secondary'))
-    .with('disputed', () => (
-      <>
-        {report(t(ours ? 'results.correct' : 'results.ownScore'), 'secondary')}
-        {theirs && <Answers result={result} report={theirs} />}
-      </>
-    ))
-    .with('confirmed', 'void', () => null)
-    .exhaustive();
-  return <UnlessQueued match={match}>{actions}</UnlessQueued>;
 }
 
 function Answers({ result, report }: { result: Result; report: Report }) {
@@ -61,28 +51,31 @@ function Answers({ result, report }: { result: Result; report: Report }) {
     });
 
   async function giveIn() {
-    const message = t('results.acceptHint', { score: words.outcome(match, report.score) });
+    const score = words.outcome(withTeams(match, report.teams), report.score);
+    const message = t('results.acceptHint', { score });
     const title = t('results.accept');
     if (await confirm({ title, message, confirmLabel: t('results.confirm') })) await agree();
   }
 
   const state = { busy: confirming.busy, disabled: confirming.blocked };
-  if (result.status === 'disputed') {
-    return <Button variant="plain" label={t('results.accept')} {...state} onPress={giveIn} />;
-  }
+  const dispute = { disabled: confirming.blocked, onPress: () => setDisputing(true) };
+  const awaitsAnswer = result.status === 'awaiting_confirmation' && report.id === result.report?.id;
   return (
     <>
       <OfflineNote action={confirming} />
-      <ButtonRow>
-        <Button
-          grow
-          variant="secondary"
-          label={t('results.dispute')}
-          disabled={confirming.blocked}
-          onPress={() => setDisputing(true)}
-        />
-        <Button grow label={t('results.confirm')} {...state} onPress={agree} />
-      </ButtonRow>
+      {awaitsAnswer ? (
+        <ButtonRow>
+          <Button grow variant="secondary" label={t('results.dispute')} {...dispute} />
+          <Button grow label={t('results.confirm')} {...state} onPress={agree} />
+        </ButtonRow>
+      ) : (
+        <>
+          {report.actions.includes('dispute') && (
+            <Button variant="plain" label={t('results.giveReason')} {...dispute} />
+          )}
+          <Button variant="plain" label={t('results.accept')} {...state} onPress={giveIn} />
+        </>
+      )}
       <DisputeSheet
         matchId={match.id}
         reportId={report.id}

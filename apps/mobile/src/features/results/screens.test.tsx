@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refuse, renderScreen, setOnline } from '@/testing/render-screen';
+import { tap } from '@/testing/tap';
+import { aMatch, me } from '../matches/testing';
 import { DisputesScreen } from './disputes-screen';
-import { MatchResult } from './match-result';
+import { ReportAction } from './report-action';
 import { ReportScreen } from './report-screen';
 import { ResultCard } from './result-card';
-import { lottesReport, played, resultOf, scoreOf } from './testing';
+import { lotte, lottesReport, played, resultOf, scoreOf } from './testing';
 
 async function press(...names: (string | number)[]) {
   for (const name of names) {
@@ -16,7 +18,9 @@ async function press(...names: (string | number)[]) {
 async function openReport(result = resultOf(), send = jest.fn(() => result)) {
   await renderScreen(
     <>
-      <MatchResult matchId={played.id} />
+      <ReportAction
+        match={aMatch({ id: played.id, sides: { a: [lotte], b: [me] }, mySide: 'b' })}
+      />
       <ReportScreen />
     </>,
     { params: { id: played.id }, api: { 'results.get': () => result, 'results.report': send } },
@@ -40,6 +44,26 @@ test('a match tiebreak takes one tap a number, and the winner is shown before se
         [6, 3],
         [8, 10],
       ],
+    }),
+  );
+});
+
+test('the reporter says who they played with, and keeps the counts that they typed', async () => {
+  const [bram, noor] = ['Bram', 'Noor'].map((name, place) => ({
+    ...lotte,
+    id: lotte.id.replace(/2$/, String(place + 3)),
+    name,
+  }));
+  const players = [...played.players, { ...bram, side: 'a' }, { ...noor, side: 'b' }];
+  const match = { ...played, format: 'doubles', players };
+  const send = await openReport(resultOf({ match, looseTeams: true }));
+  await press(6, 2, 'You played with: Noor');
+  await tap('Bram', 'radio');
+  await press('Send result');
+  expect(send).toHaveBeenCalledWith(
+    expect.objectContaining({
+      teams: { a: [lotte.id, noor.id], b: [me.id, bram.id] },
+      score: expect.objectContaining({ sets: [[2, 6]] }),
     }),
   );
 });
@@ -103,7 +127,7 @@ test('a dispute needs a reason, and names the report that it is about', async ()
 
 test('an admin sees both versions, and is asked before upholding one', async () => {
   const [, by] = played.players;
-  const counterReport = { id: played.id, side: 'b', by, score: scoreOf([4, 6]) } as const;
+  const counterReport = { ...lottesReport, id: played.id, side: 'b', by, score: scoreOf([4, 6]) };
   const dispute = { by, reason: 'We played one set' };
   const item = resultOf({ status: 'disputed', report: lottesReport, counterReport, dispute });
   const uphold = jest.fn();

@@ -37,6 +37,7 @@ export const lottesReport: Report = {
 export const resultOf = (changes: Partial<Result> = {}): Result => ({
   match: played,
   status: 'scheduled',
+  looseTeams: false,
   report: null,
   counterReport: null,
   confirmsAt: null,

@@ -6,6 +6,7 @@ import { Banner } from '@/ui/banner';
 import { Divider } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Scoreboard } from './scoreboard';
+import { withTeams } from './viewpoint';
 import { useResultWords } from './words';
 
 type Props = { result: Result; under?: (version: Report) => ReactNode };
@@ -27,7 +28,7 @@ export function Versions({ result: { match, report, counterReport, dispute }, un
                   {t('results.accordingTo', { name: format.name(version.by) })}
                 </Text>
               )}
-              <Scoreboard match={match} score={version.score} />
+              <Scoreboard match={withTeams(match, version.teams)} score={version.score} />
               {under?.(version)}
             </Fragment>
           ),

@@ -1,6 +1,8 @@
 import type { Match } from '@clubmatch/contract/matches';
-import type { PlayedMatch, Result } from '@clubmatch/contract/results';
+import type { PlayedMatch, ReportAction, Result } from '@clubmatch/contract/results';
 import { type Side, otherSide, sides } from '@clubmatch/domain/sports';
+import { type Teams, sideIn } from '@clubmatch/domain/teams';
+import type { QueuedWrite } from '@/client/outbox';
 
 export const asPlayed = (match: Match): PlayedMatch => ({
   ...match,
@@ -17,15 +19,15 @@ export const playersOn = ({ players }: PlayedMatch, side: Side) =>
 export const opponentsOf = (match: PlayedMatch, memberId: string) =>
   playersOn(match, otherSide(sideOf(match, memberId)));
 
-/** Each side's version of the score, as one player sees them. */
-export function versionsOf({ match, report, counterReport }: Result, memberId: string) {
-  const ownSide = sideOf(match, memberId);
-  const versions = [report, counterReport].flatMap((version) => version ?? []);
-  return {
-    ours: versions.find(({ side }) => side === ownSide),
-    theirs: versions.find(({ side }) => side !== ownSide),
-  };
-}
+/** The match with these teams, which a report may name in place of those that it has. */
+export const withTeams = (match: PlayedMatch, teams: Teams | undefined): PlayedMatch =>
+  teams
+    ? { ...match, players: match.players.map((one) => ({ ...one, side: sideIn(teams, one.id) })) }
+    : match;
+
+/** The versions of the score with which the member may do this. */
+export const versionsFor = ({ report, counterReport }: Result, action: ReportAction) =>
+  [report, counterReport].flatMap((version) => (version?.actions.includes(action) ? version : []));
 
 type Stage = 'toReport' | 'toAnswer' | 'waiting' | 'disputed' | 'confirmed' | 'void';
 
@@ -41,3 +43,7 @@ export function needsAnswer(result: Result, memberId: string): boolean {
   if (stage === 'disputed') return result.report?.side === sideOf(result.match, memberId);
   return stage === 'toAnswer';
 }
+
+/** A queued score that was refused for its teams: who won it cannot be told from today's. */
+export const isForOtherTeams = ({ refusal }: QueuedWrite<'results.report'>) =>
+  refusal?.code === 'result_teams_changed';

@@ -15,6 +15,9 @@ export const visibleGames = (scope: MemberScope) =>
   selectGames(scope)
     .select([
       personIn('game.hostId').as('host'),
+      sql<string>`case when note <> '' and ${mayMeet(scope, 'game.openedBy')} then note else '' end`.as(
+        'shownNote',
+      ),
       sql<number | null>`(select level from rating
         where holder_id = ${scope.memberId} and rating.sport = game.sport and ranking::text = game.format::text
           and listed_as is not null)`.as('ownLevel'),

@@ -6,7 +6,7 @@ import { type MatchState, type MatchSubscriber, playingIn } from '../matches/lif
 import { idsOf, levelsOf, seatingOf, selectGames, setSeats } from './game';
 import { tell } from './notices';
 import { reviewGameAt, settleGamesAround, settleSeats } from './seating';
-import { endWaitingList } from './seats';
+import { byItself, endWaitingList } from './seats';
 
 const gameOf = (scope: ClubScope, match: MatchState) =>
   selectGames(scope).where('matchId', '=', match.id).executeTakeFirst();
@@ -69,7 +69,7 @@ export const games: MatchSubscriber = {
   async droppedOut(scope, { match, memberId }) {
     const id =
       (await gameOf(scope, match))?.id ?? (await openForSubstitute(scope, match, memberId));
-    const game = await settleSeats(scope, id);
+    const game = await settleSeats(byItself(scope), id);
     if (game.status !== 'open') return;
     await reviewGameAt(scope, id, scope.now);
     tell(scope, game, 'droppedOut', idsOf(seatingOf(game, scope.now).players), match.id);

@@ -6,32 +6,13 @@ import { arrangeMatch } from '../challenges/testing';
 import { formDuo } from '../duos/testing';
 import { playMatch } from '../matches/testing';
 import { block, makeJunior } from '../members/reach-testing';
-import { givePhones } from '../notifications/testing';
+import { THURSDAY as START, ids, padelClub } from './scene-testing';
 import { hostGame } from './testing';
 
 const world = setUpWorld();
 const sport = 'padel';
-const START = '2027-01-07T19:00:00+01:00';
 const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
-const ids = (people) => people.map(({ id }) => id).sort();
-
-/** Everybody is free on Thursday evening. */
-async function clubOf(...levels: number[]) {
-  const club = await world.club();
-  const members = await Promise.all(
-    levels.map((padel) => club.member({ sports: { padel, tennis: 3 } })),
-  );
-  const blocks = [{ weekday: 3, from: '18:00', to: '23:00' }];
-  await Promise.all(members.map(({ api }) => api.availability.saveWeek({ sport, blocks })));
-  const pushesTo = await givePhones(world, ...members);
-  async function whoHears(title: string) {
-    const heard = [];
-    for (const member of members)
-      for (const push of await pushesTo(member)) if (push.title === title) heard.push(member);
-    return ids(heard);
-  }
-  return { club, members, whoHears };
-}
+const clubOf = (...levels: number[]) => padelClub(world, levels);
 
 test('a full game becomes a match with even teams, which its players can swap', async () => {
   const { members, whoHears } = await clubOf(4, 4, 2, 2);

@@ -63,6 +63,7 @@ export async function openGame(scope: MemberScope, input: NewGame): Promise<void
       highestLevel,
       note,
       hostId,
+      openedBy: hostId,
       threadId,
       tendAt: now,
     })

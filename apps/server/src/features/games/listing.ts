@@ -37,6 +37,7 @@ async function describe(scope: MemberScope, rows: VisibleGame[]): Promise<Game[]
     return {
       ...game,
       ...seating,
+      note: game.shownNote,
       start: toClubIso(zone, span.start),
       minutes: (span.end - span.start) / MINUTE,
       status: lapsed ? 'lapsed' : game.status,

@@ -4,9 +4,11 @@ import { otherSide } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { isRepeat } from '../../platform/client-ids';
 import type { MemberScope } from '../../platform/database/scopes';
+import { Refusal } from '../../platform/refusal';
 import { sendChallenge } from '../challenges/sending';
 import { duosOf } from '../duos/own-duos';
-import { readMatchFor } from '../matches/own-matches';
+import { matchRefusals } from '../matches/actions';
+import { readMatch } from '../matches/own-matches';
 import { idsOf, levelsOf } from './game';
 import { openGame } from './hosting';
 
@@ -25,7 +27,10 @@ export async function repeatMatch(
 ) {
   const { matchId, id, start } = input;
   if (await isRepeat(scope, id, input)) return madeWith(scope, id);
-  const match = await readMatchFor(scope, matchId, start ? 'offerNewTime' : 'repeat');
+  const match = await readMatch(scope, matchId);
+  const refusal = matchRefusals(scope, match)[start ? 'offerNewTime' : 'repeat'];
+  // Next week is offered once the match has begun, but may be asked for earlier.
+  if (refusal && refusal !== 'result_too_early') throw new Refusal(refusal);
   const { sport, format, sides, mySide } = match;
   const moment = {
     start: start ?? toClubIso(scope.zone, match.nextWeek),

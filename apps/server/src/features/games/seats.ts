@@ -10,7 +10,7 @@ import { type GameRow, idsOf, readGame, seatIn, seatingOf, setSeats } from './ga
 import { tell } from './notices';
 
 /** For a side effect that the acting member did not ask for, and so hears of like anybody else. */
-const byItself = (scope: ActingScope): ActingScope => ({ ...scope, memberId: undefined });
+export const byItself = (scope: ActingScope): ActingScope => ({ ...scope, memberId: undefined });
 
 export async function takeSeat(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
   await setSeats(scope, game.id, [memberId], game.matchId ? 'matched' : 'in');
@@ -74,11 +74,11 @@ export async function seatNextWaiting(scope: ClubScope, game: GameRow) {
   return undefined;
 }
 
-/** The host is always a player: the one who has been in longest takes over. The note was the old host's. */
+/** The host is always a player: the one who has been in longest takes over. */
 export async function passOnHosting(scope: ClubScope, game: GameRow, players: string[]) {
   const [hostId] = players;
   if (!hostId || players.includes(game.hostId)) return;
-  await scope.db.updateTable('game').set({ hostId, note: '' }).where('id', '=', game.id).execute();
+  await scope.db.updateTable('game').set({ hostId }).where('id', '=', game.id).execute();
   // The host of a match has nothing to do.
   if (!game.matchId) tell(scope, game, 'hosting', [hostId]);
 }

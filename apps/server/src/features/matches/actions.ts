@@ -3,7 +3,8 @@ import type { Match, MatchAction } from '@clubmatch/contract/matches';
 import type { RefusalCode } from '@clubmatch/contract/refusals';
 import { givesNotice, nearEnough } from '@clubmatch/domain/challenges';
 import { lapsesAt } from '@clubmatch/domain/games';
-import { spanOf } from '@clubmatch/domain/moments';
+import { NOTICE, spanOf } from '@clubmatch/domain/moments';
+import { toClubIso } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
 
@@ -18,7 +19,7 @@ export function requireOpen<Action extends string>(refusals: Refusals<Action>, a
   if (code) throw new Refusal(code);
 }
 
-export interface MatchFacts extends Omit<Match, 'actions'> {
+export interface MatchFacts extends Omit<Match, 'actions' | 'laterActions'> {
   /** A block or a departure leaves a match that has started standing, but it must not come back. */
   keptApart: boolean;
   allPlaySport: boolean;
@@ -30,7 +31,7 @@ export interface MatchFacts extends Omit<Match, 'actions'> {
 }
 
 export function matchRefusals(
-  { memberId, now: date }: MemberScope,
+  { memberId, now: date }: Pick<MemberScope, 'memberId' | 'now'>,
   match: MatchFacts,
 ): Refusals<MatchAction> {
   const { status, proposal, occupiedAt } = match;
@@ -40,7 +41,7 @@ export function matchRefusals(
 
   const noSay = (status !== 'scheduled' || droppedOut) && 'match_closed';
   const cannotMove = noSay || (match.keptApart && 'match_closed');
-  const noProposal = noSay || (!proposal && 'proposal_gone');
+  const noProposal = noSay || ((!proposal || Date.parse(proposal.start) <= now) && 'proposal_gone');
   const cannotAskAgain =
     ((match.keptApart || !match.allPlaySport) && 'opponent_unavailable') ||
     (match.challenged && 'already_challenged');
@@ -73,4 +74,17 @@ export function matchRefusals(
       (occupiedAt.nextWeek && 'player_unavailable'),
     offerNewTime: (!calledOff && 'match_closed') || cannotAskAgain,
   };
+}
+
+/** The actions that are open now, and those from each later time at which the rule turns. */
+export function actionsOverTime({ memberId, now, zone }: MemberScope, match: MatchFacts) {
+  const at = (time: number) => openActions(matchRefusals({ memberId, now: new Date(time) }, match));
+  const { start, end } = spanOf(match);
+  const suggested = match.proposal ? [Date.parse(match.proposal.start)] : [];
+  const turns = [start - NOTICE + 1000, lapsesAt(start), start, end, ...suggested];
+  const laterActions = turns
+    .filter((time) => time > +now && at(time).join() !== at(time - 1000).join())
+    .sort((one, other) => one - other)
+    .map((time) => ({ from: toClubIso(zone, time), actions: at(time) }));
+  return { actions: at(+now), laterActions };
 }

@@ -10,7 +10,7 @@ import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { courtOf } from '../courts/holds';
 import { mayMeet, mayMeetEachOther } from '../members/reach';
-import { type MatchFacts, matchRefusals, openActions, requireOpen } from './actions';
+import { type MatchFacts, actionsOverTime, matchRefusals, requireOpen } from './actions';
 import { isOccupied } from './occupied';
 
 /** The players of the match in this column, for use in a select. */
@@ -18,6 +18,10 @@ export const sidesOf = (matchIdColumn: string) => sql<Record<Side, Person[]>>`(
   select json_object_agg(side, players) from (
     select side, json_agg(${personIn('player.memberId')} order by member_id) as players
     from match_player player where player.match_id = ${sql.ref(matchIdColumn)} group by side) sides)`;
+
+/** For the row of `match` in a select: four who did not come as two duos in a challenge. */
+export const looseTeams = sql<boolean>`match.format = 'doubles' and (match.origin = 'game'
+  or (select bool_and(duo_id is null) from match_player where match_id = match.id))`;
 
 const players = <T>(aggregate: Expression<unknown>) =>
   sql<T>`(select ${aggregate} from match_player player where player.match_id = me.match_id)`;
@@ -57,8 +61,7 @@ function selectOwn(scope: MemberScope, which: Expression<boolean>) {
       'me.side as mySide',
       sidesOf('me.matchId').as('sides'),
       courtOf('match.id', now).as('court'),
-      sql<boolean>`format = 'doubles'
-        and (origin = 'game' or ${players(sql`bool_and(duo_id is null)`)})`.as('looseTeams'),
+      looseTeams.as('looseTeams'),
       players<string[]>(sql`coalesce(json_agg(member_id) filter (where dropped_out), '[]')`).as(
         'droppedOut',
       ),
@@ -128,7 +131,7 @@ async function ownMatches(scope: MemberScope, which: Expression<boolean>): Promi
 
 export const toReply = (scope: MemberScope, match: MatchFacts): Match => ({
   ...match,
-  actions: openActions(matchRefusals(scope, match)),
+  ...actionsOverTime(scope, match),
 });
 
 /** To anybody who is not one of its players, the match does not exist. */

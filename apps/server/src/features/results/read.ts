@@ -9,6 +9,7 @@ import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { openActions } from '../matches/actions';
 import type { ActingScope } from '../matches/life/events';
+import { looseTeams } from '../matches/own-matches';
 import { mayMeet } from '../members/reach';
 import { reportRefusals } from './actions';
 
@@ -60,6 +61,7 @@ export function selectResults(scope: ActingScope) {
     .select(['confirmsAt', 'disputedAt', reasonFor(scope, memberId).as('disputeReason')])
     .select([
       playersOfMatch.as('players'),
+      looseTeams.as('looseTeams'),
       reportIn('result.reportId').as('report'),
       reportIn('result.counterReportId').as('counterReport'),
       personIn('result.disputedBy').as('disputedBy'),
@@ -89,6 +91,7 @@ export function toResult({ zone, memberId }: ActingScope, row: ResultRow): Resul
   return {
     match: toPlayedMatch(zone, row),
     status,
+    looseTeams: row.looseTeams,
     report: describe(row.report, true),
     counterReport: describe(row.counterReport, false),
     changes,

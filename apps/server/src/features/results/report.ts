@@ -15,7 +15,7 @@ import { isRepeat } from '../../platform/client-ids';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal, refuseOn } from '../../platform/refusal';
 import { confirmMatch, markUnsettled } from '../matches/life/outcome';
-import { readMatch, readMatchFor } from '../matches/own-matches';
+import { readMatchFor } from '../matches/own-matches';
 import { isOnSideOf } from './actions';
 import { openDispute } from './answer';
 import { remindBeforeConfirming } from './jobs';
@@ -43,7 +43,11 @@ function sameVersion(memberId: string, one: Version, other: Version): boolean {
 }
 
 /** A score by side alone could land on other people than its reporter meant. */
-async function teamsMeant(scope: MemberScope, { match }: Result, named?: Teams): Promise<Teams> {
+async function teamsMeant(
+  scope: MemberScope,
+  { match, looseTeams }: Result,
+  named?: Teams,
+): Promise<Teams> {
   const lineup = teamsOf(match.players);
   if (!named) {
     const changed = await scope.db
@@ -56,8 +60,7 @@ async function teamsMeant(scope: MemberScope, { match }: Result, named?: Teams):
     return lineup;
   }
   if (!samePlayers(named, lineup)) throw new Refusal('result_teams_changed');
-  if (!samePairs(named, lineup) && !(await readMatch(scope, match.id)).looseTeams)
-    throw new Refusal('teams_fixed');
+  if (!samePairs(named, lineup) && !looseTeams) throw new Refusal('teams_fixed');
   return named;
 }
 

@@ -40,7 +40,7 @@ export const en = {
     game_full: 'The last seat was just taken',
     game_closed: 'This game no longer takes players',
     level_outside_range: 'Your level is outside the range of this game',
-    you_are_busy: 'You have another match then',
+    you_are_busy: 'You already play elsewhere then',
     waiting_list_full: 'The waiting list is full',
   },
 };

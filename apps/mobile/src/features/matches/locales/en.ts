@@ -40,6 +40,9 @@ export const en = {
   needsSubstitute: 'Substitute wanted',
   partner: 'Your partner',
   nextWeek: 'Same time next week',
+  newTime: 'Offer a new time',
+  cannotMove: 'Not everybody can play then.',
+  droppedOut: 'You have given up your seat',
   refusals: {
     doubles_only: 'Padel is always played with four',
     same_time: 'That is when the match is already',

@@ -42,6 +42,9 @@ export const nl: typeof en = {
   needsSubstitute: 'Invaller gezocht',
   partner: 'Jouw partner',
   nextWeek: 'Volgende week, zelfde tijd',
+  newTime: 'Nieuw moment voorstellen',
+  cannotMove: 'Niet iedereen kan dan.',
+  droppedOut: 'Je hebt je plek afgestaan',
   refusals: {
     doubles_only: 'Padel speel je altijd met vier',
     same_time: 'Dan staat de wedstrijd al gepland',

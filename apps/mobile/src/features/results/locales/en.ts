@@ -104,6 +104,9 @@ export const en = {
       'It counts for nothing and leaves the feed. What it did to ratings is taken back; later results stand. This cannot be undone.',
     voided: 'Result voided',
   },
+  playedWith: 'You played with',
+  playedAfterAll: 'Played after all? Report the result',
+  giveReason: 'Say what is wrong',
   refusals: {
     score_refused: "This score can't be right. Check it and try again.",
     score_refused_formatNotForSport: 'Choose a score format that belongs to this sport.',

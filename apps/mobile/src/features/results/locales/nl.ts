@@ -106,6 +106,9 @@ export const nl: typeof en = {
       'Hij telt niet mee en verdwijnt uit de feed. Wat hij met ratings deed, wordt teruggedraaid; latere uitslagen blijven staan. Je kunt dit niet ongedaan maken.',
     voided: 'Uitslag geschrapt',
   },
+  playedWith: 'Je speelde met',
+  playedAfterAll: 'Toch gespeeld? Geef de uitslag door',
+  giveReason: 'Zeg wat er niet klopt',
   refusals: {
     score_refused: 'Deze uitslag kan niet kloppen. Kijk hem na en probeer het opnieuw.',
     score_refused_formatNotForSport: 'Kies een telling die bij deze sport hoort.',

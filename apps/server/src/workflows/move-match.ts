@@ -1,3 +1,0 @@
-import { matchesRoutes } from '../features/matches/routes';
-
-export const moveMatchRoutes = { answerMove: matchesRoutes.answerMove };
