@@ -159,6 +159,7 @@ test('journey: delete account, as the last admin and without being able to sign 
 
   await givePassword(server.services, henk, PASSWORD);
   await deactivate(club, henk);
+  await phone.getByRole('link', { name: 'Privacy' }).click();
   await phone.getByRole('link', { name: 'Delete account' }).click();
   await field(phone, 'E-mail address').fill(henk.email);
   await field(phone, 'Password').fill(PASSWORD);
@@ -166,7 +167,7 @@ test('journey: delete account, as the last admin and without being able to sign 
   await tap(phone, 'Done');
   expect((await daan.api.members.entry({ federationNo: henk.federationNo })).claim).toBeNull();
 
-  await tap(phone, 'Register');
+  await phone.goto((await daan.api.clubs.invitation()).url);
   await register(phone, marijke.federationNo, marijke.email);
   await setUpProfile(phone);
   await openTab(phone, 'Feed');
@@ -180,7 +181,7 @@ test('a member joins a second club, and every tab follows each switch', async ({
 }) => {
   const other = await server.club({ name: 'TC De Lob' });
   const [sanne, daan] = [await club.member(), await club.member({ name: 'Daan' })];
-  const lotte = await other.member({ name: 'Lotte' });
+  const lotte = await other.member({ name: 'Lotte', admin: true });
   await freeOnTuesday(sanne, daan, lotte);
   await putOnList(other, { federationNo: sanne.federationNo });
 
@@ -188,6 +189,9 @@ test('a member joins a second club, and every tab follows each switch', async ({
   await tap(phone, 'Join: TC De Lob');
   await tap(phone, 'Switch: TC De Lob');
   await expect(shown(phone, 'Welcome to TC De Lob')).toBeVisible();
+  const [{ claim }] = (await lotte.api.members.list({ filter: 'unconfirmed' })).items;
+  await lotte.api.accounts.confirmMember({ id: claim.person.id });
+  await phone.reload();
   await setUpProfile(phone);
   const tabs = [phone, await phone.context().newPage()];
   await tabs[1].goto('/find');
@@ -195,7 +199,7 @@ test('a member joins a second club, and every tab follows each switch', async ({
   await expect(phone.getByText('Daan')).toHaveCount(0);
 
   await openTab(phone, 'Profile');
-  await tap(phone, /^My clubs/);
+  await tap(phone, /^Family and clubs/);
   await tap(phone, 'Switch: TV De Smash');
   for (const tab of tabs) await expect(button(tab, /Daan/)).toBeVisible();
   await daan.api.members.saveProfile({
@@ -209,7 +213,7 @@ test('a member joins a second club, and every tab follows each switch', async ({
   expect(await phone.evaluate(() => JSON.stringify(localStorage))).not.toContain('Lotte');
 
   await openTab(phone, 'Profile');
-  await tap(phone, /^My clubs/);
+  await tap(phone, /^Family and clubs/);
   await tapAndConfirm(phone, 'Leave: TC De Lob', 'Leave');
   await expect(button(phone, 'Join: TC De Lob')).toBeVisible();
   expect(await foundBy(lotte)).toEqual([]);

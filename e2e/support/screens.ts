@@ -48,6 +48,8 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/welcome',
       '/register',
       '/sign-in',
+      '/sign-in-by-mail',
+      '/sign-in-link?token=old',
       '/forgot-password',
       '/interest',
       '/reset-password?token=old',

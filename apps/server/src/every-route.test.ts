@@ -21,9 +21,11 @@ const PUBLIC_ROUTES = [
   'accounts.refresh',
   'accounts.register',
   'accounts.requestReset',
+  'accounts.requestSignInMail',
   'accounts.resetOptions',
   'accounts.resetPassword',
   'accounts.signIn',
+  'accounts.signInByMail',
   'accounts.verifyMember',
   'clubs.registerInterest',
 ];
@@ -155,7 +157,7 @@ test('an unconfirmed member is refused by all but a few routes, which show no cl
 
 /** No member's request can read these at all. */
 const SYSTEM_TABLES = `account interest_request push_device refresh_token reset_token server_secret
-  session throttle`.split(/\s+/);
+  session sign_in_mail throttle`.split(/\s+/);
 
 test('as the restricted role, a query with no filter sees one club, in every table', async () => {
   const { club, zoe, ids } = await fullLife(world);

@@ -51,8 +51,14 @@ export const HouseholdMemberForm = type({
   code: text(MAX_CODE_LENGTH, 0),
 });
 export const OwnAddressForm = ChangePasswordForm.merge({ email: Email });
-export const ClaimCodeForm = type({ code: text(MAX_CODE_LENGTH) });
+/** The club's invitation link can be pasted in place of a code. */
+export const ClaimCodeForm = type({ code: text(500) });
 export const ForgotPasswordForm = type({ email: Email });
+/** The code stays empty until the mail has been sent. */
+export const MailSignInForm = ForgotPasswordForm.merge({ code: text(MAX_CODE_LENGTH, 0) });
+/** Either the token in a sign-in mail's link, or the address and the mail's code. */
+const MailedProof = MailSignInForm.merge({ token: 'string <= 200' }).partial();
+export type MailedProof = typeof MailedProof.infer;
 export const NewPasswordForm = type({ password: NewPassword });
 
 /** What shows that a number is somebody's own: a claim code, or the secret in the club's link. */
@@ -150,6 +156,14 @@ export const accounts = {
 
   signIn: publicRoute('POST', '/sign-in', 'Sign in with an e-mail address and password')
     .input(SignInForm.merge({ device: Device }))
+    .output(Tokens),
+  requestSignInMail: publicRoute(
+    'POST',
+    '/sign-in/mail',
+    'Mail a link and a code to sign in with. The reply is the same for an unknown address',
+  ).input(ForgotPasswordForm.merge({ language: Language })),
+  signInByMail: publicRoute('POST', '/sign-in/code', "Sign in with a mail's link or code")
+    .input(MailedProof.merge({ device: Device }))
     .output(Tokens),
   refresh: publicRoute('POST', '/session/refresh', 'Trade the refresh token for new tokens')
     .input(type({ 'refreshToken?': 'string <= 200' }))

@@ -1,5 +1,5 @@
 /** Who may claim an entry on a club's list, and what an account and a profile may hold. */
-import { type ClubDate, DAY, HOUR } from './dates';
+import { type ClubDate, DAY, HOUR, MINUTE } from './dates';
 
 export const PASSWORD_LENGTH = { min: 8, max: 256 } as const;
 export const MAX_NAME_LENGTH = 100;
@@ -9,6 +9,7 @@ export const PHOTO = { side: 256, maxBytes: 4 * 1024 * 1024, maxPixels: 50_000_0
 
 export const CLAIM_CODE_LIFETIME = { byHand: 7 * DAY, byMail: HOUR } as const;
 export const RESET_LINK_LIFETIME = HOUR;
+export const SIGN_IN_MAIL_LIFETIME = 30 * MINUTE;
 /** A registration that nobody has confirmed after this many days ends, and frees its number. */
 export const UNCONFIRMED_DAYS = 14;
 

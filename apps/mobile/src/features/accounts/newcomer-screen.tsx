@@ -14,7 +14,7 @@ import { FormSubmit } from '@/ui/form-sheet';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { ContactRow } from '../clubs/contact';
-import { ProfileFormScreen } from '../members/profile-form';
+import { SetupScreen } from '../members/setup-screen';
 import { PageLinks } from '../safety/page-links';
 import { codeInput } from './code-request';
 import { heldInvitation, proofIn } from './invitation';
@@ -26,24 +26,14 @@ const ASK_EVERY = 5000;
 
 /** All that a member sees until they have a profile and are confirmed. */
 export function NewcomerScreen() {
-  const { t } = useTranslation();
-  const { sports, confirmed, club } = useMe();
+  const { sports, confirmed } = useMe();
   const invitation = useStore(heldInvitation);
   useEffect(() => {
     // A link that is out of date leaves them waiting, with the ways on that the screen names.
     if (!confirmed && invitation) call('accounts.confirm', { invitation }).then(reloadMe, () => {});
   }, [confirmed, invitation]);
 
-  if (sports.length > 0) return <WaitingScreen />;
-  return (
-    <ProfileFormScreen
-      title={t('members.setup.title')}
-      overline={t('members.setup.welcome', { club: club.name })}
-      back={false}
-      action={<WayOut />}
-      submitLabel={t('members.setup.next')}
-    />
-  );
+  return sports.length > 0 ? <WaitingScreen /> : <SetupScreen wayOut={<WayOut />} />;
 }
 
 function WaitingScreen() {

@@ -1,3 +1,4 @@
+import type { MailedProof, Tokens } from '@clubmatch/contract/accounts';
 import { DEMO_PATH, type DemoGuide } from '@clubmatch/contract/demo';
 import useSWR from 'swr';
 import { useAction } from '@/client/action';
@@ -12,6 +13,7 @@ import { device } from '@/platform/device';
 
 export const useMailClaimCode = () => useAction('accounts.mailClaimCode');
 export const useResetOptions = () => useQuery('accounts.resetOptions');
+export const useRequestSignInMail = () => useAction('accounts.requestSignInMail');
 export const useRequestReset = () => useAction('accounts.requestReset');
 
 export const useAccount = () => useQuery('accounts.get');
@@ -37,11 +39,14 @@ export const useDemoGuide = () => useSWR(DEMO_PATH, fetchGuide, { revalidateOnFo
 
 type Credentials = { email: string; password: string };
 
-export async function signIn(credentials: Credentials) {
-  // A reset link can be opened while somebody else is signed in, whose sign-in must end.
+async function signInWith(getTokens: () => Promise<Tokens>) {
+  // A mailed link can be opened while somebody else is signed in, whose sign-in must end.
   if (session.get().status === 'signedIn') await signOut({ keepUnsent: true });
-  await startSession(await call('accounts.signIn', { ...credentials, device }));
+  await startSession(await getTokens());
 }
+
+export const signIn = (credentials: Credentials) =>
+  signInWith(() => call('accounts.signIn', { ...credentials, device }));
 
 /** A member gets the language that they chose, whatever this device speaks. */
 export async function speakMembersLanguage() {
@@ -51,6 +56,9 @@ export async function speakMembersLanguage() {
 
 export const signInAsMyself = (credentials: Credentials) =>
   signIn(credentials).then(speakMembersLanguage);
+
+export const signInByMail = (proof: MailedProof) =>
+  signInWith(() => call('accounts.signInByMail', { ...proof, device })).then(speakMembersLanguage);
 
 type Form = { setError: (name: 'root', error: { message: string }) => void };
 

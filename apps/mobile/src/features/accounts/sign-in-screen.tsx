@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
 import { Screen } from '@/ui/screen';
-import { showUnreachable, signInAsMyself } from './queries';
+import { showUnreachable, signInAsMyself, useResetOptions } from './queries';
 import { typedEmail } from './typed-email';
 
 export function SignInScreen() {
@@ -13,9 +13,10 @@ export function SignInScreen() {
   const submit = form.submit((values) => signInAsMyself(values).catch(showUnreachable(form)), {
     wrong_credentials: 'password',
   });
-  const forgot = () => {
+  const canMail = useResetOptions().data?.canMail;
+  const goTo = (path: string) => () => {
     typedEmail.set(form.getValues('email'));
-    router.push('/forgot-password');
+    router.push(path);
   };
 
   return (
@@ -45,7 +46,18 @@ export function SignInScreen() {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      <Button variant="plain" label={t('accounts.forgot.title')} onPress={forgot} />
+      {canMail && (
+        <Button
+          variant="secondary"
+          label={t('accounts.byMail.offer')}
+          onPress={goTo('/sign-in-by-mail')}
+        />
+      )}
+      <Button
+        variant="plain"
+        label={t('accounts.forgot.title')}
+        onPress={goTo('/forgot-password')}
+      />
     </Screen>
   );
 }

@@ -11,12 +11,13 @@ import { Text } from '@/ui/text';
 import { copy } from '../clubs/copy';
 import { useHandOverCode } from './queries';
 
-/** For somebody who has yet to register. The server keeps only a hash, so a code is shown once. */
-export function ClaimCodeCard({ entry: { federationNo, needsCode } }: { entry: Entry }) {
+/** For somebody who has yet to be confirmed. The server keeps only a hash, so a code is shown once. */
+export function ClaimCodeCard({ entry: { federationNo, needsCode, claim } }: { entry: Entry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const handOver = useHandOverCode();
   const [issued, setIssued] = useState<Output<'accounts.handOverCode'>>();
+  const why = claim ? 'settles' : needsCode ? 'needed' : 'notNeeded';
 
   if (issued) {
     return (
@@ -33,16 +34,15 @@ export function ClaimCodeCard({ entry: { federationNo, needsCode } }: { entry: E
   }
   return (
     <Card gap="md">
-      <Text>{t(needsCode ? 'members.code.needed' : 'members.code.notNeeded')}</Text>
-      {needsCode && (
-        <Button
-          icon={KeyRound}
-          label={t('members.code.make')}
-          busy={handOver.busy}
-          disabled={handOver.blocked}
-          onPress={() => handOver.attempt({ federationNo }, setIssued)}
-        />
-      )}
+      <Text>{t(`members.code.${why}`)}</Text>
+      <Button
+        icon={KeyRound}
+        variant={needsCode && !claim ? 'primary' : 'secondary'}
+        label={t('members.code.make')}
+        busy={handOver.busy}
+        disabled={handOver.blocked}
+        onPress={() => handOver.attempt({ federationNo }, setIssued)}
+      />
     </Card>
   );
 }

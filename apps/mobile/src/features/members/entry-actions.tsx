@@ -46,9 +46,10 @@ export function EntryActions({ entry }: { entry: Entry }) {
   function row(act: Act, icon: Glyph, carryOut: () => Promise<unknown>) {
     const label = t(`members.acts.${act}.label`);
     const danger = DANGEROUS.includes(act);
+    const effect = t(`members.acts.${act}.effect`);
     const question = {
       title: t(`members.acts.${act}.question`, { name }),
-      message: t(`members.acts.${act}.effect`),
+      message: danger && isAdmin ? `${effect} ${t('members.acts.endsRole')}` : effect,
       confirmLabel: label,
       danger,
     };
@@ -81,7 +82,8 @@ export function EntryActions({ entry }: { entry: Entry }) {
             setSuspended.attempt({ federationNo, suspended: !suspended }),
           )}
         {claim
-          ? row('release', Unlink, () => release.attempt({ id: claim.person.id }))
+          ? claim.confirmed &&
+            row('release', Unlink, () => release.attempt({ id: claim.person.id }))
           : row('remove', Trash2, () =>
               remove.attempt({ federationNo }, () => goBack('/admin/members')),
             )}

@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
-import { Banner } from '@/ui/banner';
 import { Card, RowGroup } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { Column, Row } from '@/ui/layout';
@@ -15,6 +14,7 @@ import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { ConsentCard } from '../safety/consent-card';
 import { ClaimCodeCard } from './claim-code-card';
+import { ConfirmCard } from './confirm-card';
 import { EntryBadges, personOf } from './entry';
 import { EntryActions } from './entry-actions';
 import { EntrySheet } from './entry-sheet';
@@ -47,8 +47,15 @@ export function EntryScreen() {
                 </Column>
               </Row>
             </Card>
-            {entry.claim?.withCode === false && <Banner message={t('members.entry.withoutCode')} />}
-            {entry.active && !entry.suspended && !entry.claim && <ClaimCodeCard entry={entry} />}
+            {entry.claim?.confirmed === false && (
+              <ConfirmCard fullName={entry.fullName} claim={entry.claim} />
+            )}
+            {entry.claim?.confirmed && !entry.claim.withCode && (
+              <Text variant="caption">{t('members.entry.withoutCode')}</Text>
+            )}
+            {entry.active && !entry.suspended && !entry.claim?.confirmed && (
+              <ClaimCodeCard entry={entry} />
+            )}
             {entry.claim?.consent && (
               <ConsentCard
                 memberId={entry.claim.person.id}

@@ -17,7 +17,7 @@ const tones = {
   suspended: 'danger',
   without_consent: 'caution',
   unregistered: 'neutral',
-  without_code: 'caution',
+  unconfirmed: 'caution',
   registered: 'good',
 } satisfies Record<string, Tone>;
 
@@ -25,8 +25,9 @@ function standingOf({ active, suspended, claim }: Entry): keyof typeof tones {
   if (!active) return 'inactive';
   if (suspended) return 'suspended';
   if (!claim) return 'unregistered';
+  if (!claim.confirmed) return 'unconfirmed';
   if (claim.consent === 'nobody') return 'without_consent';
-  return claim.withCode ? 'registered' : 'without_code';
+  return 'registered';
 }
 
 export function EntryBadges({ entry }: { entry: Entry }) {

@@ -17,3 +17,4 @@ export const useSetAdmin = () => useAction('members.setAdmin');
 export const useSetActive = () => useAction('members.setActive');
 export const useRelease = () => useAction('members.release');
 export const useHandOverCode = () => useAction('accounts.handOverCode');
+export const useConfirmMember = () => useAction('accounts.confirmMember');

@@ -1,20 +1,17 @@
-import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
-import { IconButton } from '@/ui/button';
-import { useSignOut } from '@/ui/sign-out';
 import { ProfileFormScreen } from './profile-form';
 
-export function SetupScreen() {
+export function SetupScreen({ wayOut }: { wayOut?: ReactNode }) {
   const { t } = useTranslation();
   const { club } = useMe();
-  const signOut = useSignOut();
   return (
     <ProfileFormScreen
       title={t('members.setup.title')}
       overline={t('members.setup.welcome', { club: club.name })}
       back={false}
-      action={<IconButton icon={LogOut} label={t('members.signOut')} onPress={signOut.run} />}
+      action={wayOut}
       submitLabel={t('members.setup.next')}
     />
   );

@@ -1,6 +1,8 @@
 import { JUNIOR_UNDER } from '@clubmatch/domain/joining';
 import { KEPT_DAYS } from '@clubmatch/domain/privacy';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/button';
 import { Card, RowGroup } from '@/ui/card';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -56,6 +58,12 @@ export function PrivacyScreen() {
       <RowGroup>
         <Passage title={t('safety.privacy.rights')}>{t('safety.privacy.rightsText')}</Passage>
       </RowGroup>
+      <Button
+        role="link"
+        variant="plain"
+        label={t('accounts.deletion.title')}
+        onPress={() => router.push('/delete-account')}
+      />
       <ClubContact />
     </Screen>
   );

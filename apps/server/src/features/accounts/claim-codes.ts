@@ -1,25 +1,19 @@
-import { randomInt } from 'node:crypto';
 import { CLAIM_CODE_LIFETIME } from '@clubmatch/domain/joining';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { ClubScope } from '../../platform/database/scopes';
-import { digest } from '../../platform/digest';
 import { Refusal } from '../../platform/refusal';
 import { logAdminAction } from '../clubs/admin-log';
 import { readEntry } from '../members/entries';
 import { nameAndNumber } from '../members/list';
+import { hashCode, newCode } from './short-codes';
 
-/** Nothing that is read as something else: no 0, O, 1, I or L. */
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const BY_HAND = '';
 
-const fourCharacters = () =>
-  Array.from({ length: 4 }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join('');
-
 const hashOf = ({ clubId }: ClubScope, federationNo: string, typed: string) =>
-  digest(`${clubId} ${federationNo} ${typed.toUpperCase().replace(/[^A-Z\d]/g, '')}`);
+  hashCode(`${clubId} ${federationNo}`, typed);
 
 export async function issueCode(scope: ClubScope, federationNo: string, mailedTo = BY_HAND) {
-  const code = `${fourCharacters()}-${fourCharacters()}`;
+  const code = newCode();
   const lifetime = CLAIM_CODE_LIFETIME[mailedTo === BY_HAND ? 'byHand' : 'byMail'];
   const expiresAt = new Date(scope.now.getTime() + lifetime);
   await scope.db

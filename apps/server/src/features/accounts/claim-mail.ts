@@ -25,7 +25,7 @@ export const mailClaimCode = defineJob<Order & { clubId: string }>(
       const { code } = await issueCode(scope, order.federationNo, listing.mailTo);
       return { to: listing.mailTo, code, clubName: listing.clubName };
     });
-    if (letter) await sendMail(services, letter.to, claimCodeMail[order.language](letter));
+    if (letter) await sendMail(services, letter.to, claimCodeMail(order.language, letter));
   },
 );
 

@@ -8,6 +8,7 @@ import type { Services } from '../../platform/services';
 import { defineThrottle } from '../../platform/throttle';
 import { HOUR } from '@clubmatch/domain/dates';
 import { emailChangedMail } from './mails';
+import { voidMailedLinks } from './password-reset';
 import { authenticate, hashPassword } from './passwords';
 import { endOtherSignIns } from './sign-ins';
 
@@ -34,13 +35,13 @@ export async function confirmPassword(
   return { ...account, email };
 }
 
-/** Refuses if a reset has replaced the password since it was checked. Voids the reset links. */
+/** Refuses if a reset has replaced the password since it was checked. */
 async function change(
-  { db }: Scope,
+  scope: Scope,
   checked: { id: string; passwordHash: string },
   values: { passwordHash: string } | { email: string },
 ): Promise<void> {
-  await db
+  await scope.db
     .updateTable('account')
     .set(values)
     .where('id', '=', checked.id)
@@ -48,7 +49,7 @@ async function change(
     .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('wrong_password'))
     .catch(refuseOn({ account_email_key: 'email_in_use' }));
-  await db.deleteFrom('resetToken').where('accountId', '=', checked.id).execute();
+  await voidMailedLinks(scope, checked.id);
 }
 
 export async function changePassword(
@@ -66,7 +67,7 @@ export async function changePassword(
 
 export const mailEmailChanged = defineJob<{ accountId: string; to: string; language: Language }>(
   'mail address changed',
-  (services: Services, { to, language }) => sendMail(services, to, emailChangedMail[language]),
+  (services: Services, { to, language }) => sendMail(services, to, emailChangedMail(language)),
 );
 
 export async function changeEmail(

@@ -15,7 +15,7 @@ import { newToken } from './sessions';
 export const resetMailsFor = defineThrottle('reset mails for', { tries: 5, per: HOUR });
 const resetMailsFrom = defineThrottle('reset mails from', { tries: 200, per: HOUR });
 
-interface Order {
+export interface MailOrder {
   email: string;
   language: Language;
 }
@@ -41,23 +41,31 @@ export async function makeResetLink({ db, now, services }: Scope, email: string)
  * The job makes the token, so that it never waits in the queue as plain text. It also looks the
  * account up, so that the request does the very same for an unknown address.
  */
-export const mailResetLink = defineJob<Order>(
+export const mailResetLink = defineJob<MailOrder>(
   'mail reset link',
   async (services, { email, language }) => {
     const link = await inSystem(services, (scope) => makeResetLink(scope, email));
-    if (link) await sendMail(services, email, resetMail[language]({ link }));
+    if (link) await sendMail(services, email, resetMail(language, link));
   },
 );
 
-export async function requestReset(
+/** Queues a reset or sign-in mail. The two share their limits. */
+export async function requestMail(
   services: Services,
   from: string,
-  { email, language }: Order,
+  job: typeof mailResetLink,
+  { email, language }: MailOrder,
 ): Promise<void> {
   if (!canMail(services)) throw new Refusal('cannot_mail');
   await resetMailsFrom.take(services, from);
   await resetMailsFor.take(services, email);
-  await inSystem(services, (scope) => mailResetLink.enqueue(scope, { email, language }));
+  await inSystem(services, (scope) => job.enqueue(scope, { email, language }));
+}
+
+/** After a change of password or address, nothing that was mailed before opens the account. */
+export async function voidMailedLinks({ db }: Scope, accountId: string): Promise<void> {
+  await db.deleteFrom('resetToken').where('accountId', '=', accountId).execute();
+  await db.deleteFrom('signInMail').where('accountId', '=', accountId).execute();
 }
 
 const expired = () => new Refusal('reset_link_expired');
@@ -84,7 +92,7 @@ export async function resetPassword(services: Services, token: string, password:
       .executeTakeFirstOrThrow(expired);
     // Again, now that the account is locked: of two simultaneous uses, one finds the link gone.
     await ownerOf(scope, token);
-    await db.deleteFrom('resetToken').where('accountId', '=', accountId).execute();
+    await voidMailedLinks(scope, accountId);
     await db.deleteFrom('session').where('accountId', '=', accountId).execute();
     await failuresOfAccount.forget(scope, account.email);
     return account;

@@ -12,9 +12,10 @@ import { handOverCode } from './claim-codes';
 import { requestClaimCode } from './claim-mail';
 import { confirmByAdmin } from './claims';
 import { changeEmail, changePassword, readAccount } from './credentials';
+import { mailSignIn, signInByMail } from './mail-sign-in';
 import { confirmSelf, joinClub, listClubs, switchMember } from './memberships';
 import { moveToOwnAccount } from './own-account';
-import { requestReset, resetPassword } from './password-reset';
+import { mailResetLink, requestMail, resetPassword } from './password-reset';
 import { readRefreshCookie, writeRefreshCookie } from './refresh-cookie';
 import { register } from './registration';
 import { type Grant, type Visitor, endSession, refreshSession, signIn } from './sessions';
@@ -61,6 +62,16 @@ export const accountsRoutes = {
       await signIn(context.services, visitorOf(context, input.device), input),
     ),
   ),
+  requestSignInMail: route.requestSignInMail.handler(({ context: { services, request }, input }) =>
+    requestMail(services, networkOf(request), mailSignIn, input),
+  ),
+  signInByMail: route.signInByMail.handler(async ({ context, input }) =>
+    deliver(
+      context,
+      input.device,
+      await signInByMail(context.services, visitorOf(context, input.device), input),
+    ),
+  ),
   refresh: route.refresh.handler(async ({ context, input }) => {
     const token = input.refreshToken || readRefreshCookie(context) || '';
     const grant = await refreshSession(context.services, token);
@@ -76,7 +87,7 @@ export const accountsRoutes = {
     canMail: canMail(context.services),
   })),
   requestReset: route.requestReset.handler(({ context: { services, request }, input }) =>
-    requestReset(services, networkOf(request), input),
+    requestMail(services, networkOf(request), mailResetLink, input),
   ),
   resetPassword: route.resetPassword.handler(({ context, input }) =>
     resetPassword(context.services, input.token, input.password),

@@ -16,6 +16,7 @@ export const tidyAccounts = defineRecurringJob('tidy accounts', DAY, async (serv
     await db.deleteFrom('throttle').where('resetsAt', '>', farOff).execute();
     await db.deleteFrom('throttle').where('resetsAt', '<=', now).execute();
     await db.deleteFrom('resetToken').where('expiresAt', '<=', now).execute();
+    await db.deleteFrom('signInMail').where('expiresAt', '<=', now).execute();
     await db.deleteFrom('claimCode').where('expiresAt', '<=', now).execute();
     await sql`
       delete from session where id in (

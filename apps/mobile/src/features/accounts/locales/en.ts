@@ -18,6 +18,15 @@ export const en = {
   signIn: {
     title: 'Sign in',
   },
+  byMail: {
+    offer: 'Sign in without a password',
+    title: 'Sign in by e-mail',
+    intro: 'We e-mail you a code and a link. Either one signs you in.',
+    send: 'E-mail me a code',
+    sent: 'If this address has an account, the mail is on its way. Look in your spam folder too.',
+    code: 'Code from the mail',
+    ready: 'One more tap signs you in on this device',
+  },
   register: {
     title: 'Register',
     intro: "Clubmatch is for members. Your federation number finds you on your club's list.",

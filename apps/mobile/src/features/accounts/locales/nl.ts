@@ -20,6 +20,15 @@ export const nl: typeof en = {
   signIn: {
     title: 'Inloggen',
   },
+  byMail: {
+    offer: 'Inloggen zonder wachtwoord',
+    title: 'Inloggen via e-mail',
+    intro: 'We mailen je een code en een link. Met allebei kun je inloggen.',
+    send: 'Mail me een code',
+    sent: 'Als er een account is met dit adres, is de mail onderweg. Kijk ook bij je spam.',
+    code: 'Code uit de mail',
+    ready: 'Nog één tik en je bent ingelogd op dit apparaat',
+  },
   register: {
     title: 'Aanmelden',
     intro: 'Clubmatch is voor leden. Met je bondsnummer vinden we je op de lijst van je club.',

@@ -59,7 +59,7 @@ export const en = {
     suspended: 'Suspended',
     without_consent: 'Junior without consent',
     registered: 'Registered',
-    without_code: 'Registered without code',
+    unconfirmed: 'Waits to be confirmed',
     unregistered: 'Not registered',
     inactive: 'Inactive',
     admin: 'Admin',
@@ -95,18 +95,28 @@ export const en = {
     clearBirthDate: 'Clear date of birth',
     nameInApp: 'Name in the app',
     registeredOn: 'Registered on',
-    withoutCode:
-      'Registered with the federation number alone. If this is somebody else, release the number.',
+    withoutCode: 'Registered without a claim code. If this is somebody else, release the number.',
   },
   code: {
     needed:
       'This member needs a claim code to register. A new one replaces the one you gave before.',
-    notNeeded: 'This member can register with their federation number alone.',
+    notNeeded: "This member gets in with the club's invitation link, or with a claim code.",
+    settles: 'Not sure? Give the true member a claim code. Whoever enters it gets the number.',
     make: 'Make a claim code',
     validUntil: 'Valid until {{when}}. It is shown only now.',
     copy: 'Copy code',
   },
+  waiting: {
+    title: 'Is this {{name}}?',
+    check:
+      'Somebody registered with this federation number alone, which anybody can look up. Ask {{name}} whether that was them. Until you confirm, they see nobody.',
+    confirm: 'Confirm and let in',
+    refuse: 'Turn away',
+    refuseQuestion: 'Turn this registration away?',
+    refuseEffect: 'It ends. {{name}} can then register with a claim code.',
+  },
   acts: {
+    endsRole: 'This also ends their admin role, which does not come back by itself.',
     appoint: {
       label: 'Make admin',
       question: 'Make {{name}} an admin?',

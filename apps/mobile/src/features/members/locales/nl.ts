@@ -61,7 +61,7 @@ export const nl: typeof en = {
     suspended: 'Geschorst',
     without_consent: 'Junior zonder toestemming',
     registered: 'Aangemeld',
-    without_code: 'Aangemeld zonder code',
+    unconfirmed: 'Wacht op bevestiging',
     unregistered: 'Niet aangemeld',
     inactive: 'Inactief',
     admin: 'Beheerder',
@@ -97,18 +97,28 @@ export const nl: typeof en = {
     clearBirthDate: 'Geboortedatum wissen',
     nameInApp: 'Naam in de app',
     registeredOn: 'Aangemeld op',
-    withoutCode:
-      'Aangemeld met alleen het bondsnummer. Is dit iemand anders, geef het nummer dan vrij.',
+    withoutCode: 'Aangemeld zonder aanmeldcode. Is dit iemand anders, geef het nummer dan vrij.',
   },
   code: {
     needed:
       'Dit lid heeft een aanmeldcode nodig. Een nieuwe code vervangt de code die je eerder gaf.',
-    notNeeded: 'Dit lid kan zich aanmelden met alleen het bondsnummer.',
+    notNeeded: 'Dit lid komt binnen met de uitnodigingslink van de club, of met een aanmeldcode.',
+    settles: 'Twijfel je? Geef het echte lid een aanmeldcode. Wie die invult, krijgt het nummer.',
     make: 'Aanmeldcode maken',
     validUntil: 'Geldig tot {{when}}. Je ziet de code alleen nu.',
     copy: 'Code kopiëren',
   },
+  waiting: {
+    title: 'Is dit {{name}}?',
+    check:
+      'Iemand heeft zich aangemeld met alleen dit bondsnummer, en dat kan iedereen opzoeken. Vraag het na bij {{name}}. Tot je bevestigt, ziet diegene niemand.',
+    confirm: 'Bevestigen en toelaten',
+    refuse: 'Weigeren',
+    refuseQuestion: 'Deze aanmelding weigeren?',
+    refuseEffect: 'De aanmelding vervalt. {{name}} kan zich daarna aanmelden met een aanmeldcode.',
+  },
   acts: {
+    endsRole: 'Hiermee eindigt ook de beheerdersrol. Die komt niet vanzelf terug.',
     appoint: {
       label: 'Beheerder maken',
       question: '{{name}} beheerder maken?',

@@ -42,12 +42,12 @@ export const privacy = {
     },
     account: {
       title: 'Your account',
-      text: 'Your e-mail address, a hash of your password, and when you registered and accepted the house rules.',
-      kept: 'Until you delete it, or {{accountWithoutClub}} days after your last club has released your number.',
+      text: 'Your e-mail address, a hash of your password and of any link or code mailed to you, which member you used last, and when you registered and accepted the house rules. Everybody who shares an account can open all of its members.',
+      kept: 'Until you delete it, or {{accountWithoutClub}} days after your last club has released your number, or left your registration unconfirmed.',
     },
     profile: {
       title: 'Your profile',
-      text: "Your name, photo, sports, levels, times, partner posts, kudos, blocks and settings, and for a junior their guardian's consent.",
+      text: "Your name, photo, sports, levels, times, partner posts, kudos, blocks and settings, and for a junior their guardian's consent. A block keeps the name that the other had at that time.",
       kept: 'Until your account is deleted. An exception to your times goes {{availabilityException}} days after its last date.',
     },
     play: {

@@ -47,12 +47,12 @@ export const privacy: typeof en.privacy = {
     },
     account: {
       title: 'Je account',
-      text: 'Je e-mailadres, een hash van je wachtwoord, en wanneer je je aanmeldde en de huisregels accepteerde.',
-      kept: 'Tot je het verwijdert, of {{accountWithoutClub}} dagen nadat je laatste club je nummer heeft vrijgegeven.',
+      text: 'Je e-mailadres, een hash van je wachtwoord en van gemailde links en codes, welk lid je het laatst gebruikte, en wanneer je je aanmeldde en de huisregels accepteerde. Wie een account deelt, kan bij alle leden ervan.',
+      kept: 'Tot je het verwijdert, of {{accountWithoutClub}} dagen nadat je laatste club je nummer heeft vrijgegeven of je aanmelding niet heeft bevestigd.',
     },
     profile: {
       title: 'Je profiel',
-      text: 'Je naam, foto, sporten, niveaus, tijden, oproepen, schouderklopjes, blokkades en instellingen, en bij een junior de toestemming van de ouder.',
+      text: 'Je naam, foto, sporten, niveaus, tijden, oproepen, schouderklopjes, blokkades en instellingen, en bij een junior de toestemming van de ouder. Bij een blokkade staat de naam die de ander toen had.',
       kept: 'Tot je account wordt verwijderd. Een uitzondering op je tijden verdwijnt {{availabilityException}} dagen na de laatste datum.',
     },
     play: {

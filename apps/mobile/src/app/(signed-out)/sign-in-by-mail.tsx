@@ -1,0 +1,1 @@
+export { MailSignInScreen as default } from '@/features/accounts/mail-sign-in-screens';
