@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { type } from 'arktype';
-import { ClubTime, Email, Id, NextCursor, Person, optional, text } from './fields';
+import { ClubTime, Email, Id, NextCursor, Paging, Person, optional, text } from './fields';
 import { LoggedImport } from './import-history';
 import { adminRoute, publicRoute } from './route';
 
@@ -103,7 +103,7 @@ export const clubs = {
   saveSettings: adminRoute('PUT', '/admin/settings', "Change the club's settings").input(ClubForm),
 
   log: adminRoute('GET', '/admin/log', 'What admins did, newest first')
-    .input(type({ 'cursor?': type(/^\d{1,15}$/).as<string>() }))
+    .input(Paging)
     .output(
       type({
         items: type({

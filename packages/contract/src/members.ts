@@ -16,6 +16,7 @@ import {
   FederationNo,
   Language,
   NextCursor,
+  Paging,
   Person,
   Sport,
   optional,
@@ -136,10 +137,9 @@ export const entryFilters = [
   'suspended',
 ] as const;
 
-const EntrySearch = type({
+const EntrySearch = Paging.merge({
   'search?': text(MAX_NAME_LENGTH, 0),
   'filter?': type.enumerated(...entryFilters),
-  'cursor?': FederationNo,
 });
 export type EntrySearch = typeof EntrySearch.infer;
 

@@ -27,6 +27,7 @@ export const refusals = {
   admins_only: 403,
   other_site: 403,
   not_found: 404,
+  id_already_used: 409,
   too_large: 413,
   too_many_tries: 429,
   server_error: 500,

@@ -11,7 +11,7 @@ import { useReports } from '../safety/queries';
 /** For the end of the rows that lead to what awaits an admin. Nothing where there is none. */
 export function useOpenBadges(): Record<string, ReactNode> {
   const { t } = useTranslation();
-  const [reports, disputes] = [useReports().data?.total ?? 0, useDisputes().items?.length ?? 0];
+  const [reports, disputes] = [useReports().data?.total ?? 0, useDisputes().data?.total ?? 0];
   const badge = (count: number) =>
     count ? <Badge tone="caution" label={t('admin.waiting', { count })} /> : undefined;
   return { reports: badge(reports), disputes: badge(disputes), all: badge(reports + disputes) };

@@ -11,6 +11,7 @@ import { useLeaveGuard } from '@/ui/leave-guard';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { PhotoField } from './photo-field';
+import { editedProfile, type Profile } from './profile-edits';
 import { useLevels, useSaveProfile } from './queries';
 import { SportsField, useStartOf, type SavedLevels } from './sports-field';
 
@@ -36,18 +37,22 @@ function Form({ levels, submitLabel, onSaved, ...frame }: Props & { levels: Save
   const save = useSaveProfile();
   const [saved, setSaved] = useState(false);
   const startOf = useStartOf(levels);
-  const form = useSchemaForm(ProfileForm, {
+  const [opened] = useState<Profile>({
     name: me.name,
     gender: levels.gender,
     sports: me.sports.map(({ sport }) => startOf(sport)),
   });
+  const form = useSchemaForm(ProfileForm, opened);
   useLeaveGuard(form.formState.isDirty && !saved);
   // After the guard has been lifted, or it would question the way back.
   useEffect(() => {
     if (saved) onSaved?.();
   }, [saved, onSaved]);
   const submit = form.submit(async (profile) => {
-    await save.run(profile);
+    // A first profile is saved whole: what the list filled in is not on the server yet.
+    await save.run(
+      opened.sports.length > 0 ? await editedProfile(opened, form.getValues()) : profile,
+    );
     setSaved(true);
   });
 

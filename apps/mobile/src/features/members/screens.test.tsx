@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import picker from 'react-native-image-crop-picker';
-import { refuse, renderScreen } from '@/testing/render-screen';
+import { refuse, renderScreen, tom } from '@/testing/render-screen';
 import { AdminScreen } from '../admin/admin-screen';
 import { EditProfileScreen } from './edit-profile-screen';
 import { EntryScreen } from './entry-screen';
@@ -52,9 +52,39 @@ test('a rated sport offers no level, and a dropped one comes back at its own', a
   await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
   expect(save.mock.calls[0][0].sports).toMatchObject([
     { sport: 'tennis', selfLevel: 3 },
-    { sport: 'pickleball', selfLevel: 5 },
     { sport: 'padel', selfLevel: 2 },
+    { sport: 'pickleball', selfLevel: 5 },
   ]);
+});
+
+test('an old profile form keeps what another device changed meanwhile', async () => {
+  const save = jest.fn();
+  const level = (sport, selfLevel) => ({
+    sport,
+    selfLevel,
+    locked: false,
+    singlesRating: null,
+    doublesRating: null,
+  });
+  let [name, items] = ['Tom Visser', [level('tennis', 3), level('padel', 3)]];
+  await renderScreen(<EditProfileScreen />, {
+    api: {
+      'members.me': () => ({ ...tom, name, sports: items }),
+      'members.levels': () => ({ ...NO_LEVELS, items }),
+      'members.saveProfile': save,
+    },
+  });
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Padel/ }));
+  [name, items] = ['Tommy', [level('tennis', 4), level('padel', 3), level('pickleball', 2)]];
+  await press('Save');
+  await waitFor(() => expect(save).toHaveBeenCalled());
+  expect(save.mock.calls[0][0]).toMatchObject({
+    name: 'Tommy',
+    sports: [
+      { sport: 'tennis', selfLevel: 4 },
+      { sport: 'pickleball', selfLevel: 2 },
+    ],
+  });
 });
 
 test("a new profile starts from the list's rating and gender, and refuses a rating of 11", async () => {

@@ -3,7 +3,7 @@ import { ReportForm } from '@clubmatch/contract/safety';
 import { MAX_REPORT_NOTE, reportReasons } from '@clubmatch/domain/safety';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newId } from '@/client/new-id';
+import { useClientId } from '@/client/client-id';
 import { useFormat } from '@/i18n/format';
 import { ChipChoice } from '@/ui/chip';
 import { Field } from '@/ui/field';
@@ -17,7 +17,7 @@ export type Subject = { kind: 'message' | 'post'; id: string; body: string };
 
 /** One report, which the admins get once however often it is sent. */
 export function useReporting(subject: Subject | undefined) {
-  const [id] = useState(newId);
+  const { send } = useClientId();
   const [alsoBlock, setAlsoBlock] = useState(false);
   const report = useReport();
   const form = useSchemaForm(ReportForm, { note: '' });
@@ -26,7 +26,7 @@ export function useReporting(subject: Subject | undefined) {
     : { kind: 'member' as const };
   const submit = (person: Person, onSent: (alsoBlock: boolean) => unknown) =>
     form.submit(async (values) => {
-      await report.run({ ...values, ...about, id, memberId: person.id });
+      await send((id) => report.run({ ...values, ...about, id, memberId: person.id }));
       await onSent(alsoBlock);
     });
   return { subject, report, form, alsoBlock, setAlsoBlock, submit };

@@ -7,6 +7,7 @@ import { toClubIso, wallTime } from '@clubmatch/domain/zone';
 import { type InferResult, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { canMail } from '../../platform/mail/mailer';
+import { pageOf, pastName } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
 
 const PAGE = 50;
@@ -103,15 +104,13 @@ export async function searchEntries(
       entry.federation_no || ' ' || search_name || ' ' || coalesce(email, '') ${hasWordsOf(search)}
       or entry.federation_no in (select federation_no from member where shown_name ${hasWordsOf(search)}))`);
   }
-  if (cursor) {
-    query = query.where(sql<boolean>`(search_name, entry.federation_no) >
-      ((select search_name from list_entry where federation_no = ${cursor}), ${cursor})`);
-  }
   const rows = await query
+    .select('searchName')
+    .where(pastName(cursor, sql`search_name, entry.federation_no`))
     .orderBy('searchName')
     .orderBy('entry.federationNo')
     .limit(sql.lit(PAGE + 1))
     .execute();
-  const items = rows.slice(0, PAGE).map((row) => toEntry(scope, row));
-  return { items, next: (rows.length > PAGE && items.at(-1)?.federationNo) || null };
+  const { items, next } = pageOf(rows, PAGE, (last) => [last.searchName ?? '', last.federationNo]);
+  return { items: items.map((row) => toEntry(scope, row)), next };
 }
