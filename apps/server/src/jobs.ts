@@ -3,11 +3,14 @@ import { mailEmailChanged } from './features/accounts/credentials';
 import { mailResetLink } from './features/accounts/password-reset';
 import { tidyAccounts } from './features/accounts/tidy';
 import { remindOfMatch } from './features/calendar/reminders';
+import { tellOfExpiries } from './features/challenges/expiry';
 import { pushMessage } from './features/chat/message-push';
 import { syncDueFeeds } from './features/imports/feed-sync';
 import { checkReceipts, pushNotices } from './features/notifications/delivery';
+import { mailProofLink } from './features/notifications/mail/proving';
 import { resultsJobs } from './features/results/jobs';
 import { type Job, inLane } from './platform/jobs/job';
+import { mailNotices, queueDueMail } from './workflows/by-mail/jobs';
 import { cleanUp } from './workflows/clean-up';
 import { comeOfAge } from './workflows/coming-of-age';
 import { eraseStragglers } from './workflows/erasure';
@@ -15,7 +18,9 @@ import { reviewGame } from './features/games/seating';
 
 /** Every kind of job that a server runs. */
 export const jobs: Job[] = [
-  ...inLane('mail', mailClaimCode, mailResetLink, mailEmailChanged),
+  ...inLane('mail', mailClaimCode, mailResetLink, mailEmailChanged, mailProofLink),
+  queueDueMail,
+  ...inLane('bulkMail', mailNotices),
   tidyAccounts,
   cleanUp,
   eraseStragglers,
@@ -23,6 +28,7 @@ export const jobs: Job[] = [
   ...inLane('push', pushNotices, checkReceipts),
   pushMessage,
   ...inLane('feeds', syncDueFeeds),
+  tellOfExpiries,
   reviewGame,
   remindOfMatch,
   ...resultsJobs,

@@ -10,6 +10,7 @@ import { createJobRunner } from './platform/jobs/job-runner';
 import { mountLive } from './platform/live/endpoint';
 import type { Services } from './platform/services';
 import { router } from './router';
+import { mountMailPages } from './workflows/by-mail/answer-pages';
 
 export type Server = Awaited<ReturnType<typeof createServer>>;
 
@@ -20,6 +21,7 @@ export async function createServer(services: Services) {
   const http = createHttpServer(router, services, tokens);
   mountAppLinks(http, services.settings);
   mountCalendar(http, services);
+  mountMailPages(http, services);
   await mountLive(http, services, tokens, threadRooms);
   const jobRunner = await createJobRunner(services, jobs);
   http.addHook('onClose', () => jobRunner.stop());

@@ -45,6 +45,18 @@ const Unread = type({
 });
 export type Unread = typeof Unread.infer;
 
+const MailSettings = type({
+  /**
+   * Mail goes to the member's `own` address once that is proved or on the club's list, and else to
+   * the `listed` one. `unavailable` is a server that sends no mail.
+   */
+  to: "'own' | 'listed' | 'nobody' | 'refused' | 'unavailable'",
+  ownAddress: 'string',
+  /** The kinds that are mailed. */
+  kinds: NoticeKind.array(),
+});
+export type MailSettings = typeof MailSettings.infer;
+
 export const notifications = {
   inbox: memberRoute('GET', '/notices', "The member's notices, newest first")
     .meta(madeFrom('notices', 'reach', 'profile'))
@@ -60,12 +72,23 @@ export const notifications = {
   )
     .meta({ access: 'member', unlocked: true })
     .input(type({ ids: Id.array().atMostLength(MOST_MARKED_READ) })),
-  settings: memberRoute('GET', '/notifications', 'Which kinds are switched off')
+  settings: memberRoute('GET', '/notifications', 'Which kinds are not pushed')
     .meta(madeFrom('profile'))
     .output(type({ muted: NoticeKind.array() })),
-  switchKind: memberRoute('PUT', '/notifications/{kind}', 'Switch one kind on or off')
+  switchKind: memberRoute('PUT', '/notifications/{kind}', 'Switch the pushes of one kind on or off')
     .meta({ access: 'member', unlocked: true })
     .input(type({ kind: NoticeKind, on: 'boolean' })),
+  mail: memberRoute('GET', '/mail', 'Where notices are mailed, and which kinds')
+    .meta(madeFrom('profile'))
+    .output(MailSettings),
+  switchMail: memberRoute('PUT', '/mail/{kind}', 'Switch the mails of one kind on or off')
+    .meta({ access: 'member', unlocked: true })
+    .input(type({ kind: NoticeKind, on: 'boolean' })),
+  proveAddress: memberRoute(
+    'POST',
+    '/mail/proof',
+    "Mail a link that proves the account's address",
+  ).meta({ access: 'member', unlocked: true }),
   pushService: memberRoute('GET', '/push', 'What a device needs to subscribe')
     .meta(madeFrom())
     .output(

@@ -10,6 +10,7 @@ import { DEFAULT_ZONE, isTimeZone, toClubIso, wallTime } from '@clubmatch/domain
 import { Command, InvalidArgumentError } from '@commander-js/extra-typings';
 import { readBookingFile, readMemberFile } from '../features/imports/reading/isolated';
 import type { Reading } from '../features/imports/reading/reading';
+import { checkMailCommand } from './check-mail';
 import { choicesOf, dateArgument, fileCommand, loadFile } from './file-options';
 import { problemLine, problemMessage } from './file-problems';
 
@@ -83,6 +84,7 @@ const bookings = fileCommand('bookings', BOOKING_FIELDS)
   });
 
 export const checkCommand = new Command('check')
-  .description('show how a file would be read, without a database')
+  .description('try a file or the mail settings, without a database')
   .addCommand(members)
-  .addCommand(bookings);
+  .addCommand(bookings)
+  .addCommand(checkMailCommand);

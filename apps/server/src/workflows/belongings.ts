@@ -20,6 +20,8 @@ export const BELONGINGS: Belonging[] = [
   { table: 'muted_notice', erase: 'row' },
   { table: 'notice', erase: 'row', withhold: ['actor_id'] },
   { table: 'client_id', erase: 'row', withhold: ['fingerprint'] },
+  { table: 'mail_preference', erase: 'row', withhold: ['refused_address'] },
+  { table: 'mail_link', erase: 'row', withhold: ['hash', 'address'] },
   { table: 'calendar_link', erase: 'row', withhold: ['token_hash'] },
   { table: 'block', owner: 'blocker_id', erase: 'row', withhold: ['blocked_no', 'blocked_name'] },
   { table: 'report', owner: 'reporter_id', withhold: ['quote'] },

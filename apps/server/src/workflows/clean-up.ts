@@ -15,6 +15,7 @@ async function eraseOldRecords({ db }: Scope, limitOf: LimitOf): Promise<void> {
     .deleteFrom('interestRequest')
     .where('createdAt', '<=', limitOf('interestRequest'))
     .execute();
+  await db.deleteFrom('mailLink').where('createdAt', '<=', limitOf('notices')).execute();
   await db.deleteFrom('notice').where('createdAt', '<=', limitOf('notices')).execute();
   // A message's id is as old as the message, and its fingerprint goes with the text.
   await db.deleteFrom('clientId').where('usedAt', '<=', limitOf('messages')).execute();

@@ -4,8 +4,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/ui/banner';
+import { getsMail } from './mail-card';
 import { askPermission, usePermission } from './permission';
-import { useNotificationSettings } from './queries';
+import { useMailSettings, useNotificationSettings } from './queries';
 
 /** For the Agenda. A member who has switched every kind off is left in peace. */
 export function NotificationBanner() {
@@ -21,6 +22,14 @@ export function NotificationBanner() {
       />
     );
   if (permission !== 'denied' && permission !== 'installFirst') return null;
+  return <Unreachable />;
+}
+
+/** Without pushes, mail is enough not to miss a challenge. */
+function Unreachable() {
+  const { t } = useTranslation();
+  const { data: mail } = useMailSettings();
+  if (!mail || (getsMail(mail) && mail.kinds.includes('challenges'))) return null;
   return (
     <Reminder
       icon={BellOff}

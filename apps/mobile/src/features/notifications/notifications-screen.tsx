@@ -2,6 +2,7 @@ import { noticeKinds, type NoticeKind } from '@clubmatch/domain/notices';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
+import { reloadShown } from '@/client/reload';
 import { useStore } from '@/client/store';
 import { push } from '@/platform/push';
 import { Button } from '@/ui/button';
@@ -13,50 +14,96 @@ import { Section } from '@/ui/section';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { Switch } from '@/ui/toggles';
+import { MailCard, getsMail } from './mail-card';
 import { askPermission, usePermission } from './permission';
 import { registrationFailed } from './push-link';
-import { useNotificationSettings, useSwitchKind } from './queries';
+import { useMailSettings, useNotificationSettings, useSwitchKind, useSwitchMail } from './queries';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
-  const settings = useNotificationSettings();
-  const switchKind = useSwitchKind();
-
-  async function change(kind: NoticeKind, on: boolean) {
-    settings.patch(({ muted }) => ({
-      muted: on ? muted.filter((other) => other !== kind) : [...muted, kind],
-    }));
-    const worked = await switchKind.attempt({ kind, on });
-    if (!worked)
-      settings.patch(({ muted }) => ({
-        muted: on ? [...muted, kind] : muted.filter((other) => other !== kind),
-      }));
-  }
+  const pushes = useNotificationSettings();
+  const mails = useMailSettings();
+  const switchPush = useSwitchKind();
+  const switchMail = useSwitchMail();
 
   return (
-    <Screen title={t('notifications.title')} back="/profile" onRefresh={settings.refresh}>
-      <ThisDevice />
-      <Section title={t('notifications.tellMeAbout')}>
-        <OfflineNote action={switchKind} />
-        <Loaded query={settings}>
+    <Screen title={t('notifications.title')} back="/profile" onRefresh={reloadShown}>
+      <Text variant="caption">{t('notifications.footnote')}</Text>
+      <OfflineNote action={switchPush} />
+      <Section title={t('notifications.channels.push')}>
+        <ThisDevice />
+        <Loaded query={pushes}>
           {({ muted }) => (
-            <RowGroup>
-              {noticeKinds.map((kind) => (
-                <Switch
-                  key={kind}
-                  label={t(`notifications.kinds.${kind}`)}
-                  hint={t(`notifications.hints.${kind}`)}
-                  value={!muted.includes(kind)}
-                  disabled={switchKind.blocked}
-                  onChange={(on) => change(kind, on)}
-                />
-              ))}
-            </RowGroup>
+            <KindSwitches
+              isOn={(kind) => !muted.includes(kind)}
+              show={(kind, on) =>
+                pushes.patch((now) => ({ muted: including(now.muted, kind, !on) }))
+              }
+              save={switchPush}
+              hints
+            />
           )}
         </Loaded>
-        <Text variant="caption">{t('notifications.footnote')}</Text>
+      </Section>
+      <Section title={t('notifications.channels.mail')}>
+        <Loaded query={mails}>
+          {(mail) => (
+            <>
+              <MailCard mail={mail} />
+              {getsMail(mail) && (
+                <>
+                  <KindSwitches
+                    isOn={(kind) => mail.kinds.includes(kind)}
+                    show={(kind, on) =>
+                      mails.patch((now) => ({ ...now, kinds: including(now.kinds, kind, on) }))
+                    }
+                    save={switchMail}
+                    wording={(label) => t('notifications.mail.switch', { kind: label })}
+                  />
+                  <Text variant="caption">{t('notifications.mail.footnote')}</Text>
+                </>
+              )}
+            </>
+          )}
+        </Loaded>
       </Section>
     </Screen>
+  );
+}
+
+const including = (kinds: NoticeKind[], kind: NoticeKind, isIn: boolean) => [
+  ...kinds.filter((other) => other !== kind),
+  ...(isIn ? [kind] : []),
+];
+
+type SwitchesProps = {
+  isOn: (kind: NoticeKind) => boolean;
+  /** Shows a change before it is saved, and takes it back if saving fails. */
+  show: (kind: NoticeKind, on: boolean) => void;
+  save: ReturnType<typeof useSwitchKind>;
+  hints?: boolean;
+  wording?: (label: string) => string;
+};
+
+function KindSwitches({ isOn, show, save, hints, wording = (label) => label }: SwitchesProps) {
+  const { t } = useTranslation();
+  async function change(kind: NoticeKind, on: boolean) {
+    show(kind, on);
+    if (!(await save.attempt({ kind, on }))) show(kind, !on);
+  }
+  return (
+    <RowGroup>
+      {noticeKinds.map((kind) => (
+        <Switch
+          key={kind}
+          label={wording(t(`notifications.kinds.${kind}`))}
+          hint={hints ? t(`notifications.hints.${kind}`) : undefined}
+          value={isOn(kind)}
+          disabled={save.blocked}
+          onChange={(on) => change(kind, on)}
+        />
+      ))}
+    </RowGroup>
   );
 }
 

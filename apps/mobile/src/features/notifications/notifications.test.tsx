@@ -33,7 +33,9 @@ const setPermission = (status) =>
   });
 const tap = (path) => ({ notification: { request: { content: { data: { path } } } } });
 
-async function show({ muted = [], webPushKey = 'key' } = {}) {
+const mailSettings = (to, kinds = noticeKinds) => ({ to, kinds, ownAddress: 'tom@example.org' });
+
+async function show({ muted = [], webPushKey = 'key', to = 'nobody' } = {}) {
   const register = jest.fn();
   await renderScreen(
     <>
@@ -43,6 +45,7 @@ async function show({ muted = [], webPushKey = 'key' } = {}) {
     {
       api: {
         'notifications.settings': () => ({ muted }),
+        'notifications.mail': () => mailSettings(to),
         'notifications.pushService': () => ({ webPushKey }),
         'notifications.registerDevice': register,
       },
@@ -83,6 +86,12 @@ it.each([
   expect(screen.queryAllByText(/Notifications are off/)).toHaveLength(banners);
 });
 
+it('does not warn a member who gets challenges by mail', async () => {
+  setPermission('denied');
+  await show({ to: 'own' });
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+});
+
 it('contacts no push service for a server that sends none', async () => {
   await show({ webPushKey: null });
   expect(phone.getExpoPushTokenAsync).not.toHaveBeenCalled();
@@ -114,4 +123,36 @@ it('saves a kind that is switched off', async () => {
   fireEvent.press(await screen.findByRole('switch', { name: /Reminders/ }));
   await waitFor(() => expect(muted).toEqual(['reminders']));
   expect(screen.getByRole('switch', { name: /Reminders/ })).not.toBeChecked();
+});
+
+const showMail = (api) =>
+  renderScreen(<NotificationsScreen />, {
+    api: { 'notifications.settings': () => ({ muted: [] }), ...api },
+  });
+
+it('switches the mails of a kind, and leaves its pushes on', async () => {
+  let kinds = ['results', 'duos'];
+  await showMail({
+    'notifications.mail': () => mailSettings('own', kinds),
+    'notifications.switchMail': ({ kind }) => void (kinds = kinds.filter((one) => one !== kind)),
+  });
+  fireEvent.press(await screen.findByRole('switch', { name: 'Results by mail' }));
+  await waitFor(() => expect(kinds).toEqual(['duos']));
+  expect(screen.getByRole('switch', { name: /To confirm, or disputed/ })).toBeChecked();
+});
+
+it('offers to prove an address, in place of switches that would do nothing', async () => {
+  await showMail({
+    'notifications.mail': () => mailSettings('nobody'),
+    'notifications.proveAddress': () => undefined,
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Mail me a link to confirm' }));
+  expect(await screen.findByText(/We sent a link to tom@example.org/)).toBeTruthy();
+  expect(screen.queryByRole('switch', { name: /by mail/ })).toBeNull();
+});
+
+it('says what mail would add on a server that sends none', async () => {
+  await showMail({ 'notifications.mail': () => mailSettings('unavailable') });
+  expect(await screen.findByText(/not set up to send mail/)).toBeTruthy();
+  expect(screen.queryByRole('button', { name: /link/ })).toBeNull();
 });

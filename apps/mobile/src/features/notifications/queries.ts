@@ -13,6 +13,12 @@ export const useNotificationSettings = () => useQuery('notifications.settings');
 
 export const useSwitchKind = () => useAction('notifications.switchKind');
 
+export const useMailSettings = () => useQuery('notifications.mail');
+
+export const useSwitchMail = () => useAction('notifications.switchMail');
+
+export const useProveAddress = () => useAction('notifications.proveAddress');
+
 export async function registerThisDevice() {
   const { webPushKey } = await call('notifications.pushService');
   // No key means that this server sends no pushes, to phones either.

@@ -33,6 +33,7 @@ async function record(
   actorId: string,
   notice: keyof typeof challengeNotices,
   change: Updateable<DB['challenge']>,
+  start?: number,
 ) {
   const { id } = challenge;
   await scope.db.updateTable('challenge').set(change).where('id', '=', id).execute();
@@ -40,6 +41,7 @@ async function record(
   notify(scope, challengeNotices[notice], {
     to: players,
     actorId,
+    start: start === undefined ? undefined : new Date(start),
     subject: change.matchId ? { kind: 'match', id: change.matchId } : { kind: 'challenge', id },
   });
 }
@@ -56,7 +58,10 @@ export async function closeChallenge(
   );
   if (challenge.status === status) return;
   requirePending(challenge);
-  await record(scope, challenge, scope.memberId, status, { status });
+  // Whoever was keeping a moment free for it should hear at once, if that moment is soon.
+  const keptFree = status === 'declined' ? challenge.moments : challenge.counterMoments;
+  const next = keptFree.map(({ start }) => Date.parse(start)).find((start) => start > +scope.now);
+  await record(scope, challenge, scope.memberId, status, { status }, next);
 }
 
 export async function counterChallenge(scope: MemberScope, id: string, moments: Moment[]) {
@@ -103,7 +108,14 @@ export async function acceptChallenge(
     teams: teamsOfSides({ a: challengers, b: recipients }),
     origin: { kind: 'challenge' },
   });
-  await record(scope, challenge, scope.memberId, 'accepted', { status: 'accepted', matchId });
+  await record(
+    scope,
+    challenge,
+    scope.memberId,
+    'accepted',
+    { status: 'accepted', matchId },
+    start,
+  );
   return matchId;
 }
 

@@ -8,8 +8,10 @@ import type { Outcome } from '../../platform/push/push-sender';
 import { pushSender } from '../../platform/push/senders';
 import type { Services } from '../../platform/services';
 import './carried-over';
-import { selectNotices, wordNotices } from './wording';
+import { selectNotices, shorten, wordNotices } from './wording';
 
+/** Keeps a push under the 4,096 bytes that both services take, whatever its characters. */
+const LONGEST = 240;
 const MOST_RETRIES = 6;
 const FIRST_RETRY = 15_000;
 /** Expo has a receipt ready after 15 minutes. */
@@ -77,12 +79,6 @@ const devicesFor = ({ db }: Scope, { clubId, noticeIds }: Delivery) =>
     .where('notice.id', '=', sql<string>`any(${noticeIds})`)
     .execute();
 
-/** Keeps a push under the 4,096 bytes that both services take, whatever its characters. */
-function shorten(text: string) {
-  const characters = [...text];
-  return characters.length > 240 ? `${characters.slice(0, 239).join('')}…` : text;
-}
-
 async function pushesFor(services: Services, delivery: Delivery) {
   const { clubId, only } = delivery;
   const devices = (await inSystem(services, (scope) => devicesFor(scope, delivery))).filter(
@@ -102,7 +98,7 @@ async function pushesFor(services: Services, delivery: Delivery) {
       const device = { address, keys: p256dh && auth ? { p256dh, auth } : null };
       const title = addressee ? `${addressee}: ${notice.title}` : notice.title;
       const path = addressee ? pathAs({ clubId, memberId }, notice.path) : notice.path;
-      const push = { title: shorten(title), body: shorten(notice.body), path };
+      const push = { title: shorten(title, LONGEST), body: shorten(notice.body, LONGEST), path };
       return [{ target: { noticeId, deviceId }, push: { ...push, device } }];
     },
   );

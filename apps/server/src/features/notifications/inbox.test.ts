@@ -1,4 +1,5 @@
 import { DAY } from '@clubmatch/domain/dates';
+import { INVITE_DAYS } from '@clubmatch/domain/duos';
 import { KEPT_DAYS } from '@clubmatch/domain/privacy';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -88,6 +89,22 @@ test('a challenge or duo invite that is declined or withdrawn leaves a notice', 
   expect((await bodiesOf(daan))[0]).toBe('Sanne withdrew the challenge.');
   await sanne.api.duos.withdraw({ id: await invite() });
   expect((await bodiesOf(daan))[0]).toBe('An invite to form a duo no longer stands.');
+});
+
+test('a challenge or duo invite that nobody answers leaves one notice when it expires', async () => {
+  const { sanne, daan } = await pair();
+  const id = await challenge(sanne, daan, [inDays(1)]);
+  await daan.api.challenges.counter({ id, moments: [{ start: inDays(3), minutes: 90 }] });
+  await sanne.api.duos.invite({ id: randomUUID(), sport: 'padel', memberId: daan.id });
+  const expired = async (member) =>
+    (await inboxOf(member)).map(({ title }) => title).filter((title) => /expired/.test(title));
+  await letPass(world, 2 * DAY);
+  expect(await expired(sanne)).toEqual([]);
+  await letPass(world, 2 * DAY);
+  await letPass(world, INVITE_DAYS * DAY);
+  await letPass(world, DAY);
+  expect(await expired(sanne)).toEqual(['Invite expired', 'Challenge expired']);
+  expect(await expired(daan)).toEqual(['Challenge expired']);
 });
 
 test('the inbox pages through notices of one instant, and forgets them in the end', async () => {

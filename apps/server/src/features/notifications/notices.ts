@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { type ClubScope, defineBatch } from '../../platform/database/scopes';
+import { canMail } from '../../platform/mail/mailer';
 import { pushNotices } from './delivery';
+import { mailTime } from './mail/timing';
 import type { NoticeType, Subject } from './notice-types';
 
 export { defineNotice } from './notice-types';
@@ -18,10 +20,11 @@ type Occasion<Values> = {
 const store = defineBatch<object>((db, rows) =>
   sql`
     insert into notice (
-      club_id, id, member_id, type, subject_kind, subject_id, actor_id, starts_at, details, created_at)
+      club_id, id, member_id, type, subject_kind, subject_id, actor_id, starts_at, details, created_at,
+      mail_at)
     select given.* from jsonb_to_recordset(${JSON.stringify(rows)}) as given (
       "clubId" uuid, id uuid, "memberId" uuid, type text, "subjectKind" text, "subjectId" uuid,
-      "actorId" uuid, start timestamptz, "values" jsonb, now timestamptz)
+      "actorId" uuid, start timestamptz, "values" jsonb, now timestamptz, "mailAt" timestamptz)
     -- A former member keeps none, also when it is their own leaving that others are told of.
     where (select ended_at is null from member where (club_id, id) = (given."clubId", given."memberId"))`.execute(
     db,
@@ -37,7 +40,8 @@ export function notify<Values, Found>(
   const { clubId, now } = scope;
   const memberIds = [...new Set(to)].filter((id) => id !== actorId);
   if (memberIds.length === 0) return;
-  const shared = { clubId, type: type.name, actorId, start, values: values ?? {}, now };
+  const mailAt = canMail(scope.services) ? mailTime({ ...type, start }, now, scope.zone) : null;
+  const shared = { clubId, type: type.name, actorId, start, values: values ?? {}, now, mailAt };
   const noticeIds = memberIds.map((memberId) => {
     const id = randomUUID();
     store(scope, { ...shared, id, memberId, subjectKind: subject?.kind, subjectId: subject?.id });

@@ -4,6 +4,8 @@ import { vapidKeys } from '../../platform/push/vapid-keys';
 import { deviceAt, registerDevice } from './devices';
 import { markRead, readInbox, readUnread } from './inbox';
 import { mutedKinds, switchKind } from './kinds';
+import { readMailSettings, switchMail } from './mail/preferences';
+import { requestProof } from './mail/proving';
 
 export const notificationsRoutes = {
   inbox: forMember.notifications.inbox.handler(({ context, input }) =>
@@ -18,6 +20,15 @@ export const notificationsRoutes = {
   })),
   switchKind: forMember.notifications.switchKind.handler(({ context: { scope }, input }) =>
     switchKind(scope, input.kind, input.on),
+  ),
+  mail: forSlowWork.notifications.mail.handler(({ context }) =>
+    readMailSettings(context.services, context.caller),
+  ),
+  switchMail: forMember.notifications.switchMail.handler(({ context: { scope }, input }) =>
+    switchMail(scope, input.kind, input.on),
+  ),
+  proveAddress: forMember.notifications.proveAddress.handler(({ context }) =>
+    requestProof(context.scope),
   ),
   pushService: forSlowWork.notifications.pushService.handler(async ({ context: { services } }) => ({
     webPushKey: services.settings.push === 'send' ? (await vapidKeys(services)).publicKey : null,

@@ -59,3 +59,8 @@ export async function wordNotices(scope: ClubScope, rows: NoticeRow[]): Promise<
     return [{ ...row, type, title, body, path }];
   });
 }
+
+export function shorten(text: string, longest: number): string {
+  const characters = [...text];
+  return characters.length > longest ? `${characters.slice(0, longest - 1).join('')}…` : text;
+}

@@ -11,23 +11,29 @@ import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
 import { declaredOutputOnly } from './declared-output';
 
+export type Transact = <T>(mode: Mode, work: (scope: MemberScope) => Promise<T>) => Promise<T>;
+
 export interface RequestContext {
   services: Services;
   tokens: AccessTokens;
   request: FastifyRequest;
   reply: FastifyReply;
+  /** From `apiAs`, whose calls have no request and no sign-in. */
+  onBehalf?: Transact;
 }
 
 /** For a public route. The handler opens the scopes that it needs. */
 export const forAnyone = implement(declaredOutputOnly(contract)).$context<RequestContext>();
 
 function transactor(
-  { services, request }: RequestContext,
+  { services, request, onBehalf }: RequestContext,
   path: readonly string[],
   meta: Partial<RouteMeta>,
-) {
+): Transact {
+  if (onBehalf && meta.access === 'member') return onBehalf;
+  if (onBehalf) throw new Refusal('admins_only');
   const evenUnconfirmed = OPEN_TO_UNCONFIRMED.includes(path.join('.'));
-  return <T>(mode: Mode, work: (scope: MemberScope) => Promise<T>): Promise<T> => {
+  return (mode, work) => {
     if (!request.sessionId) throw new Refusal('signed_out');
     const ifAllowed = (scope: MemberScope) => {
       // Whoever gave up while this waited for the database reads no reply. A write is still made.

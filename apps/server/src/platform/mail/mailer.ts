@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 import { PermanentFailure } from '../jobs/job';
 import type { Services } from '../services';
+import type { Settings } from '../settings';
 import { noteTrouble } from '../troubles';
 
 /** For the whole exchange, so that a server which answers a byte at a time is given up on too. */
@@ -27,18 +28,13 @@ export class MailRefused extends PermanentFailure {
 }
 
 /** What nodemailer adds to the error of a command that the server answered. */
-type SmtpError = Error & { responseCode?: number; command?: string };
+export type SmtpError = Error & { code?: string; responseCode?: number; command?: string };
 
 export const canMail = ({ settings, keepMail }: Services) =>
   settings.smtpUrl !== undefined || keepMail !== undefined;
 
-/**
- * For a job in a mail lane. That tries again if this throws, unless it throws `MailRefused`. Never
- * call it inside a transaction.
- */
-export async function sendMail(services: Services, to: string, mail: Mail): Promise<void> {
-  const { smtpUrl, mailFrom } = services.settings;
-  if (!smtpUrl && services.keepMail) return services.keepMail(to, mail);
+/** The exchange with the mail server alone. It throws what nodemailer throws. */
+export async function transmit({ smtpUrl, mailFrom }: Settings, to: string, mail: Mail) {
   if (!smtpUrl) throw new Error('SMTP_URL is not set.');
   const message = {
     ...mail,
@@ -47,9 +43,18 @@ export async function sendMail(services: Services, to: string, mail: Mail): Prom
     headers: { ...mail.headers, 'Auto-Submitted': 'auto-generated' },
     signal: AbortSignal.timeout(MAIL_DEADLINE_MS),
   };
-  await createTransport(smtpUrl)
-    .sendMail(message)
-    .catch(({ message: reason, responseCode = 0, command }: SmtpError) => {
+  await createTransport(smtpUrl).sendMail(message);
+}
+
+/**
+ * For a job in a mail lane. That tries again if this throws, unless it throws `MailRefused`. Never
+ * call it inside a transaction.
+ */
+export async function sendMail(services: Services, to: string, mail: Mail): Promise<void> {
+  const { settings, keepMail } = services;
+  if (keepMail && !settings.smtpUrl) return keepMail(to, mail);
+  await transmit(settings, to, mail).catch(
+    ({ message: reason, responseCode = 0, command }: SmtpError) => {
       const isPermanent = responseCode >= 500;
       // 5.7.x is the server's policy, such as a refusal to relay, and so not the address's fault.
       const isAboutRecipient = command === 'RCPT TO' && !/\b[45]\.7\.\d/.test(reason);
@@ -57,6 +62,7 @@ export async function sendMail(services: Services, to: string, mail: Mail): Prom
       // A refusal quotes the address, which has no place in the log.
       const words = reason.replaceAll(to, 'the recipient');
       throw isPermanent ? new MailRefused(words, isAboutRecipient) : new Error(words);
-    });
+    },
+  );
   noteTrouble(services, 'mail_failing', false);
 }

@@ -26,9 +26,12 @@ const WORDS = {
   },
 } as const;
 
+export const languageOf = ({ headers }: FastifyRequest): Language =>
+  headers['accept-language']?.startsWith('nl') ? 'nl' : 'en';
+
 /** It reads the same whatever the reason, and so is in the browser's language, not the member's. */
-function troublePage({ headers }: FastifyRequest, status: number): Page {
-  const language: Language = headers['accept-language']?.startsWith('nl') ? 'nl' : 'en';
+function troublePage(request: FastifyRequest, status: number): Page {
+  const language = languageOf(request);
   const isPassing = status >= 500 || status === 429;
   const [title, message] = WORDS[language][isPassing ? 'failed' : 'gone'];
   const body = html`<p>${message}</p>

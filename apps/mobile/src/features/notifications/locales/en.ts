@@ -28,7 +28,28 @@ export const en = {
     unavailable: 'This browser or app cannot show notifications.',
     failed: "Signing this device up did not work. We'll try again when you next open the app.",
   },
-  tellMeAbout: 'Tell me about',
+  channels: { push: 'On your phone or computer', mail: 'By e-mail' },
+  mail: {
+    on: 'Mail can reach you',
+    off: 'You get no mail',
+    to: {
+      own: 'It goes to {{address}}. You can answer from the mail, without signing in.',
+      listed:
+        "It goes to your address on the club's member list. To get it at {{address}}, confirm that address.",
+      nobody:
+        'Confirm {{address}}, and you can get challenges and changes by mail, and answer from there.',
+      refused:
+        'Mail to your address was refused. Check that {{address}} is right and confirm it, or change it under Account.',
+      unavailable:
+        "Your club's Clubmatch is not set up to send mail. If it were, you could get challenges and changes by mail, and answer from there. Your club can ask whoever runs the server.",
+    },
+    prove: 'Mail me a link to confirm',
+    sendAgain: 'Send the link again',
+    sent: 'We sent a link to {{address}}. Open it, and tap its button.',
+    switch: '{{kind}} by mail',
+    footnote:
+      'Until you choose, you get mail only while none of your devices gets notifications. What is urgent comes within minutes, and the rest at 8:00 or 17:00. What you already saw here is not mailed.',
+  },
   kinds: {
     challenges: 'Challenges',
     matches: 'Changes to matches',
@@ -47,6 +68,6 @@ export const en = {
     duos: 'Invites and answers',
     games: 'Games that fit your level and times, a few a week',
   },
-  footnote: 'This goes for all your devices. Whatever needs an answer is always in your Agenda.',
+  footnote: 'Whatever you choose here, everything is in your Agenda and its inbox.',
   refusals: {},
 };

@@ -30,7 +30,28 @@ export const nl: typeof en = {
     unavailable: 'Deze browser of app kan geen meldingen tonen.',
     failed: 'Dit apparaat aanmelden is niet gelukt. We proberen het weer als je de app opent.',
   },
-  tellMeAbout: 'Stuur me een melding bij',
+  channels: { push: 'Op je telefoon of computer', mail: 'Per e-mail' },
+  mail: {
+    on: 'Je bent per mail bereikbaar',
+    off: 'Je krijgt geen mail',
+    to: {
+      own: 'Mail gaat naar {{address}}. Je kunt vanuit de mail antwoorden, zonder in te loggen.',
+      listed:
+        'Mail gaat naar je adres op de ledenlijst van de club. Liever naar {{address}}? Bevestig dat adres dan.',
+      nobody:
+        'Bevestig {{address}}, dan kun je uitdagingen en wijzigingen per mail krijgen en daar beantwoorden.',
+      refused:
+        'Mail aan jouw adres is geweigerd. Controleer of {{address}} klopt en bevestig het, of wijzig het onder Account.',
+      unavailable:
+        'Bij jouw club kan Clubmatch nog geen mail versturen. Anders kon je uitdagingen en wijzigingen per mail krijgen en daar beantwoorden. Je club kan het vragen aan wie de server draait.',
+    },
+    prove: 'Mail me een bevestigingslink',
+    sendAgain: 'Stuur de link opnieuw',
+    sent: 'We hebben een link gestuurd naar {{address}}. Open die en tik op de knop.',
+    switch: '{{kind}} per mail',
+    footnote:
+      'Tot je zelf kiest, krijg je alleen mail zolang geen van je apparaten meldingen krijgt. Wat haast heeft komt binnen een paar minuten, de rest om 8:00 of 17:00. Wat je hier al zag, mailen we niet.',
+  },
   kinds: {
     challenges: 'Uitdagingen',
     matches: 'Wijzigingen in wedstrijden',
@@ -49,6 +70,6 @@ export const nl: typeof en = {
     duos: 'Uitnodigingen en antwoorden',
     games: 'Potjes die bij je niveau en tijden passen, een paar per week',
   },
-  footnote: 'Dit geldt voor al je apparaten. Wat op je antwoord wacht, staat altijd in je Agenda.',
+  footnote: 'Wat je hier ook kiest: alles staat in je Agenda en je inbox.',
   refusals: {},
 };

@@ -1,0 +1,79 @@
+import type { Fact } from '../../platform/pages/layout';
+import type { AnswerPage, Choice } from '../notifications/mail/answer-page';
+
+const WORDS = {
+  nl: {
+    against: 'Tegen',
+    note: 'Bericht',
+    theirMoments: 'Voorgestelde momenten',
+    ownMoments: 'Jouw voorstel',
+    accept: (moment: string) => `Speel op ${moment}`,
+    decline: 'Deze keer niet',
+    waiting: 'Je wacht op antwoord.',
+    accepted: 'Jullie spelen.',
+    declined: 'Deze uitdaging is afgeslagen.',
+    withdrawn: 'Deze uitdaging geldt niet meer.',
+    expired: 'Deze uitdaging is verlopen.',
+    matchOff: 'De wedstrijd is afgezegd.',
+  },
+  en: {
+    against: 'Against',
+    note: 'Note',
+    theirMoments: 'Suggested moments',
+    ownMoments: 'You suggested',
+    accept: (moment: string) => `Play on ${moment}`,
+    decline: 'Not this time',
+    waiting: 'You are waiting for an answer.',
+    accepted: 'Game on.',
+    declined: 'This challenge was declined.',
+    withdrawn: 'This challenge no longer stands.',
+    expired: 'This challenge has expired.',
+    matchOff: 'The match was called off.',
+  },
+};
+
+export const challengePage: AnswerPage = async ({ api, language, say }, id) => {
+  const words = WORDS[language];
+  const challenge = await api.challenges.get({ id });
+  const { status, opponents, note, theirMoments, ownMoments, incoming, matchId } = challenge;
+  const starts = [...theirMoments, ...ownMoments].map(({ start }) => Date.parse(start));
+  const against: Fact = [words.against, say.names(opponents)];
+  const about = { title: say.game(challenge), people: opponents, until: Math.max(0, ...starts) };
+  const closed = { ...about, choices: [], awaitsAnswer: false };
+
+  if (matchId) {
+    const match = await api.matches.get({ id: matchId });
+    const isOff = match.status === 'cancelled' || match.status === 'not_played';
+    const state = isOff ? words.matchOff : words.accepted;
+    const [facts, until] = [[say.when(match), against], Date.parse(match.start)];
+    return { ...closed, isOff, state, facts, until, matchId, path: `/match/${matchId}` };
+  }
+  if (status !== 'pending')
+    return { ...closed, isOff: true, state: words[status], facts: [against] };
+
+  const facts = [against];
+  if (theirMoments.length > 0)
+    facts.push([words.theirMoments, theirMoments.map(say.span).join('\n')]);
+  if (ownMoments.length > 0) facts.push([words.ownMoments, ownMoments.map(say.span).join('\n')]);
+  if (note) facts.push([words.note, note]);
+  const choices = theirMoments.map(({ start }): Choice => ({
+    key: `accept ${start}`,
+    label: words.accept(say.moment(start)),
+    act: () => api.challenges.accept({ id, start }),
+  }));
+  const awaitsAnswer = choices.length > 0;
+  if (incoming)
+    choices.push({
+      key: 'decline',
+      label: words.decline,
+      look: 'secondary',
+      act: () => api.challenges.decline({ id }),
+    });
+  return {
+    ...about,
+    facts,
+    choices,
+    awaitsAnswer,
+    state: awaitsAnswer ? undefined : words.waiting,
+  };
+};

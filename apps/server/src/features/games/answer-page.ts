@@ -1,0 +1,81 @@
+import type { Game } from '@clubmatch/contract/games';
+import { spanOf } from '@clubmatch/domain/moments';
+import type { Fact } from '../../platform/pages/layout';
+import type { AnswerPage, Choice } from '../notifications/mail/answer-page';
+
+const WORDS = {
+  nl: {
+    players: 'Wie spelen er',
+    note: 'Bericht',
+    join: 'Ik doe mee',
+    wait: 'Zet me op de wachtlijst',
+    decline: 'Ik kan niet',
+    leave: 'Ik kan toch niet',
+    askLeave: 'Je plek opgeven? Die gaat dan naar iemand anders.',
+    in: 'Je doet mee.',
+    waiting: 'Je staat op de wachtlijst.',
+    invited: 'Er is een plek voor je.',
+    free: (seats: number) =>
+      seats === 1 ? 'Er is nog één plek.' : `Er zijn nog ${seats} plekken.`,
+    out: 'Je doet niet mee.',
+    full: 'Dit potje is nu vol.',
+    off: 'Dit potje gaat niet door.',
+  },
+  en: {
+    players: 'Who is playing',
+    note: 'Note',
+    join: "I'm in",
+    wait: 'Put me on the waiting list',
+    decline: "I can't make it",
+    leave: "I can't make it after all",
+    askLeave: 'Give up your place? It then goes to somebody else.',
+    in: 'You are in.',
+    waiting: 'You are on the waiting list.',
+    invited: 'A seat is kept for you.',
+    free: (seats: number) => (seats === 1 ? 'One seat is left.' : `${seats} seats are left.`),
+    out: 'You are not playing.',
+    full: 'This game is full now.',
+    off: 'This game is off.',
+  },
+};
+
+const isOff = ({ status }: Game) => status === 'lapsed' || status === 'cancelled';
+
+function stateOf(game: Game, words: (typeof WORDS)['en']): string {
+  if (isOff(game)) return words.off;
+  if (game.mine) return words[game.mine];
+  return game.freeSeats === 0 ? words.full : `${words.out} ${words.free(game.freeSeats)}`;
+}
+
+export const gamePage: AnswerPage = async ({ api, language, say }, id) => {
+  const words = WORDS[language];
+  const game = await api.games.get({ id });
+  const { players, invited, note, matchId, mine } = game;
+  const facts: Fact[] = [say.when(game)];
+  if (players.length > 0) facts.push([words.players, say.names(players)]);
+  if (note) facts.push([words.note, note]);
+
+  const leave = () => api.games.leave({ id });
+  const leaving = { label: words.leave, look: 'secondary', ask: words.askLeave } as const;
+  const offered: Choice[] = [
+    { key: 'join', label: words.join, act: () => api.games.join({ id }) },
+    { key: 'wait', label: words.wait, act: () => api.games.join({ id, orWait: true }) },
+    { key: 'decline', label: words.decline, look: 'secondary', act: leave },
+    { key: 'leave', ...leaving, act: leave },
+  ];
+  const choices = offered.filter(({ key }) => game.actions.some((action) => action === key));
+  if (matchId && (await api.matches.get({ id: matchId })).actions.includes('dropOut'))
+    choices.push({ key: 'leave', ...leaving, act: () => api.games.dropOut({ id: matchId }) });
+
+  return {
+    title: say.game(game),
+    state: stateOf(game, words),
+    isOff: isOff(game) || (!mine && game.freeSeats === 0),
+    facts,
+    choices,
+    awaitsAnswer: game.actions.includes('join'),
+    people: [...players, ...invited],
+    until: spanOf(game).end,
+    matchId,
+  };
+};

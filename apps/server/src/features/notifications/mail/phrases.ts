@@ -1,0 +1,30 @@
+/** The words that answer pages share. */
+import type { Person } from '@clubmatch/contract/fields';
+import type { Language } from '@clubmatch/domain/languages';
+import type { Format, Sport } from '@clubmatch/domain/sports';
+import type { Fact } from '../../../platform/pages/layout';
+import { sayMoment } from '../moment-words';
+
+const WORDS = {
+  nl: { when: 'Wanneer', formerMember: 'Oud-lid', singles: 'enkel', doubles: 'dubbel' },
+  en: { when: 'When', formerMember: 'Former member', singles: 'singles', doubles: 'doubles' },
+};
+
+export function phrasesIn(language: Language, zone: string) {
+  const words = WORDS[language];
+  const list = new Intl.ListFormat(language === 'en' ? 'en-GB' : language);
+  const moment = (start: string) => sayMoment(language, { start: new Date(start), zone });
+  const span = ({ start, minutes }: { start: string; minutes: number }) =>
+    `${moment(start)} · ${minutes} min`;
+  return {
+    moment,
+    span,
+    when: (plan: Parameters<typeof span>[0]): Fact => [words.when, span(plan)],
+    names: (people: Person[]) => list.format(people.map(({ name }) => name ?? words.formerMember)),
+    /** "Tennis singles" */
+    game: ({ sport, format }: { sport: Sport; format: Format }) =>
+      `${sport.charAt(0).toUpperCase()}${sport.slice(1)} ${words[format]}`,
+  };
+}
+
+export type Phrases = ReturnType<typeof phrasesIn>;

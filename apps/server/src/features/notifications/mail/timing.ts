@@ -1,0 +1,37 @@
+/** When notices are mailed: soon enough to be of use, and never as a flood. */
+import { DAY, MINUTE, addDays } from '@clubmatch/domain/dates';
+import { isSoon } from '@clubmatch/domain/notices';
+import { instantAt, wallTime } from '@clubmatch/domain/zone';
+
+/** Time to see it in the app first, and for a second notice to join the first. */
+const TIME_TO_SEE = 2 * MINUTE;
+/** On the club's clock, in minutes. */
+const MORNING_BUNDLE = 8 * 60;
+const EVENING_BUNDLE = 17 * 60;
+
+export const LEAST_GAP = 5 * MINUTE;
+export const MOST_A_DAY = 8;
+/** The end of a plan that is soon still goes out, so that nobody comes to the club for nothing. */
+export const MOST_A_DAY_WITH_CANCELLATIONS = 12;
+
+interface Occasion {
+  needsAnswer?: boolean;
+  start?: Date;
+}
+
+/** What needs an answer, or is about a plan that is soon, goes within minutes. The rest is bundled. */
+export function mailTime({ needsAnswer, start }: Occasion, now: Date, zone: string): Date {
+  if (needsAnswer || (start && isSoon(+start, +now))) return new Date(+now + TIME_TO_SEE);
+  const { date } = wallTime(zone, now);
+  const today = [MORNING_BUNDLE, EVENING_BUNDLE].map((time) => instantAt(zone, date, time));
+  const next = today.find((bundle) => bundle >= +now + TIME_TO_SEE);
+  return new Date(next ?? instantAt(zone, addDays(date, 1), MORNING_BUNDLE));
+}
+
+export const ofLastDay = (mails: number[], now: Date) => mails.filter((at) => at > +now - DAY);
+
+/** Whether a member who was mailed at these times may get another mail now. */
+export function mayMail(mails: number[], now: Date, holdsCancellation: boolean): boolean {
+  const most = holdsCancellation ? MOST_A_DAY_WITH_CANCELLATIONS : MOST_A_DAY;
+  return ofLastDay(mails, now).length < most && mails.every((at) => at <= +now - LEAST_GAP);
+}

@@ -1,0 +1,125 @@
+/** A match's page is here, after matches in the order of features, since it shows the result too. */
+import type { Match } from '@clubmatch/contract/matches';
+import type { Report } from '@clubmatch/contract/results';
+import { DAY } from '@clubmatch/domain/dates';
+import { spanOf } from '@clubmatch/domain/moments';
+import { scoreLine } from '@clubmatch/domain/scores';
+import { otherSide } from '@clubmatch/domain/sports';
+import type { Fact } from '../../platform/pages/layout';
+import type { AnswerPage, Choice, Reader } from '../notifications/mail/answer-page';
+import { pageWords } from './page-words';
+
+/** How long after a match its link works, unless a score waits for an answer for longer. */
+const AFTERWARDS = 14 * DAY;
+
+function planChoices({ api, language, say }: Reader, { id, actions, proposal }: Match): Choice[] {
+  const words = pageWords[language];
+  const choices: Choice[] = [];
+  if (proposal && !proposal.ours) {
+    const { start } = proposal;
+    const answer = (agree: boolean) => () => api.matches.answerMove({ id, start, agree });
+    if (actions.includes('agreeMove'))
+      choices.push({
+        key: `move ${start}`,
+        label: words.move(say.moment(start)),
+        act: answer(true),
+      });
+    if (actions.includes('dropMove'))
+      choices.push({
+        key: `stay ${start}`,
+        label: words.stay,
+        look: 'secondary',
+        act: answer(false),
+      });
+  }
+  const leaving = { label: words.cannotPlay, look: 'secondary' } as const;
+  if (actions.includes('dropOut'))
+    choices.push({
+      key: 'drop out',
+      ...leaving,
+      ask: words.askDropOut,
+      act: () => api.games.dropOut({ id }),
+    });
+  else if (actions.includes('cancel'))
+    choices.push({
+      key: 'cancel',
+      ...leaving,
+      ask: words.askCancel,
+      act: () => api.matches.cancel({ id }),
+    });
+  else if (actions.includes('callOff') && !actions.includes('report'))
+    choices.push({
+      key: 'call off',
+      ...leaving,
+      ask: words.askCancel,
+      act: () => api.matches.callOff({ id }),
+    });
+  return choices;
+}
+
+/** With the reader's own counts first, by the teams that the report names. */
+function sayScore({ language, memberId }: Reader, { score, teams }: Report) {
+  const { endings, won, lost } = pageWords[language];
+  const side = teams.a.includes(memberId) ? 'a' : 'b';
+  const outcome = score.awardedTo && (score.awardedTo === side ? won : lost);
+  return [scoreLine(score, side), endings[score.ending], outcome].filter(Boolean).join(', ');
+}
+
+function scoreChoices(reader: Reader, id: string, report: Report): Choice[] {
+  const { api, language } = reader;
+  const words = pageWords[language];
+  const reportId = report.id;
+  const choices: Choice[] = [];
+  if (report.actions.includes('confirm'))
+    choices.push({
+      key: `confirm ${reportId}`,
+      label: words.confirm(sayScore(reader, report)),
+      act: () => api.results.confirm({ id, reportId }),
+    });
+  if (report.actions.includes('dispute'))
+    choices.push({
+      key: `dispute ${reportId}`,
+      label: words.dispute,
+      look: 'secondary',
+      ask: words.askDispute,
+      act: () => api.results.dispute({ id, reportId, reason: words.disputeReason }),
+    });
+  return choices;
+}
+
+export const matchPage: AnswerPage = async (reader, id) => {
+  const { api, language, say, memberId } = reader;
+  const words = pageWords[language];
+  const match = await api.matches.get({ id });
+  const { status, sides, mySide, court, proposal } = match;
+  const { report, counterReport, confirmsAt } = await api.results.get({ id });
+  const droppedOut = match.droppedOut.includes(memberId);
+
+  const partners = sides[mySide].filter((player) => player.id !== memberId);
+  const facts: Fact[] = [say.when(match)];
+  if (proposal) facts.push([words.suggested, say.moment(proposal.start)]);
+  if (partners.length > 0) facts.push([words.partner, say.names(partners)]);
+  facts.push([words.against, say.names(sides[otherSide(mySide)])]);
+  if (status === 'scheduled' && court.state !== 'unknown')
+    facts.push([
+      words.court,
+      court.state === 'booked' ? (court.name ?? '') : words.courts[court.state],
+    ]);
+  if (report) facts.push([words.score, sayScore(reader, report)]);
+  if (counterReport) facts.push([words.otherScore, sayScore(reader, counterReport)]);
+
+  const reports = [report, counterReport].filter((one) => one !== null);
+  const toConfirm = reports.flatMap((one) => scoreChoices(reader, id, one));
+  return {
+    title: say.game(match),
+    state: droppedOut && status === 'scheduled' ? words.droppedOut : words.states[status],
+    isOff: droppedOut || ['cancelled', 'not_played', 'void'].includes(status),
+    facts,
+    choices: [...toConfirm, ...planChoices(reader, match)],
+    awaitsAnswer:
+      proposal?.ours === false || (status === 'awaiting_confirmation' && toConfirm.length > 0),
+    people: [...sides.a, ...sides.b],
+    until: Math.max(spanOf(match).end + AFTERWARDS, confirmsAt ? Date.parse(confirmsAt) + DAY : 0),
+    matchId: status === 'scheduled' || status === 'cancelled' ? id : null,
+  };
+};
