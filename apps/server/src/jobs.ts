@@ -1,5 +1,6 @@
 import { mailClaimCode } from './features/accounts/claim-mail';
 import { mailEmailChanged } from './features/accounts/credentials';
+import { mailSignIn } from './features/accounts/mail-sign-in';
 import { mailResetLink } from './features/accounts/password-reset';
 import { tidyAccounts } from './features/accounts/tidy';
 import { remindOfMatch } from './features/calendar/reminders';
@@ -18,7 +19,7 @@ import { reviewGame } from './features/games/seating';
 
 /** Every kind of job that a server runs. */
 export const jobs: Job[] = [
-  ...inLane('mail', mailClaimCode, mailResetLink, mailEmailChanged, mailProofLink),
+  ...inLane('mail', mailClaimCode, mailResetLink, mailSignIn, mailEmailChanged, mailProofLink),
   queueDueMail,
   ...inLane('bulkMail', mailNotices),
   tidyAccounts,
