@@ -165,6 +165,9 @@ call announce_changes('list_entry', 'reach',
 call announce_changes('list_entry', 'people', about => 'holders_of_number(club_id, federation_no)',
   columns => 'club_id, federation_no, active, suspended, birth_date',
   only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0');
+call announce_changes('member', 'games', columns => 'club_id, id, consent', only_if => 'consent is not null');
+call announce_changes('list_entry', 'games', columns => 'club_id, federation_no, birth_date',
+  only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0');
 
 -- Who and what is free.
 call announce_changes('availability_week', 'profile', 'array[member_id]',

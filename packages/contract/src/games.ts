@@ -81,11 +81,11 @@ export type NewGame = typeof NewGame.infer;
 
 export const games = {
   list: memberRoute('GET', '/games', 'Games to come that the member can join or wait for')
-    .meta(madeFrom('games', 'plans', 'courts', 'profile', 'reach'))
+    .meta(madeFrom('games', 'plans', 'courts', 'profile'))
     .input(Paging.merge({ sport: Sport, format: Format }))
     .output(type({ items: Game.array(), next: NextCursor, ownLevel: 'number | null' })),
   get: memberRoute('GET', '/games/{id}', 'One game')
-    .meta(madeFrom('games', 'plans', 'courts', 'profile', 'reach'))
+    .meta(madeFrom('games', 'plans', 'courts', 'profile'))
     .input(ById)
     .output(Game),
   create: memberRoute('POST', '/games', 'Open a game; the same id has one effect').input(NewGame),

@@ -12,7 +12,7 @@ import { ClubDate, ClubTime, Id, Sport, text } from './fields';
 import { columnsOf, FileProblem, FileReport, Problems, Upload, withFile } from './import-files';
 import { importHistory } from './import-history';
 import { memberImports } from './member-imports';
-import { adminRoute } from './route';
+import { adminRoute, madeFrom } from './route';
 
 export const importsRefusals = {
   /** `values` holds the `code`, one of the domain's file problems. The preview tells more. */
@@ -112,9 +112,9 @@ export const imports = {
     'Drop the imported bookings that are still to come',
   ),
 
-  feed: adminRoute('GET', '/admin/booking-feed', 'The booking feed and its last outcome').output(
-    BookingFeed,
-  ),
+  feed: adminRoute('GET', '/admin/booking-feed', 'The booking feed and its last outcome')
+    .meta(madeFrom('admin', 'courtList'))
+    .output(BookingFeed),
 
   setFeed: adminRoute('PUT', '/admin/booking-feed', "Set the feed's address, and sync")
     .input(FeedForm)

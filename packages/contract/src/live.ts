@@ -1,32 +1,6 @@
 import { type } from 'arktype';
 import { Message } from './chat';
 
-/** What can go stale on an open screen. Each is the name of a group of routes in the contract. */
-export const topics = [
-  'clubs',
-  'members',
-  'accounts',
-  'notifications',
-  'chat',
-  'courts',
-  'availability',
-  'ratings',
-  'matches',
-  'imports',
-  'results',
-  'find',
-  'challenges',
-  'duos',
-  'partners',
-  'games',
-  'agenda',
-  'calendar',
-  'overview',
-  'feed',
-  'safety',
-] as const;
-export type Topic = (typeof topics)[number];
-
 export const LIVE_PATH = '/api/live';
 
 const Room = type(/^thread:[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/).as<string>();

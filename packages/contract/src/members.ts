@@ -22,7 +22,7 @@ import {
   optional,
   text,
 } from './fields';
-import { adminRoute, memberRoute } from './route';
+import { adminRoute, madeFrom, memberRoute } from './route';
 import { Consent } from './safety';
 
 export const membersRefusals = {
@@ -147,24 +147,24 @@ const ByNumber = type({ federationNo: FederationNo });
 const ENTRY = '/admin/members/{federationNo}';
 
 export const members = {
-  me: memberRoute('GET', '/me', 'The signed-in member and their club').output(Me),
-  levels: memberRoute(
-    'GET',
-    '/me/levels',
-    'Starting levels, of dropped sports too, and gender',
-  ).output(
-    type({
-      items: type({
-        sport: Sport,
-        selfLevel: 'number',
-        singlesRating: 'number | null',
-        doublesRating: 'number | null',
-        locked: 'boolean',
-      }).array(),
-      listed: ListRatings,
-      gender: Gender.or('null'),
-    }),
-  ),
+  me: memberRoute('GET', '/me', 'The signed-in member and their club')
+    .meta(madeFrom('profile', 'club'))
+    .output(Me),
+  levels: memberRoute('GET', '/me/levels', 'Starting levels, of dropped sports too, and gender')
+    .meta(madeFrom('profile'))
+    .output(
+      type({
+        items: type({
+          sport: Sport,
+          selfLevel: 'number',
+          singlesRating: 'number | null',
+          doublesRating: 'number | null',
+          locked: 'boolean',
+        }).array(),
+        listed: ListRatings,
+        gender: Gender.or('null'),
+      }),
+    ),
   saveProfile: memberRoute('PUT', '/me', 'Set the name, the sports and their levels').input(
     ProfileForm,
   ),
@@ -176,13 +176,18 @@ export const members = {
     .input(type({ content: type.string.atMostLength(PHOTO_IN_BASE64) })),
   removePhoto: memberRoute('DELETE', '/me/photo', 'Remove the profile photo'),
   photo: memberRoute('GET', '/photos/{id}', "A clubmate's photo: a JPEG in base64")
+    .meta(madeFrom())
     .input(ById)
     .output(type({ jpeg: 'string' })),
 
   list: adminRoute('GET', '/admin/members', 'The member list, by name')
+    .meta(madeFrom('admin'))
     .input(EntrySearch)
     .output(type({ items: Entry.array(), next: NextCursor })),
-  entry: adminRoute('GET', ENTRY, 'One entry of the list').input(ByNumber).output(Entry),
+  entry: adminRoute('GET', ENTRY, 'One entry of the list')
+    .meta(madeFrom('admin'))
+    .input(ByNumber)
+    .output(Entry),
   add: adminRoute('POST', '/admin/members', 'Add an entry').input(EntryForm),
   edit: adminRoute('PUT', ENTRY, 'Change an entry').input(EntryForm),
   remove: adminRoute('DELETE', ENTRY, 'Remove an entry that was never claimed').input(ByNumber),

@@ -100,12 +100,12 @@ const ResultsToRule = type({
 
 export const results = {
   get: memberRoute('GET', '/matches/{id}/result', 'The result of one of my matches')
-    .meta(madeFrom('plans', 'reach'))
+    .meta(madeFrom('plans'))
     .input(ById)
     .output(Result),
 
   open: memberRoute('GET', '/results/open', 'My results that await an answer or a ruling')
-    .meta(madeFrom('plans', 'reach'))
+    .meta(madeFrom('plans'))
     .output(type({ items: Result.array() })),
 
   report: memberRoute('POST', '/matches/{id}/result', 'Report or correct the score')

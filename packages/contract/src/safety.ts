@@ -1,7 +1,7 @@
 import { MAX_REPORT_NOTE, consents, reportKinds, reportReasons } from '@clubmatch/domain/safety';
 import { type } from 'arktype';
 import { ById, ClubTime, FederationNo, Id, Person, text } from './fields';
-import { adminRoute, memberRoute } from './route';
+import { adminRoute, madeFrom, memberRoute } from './route';
 
 export const safetyRefusals = { own_suspension: 409, not_a_junior: 409 } as const;
 
@@ -30,16 +30,18 @@ export const Report = type({
 export type Report = typeof Report.infer;
 
 export const safety = {
-  standing: memberRoute('GET', '/me/standing', 'Who can find and meet you').output(
-    /** `consent` is null for an adult. */
-    type({ hidden: 'boolean', consent: Consent.or('null') }),
-  ),
+  standing: memberRoute('GET', '/me/standing', 'Who can find and meet you')
+    .meta(madeFrom('profile'))
+    .output(
+      /** `consent` is null for an adult. */
+      type({ hidden: 'boolean', consent: Consent.or('null') }),
+    ),
   hide: memberRoute('PUT', '/me/hidden', 'Stay out of Find, or come back').input(
     type({ hidden: 'boolean' }),
   ),
-  blocks: memberRoute('GET', '/blocks', 'The members that you have blocked').output(
-    type({ items: Person.array() }),
-  ),
+  blocks: memberRoute('GET', '/blocks', 'The members that you have blocked')
+    .meta(madeFrom())
+    .output(type({ items: Person.array() })),
   block: memberRoute('PUT', '/blocks/{id}', 'Block a member, and end what you had planned').input(
     ById,
   ),
@@ -48,9 +50,9 @@ export const safety = {
     NewReport,
   ),
 
-  reports: adminRoute('GET', '/admin/reports', 'The oldest open reports').output(
-    type({ items: Report.array(), total: 'number' }),
-  ),
+  reports: adminRoute('GET', '/admin/reports', 'The oldest open reports')
+    .meta(madeFrom('admin'))
+    .output(type({ items: Report.array(), total: 'number' })),
   settleReport: adminRoute(
     'POST',
     '/admin/reports/{id}/outcome',

@@ -1,4 +1,3 @@
-import type { Topic } from '@clubmatch/contract/live';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from './api';
@@ -25,8 +24,6 @@ export function useBusy() {
 }
 
 type Options = {
-  /** Ignored. Delete it. */
-  invalidates?: readonly Topic[];
   /** Says why this cannot be done offline, in place of the general note. */
   blockedNote?: string;
 };

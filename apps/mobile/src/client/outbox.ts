@@ -1,4 +1,3 @@
-import type { Topic } from '@clubmatch/contract/live';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { storage } from '@/platform/storage';
@@ -40,7 +39,7 @@ export function useQueued<R extends Route>(route: R) {
 }
 
 /** A write from a form that is sent now if it can be, and otherwise when the network is back. */
-export function useQueuedAction<R extends Route>(route: R, _options?: { invalidates?: Topic[] }) {
+export function useQueuedAction<R extends Route>(route: R) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { busy, during } = useBusy();

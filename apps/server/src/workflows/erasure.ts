@@ -1,17 +1,14 @@
 /** Deleting an account, or one of its memberships. What others played with the member stays. */
-import { topics } from '@clubmatch/contract/live';
 import { MINUTE } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
 import { membershipsOf } from '../features/accounts/memberships';
 import { resetMailsFor } from '../features/accounts/password-reset';
-import { tellAdmins } from '../features/clubs/admin-log';
 import { forgetChangesOf } from '../features/imports/member-history';
 import { endMembership } from '../features/members/list';
 import { clearGenderAndRatings } from '../features/members/saving';
 import { forgetActs } from '../features/notifications/forgetting';
 import { type ClubScope, type Scope, inClub, visitClub } from '../platform/database/scopes';
 import { defineJob } from '../platform/jobs/job';
-import { announce } from '../platform/live/announce';
 import { Refusal } from '../platform/refusal';
 import { eraseBelongings } from './belongings';
 import { settleDeparture } from './member-leaves';
@@ -69,8 +66,6 @@ async function eraseInClub(scope: ClubScope, held: Held): Promise<void> {
     .set({ details: federationNo })
     .where('details', 'like', `% (${federationNo})`)
     .execute();
-  announce(scope, [...topics]);
-  await tellAdmins(scope);
 }
 
 const endable = ({ db }: ClubScope, memberId: string) =>

@@ -8,7 +8,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import { useTranslation } from 'react-i18next';
-import { invalidate } from '@/client/invalidate';
+import { reloadShown } from '@/client/reload';
 import { useMe } from '@/client/session';
 import { setLanguage } from '@/i18n/language';
 import { Avatar } from '@/ui/avatar';
@@ -54,7 +54,7 @@ export function ProfileScreen() {
           onPress={() => router.push('/profile/edit')}
         />
       }
-      onRefresh={() => invalidate(['members', 'ratings', 'feed', 'duos', 'safety'])}
+      onRefresh={reloadShown}
     >
       <Card brand>
         <Row wrap gap="md">

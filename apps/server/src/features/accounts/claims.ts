@@ -9,7 +9,7 @@ import { Refusal, notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { defineThrottle } from '../../platform/throttle';
 import { trustedNow } from '../../platform/trusted-time';
-import { logAdminAction, readAdminIds, tellAdmins } from '../clubs/admin-log';
+import { logAdminAction, readAdminIds } from '../clubs/admin-log';
 import { endMembership, nameAndNumber } from '../members/list';
 import { notify } from '../notifications/notices';
 import { endClaimCodes, isClaimCode } from './claim-codes';
@@ -79,7 +79,6 @@ export async function claimEntry(
     ownId ?? (await addUnconfirmed(scope, { accountId, federationNo, language: form.language }));
   if (evidence) await confirm(scope, memberId, listing, evidence === 'code');
   else if (!ownId) notify(scope, somebodyWaits, { to: await readAdminIds(scope) });
-  await tellAdmins(scope);
   return memberId;
 }
 

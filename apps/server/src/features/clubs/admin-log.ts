@@ -3,7 +3,6 @@ import type { LoggedImport } from '@clubmatch/contract/import-history';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { numberIn, pageOf } from '../../platform/paging';
 import { personIn } from './people';
 
@@ -26,7 +25,6 @@ export async function logAdminAction(
     .values({ adminId: memberId ?? null, action, details, createdAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await tellAdmins(scope);
   return id;
 }
 
@@ -38,11 +36,6 @@ export async function readAdminIds({ db }: ClubScope): Promise<string[]> {
     .$narrowType<{ id: string }>()
     .execute();
   return admins.map(({ id }) => id);
-}
-
-/** Makes the admins' open screens load the list, the checklist and the log again. */
-export async function tellAdmins(scope: ClubScope): Promise<void> {
-  announce(scope, ['clubs', 'members', 'safety'], await readAdminIds(scope));
 }
 
 const MEMBER_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;

@@ -1,7 +1,7 @@
 /** Where a club's courts are booked: in a system of its own, or nowhere but here. */
 import type { BookingPlace } from '@clubmatch/contract/courts';
 import type { ClubScope } from '../../platform/database/scopes';
-import { afterCourtChange } from './bookings';
+import { settleHolds } from './holds';
 
 /** Null until an admin has said so, which counts as elsewhere. */
 export async function readBookingPlace({ db }: ClubScope): Promise<BookingPlace | null> {
@@ -17,5 +17,5 @@ export async function saveBookingPlace(scope: ClubScope, place: BookingPlace): P
     .values(setting)
     .onConflict((conflict) => conflict.column('clubId').doUpdateSet(setting))
     .execute();
-  await afterCourtChange(scope);
+  await settleHolds(scope);
 }

@@ -2,11 +2,6 @@ import type { ClubScope } from '../../platform/database/scopes';
 import { everything, noteCoverage } from './coverage';
 import { settleHolds } from './holds';
 
-/** The end of every change to courts or bookings. */
-export async function afterCourtChange(scope: ClubScope): Promise<void> {
-  await settleHolds(scope);
-}
-
 /**
  * "Bookings are up to date": covers all courts and dates, and a file's unreadable rows too. What
  * the feed could not place stays unknown, since no admin has been shown it.
@@ -18,5 +13,5 @@ export async function vouchForBookings(scope: ClubScope): Promise<void> {
     .where('source', '=', 'import')
     .execute();
   await noteCoverage(scope, 'manual', await everything(scope));
-  await afterCourtChange(scope);
+  await settleHolds(scope);
 }

@@ -5,7 +5,7 @@ import { clockTime, minutesOf } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
-import { afterCourtChange } from './bookings';
+import { settleHolds } from './holds';
 
 /** "Baan 2" comes before "Baan 10". */
 const byName = new Intl.Collator('nl', { numeric: true });
@@ -62,7 +62,7 @@ export async function saveCourt(scope: ClubScope, id: string, form: CourtForm): 
     select link.* from unnest(${linkedIds}::uuid[]) other, lateral (values (${id}::uuid, other), (other, ${id}::uuid)) link`.execute(
     db,
   );
-  await afterCourtChange(scope);
+  await settleHolds(scope);
 }
 
 /** Matches on the court get another if one is free. Answers with the court's name. */
@@ -78,6 +78,6 @@ export async function removeCourt(scope: ClubScope, id: string): Promise<string>
   await sql`
     update court_hold set booked = false, court_id = case when starts_at > ${now} then court_id end
     where court_id = ${id}`.execute(db);
-  await afterCourtChange(scope);
+  await settleHolds(scope);
   return name;
 }

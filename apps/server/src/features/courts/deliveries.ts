@@ -2,7 +2,7 @@
 import type { Span } from '@clubmatch/domain/moments';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { afterCourtChange } from './bookings';
+import { settleHolds } from './holds';
 import { type Covered, type Source, noteCoverage } from './coverage';
 import { spanColumns } from './plan';
 
@@ -83,7 +83,7 @@ export async function replaceBookings(
   const { source, coverage, unreadable } = delivery;
   await changeBookings(scope, source, changes ?? (await compareDelivery(scope, delivery)));
   await noteCoverage(scope, source, coverage, unreadable);
-  await afterCourtChange(scope);
+  await settleHolds(scope);
 }
 
 /** A source's bookings to come go, and so does its word. */
@@ -96,5 +96,5 @@ export async function forgetSource(scope: ClubScope, source: Delivery['source'])
     .execute();
   // Whoever vouched for the whole did so with this source's bookings in view.
   await db.deleteFrom('courtCoverage').where('source', 'in', [source, 'manual']).execute();
-  await afterCourtChange(scope);
+  await settleHolds(scope);
 }

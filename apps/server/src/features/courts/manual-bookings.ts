@@ -6,7 +6,7 @@ import { instantAt, wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
-import { afterCourtChange } from './bookings';
+import { settleHolds } from './holds';
 
 interface Weeks {
   /** The first date to replace. Without it, all weeks of the entry are. */
@@ -56,7 +56,7 @@ export async function setEntry(
       .execute(db)
       .catch(refuseOn({ booked_court: 'not_found' }));
   }
-  await afterCourtChange(scope);
+  await settleHolds(scope);
 }
 
 /** Which rows of an entry a change is for, beside the one that was picked. */
@@ -84,7 +84,7 @@ async function takeOut({ db }: ClubScope, id: string, { laterWeeksToo, allCourts
 /** Answers with when the booking was, and on which courts. */
 export async function removeBooking(scope: ClubScope, id: string, extent: Extent) {
   const { startsAt, rows } = await takeOut(scope, id, extent);
-  await afterCourtChange(scope);
+  await settleHolds(scope);
   return { startsAt, courtIds: rows.map(({ courtId }) => courtId) };
 }
 

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { CourtForm } from '@clubmatch/contract/courts';
 import { DEFAULT_OPENING_HOURS } from '@clubmatch/domain/court-limits';
 import type { TestClub } from '../../testing/scenario';
-import { afterCourtChange, vouchForBookings } from './bookings';
+import { vouchForBookings } from './bookings';
+import { settleHolds } from './holds';
 import { saveCourt } from './courts';
 
 /** A tennis court that is open from 07:00 to 23:00, unless the options say otherwise. */
@@ -39,7 +40,7 @@ export function addBooking(
       source: 'manual',
     } as const;
     await scope.db.insertInto('courtBooking').values(booking).execute();
-    await afterCourtChange(scope);
+    await settleHolds(scope);
   });
 }
 

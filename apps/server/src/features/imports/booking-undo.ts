@@ -1,7 +1,7 @@
 /** Takes the latest booking import back: its bookings, the dates it covered and its court names. */
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { afterCourtChange } from '../courts/bookings';
+import { settleHolds } from '../courts/holds';
 import { changeBookings, type BookingChanges } from '../courts/deliveries';
 
 export interface BookingUndo extends BookingChanges {
@@ -52,5 +52,5 @@ export async function undoBookingImport(scope: ClubScope, undo: BookingUndo): Pr
     insert into court_alias (name_key, court_id)
     select name_key, court_id from json_populate_recordset(null::court_alias, ${undo.aliases})
     where court_id is null or court_id in (select id from court)`.execute(db);
-  await afterCourtChange(scope);
+  await settleHolds(scope);
 }

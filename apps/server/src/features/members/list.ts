@@ -2,7 +2,6 @@
 import type { EntryForm } from '@clubmatch/contract/members';
 import { wallTime } from '@clubmatch/domain/zone';
 import type { ClubScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { logAdminAction, readAdminIds } from '../clubs/admin-log';
 import { readEntry } from './entries';
@@ -81,7 +80,6 @@ export async function setAdmin(
       .where('federationNo', '=', federationNo)
       .execute(),
   );
-  if (entry.claim) announce(scope, ['members'], [entry.claim.person.id]);
   await logAdminAction(scope, isAdmin ? 'admin_appointed' : 'admin_removed', nameAndNumber(entry));
 }
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { PHOTO } from '@clubmatch/domain/joining';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
-import { announceProfile } from './profile';
 import { mayMeet } from './reach';
 
 /** On first use, since it is large and most processes never see a photo. */
@@ -68,7 +67,6 @@ export async function savePhoto(scope: MemberScope, jpeg: Buffer | null): Promis
     .set({ photoId: jpeg && id })
     .where('id', '=', memberId)
     .execute();
-  announceProfile(scope);
 }
 
 /** Admins see every photo, since they answer for the list and judge reports. */

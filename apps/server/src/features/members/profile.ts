@@ -1,20 +1,10 @@
-import type { Topic } from '@clubmatch/contract/live';
 import type { ProfileForm } from '@clubmatch/contract/members';
 import { type ListRatings, listRatingOf } from '@clubmatch/domain/known-levels';
 import type { Language } from '@clubmatch/domain/languages';
 import { type Format, formatsOf } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal } from '../../platform/refusal';
-
-/** The screens on which clubmates see somebody's name, photo or level. */
-export const SHOWS_PEOPLE: Topic[] = ['find', 'ratings', 'duos', 'partners', 'games', 'agenda'];
-
-export function announceProfile(scope: MemberScope): void {
-  announce(scope, SHOWS_PEOPLE);
-  announce(scope, ['members'], [scope.memberId]);
-}
 
 /** A level is the member's to set until their first rated result in that sport. */
 const readLevels = ({ db, memberId }: MemberScope) =>
@@ -95,10 +85,8 @@ export async function saveProfile(
       })),
     )
     .execute();
-  announceProfile(scope);
 }
 
 export async function setLanguage(scope: MemberScope, language: Language): Promise<void> {
   await scope.db.updateTable('member').set({ language }).where('id', '=', scope.memberId).execute();
-  announce(scope, ['members'], [scope.memberId]);
 }

@@ -2,12 +2,10 @@ import type { NewReport, Report } from '@clubmatch/contract/safety';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
-import { announce } from '../../platform/live/announce';
 import { Refusal, notFound } from '../../platform/refusal';
-import { readAdminIds, tellAdmins } from '../clubs/admin-log';
+import { readAdminIds } from '../clubs/admin-log';
 import { keepPace } from '../members/pace';
 import { personIn } from '../clubs/people';
-import { SHOWS_PEOPLE } from '../members/profile';
 import { defineNotice, notify } from '../notifications/notices';
 import { clubmate } from './blocks';
 
@@ -57,7 +55,6 @@ export async function fileReport(scope: MemberScope, report: NewReport): Promise
 
   const to = (await readAdminIds(scope)).filter((adminId) => adminId !== reportedId);
   notify(scope, newReport, { to });
-  await tellAdmins(scope);
 }
 
 /** An admin does not see or judge a report of themselves while the club has another admin. */
@@ -114,8 +111,7 @@ export async function removeReported(
       .where('senderId', '=', reportedId)
       .where('id', '=', subjectId)
       .execute();
-    // An open thread reads its messages again on news of safety.
-    return announce(scope, ['chat', 'safety']);
+    return;
   }
   if (kind === 'post') {
     await db
@@ -123,7 +119,7 @@ export async function removeReported(
       .set({ body: '', active: false })
       .where('id', '=', subjectId)
       .execute();
-    return announce(scope, ['partners']);
+    return;
   }
   await db.deleteFrom('photo').where('memberId', '=', reportedId).execute();
   await db
@@ -132,5 +128,4 @@ export async function removeReported(
     .where('id', '=', reportedId)
     .where('endedAt', 'is', null)
     .execute();
-  announce(scope, [...SHOWS_PEOPLE, 'members']);
 }

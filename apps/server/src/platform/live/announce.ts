@@ -1,4 +1,4 @@
-import type { ServerFrame, Topic } from '@clubmatch/contract/live';
+import type { ServerFrame } from '@clubmatch/contract/live';
 import { sql } from 'kysely';
 import { type ClubScope, defineBatch } from '../database/scopes';
 import type { Announcement } from './changes';
@@ -24,9 +24,6 @@ const send = defineBatch<string>((db, events) =>
 
 const publish = (scope: ClubScope, happening: Happening) =>
   send(scope, JSON.stringify({ ...happening, clubId: scope.clubId }));
-
-/** Does nothing: tables announce their own changes. Delete the call. */
-export const announce = (_scope: ClubScope, _topics: Topic[], _memberIds?: string[]): void => {};
 
 /** Reaches those of `memberIds` who have joined the room: whoever has since lost their place hears nothing. */
 export const tellRoom = (scope: ClubScope, memberIds: string[], news: RoomNews) =>
