@@ -34,7 +34,7 @@ const rule: Act = async ({ api, logbook, random }) => {
 
 const keepOrder: Act = async ({ api }) => {
   await Promise.all([api.overview.get(), api.clubs.log({}), api.members.list({})]);
-  for (const { id, reason } of (await api.safety.reports()).items)
+  for (const { id, reason } of (await api.safety.reports({})).items)
     if (reason === 'spam') await api.safety.settleReport({ id, remove: false, suspend: false });
 };
 

@@ -1,6 +1,6 @@
 import { MAX_REPORT_NOTE, consents, reportKinds, reportReasons } from '@clubmatch/domain/safety';
 import { type } from 'arktype';
-import { ById, ClubTime, FederationNo, Id, Person, text } from './fields';
+import { ById, ClubTime, FederationNo, Id, NextCursor, Paging, Person, text } from './fields';
 import { adminRoute, madeFrom, memberRoute } from './route';
 
 export const safetyRefusals = { own_suspension: 409, not_a_junior: 409 } as const;
@@ -50,9 +50,10 @@ export const safety = {
     NewReport,
   ),
 
-  reports: adminRoute('GET', '/admin/reports', 'The oldest open reports')
+  reports: adminRoute('GET', '/admin/reports', 'Open reports, oldest first')
+    .input(Paging)
     .meta(madeFrom('admin'))
-    .output(type({ items: Report.array(), total: 'number' })),
+    .output(type({ items: Report.array(), next: NextCursor, total: 'number' })),
   settleReport: adminRoute(
     'POST',
     '/admin/reports/{id}/outcome',

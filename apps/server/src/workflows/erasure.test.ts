@@ -176,7 +176,7 @@ test('registering again escapes no block, open report or suspension', async () =
   await challenge(again, admin, [evening(6)]);
   expect((await sanne.api.safety.blocks()).items).toMatchObject([{ name: null }]);
 
-  const [report] = (await admin.api.safety.reports()).items;
+  const [report] = (await admin.api.safety.reports({})).items;
   expect(report).toMatchObject({ quote: 'Something rude', entry: { federationNo } });
   await admin.api.safety.settleReport({ id: report.id, remove: true, suspend: true });
   await refused(again.api.members.me(), 'membership_inactive');

@@ -1,5 +1,5 @@
 import { useAction } from '@/client/action';
-import { useQuery } from '@/client/query';
+import { usePagedQuery, useQuery } from '@/client/query';
 
 export const useStanding = () => useQuery('safety.standing');
 export const useHide = () => useAction('safety.hide');
@@ -8,7 +8,7 @@ export const useBlock = () => useAction('safety.block');
 export const useUnblock = () => useAction('safety.unblock');
 export const useReport = () => useAction('safety.report');
 
-export const useReports = () => useQuery('safety.reports');
+export const useReports = () => usePagedQuery('safety.reports', {});
 export const useSettleReport = () => useAction('safety.settleReport');
 export const useSetSuspended = () => useAction('safety.setSuspended');
 export const useSetConsent = () => useAction('safety.setConsent');

@@ -30,7 +30,7 @@ export function ReportsScreen() {
     <Screen title={t('admin.pages.reports')} back="/admin" scroll={false}>
       <List
         query={query}
-        items={query.data?.items}
+        items={query.items}
         keyOf={({ id }) => id}
         header={count > 0 && <Section title={t('safety.queue.open', { count })} />}
         renderItem={(report) => <ReportCard report={report} />}

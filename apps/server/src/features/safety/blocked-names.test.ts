@@ -34,7 +34,7 @@ test('after a block, no reply or calendar carries the other’s name or photo, e
     { id: rival.id, name: rival.name, photoId: null },
   ]);
   await zoe.api.safety.report(reportOf(rival));
-  expect((await admin.api.safety.reports()).items).toMatchObject([{ quote: sentence }]);
+  expect((await admin.api.safety.reports({})).items).toMatchObject([{ quote: sentence }]);
 });
 
 test('a name must be readable, and may not pose as one of the product’s labels', async () => {

@@ -15,7 +15,7 @@ async function scene() {
     await club.member(),
     await club.member(),
   ];
-  const queue = async (of = admin) => (await of.api.safety.reports()).items;
+  const queue = async (of = admin) => (await of.api.safety.reports({})).items;
   const settle = async (outcome) => {
     const [{ id }] = await queue();
     await admin.api.safety.settleReport({ id, remove: false, suspend: false, ...outcome });

@@ -2,6 +2,7 @@ import type { NewReport, Report } from '@clubmatch/contract/safety';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { pageOf, pastTime } from '../../platform/paging';
 import { Refusal, notFound } from '../../platform/refusal';
 import { readAdminIds } from '../clubs/admin-log';
 import { keepPace } from '../members/pace';
@@ -68,24 +69,28 @@ const reportsFor = ({ db, memberId }: MemberScope) =>
         or not exists (select from active_member where is_admin and id <> ${memberId}))`,
     );
 
-export async function listReports(scope: MemberScope) {
+export async function listReports(scope: MemberScope, cursor: string | undefined) {
+  const { total } = await reportsFor(scope)
+    .select(({ fn }) => fn.countAll<number>().as('total'))
+    .executeTakeFirstOrThrow();
   const rows = await reportsFor(scope)
     .select(['ticket', 'kind', 'reason', 'note', 'quote', 'report.createdAt'])
     .select(['entry.federationNo', 'fullName', 'suspended'])
     .select([personIn('reporterId').as('reporter'), personIn('reportedId').as('reported')])
-    .select(sql<number>`count(*) over ()`.as('total'))
+    .where(pastTime(cursor, sql`report.created_at, ticket`, '>'))
     .orderBy('report.createdAt')
     .orderBy('ticket')
-    .limit(PAGE)
+    .limit(PAGE + 1)
     .$narrowType<Pick<Report, 'kind' | 'reason'>>()
     .execute();
-  const items = rows.map((row): Report => ({
+  const page = pageOf(rows, PAGE, (last) => [last.createdAt, last.ticket]);
+  const items = page.items.map((row): Report => ({
     ...row,
     id: row.ticket,
     at: toClubIso(scope.zone, row.createdAt),
     entry: row,
   }));
-  return { items, total: rows[0]?.total ?? 0 };
+  return { items, next: page.next, total };
 }
 
 /** Takes a report out of the queue, and answers with what it was about. */

@@ -14,5 +14,5 @@ export const safetyRoutes = {
   report: route.report.handler(async ({ context: { scope }, input }) => {
     if (!(await isRepeat(scope, input.id, input))) await fileReport(scope, input);
   }),
-  reports: route.reports.handler(({ context }) => listReports(context.scope)),
+  reports: route.reports.handler(({ context, input }) => listReports(context.scope, input.cursor)),
 };
