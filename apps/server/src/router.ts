@@ -18,6 +18,7 @@ import { resultsRoutes } from './features/results/routes';
 import { safetyRoutes } from './features/safety/routes';
 import { forAnyone } from './platform/http/implement';
 import { accountRoutes } from './workflows/account-routes';
+import { clubSettingsRoutes } from './workflows/club-settings';
 import { keepingApartRoutes } from './workflows/keeping-apart';
 import { memberImportRoutes } from './workflows/member-import';
 import { undoImportRoutes } from './workflows/undo-import';
@@ -28,7 +29,7 @@ import { gamesRoutes } from './features/games/routes';
 import { dissolveDuoRoutes } from './workflows/dissolve-duo';
 
 export const router = forAnyone.router({
-  clubs: clubsRoutes,
+  clubs: { ...clubsRoutes, ...clubSettingsRoutes },
   members: { ...membersRoutes, ...memberLeavesRoutes },
   accounts: { ...accountsRoutes, ...accountRoutes },
   notifications: notificationsRoutes,

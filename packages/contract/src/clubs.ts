@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { type } from 'arktype';
+import { BookingPlace } from './courts';
 import { ClubTime, Email, Id, NextCursor, Paging, Person, optional, text } from './fields';
 import { LoggedImport } from './import-history';
 import { adminRoute, publicRoute } from './route';
@@ -48,13 +49,17 @@ export const adminActions = [
   'court_saved',
   'court_removed',
   'booking_added',
+  'booking_edited',
   'booking_removed',
+  'booked_elsewhere',
+  'booked_here',
   'bookings_vouched',
   'bookings_imported',
   'bookings_import_undone',
   'import_removed',
   'feed_set',
   'feed_mapped',
+  'feed_confirmed_empty',
   'feed_removed',
   'result_voided',
   'result_upheld',
@@ -77,6 +82,8 @@ export const clubs = {
     type({
       hasContact: 'boolean',
       hasBookings: 'boolean',
+      /** Where courts are booked. Absent until an admin has said so. */
+      'bookedAt?': BookingPlace,
       courts: 'number',
       listed: 'number',
       registered: 'number',

@@ -76,7 +76,7 @@ export const DayBooking = type({
 export type DayBooking = typeof DayBooking.infer;
 
 /** With `here`, the bookings in the app are all that there are, so they never go stale. */
-const BookingPlace = type("'elsewhere' | 'here'");
+export const BookingPlace = type("'elsewhere' | 'here'");
 export type BookingPlace = typeof BookingPlace.infer;
 
 export const CourtDay = type({

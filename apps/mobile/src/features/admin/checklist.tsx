@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Output } from '@/client/routes';
 import { Badge } from '@/ui/badge';
@@ -8,18 +9,22 @@ import { RowGroup } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
+import { BookingPlaceSheet } from '../courts/booking-place-sheet';
 
 /** The way from a club's first admin to members who play. It goes once every step is done. */
 export function Checklist({ progress }: { progress: Output<'clubs.progress'> }) {
   const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const mustAsk = !progress.bookedAt && !progress.hasBookings;
   const steps = [
     { name: 'contact', href: '/admin/settings', done: progress.hasContact },
     // The first admin is on the list, and registered, from the start.
     { name: 'members', href: '/admin/import/members', done: progress.listed > 1 },
     { name: 'courts', href: '/admin/courts', done: progress.courts > 0 },
-    { name: 'bookings', href: '/admin/bookings', done: progress.hasBookings },
+    { name: mustAsk ? 'place' : 'bookings', href: '/admin/bookings', done: progress.hasBookings },
     { name: 'invite', href: '/admin/invite', done: progress.registered > 1 },
   ] as const;
+  const close = () => setAsking(false);
   const finished = steps.filter(({ done }) => done).length;
   if (finished === steps.length) return null;
 
@@ -42,10 +47,11 @@ export function Checklist({ progress }: { progress: Output<'clubs.progress'> }) 
             title={t(`admin.steps.${name}.title`)}
             subtitle={done ? undefined : t(`admin.steps.${name}.hint`)}
             trailing={done ? <Badge tone="good" label={t('app.done')} /> : undefined}
-            onPress={() => router.push(href)}
+            onPress={() => (name === 'place' ? setAsking(true) : router.push(href))}
           />
         ))}
       </RowGroup>
+      {asking && <BookingPlaceSheet value={null} onAnswered={close} onClose={close} />}
     </Section>
   );
 }

@@ -54,6 +54,7 @@ export function BookingSources({ day }: { day: CourtDay }) {
           <ListRow
             icon={CircleCheck}
             title={t('courts.bookings.vouch')}
+            subtitle={t('courts.bookings.vouchHint')}
             trailing={null}
             disabled={vouch.blocked || vouch.busy}
             onPress={() => vouch.attempt(undefined, () => toast(t('courts.bookings.vouched')))}

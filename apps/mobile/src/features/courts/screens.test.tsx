@@ -53,7 +53,7 @@ test('a day is unknown until an admin vouches for it', async () => {
   });
   expect(await screen.findByText(/Court status unknown/)).toBeOnTheScreen();
 
-  await press('Bookings are up to date');
+  await press(/Bookings are up to date/);
 
   expect(await screen.findByText('No bookings')).toBeOnTheScreen();
 });

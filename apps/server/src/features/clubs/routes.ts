@@ -4,7 +4,7 @@ import { readAdminLog } from './admin-log';
 import { registerInterest } from './interest';
 import { readInvitation, renewInvitation } from './invitation';
 import { readProgress } from './set-up';
-import { readSettings, saveSettings } from './settings';
+import { readSettings } from './settings';
 
 const route = forMember.clubs;
 
@@ -19,8 +19,5 @@ export const clubsRoutes = {
     ...(await readSettings(context.scope)),
     zones: Intl.supportedValuesOf('timeZone'),
   })),
-  saveSettings: route.saveSettings.handler(({ context, input }) =>
-    saveSettings(context.scope, input),
-  ),
   log: route.log.handler(({ context, input }) => readAdminLog(context.scope, input.cursor)),
 };

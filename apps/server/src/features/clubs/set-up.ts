@@ -1,4 +1,5 @@
 /** What takes a club from its first admin to members who play. */
+import type { BookingPlace } from '@clubmatch/contract/courts';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 
@@ -11,9 +12,14 @@ export const readProgress = ({ db }: ClubScope) =>
     .selectFrom('club')
     .select([
       sql<boolean>`contact_email is not null`.as('hasContact'),
-      sql<boolean>`exists (select from court_coverage)`.as('hasBookings'),
+      sql<boolean>`exists (select from court_coverage)
+        or exists (select from court_setting where not booked_elsewhere)`.as('hasBookings'),
+      sql<BookingPlace | null>`(select case when booked_elsewhere then 'elsewhere' else 'here' end from court_setting)`.as(
+        'bookedAt',
+      ),
       sql<number>`(select count(*) from court)`.as('courts'),
       sql<number>`(select count(*) from list_entry where active)`.as('listed'),
       sql<number>`(select count(*) from member where ${isRegistered})`.as('registered'),
     ])
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow()
+    .then(({ bookedAt, ...progress }) => ({ ...progress, ...(bookedAt && { bookedAt }) }));

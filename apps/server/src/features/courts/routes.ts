@@ -41,7 +41,7 @@ export const courtsRoutes = {
 
   editBooking: route.editBooking.handler(async ({ context: { scope }, input }) => {
     await editBooking(scope, input.id, input, input.laterWeeksToo);
-    await logAdminAction(scope, 'booking_added', await describe(scope, input));
+    await logAdminAction(scope, 'booking_edited', await describe(scope, input));
   }),
 
   unbook: route.unbook.handler(async ({ context: { scope }, input }) => {
@@ -55,7 +55,7 @@ export const courtsRoutes = {
     const feed = await scope.db.selectFrom('bookingFeed').select('clubId').executeTakeFirst();
     if (feed && input.bookedAt === 'here') throw new Refusal('feed_in_use');
     await saveBookingPlace(scope, input.bookedAt);
-    await logAdminAction(scope, 'settings_changed');
+    await logAdminAction(scope, `booked_${input.bookedAt}`);
   }),
 
   vouch: route.vouch.handler(async ({ context: { scope } }) => {

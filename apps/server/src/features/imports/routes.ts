@@ -54,7 +54,7 @@ export const importsRoutes = {
     await transact('write', async (scope) => {
       if (input.confirmEmpty) {
         await confirmEmptyFeed(scope);
-        await logAdminAction(scope, 'bookings_vouched');
+        await logAdminAction(scope, 'feed_confirmed_empty');
       }
       if (!input.mapping?.length) return;
       await rememberMapping(scope, input.mapping);

@@ -50,6 +50,7 @@ export const en = {
     alwaysFresh: 'Members see which courts are free.',
     stale: 'Members see “Court status unknown” until the bookings are updated.',
     vouch: 'Bookings are up to date',
+    vouchHint: 'Tap to confirm that, for 24 hours',
     vouched: 'Marked as up to date for 24 hours',
     courts: 'Courts',
     date: 'Date',

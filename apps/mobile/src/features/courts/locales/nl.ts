@@ -53,6 +53,7 @@ export const nl: typeof en = {
     alwaysFresh: 'Leden zien welke banen vrij zijn.',
     stale: 'Leden zien “Baanstatus onbekend” tot de reserveringen zijn bijgewerkt.',
     vouch: 'Reserveringen zijn actueel',
+    vouchHint: 'Tik om dat voor 24 uur te bevestigen',
     vouched: 'De reserveringen gelden 24 uur als actueel',
     courts: 'Banen',
     date: 'Datum',
