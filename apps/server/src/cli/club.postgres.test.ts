@@ -58,3 +58,17 @@ test('the operator lists clubs and requests, and ends and resumes an affiliation
   expect(await run('club', 'resume', '--club', 'TV Zuid')).toContain('is affiliated');
   expect(await daan.api.members.me()).toMatchObject({ id: daan.id });
 });
+
+test('a mistake in a command is answered with a sentence that names it', async () => {
+  await world.club({ name: 'TV Midden' });
+  const create = ['club', 'create', '--name', 'TV Oost', '--city', 'Ede', '--admin-name', 'Sam'];
+  const court = ['court', 'add', 'Baan 1', '--sport', 'tennis', '--club', 'TV Midden'];
+  const mistakes = {
+    '--admin-number must be 8 digits, and "123" is not.': [...create, '--admin-number', '123'],
+    '--opens must be a time as HH:MM, and "8u" is not.': [...court, '--opens', '8u'],
+    'A court must close later than it opens.': [...court, '--opens', '22:00', '--closes', '09:00'],
+  };
+  for (const [sentence, command] of Object.entries(mistakes)) {
+    expect((await run(...command)).trim()).toBe(`error: ${sentence}`);
+  }
+});

@@ -8,6 +8,7 @@ import { listInterest } from '../features/clubs/interest';
 import { addEntry, setAdmin } from '../features/members/list';
 import { inClub, inSystem, visitClub } from '../platform/database/scopes';
 import { clubOption, findClub } from './club-option';
+import { checkInput } from './explain';
 import { printCode } from './member';
 import { defineOperation } from './operation';
 
@@ -41,13 +42,16 @@ clubCommand
   .requiredOption('--admin-name <name>', "the first admin's name")
   .option('--zone <zone>', "the club's time zone", DEFAULT_ZONE)
   .action(async ({ name, city, zone, adminNumber, adminName }) => {
-    const settings = ClubForm.assert({ name, city, zone, contactEmail: '', bookingUrl: '' });
-    const admin = EntryForm.assert({
-      federationNo: adminNumber,
-      fullName: adminName,
-      email: '',
-      birthDate: '',
-    });
+    const settings = checkInput(
+      ClubForm,
+      { name, city, zone, contactEmail: '', bookingUrl: '' },
+      { name: '--name', city: '--city', zone: '--zone' },
+    );
+    const admin = checkInput(
+      EntryForm,
+      { federationNo: adminNumber, fullName: adminName, email: '', birthDate: '' },
+      { federationNo: '--admin-number', fullName: '--admin-name' },
+    );
     const code = await create({ settings, admin });
     console.log(`${settings.name} is affiliated.`);
     printCode(admin.federationNo, code);

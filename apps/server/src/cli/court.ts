@@ -7,6 +7,7 @@ import { logAdminAction } from '../features/clubs/admin-log';
 import { saveCourt } from '../features/courts/courts';
 import { inClub } from '../platform/database/scopes';
 import { clubOption, findClub } from './club-option';
+import { checkInput } from './explain';
 import { defineOperation } from './operation';
 
 const add = defineOperation(
@@ -34,7 +35,13 @@ courtCommand
   .action(async (names, { club, ...shared }) => {
     await add({
       club,
-      courts: names.map((name) => CourtForm.assert({ ...shared, name, linkedIds: [] })),
+      courts: names.map((name) =>
+        checkInput(
+          CourtForm,
+          { ...shared, name, linkedIds: [] },
+          { name: "A court's name", opens: '--opens', closes: '--closes' },
+        ),
+      ),
     });
     console.log(`Added ${names.join(', ')}.`);
   });

@@ -32,7 +32,7 @@ Settings are environment variables. The main ones:
   DATA_DIR      where the embedded database lives (default: ./data)
   DATABASE_URL  a PostgreSQL to use instead
   HOST, PORT    where to listen (default: 127.0.0.1, 3000)
-  PUBLIC_URL    the address that members use, for links in mail
+  PUBLIC_URL    the address that members use, for the invitation and links in mail
   SMTP_URL      the server that sends mail
   METRICS_PORT  where to serve Prometheus metrics (default: nowhere)
 

@@ -6,6 +6,7 @@ import { setAdmin } from '../features/members/list';
 import { type ClubScope, inClub, inSystem } from '../platform/database/scopes';
 import { Refusal } from '../platform/refusal';
 import { clubOption, findClub } from './club-option';
+import { checkInput, NO_PUBLIC_URL } from './explain';
 import { defineOperation } from './operation';
 
 interface Listed {
@@ -22,7 +23,7 @@ const ABOUT_A_NUMBER: Partial<Record<Refusal['code'], string>> = {
 const forListed = <T>(name: string, work: (scope: ClubScope, number: string) => Promise<T>) =>
   defineOperation(name, async (services, { club, number }: Listed) =>
     inClub(services, await findClub(services, club), 'write', (scope) =>
-      work(scope, FederationNo.assert(number)),
+      work(scope, checkInput(FederationNo, number, 'A federation number')),
     ).catch((cause: unknown) => {
       const reason = cause instanceof Refusal && ABOUT_A_NUMBER[cause.code];
       throw reason ? new Error(`${number} ${reason}.`, { cause }) : cause;
@@ -63,7 +64,8 @@ memberCommand
   .command('reset-link <email>')
   .description('print a link with which to choose a new password')
   .action(async (email) => {
-    const link = await resetLink(Email.assert(email));
+    const link = await resetLink(checkInput(Email, email, 'The argument'));
     if (!link) throw new Error(`There is no account for ${email}.`);
     console.log(link);
+    if (new URL(link).hostname === 'localhost') console.error(NO_PUBLIC_URL);
   });

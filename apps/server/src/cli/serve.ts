@@ -6,7 +6,7 @@ import { drain } from '../platform/http/drain';
 import type { Services } from '../platform/services';
 import { readSettings, type Settings } from '../platform/settings';
 import { listTroubles } from '../platform/troubles';
-import { explain } from './explain';
+import { explain, NO_PUBLIC_URL } from './explain';
 import { listen, untilStopped } from './listen';
 import { openServices } from './open-services';
 import { perform } from './operation';
@@ -44,6 +44,7 @@ export async function serve(settings: Settings, now?: () => Date): Promise<void>
   const stopped = untilStopped();
   try {
     services.log.info({ address: await listen(server), metrics }, 'serving');
+    if (!settings.hasPublicUrl) services.log.warn(NO_PUBLIC_URL);
     await stopped;
     services.log.info('stopping');
   } finally {

@@ -70,6 +70,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     dailyBackups: given.DAILY_BACKUPS ? given.DAILY_BACKUPS === 'on' : !given.DATABASE_URL,
     /** Links in mail and calendars are built from this, never from a request's Host header. */
     publicUrl: publicUrl.origin,
+    /** Without one, links lead to localhost, so no invitation is handed out. */
+    hasPublicUrl: given.PUBLIC_URL !== undefined,
     /** Whose X-Forwarded-For says where a request came from, which is what throttles count by. */
     trustedProxies: given.TRUSTED_PROXIES?.split(/, ?/) ?? [],
     smtpUrl: given.SMTP_URL,

@@ -34,6 +34,7 @@ export async function startTestServer(
   const settings = readSettings({
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     PUSH: 'record',
+    PUBLIC_URL: 'http://localhost:3000',
     ...env,
   });
   const server = await createServer(createServices(settings, connection, clock.now));
