@@ -12,6 +12,7 @@ import { mailProofLink } from './features/notifications/mail/proving';
 import { resultsJobs } from './features/results/jobs';
 import { type Job, inLane } from './platform/jobs/job';
 import { mailNotices, queueDueMail } from './workflows/by-mail/jobs';
+import { checkAttention } from './workflows/attention';
 import { cleanUp } from './workflows/clean-up';
 import { comeOfAge } from './workflows/coming-of-age';
 import { eraseStragglers } from './workflows/erasure';
@@ -26,6 +27,7 @@ export const jobs: Job[] = [
   cleanUp,
   eraseStragglers,
   comeOfAge,
+  checkAttention,
   ...inLane('push', pushNotices, checkReceipts),
   pushMessage,
   ...inLane('feeds', syncDueFeeds),

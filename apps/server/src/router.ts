@@ -19,6 +19,7 @@ import { safetyRoutes } from './features/safety/routes';
 import { forAnyone } from './platform/http/implement';
 import { accountRoutes } from './workflows/account-routes';
 import { clubSettingsRoutes } from './workflows/club-settings';
+import { attentionRoutes } from './workflows/attention';
 import { keepingApartRoutes } from './workflows/keeping-apart';
 import { memberImportRoutes } from './workflows/member-import';
 import { undoImportRoutes } from './workflows/undo-import';
@@ -47,7 +48,7 @@ export const router = forAnyone.router({
   games: gamesRoutes,
   agenda: agendaRoutes,
   calendar: calendarRoutes,
-  overview: overviewRoutes,
+  overview: { ...overviewRoutes, ...attentionRoutes },
   feed: feedRoutes,
   safety: { ...safetyRoutes, ...keepingApartRoutes },
 });

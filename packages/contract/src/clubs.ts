@@ -5,7 +5,7 @@ import { ClubTime, Email, Id, NextCursor, Paging, Person, optional, text } from 
 import { LoggedImport } from './import-history';
 import { adminRoute, publicRoute } from './route';
 
-export const clubsRefusals = { unknown_time_zone: 400 } as const;
+export const clubsRefusals = { unknown_time_zone: 400, no_public_url: 409 } as const;
 
 const Name = text(MAX_NAME_LENGTH);
 

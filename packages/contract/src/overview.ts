@@ -1,3 +1,4 @@
+import { attentionKinds } from '@clubmatch/domain/attention';
 import { type } from 'arktype';
 import { ClubDate } from './fields';
 import { adminRoute, madeFrom } from './route';
@@ -14,6 +15,11 @@ const Overview = type({
 export type Overview = typeof Overview.infer;
 
 export const overview = {
+  attention: adminRoute('GET', '/admin/attention', 'What an admin has to see to, most urgent first')
+    .meta(madeFrom('admin'))
+    .output(
+      type({ items: type({ kind: type.enumerated(...attentionKinds), count: 'number' }).array() }),
+    ),
   get: adminRoute('GET', '/admin/overview', 'How the club uses the app')
     .meta(madeFrom('admin'))
     .output(Overview),

@@ -1,3 +1,4 @@
+import { ATTENTION_SCREENS } from '@clubmatch/domain/attention';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -10,15 +11,14 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { reloadShown } from '@/client/reload';
 import { useMe } from '@/client/session';
-import { Banner } from '@/ui/banner';
 import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Loaded, Skeleton } from '@/ui/states';
-import { useEntries } from '../members/queries';
-import { useOpenBadges } from './admin-row';
+import { NeedsAttention, useAttentionBadge } from './attention';
 import { Checklist } from './checklist';
 import { useProgress } from './queries';
 
@@ -54,8 +54,7 @@ export function AdminScreen() {
   const { t } = useTranslation();
   const { club } = useMe();
   const query = useProgress();
-  const badges = useOpenBadges();
-  const waiting = useEntries({ filter: 'without_consent' }).items ?? [];
+  const badge = useAttentionBadge();
   const hints: Record<string, string | undefined> = query.data
     ? {
         members: t('admin.registered', query.data),
@@ -64,19 +63,11 @@ export function AdminScreen() {
     : {};
 
   return (
-    <Screen title={t('admin.title')} overline={club.name} back="/profile" onRefresh={query.refresh}>
+    <Screen title={t('admin.title')} overline={club.name} back="/profile" onRefresh={reloadShown}>
+      <NeedsAttention />
       <Loaded query={query} skeleton={<Skeleton rows={1} />}>
         {(progress) => <Checklist progress={progress} />}
       </Loaded>
-      {waiting.length > 0 && (
-        <Banner
-          message={t('admin.juniorsWaiting', { count: waiting.length })}
-          action={{
-            label: t('members.list.show'),
-            onPress: () => router.push('/admin/members?filter=without_consent'),
-          }}
-        />
-      )}
       {groups.map(({ name, pages }) => (
         <Section key={name} title={t(`admin.groups.${name}`)}>
           <RowGroup>
@@ -86,7 +77,9 @@ export function AdminScreen() {
                 icon={icon}
                 title={t(`admin.pages.${page}`)}
                 subtitle={hints[page]}
-                trailing={badges[page]}
+                trailing={badge(
+                  (kind) => ATTENTION_SCREENS[kind]?.split('?')[0] === `/admin/${page}`,
+                )}
                 onPress={() => router.push(`/admin/${page}`)}
               />
             ))}

@@ -1,23 +1,27 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { refusalOf } from '@/client/failure';
 import { useMe } from '@/client/session';
 import { saveFile } from '@/platform/files';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { Loaded } from '@/ui/states';
+import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { copy } from './copy';
 import { useInvitation, useRenewInvitation } from './queries';
 
 const QR_SIZE = 220;
+const LOOPBACK = /^https?:\/\/(localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1\])[:/]/;
 
 export function InviteScreen() {
   const { t } = useTranslation();
@@ -29,11 +33,23 @@ export function InviteScreen() {
       toast(t('clubs.invite.notSaved'), 'danger'),
     );
 
+  if (refusalOf(query.error)?.code === 'no_public_url') {
+    return (
+      <Screen title={t('clubs.invite.title')} back="/admin" onRefresh={query.refresh}>
+        <EmptyState
+          icon={Unlink}
+          title={t('clubs.invite.noLink')}
+          message={t('refusals.no_public_url')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('clubs.invite.title')} back="/admin">
       <Loaded query={query}>
         {({ url, qrSvg }) => (
           <>
+            {LOOPBACK.test(url) && <Banner message={t('clubs.invite.localOnly')} />}
             <Section title={t('clubs.invite.online')}>
               <Card gap="md">
                 <Text selectable>{message(url)}</Text>

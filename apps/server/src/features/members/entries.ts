@@ -90,6 +90,16 @@ export async function readEntry(scope: ClubScope, federationNo: string): Promise
   return toEntry(scope, row);
 }
 
+/** How many registered members wait for an admin. */
+export async function countWaiting(scope: ClubScope, filter: 'unconfirmed' | 'without_consent') {
+  const { total } = await selectEntries(scope)
+    .clearSelect()
+    .select(sql<number>`count(*)`.as('total'))
+    .where(filtersOn(wallTime(scope.zone, scope.now).date)[filter])
+    .executeTakeFirstOrThrow();
+  return total;
+}
+
 export const hasWordsOf = (search: string) =>
   sql`like all ((select search_patterns(${search}))::text[])`;
 

@@ -41,12 +41,17 @@ async function pageForAdmin(scope: MemberScope, results: ReturnType<typeof selec
 
 const PLAYED = sql`played_at, result.match_id`;
 
-export async function listDisputes(scope: MemberScope, { cursor }: { cursor?: string }) {
-  const { total } = await scope.db
+export async function countDisputes({ db }: MemberScope): Promise<number> {
+  const { total } = await db
     .selectFrom('result')
     .select(sql<number>`count(*)::int`.as('total'))
     .where('disputedAt', 'is not', null)
     .executeTakeFirstOrThrow();
+  return total;
+}
+
+export async function listDisputes(scope: MemberScope, { cursor }: { cursor?: string }) {
+  const total = await countDisputes(scope);
   const page = await pageForAdmin(
     scope,
     selectResults(scope)

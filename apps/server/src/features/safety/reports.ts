@@ -69,6 +69,11 @@ const reportsFor = ({ db, memberId }: MemberScope) =>
         or not exists (select from active_member where is_admin and id <> ${memberId}))`,
     );
 
+export async function countReports(scope: MemberScope): Promise<number> {
+  const counted = reportsFor(scope).select(sql<number>`count(*)`.as('total'));
+  return (await counted.executeTakeFirstOrThrow()).total;
+}
+
 export async function listReports(scope: MemberScope, cursor: string | undefined) {
   const { total } = await reportsFor(scope)
     .select(({ fn }) => fn.countAll<number>().as('total'))

@@ -6,8 +6,73 @@ export const en = {
   courts_one: '1 court',
   courts_other: '{{count}} courts',
   waiting: '{{count}} open',
-  juniorsWaiting_one: "A junior is waiting for a guardian's consent",
-  juniorsWaiting_other: "Juniors are waiting for a guardian's consent",
+  attention: {
+    title: 'Needs attention',
+    database_damaged: {
+      what: 'The database is damaged',
+      hint: 'Ask whoever runs the server to restore a backup today.',
+    },
+    disk_full: {
+      what: "The server's disk is full",
+      hint: 'Nothing can be saved until whoever runs the server makes room.',
+    },
+    no_public_url: {
+      what: "Members can't be invited yet",
+      hint: 'The server has no public address. Ask whoever runs it to set PUBLIC_URL.',
+    },
+    feed_failing: {
+      what: 'The booking feed is failing',
+      hint: 'After 24 hours, members no longer see which courts are free.',
+    },
+    bookings_stale: {
+      what: 'The bookings are out of date',
+      hint: "Members can't see which courts are free.",
+    },
+    feed_incomplete: {
+      what: "Part of the booking feed can't be read",
+      hint: 'On those days the court status is unknown.',
+    },
+    reports: {
+      what_one: '1 report from a member',
+      what_other: '{{count}} reports from members',
+      hint: 'Only admins see reports.',
+    },
+    unconfirmed: {
+      what_one: '1 member is waiting to be confirmed',
+      what_other: '{{count}} members are waiting to be confirmed',
+      hint: 'They see nothing of the club until then.',
+    },
+    juniors: {
+      what_one: "A junior is waiting for a guardian's consent",
+      what_other: "{{count}} juniors are waiting for a guardian's consent",
+      hint: "They can't meet anybody until then.",
+    },
+    disputes: {
+      what_one: '1 disputed result',
+      what_other: '{{count}} disputed results',
+      hint: "A disputed result doesn't count until it is settled.",
+    },
+    mail_failing: {
+      what: "Mail isn't being sent",
+      hint: 'Codes and links do not arrive. Ask whoever runs the server to look into it.',
+    },
+    backup_failed: {
+      what: 'The latest backup failed',
+      hint: 'Ask whoever runs the server to look into it.',
+    },
+    backup_overdue: {
+      what: 'There is no recent backup',
+      hint: 'Ask whoever runs the server to look into it.',
+    },
+    backup_shrank: {
+      what: 'The latest backup is much smaller than the one before',
+      hint: 'Data may be missing. Ask whoever runs the server to look into it.',
+    },
+    clock_jumped: {
+      what: "The server's clock has jumped",
+      hint: 'Ask whoever runs the server to look into it.',
+    },
+  },
   steps: {
     contact: {
       title: 'Add a contact address',

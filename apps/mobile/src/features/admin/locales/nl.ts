@@ -8,8 +8,73 @@ export const nl: typeof en = {
   courts_one: '1 baan',
   courts_other: '{{count}} banen',
   waiting: '{{count}} open',
-  juniorsWaiting_one: 'Een junior wacht op toestemming van een ouder',
-  juniorsWaiting_other: 'Er wachten junioren op toestemming van een ouder',
+  attention: {
+    title: 'Aandacht nodig',
+    database_damaged: {
+      what: 'De database is beschadigd',
+      hint: 'Vraag wie de server beheert vandaag nog een back-up terug te zetten.',
+    },
+    disk_full: {
+      what: 'De schijf van de server is vol',
+      hint: 'Er wordt niets opgeslagen tot de serverbeheerder ruimte maakt.',
+    },
+    no_public_url: {
+      what: 'Je kunt nog geen leden uitnodigen',
+      hint: 'De server heeft geen openbaar adres. Vraag de serverbeheerder PUBLIC_URL in te stellen.',
+    },
+    feed_failing: {
+      what: 'De reserveringskoppeling werkt niet',
+      hint: 'Na 24 uur zien leden niet meer welke banen vrij zijn.',
+    },
+    bookings_stale: {
+      what: 'De reserveringen zijn verouderd',
+      hint: 'Leden zien niet welke banen vrij zijn.',
+    },
+    feed_incomplete: {
+      what: 'Een deel van de koppeling is niet te lezen',
+      hint: 'Op die dagen is de baanstatus onbekend.',
+    },
+    reports: {
+      what_one: '1 melding van een lid',
+      what_other: '{{count}} meldingen van leden',
+      hint: 'Alleen beheerders zien meldingen.',
+    },
+    unconfirmed: {
+      what_one: '1 lid wacht op bevestiging',
+      what_other: '{{count}} leden wachten op bevestiging',
+      hint: 'Wie wacht, ziet nog niets van de club.',
+    },
+    juniors: {
+      what_one: 'Een junior wacht op toestemming van een ouder',
+      what_other: '{{count}} junioren wachten op toestemming van een ouder',
+      hint: 'Wie wacht, kan nog met niemand afspreken.',
+    },
+    disputes: {
+      what_one: '1 betwiste uitslag',
+      what_other: '{{count}} betwiste uitslagen',
+      hint: 'Een betwiste uitslag telt pas na een besluit.',
+    },
+    mail_failing: {
+      what: 'Er wordt geen mail verstuurd',
+      hint: 'Codes en links komen niet aan. Vraag wie de server beheert ernaar te kijken.',
+    },
+    backup_failed: {
+      what: 'De laatste back-up is mislukt',
+      hint: 'Vraag wie de server beheert ernaar te kijken.',
+    },
+    backup_overdue: {
+      what: 'Er is geen recente back-up',
+      hint: 'Vraag wie de server beheert ernaar te kijken.',
+    },
+    backup_shrank: {
+      what: 'De laatste back-up is veel kleiner dan de vorige',
+      hint: 'Misschien ontbreken er gegevens. Vraag wie de server beheert ernaar te kijken.',
+    },
+    clock_jumped: {
+      what: 'De klok van de server is versprongen',
+      hint: 'Vraag wie de server beheert ernaar te kijken.',
+    },
+  },
   steps: {
     contact: {
       title: 'Vul een contactadres in',

@@ -15,6 +15,9 @@ export const en = {
   },
   invite: {
     title: 'Invite members',
+    noLink: 'No link to share yet',
+    localOnly:
+      "This link works only on the computer that runs the server, so don't send it to members.",
     online: 'For the newsletter or group chat',
     message:
       '{{club}} is on Clubmatch! Find a clubmate of your level who is free when you are. Register with your federation number: {{url}}',
@@ -45,6 +48,8 @@ export const en = {
     appointHint: 'Choose a member from the list',
   },
   refusals: {
+    no_public_url:
+      "This server has no public address yet, so a link wouldn't work for members. Ask whoever runs it to set PUBLIC_URL.",
     unknown_time_zone: 'Choose a time zone from the list',
   },
 };

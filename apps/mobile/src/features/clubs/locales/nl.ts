@@ -17,6 +17,9 @@ export const nl: typeof en = {
   },
   invite: {
     title: 'Leden uitnodigen',
+    noLink: 'Nog geen link om te delen',
+    localOnly:
+      'Deze link werkt alleen op de computer waarop de server draait. Stuur hem dus niet naar leden.',
     online: 'Voor de nieuwsbrief of groepsapp',
     message:
       '{{club}} zit op Clubmatch! Vind een clubgenoot van jouw niveau die kan als jij kunt. Meld je aan met je bondsnummer: {{url}}',
@@ -47,6 +50,8 @@ export const nl: typeof en = {
     appointHint: 'Kies een lid uit de lijst',
   },
   refusals: {
+    no_public_url:
+      'Deze server heeft nog geen openbaar adres, dus een link werkt niet voor leden. Vraag de serverbeheerder PUBLIC_URL in te stellen.',
     unknown_time_zone: 'Kies een tijdzone uit de lijst',
   },
 };
