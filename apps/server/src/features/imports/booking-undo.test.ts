@@ -5,20 +5,16 @@ import { expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
 import { markBookingsUpToDate } from '../courts/testing';
 import { importBookings, importRange } from './booking-import';
-import { undoBookingImport } from './booking-undo';
 import { clubWithCourts } from './club-testing';
 import { readBookings } from './reading/bookings';
 import { upload } from './testing';
 
 const world = setUpWorld();
 
-const undoLatest = (club) =>
-  club.act(async (scope) => {
-    const { rows } = await sql`select undo from import_run where undo is not null`.execute(
-      scope.db,
-    );
-    await undoBookingImport(scope, rows[0].undo);
-  });
+async function undoLatest(imports) {
+  const [{ id }] = (await imports.undoable()).items;
+  await imports.undo({ id });
+}
 
 const stateOf = (club) =>
   club.act(async ({ db }) => {
@@ -40,7 +36,7 @@ const line = fc
   .map(([court, day, times, status]) => `${court},2027-01-0${day},${times},${status}`);
 
 test('any import followed by its undo leaves bookings, coverage and court names as they were', async () => {
-  const { club, courts } = await clubWithCourts(world);
+  const { club, imports, courts } = await clubWithCourts(world);
   const anImport = fc.record({
     lines: fc.array(line, { maxLength: 8 }),
     centre: fc.option(fc.subarray([courts.one, courts.two])),
@@ -61,7 +57,7 @@ test('any import followed by its undo leaves bookings, coverage and court names 
       const before = await stateOf(club);
       world.clock.advance(HOUR);
       removed += (await run(wrong)).removed.count;
-      await undoLatest(club);
+      await undoLatest(imports);
       expect(await stateOf(club)).toEqual(before);
     }),
     { seed: 15, numRuns: 30, endOnFailure: true },
@@ -82,7 +78,7 @@ test('undo passes over a removed court, and ends a later "Bookings are up to dat
   await markBookingsUpToDate(club);
   await api.courts.remove({ id: courts.two });
 
-  await undoLatest(club);
+  await undoLatest(imports);
 
   const times = ['12T10:00', '12T19:00', '14T10:00'];
   expect(await Promise.all(times.map((time) => free('tennis', time)))).toEqual([1, 0, null]);

@@ -22,7 +22,7 @@ export function problemsReport(problems: RowProblem[]): FileReport['problems'] {
       line,
       code,
       value,
-      name: name && excerpt(name),
+      ...(name && { name: excerpt(name) }),
     })),
   };
 }
