@@ -1,5 +1,4 @@
 import type { Match } from '@clubmatch/contract/matches';
-import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,6 @@ import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
-import { toast } from '@/ui/toast';
 import { useMay } from '../plans/use-may';
 import { MoveRow } from './moving';
 import { useCallOff, useDropOut } from './queries';
@@ -39,12 +37,8 @@ export function WaysOut({ match }: { match: Match }) {
   }
   async function askToDropOut() {
     const words = { title: t('matches.dropOutTitle'), message: t('matches.dropOutMessage') };
-    if (!(await confirm({ ...words, confirmLabel: t('matches.dropOut') }))) return;
-    // A substitute may take the seat at once, and the match is then closed to the member.
-    await dropOut.attempt({ id: match.id }, () => {
-      toast(t('matches.droppedOut'));
-      router.dismissTo('/agenda');
-    });
+    if (await confirm({ ...words, confirmLabel: t('matches.dropOut') }))
+      await dropOut.attempt({ id: match.id });
   }
 
   return (

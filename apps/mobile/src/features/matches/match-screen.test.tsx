@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { renderScreen } from '@/testing/render-screen';
+import { refuse, renderScreen } from '@/testing/render-screen';
 import { tap } from '@/testing/tap';
 import { MatchScreen } from './match-screen';
 import { aMatch, january, me, person } from './testing';
@@ -48,14 +47,17 @@ test('a reply from before the start offers the result once the match has begun',
   expect(screen.queryByText('Cancel match')).toBeNull();
 });
 
-test('a drop-out ends on the Agenda', async () => {
-  await open(aMatch({ format: 'doubles', actions: ['cancel', 'dropOut'] }), {
-    'games.dropOut': jest.fn(),
+test('a drop-out whose seat is taken at once says so', async () => {
+  const dropOut = jest.fn();
+  const match = aMatch({ format: 'doubles', actions: ['cancel', 'dropOut'] });
+  await open(match, {
+    'matches.get': () => (dropOut.mock.calls.length > 0 ? refuse('not_found') : match),
+    'games.dropOut': dropOut,
   });
   await tap('Find a substitute for me');
   await screen.findByText('Give up your seat?');
   await tap('Find a substitute for me');
-  await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/agenda'));
+  expect(await screen.findByText('Substitute found')).toBeOnTheScreen();
 });
 
 test('a match that was called off offers a new time, and a result only in passing', async () => {

@@ -1,14 +1,19 @@
 import type { Match } from '@clubmatch/contract/matches';
 import { otherSide } from '@clubmatch/domain/sports';
 import { router, useLocalSearchParams } from 'expo-router';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import UserSearch from 'lucide-react-native/icons/user-search';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
+import { isRefusal } from '@/client/failure';
 import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
+import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
+import { EmptyState } from '@/ui/states';
 import { PlanScreen } from '../plans/plan-screen';
 import { AddToCalendar } from '../calendar/calendar-rows';
 import { ChatRow } from '../chat/chat-button';
@@ -26,6 +31,10 @@ export function MatchScreen() {
   const { t } = useTranslation();
   const query = useMatch(useLocalSearchParams<{ id: string }>().id);
   const status = query.data?.status;
+  // A match closes to one of its players only when a substitute takes their place.
+  const [wasOpen, setWasOpen] = useState(false);
+  if (query.data && !wasOpen) setWasOpen(true);
+  if (wasOpen && isRefusal(query.error, 'not_found')) return <Replaced />;
   return (
     <PlanScreen
       title={t('matches.title')}
@@ -39,6 +48,20 @@ export function MatchScreen() {
     >
       {(match) => <Details match={match} />}
     </PlanScreen>
+  );
+}
+
+function Replaced() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('matches.title')} back="/agenda">
+      <EmptyState
+        icon={UserCheck}
+        title={t('matches.replaced')}
+        message={t('matches.replacedHint')}
+        action={{ label: t('matches.toAgenda'), onPress: () => router.dismissTo('/agenda') }}
+      />
+    </Screen>
   );
 }
 

@@ -42,7 +42,9 @@ export const en = {
   nextWeek: 'Same time next week',
   newTime: 'Offer a new time',
   cannotMove: 'Not everybody can play then.',
-  droppedOut: 'You have given up your seat',
+  replaced: 'Substitute found',
+  replacedHint: 'Somebody takes your seat, and the match goes ahead.',
+  toAgenda: 'Go to the Agenda',
   refusals: {
     doubles_only: 'Padel is always played with four',
     same_time: 'That is when the match is already',

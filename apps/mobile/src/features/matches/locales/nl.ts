@@ -44,7 +44,9 @@ export const nl: typeof en = {
   nextWeek: 'Volgende week, zelfde tijd',
   newTime: 'Nieuw moment voorstellen',
   cannotMove: 'Niet iedereen kan dan.',
-  droppedOut: 'Je hebt je plek afgestaan',
+  replaced: 'Invaller gevonden',
+  replacedHint: 'Iemand neemt je plek over en de wedstrijd gaat door.',
+  toAgenda: 'Naar de agenda',
   refusals: {
     doubles_only: 'Padel speel je altijd met vier',
     same_time: 'Dan staat de wedstrijd al gepland',
