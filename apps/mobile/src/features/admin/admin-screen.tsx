@@ -18,6 +18,7 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Loaded, Skeleton } from '@/ui/states';
+import { NoMailNote } from '../notifications/mail-card';
 import { NeedsAttention, useAttentionBadge } from './attention';
 import { Checklist } from './checklist';
 import { useProgress } from './queries';
@@ -86,6 +87,7 @@ export function AdminScreen() {
           </RowGroup>
         </Section>
       ))}
+      <NoMailNote />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
-import { useProveAddress } from './queries';
+import { useMailSettings, useProveAddress } from './queries';
 
 export const getsMail = ({ to }: MailSettings) => to === 'own' || to === 'listed';
 
@@ -40,4 +40,11 @@ export function MailCard({ mail }: { mail: MailSettings }) {
       )}
     </Card>
   );
+}
+
+/** For admins, who can ask the operator to set mail up. */
+export function NoMailNote() {
+  const { t } = useTranslation();
+  if (useMailSettings().data?.to !== 'unavailable') return null;
+  return <Banner tone="neutral" icon={MailX} message={t('notifications.mail.forAdmins')} />;
 }

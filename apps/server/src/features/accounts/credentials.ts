@@ -39,7 +39,7 @@ export async function confirmPassword(
 async function change(
   scope: Scope,
   checked: { id: string; passwordHash: string },
-  values: { passwordHash: string } | { email: string },
+  values: { passwordHash: string } | { email: string; provedEmail: null },
 ): Promise<void> {
   await scope.db
     .updateTable('account')
@@ -80,7 +80,7 @@ export async function changeEmail(
   if (email === account.email) return;
   await emailChanges.take(services, accountId);
   await inSystem(services, async (scope) => {
-    await change(scope, account, { email });
+    await change(scope, account, { email, provedEmail: null });
     if (canMail(services))
       mailEmailChanged.enqueue(scope, { accountId, to: account.email, language });
   });

@@ -61,10 +61,12 @@ export async function signInByMail(
         ? mails.where('codeHash', '=', hashCode(email, code ?? ''))
         : mails.where('tokenHash', '=', digest(token ?? ''))
     ).executeTakeFirstOrThrow(() => new Refusal(email ? 'wrong_claim_code' : 'reset_link_expired'));
+    // A new address voids these mails, so this one reached the address that the account has now.
     const account = await db
-      .selectFrom('account')
-      .select(['id', 'passwordHash'])
+      .updateTable('account')
+      .set((row) => ({ provedEmail: row.ref('email') }))
       .where('id', '=', accountId)
+      .returning(['id', 'passwordHash'])
       .executeTakeFirstOrThrow();
     if (email) await guesses.forget(scope, email);
     return openSession(scope, account, visitor);

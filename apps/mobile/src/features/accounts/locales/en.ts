@@ -13,6 +13,7 @@ export const en = {
     signInAs: 'Tap a name to sign in',
     admin: '{{name}} (admin)',
     useInvitation: "Use the demo club's invitation link",
+    mailbox: 'Read the mails that the demo sends',
     registerWith: 'Or register with a free number',
   },
   signIn: {

@@ -15,6 +15,7 @@ export const nl: typeof en = {
     signInAs: 'Tik op een naam om in te loggen',
     admin: '{{name}} (beheerder)',
     useInvitation: 'Gebruik de uitnodigingslink van de democlub',
+    mailbox: 'Lees de mails die de demo verstuurt',
     registerWith: 'Of meld je aan met een vrij nummer',
   },
   signIn: {

@@ -43,6 +43,8 @@ export const en = {
       unavailable:
         "Your club's Clubmatch is not set up to send mail. If it were, you could get challenges and changes by mail, and answer from there. Your club can ask whoever runs the server.",
     },
+    forAdmins:
+      'This server sends no mail. With mail, members without notifications hear of challenges too, answer from their mailbox, and sign in without a password. Ask whoever runs the server to set SMTP_URL.',
     prove: 'Mail me a link to confirm',
     sendAgain: 'Send the link again',
     sent: 'We sent a link to {{address}}. Open it, and tap its button.',

@@ -45,6 +45,8 @@ export const nl: typeof en = {
       unavailable:
         'Bij jouw club kan Clubmatch nog geen mail versturen. Anders kon je uitdagingen en wijzigingen per mail krijgen en daar beantwoorden. Je club kan het vragen aan wie de server draait.',
     },
+    forAdmins:
+      'Deze server verstuurt geen mail. Met mail horen ook leden zonder meldingen van uitdagingen, antwoorden ze vanuit hun postvak en loggen ze in zonder wachtwoord. Vraag wie de server draait om SMTP_URL in te stellen.',
     prove: 'Mail me een bevestigingslink',
     sendAgain: 'Stuur de link opnieuw',
     sent: 'We hebben een link gestuurd naar {{address}}. Open die en tik op de knop.',
