@@ -2,6 +2,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import release from '../../../../package.json';
 import source from '../../package.json';
 import { withClient } from '../platform/database/pool';
+import { openMailbox } from '../platform/mail/testing';
 import { serveInOwnProcess } from '../testing/command-line';
 import { createTestDatabase } from '../testing/database';
 import { setUpWorld } from '../testing/world';
@@ -82,6 +83,22 @@ test('a server that is told to stop first answers the request under way', async 
     expect((await answer).status).toBe(200);
     expect(await exitCode).toBe(0);
   });
+});
+
+test('a mail server that greets and goes silent does not keep the server from stopping', async () => {
+  const mailbox = Object.assign(await openMailbox(), { silent: true });
+  onTestFinished(() => mailbox.close());
+  const server = await serve({ SMTP_URL: mailbox.url });
+  const query = (text: string) => withClient(server.connection.pool, (client) => client.query(text));
+  await query(`insert into job (kind, payload, run_at)
+    select 'mail address changed', '{"to": "a@example.org", "language": "nl"}', now() from generate_series(1, 8);
+    notify clubmatch_job`);
+  const attempts = async () => (await query(`select attempts from job where kind like 'mail address%'`)).rows;
+  await vi.waitFor(async () => expect(await attempts()).toContainEqual({ attempts: 1 }), 30_000);
+
+  expect(await server.stop()).toBe(0);
+  // None has failed, so the server did not wait for the mail's deadline, and none is lost.
+  expect(await attempts()).toEqual(Array(8).fill({ attempts: 0 }));
 });
 
 test('a release installs the versions that the server is tested with', () => {

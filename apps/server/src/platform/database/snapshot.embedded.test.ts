@@ -6,7 +6,7 @@ import { seededRandom } from '../../testing/seeded-random';
 import { type Connection, openConnection } from './connection';
 import { withClient } from './pool';
 import { withSnapshot } from './snapshot';
-import { vacuumWhatIsDue } from './upkeep';
+import { keepUp } from './upkeep';
 
 const dataDir = fs.mkdtempSync(join(tmpdir(), 'clubmatch-snapshot-'));
 let connection: Connection;
@@ -67,9 +67,9 @@ test('upkeep vacuums the tables that have changed much, and leaves the others al
     (
       await query('select vacuum_count + analyze_count from pg_stat_user_tables order by relname')
     ).flat();
-  await vacuumWhatIsDue(connection.pool);
+  await keepUp(connection.pool);
   const [players, teams] = await counts();
   await query('update player set photo = null');
-  await vacuumWhatIsDue(connection.pool);
+  await keepUp(connection.pool);
   expect(await counts()).toEqual([players + 2, teams]);
 });

@@ -24,15 +24,16 @@ async function runEach(pool: ClientPool, query: string): Promise<void> {
   }
 }
 
-/** Vacuums and gathers statistics, for those tables only that have changed enough. */
-export async function vacuumWhatIsDue(pool: ClientPool): Promise<void> {
+/**
+ * Vacuums and gathers statistics, for those tables only that have changed enough. The checkpoint
+ * then lets the log be trimmed. That makes room, so it is all that is done on a full disk.
+ */
+export async function keepUp(pool: ClientPool, { isDiskFull = false } = {}): Promise<void> {
   await withClient(pool, (client) => client.query('select pg_stat_force_next_flush()'));
-  await runEach(pool, DUE);
+  if (!isDiskFull) await runEach(pool, DUE);
+  await letOthersIn();
+  await withClient(pool, (client) => client.query('checkpoint'));
 }
-
-/** Writes out what has changed, which lets the log be trimmed. */
-export const checkpoint = (pool: ClientPool) =>
-  withClient(pool, (client) => client.query('checkpoint'));
 
 /** Postgres checks each page that it reads, so this throws if a table is damaged. */
 export const readEveryTable = (pool: ClientPool) => runEach(pool, EVERY_TABLE);
