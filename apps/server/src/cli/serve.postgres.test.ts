@@ -89,11 +89,13 @@ test('a mail server that greets and goes silent does not keep the server from st
   const mailbox = Object.assign(await openMailbox(), { silent: true });
   onTestFinished(() => mailbox.close());
   const server = await serve({ SMTP_URL: mailbox.url });
-  const query = (text: string) => withClient(server.connection.pool, (client) => client.query(text));
+  const query = (text: string) =>
+    withClient(server.connection.pool, (client) => client.query(text));
   await query(`insert into job (kind, payload, run_at)
     select 'mail address changed', '{"to": "a@example.org", "language": "nl"}', now() from generate_series(1, 8);
     notify clubmatch_job`);
-  const attempts = async () => (await query(`select attempts from job where kind like 'mail address%'`)).rows;
+  const attempts = async () =>
+    (await query(`select attempts from job where kind like 'mail address%'`)).rows;
   await vi.waitFor(async () => expect(await attempts()).toContainEqual({ attempts: 1 }), 30_000);
 
   expect(await server.stop()).toBe(0);

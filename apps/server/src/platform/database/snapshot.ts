@@ -5,7 +5,7 @@ import { type ClientPool, type Connection, inTransaction, withClient } from './p
 
 type Row = (string | null)[];
 
-export interface Snapshot<Known> {
+interface Snapshot<Known> {
   /** What `atTheMoment` found. */
   known: Known;
   /** The table's rows as text, from so many of its pages at a time. */

@@ -6,6 +6,7 @@ import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
 import { toRefusal } from './errors';
 import type { RequestContext } from './implement';
+import { largeBodiesInTurn } from './large-bodies';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -37,6 +38,8 @@ export function mountApi(
     );
   }
 
+  const waitForTurn = largeBodiesInTurn();
+
   traverseContractProcedures({ router, path: [] }, ({ contract }) => {
     const { route, meta } = contract['~orpc'] as {
       route: { method: string; path: string };
@@ -47,7 +50,8 @@ export function mountApi(
       url: `/api${route.path.replaceAll(/\{(\w+)\}/g, ':$1')}`,
       exposeHeadRoute: false,
       bodyLimit: meta.maxBodyBytes,
-      onRequest: meta.access === 'anyone' ? [] : [identify],
+      onRequest:
+        meta.access === 'anyone' ? [] : [identify, ...(meta.maxBodyBytes ? [waitForTurn] : [])],
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
         const context = { services, tokens, request, reply };

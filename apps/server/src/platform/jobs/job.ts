@@ -19,7 +19,7 @@ export const LANES = {
   feeds: 1,
 };
 
-export type Lane = keyof typeof LANES;
+type Lane = keyof typeof LANES;
 
 /** A job that throws this is not tried again. */
 export class PermanentFailure extends Error {}
