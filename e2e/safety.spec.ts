@@ -191,7 +191,7 @@ test('a member joins a second club, and every tab follows each switch', async ({
   await expect(shown(phone, 'Welcome to TC De Lob')).toBeVisible();
   const [{ claim }] = (await lotte.api.members.list({ filter: 'unconfirmed' })).items;
   await lotte.api.accounts.confirmMember({ id: claim.person.id });
-  await phone.reload();
+  await field(phone, 'Display name').fill('Sanne');
   await setUpProfile(phone);
   const tabs = [phone, await phone.context().newPage()];
   await tabs[1].goto('/find');

@@ -4,6 +4,7 @@
 const LINKED = [
   '/register',
   '/reset-password',
+  '/sign-in-link',
   '/agenda',
   '/challenge',
   '/chat',
