@@ -230,10 +230,11 @@ call announce_changes('rating', 'profile', 'members_behind(club_id, holder_id)',
 
 call announce_changes('notice', 'notices', 'array[member_id]');
 
--- Chat. A new message changes each participant's own row, and travels to its room by itself.
+-- Chat. A new message also travels to its room, whole.
 call announce_changes('participant', 'chat', 'array[member_id]');
 call announce_changes('participant', 'threads', 'member_id || participants_of(club_id, thread_id)',
   columns => 'club_id, thread_id, member_id');
 call announce_changes('thread', 'threads', 'participants_of(club_id, id)',
   columns => 'club_id, id, subject_kind, subject_id, sport, starts_at');
+call announce_changes('message', 'chat', 'participants_of(club_id, thread_id)');
 call announce_changes('message', 'threads', 'participants_of(club_id, thread_id)', only_if => 'body is null');

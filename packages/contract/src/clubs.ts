@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { BookingPlace } from './courts';
 import { ClubTime, Email, Id, NextCursor, Paging, Person, optional, text } from './fields';
 import { LoggedImport } from './import-history';
-import { adminRoute, publicRoute } from './route';
+import { adminRoute, madeFrom, publicRoute } from './route';
 
 export const clubsRefusals = { unknown_time_zone: 400, no_public_url: 409 } as const;
 
@@ -78,38 +78,43 @@ export const clubs = {
     InterestForm.merge({ id: Id }),
   ),
 
-  progress: adminRoute('GET', '/admin/progress', 'How far the club has been set up').output(
-    type({
-      hasContact: 'boolean',
-      hasBookings: 'boolean',
-      /** Where courts are booked. Absent until an admin has said so. */
-      'bookedAt?': BookingPlace,
-      courts: 'number',
-      listed: 'number',
-      registered: 'number',
-    }),
-  ),
-  invitation: adminRoute('GET', '/admin/invitation', 'The link and QR code for members').output(
-    type({ url: 'string', qrSvg: 'string' }),
-  ),
+  progress: adminRoute('GET', '/admin/progress', 'How far the club has been set up')
+    .meta(madeFrom('admin', 'courtList'))
+    .output(
+      type({
+        hasContact: 'boolean',
+        hasBookings: 'boolean',
+        /** Where courts are booked. Absent until an admin has said so. */
+        'bookedAt?': BookingPlace,
+        courts: 'number',
+        listed: 'number',
+        registered: 'number',
+      }),
+    ),
+  invitation: adminRoute('GET', '/admin/invitation', 'The link and QR code for members')
+    .meta(madeFrom('admin'))
+    .output(type({ url: 'string', qrSvg: 'string' })),
   renewInvitation: adminRoute(
     'POST',
     '/admin/invitation',
     'Give the link a new secret. The old link confirms nobody any more',
   ),
-  settings: adminRoute('GET', '/admin/settings', "The club's settings, and all time zones").output(
-    type({
-      name: 'string',
-      city: 'string',
-      zone: 'string',
-      contactEmail: 'string | null',
-      bookingUrl: 'string | null',
-      zones: 'string[]',
-    }),
-  ),
+  settings: adminRoute('GET', '/admin/settings', "The club's settings, and all time zones")
+    .meta(madeFrom('admin'))
+    .output(
+      type({
+        name: 'string',
+        city: 'string',
+        zone: 'string',
+        contactEmail: 'string | null',
+        bookingUrl: 'string | null',
+        zones: 'string[]',
+      }),
+    ),
   saveSettings: adminRoute('PUT', '/admin/settings', "Change the club's settings").input(ClubForm),
 
   log: adminRoute('GET', '/admin/log', 'What admins did, newest first')
+    .meta(madeFrom('admin'))
     .input(Paging)
     .output(
       type({

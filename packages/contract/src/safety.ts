@@ -51,6 +51,7 @@ export const safety = {
   ),
 
   reports: adminRoute('GET', '/admin/reports', 'Open reports, oldest first')
+    .meta(madeFrom('admin'))
     .input(Paging)
     .meta(madeFrom('admin'))
     .output(type({ items: Report.array(), next: NextCursor, total: 'number' })),
