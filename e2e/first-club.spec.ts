@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { addDays } from '@clubmatch/domain/dates';
 import { DEFAULT_ZONE, wallTime } from '@clubmatch/domain/zone';
 import { clubmatch, serveInOwnProcess } from '../apps/server/src/testing/command-line';
+import { freePort } from '../apps/server/src/testing/free-port';
 import { becomeMember } from './support/controls';
 import { expect, test } from './support/test';
 
@@ -14,7 +15,9 @@ test('journey: first club, from the first command to an accepted challenge', asy
 }, info) => {
   test.setTimeout(240_000);
   mkdirSync(info.outputDir, { recursive: true });
-  const env = { DATA_DIR: mkdtempSync(join(tmpdir(), 'first-club-')) };
+  const PORT = String(await freePort());
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'first-club-'));
+  const env = { DATA_DIR, PORT, PUBLIC_URL: `http://127.0.0.1:${PORT}` };
   const server = await serveInOwnProcess(env);
   try {
     async function run(...args: string[]) {
