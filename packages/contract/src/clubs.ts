@@ -44,6 +44,8 @@ export const adminActions = [
   'members_import_undone',
   'number_released',
   'code_issued',
+  'member_confirmed',
+  'invitation_renewed',
   'admin_appointed',
   'admin_removed',
   'court_saved',

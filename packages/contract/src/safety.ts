@@ -25,7 +25,7 @@ export const Report = type({
   quote: 'string',
   reporter: Person,
   reported: Person,
-  entry: { federationNo: 'string', fullName: 'string', suspended: 'boolean' },
+  entry: { federationNo: 'string', fullName: 'string', suspended: 'boolean', isAdmin: 'boolean' },
 });
 export type Report = typeof Report.infer;
 

@@ -96,6 +96,7 @@ function Outcome({ report: { id, kind, reported, entry } }: { report: Report }) 
     const effects = [
       remove && t('safety.queue.removeEffect'),
       suspend && t('members.acts.suspend.effect'),
+      suspend && entry.isAdmin && t('members.acts.endsRole'),
       t('safety.queue.closeEffect'),
     ];
     const sure = await confirm({

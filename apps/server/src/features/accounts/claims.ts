@@ -93,7 +93,7 @@ export async function confirmByAdmin(scope: ClubScope, memberId: string): Promis
   if (member.confirmed) return;
   await confirm(scope, memberId, member, false);
   notify(scope, letIn, { to: [memberId] });
-  await logAdminAction(scope, 'member_edited', nameAndNumber(member));
+  await logAdminAction(scope, 'member_confirmed', nameAndNumber(member));
 }
 
 const expiredClaims = ({ db }: Scope, now: Date) =>

@@ -17,5 +17,5 @@ export async function readInvitation(scope: ClubScope) {
 
 export async function renewInvitation(scope: ClubScope): Promise<void> {
   await sql`update club set invitation = default`.execute(scope.db);
-  await logAdminAction(scope, 'settings_changed');
+  await logAdminAction(scope, 'invitation_renewed');
 }

@@ -80,7 +80,7 @@ export async function listReports(scope: MemberScope, cursor: string | undefined
     .executeTakeFirstOrThrow();
   const rows = await reportsFor(scope)
     .select(['ticket', 'kind', 'reason', 'note', 'quote', 'report.createdAt'])
-    .select(['entry.federationNo', 'fullName', 'suspended'])
+    .select(['entry.federationNo', 'fullName', 'suspended', 'isAdmin'])
     .select([personIn('reporterId').as('reporter'), personIn('reportedId').as('reported')])
     .where(pastTime(cursor, sql`report.created_at, ticket`, '>'))
     .orderBy('report.createdAt')

@@ -137,6 +137,8 @@ export const en = {
     members_import_undone: 'Member import undone',
     bookings_import_undone: 'Booking import undone',
     number_released: 'Number released',
+    member_confirmed: 'Registration confirmed',
+    invitation_renewed: 'Invitation link renewed',
     code_issued: 'Claim code made',
     admin_appointed: 'Admin appointed',
     admin_removed: 'Admin role ended',

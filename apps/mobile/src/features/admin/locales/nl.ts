@@ -139,6 +139,8 @@ export const nl: typeof en = {
     members_import_undone: 'Ledenimport teruggedraaid',
     bookings_import_undone: 'Import van reserveringen teruggedraaid',
     number_released: 'Nummer vrijgegeven',
+    member_confirmed: 'Aanmelding bevestigd',
+    invitation_renewed: 'Uitnodigingslink vernieuwd',
     code_issued: 'Aanmeldcode gemaakt',
     admin_appointed: 'Beheerder benoemd',
     admin_removed: 'Beheerdersrol beëindigd',
