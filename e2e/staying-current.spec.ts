@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR } from '@clubmatch/domain/dates';
 import { challenge } from '../apps/server/src/features/challenges/testing';
 import { addCourt, markBookingsUpToDate } from '../apps/server/src/features/courts/testing';
 import { expect, test } from './support/test';
@@ -56,4 +57,22 @@ test('the Agenda stops saying that a court is free once it is booked', async ({ 
   const lesson = { date: '2027-01-06', from: '19:00', to: '21:00', weeks: 1, note: '' };
   await admin.api.courts.book({ id: randomUUID(), courtIds: [court], ...lesson });
   await expect(phone.getByText('No court free')).toBeVisible();
+});
+
+test('"Tomorrow" moves on at midnight', async ({ club, server, openAs }) => {
+  server.clock.set('2027-01-04T23:40:00+01:00');
+  const [sanne] = await twoWhoPlayOnTuesday(club);
+  const phone = await openAs(sanne, '/find');
+  await phone.clock.install();
+  await phone.reload();
+  await phone.getByRole('button', { name: /Next 7 days/ }).click();
+  const asked = phone.waitForResponse(/skipDays=1/);
+  await phone.getByRole('radio', { name: 'Tomorrow' }).click();
+  await asked;
+  const card = phone.getByRole('button', { name: /Daan/ });
+  await expect(card).toContainText('Tue 5 Jan');
+
+  server.clock.advance(HOUR / 2);
+  await phone.clock.fastForward(HOUR / 2);
+  await expect(card).toHaveCount(0);
 });
