@@ -20,6 +20,7 @@ import { forAnyone } from './platform/http/implement';
 import { accountRoutes } from './workflows/account-routes';
 import { clubSettingsRoutes } from './workflows/club-settings';
 import { attentionRoutes } from './workflows/attention';
+import { giveUpSportRoutes } from './workflows/give-up-sport';
 import { keepingApartRoutes } from './workflows/keeping-apart';
 import { memberImportRoutes } from './workflows/member-import';
 import { undoImportRoutes } from './workflows/undo-import';
@@ -31,7 +32,7 @@ import { dissolveDuoRoutes } from './workflows/dissolve-duo';
 
 export const router = forAnyone.router({
   clubs: { ...clubsRoutes, ...clubSettingsRoutes },
-  members: { ...membersRoutes, ...memberLeavesRoutes },
+  members: { ...membersRoutes, ...memberLeavesRoutes, ...giveUpSportRoutes },
   accounts: { ...accountsRoutes, ...accountRoutes },
   notifications: notificationsRoutes,
   chat: chatRoutes,

@@ -21,8 +21,12 @@ export const challengesRefusals = {
   challenge_closed: 409,
 } as const;
 
-/** Those that have not started. */
+/** Those that have not started, and at which none of the players has another match. */
 const Offered = type({ start: ClubTime, minutes: 'number', freeCourts: FreeCourts }).array();
+
+/** `accept` takes any of `theirMoments`, and `counter` offers other times. */
+const ChallengeAction = type.enumerated('accept', 'counter', 'decline', 'withdraw');
+export type ChallengeAction = typeof ChallengeAction.infer;
 
 export const Challenge = type({
   id: 'string',
@@ -34,9 +38,14 @@ export const Challenge = type({
   opponentId: 'string',
   opponents: Person.array(),
   note: 'string',
-  /** What the member's side offers, and what it can pick. The recipient may offer other times. */
+  /** What the member's side offers, and what it can pick. Either side may offer other times. */
   ownMoments: Offered,
   theirMoments: Offered,
+  /** The other side is waiting for the member's. */
+  ourTurn: 'boolean',
+  expiresAt: ClubTime,
+  /** What the member may do with it now. */
+  actions: ChallengeAction.array(),
   matchId: 'string | null',
   threadId: 'string',
 });
@@ -67,9 +76,11 @@ export const challenges = {
   accept: memberRoute('POST', '/challenges/{id}/accept', "Pick one of the other side's moments")
     .input(ById.merge({ start: Instant }))
     .output(type({ matchId: 'string' })),
-  counter: memberRoute('PUT', '/challenges/{id}/other-times', 'Answer with other moments').input(
-    ById.merge({ moments: Moments }),
-  ),
+  counter: memberRoute(
+    'PUT',
+    '/challenges/{id}/other-times',
+    'Replace the moments that one offers',
+  ).input(ById.merge({ moments: Moments })),
   decline: memberRoute('POST', '/challenges/{id}/decline', 'Decline a challenge').input(ById),
   withdraw: memberRoute('POST', '/challenges/{id}/withdraw', 'Withdraw a challenge').input(ById),
 };

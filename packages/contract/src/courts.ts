@@ -35,6 +35,8 @@ export const MatchCourt = type({
   state: "'booked' | 'held' | 'none' | 'unknown'",
   id: 'string | null',
   name: 'string | null',
+  /** The court that was held, when the club has a booking on it that may be the players' own. */
+  maybeOurs: type({ id: 'string', name: 'string' }).or('null'),
 });
 export type MatchCourt = typeof MatchCourt.infer;
 

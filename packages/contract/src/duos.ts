@@ -10,12 +10,17 @@ export const duosRefusals = {
   invite_closed: 409,
 } as const;
 
+const InviteAction = type.enumerated('accept', 'decline', 'withdraw');
+export type InviteAction = typeof InviteAction.infer;
+
 export const DuoInvite = type({
   id: 'string',
   sport: Sport,
   incoming: 'boolean',
   other: Person,
   expiresAt: ClubTime,
+  /** What the member may do with it now. */
+  actions: InviteAction.array(),
 });
 export type DuoInvite = typeof DuoInvite.infer;
 

@@ -93,13 +93,15 @@ export const find = {
         choices: type({ minutes: 'number', windows: Start.array().array() }).array(),
       }),
     ),
-  starts: memberRoute('GET', '/starts', 'Every start that can be offered on one day')
-    .meta(madeFrom('freeTime'))
+  starts: memberRoute('GET', '/starts', 'Every start that the member can offer on one day')
+    .meta(madeFrom('freeTime', 'plans'))
     .input(
       type({
         sport: Sport,
         date: ClubDate,
         minutes: queryNumber(durations[0], durations[2]),
+        /** A match that needs another time. Its own court counts as free, and all its players must be. */
+        'matchId?': Id,
       }),
     )
     .output(type({ items: Start.array() })),

@@ -1,8 +1,11 @@
-import { DAY, MINUTE, addDays } from './dates';
+import { DAY, HOUR, MINUTE, addDays } from './dates';
 import { NOTICE, START_STEP_MINUTES } from './moments';
 import { instantAt, wallTime } from './zone';
 
+/** How far Find looks. */
 export const MAX_DAYS_AHEAD = 14;
+/** How far ahead a challenge, a game or a move can start. */
+export const PLAN_DAYS_AHEAD = 8 * 7;
 export const MAX_MOMENTS = 3;
 export const MAX_NOTE = 200;
 export const MAX_PENDING = 5;
@@ -21,7 +24,9 @@ export const startsOnQuarter = (start: number) => start % (START_STEP_MINUTES * 
 /** Whether there is still time to offer a moment, or to cancel its match. */
 export const givesNotice = (start: number, now: number) => start - now >= NOTICE;
 
-export const nearEnough = (start: number, now: number) => start < now + (MAX_DAYS_AHEAD + 1) * DAY;
+/** The whole last day counts, also when the clocks go back before it. */
+export const nearEnough = (start: number, now: number) =>
+  start < now + (PLAN_DAYS_AHEAD + 1) * DAY + HOUR;
 
 /** The same weekday and time on the club's clock, in the first later week that can be arranged. */
 export function weekLater(zone: string, start: number, now: number): number {

@@ -39,6 +39,7 @@ export const BELONGINGS: Belonging[] = [
   { table: 'game', owner: 'opened_by', erase: "note = ''" },
   { table: 'game_seat' },
   { table: 'match_player' },
+  { table: 'court_hold', owner: 'booked_by', erase: 'booked_by = null' },
   { table: 'score_report', owner: 'reported_by' },
   { table: 'result', owner: 'disputed_by', erase: 'dispute_reason = null' },
   { table: 'rating' },

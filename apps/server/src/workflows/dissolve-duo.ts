@@ -7,6 +7,7 @@ import { unmarkDuo } from '../features/matches/life/duos';
 import { callOffMatch } from '../features/matches/life/schedule';
 import { futureMatches } from '../features/matches/own-matches';
 import { notify } from '../features/notifications/notices';
+import { closePosts } from '../features/partners/posts';
 import type { ClubScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
 import { notFound } from '../platform/refusal';
@@ -27,7 +28,13 @@ export async function dissolveDuo(scope: ClubScope, duoId: string, memberId: str
   for (const { id } of await futureMatches(scope, playTogether))
     await callOffMatch(scope, id, 'cancelled');
   await unmarkDuo(scope, duoId);
-  await scope.db.deleteFrom('duoMember').where('duoId', '=', duoId).execute();
+  const { sport } = await scope.db
+    .deleteFrom('duoMember')
+    .where('duoId', '=', duoId)
+    .returning('sport')
+    .executeTakeFirstOrThrow();
+  // The duo kept their posts off the board, and whether to look again is for them to say.
+  await closePosts(scope, [memberId, ...to], sport);
   notify(scope, duoNotices.dissolved, { to });
 }
 

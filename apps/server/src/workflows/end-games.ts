@@ -1,4 +1,5 @@
-/** The open games of a member who can no longer meet everybody in them. */
+/** The open games of a member who can no longer meet everybody in them, or gave up their sport. */
+import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import { leaveThread } from '../features/chat/membership';
 import {
@@ -14,6 +15,13 @@ import { endGame, endLapsedInvitations } from '../features/games/seats';
 import { canMeet } from '../features/members/reach';
 import type { ClubScope } from '../platform/database/scopes';
 
+/** A game in which nobody else has a seat is off. */
+async function withdrawFrom(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
+  const [first, second] = seatingOf(game, scope.now).players;
+  if (first?.id === memberId && !second) await endGame(scope, game, 'cancelled');
+  else await removeFromGame(scope, game, memberId);
+}
+
 /** The member makes way for those who have a seat, and an invitation makes way for the member. */
 async function makeWay(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
   const seating = seatingOf(game, scope.now);
@@ -24,8 +32,7 @@ async function makeWay(scope: ClubScope, game: GameRow, memberId: string): Promi
       if (!(await canMeet(scope, [memberId, invitee])))
         await removeFromGame(scope, await readGame(scope, game.id), invitee);
     }
-  } else if (seated && players.length === 1) await endGame(scope, game, 'cancelled');
-  else await removeFromGame(scope, game, memberId);
+  } else await withdrawFrom(scope, game, memberId);
 }
 
 /** A player who dropped out is still in the match's chat, which would hide it from those who cannot meet them. */
@@ -38,7 +45,11 @@ async function removeLeaversFromChat(scope: ClubScope, game: GameRow): Promise<v
   }
 }
 
-export async function endImpossibleGames(scope: ClubScope, memberId: string): Promise<void> {
+export async function endImpossibleGames(
+  scope: ClubScope,
+  memberId: string,
+  gaveUp: Sport[],
+): Promise<void> {
   const games = await selectGames(scope)
     .where('startsAt', '>', scope.now)
     .where(
@@ -46,7 +57,8 @@ export async function endImpossibleGames(scope: ClubScope, memberId: string): Pr
     )
     .execute();
   for (const game of games.filter((each) => takesPlayers(each, scope.now))) {
-    await makeWay(scope, await endLapsedInvitations(scope, game), memberId);
+    const end = gaveUp.includes(game.sport) ? withdrawFrom : makeWay;
+    await end(scope, await endLapsedInvitations(scope, game), memberId);
     await removeLeaversFromChat(scope, await readGame(scope, game.id));
   }
 }

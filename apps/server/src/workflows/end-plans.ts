@@ -1,4 +1,5 @@
 /** What a member still had coming: challenges, invites, duos, matches and seats in games. */
+import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import { endChallenge } from '../features/challenges/answering';
 import { pendingRows, playersOf } from '../features/challenges/own-challenges';
@@ -13,21 +14,27 @@ import { endImpossibleGames } from './end-games';
 
 /**
  * Ends each of a member's plans whose players can no longer all meet. After a block or a change of
- * consent that is some of them, and for a member who has left it is all.
+ * consent that is some of them, and for a member who has left it is all. So it is for their plans
+ * in the sports that they `gaveUp`.
  */
-export async function endImpossiblePlans(scope: ClubScope, memberId: string): Promise<void> {
-  const impossible = async (memberIds: string[]) =>
-    !(await canMeet(scope, [memberId, ...memberIds]));
+export async function endImpossiblePlans(
+  scope: ClubScope,
+  memberId: string,
+  gaveUp: Sport[] = [],
+): Promise<void> {
+  const impossible = async (sport: Sport, memberIds: string[]) =>
+    gaveUp.includes(sport) || !(await canMeet(scope, [memberId, ...memberIds]));
 
   for (const challenge of await pendingRows(scope, memberId))
-    if (await impossible(playersOf(challenge))) await endChallenge(scope, challenge, memberId);
-  for (const { id, other } of await pendingInvites({ ...scope, memberId }))
-    if (await impossible([other.id])) await withdrawInvites(scope, sql`id = ${id}`);
+    if (await impossible(challenge.sport, playersOf(challenge)))
+      await endChallenge(scope, challenge, memberId);
+  for (const { id, sport, other } of await pendingInvites({ ...scope, memberId }))
+    if (await impossible(sport, [other.id])) await withdrawInvites(scope, sql`id = ${id}`);
   // A match that they had dropped out of goes on looking for its substitute.
-  for (const { id, players } of await futureMatches(scope, sql`member_id = ${memberId}`))
-    if (players.includes(memberId) && (await impossible(players)))
+  for (const { id, sport, players } of await futureMatches(scope, sql`member_id = ${memberId}`))
+    if (players.includes(memberId) && (await impossible(sport, players)))
       await callOffMatch(scope, id, 'cancelled');
-  for (const { id, partner } of await duosOf(scope, memberId))
-    if (await impossible([partner.id])) await dissolveDuo(scope, id, memberId);
-  await endImpossibleGames(scope, memberId);
+  for (const { id, sport, partner } of await duosOf(scope, memberId))
+    if (await impossible(sport, [partner.id])) await dissolveDuo(scope, id, memberId);
+  await endImpossibleGames(scope, memberId, gaveUp);
 }

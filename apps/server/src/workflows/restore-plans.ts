@@ -1,6 +1,6 @@
 /** Bringing back the matches and duos that a wrong import ended. */
 import { sql } from 'kysely';
-import { pairUp } from '../features/duos/forming';
+import { formDuo } from '../features/duos/invites';
 import { loadMatch, playingIn } from '../features/matches/life/events';
 import { reinstateMatch } from '../features/matches/life/schedule';
 import { occupiedAmong } from '../features/matches/occupied';
@@ -31,7 +31,7 @@ async function restoreDuo(scope: ClubScope, { sport, playerIds }: Plan): Promise
     .where(sql<boolean>`member_id = any (${playerIds}::uuid[]) and sport = ${sport}`)
     .executeTakeFirst();
   if (taken || !one || !other) return false;
-  await pairUp(scope, sport, one, other);
+  await formDuo(scope, sport, one, other);
   notify(scope, duoIsBack, { to: playerIds });
   return true;
 }

@@ -14,6 +14,7 @@ const duoInvites = [
     incoming: true,
     other: person('Bram'),
     expiresAt: january(20, '12:00'),
+    actions: ['accept', 'decline'],
   },
 ];
 
@@ -51,7 +52,7 @@ test.each([
 ])('%s asks first', async (label, incoming) => {
   const close = jest.fn();
   await agendaWith(
-    { challenges: [aChallenge({ incoming })] },
+    { challenges: [aChallenge({ incoming, actions: [label.toLowerCase()] })] },
     { [`challenges.${label.toLowerCase()}`]: close },
   );
   await tap(label);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useNow } from '@/client/club-clock';
 import { ChallengeCard } from '../challenges/challenge-card';
-import { asOf, needsAnswer } from '../challenges/standing';
+import { asOf } from '../challenges/as-of';
 import { InviteCard } from '../duos/invite-card';
 import { GameCard } from '../games/game-card';
 import { MatchCard } from '../matches/match-card';
@@ -13,8 +13,6 @@ import { ResultCard } from '../results/result-card';
 import { useAgenda } from '../plans/queries';
 
 export const partNames = ['incoming', 'coming', 'played', 'outgoing', 'calledOff'] as const;
-
-const openMatch = (id: string) => router.push(`/match/${id}`);
 
 /** The Agenda's cards, by part. Whatever needs an answer is `incoming`. */
 export function useAgendaParts() {
@@ -41,13 +39,8 @@ export function useAgendaParts() {
   for (const challenge of challenges.map((saved) => asOf(saved, now))) {
     if (challenge.status !== 'pending') continue;
     const open = () => router.push(`/challenge/${challenge.id}`);
-    turn(needsAnswer(challenge)).push(
-      <ChallengeCard
-        key={challenge.id}
-        challenge={challenge}
-        onOpen={open}
-        onAccepted={openMatch}
-      />,
+    turn(challenge.ourTurn).push(
+      <ChallengeCard key={challenge.id} challenge={challenge} onOpen={open} />,
     );
   }
   for (const game of games)

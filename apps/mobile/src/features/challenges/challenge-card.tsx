@@ -1,4 +1,5 @@
 import type { Challenge } from '@clubmatch/contract/challenges';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
 import { useFormat } from '@/i18n/format';
@@ -15,14 +16,14 @@ import { CourtBadge, UnknownCourts, describeFreeCourts } from '../courts/court-b
 import { useTeamName } from '../plans/team-name';
 import { openCompose } from './open-compose';
 import { useAccept, useClose } from './queries';
-import { asOf } from './standing';
+import { asOf } from './as-of';
 
 type Offered = Challenge['ownMoments'][number];
 
-type Props = { challenge: Challenge; onOpen?: () => void; onAccepted: (matchId: string) => void };
+type Props = { challenge: Challenge; onOpen?: () => void };
 
-/** The same in the Agenda and on its own screen: one tap on a moment accepts it. */
-export function ChallengeCard({ challenge: saved, onOpen, onAccepted }: Props) {
+/** The same in the Agenda and on its own screen: one tap on a moment accepts it, and opens the match. */
+export function ChallengeCard({ challenge: saved, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const challenge = asOf(saved, useNow());
@@ -46,17 +47,19 @@ export function ChallengeCard({ challenge: saved, onOpen, onAccepted }: Props) {
         onPress={onOpen}
       />
       {note ? <Text>{`“${note}”`}</Text> : null}
-      {pending && <Answers challenge={challenge} onAccepted={onAccepted} />}
+      {pending && <Answers challenge={challenge} onOpen={onOpen} />}
     </Card>
   );
 }
 
-function Answers({ challenge, onAccepted }: Omit<Props, 'onOpen'>) {
+function Answers({ challenge, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { outline } = useColors();
-  const { id, sport, incoming, opponentId, ownMoments: ours, theirMoments: theirs } = challenge;
-  const how = incoming ? 'decline' : 'withdraw';
+  const { id, sport, actions, opponentId, ownMoments: ours } = challenge;
+  const theirs = actions.includes('accept') ? challenge.theirMoments : [];
+  const noneLeft = theirs.length + ours.length === 0;
+  const how = actions.includes('decline') ? 'decline' : 'withdraw';
   const [accept, close] = [useAccept(), useClose(how)];
   const disabled = accept.blocked || accept.busy || close.busy;
 
@@ -65,8 +68,10 @@ function Answers({ challenge, onAccepted }: Omit<Props, 'onOpen'>) {
     if (await confirm({ ...words, cancelLabel: t('matches.keep'), danger: true }))
       await close.attempt({ id });
   }
+  // On the challenge's own screen the match takes its place, so that Back leads past it.
+  const openMatch = (matchId: string) => router[onOpen ? 'push' : 'replace'](`/match/${matchId}`);
   const pick = (start: string) =>
-    disabled || accept.attempt({ id, start }, ({ matchId }) => onAccepted(matchId));
+    disabled || accept.attempt({ id, start }, ({ matchId }) => openMatch(matchId));
   const offerOthers = () =>
     openCompose({ sport, format: challenge.format, opponent: opponentId, answering: id });
 
@@ -75,6 +80,7 @@ function Answers({ challenge, onAccepted }: Omit<Props, 'onOpen'>) {
       {theirs.length > 0 && !accept.blocked && (
         <Text variant="caption">{t('challenges.pick')}</Text>
       )}
+      {noneLeft && <Text variant="caption">{t('challenges.noneLeft')}</Text>}
       <UnknownCourts times={[...theirs, ...ours]} />
       {theirs.map((moment) => (
         <Card
@@ -95,17 +101,19 @@ function Answers({ challenge, onAccepted }: Omit<Props, 'onOpen'>) {
       ))}
       {theirs.length > 0 && <OfflineNote action={accept} />}
       <ButtonRow>
-        <Button
-          grow
-          variant="plain"
-          label={t(`challenges.${how}`)}
-          disabled={disabled}
-          onPress={askToClose}
-        />
-        {incoming && (
+        {actions.includes(how) && (
           <Button
             grow
             variant="plain"
+            label={t(`challenges.${how}`)}
+            disabled={disabled}
+            onPress={askToClose}
+          />
+        )}
+        {actions.includes('counter') && (
+          <Button
+            grow
+            variant={noneLeft ? 'secondary' : 'plain'}
             label={t('challenges.otherTimes')}
             disabled={disabled}
             onPress={offerOthers}

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
 import { Button } from '@/ui/button';
 import { PlanScreen } from '../plans/plan-screen';
-import { ChatRow, openChat } from '../chat/chat-button';
+import { ChatRow } from '../chat/chat-button';
 import { MatchButton } from '../matches/match-button';
 import { ChallengeCard } from './challenge-card';
 import { openCompose } from './open-compose';
 import { useChallenge } from './queries';
-import { asOf } from './standing';
+import { asOf } from './as-of';
 
 export function ChallengeScreen() {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function ChallengeScreen() {
     >
       {(challenge) => (
         <>
-          <ChallengeCard challenge={challenge} onAccepted={() => openChat(challenge.threadId)} />
+          <ChallengeCard challenge={challenge} />
           <ChatRow threadId={challenge.threadId} />
         </>
       )}

@@ -79,7 +79,7 @@ export function ComposeScreen() {
               icon={Send}
               label={t(answering ? 'challenges.sendOtherTimes' : 'challenges.send')}
               busy={send.busy || counter.busy}
-              disabled={send.blocked || picks.starts.length === 0}
+              disabled={send.blocked || !picks.canSend}
               onPress={submit}
             />
           </>

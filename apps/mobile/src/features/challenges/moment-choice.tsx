@@ -2,9 +2,10 @@ import { MAX_MOMENTS, bestStart } from '@clubmatch/domain/challenges';
 import { type Duration, durations } from '@clubmatch/domain/moments';
 import type { Sport } from '@clubmatch/domain/sports';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
+import { Banner } from '@/ui/banner';
 import { RowGroup } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -14,7 +15,7 @@ import { Select } from '@/ui/select';
 import { toast } from '@/ui/toast';
 import { Checkbox } from '@/ui/toggles';
 import { CourtBadge, UnknownCourts } from '../courts/court-badge';
-import { CourtAt } from '../plans/court-at';
+import { useStartAt } from '../plans/queries';
 import { StartSheet } from '../plans/start-fields';
 import type { usePicks } from './picks';
 
@@ -36,10 +37,6 @@ export function MomentChoice({ sport, picks }: Props) {
   const without = (start: string) => starts.filter((other) => other !== start);
   const ifRoom = (add: () => void) =>
     starts.length < MAX_MOMENTS ? add() : toast(t('challenges.limit', { limit: MAX_MOMENTS }));
-  const words = (start: string) => ({
-    label: format.day(start),
-    hint: format.range(start, minutes),
-  });
   const pickedIn = windows.map((window) => window.find(({ start }) => starts.includes(start)));
   const shownIn = windows.map((window, index) => pickedIn[index] ?? bestStart(window));
   const added = starts.filter((start) => !pickedIn.some((picked) => picked?.start === start));
@@ -62,7 +59,8 @@ export function MomentChoice({ sport, picks }: Props) {
             <Row key={window[0]?.start}>
               <Column grow>
                 <Checkbox
-                  {...words(start)}
+                  label={format.day(start)}
+                  hint={format.range(start, minutes)}
                   value={Boolean(picked)}
                   onChange={() =>
                     picked ? setStarts(without(start)) : ifRoom(() => setStarts([...starts, start]))
@@ -87,13 +85,7 @@ export function MomentChoice({ sport, picks }: Props) {
           );
         })}
         {added.map((start) => (
-          <Checkbox
-            key={start}
-            {...words(start)}
-            value
-            onChange={() => setStarts(without(start))}
-            trailing={<CourtAt sport={sport} start={start} minutes={minutes} />}
-          />
+          <AddedMoment key={start} sport={sport} picks={picks} start={start} />
         ))}
         <ListRow
           icon={Plus}
@@ -116,5 +108,32 @@ export function MomentChoice({ sport, picks }: Props) {
         />
       )}
     </Section>
+  );
+}
+
+/** A moment outside the shared windows. One that cannot be played keeps the challenge from being sent. */
+function AddedMoment({ sport, picks, start }: Props & { start: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { minutes, starts, setStarts, setUnfit } = picks;
+  const known = useStartAt(start, { sport, minutes });
+  const isUnfit = known === null;
+  useEffect(() => {
+    if (!isUnfit) return;
+    setUnfit((others) => [...others, start]);
+    return () => setUnfit((all) => all.filter((other) => other !== start));
+  }, [isUnfit, start, setUnfit]);
+  const range = format.range(start, minutes);
+  return (
+    <Column gap="none">
+      <Checkbox
+        label={format.day(start)}
+        hint={range}
+        value
+        onChange={() => setStarts(starts.filter((other) => other !== start))}
+        trailing={known && <CourtBadge free={known.freeCourts} />}
+      />
+      {isUnfit && <Banner message={t('plans.timeUnfit', { time: range })} />}
+    </Column>
   );
 }

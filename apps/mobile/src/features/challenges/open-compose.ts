@@ -8,7 +8,7 @@ export type ComposeParams = Partial<Dates> & {
   format: Format;
   /** A member, or in doubles a duo. */
   opponent: string;
-  /** The moments go back to the sender of this challenge, as other times. */
+  /** The moments go to the other side of this challenge, as other times. */
   answering?: string;
 };
 

@@ -1,5 +1,5 @@
 import type { Moment } from '@clubmatch/contract/fields';
-import { bestMoments, bestStart } from '@clubmatch/domain/challenges';
+import { bestMoments } from '@clubmatch/domain/challenges';
 import type { Duration } from '@clubmatch/domain/moments';
 import { useState } from 'react';
 import type { Output } from '@/client/routes';
@@ -18,6 +18,8 @@ export function usePicks(
 ) {
   const [length, setLength] = useState<Duration>();
   const [picked, setPicked] = useState<string[]>();
+  // A pick by hand keeps its start at any duration, and its row says when it no longer fits.
+  const [unfit, setUnfit] = useState<string[]>([]);
   const windowsFor = (minutes: Duration) =>
     choices.find((each) => each.minutes === minutes)?.windows ?? [];
 
@@ -42,23 +44,20 @@ export function usePicks(
   const windows = windowsFor(minutes);
   const starts = picked ?? bestMoments(likely(minutes)).map(({ start }) => start);
 
-  /** A pick that no longer fits its window moves to one that does, on the same day. */
-  function setMinutes(next: Duration) {
-    const offered = windowsFor(next).flat();
-    const isIn = (list: typeof offered, start: string) => list.some((each) => each.start === start);
-    const moved = (start: string) =>
-      isIn(windows.flat(), start) && !isIn(offered, start)
-        ? (bestStart(offered.filter((each) => each.start.startsWith(start.slice(0, 10))))?.start ??
-          start)
-        : start;
-    setLength(next);
-    setPicked(picked && [...new Set(picked.map(moved))]);
-  }
-
   function setStarts(next: string[]) {
     setLength(minutes);
     setPicked([...new Set(next)]);
   }
 
-  return { minutes, setMinutes, windows, starts, setStarts, byHand: picked !== undefined };
+  const canSend = starts.length > 0 && unfit.length === 0;
+  return {
+    minutes,
+    setMinutes: setLength,
+    windows,
+    starts,
+    setStarts,
+    setUnfit,
+    canSend,
+    byHand: picked !== undefined,
+  };
 }

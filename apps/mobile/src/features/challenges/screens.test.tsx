@@ -26,7 +26,9 @@ async function compose(challenges = [], dates = {}, offers = choices) {
       levelDifference: 0,
       choices: offers,
     }),
-    'find.starts': ({ date }) => ({ items: evening(Number(date.slice(8)), ['19:00', '21:15']) }),
+    'find.starts': ({ date, minutes }) => ({
+      items: evening(Number(date.slice(8)), minutes < 120 ? ['19:00', '21:15'] : ['18:00']),
+    }),
     'ratings.stakes': () => ({ win: 20, loss: -20, winChance: 0.5 }),
     'agenda.get': () => ({ challenges, matches: [], duoInvites: [], games: [] }),
     'challenges.send': send,
@@ -83,6 +85,16 @@ test('what was picked by hand survives another duration, and any other time can 
   );
 });
 
+test('a longer duration shifts no picked moment, and one that no longer fits is not sent', async () => {
+  const send = await compose();
+  await tap(/Fri 8 Jan/, 'checkbox');
+  await tap('120 min', 'radio');
+  expect(await screen.findByText(/^19:00–21:00 is not possible/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send challenge' })).toBeDisabled();
+  await tap('90 min', 'radio');
+  expect(await send()).toEqual([{ start: january(9, '19:00'), minutes: 90 }]);
+});
+
 test('an open challenge with the same opponent is offered in place of a second', async () => {
   await compose([{ id: 'open', sport: 'tennis', opponentId: 'sanne' }]);
   expect(await screen.findByRole('button', { name: 'Open that challenge' })).toBeTruthy();
@@ -95,16 +107,23 @@ const openChallenge = (challenge, api = {}) =>
     api: { 'challenges.get': () => challenge, ...api },
   });
 
-test('a moment that was taken meanwhile asks for another, and a pick opens the chat', async () => {
+test('a moment that was taken meanwhile asks for another, and a pick opens the match', async () => {
   const theirMoments = [offered(7, '19:00'), offered(8, '19:00')];
-  await openChallenge(aChallenge({ theirMoments }), {
+  await openChallenge(aChallenge({ theirMoments, expiresAt: theirMoments[1].start }), {
     'challenges.accept': ({ start }) =>
       start === theirMoments[0].start ? refuse('player_busy') : { matchId: 'match' },
   });
   await tap('Accept Thu 7 Jan · 19:00–20:30, 1 court free');
   expect(await screen.findByText(/Pick another moment/)).toBeOnTheScreen();
   await tap(/Accept Fri 8 Jan/);
-  await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/chat/thread'));
+  await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/match/match'));
+});
+
+test('a challenge whose moments are all taken says so, and offers other times', async () => {
+  await openChallenge(aChallenge({ theirMoments: [], actions: ['counter', 'decline'] }));
+  expect(await screen.findByText(/no longer possible/)).toBeOnTheScreen();
+  await tap('Other times');
+  expect(router.push.mock.lastCall[0].params).toMatchObject({ answering: 'challenge' });
 });
 
 test('offline, a pick is blocked with a note', async () => {
@@ -115,7 +134,9 @@ test('offline, a pick is blocked with a note', async () => {
 });
 
 test('a challenge whose last moment has passed reads as expired, and can be made again', async () => {
-  await openChallenge(aChallenge({ theirMoments: [offered(6, '11:00')] }));
+  await openChallenge(
+    aChallenge({ theirMoments: [offered(6, '11:00')], expiresAt: january(6, '11:00') }),
+  );
   expect(await screen.findByText('Expired')).toBeOnTheScreen();
   await tap('Offer new moments');
   expect(router.push).toHaveBeenCalledWith({

@@ -28,7 +28,7 @@ export function SubjectCard({ conversation }: { conversation: Conversation }) {
         leading={<Huddle people={others} />}
         title={words.names(conversation)}
         subtitle={t(`sport.${about.sport}`)}
-        trailing={match?.status === 'scheduled' && <MatchCourtStatus court={match.court} />}
+        trailing={match && <MatchCourtStatus match={match} />}
       />
     </Card>
   );

@@ -1,8 +1,9 @@
-import type { MatchCourt } from '@clubmatch/contract/courts';
 import type { Window } from '@clubmatch/contract/find';
+import type { Match } from '@clubmatch/contract/matches';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
+import { useNow } from '@/client/club-clock';
 import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
 import { Text } from '@/ui/text';
@@ -50,8 +51,11 @@ export function WindowBadge({ window: { freeCourts, freeFrom, freeUntil } }: { w
   return <CourtBadge inList free={freeCourts} />;
 }
 
-export function MatchCourtStatus({ court }: { court: MatchCourt }) {
+/** Only a match that is still to come needs a court. */
+export function MatchCourtStatus({ match: { court, status, start } }: { match: Match }) {
   const { t } = useTranslation();
+  const now = useNow();
+  if (status !== 'scheduled' || Date.parse(start) <= now) return null;
   return match(court.state)
     .with('booked', () => <Badge label={t('courts.booked', { court: court.name })} tone="good" />)
     .with('none', () => <CourtBadge free={0} />)

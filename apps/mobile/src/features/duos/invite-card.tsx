@@ -11,13 +11,13 @@ import { toast } from '@/ui/toast';
 import { useAnswerInvite } from './queries';
 
 export function InviteCard({
-  invite: { id, sport, incoming, other, expiresAt },
+  invite: { id, sport, incoming, other, expiresAt, actions },
 }: {
   invite: DuoInvite;
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const how = incoming ? 'decline' : 'withdraw';
+  const how = actions.includes('decline') ? 'decline' : 'withdraw';
   const [accept, close] = [useAnswerInvite('accept'), useAnswerInvite(how)];
   const disabled = accept.blocked || accept.busy || close.busy;
   const name = format.firstName(other);
@@ -43,14 +43,16 @@ export function InviteCard({
       />
       <OfflineNote action={accept} />
       <ButtonRow>
-        <Button
-          grow
-          variant={incoming ? 'secondary' : 'plain'}
-          label={t(`challenges.${how}`)}
-          disabled={disabled}
-          onPress={askToClose}
-        />
-        {incoming && (
+        {actions.includes(how) && (
+          <Button
+            grow
+            variant={incoming ? 'secondary' : 'plain'}
+            label={t(`challenges.${how}`)}
+            disabled={disabled}
+            onPress={askToClose}
+          />
+        )}
+        {actions.includes('accept') && (
           <Button
             grow
             label={t('duos.accept')}

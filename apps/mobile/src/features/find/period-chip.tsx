@@ -1,3 +1,4 @@
+import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,11 +51,13 @@ export function PeriodChip({ value, onChange }: Props) {
         />
         <FieldRow>
           <DayField
+            days={MAX_DAYS_AHEAD}
             label={t('availability.firstDate')}
             value={first}
             onChange={(date) => onChange({ first: date, last: date > last ? date : last })}
           />
           <DayField
+            days={MAX_DAYS_AHEAD}
             label={t('availability.lastDate')}
             value={last}
             onChange={(date) => onChange({ first: date < first ? date : first, last: date })}

@@ -37,7 +37,7 @@ export function NewGameScreen() {
   const [chosenRange, setRange] = useState<LevelRange>();
   const [partner, setPartner] = useState<Person>();
   const [note, setNote] = useState('');
-  const choice = useStartChoice(sport, minutes);
+  const choice = useStartChoice({ sport, minutes });
   const start = choice.chosen?.start;
   const range = chosenRange ?? rangeAround(ownLevel ?? 3);
   const levels = halfLevels.map((value) => ({ value, label: words.number(value, 1) }));
@@ -74,7 +74,13 @@ export function NewGameScreen() {
       <Card brand>
         <ListRow prominent title={words.game(sport, format)} subtitle={t('games.howItFills')} />
       </Card>
-      <DurationChoice value={minutes} onChange={setMinutes} />
+      <DurationChoice
+        value={minutes}
+        onChange={(next) => {
+          choice.setTime(choice.time);
+          setMinutes(next);
+        }}
+      />
       <StartFields choice={choice} />
       <FieldRow>
         <Select

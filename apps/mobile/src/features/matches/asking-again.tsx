@@ -57,6 +57,7 @@ export function NewTimeButton({ match: { id, sport, minutes, start } }: { match:
           confirmLabel={t('matches.suggest')}
           sport={sport}
           minutes={minutes}
+          matchId={id}
           near={start}
           busy={busy}
           onPick={async (picked) => (await ask(picked)) && setOpen(false)}

@@ -19,6 +19,7 @@ import { MatchCourtStatus } from '../courts/court-badge';
 import { useMay } from '../plans/use-may';
 import { ReportAction } from '../results/report-action';
 import { NewTimeButton } from './asking-again';
+import { OwnBookingQuestion } from './own-booking';
 import { useTeamName } from '../plans/team-name';
 
 export function MatchCard({ match, linked }: { match: Match; linked?: boolean }) {
@@ -33,6 +34,7 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
   const near = Math.abs(daysBetween(format.today(), match.start.slice(0, 10))) <= 1;
   const day = near ? capitalize(format.relativeDay(match.start)) : format.dayMonth(match.start);
   const narrow = useIsNarrow();
+  const maybeOurs = useMay(match)('recordCourt') && toCome && match.court.maybeOurs;
   return (
     <Card brand={match.status === 'scheduled' && toCome}>
       <Row>
@@ -58,9 +60,10 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
           <Badge tone="accent" label={t('matches.needsSubstitute')} />
         </Row>
       )}
-      {match.status === 'scheduled' && toCome && (
+      {maybeOurs && <OwnBookingQuestion matchId={match.id} court={maybeOurs} />}
+      {match.status === 'scheduled' && toCome && !maybeOurs && (
         <Row wrap justify="space-between" style={{ rowGap: 0 }}>
-          <MatchCourtStatus court={match.court} />
+          <MatchCourtStatus match={match} />
           {bookingUrl && match.court.state !== 'booked' && (
             <Button
               variant="plain"

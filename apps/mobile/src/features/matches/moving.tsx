@@ -35,7 +35,7 @@ export function MoveProposal({ match }: { match: Match }) {
         <Text variant="caption">
           {format.game(match.sport, match.format)} · {nameOf(match.sides[otherSide(match.mySide)])}
         </Text>
-        <CourtAt sport={match.sport} start={start} minutes={match.minutes} />
+        <CourtAt sport={match.sport} start={start} minutes={match.minutes} matchId={id} />
       </Row>
       <ListRow
         icon={CalendarClock}
@@ -78,6 +78,7 @@ export function MoveRow({ match: { id, sport, start: near, minutes } }: { match:
           confirmLabel={t('matches.suggest')}
           sport={sport}
           minutes={minutes}
+          matchId={id}
           near={near}
           busy={propose.busy}
           onPick={(start) => propose.attempt({ id, start }, close)}

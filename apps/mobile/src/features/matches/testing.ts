@@ -21,7 +21,7 @@ export const aMatch = (changes: Partial<Match> = {}): Match => ({
   droppedOut: [],
   gameId: null,
   proposal: null,
-  court: { state: 'unknown', id: null, name: null },
+  court: { state: 'unknown', id: null, name: null, maybeOurs: null },
   threadId: null,
   actions: ['cancel', 'proposeMove', 'recordCourt'],
   laterActions: [],

@@ -10,6 +10,7 @@ import { FormSubmit } from '@/ui/form-sheet';
 import { useLeaveGuard } from '@/ui/leave-guard';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
+import { useConfirmGivingUp } from './giving-up';
 import { PhotoField } from './photo-field';
 import { editedProfile, type Profile } from './profile-edits';
 import { useLevels, useSaveProfile } from './queries';
@@ -35,6 +36,7 @@ function Form({ levels, submitLabel, onSaved, ...frame }: Props & { levels: Save
   const { t } = useTranslation();
   const me = useMe();
   const save = useSaveProfile();
+  const confirmGivingUp = useConfirmGivingUp();
   const [saved, setSaved] = useState(false);
   const startOf = useStartOf(levels);
   const [opened] = useState<Profile>({
@@ -49,6 +51,10 @@ function Form({ levels, submitLabel, onSaved, ...frame }: Props & { levels: Save
     if (saved) onSaved?.();
   }, [saved, onSaved]);
   const submit = form.submit(async (profile) => {
+    const unticked = opened.sports
+      .map(({ sport }) => sport)
+      .filter((sport) => !profile.sports.some((kept) => kept.sport === sport));
+    if (!(await confirmGivingUp(unticked))) return;
     // A first profile is saved whole: what the list filled in is not on the server yet.
     await save.run(
       opened.sports.length > 0 ? await editedProfile(opened, form.getValues()) : profile,

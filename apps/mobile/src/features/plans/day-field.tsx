@@ -1,11 +1,18 @@
+import { addDays } from '@clubmatch/domain/dates';
 import { useFormat } from '@/i18n/format';
 import { Select } from '@/ui/select';
-import { comingDates } from './periods';
 
-type Props = { label: string; value: string; onChange: (date: string) => void };
+type Props = {
+  label: string;
+  /** How many there are to choose from, starting today. */
+  days: number;
+  value: string;
+  onChange: (date: string) => void;
+};
 
-export function DayField(props: Props) {
+export function DayField({ days, ...props }: Props) {
   const format = useFormat();
-  const options = comingDates(format.today()).map((value) => ({ value, label: format.day(value) }));
+  const dates = Array.from({ length: days }, (_, day) => addDays(format.today(), day));
+  const options = dates.map((value) => ({ value, label: format.day(value) }));
   return <Select grow dense options={options} {...props} />;
 }

@@ -30,7 +30,3 @@ export const datesOf = ({ days, skipDays = 0 }: Period, today: ClubDate): Dates 
   first: addDays(today, skipDays),
   last: addDays(today, days - 1),
 });
-
-/** Every date on which a game can be arranged. */
-export const comingDates = (today: ClubDate) =>
-  Array.from({ length: MAX_DAYS_AHEAD }, (_, day) => addDays(today, day));

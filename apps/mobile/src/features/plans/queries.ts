@@ -2,5 +2,19 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { useQuery } from '@/client/query';
 
 export const useAgenda = () => useQuery('agenda.get');
-export const useStarts = (sport: Sport, date: string, minutes: number) =>
-  useQuery('find.starts', { sport, date, minutes }, { keepPrevious: true });
+
+/** What a start is wanted for. With a `matchId`, that is another time for this match. */
+export type Wanted = { sport: Sport; minutes: number; matchId?: string };
+
+export const useStarts = (date: string, { sport, minutes, matchId }: Wanted) =>
+  useQuery(
+    'find.starts',
+    { sport, date, minutes, ...(matchId && { matchId }) },
+    { keepPrevious: true },
+  );
+
+/** A start with its court count: null if it cannot be offered, and undefined until that is known. */
+export function useStartAt(start: string, wanted: Wanted) {
+  const { data } = useStarts(start.slice(0, 10), wanted);
+  return data && (data.items.find((each) => each.start === start) ?? null);
+}

@@ -10,6 +10,7 @@ const WORDS = {
     accept: (moment: string) => `Speel op ${moment}`,
     decline: 'Deze keer niet',
     waiting: 'Je wacht op antwoord.',
+    noMoments: 'Geen van de momenten kan nog. In de app kun je andere tijden voorstellen.',
     accepted: 'Jullie spelen.',
     declined: 'Deze uitdaging is afgeslagen.',
     withdrawn: 'Deze uitdaging geldt niet meer.',
@@ -24,6 +25,7 @@ const WORDS = {
     accept: (moment: string) => `Play on ${moment}`,
     decline: 'Not this time',
     waiting: 'You are waiting for an answer.',
+    noMoments: 'None of the moments is still possible. You can suggest other times in the app.',
     accepted: 'Game on.',
     declined: 'This challenge was declined.',
     withdrawn: 'This challenge no longer stands.',
@@ -35,18 +37,26 @@ const WORDS = {
 export const challengePage: AnswerPage = async ({ api, language, say }, id) => {
   const words = WORDS[language];
   const challenge = await api.challenges.get({ id });
-  const { status, opponents, note, theirMoments, ownMoments, incoming, matchId } = challenge;
-  const starts = [...theirMoments, ...ownMoments].map(({ start }) => Date.parse(start));
+  const { status, opponents, note, theirMoments, ownMoments, actions, matchId } = challenge;
+  const until = Date.parse(challenge.expiresAt);
   const against: Fact = [words.against, say.names(opponents)];
-  const about = { title: say.game(challenge), people: opponents, until: Math.max(0, ...starts) };
+  const about = { title: say.game(challenge), people: opponents, until };
   const closed = { ...about, choices: [], awaitsAnswer: false };
 
   if (matchId) {
     const match = await api.matches.get({ id: matchId });
     const isOff = match.status === 'cancelled' || match.status === 'not_played';
     const state = isOff ? words.matchOff : words.accepted;
-    const [facts, until] = [[say.when(match), against], Date.parse(match.start)];
-    return { ...closed, isOff, state, facts, until, matchId, path: `/match/${matchId}` };
+    const facts = [say.when(match), against];
+    return {
+      ...closed,
+      isOff,
+      state,
+      facts,
+      until: Date.parse(match.start),
+      matchId,
+      path: `/match/${matchId}`,
+    };
   }
   if (status !== 'pending')
     return { ...closed, isOff: true, state: words[status], facts: [against] };
@@ -62,7 +72,7 @@ export const challengePage: AnswerPage = async ({ api, language, say }, id) => {
     act: () => api.challenges.accept({ id, start }),
   }));
   const awaitsAnswer = choices.length > 0;
-  if (incoming)
+  if (actions.includes('decline'))
     choices.push({
       key: 'decline',
       label: words.decline,
@@ -74,6 +84,6 @@ export const challengePage: AnswerPage = async ({ api, language, say }, id) => {
     facts,
     choices,
     awaitsAnswer,
-    state: awaitsAnswer ? undefined : words.waiting,
+    state: awaitsAnswer ? undefined : ownMoments.length > 0 ? words.waiting : words.noMoments,
   };
 };

@@ -5,25 +5,23 @@ import { teamsOfSides } from '@clubmatch/domain/teams';
 import type { Updateable } from 'kysely';
 import type { DB } from '../../platform/database/schema.generated';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { requireOpen } from '../../platform/may-do';
 import { Refusal, notFound } from '../../platform/refusal';
 import { scheduleMatch } from '../matches/life/schedule';
 import { requireStarts } from '../matches/offers';
+import { keepPace } from '../members/pace';
 import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
+import { challengeRefusals } from './actions';
 import { challengeNotices } from './notices';
-import { type ChallengeRow, challengesOf, isRecipient, playersOf } from './own-challenges';
-import { inOrder } from './sending';
+import { type ChallengeRow, challengesOf, offersIn, playersOf } from './own-challenges';
+import { inOrder, requireFree, startsOf } from './sending';
 
-async function challengeFor(scope: MemberScope, id: string, role?: 'challenger' | 'recipient') {
-  const challenge = await challengesOf(scope, scope.memberId)
+async function challengeFor(scope: MemberScope, id: string) {
+  const row = await challengesOf(scope, scope.memberId)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  if (role && isRecipient(challenge, scope.memberId) !== (role === 'recipient')) throw notFound();
-  return challenge;
-}
-
-function requirePending({ status }: ChallengeRow): void {
-  if (status !== 'pending') throw new Refusal('challenge_closed');
+  return { ...row, ...offersIn(row, scope.memberId) };
 }
 
 /** Stores a change, and tells the other players what `actorId` did. */
@@ -51,27 +49,29 @@ export async function closeChallenge(
   id: string,
   status: 'declined' | 'withdrawn',
 ): Promise<void> {
-  const challenge = await challengeFor(
-    scope,
-    id,
-    status === 'declined' ? 'recipient' : 'challenger',
-  );
-  if (challenge.status === status) return;
-  requirePending(challenge);
+  const challenge = await challengeFor(scope, id);
+  const action = status === 'declined' ? 'decline' : 'withdraw';
+  const refusals = challengeRefusals(challenge);
+  const isRepeat = challenge.status === status && refusals[action] === 'challenge_closed';
+  if (isRepeat) return;
+  requireOpen(refusals, action);
   // Whoever was keeping a moment free for it should hear at once, if that moment is soon.
-  const keptFree = status === 'declined' ? challenge.moments : challenge.counterMoments;
-  const next = keptFree.map(({ start }) => Date.parse(start)).find((start) => start > +scope.now);
+  const next = startsOf(challenge.theirMoments).find((start) => start > +scope.now);
   await record(scope, challenge, scope.memberId, status, { status }, next);
 }
 
-export async function counterChallenge(scope: MemberScope, id: string, moments: Moment[]) {
-  const challenge = await challengeFor(scope, id, 'recipient');
-  requirePending(challenge);
-  const startsOf = (offered: Moment[]) => offered.map(({ start }) => Date.parse(start));
-  requireStarts(startsOf(moments), scope.now);
+/** These take the place of what the member's side offered. The other side's moments stand. */
+export async function counterChallenge(scope: MemberScope, id: string, offered: Moment[]) {
+  const challenge = await challengeFor(scope, id);
+  const { incoming, theirMoments } = challenge;
+  requireOpen(challengeRefusals(challenge), 'counter');
+  await keepPace(scope, 'invitations');
+  requireStarts(startsOf(offered), scope.now);
+  await requireFree(scope, offered, playersOf(challenge));
   await record(scope, challenge, scope.memberId, 'countered', {
-    counterMoments: JSON.stringify(inOrder(moments)),
-    expiresAt: new Date(Math.max(...startsOf([...challenge.moments, ...moments]))),
+    [incoming ? 'counterMoments' : 'moments']: JSON.stringify(inOrder(offered)),
+    recipientOfferedLast: incoming,
+    expiresAt: new Date(Math.max(...startsOf([...theirMoments, ...offered]))),
   });
 }
 
@@ -83,10 +83,7 @@ export async function acceptChallenge(
 ): Promise<string> {
   const challenge = await challengeFor(scope, id);
   const { sport, threadId, challengers, recipients } = challenge;
-  const offered = isRecipient(challenge, scope.memberId)
-    ? challenge.moments
-    : challenge.counterMoments;
-  const span = offered.map(spanOf).find((moment) => moment.start === start);
+  const span = challenge.theirMoments.map(spanOf).find((moment) => moment.start === start);
   if (!span) throw notFound();
   if (challenge.matchId) {
     const same = scope.db
@@ -96,7 +93,7 @@ export async function acceptChallenge(
       .where('startsAt', '=', new Date(start));
     return (await same.executeTakeFirstOrThrow(() => new Refusal('challenge_closed'))).id;
   }
-  requirePending(challenge);
+  requireOpen(challengeRefusals(challenge), 'accept');
   if (start <= +scope.now) throw new Refusal('moment_passed');
   if (!(await canPlayTogether(scope, sport, playersOf(challenge))))
     throw new Refusal('opponent_unavailable');

@@ -10,12 +10,19 @@ import { keepPace } from '../members/pace';
 import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { challengeNotices } from './notices';
-import { pendingRows } from './own-challenges';
+import { pendingRows, takenMoments } from './own-challenges';
 
 export const inOrder = (moments: Moment[]) =>
   moments
     .map(({ start, minutes }) => ({ start, minutes }))
     .sort((one, other) => Date.parse(one.start) - Date.parse(other.start));
+
+export const startsOf = (moments: Moment[]) => moments.map(({ start }) => Date.parse(start));
+
+export async function requireFree(scope: MemberScope, moments: Moment[], players: string[]) {
+  if ((await takenMoments(scope, [[moments, players]])).length > 0)
+    throw new Refusal('player_busy');
+}
 
 async function sidesOf(scope: MemberScope, { sport, format, opponentId }: NewChallenge) {
   const { memberId } = scope;
@@ -36,7 +43,7 @@ export async function sendChallenge(scope: MemberScope, input: NewChallenge): Pr
 
   await keepPace(scope, 'invitations');
   requireFormat(input);
-  const starts = moments.map(({ start }) => Date.parse(start));
+  const starts = startsOf(moments);
   requireStarts(starts, now);
   const { challengerId, own, others } = await sidesOf(scope, input);
   const memberIds = [...own, ...others];
@@ -52,6 +59,7 @@ export async function sendChallenge(scope: MemberScope, input: NewChallenge): Pr
     throw new Refusal('already_challenged');
   if (pending.filter(({ senderId }) => senderId === memberId).length >= MAX_PENDING)
     throw new Refusal('too_many_challenges', { values: { limit: MAX_PENDING } });
+  await requireFree(scope, moments, memberIds);
 
   const threadId = await openThread(scope, { memberIds, about: { kind: 'challenge', id, sport } });
   await db

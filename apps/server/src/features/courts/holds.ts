@@ -7,7 +7,7 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { type RawBuilder, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
-import { tellOfLostCourts } from './notices';
+import { maybeOwnBooking, remindToCancel, tellOfLostCourts } from './notices';
 import { loadCourtPlan } from './plan';
 
 const LONGEST_MATCH = Math.max(...durations) * MINUTE;
@@ -27,7 +27,8 @@ async function settleIn(scope: ClubScope, period: Span): Promise<void> {
   if (settled.length === 0) return;
   // The bound on the end keeps the join away from the club's history.
   const { rows } = await sql<{ matchId: string; lost: boolean }>`
-    update court_hold set court_id = "courtId", full_until = to_timestamp("fullUntil" / 1000)
+    update court_hold set court_id = "courtId", full_until = to_timestamp("fullUntil" / 1000),
+      former_court_id = coalesce(court_id, former_court_id)
     from json_to_recordset(${JSON.stringify(settled)})
       as settled ("matchId" uuid, "courtId" uuid, "fullUntil" float8, lost boolean)
     where match_id = "matchId" and ends_at > ${new Date(around.start)}
@@ -67,21 +68,23 @@ export async function releaseCourt(scope: ClubScope, matchId: string): Promise<v
   const released = await scope.db
     .deleteFrom('courtHold')
     .where('matchId', '=', matchId)
-    .returning(['startsAt', 'endsAt'])
+    .returningAll()
     .executeTakeFirst();
-  if (released) await settleIn(scope, spanOfRow(released));
+  if (!released) return;
+  if (released.booked && released.startsAt > scope.now) await remindToCancel(scope, released);
+  await settleIn(scope, spanOfRow(released));
 }
 
-/** Records the court that a match's players booked at the club, or with null takes that back. */
+/** Records the court that a match's players booked at the club, or with null that they booked none. */
 export async function recordBookedCourt(
-  scope: ClubScope,
+  scope: ClubScope & { memberId?: string },
   matchId: string,
   courtId: string | null,
 ): Promise<void> {
   const { db } = scope;
   const hold = await db
     .selectFrom('courtHold')
-    .select(['sport', 'startsAt', 'endsAt'])
+    .select(['sport', 'startsAt', 'endsAt', 'courtId', 'booked'])
     .where('matchId', '=', matchId)
     .executeTakeFirstOrThrow(notFound);
   const span = spanOfRow(hold);
@@ -106,7 +109,13 @@ export async function recordBookedCourt(
 
   await db
     .updateTable('courtHold')
-    .set({ courtId, booked: courtId !== null, fullUntil: null })
+    .set({
+      courtId: courtId ?? (hold.booked ? null : hold.courtId),
+      booked: courtId !== null,
+      bookedBy: courtId && scope.memberId,
+      formerCourtId: null,
+      fullUntil: null,
+    })
     .where('matchId', '=', matchId)
     .execute();
   // The court that it leaves is free for others too, and all of that lies within its own time.
@@ -120,7 +129,8 @@ export function courtOf(matchIdColumn: string, now: Date): RawBuilder<MatchCourt
       'state', case when hold.booked then 'booked' when hold.court_id is not null then 'held'
                     when hold.full_until >= ${now} then 'none' else 'unknown' end,
       'id', hold.court_id,
-      'name', (select name from court where court.id = hold.court_id))
+      'name', (select name from court where court.id = hold.court_id),
+      'maybeOurs', ${maybeOwnBooking})
     from court_hold hold where hold.match_id = ${sql.ref(matchIdColumn)}
-  ), '{"state": "unknown", "id": null, "name": null}')`;
+  ), '{"state": "unknown", "id": null, "name": null, "maybeOurs": null}')`;
 }

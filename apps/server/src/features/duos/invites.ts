@@ -1,10 +1,11 @@
-import type { DuoInvite } from '@clubmatch/contract/duos';
+import type { DuoInvite, InviteAction } from '@clubmatch/contract/duos';
 import { DAY } from '@clubmatch/domain/dates';
 import { INVITE_DAYS, MAX_PENDING_INVITES } from '@clubmatch/domain/duos';
 import type { Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { type Expression, sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { type Refusals, openActions, requireOpen } from '../../platform/may-do';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { keepPace } from '../members/pace';
@@ -19,6 +20,13 @@ export const isPending = (now: Date) => sql<boolean>`status = 'pending' and expi
 
 export const involving = (memberIds: string[]) =>
   sql<boolean>`(inviter_id = any (${memberIds}::uuid[]) or invitee_id = any (${memberIds}::uuid[]))`;
+
+/** An invite that can no longer be accepted is withdrawn at once, so nothing else stands in the way. */
+function inviteRefusals(incoming: boolean, pending: boolean): Refusals<InviteAction> {
+  const closed = !pending && 'invite_closed';
+  const answer = (!incoming && 'not_found') || closed;
+  return { accept: answer, decline: answer, withdraw: (incoming && 'not_found') || closed };
+}
 
 export async function pendingInvites({
   db,
@@ -47,6 +55,7 @@ export async function pendingInvites({
       incoming,
       other: incoming ? inviter : invitee,
       expiresAt: toClubIso(zone, expiresAt),
+      actions: openActions(inviteRefusals(incoming, true)),
     };
   });
 }
@@ -76,7 +85,15 @@ async function requireFreeToPair(scope: MemberScope, sport: Sport, otherId: stri
     throw new Refusal('partner_unavailable');
 }
 
-/** The club's lock lines answers up, and the first acceptance ends both members' other invites. */
+/** It ends both members' other invites in that sport. */
+export async function formDuo(scope: ClubScope, sport: Sport, one: string, other: string) {
+  await pairUp(scope, sport, one, other);
+  await withdrawInvites(scope, sql`sport = ${sport} and ${involving([one, other])}`);
+}
+
+const ACTIONS = { accepted: 'accept', declined: 'decline', withdrawn: 'withdraw' } as const;
+
+/** The club's lock lines answers up, so that of simultaneous ones only the first finds it pending. */
 export async function answerInvite(
   scope: MemberScope,
   id: string,
@@ -87,19 +104,20 @@ export async function answerInvite(
     .selectFrom('duoInvite')
     .selectAll()
     .where('id', '=', id)
-    .where(status === 'withdrawn' ? 'inviterId' : 'inviteeId', '=', memberId)
+    .where(involving([memberId]))
     .executeTakeFirstOrThrow(notFound);
-  if (invite.status === status) return;
-  if (invite.status !== 'pending' || invite.expiresAt <= now) throw new Refusal('invite_closed');
+  const pending = invite.status === 'pending' && invite.expiresAt > now;
+  const refusals = inviteRefusals(invite.inviteeId === memberId, pending);
+  const isRepeat = invite.status === status && refusals[ACTIONS[status]] === 'invite_closed';
+  if (isRepeat) return;
+  requireOpen(refusals, ACTIONS[status]);
   if (status === 'withdrawn') return withdrawInvites(scope, sql`id = ${id}`);
 
   await db.updateTable('duoInvite').set({ status }).where('id', '=', id).execute();
   const { sport, inviterId } = invite;
   if (status === 'accepted') {
-    const pair = [inviterId, memberId];
     await requireFreeToPair(scope, sport, inviterId);
-    await pairUp(scope, sport, inviterId, memberId);
-    await withdrawInvites(scope, sql`sport = ${sport} and ${involving(pair)}`);
+    await formDuo(scope, sport, inviterId, memberId);
   }
   tell(scope, status, id, inviterId);
 }

@@ -2,8 +2,9 @@ import { forMember } from '../../platform/http/implement';
 import { requireFormat } from '../matches/offers';
 import { shadeWeek } from './demand';
 import { proposeFours } from './fours';
-import { momentsWith, search, startsOn } from './search';
+import { momentsWith, search } from './search';
 import { snapshotOf } from './snapshot';
+import { startsOn } from './starts';
 
 const route = forMember.find;
 
@@ -17,7 +18,7 @@ export const findRoutes = {
     return momentsWith(await snapshotOf(scope, input.sport), scope, input.format, input.id);
   }),
   starts: route.starts.handler(async ({ context: { scope }, input }) => ({
-    items: startsOn(await snapshotOf(scope, input.sport), scope, input.date, input.minutes),
+    items: await startsOn(scope, input),
   })),
   fours: route.fours.handler(async ({ context: { scope }, input }) =>
     proposeFours(await snapshotOf(scope, input.sport), scope, input),

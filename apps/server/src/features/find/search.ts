@@ -88,17 +88,6 @@ const startsWithin = (
     .startsIn(timetable.spanOf(day, first, end), minutes, now)
     .map(({ start, freeCourts }) => ({ start: toClubIso(zone, start), freeCourts }));
 
-/** Whatever anybody's availability says. */
-export function startsOn(snapshot: Snapshot, asker: Asker, date: string, minutes: number) {
-  const day = snapshot.dates.indexOf(date);
-  const open =
-    snapshot.timetable.playable(
-      snapshot.dates.map(() => -1),
-      asker.now,
-    )[day] ?? 0;
-  return runsOf(open).flatMap((run) => startsWithin(snapshot, asker, [day, ...run], minutes));
-}
-
 /** Somebody who hides from Find can be challenged, but shows none of their times. */
 export function momentsWith(snapshot: Snapshot, asker: Asker, format: Format, otherId: string) {
   const { timetable, pools } = snapshot;

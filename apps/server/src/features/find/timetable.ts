@@ -17,7 +17,12 @@ const everySlot = [...Array(SLOTS).keys()];
 export const slotsWhere = (holds: (slot: number) => boolean) =>
   everySlot.reduce((mask, slot) => (holds(slot) ? mask | (1 << slot) : mask), 0);
 
-export async function readTimetable(scope: ClubScope, sport: Sport, dates: ClubDate[]) {
+export async function readTimetable(
+  scope: ClubScope,
+  sport: Sport,
+  dates: ClubDate[],
+  moving?: string,
+) {
   const { zone } = scope;
   const edges = dates.map((date) =>
     [...everySlot, SLOTS].map((slot) => instantAt(zone, date, slotMinutes(slot))),
@@ -26,10 +31,14 @@ export async function readTimetable(scope: ClubScope, sport: Sport, dates: ClubD
     start: edges[day]?.[first] ?? NaN,
     end: edges[day]?.[end] ?? NaN,
   });
-  const plan = await loadCourtPlan(scope, {
-    start: instantAt(zone, dates[0] ?? '', 0),
-    end: instantAt(zone, dates.at(-1) ?? '', DAY / MINUTE),
-  });
+  const plan = await loadCourtPlan(
+    scope,
+    {
+      start: instantAt(zone, dates[0] ?? '', 0),
+      end: instantAt(zone, dates.at(-1) ?? '', DAY / MINUTE),
+    },
+    moving,
+  );
   const opening = openSpans(plan, sport);
   const open = dates.map((_, day) =>
     slotsWhere((slot) => !opening || covers(opening, spanOf(day, slot, slot + 1))),

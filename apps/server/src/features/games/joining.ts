@@ -1,7 +1,7 @@
 import { lapsesAt } from '@clubmatch/domain/games';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { requireOpen } from '../../platform/may-do';
 import { notFound } from '../../platform/refusal';
-import { requireOpen } from '../matches/actions';
 import { dropOut } from '../matches/life/lineup';
 import { readMatchFor } from '../matches/own-matches';
 import { gameRefusals, readVisibleGame } from './actions';

@@ -6,9 +6,9 @@ import type { Format, Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { openActions } from '../../platform/may-do';
 import { pageFrom } from '../../platform/paging';
 import { loadCourtPlan } from '../courts/plan';
-import { openActions } from '../matches/actions';
 import {
   type VisibleGame,
   gameRefusals,

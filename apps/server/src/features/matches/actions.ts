@@ -1,23 +1,11 @@
 /** What a player may do with a match. Replies list the open actions, and routes require them. */
 import type { Match, MatchAction } from '@clubmatch/contract/matches';
-import type { RefusalCode } from '@clubmatch/contract/refusals';
 import { givesNotice, nearEnough } from '@clubmatch/domain/challenges';
 import { lapsesAt } from '@clubmatch/domain/games';
 import { NOTICE, spanOf } from '@clubmatch/domain/moments';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
-import { Refusal } from '../../platform/refusal';
-
-/** For each action, the refusal that it would meet. An action without one is open. */
-export type Refusals<Action extends string> = Record<Action, RefusalCode | false>;
-
-export const openActions = <Action extends string>(refusals: Refusals<Action>) =>
-  (Object.keys(refusals) as Action[]).filter((action) => !refusals[action]);
-
-export function requireOpen<Action extends string>(refusals: Refusals<Action>, action: Action) {
-  const code: RefusalCode | false = refusals[action];
-  if (code) throw new Refusal(code);
-}
+import { type Refusals, openActions } from '../../platform/may-do';
 
 export interface MatchFacts extends Omit<Match, 'actions' | 'laterActions'> {
   /** A block or a departure leaves a match that has started standing, but it must not come back. */

@@ -1,4 +1,5 @@
 /** Whether members are occupied. The `occupation` view says what takes their time. */
+import type { Span } from '@clubmatch/domain/moments';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 
@@ -41,4 +42,28 @@ export async function occupiedAmong(
     select id from unnest(${memberIds}::uuid[]) asked (id)
     where ${isOccupied(sql.ref('asked.id'), wish)}`.execute(db);
   return rows.map(({ id }) => id);
+}
+
+interface Question extends Span {
+  memberIds: string[];
+}
+
+/** Those of the questions for which some member is occupied, in one query. */
+export async function clashingAmong<Asked extends Question>(
+  { db }: ClubScope,
+  questions: Asked[],
+  wish: Pick<Wish<string, Date>, 'kind' | 'planId'>,
+): Promise<Asked[]> {
+  if (questions.length === 0) return [];
+  const asked = questions.flatMap(({ memberIds, start, end }, place) =>
+    memberIds.map((id) => ({ place, id, from: new Date(start), to: new Date(end) })),
+  );
+  const { rows } = await sql<{ place: number }>`
+    select place from json_to_recordset(${JSON.stringify(asked)})
+      as asked (place integer, id uuid, "from" timestamptz, "to" timestamptz)
+    where ${isOccupied(sql`asked.id`, { ...wish, startsAt: sql`asked.from`, endsAt: sql`asked.to` })}`.execute(
+    db,
+  );
+  const places = new Set(rows.map(({ place }) => place));
+  return questions.filter((_, place) => places.has(place));
 }

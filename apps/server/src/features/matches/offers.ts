@@ -1,6 +1,6 @@
 /** What a challenge, a game and a move may offer. */
 import {
-  MAX_DAYS_AHEAD,
+  PLAN_DAYS_AHEAD,
   givesNotice,
   nearEnough,
   startsOnQuarter,
@@ -15,6 +15,6 @@ export function requireFormat({ sport, format }: { sport: Sport; format: Format 
 export function requireStarts(starts: number[], now: Date): void {
   const fits = (start: number) => startsOnQuarter(start) && nearEnough(start, +now);
   if (new Set(starts).size < starts.length || !starts.every(fits))
-    throw new Refusal('moments_invalid', { values: { days: MAX_DAYS_AHEAD } });
+    throw new Refusal('moments_invalid', { values: { days: PLAN_DAYS_AHEAD } });
   if (!starts.every((start) => givesNotice(start, +now))) throw new Refusal('moment_too_soon');
 }

@@ -2,15 +2,16 @@ import type { Person } from '@clubmatch/contract/fields';
 import type { Match, MatchAction } from '@clubmatch/contract/matches';
 import { AGENDA_DAYS_BACK, weekLater } from '@clubmatch/domain/challenges';
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
-import type { Side } from '@clubmatch/domain/sports';
+import type { Side, Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { type Expression, sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { requireOpen } from '../../platform/may-do';
 import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { courtOf } from '../courts/holds';
 import { mayMeet, mayMeetEachOther } from '../members/reach';
-import { type MatchFacts, actionsOverTime, matchRefusals, requireOpen } from './actions';
+import { type MatchFacts, actionsOverTime, matchRefusals } from './actions';
 import { isOccupied } from './occupied';
 
 /** The players of the match in this column, for use in a select. */
@@ -170,6 +171,7 @@ export const futureMatches = ({ db, now }: ClubScope, which: Expression<boolean>
   db
     .selectFrom('matchPlayer as own')
     .select('matchId as id')
+    .select(sql<Sport>`(select sport from match where id = own.match_id)`.as('sport'))
     .select(
       sql<string[]>`array(
         select member_id from match_player where match_id = own.match_id and not dropped_out)`.as(

@@ -1,8 +1,9 @@
 import { playersIn, teamsOfSides, withTeam } from '@clubmatch/domain/teams';
 import { forMember } from '../../platform/http/implement';
+import { requireOpen } from '../../platform/may-do';
 import { Refusal, notFound } from '../../platform/refusal';
 import { recordBookedCourt } from '../courts/holds';
-import { matchRefusals, requireOpen } from './actions';
+import { matchRefusals } from './actions';
 import { setTeams } from './life/lineup';
 import { callOffMatch, dropSuggestion, moveMatch, suggestMove } from './life/schedule';
 import { requireStarts } from './offers';

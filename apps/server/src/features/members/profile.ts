@@ -1,7 +1,7 @@
 import type { ProfileForm } from '@clubmatch/contract/members';
 import { type ListRatings, listRatingOf } from '@clubmatch/domain/known-levels';
 import type { Language } from '@clubmatch/domain/languages';
-import { type Format, formatsOf } from '@clubmatch/domain/sports';
+import { type Format, type Sport, formatsOf } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
@@ -35,11 +35,14 @@ export async function readProfileStart(scope: MemberScope) {
 
 const LEVEL_FIELDS = ['selfLevel', 'singlesRating', 'doublesRating'] as const;
 
-/** A gender or a rating that is left out stays as it is. A new sport then takes the list's rating. */
+/**
+ * Answers with the sports that the member gave up. A gender or a rating that is left out stays as it
+ * is, and a new sport then takes the list's rating.
+ */
 export async function saveProfile(
   scope: MemberScope,
   { name, gender, sports }: ProfileForm,
-): Promise<void> {
+): Promise<Sport[]> {
   const { db, memberId } = scope;
   const { items, listed } = await readProfileStart(scope);
   const profiles = sports.map((wanted) => {
@@ -67,11 +70,13 @@ export async function saveProfile(
     .set({ displayName: name, gender })
     .where('id', '=', memberId)
     .execute();
-  await db
+  const unticked = await db
     .updateTable('sportProfile')
     .set({ playing: false })
     .where('memberId', '=', memberId)
     .where('sport', '<>', sql<never>`all(${sports.map(({ sport }) => sport)}::text[])`)
+    .where('playing', '=', true)
+    .returning('sport')
     .execute();
   await db
     .insertInto('sportProfile')
@@ -85,6 +90,7 @@ export async function saveProfile(
       })),
     )
     .execute();
+  return unticked.map(({ sport }) => sport);
 }
 
 export async function setLanguage(scope: MemberScope, language: Language): Promise<void> {

@@ -3,14 +3,13 @@ import { readEntry, searchEntries } from './entries';
 import { addEntry, removeEntry, setAdmin } from './list';
 import { readMe } from './me';
 import { readPhoto, savePhoto, shrinkPhoto } from './photos';
-import { readProfileStart, saveProfile, setLanguage } from './profile';
+import { readProfileStart, setLanguage } from './profile';
 
 const route = forMember.members;
 
 export const membersRoutes = {
   me: route.me.handler(({ context }) => readMe(context.scope)),
   levels: route.levels.handler(({ context }) => readProfileStart(context.scope)),
-  saveProfile: route.saveProfile.handler(({ context, input }) => saveProfile(context.scope, input)),
   setLanguage: route.setLanguage.handler(({ context, input }) =>
     setLanguage(context.scope, input.language),
   ),

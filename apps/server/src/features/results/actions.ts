@@ -2,7 +2,7 @@
 import type { Report, ReportAction, Result } from '@clubmatch/contract/results';
 import { playersIn } from '@clubmatch/domain/teams';
 import { Refusal } from '../../platform/refusal';
-import { type Refusals, requireOpen } from '../matches/actions';
+import { type Refusals, requireOpen } from '../../platform/may-do';
 
 const isOpen = (status: Result['status']) =>
   status === 'awaiting_confirmation' || status === 'disputed';

@@ -28,6 +28,7 @@ export const en = {
   challengesYou_other: '{{name}} challenge you',
   suggests_one: '{{name}} suggests other times',
   suggests_other: '{{name}} suggest other times',
+  noneLeft: 'These moments are no longer possible: one of you has another match then.',
   youOffered: 'You offered',
   moments: 'Moments',
   otherTime: 'Another time',
