@@ -37,8 +37,8 @@ export const privacy = {
   stored: {
     list: {
       title: "The club's member list",
-      text: 'Your name and federation number, and your e-mail address and date of birth if the club entered them. A suspension, and blocks against you, go with this entry.',
-      kept: "The club's own record. It stays when you delete your account.",
+      text: 'Your name and federation number, and your e-mail address, date of birth, gender and KNLTB ratings if the club entered them. A suspension, and blocks against you, go with this entry.',
+      kept: "The club's own record. It stays when you delete your account, except for the gender and the ratings.",
     },
     account: {
       title: 'Your account',
@@ -47,7 +47,7 @@ export const privacy = {
     },
     profile: {
       title: 'Your profile',
-      text: "Your name, photo, sports, levels, times, partner posts, kudos, blocks and settings, and for a junior their guardian's consent. A block keeps the name that the other had at that time.",
+      text: "Your name, photo, sports, levels, KNLTB ratings, gender if you give it, times, partner posts, kudos, blocks and settings, and for a junior their guardian's consent. A block keeps the name that the other had at that time.",
       kept: 'Until your account is deleted. An exception to your times goes {{availabilityException}} days after its last date.',
     },
     play: {
@@ -77,7 +77,7 @@ export const privacy = {
     },
     log: {
       title: 'The admin log',
-      text: 'What admins changed, with the name and number concerned.',
+      text: 'What admins changed, with the name and number concerned. For an import, also what it changed in your entry on the list; that goes when you delete your account.',
       kept: '{{adminLog}} days.',
     },
     interest: {

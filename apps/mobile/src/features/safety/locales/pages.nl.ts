@@ -42,8 +42,8 @@ export const privacy: typeof en.privacy = {
   stored: {
     list: {
       title: 'De ledenlijst van de club',
-      text: 'Je naam en bondsnummer, en je e-mailadres en geboortedatum als de club die heeft ingevuld. Een schorsing en blokkades tegen jou horen bij deze vermelding.',
-      kept: 'De eigen administratie van de club. Die blijft als je je account verwijdert.',
+      text: 'Je naam en bondsnummer, en je e-mailadres, geboortedatum, geslacht en speelsterktes als de club die heeft ingevuld. Een schorsing en blokkades tegen jou horen bij deze vermelding.',
+      kept: 'De eigen administratie van de club. Die blijft als je je account verwijdert, behalve het geslacht en de speelsterktes.',
     },
     account: {
       title: 'Je account',
@@ -52,7 +52,7 @@ export const privacy: typeof en.privacy = {
     },
     profile: {
       title: 'Je profiel',
-      text: 'Je naam, foto, sporten, niveaus, tijden, oproepen, schouderklopjes, blokkades en instellingen, en bij een junior de toestemming van de ouder. Bij een blokkade staat de naam die de ander toen had.',
+      text: 'Je naam, foto, sporten, niveaus, speelsterktes, geslacht als je dat opgeeft, tijden, oproepen, schouderklopjes, blokkades en instellingen, en bij een junior de toestemming van de ouder. Bij een blokkade staat de naam die de ander toen had.',
       kept: 'Tot je account wordt verwijderd. Een uitzondering op je tijden verdwijnt {{availabilityException}} dagen na de laatste datum.',
     },
     play: {
@@ -82,7 +82,7 @@ export const privacy: typeof en.privacy = {
     },
     log: {
       title: 'Het logboek',
-      text: 'Wat beheerders wijzigden, met de naam en het nummer waar het om gaat.',
+      text: 'Wat beheerders wijzigden, met de naam en het nummer waar het om gaat. Bij een import ook wat die aan je vermelding op de lijst veranderde; dat verdwijnt als je je account verwijdert.',
       kept: '{{adminLog}} dagen.',
     },
     interest: {
