@@ -7,7 +7,7 @@ const world = setUpWorld();
 const sample = (name: string) =>
   fileURLToPath(new URL(`../features/imports/fixtures/${name}`, import.meta.url));
 
-test('the operator imports no row of a faulty list, unless told to skip the bad ones', async () => {
+test('the operator imports no row of a faulty list, unless told to skip the bad ones, and can undo that', async () => {
   const club = await world.club({ name: 'LTC Ace' });
   const run = (...more: string[]) =>
     clubmatch(['import', 'members', sample('members/bad-rows.csv'), '--club', 'ltc ace', ...more], {
@@ -22,4 +22,8 @@ test('the operator imports no row of a faulty list, unless told to skip the bad 
 
   expect((await run('--skip-bad-rows')).stdout).toContain('Added: 2.');
   expect(await names()).toHaveLength(2);
+
+  const undo = await clubmatch(['import', 'undo', 'members'], { DATABASE_URL: world.databaseUrl });
+  expect(undo.stdout).toContain('is undone.');
+  expect(await names()).toEqual([]);
 });

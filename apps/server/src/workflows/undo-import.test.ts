@@ -2,6 +2,7 @@ import { HOUR } from '@clubmatch/domain/dates';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { registerInvited, tablesHolding } from '../features/accounts/testing';
+import { addCourt } from '../features/courts/testing';
 import { pairUp } from '../features/duos/forming';
 import { upload } from '../features/imports/testing';
 import { scheduleMatch } from '../features/matches/life/schedule';
@@ -189,4 +190,19 @@ test('erasure takes a member out of the history, and their gender and rating off
   expect(await tablesHolding(world.services, 'Anna Quast')).toEqual(['list_entry']);
   const entry = await admin.api.members.entry({ federationNo: anna.federationNo });
   expect([entry.gender, entry.ratings]).toEqual([null, {}]);
+});
+
+test('bookings are undone by the same route, and leave the Undo of the list open', async () => {
+  const { club, admin, imports } = await smallClub();
+  await addCourt(club, 'Baan 1');
+  await imports.importMembers(upload('number;name\n11111111;Noa'));
+  await imports.importBookings(upload('Baan;Datum;Van;Tot\nBaan 1;2027-02-20;19:00;20:00'));
+  const booked = async () => (await admin.api.courts.day({ date: '2027-02-20' })).bookings.length;
+  const { id } = (await imports.undoable()).items.find(({ kind }) => kind === 'bookings');
+  expect(await booked()).toBe(1);
+
+  await imports.undo({ id });
+  expect(await booked()).toBe(0);
+  expect(await imports.details({ id })).toMatchObject({ undone: true, canUndo: false });
+  expect((await imports.undoable()).items).toMatchObject([{ kind: 'members' }]);
 });

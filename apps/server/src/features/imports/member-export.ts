@@ -9,7 +9,8 @@ const FORMULA = /^'*[=+\-@\t\r\n]/;
 
 const SPELLING = {
   nl: {
-    titles: ['Bondsnummer', 'Naam', 'E-mail', 'Geboortedatum', 'Actief', 'Geslacht'],
+    titles: ['Bondsnummer', 'Naam', 'E-mail', 'Geboortedatum', 'Actief'],
+    gender: 'Geslacht',
     tennisSingles: 'Speelsterkte tennis enkel',
     tennisDoubles: 'Speelsterkte tennis dubbel',
     padelDoubles: 'Speelsterkte padel',
@@ -23,7 +24,8 @@ const SPELLING = {
     delimiter: ';',
   },
   en: {
-    titles: ['Federation number', 'Name', 'Email', 'Birth date', 'Active', 'Gender'],
+    titles: ['Federation number', 'Name', 'Email', 'Birth date', 'Active'],
+    gender: 'Gender',
     tennisSingles: 'Tennis singles rating',
     tennisDoubles: 'Tennis doubles rating',
     padelDoubles: 'Padel rating',
@@ -43,14 +45,16 @@ export async function exportMembers(scope: ClubScope, language: Language): Promi
   const spelling = SPELLING[language];
   const entries = await loadEntries(scope);
   const rated = LIST_RATINGS.filter((field) => entries.some(({ ratings }) => ratings[field]));
-  const fields = [...spelling.titles, ...rated.map((field) => spelling[field])];
+  const hasGenders = entries.some(({ gender }) => gender);
+  const extras = hasGenders ? (['gender', ...rated] as const) : rated;
+  const fields = [...spelling.titles, ...extras.map((field) => spelling[field])];
   const data = entries.map(({ number, name, email, birthDate, active, gender, ratings }) => [
     number,
     name,
     email,
     birthDate,
     active ? spelling.yes : spelling.no,
-    gender && spelling[gender],
+    ...(hasGenders ? [gender && spelling[gender]] : []),
     ...rated.map((field) => ratings[field]?.toString().replace('.', spelling.decimalSign)),
   ]);
   // Every value is quoted, so that a spreadsheet that expects the other separator splits none.
