@@ -27,7 +27,10 @@ test('journey: second month, with a wrong list undone and a feed that fails', as
   openAs,
 }) => {
   const admin = await club.member({ name: 'Marijke Smit', admin: true });
-  const [noa, bram] = [await club.member({ name: 'Noa Bso' }), await club.member({ name: 'Bram Kok' })];
+  const [noa, bram] = [
+    await club.member({ name: 'Noa Bso' }),
+    await club.member({ name: 'Bram Kok' }),
+  ];
   await addCourt(club, 'Baan 1');
   await admin.api.imports.importBookings(upload(lessonsIn(1).join('\n')));
   const start = Date.parse('2027-01-16T10:00+01:00');

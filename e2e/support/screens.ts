@@ -29,6 +29,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
   }
   const [api, admin] = [await apiOf('sanne'), await apiOf('marijke')];
   const [junior] = (await admin.members.list({ filter: 'without_consent' })).items;
+  const imported = (await admin.imports.undoable()).items.find(({ kind }) => kind === 'members');
   const { challenges, matches } = await api.agenda.get();
   const [result] = (await api.results.open()).items;
   const [thread] = (await api.chat.conversations({})).items;
@@ -110,6 +111,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
         `/members/${junior?.federationNo}`,
         '/reports',
         '/import/members',
+        `/import/${imported?.id}`,
         '/courts',
         '/bookings',
         '/import/bookings',

@@ -1,5 +1,5 @@
 import type { Losses, MemberImport } from '@clubmatch/contract/member-imports';
-import { MEMBER_FIELDS } from '@clubmatch/domain/imports';
+import { MEMBER_FIELDS, type MemberField } from '@clubmatch/domain/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Input } from '@/client/routes';
@@ -24,8 +24,8 @@ import { useUpload } from './upload';
 
 const BACK = '/admin/members';
 
-const tellsAges = ({ layout }: MemberImport) =>
-  layout?.columns.some(({ field }) => ['birthDate', 'birthYear', 'age'].includes(field));
+const hasColumn = ({ layout }: MemberImport, ...fields: MemberField[]) =>
+  layout?.columns.some(({ field }) => fields.some((each) => each === field));
 
 export function MemberImportScreen() {
   const { t } = useTranslation();
@@ -85,7 +85,7 @@ export function MemberImportScreen() {
               ]}
             />
           )}
-          {shown.added.count > 0 && !tellsAges(shown) && (
+          {shown.added.count > 0 && !hasColumn(shown, 'birthDate', 'birthYear', 'age') && (
             <Banner message={t('imports.members.noAges')} />
           )}
           <FileReading
@@ -94,6 +94,9 @@ export function MemberImportScreen() {
             choices={upload.input ?? {}}
             onChoose={upload.choose}
           />
+          {hasColumn(shown, 'birthYear', 'age') && (
+            <Text variant="caption">{t('imports.members.roughAges')}</Text>
+          )}
           <ProblemList problems={shown.problems} />
           <EntryChanges {...shown} />
           <ShortList

@@ -93,7 +93,7 @@ export function PastImportScreen() {
               }
             >
               {past.memberUndo ? (
-                <MemberUndo {...past.memberUndo} />
+                <MemberUndo {...past.memberUndo} reactivates={past.summary.removed > 0} />
               ) : (
                 <Text>{t('imports.undo.bookings')}</Text>
               )}
@@ -105,12 +105,13 @@ export function PastImportScreen() {
   );
 }
 
-function MemberUndo(undo: NonNullable<ImportDetails['memberUndo']>) {
+function MemberUndo(undo: NonNullable<ImportDetails['memberUndo']> & { reactivates: boolean }) {
   const { t } = useTranslation();
   const { restored, removed, plansBack, plansLost } = undo;
   const sentences = [
     restored > 0 && t('imports.undo.restored', { count: restored }),
     removed > 0 && t('imports.undo.removed', { count: removed }),
+    undo.reactivates && t('imports.undo.signInAgain'),
     t('imports.undo.editsStay'),
   ];
   return (

@@ -129,7 +129,9 @@ test('releasing a number asks first, and a refusal is explained', async () => {
 
 test('the checklist counts what is done, and leads to the next step', async () => {
   const progress = { hasContact: true, hasBookings: false, courts: 0, listed: 240, registered: 1 };
-  await renderScreen(<AdminScreen />, { api: { 'clubs.progress': () => progress, 'overview.attention': () => ({ items: [] }) } });
+  await renderScreen(<AdminScreen />, {
+    api: { 'clubs.progress': () => progress, 'overview.attention': () => ({ items: [] }) },
+  });
   expect(await screen.findByText('2 of 5 done')).toBeOnTheScreen();
   await press(/Add your courts/);
   expect(router.push).toHaveBeenCalledWith('/admin/courts');

@@ -110,7 +110,14 @@ test('an admin closes a report with what they ticked', async () => {
 test("an admin records consent on a junior's entry, and lifts a suspension", async () => {
   const claim = { person: daan, at: tom.club.now, withCode: true, consent: 'nobody' };
   const federationNo = '12345678';
-  const entry = { federationNo, fullName: 'Daan Bakker', active: true, suspended: true, ratings: {}, claim };
+  const entry = {
+    federationNo,
+    fullName: 'Daan Bakker',
+    active: true,
+    suspended: true,
+    ratings: {},
+    claim,
+  };
   const [setConsent, setSuspended] = [jest.fn(), jest.fn()];
   await renderScreen(<EntryScreen />, {
     params: { federationNo },

@@ -68,6 +68,7 @@ export const en = {
     deactivateThese: 'Deactivate these members',
     deactivateTheseHint: 'Only if this file holds the whole club.',
     confirm: 'Import anyway',
+    roughAges: 'A birth year or an age is shown as the latest birth date that fits it.',
     noAges:
       'This file has no birth date, birth year or age. Every new member counts as an adult, children too.',
     adminsKept: 'An import never deactivates an admin. Staying active: {{names}}.',
@@ -108,6 +109,7 @@ export const en = {
     restored_other: '{{count}} members are put back as they were.',
     removed_one: '1 person whom it added is taken off the list.',
     removed_other: '{{count}} people whom it added are taken off the list.',
+    signInAgain: 'Whoever was deactivated has to sign in again.',
     editsStay: 'What you have corrected by hand since then stays.',
     back: 'Plans that come back',
     backHint:

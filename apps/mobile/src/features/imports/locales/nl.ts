@@ -70,6 +70,8 @@ export const nl: typeof en = {
     deactivateThese: 'Deze leden op inactief zetten',
     deactivateTheseHint: 'Alleen als de hele club in dit bestand staat.',
     confirm: 'Toch importeren',
+    roughAges:
+      'Een geboortejaar of leeftijd zie je hier als de laatste geboortedatum die erbij past.',
     noAges:
       'In dit bestand staat geen geboortedatum, geboortejaar of leeftijd. Elk nieuw lid telt als volwassene, ook een kind.',
     adminsKept: 'Een import zet een beheerder nooit op inactief. Actief blijft: {{names}}.',
@@ -110,6 +112,7 @@ export const nl: typeof en = {
     restored_other: '{{count}} leden staan weer op de lijst zoals vóór de import.',
     removed_one: '1 nieuw lid gaat van de lijst af.',
     removed_other: '{{count}} nieuwe leden gaan van de lijst af.',
+    signInAgain: 'Wie op inactief stond, moet opnieuw inloggen.',
     editsStay: 'Wat je sindsdien met de hand hebt verbeterd, blijft staan.',
     back: 'Afspraken die terugkomen',
     backHint:
