@@ -31,6 +31,7 @@ const APP_FEATURES = [
   'courts',
   'imports',
   'members',
+  'clubmates',
   'accounts',
   'availability',
   'chat',

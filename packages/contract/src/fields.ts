@@ -68,7 +68,13 @@ export const queryNumber = (min: number, max: number) =>
   type('string.integer.parse | number').to(type('number.integer').atLeast(min).atMost(max));
 
 /** A clubmate as others see them. A former member has no name. */
-export const Person = type({ id: 'string', name: 'string | null', photoId: 'string | null' });
+export const Person = type({
+  id: 'string',
+  name: 'string | null',
+  photoId: 'string | null',
+  /** Somebody without an account, who has no page and gets no notices. */
+  'guest?': 'true',
+});
 export type Person = typeof Person.infer;
 
 /** How many courts are free, or null when the club's bookings are missing or stale. */

@@ -61,6 +61,13 @@ const DisplayName = text(MAX_NAME_LENGTH)
   .to(type.string.narrow(isReadableName).configure({ problem: 'unreadable_name' }))
   .to(type.string.narrow((name) => !posesAsLabel(name)).configure({ problem: 'reserved_name' }));
 
+/** Somebody without an account. Without a level, they get that of the member who brings them. */
+export const Guest = type({ name: DisplayName, 'level?': type.enumerated(...selfLevels) });
+export type Guest = typeof Guest.infer;
+
+const ClubmateSearch = Paging.merge({ 'search?': text(MAX_NAME_LENGTH, 0), 'sport?': Sport });
+export type ClubmateSearch = typeof ClubmateSearch.infer;
+
 export const Gender = type.enumerated(...genders);
 
 /** The speelsterkte or rating that the club's list has for a member, by sport and format. */
@@ -179,6 +186,10 @@ export const members = {
     .meta(madeFrom())
     .input(ById)
     .output(type({ jpeg: 'string' })),
+  clubmates: memberRoute('GET', '/clubmates', 'Clubmates to choose from, familiar ones first')
+    .meta(madeFrom('reach', 'freeTime', 'plans'))
+    .input(ClubmateSearch)
+    .output(type({ items: Person.array(), next: NextCursor })),
 
   list: adminRoute('GET', '/admin/members', 'The member list, by name')
     .meta(madeFrom('admin'))

@@ -14,6 +14,8 @@ interface Belonging {
 
 export const BELONGINGS: Belonging[] = [
   { table: 'sport_profile', erase: 'row' },
+  // The guests whom they brought.
+  { table: 'member', owner: 'guest_of', erase: 'display_name = null, consent = null' },
   { table: 'photo', erase: 'row', withhold: ['jpeg'] },
   { table: 'availability_week', erase: 'row' },
   { table: 'availability_exception', erase: 'row' },

@@ -24,14 +24,7 @@ test('a new game is filled in: tomorrow evening, with a court, around the own le
     params: { sport: 'padel', format: 'doubles' },
     api: {
       'games.list': () => ({ items: [], ownLevel: 2 }),
-      'duos.mine': () => ({
-        duos: [{ id: 'duo', sport: 'padel', partner: person('Lotte') }],
-        invites: [],
-      }),
-      'ratings.ranking': () => ({
-        items: [{ holderId: 'bram', rating: 1000, position: null, players: [person('Bram')] }],
-        next: null,
-      }),
+      'members.clubmates': () => ({ items: [person('Lotte'), person('Bram')], next: null }),
       'find.starts': () => ({ items }),
       'games.create': create,
     },

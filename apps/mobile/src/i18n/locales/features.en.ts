@@ -21,3 +21,4 @@ export { en as results } from '@/features/results/locales/en';
 export { en as feed } from '@/features/feed/locales/en';
 export { en as calendar } from '@/features/calendar/locales/en';
 export { en as overview } from '@/features/overview/locales/en';
+export { en as clubmates } from '@/features/clubmates/locales/en';

@@ -21,3 +21,4 @@ export { nl as results } from '@/features/results/locales/nl';
 export { nl as feed } from '@/features/feed/locales/nl';
 export { nl as calendar } from '@/features/calendar/locales/nl';
 export { nl as overview } from '@/features/overview/locales/nl';
+export { nl as clubmates } from '@/features/clubmates/locales/nl';

@@ -10,7 +10,7 @@ import { requireOpen } from '../../platform/may-do';
 import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { courtOf } from '../courts/holds';
-import { mayMeet, mayMeetEachOther } from '../members/reach';
+import { canPlay, mayMeet, mayMeetEachOther } from '../members/reach';
 import { type MatchFacts, actionsOverTime, matchRefusals } from './actions';
 import { isOccupied } from './occupied';
 
@@ -33,7 +33,7 @@ const unlessToCome = (now: Date, fact: Expression<boolean>) =>
 
 const keptApart = (scope: ClubScope) =>
   players<boolean>(sql`bool_or(
-    (select true from active_member where id = player.member_id) is null
+    not ${canPlay('player.memberId')}
     or (select not bool_and(${mayMeetEachOther(scope, 'player.memberId', 'other.memberId')})
         from match_player other where other.match_id = me.match_id and other.member_id > player.member_id) is true)`);
 

@@ -8,12 +8,15 @@ import type { ClubScope } from '../../platform/database/scopes';
 
 type Viewpoint = ClubScope & { memberId: string };
 
-/** An unconfirmed member is in none. A former one counts as an adult: no name is left to protect. */
+/**
+ * An unconfirmed member is in none, and a guest in those of the member who brought them. A former
+ * member counts as an adult: no name is left to protect.
+ */
 const circlesOf = ({ zone, now }: ClubScope, memberId: Expression<unknown>) => sql`coalesce((
-  select case when confirmed then circles_of(
+  select case when confirmed or guest_of is not null then circles_of(
     (select birth_date from list_entry entry where entry.federation_no = reached.federation_no),
     consent, ${wallTime(zone, now).date}) else 0 end
-  from member reached where reached.id = ${memberId} and ended_at is null), 1)`;
+  from member reached where reached.id = ${memberId} and display_name is not null), 1)`;
 
 const inOneCircle = (scope: ClubScope, one: Expression<unknown>, other: Expression<unknown>) =>
   sql<boolean>`${circlesOf(scope, one)} & ${circlesOf(scope, other)} <> 0`;
@@ -43,11 +46,17 @@ export async function withinReach(scope: Viewpoint, memberIds: string[]): Promis
   return rows.map(({ id }) => id);
 }
 
-/** Whether all of these members are active, and each may meet each of the others. */
+/** For use in a query: whether this column holds an active member or a guest. */
+export const canPlay = (memberIdColumn: string) => sql<boolean>`coalesce(
+  (select true from active_member where id = ${sql.ref(memberIdColumn)}),
+  (select guest_of is not null and display_name is not null from member
+   where id = ${sql.ref(memberIdColumn)}), false)`;
+
+/** Whether all of these are active members or guests, and each may meet each of the others. */
 export async function canMeet(scope: ClubScope, ids: string[]): Promise<boolean> {
   const { rows } = await sql<{ can: boolean }>`
     select bool_and(
-      exists (select from active_member where id = one.id)
+      ${canPlay('one.id')}
       and (select bool_and(${mayMeetEachOther(scope, 'one.id', 'other.id')})
            from unnest(${ids}::uuid[]) other (id))) as can
     from unnest(${ids}::uuid[]) one (id)`.execute(scope.db);

@@ -1,4 +1,5 @@
 import { forMember, forSlowWork } from '../../platform/http/implement';
+import { searchClubmates } from './clubmates';
 import { readEntry, searchEntries } from './entries';
 import { addEntry, removeEntry, setAdmin } from './list';
 import { readMe } from './me';
@@ -24,6 +25,7 @@ export const membersRoutes = {
     context.reply.header('cache-control', 'private, max-age=86400, immutable');
     return { jpeg: jpeg.toString('base64') };
   }),
+  clubmates: route.clubmates.handler(({ context, input }) => searchClubmates(context.scope, input)),
 
   list: route.list.handler(({ context, input }) => searchEntries(context.scope, input)),
   entry: route.entry.handler(({ context, input }) => readEntry(context.scope, input.federationNo)),

@@ -16,8 +16,6 @@ export const en = {
   dissolveMessage:
     'Its open challenges and coming matches are called off. Its rating is kept, in case you pair up again.',
   bringPartner: 'With a partner',
-  searchPartner: 'Search a clubmate',
-  noPartnerNamed: 'No clubmate found who plays this sport.',
   withPartner: 'With {{name}}',
   refusals: {
     already_in_duo: 'You already have a duo in this sport',

@@ -18,8 +18,6 @@ export const nl: typeof en = {
   dissolveMessage:
     'Open uitdagingen en geplande wedstrijden vervallen. De rating blijft bewaard, voor als jullie weer samen gaan spelen.',
   bringPartner: 'Met een partner',
-  searchPartner: 'Zoek een clubgenoot',
-  noPartnerNamed: 'Geen clubgenoot gevonden die deze sport speelt.',
   withPartner: 'Met {{name}}',
   refusals: {
     already_in_duo: 'Je hebt al een duo in deze sport',

@@ -2,6 +2,7 @@
 import { type Teams, samePairs, sideIn, teamsOf } from '@clubmatch/domain/teams';
 import { sql } from 'kysely';
 import { refuseOn } from '../../../platform/refusal';
+import { includesGuest } from '../../members/guests';
 import { markDuos } from './duos';
 import { type ActingScope, loadMatch, raise } from './events';
 import { dropSuggestion } from './schedule';
@@ -61,6 +62,12 @@ export async function substitute(scope: ActingScope, id: string, memberId: strin
     .values({ ...place, memberId })
     .execute()
     .catch(refuseOn({ one_match_at_a_time: 'you_are_busy' }));
+  await db
+    .updateTable('match')
+    .set({ rated: false })
+    .where('id', '=', id)
+    .where(includesGuest([memberId]))
+    .execute();
   await rows.set({ duoId: null }).where('side', '=', leaver.side).execute();
   await markDuos(scope, id);
   await dropSuggestion(scope, id);

@@ -1,10 +1,11 @@
 /** A match comes about, moves, or is called off. */
 import type { Span } from '@clubmatch/domain/moments';
 import { type Sport, sides } from '@clubmatch/domain/sports';
-import type { Teams } from '@clubmatch/domain/teams';
+import { type Teams, playersIn } from '@clubmatch/domain/teams';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../../platform/database/scopes';
 import { refuseOn } from '../../../platform/refusal';
+import { includesGuest } from '../../members/guests';
 import { markDuos } from './duos';
 import { type ActingScope, raise } from './events';
 
@@ -16,19 +17,22 @@ interface NewMatch {
   teams: Teams;
   origin: { kind: 'challenge' } | { kind: 'game'; gameId: string };
   threadId?: string | null;
+  /** True unless given. A match with a guest is never rated. */
+  rated?: boolean;
 }
 
 /** Answers with the match's id. The database refuses a player who has another match then. */
 export async function scheduleMatch(
   scope: ActingScope,
-  { sport, span, teams, origin: { kind: origin, ...source }, threadId }: NewMatch,
+  { sport, span, teams, origin: { kind: origin, ...source }, threadId, rated = true }: NewMatch,
 ): Promise<string> {
   const { db, now } = scope;
   const times = { startsAt: new Date(span.start), endsAt: new Date(span.end) };
   const format = teams.a.length === 1 ? 'singles' : 'doubles';
+  const counts = rated && sql<boolean>`not ${includesGuest(playersIn(teams))}`;
   const { id } = await db
     .insertInto('match')
-    .values({ sport, format, origin, threadId, createdAt: now, ...times })
+    .values({ sport, format, origin, threadId, rated: counts, createdAt: now, ...times })
     .returning('id')
     .executeTakeFirstOrThrow();
   await db
