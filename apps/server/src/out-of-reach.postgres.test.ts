@@ -18,7 +18,7 @@ const world = setUpWorld();
 /** These are about the block itself, and `keeping-apart.test.ts` has them. */
 const ABOUT_BLOCKS = ['safety.block', 'safety.unblock', 'safety.blocks'];
 /** These take an id, and change nothing but the caller's own. */
-const OWN_THINGS = /^(availability\.|accounts\.endSignIn|games\.leave)/;
+const OWN_THINGS = /^(availability\.|accounts\.endSignIn|games\.leave|notifications\.markRead)/;
 const WAYS_TO_PLAY = [
   { sport: 'tennis', format: 'singles', ranking: 'singles' },
   { sport: 'padel', format: 'doubles', ranking: 'duo' },

@@ -1,6 +1,6 @@
 import { MOST_MARKED_READ, noticeKinds } from '@clubmatch/domain/notices';
 import { type } from 'arktype';
-import { ClubTime, Id, NextCursor, Paging } from './fields';
+import { ClubTime, Id, Language, NextCursor, Paging } from './fields';
 import { madeFrom, memberRoute } from './route';
 
 export const notificationsRefusals = {} as const;
@@ -20,7 +20,9 @@ export const PushAddress = type.or(
 );
 export type PushAddress = typeof PushAddress.infer;
 
-/** Worded in the member's language. */
+/** Notices are worded in the member's language, unless the app is showing another. */
+const Wording = type({ 'language?': Language });
+
 const Notice = type({
   id: 'string',
   kind: 'string',
@@ -60,10 +62,11 @@ export type MailSettings = typeof MailSettings.infer;
 export const notifications = {
   inbox: memberRoute('GET', '/notices', "The member's notices, newest first")
     .meta(madeFrom('notices', 'reach', 'profile'))
-    .input(Paging)
+    .input(Paging.merge(Wording))
     .output(type({ items: Notice.array(), next: NextCursor })),
   unread: memberRoute('GET', '/notices/unread', 'The notices that the member has not seen')
     .meta(madeFrom('notices', 'profile'))
+    .input(Wording)
     .output(Unread),
   markRead: memberRoute(
     'POST',

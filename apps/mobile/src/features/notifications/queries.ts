@@ -1,11 +1,15 @@
 import { useAction } from '@/client/action';
 import { call } from '@/client/api';
 import { usePagedQuery, useQuery } from '@/client/query';
+import { useLanguage } from '@/i18n/language';
 import { push } from '@/platform/push';
 
-export const useInbox = () => usePagedQuery('notifications.inbox', {});
+/** The server words notices, in the language that this device shows. */
+const useWording = () => ({ language: useLanguage() });
 
-export const useUnreadNotices = () => useQuery('notifications.unread');
+export const useInbox = () => usePagedQuery('notifications.inbox', useWording());
+
+export const useUnreadNotices = () => useQuery('notifications.unread', useWording());
 
 export const useMarkRead = () => useAction('notifications.markRead');
 

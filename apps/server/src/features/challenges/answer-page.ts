@@ -9,6 +9,7 @@ const WORDS = {
     ownMoments: 'Jouw voorstel',
     accept: (moment: string) => `Speel op ${moment}`,
     decline: 'Deze keer niet',
+    yourTurn: 'Deze uitdaging wacht op jouw antwoord.',
     waiting: 'Je wacht op antwoord.',
     noMoments: 'Geen van de momenten kan nog. In de app kun je andere tijden voorstellen.',
     accepted: 'Jullie spelen.',
@@ -24,6 +25,7 @@ const WORDS = {
     ownMoments: 'You suggested',
     accept: (moment: string) => `Play on ${moment}`,
     decline: 'Not this time',
+    yourTurn: 'This challenge is waiting for your answer.',
     waiting: 'You are waiting for an answer.',
     noMoments: 'None of the moments is still possible. You can suggest other times in the app.',
     accepted: 'Game on.',
@@ -84,6 +86,6 @@ export const challengePage: AnswerPage = async ({ api, language, say }, id) => {
     facts,
     choices,
     awaitsAnswer,
-    state: awaitsAnswer ? undefined : ownMoments.length > 0 ? words.waiting : words.noMoments,
+    state: awaitsAnswer ? words.yourTurn : ownMoments.length > 0 ? words.waiting : words.noMoments,
   };
 };

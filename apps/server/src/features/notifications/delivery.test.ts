@@ -1,5 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@clubmatch/domain/dates';
+import { sql } from 'kysely';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { readMigrations } from '../../platform/database/migrate';
 import { inSystem } from '../../platform/database/scopes';
 import { pushSender } from '../../platform/push/senders';
 import { startExpoStandIn, startWebPushStandIn } from '../../platform/push/testing';
@@ -74,6 +76,49 @@ test('the longest message fits what both services take', async () => {
   expect(browser.received).toHaveLength(1);
   expect(Buffer.byteLength(JSON.stringify(phone.sent()))).toBeLessThan(4096);
   expect(phone.sent()[0].body.isWellFormed()).toBe(true);
+});
+
+test('a retry and a wait for a receipt that the first release queued go on after the upgrade', async () => {
+  const club = await world.club();
+  const [busy, served, dead] = [
+    await withPhone(club),
+    await withPhone(club),
+    await withPhone(club),
+  ];
+  const delivery = {
+    clubId: club.id,
+    memberIds: [busy.id, served.id, dead.id],
+    kind: 'matches',
+    words: { nl: words('Hallo'), en: words('Hello') },
+    path: '/match/1',
+  };
+  expo.script.receiptErrors.set(dead.token, 'DeviceNotRegistered');
+  const [{ receiptId }] = await pushSender(world.services).send([
+    { ...words('Hello'), path: '/', device: { address: dead.token, keys: null } },
+  ]);
+  const queued = {
+    'deliver notice': { ...delivery, retry: { addresses: [busy.token], count: 2 } },
+    'check push receipts': {
+      delivery,
+      tickets: [{ id: receiptId, address: dead.token }],
+      checks: 0,
+    },
+  };
+  const migration = readMigrations().find(({ name }) => name.endsWith('_notices.sql'));
+  await inSystem(world.services, async ({ db, now }) => {
+    await db.deleteFrom('job').where('recurring', '=', false).execute();
+    for (const [kind, payload] of Object.entries(queued))
+      await db
+        .insertInto('job')
+        .values({ kind, payload: JSON.stringify(payload), runAt: now })
+        .execute();
+    await sql.raw(/with queued as [^;]+/.exec(migration.sql)[0]).execute(db);
+  });
+  await after(0);
+  expect(busy.sent()).toMatchObject([{ body: 'Hello', data: { path: '/match/1' } }]);
+  expect(served.sent()).toEqual([]);
+  expect(await hasDevice(dead)).toBe(false);
+  expect((await busy.api.notifications.inbox({})).items).toEqual([]);
 });
 
 describe('Expo', () => {

@@ -32,6 +32,7 @@ test('a notice is worded when it is read, and only its reader can mark it', asyn
   });
   await daan.api.members.setLanguage({ language: 'nl' });
   expect(await bodiesOf(daan)).toEqual(['Sanne daagt je uit.']);
+  expect((await daan.api.notifications.inbox({ language: 'en' })).items).toEqual([notice]);
   expect(await inboxOf(sanne)).toEqual([]);
 
   await sanne.api.notifications.markRead({ ids: [notice.id] });

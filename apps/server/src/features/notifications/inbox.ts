@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { numberIn, pageOf } from '../../platform/paging';
 import { type NoticeType, noticeTypeNamed, noticeTypesWhere } from './notice-types';
-import { type WordedNotice, selectNotices, wordNotices } from './wording';
+import { type NoticeRow, type WordedNotice, selectNotices, wordNotices } from './wording';
 
 const PAGE = 40;
 
@@ -29,6 +29,11 @@ function toReply({ zone }: MemberScope, notice: WordedNotice): Notice {
   };
 }
 
+async function repliesFor(scope: MemberScope, rows: NoticeRow[]): Promise<Notice[]> {
+  const inLanguage = rows.map((row) => ({ ...row, language: scope.language }));
+  return (await wordNotices(scope, inLanguage)).map((notice) => toReply(scope, notice));
+}
+
 export async function readInbox(scope: MemberScope, cursor: string | undefined) {
   const rows = await selectNotices(scope)
     .where(ownOfType(scope, isInInbox))
@@ -37,7 +42,7 @@ export async function readInbox(scope: MemberScope, cursor: string | undefined) 
     .limit(PAGE + 1)
     .execute();
   const { items, next } = pageOf(rows, PAGE, (last) => [last.seq]);
-  return { items: (await wordNotices(scope, items)).map((one) => toReply(scope, one)), next };
+  return { items: await repliesFor(scope, items), next };
 }
 
 export async function readUnread(scope: MemberScope): Promise<Unread> {
@@ -63,7 +68,7 @@ export async function readUnread(scope: MemberScope): Promise<Unread> {
     .orderBy('startsAt')
     .orderBy('seq')
     .execute();
-  return { items, endedPlans: (await wordNotices(scope, ended)).map((one) => toReply(scope, one)) };
+  return { items, endedPlans: await repliesFor(scope, ended) };
 }
 
 export async function markRead({ db, memberId, now }: MemberScope, ids: string[]): Promise<void> {

@@ -9,9 +9,11 @@ import { requestProof } from './mail/proving';
 
 export const notificationsRoutes = {
   inbox: forMember.notifications.inbox.handler(({ context, input }) =>
-    readInbox(context.scope, input.cursor),
+    readInbox({ ...context.scope, ...input }, input.cursor),
   ),
-  unread: forMember.notifications.unread.handler(({ context }) => readUnread(context.scope)),
+  unread: forMember.notifications.unread.handler(({ context, input }) =>
+    readUnread({ ...context.scope, ...input }),
+  ),
   markRead: forMember.notifications.markRead.handler(({ context, input }) =>
     markRead(context.scope, input.ids),
   ),

@@ -22,7 +22,7 @@ export const selectNotices = (scope: ClubScope) =>
           and ${mayMeetEachOther(scope, 'notice.memberId', 'notice.actorId')})`.as('actor'),
     );
 
-type NoticeRow = InferResult<ReturnType<typeof selectNotices>>[number];
+export type NoticeRow = InferResult<ReturnType<typeof selectNotices>>[number];
 
 export type WordedNotice = Omit<NoticeRow, 'type'> & {
   type: NoticeType;

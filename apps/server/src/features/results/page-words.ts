@@ -15,7 +15,7 @@ const en = {
     scheduled: 'The match is on.',
     cancelled: 'This match was called off.',
     not_played: 'This match was called off.',
-    awaiting_confirmation: 'The result waits to be confirmed.',
+    awaiting_confirmation: 'The result has yet to be confirmed.',
     confirmed: 'The result is confirmed.',
     disputed: 'The result is disputed. An admin looks at it.',
     void: 'This match does not count.',

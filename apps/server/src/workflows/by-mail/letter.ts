@@ -27,7 +27,7 @@ interface Topic {
   view?: View;
 }
 
-/** What needs an answer or ends a plan comes first. A question that is no longer open is left out. */
+/** The end of a plan comes first, and then what needs an answer. A question that is no longer open is left out. */
 async function topicsOf(services: Services, to: Addressee, notices: WordedNotice[]) {
   const groups = new Map<string, WordedNotice[]>();
   for (const notice of notices) {
@@ -50,7 +50,7 @@ async function topicsOf(services: Services, to: Addressee, notices: WordedNotice
     if (latest) topics.push({ notices: current, latest, subject, view });
   }
   const urgency = ({ notices }: Topic) =>
-    Number(notices.some(({ type }) => type.needsAnswer ?? type.endsPlan));
+    Math.max(...notices.map(({ type }) => (type.endsPlan ? 2 : type.needsAnswer ? 1 : 0)));
   return topics.sort((one, other) => urgency(other) - urgency(one));
 }
 
@@ -59,7 +59,7 @@ const sentence = ({ title, body }: WordedNotice) =>
 
 async function cardOf(services: Services, to: Addressee, topic: Topic): Promise<LetterCard> {
   const { notices, latest, subject, view } = topic;
-  const { answer, view: look, openApp, noSignIn } = mailWords[to.language];
+  const { answer, view: look, openApp, what } = mailWords[to.language];
   const { title, path } = latest;
   const lines = notices.slice(-MOST_LINES);
   const paragraphs = lines.map((notice) =>
@@ -73,7 +73,7 @@ async function cardOf(services: Services, to: Addressee, topic: Topic): Promise<
     };
   const url = await issueLink(services, to, 'answer', subject);
   const button = { label: view.awaitsAnswer ? answer : look, url };
-  return { title, paragraphs, facts: view.facts, button, note: noSignIn };
+  return { title, paragraphs, facts: [[what, view.title], ...view.facts], button };
 }
 
 /** Also for a match that is off: its file then takes the event out of the reader's calendar. */
@@ -103,6 +103,8 @@ export async function composeLetter(
   const shown = topics.slice(0, MOST_CARDS);
   const cards: LetterCard[] = [];
   for (const topic of shown) cards.push(await cardOf(services, to, topic));
+  const firstWithLink = cards.find(({ facts }) => facts);
+  if (firstWithLink) firstWithLink.note = words.noSignIn;
   if (topics.length > shown.length)
     cards.push({
       paragraphs: [words.leftOut(topics.length - shown.length)],

@@ -89,6 +89,14 @@ test('an address that was only typed gets no notices until it is proved', async 
   expect((await openPage(world, linksIn(toListed, 'answer')[0])).status).toBe(404);
 });
 
+test('signing in by mail proves the address too', async () => {
+  const { daan } = await pair({ listed: false });
+  await world.stranger.accounts.requestSignInMail({ email: daan.email, language: 'en' });
+  const [, token] = /token=(\S+)/.exec((await mailsTo(daan))[0].text);
+  await world.stranger.accounts.signInByMail({ token, device: 'phone' });
+  expect(await daan.api.notifications.mail()).toMatchObject({ to: 'own' });
+});
+
 test('what was seen or answered in the app is not mailed', async () => {
   const { club, sanne, daan } = await pair();
   await challenge(sanne, daan, [inDays(5)]);
@@ -145,7 +153,7 @@ test('nobody gets a flood, and what was held back comes later', async () => {
   expect(subjects).toHaveLength(MOST_A_DAY);
   await sanne.api.matches.cancel({ id: match });
   const [mail] = await mailsTo(daan);
-  expect(mail.text).toMatch(/Number 11\..*Match is off/s);
+  expect(mail.text).toMatch(/Match is off.*Number 11\./s);
 });
 
 test('one click unsubscribes, as RFC 8058 describes it, and opening the link does not', async () => {
