@@ -14,6 +14,8 @@ export const Message = type({
   senderId: 'string',
   body: 'string | null',
   sentAt: ClubTime,
+  /** In a lasting chat: from somebody whom the reader may not meet, so it is not shown at all. */
+  'hidden?': 'true',
 });
 export type Message = typeof Message.infer;
 
@@ -24,6 +26,8 @@ export const Conversation = type({
     id: 'string',
     sport: Sport,
     startsAt: ClubTime.or('null'),
+    /** The name of a group or a club evening. */
+    'title?': 'string',
   },
   others: Person.array(),
   unread: 'number',

@@ -26,7 +26,8 @@ function ThreadScreen({ id }: { id: string }) {
   const members = others.filter(({ name }) => name !== null);
   const [chosen, choose] = useState<Message>();
   const sender = others.find((other) => other.id === chosen?.senderId);
-  const leave = () => goBack('/chats');
+  // A block hides a thread, unless it is the lasting chat of a group or an evening.
+  const leave = () => conversation?.about.title === undefined && goBack('/chats');
 
   return (
     <Screen

@@ -18,10 +18,11 @@ const inOneRun = (first?: Message, second?: Message) =>
 
 /** The stored messages, then the member's unsent ones. A message keeps its key as it goes from one to the other. */
 export function toLines(
-  messages: readonly Message[],
+  all: readonly Message[],
   unsent: QueuedWrite<'chat.send'>[],
   memberId: string,
 ): Line[] {
+  const messages = all.filter(({ hidden }) => !hidden);
   const stored = messages.map((message, index) => ({
     key: `${message.senderId} ${message.id}`,
     message,

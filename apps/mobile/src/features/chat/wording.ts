@@ -9,8 +9,8 @@ export function useConversationWords() {
   const format = useFormat();
   const me = useMe();
   return {
-    names: ({ others }: Conversation) =>
-      format.list(others.map(others.length > 1 ? format.firstName : format.name)),
+    names: ({ about, others }: Conversation) =>
+      about.title ?? format.list(others.map(others.length > 1 ? format.firstName : format.name)),
 
     subject: ({ about }: Conversation) =>
       about.startsAt ? format.moment(about.startsAt) : t(`chat.about.${about.kind}`),

@@ -11,40 +11,43 @@ import { toMessage } from './messages';
 
 const PAGE_SIZE = 20;
 
-const others = sql<Person[]>`(
+const others = (scope: MemberScope) => sql<Person[]>`(
   select coalesce(json_agg(${personIn('other.memberId')} order by other.member_id), '[]')
   from participant other where other.thread_id = thread.id and other.member_id <> own.member_id
+    and (not lasting or ${mayMeet(scope, 'other.memberId')})
 )`;
 
 const lastMessage = (scope: MemberScope) => sql<Message | null>`(
   select json_build_object('id', id, 'seq', seq, 'senderId', sender_id, 'sentAt', sent_at, 'body', case
     when (select true from participant where thread_id = thread.id and member_id = sender_id) then body
     when ${mayMeet(scope, 'message.senderId')} then body end)
-  from message where thread_id = thread.id and seq = thread.last_seq
+  from message where thread_id = thread.id and (not lasting or ${mayMeet(scope, 'message.senderId')})
+  order by seq desc limit 1
 )`;
 
-const allInReach = (scope: MemberScope) => sql<boolean>`(
-  select bool_and(${mayMeet(scope, 'other.memberId')})
-  from participant other where other.thread_id = own.thread_id
+const existsForMember = (scope: MemberScope) => sql<boolean>`(
+  (select lasting from thread where id = own.thread_id) or (
+    select bool_and(${mayMeet(scope, 'other.memberId')})
+    from participant other where other.thread_id = own.thread_id)
 )`;
 
 const selectConversations = (scope: MemberScope) =>
   scope.db
     .selectFrom('participant as own')
     .innerJoin('thread', 'thread.id', 'own.threadId')
-    .select(['thread.id', 'subjectKind', 'subjectId', 'sport', 'startsAt', 'unread'])
-    .select([others.as('others'), lastMessage(scope).as('last')])
+    .select(['thread.id', 'subjectKind', 'subjectId', 'sport', 'startsAt', 'title', 'unread'])
+    .select([others(scope).as('others'), lastMessage(scope).as('last')])
     .where('own.memberId', '=', scope.memberId)
-    .where(allInReach(scope));
+    .where(existsForMember(scope));
 
 type Row = Awaited<ReturnType<ReturnType<typeof selectConversations>['executeTakeFirstOrThrow']>>;
 
 function toConversation(scope: MemberScope, row: Row): Conversation {
-  const { id, subjectKind, subjectId, sport, startsAt, others, unread, last } = row;
+  const { id, subjectKind, subjectId, sport, startsAt, title, others, unread, last } = row;
   const start = startsAt && toClubIso(scope.zone, startsAt);
   return {
     id,
-    about: { kind: subjectKind, id: subjectId, sport, startsAt: start },
+    about: { kind: subjectKind, id: subjectId, sport, startsAt: start, ...(title && { title }) },
     others,
     unread,
     last: last && toMessage(scope, { ...last, sentAt: new Date(last.sentAt) }),
@@ -75,6 +78,6 @@ export const unreadThreads = (scope: MemberScope) =>
     .selectFrom('participant as own')
     .select(['threadId', 'unread'])
     .where('memberId', '=', scope.memberId)
-    .where(allInReach(scope))
+    .where(existsForMember(scope))
     .where('unread', '>', sql.lit(0))
     .execute();

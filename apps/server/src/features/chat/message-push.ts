@@ -20,17 +20,19 @@ const newMessage = defineNotice<{ seq: number }, { text: string }>('chat.message
   outsideInbox: true,
   nl: asWritten,
   en: asWritten,
-  // Leaves out whoever has read it, and those to whom the thread does not exist any more.
+  // Leaves out whoever has read it, and those from whom the thread or its sender is hidden.
   async lookUp(scope, notices) {
     const { rows } = await sql<{ id: string; text: string }>`
       select notice.id, body as text
       from notice
-      join message on (thread_id, message.seq) = (subject_id, (details ->> 'seq')::integer)
-      join participant on (participant.thread_id, participant.member_id) = (subject_id, notice.member_id)
+      join message on (thread_id, message.seq) = (notice.subject_id, (details ->> 'seq')::integer)
+      join thread on thread.id = notice.subject_id
+      join participant on (participant.thread_id, participant.member_id) = (thread.id, notice.member_id)
       where notice.id = any (${notices.map(({ id }) => id)}::uuid[])
         and body is not null and read_seq < message.seq
         and not exists (
-          select from participant other where other.thread_id = subject_id
+          select from participant other where other.thread_id = thread.id
+            and (not lasting or other.member_id = sender_id)
             and not ${mayMeetEachOther(scope, 'notice.memberId', 'other.memberId')})`.execute(
       scope.db,
     );

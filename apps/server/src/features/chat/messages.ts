@@ -7,7 +7,7 @@ import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { tellRoom } from '../../platform/live/announce';
 import { refuseOn } from '../../platform/refusal';
 import { keepPace } from '../members/pace';
-import { withinReach } from '../members/reach';
+import { mayMeet, withinReach } from '../members/reach';
 import { pushUnlessRead } from './message-push';
 import { participantsOf } from './participants';
 
@@ -25,7 +25,7 @@ export async function readMessages(
   scope: MemberScope,
   { id, after, before }: { id: string; after?: number; before?: number },
 ): Promise<MessagePage> {
-  const { memberIds, lastSeq, reads } = await participantsOf(scope, id);
+  const { memberIds, lastSeq, lasting, reads } = await participantsOf(scope, id);
   const newest = Math.min(lastSeq, (before ?? Infinity) - 1);
   const from = after ?? Math.max(0, newest - PAGE_SIZE);
   const rows = await selectMessages(scope)
@@ -39,8 +39,9 @@ export async function readMessages(
     (senderId) => !memberIds.includes(senderId),
   );
   const heard = memberIds.concat(left.length > 0 ? await withinReach(scope, left) : []);
+  const unheard = { body: null, ...(lasting && { hidden: true as const }) };
   const items = rows.map((row) =>
-    toMessage(scope, heard.includes(row.senderId) ? row : { ...row, body: null }),
+    toMessage(scope, heard.includes(row.senderId) ? row : { ...row, ...unheard }),
   );
   return { items, lastSeq, reads };
 }
@@ -68,7 +69,7 @@ export async function sendMessage(
     )
     update participant
     set last_message_at = stored.sent_at, unread = unread + (member_id <> stored.sender_id)::int
-    from stored where participant.thread_id = stored.thread_id`
+    from stored where participant.thread_id = stored.thread_id and member_id = any (${memberIds}::uuid[])`
     .execute(db)
     .catch(refuseOn({ message_club_id_sender_id_id_key: 'id_already_used' }));
 
@@ -88,7 +89,8 @@ export async function markRead(scope: MemberScope, threadId: string, upTo: numbe
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('threadId', '=', threadId)
     .where('seq', '>', seq)
-    .where('senderId', '<>', memberId);
+    .where('senderId', '<>', memberId)
+    .where(mayMeet(scope, 'message.senderId'));
   const moved = await db
     .updateTable('participant')
     .set({ readSeq: seq, unread: stillUnread })

@@ -3,19 +3,21 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 
-/** What a thread is about. A match has a start. */
+/** What a thread is about. A match has a start, and a lasting chat a title. */
 export interface Subject {
   kind: SubjectKind;
   id: string;
   sport: Sport;
   startsAt?: Date;
+  title?: string;
 }
 
-const columnsOf = ({ kind, id, sport, startsAt }: Subject) => ({
+const columnsOf = ({ kind, id, sport, startsAt, title }: Subject) => ({
   subjectKind: kind,
   subjectId: id,
   sport,
   startsAt: startsAt ?? null,
+  title: title ?? null,
 });
 
 /** Answers with the thread's id. It joins the participants' conversations with its first message. */
@@ -35,7 +37,7 @@ export async function openThread(
   return threadId;
 }
 
-/** For when a challenge becomes a match. */
+/** For when a challenge becomes a match, or a group gets another name. */
 export async function setThreadSubject(scope: ClubScope, threadId: string, about: Subject) {
   await scope.db.updateTable('thread').set(columnsOf(about)).where('id', '=', threadId).execute();
 }

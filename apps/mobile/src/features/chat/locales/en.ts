@@ -22,6 +22,13 @@ export const en = {
   none: 'No chats yet',
   noneHint: 'Every challenge and match has a chat. It shows here after its first message.',
   findAGame: 'Find a game',
-  about: { challenge: 'Challenge', match: 'Match', post: 'Partner board', game: 'Open game' },
+  about: {
+    challenge: 'Challenge',
+    match: 'Match',
+    post: 'Partner board',
+    game: 'Open game',
+    group: 'Group',
+    evening: 'Club evening',
+  },
   refusals: {},
 };

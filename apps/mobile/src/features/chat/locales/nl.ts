@@ -25,6 +25,8 @@ export const nl: typeof en = {
   noneHint: 'Elke uitdaging en wedstrijd heeft een chat. Die staat hier na het eerste bericht.',
   findAGame: 'Zoek een potje',
   about: {
+    group: 'Groep',
+    evening: 'Clubavond',
     challenge: 'Uitdaging',
     match: 'Wedstrijd',
     post: 'Partnerbord',
