@@ -47,7 +47,9 @@ function WaitingScreen() {
     wrong_invitation: 'code',
   });
   useEffect(() => {
-    const timer = setInterval(() => inForeground.get() && reloadMe().catch(() => {}), ASK_EVERY);
+    const timer = setInterval(() => {
+      if (inForeground.get()) reloadMe().catch(() => {});
+    }, ASK_EVERY);
     return () => clearInterval(timer);
   }, []);
 

@@ -13,7 +13,7 @@ import { useAttention } from './queries';
 export function useAttentionBadge() {
   const { t } = useTranslation();
   const items = useAttention().data?.items ?? [];
-  return (leadsTo: (kind: AttentionKind) => boolean = () => true) => {
+  return function badgeFor(leadsTo: (kind: AttentionKind) => boolean = () => true) {
     const count = items.reduce((sum, item) => sum + (leadsTo(item.kind) ? item.count : 0), 0);
     return count ? <Badge tone="caution" label={t('admin.waiting', { count })} /> : undefined;
   };

@@ -176,7 +176,7 @@ test('asking for mails is limited, and leaves the code from an admin alone', asy
 
 test('the number check says that a code is under way, and a second mail leaves the first good', async () => {
   const federationNo = await putOnList(await world.club(), { email: 'robin@example.org' });
-  for (const _ of ['first', 'second']) {
+  for (let mails = 0; mails < 2; mails++) {
     await world.stranger.accounts.mailClaimCode({ federationNo, language: 'en' });
     await world.jobs.runDue();
   }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { closeCodes, roomOf } from '@clubmatch/contract/live';
 import { HOUR } from '@clubmatch/domain/dates';
 import { expect, test, vi } from 'vitest';

@@ -1,6 +1,6 @@
 /** A block is against a list entry, and the app names it by the last member who held that entry. */
 import { sql } from 'kysely';
-import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import type { MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
 import { sharesCircle } from '../members/reach';
 
