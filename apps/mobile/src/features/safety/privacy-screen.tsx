@@ -17,6 +17,7 @@ const stored = [
   'play',
   'messages',
   'notices',
+  'fingerprints',
   'signIns',
   'reports',
   'log',

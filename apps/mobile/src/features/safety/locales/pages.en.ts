@@ -52,7 +52,7 @@ export const privacy = {
     },
     play: {
       title: 'What you played',
-      text: 'Challenges, open games, duos, matches, scores and ratings.',
+      text: 'Challenges, open games, duos, matches, who booked their court, scores and ratings.',
       kept: 'These are your opponents\' history too, so they stay. After deletion they read "Former member", without your notes.',
     },
     messages: {
@@ -64,6 +64,11 @@ export const privacy = {
       title: 'Your inbox and mails',
       text: 'What you were told and when you read it, a hash of each link that was mailed to you, and when your last mails went out. Mails hold no tracking.',
       kept: '{{notices}} days, or until your account is deleted.',
+    },
+    fingerprints: {
+      title: 'Fingerprints of what you sent',
+      text: 'A hash of each challenge, game, score or other item that you sent, and when, so that sending it twice counts once.',
+      kept: '{{messages}} days, or until your account is deleted.',
     },
     signIns: {
       title: 'Your sign-ins',

@@ -57,7 +57,7 @@ export const privacy: typeof en.privacy = {
     },
     play: {
       title: 'Wat je speelde',
-      text: 'Uitdagingen, open wedstrijden, duo’s, wedstrijden, uitslagen en ratings.',
+      text: 'Uitdagingen, potjes, duo’s, wedstrijden, wie de baan reserveerde, uitslagen en ratings.',
       kept: 'Dit is ook de geschiedenis van je tegenstanders, dus het blijft. Na verwijdering staat er "Oud-lid", zonder je opmerkingen.',
     },
     messages: {
@@ -69,6 +69,11 @@ export const privacy: typeof en.privacy = {
       title: 'Je inbox en mails',
       text: 'Wat je te horen kreeg en wanneer je het las, een hash van elke link die je is gemaild, en wanneer je laatste mails zijn verstuurd. Mails bevatten geen trackers.',
       kept: '{{notices}} dagen, of tot je account is verwijderd.',
+    },
+    fingerprints: {
+      title: 'Controlecodes van wat je verstuurde',
+      text: 'Een hash van elke uitdaging, elk potje, elke uitslag en wat je verder verstuurde, met het tijdstip. Zo telt twee keer versturen maar één keer.',
+      kept: '{{messages}} dagen, of tot je account is verwijderd.',
     },
     signIns: {
       title: 'Waar je bent ingelogd',
