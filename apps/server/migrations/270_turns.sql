@@ -31,3 +31,24 @@ begin
     where club_id = club and (challenger_id = any (sides) or recipient_id = any (sides))
       and status = 'pending' and expires_at > planned - interval '1 day');
 end $$;
+
+-- The players of the member's matches that have no result, or of those with one of `together` in them.
+create function unsettled_with(club uuid, player uuid, together uuid[] default null) returns uuid[]
+language plpgsql stable as $$
+begin
+  return array(
+    select unnest(players_of(club, match_id)) from match_player
+    where club_id = club and member_id = player and status in ('scheduled', 'cancelled', 'not_played')
+      and (together is null or players_of(club, match_id) && together));
+end $$;
+
+call announce_changes('game_seat', 'fellowPlayers', $$fellow_players(club_id, member_id,
+    (select starts_at from game where (game.club_id, id) = (game_seat.club_id, game_id)))$$,
+  columns => 'club_id, game_id, member_id, state', only_if => $$state = 'in'$$);
+call announce_changes('game', 'fellowPlayers',
+  'array(select unnest(fellow_players(club_id, seated, starts_at)) from unnest(seated_in(club_id, id)) seated)',
+  columns => 'club_id, id, starts_at, ends_at, status', only_if => $$status = 'open'$$);
+call announce_changes('sport_profile', 'fellowPlayers', 'unsettled_with(club_id, member_id)',
+  columns => 'club_id, member_id, sport, playing');
+call announce_changes('block', 'fellowPlayers',
+  'unsettled_with(club_id, blocker_id, holders_of_number(club_id, blocked_no))');

@@ -9,7 +9,7 @@ export const agendaRefusals = {} as const;
 
 export const agenda = {
   get: memberRoute('GET', '/agenda', 'What is pending, and matches without a result')
-    .meta(madeFrom('plans', 'courts'))
+    .meta(madeFrom('plans', 'fellowPlayers', 'courts'))
     .output(
       type({
         challenges: Challenge.array(),

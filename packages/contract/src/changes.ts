@@ -33,6 +33,8 @@ export const things = [
   'profile',
   /** A member's own challenges, matches, games, duos and results. */
   'plans',
+  /** The seats, sports and blocks of the others in a member's matches, which open and close actions. */
+  'fellowPlayers',
   /** A member's inbox. */
   'notices',
   /** The last message and the unread count of a member's threads. */

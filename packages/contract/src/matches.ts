@@ -64,7 +64,7 @@ export type Match = typeof Match.infer;
 
 export const matches = {
   get: memberRoute('GET', '/matches/{id}', "One of the member's matches")
-    .meta(madeFrom('plans', 'freeTime', 'courtList'))
+    .meta(madeFrom('plans', 'fellowPlayers', 'freeTime', 'courtList'))
     .input(ById)
     .output(Match),
   cancel: memberRoute('POST', '/matches/{id}/cancel', 'Cancel, up to two hours ahead').input(ById),
