@@ -12,6 +12,8 @@ const Kudos = type({ count: 'number', given: 'boolean' });
 export const FeedEntry = type({
   match: PlayedMatch,
   score: Score,
+  /** False for a match that was played just for fun. */
+  rated: 'boolean',
   tierChanges: type({
     ranking: Ranking,
     /** One player, or the two of a duo. */
@@ -37,5 +39,9 @@ export const feed = {
   headToHead: memberRoute('GET', '/members/{id}/head-to-head', 'My rated matches against a member')
     .meta(madeFrom('plans'))
     .input(ById)
-    .output(type({ items: type({ sport: Sport, won: 'number', lost: 'number' }).array() })),
+    .output(
+      type({
+        items: type({ sport: Sport, won: 'number', lost: 'number', drawn: 'number' }).array(),
+      }),
+    ),
 };

@@ -34,11 +34,16 @@ export const safety = {
     .meta(madeFrom('profile'))
     .output(
       /** `consent` is null for an adult. */
-      type({ hidden: 'boolean', consent: Consent.or('null') }),
+      type({ hidden: 'boolean', offRanking: 'boolean', consent: Consent.or('null') }),
     ),
   hide: memberRoute('PUT', '/me/hidden', 'Stay out of Find, or come back').input(
     type({ hidden: 'boolean' }),
   ),
+  setOffRanking: memberRoute(
+    'PUT',
+    '/me/off-ranking',
+    'Stay out of the Ranking and the Feed, or come back',
+  ).input(type({ offRanking: 'boolean' })),
   blocks: memberRoute('GET', '/blocks', 'The members that you have blocked')
     .meta(madeFrom())
     .output(type({ items: Person.array() })),

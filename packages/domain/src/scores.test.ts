@@ -3,7 +3,9 @@ import { describe, expect, test } from 'vitest';
 import {
   endings,
   gamesWon,
+  isDraw,
   isRated,
+  looksUnfinished,
   refuseScore,
   sameScore,
   scoreFormats,
@@ -29,6 +31,9 @@ test.each<[string, Partial<Score>, string | null, boolean]>([
   ['9-7', { format: 'longSet' }, 'a', true],
   ['6-2 3-1', { ending: 'retired', awardedTo: 'b' }, 'b', true],
   ['', { ending: 'retired', awardedTo: 'a' }, 'a', true],
+  ['6-4 4-6', { ending: 'timed' }, null, true],
+  ['6-1 0-1', { ending: 'timed' }, 'a', true],
+  ['9-9', { ending: 'timed' }, null, true],
   ['6-4 3-6', { ending: 'unfinished' }, null, false],
   ['6-4 5-5', { ending: 'unfinished' }, null, false],
   ['5-3', { format: 'longSet', ending: 'unfinished' }, null, false],
@@ -36,6 +41,21 @@ test.each<[string, Partial<Score>, string | null, boolean]>([
 ])('"%s" %j is accepted, won by %s, rated: %s', (text, rest, winner, rated) => {
   const given = score(text, rest);
   expect([refusal(given), winnerOf(given), isRated(given)]).toEqual([null, winner, rated]);
+});
+
+test.each<[string, Partial<Score>, boolean]>([
+  ['6-4 6-7 7-5', {}, false],
+  ['1-0', {}, true],
+  ['6-0 6-5', {}, true],
+  ['7-2', {}, true],
+  ['6-4 3-6 14-3', { format: 'matchTiebreak' }, true],
+  ['9-8', { format: 'longSet' }, false],
+  ['11-9 12-14 15-4', { format: 'points' }, false],
+  ['11-10', { format: 'points' }, true],
+  ['1-5 1-3', { format: 'points' }, true],
+  ['1-0', { ending: 'timed' }, false],
+])('"%s" %j looks unfinished: %s', (text, rest, expected) => {
+  expect(looksUnfinished(score(text, rest))).toBe(expected);
 });
 
 test.each<[string, Partial<Score>, string, number?]>([
@@ -108,7 +128,7 @@ describe('any score', () => {
     fc.assert(
       fc.property(
         anyScore.filter((given) => !refusal(given)),
-        (given) => (winnerOf(given) === null) === (given.ending === 'unfinished'),
+        (given) => (winnerOf(given) === null) === (given.ending === 'unfinished' || isDraw(given)),
       ),
       runs,
     );

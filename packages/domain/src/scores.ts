@@ -3,7 +3,8 @@ import { type Side, type Sport, otherSide } from './sports';
 export const scoreFormats = ['sets', 'matchTiebreak', 'longSet', 'points'] as const;
 export type ScoreFormat = (typeof scoreFormats)[number];
 
-export const endings = ['finished', 'unfinished', 'retired', 'walkover'] as const;
+/** `timed` was played until the time was up. It goes to the side with more games, or is a draw. */
+export const endings = ['finished', 'timed', 'unfinished', 'retired', 'walkover'] as const;
 export type Ending = (typeof endings)[number];
 
 /** Games in a set, or points in a tiebreak or pickleball game: side A's, then side B's. */
@@ -69,7 +70,7 @@ export function highestCount(format: ScoreFormat, set: number): number {
 export const needsNamedWinner = (ending: Ending) => ending === 'retired' || ending === 'walkover';
 
 export const isRated = ({ ending }: Pick<Score, 'ending'>) =>
-  ending === 'finished' || ending === 'retired';
+  ending === 'finished' || ending === 'timed' || ending === 'retired';
 
 /** The side that is ahead on sets, or null when they are level. */
 export function leaderOf(sets: readonly SetScore[]): Side | null {
@@ -78,10 +79,15 @@ export function leaderOf(sets: readonly SetScore[]): Side | null {
   return lead > 0 ? 'a' : 'b';
 }
 
-/** Null for an unfinished match, whoever was ahead. */
+/** Null for a draw, and for an unfinished match, whoever was ahead. */
 export function winnerOf(score: Score): Side | null {
-  return score.ending === 'finished' ? leaderOf(score.sets) : score.awardedTo;
+  if (score.ending === 'finished') return leaderOf(score.sets);
+  if (score.ending !== 'timed') return score.awardedTo;
+  const { a, b } = gamesWon(score);
+  return leaderOf([[a, b]]);
 }
+
+export const isDraw = (score: Score) => score.ending === 'timed' && winnerOf(score) === null;
 
 const isTiebreakWon = ([a, b]: SetScore) =>
   Math.max(a, b) >= scoreLimits.tiebreakFrom && Math.abs(a - b) >= 2;
@@ -93,6 +99,8 @@ function refuseSet(score: Score, set: SetScore, index: number): ScoreRefusal['re
 
   if (!set.every((count) => Number.isInteger(count) && count >= 0)) return 'notACount';
   if (tiebreak && leaderOf(sets.slice(0, index))) return 'tiebreakNotNeeded';
+  // Against the clock, players often just keep counting.
+  if (ending === 'timed') return high > scoreLimits.points ? 'tooManyPoints' : null;
   if (high > highestCount(format, index)) {
     if (format === 'longSet') return 'longSetLength';
     return tiebreak || format === 'points' ? 'tooManyPoints' : 'tooManyGames';
@@ -120,8 +128,27 @@ export function refuseScore(sport: Sport, score: Score): ScoreRefusal | null {
 
   if (needsNamedWinner(ending)) return awardedTo ? null : { reason: 'winnerMissing' };
   if (awardedTo) return { reason: 'winnerNotNeeded' };
+  if (ending === 'timed' && sets.flat().every((count) => count === 0)) return { reason: 'noSets' };
   return ending === 'finished' && !leaderOf(sets) ? { reason: 'levelMatch' } : null;
 }
+
+const POINTS_TO_WIN = [11, 15, 21];
+
+/** Whether a set, a match tiebreak or a pickleball game can be over at these counts. */
+export function canEndSet(format: ScoreFormat, index: number, set: SetScore): boolean {
+  const high = Math.max(...set);
+  const margin = high - Math.min(...set);
+  const isWonAt = (target: number) =>
+    high === target ? margin >= 2 : high > target && margin === 2;
+  if (format === 'points') return POINTS_TO_WIN.some(isWonAt);
+  if (isMatchTiebreak(format, index)) return isWonAt(scoreLimits.tiebreakFrom);
+  if (format === 'longSet') return high >= scoreLimits.longSetFrom && margin > 0;
+  return high === 7 ? margin === 1 || margin === 2 : isWonAt(6);
+}
+
+/** Clubs have house rules, so a score like 1–0 or 11–10 is allowed. The form asks if it is meant. */
+export const looksUnfinished = ({ format, ending, sets }: Score) =>
+  ending === 'finished' && !sets.every((set, index) => canEndSet(format, index, set));
 
 /** The same score, told with the sides exchanged. */
 export const mirrored = (score: Score): Score => ({

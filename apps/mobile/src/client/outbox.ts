@@ -7,7 +7,7 @@ import { online, useIsOnline } from './connection';
 import { live } from './live';
 import { createOutbox, type Queued } from './outbox-queue';
 import { reloadShown } from './reload';
-import type { Input, Route } from './routes';
+import type { Input, Output, Route } from './routes';
 import { useStore } from './store';
 
 export const outbox = createOutbox(storage, ({ route, input }) => callAny(route, input));
@@ -44,9 +44,9 @@ export function useQueuedAction<R extends Route>(route: R) {
   const isOnline = useIsOnline();
   const { busy, during } = useBusy();
 
-  /** An immediate refusal is thrown and leaves the outbox, since the form still has the text. */
+  /** Answers with the reply. An immediate refusal is thrown and leaves the outbox, since the form still has the text. */
   const run = (id: string, input: Input<R>) =>
-    during(async (): Promise<'sent' | 'queued'> => {
+    during(async (): Promise<Output<R> | 'queued'> => {
       if (!online.get()) return enqueue(route, id, input).then(() => 'queued');
       let stop = () => {};
       const first = new Promise<Parameters<typeof outbox.outcomes.emit>[0]>((resolve) => {
@@ -63,7 +63,7 @@ export function useQueuedAction<R extends Route>(route: R) {
         });
       if (outcome.kind === 'delayed') return 'queued';
       await reloadShown();
-      if (outcome.kind === 'sent') return 'sent';
+      if (outcome.kind === 'sent') return outcome.output as Output<R>;
       await outbox.discard(id);
       throw outcome.error;
     });

@@ -1,9 +1,12 @@
 import { clockTime, daysBetween, minutesOf, weekdayOf } from '@clubmatch/domain/dates';
 import type { Language } from '@clubmatch/domain/languages';
+import { shortName } from '@clubmatch/domain/short-names';
 import type { Format, Sport } from '@clubmatch/domain/sports';
 import { useMemo } from 'react';
 import { useClubClock } from '@/client/club-clock';
 import { i18n, useLanguage } from './language';
+
+type Named = { name: string | null };
 
 const MINUTES_A_DAY = 24 * 60;
 
@@ -29,7 +32,7 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
     value
       .toLocaleString(language, { minimumFractionDigits: digits, maximumFractionDigits: digits })
       .replace('-', '−');
-  const name = (person: { name: string | null }) => person.name ?? t('app.formerMember');
+  const name = (person: Named) => person.name ?? t('app.formerMember');
 
   function relativeDay(iso: string): string {
     const ahead = daysBetween(today(), dateOf(iso));
@@ -90,6 +93,14 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
     name,
     /** Sanne, or Former member */
     firstName: (person: { name: string | null }) => person.name?.split(' ')[0] ?? name(person),
+    /** Names people who are shown together: Sanne, or Jan B. and Jan V. where first names are shared. */
+    namesAmong: (people: readonly Named[]) => (person: Named) =>
+      person.name === null
+        ? name(person)
+        : shortName(
+            person.name,
+            people.flatMap((one) => one.name ?? []),
+          ),
     /** Lotte, Bram and Noor */
     list: (items: readonly string[]): string =>
       items.length < 2

@@ -15,7 +15,16 @@ async function gatherMembership(scope: ClubScope, memberId: string) {
   const { db } = scope;
   const member = await db
     .selectFrom('member')
-    .select(['id', 'federationNo', 'displayName', 'language', 'hidden', 'consent', 'gender'])
+    .select([
+      'id',
+      'federationNo',
+      'displayName',
+      'language',
+      'hidden',
+      'offRanking',
+      'consent',
+      'gender',
+    ])
     .select(['confirmed', 'claimedWithCode', 'createdAt', 'endedAt'])
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();

@@ -143,7 +143,11 @@ test('hiding takes a member out of Find, and nothing else', async () => {
   const found = async ({ api }) =>
     (await api.find.search({ sport: 'tennis', format: 'singles', days: 7 })).total;
   await sanne.api.safety.hide({ hidden: true });
-  expect(await sanne.api.safety.standing()).toEqual({ hidden: true, consent: null });
+  expect(await sanne.api.safety.standing()).toEqual({
+    hidden: true,
+    offRanking: false,
+    consent: null,
+  });
   expect([await found(sanne), await found(daan)]).toEqual([1, 0]);
   await sanne.api.safety.hide({ hidden: false });
   expect(await found(daan)).toBe(1);

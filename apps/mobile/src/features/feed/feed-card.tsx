@@ -23,7 +23,7 @@ export function FeedCard({ entry, onKudos }: Props) {
   const format = useFormat();
   const me = useMe();
   const share = useShare();
-  const { match, score, tierChanges, kudos } = entry;
+  const { match, score, rated, tierChanges, kudos } = entry;
   const own = match.players.some(({ id }) => id === me.id);
   const counted = t('feed.kudos', { count: kudos.count });
 
@@ -33,11 +33,12 @@ export function FeedCard({ entry, onKudos }: Props) {
       <Scoreboard match={match} score={score} />
       <Row wrap justify="flex-end" style={{ rowGap: 0 }}>
         <Row wrap gap="xs" style={share}>
+          {!rated && <Badge label={t('results.forFun')} />}
           {tierChanges.map(({ playerIds, tier, direction }) => {
             const players = match.players.filter(({ id }) => playerIds.includes(id));
             const label = t(`feed.${direction}`, {
               count: players.length,
-              name: format.list(players.map(format.firstName)),
+              name: format.list(players.map(format.namesAmong(match.players))),
               tier: t(`tier.${tier}`),
             });
             const tone = direction === 'up' ? 'accent' : 'neutral';

@@ -57,13 +57,14 @@ export function MemberScreen() {
                   <Column gap="none" style={share}>
                     <Text variant="caption">{t('feed.headToHead')}</Text>
                     {meetings?.length === 0 && <Text variant="heading">{t('feed.neverMet')}</Text>}
-                    {meetings?.map(({ sport, won, lost }) => (
+                    {meetings?.map(({ sport, won, lost, drawn }) => (
                       <Text key={sport} variant="heading">
                         {t(won === lost ? 'feed.level' : won > lost ? 'feed.lead' : 'feed.trail', {
                           sport: t(`sport.${sport}`),
                           won,
                           lost,
                         })}
+                        {drawn > 0 && `, ${t('feed.drawn', { count: drawn })}`}
                       </Text>
                     ))}
                   </Column>

@@ -9,6 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
+import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { ChipChoice } from '@/ui/chip';
@@ -21,9 +22,10 @@ import { SportPicker, useSport } from '@/ui/sport-picker';
 import { EmptyState } from '@/ui/states';
 import { SearchField } from '@/ui/text-field';
 import { space } from '@/ui/theme';
+import { useSetOffRanking, useStanding } from '../safety/queries';
 import { ExplanationButton } from './explanation';
 import { PlaceCard } from './place-card';
-import { usePlace, useRanking } from './queries';
+import { usePlace, useRanking, useStandings } from './queries';
 import { RankingListRow } from './ranking-row';
 
 export function RankingScreen() {
@@ -31,6 +33,8 @@ export function RankingScreen() {
   const sport = useSport('all');
   const [chosen, choose] = useState<Ranking>('singles');
   const [search, setSearch] = useState<string | null>(null);
+  const offRanking = useStanding().data?.offRanking;
+  const stayOut = useSetOffRanking();
   const offered = rankingsOf(sport.value);
   const ranking = offered.includes(chosen) ? chosen : 'doubles';
 
@@ -51,6 +55,15 @@ export function RankingScreen() {
       }
       header={
         <>
+          {offRanking && (
+            <Banner
+              message={t('safety.offRanking.note')}
+              action={{
+                label: t('safety.offRanking.undo'),
+                onPress: () => stayOut.attempt({ offRanking: false }),
+              }}
+            />
+          )}
           <SportPicker {...sport} />
           <ChipChoice
             strip
@@ -91,8 +104,12 @@ function RankingList({ sport, ranking, search }: ListProps) {
   const farDown = place && !place.nearTop;
   const cursor = aroundMe && farDown ? place.cursor : undefined;
   const rows = useRanking({ sport, ranking, search, cursor });
-  const plays = useMe().sports.some((each) => each.sport === sport);
-  const lacksDuo = plays && ranking === 'duo' && place === null;
+  const me = useMe();
+  const plays = me.sports.some((each) => each.sport === sport);
+  // A duo of which either member stays out of the Ranking has no place either.
+  const standings = useStandings(me.id).data?.standings;
+  const hasDuo = standings?.some((each) => each.sport === sport && each.ranking === 'duo');
+  const lacksDuo = plays && ranking === 'duo' && place === null && hasDuo === false;
   const firstUnranked = rows.items?.find(({ position }) => position === null);
 
   return (

@@ -79,7 +79,7 @@ export function ReportForm({ result }: { result: Result }) {
       const reportId = newId();
       const delivery = await reporting.run(reportId, { id: match.id, reportId, score, teams });
       if (unsent?.refusal) await outbox.discard(unsent.id);
-      toast(t(delivery === 'sent' ? 'results.sent' : 'offline.queued'));
+      toast(t(delivery !== 'queued' ? 'results.sent' : 'offline.queued'));
       router.dismissTo('/agenda');
     } catch (error) {
       setFailure(describeFailure(error));

@@ -1,6 +1,6 @@
 import type { Person } from '@clubmatch/contract/fields';
 import type { PlayedMatch } from '@clubmatch/contract/results';
-import { type Score, winnerOf } from '@clubmatch/domain/scores';
+import { type Score, isDraw, winnerOf } from '@clubmatch/domain/scores';
 import { otherSide } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -57,7 +57,9 @@ export function Scoreboard({ match, score }: { match: PlayedMatch; score: Score 
         );
       })}
       {score.ending !== 'finished' && (
-        <Text variant="caption">{t(`results.endingNote.${score.ending}`)}</Text>
+        <Text variant="caption">
+          {t(`results.endingNote.${isDraw(score) ? 'draw' : score.ending}`)}
+        </Text>
       )}
     </Column>
   );

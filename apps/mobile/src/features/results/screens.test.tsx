@@ -85,7 +85,7 @@ test('whoever retires while ahead loses', async () => {
 test.each([
   [[8, 6], /choose Match tiebreak or One long set/],
   [[6, 6], /Enter a tiebreak as 7–6/],
-  [[6, 4, 3, 6], /Add the decider, or choose Unfinished/],
+  [[6, 4, 3, 6], /Add the decider, or choose Time was up or Unfinished/],
 ])('%j is refused with what to do', async (counts, advice) => {
   const send = await openReport();
   await press(...counts, 'Send result');

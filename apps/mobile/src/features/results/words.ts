@@ -1,6 +1,6 @@
 import type { PlayedMatch, Result } from '@clubmatch/contract/results';
 import { DAY, HOUR } from '@clubmatch/domain/dates';
-import { type Score, scoreLine, winnerOf } from '@clubmatch/domain/scores';
+import { type Score, isDraw, scoreLine, winnerOf } from '@clubmatch/domain/scores';
 import type { Side } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
 import { match as when } from 'ts-pattern';
@@ -25,7 +25,9 @@ export function useResultWords() {
     const said =
       verdict && score.sets.length === 0
         ? t(`results.verdict.${verdict}`)
-        : t(`results.outcome.${verdict ?? 'unfinished'}`, { score: scoreLine(score, ownSide) });
+        : t(`results.outcome.${verdict ?? (isDraw(score) ? 'draw' : 'unfinished')}`, {
+            score: scoreLine(score, ownSide),
+          });
     return score.awardedTo
       ? `${said} (${t(`results.ending.${score.ending}`).toLowerCase()})`
       : said;

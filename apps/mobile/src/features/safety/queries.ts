@@ -3,6 +3,7 @@ import { usePagedQuery, useQuery } from '@/client/query';
 
 export const useStanding = () => useQuery('safety.standing');
 export const useHide = () => useAction('safety.hide');
+export const useSetOffRanking = () => useAction('safety.setOffRanking');
 export const useBlocks = () => useQuery('safety.blocks');
 export const useBlock = () => useAction('safety.block');
 export const useUnblock = () => useAction('safety.unblock');

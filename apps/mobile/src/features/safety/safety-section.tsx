@@ -8,19 +8,26 @@ import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Switch } from '@/ui/toggles';
-import { useHide, useStanding } from './queries';
+import { useHide, useSetOffRanking, useStanding } from './queries';
 
 /** The part of Profile about who can find the member. */
 export function SafetySection() {
   const { t } = useTranslation();
   const standing = useStanding();
   const hide = useHide();
+  const stayOut = useSetOffRanking();
   const consent = standing.data?.consent;
 
   async function setHidden(hidden: boolean) {
     standing.patch((known) => ({ ...known, hidden }));
     if (!(await hide.attempt({ hidden })))
       standing.patch((known) => ({ ...known, hidden: !hidden }));
+  }
+
+  async function setOffRanking(offRanking: boolean) {
+    standing.patch((known) => ({ ...known, offRanking }));
+    if (!(await stayOut.attempt({ offRanking })))
+      standing.patch((known) => ({ ...known, offRanking: !offRanking }));
   }
 
   return (
@@ -32,6 +39,13 @@ export function SafetySection() {
           value={standing.data?.hidden ?? false}
           disabled={!standing.data || hide.blocked}
           onChange={setHidden}
+        />
+        <Switch
+          label={t('safety.offRanking.label')}
+          hint={t('safety.offRanking.hint')}
+          value={standing.data?.offRanking ?? false}
+          disabled={!standing.data || stayOut.blocked}
+          onChange={setOffRanking}
         />
         {consent && (
           <ListRow

@@ -19,6 +19,7 @@ export async function eventsOf(scope: ClubScope, memberId: string, which: Expres
     .select([sidesOf('me.matchId').as('sides'), courtOf('me.matchId', scope.now).as('court')])
     .select(sql<string[]>`(select blocked_with(${memberId})::text[])`.as('blockedIds'))
     .where('me.memberId', '=', memberId)
+    .where('match.origin', '<>', 'added')
     .where(which)
     .orderBy('me.startsAt')
     .execute();

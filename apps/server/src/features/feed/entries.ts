@@ -37,7 +37,8 @@ type Played = { matchId: string; startsAt: Date };
 
 const confirmedMatches = (scope: MemberScope, which: Which) => sql<Played>`(
   select * from (${newestFirst(which)} limit ${sql.lit(MOST_SCANNED)}) newest
-  where ${maySeeMatch(scope, 'newest.matchId')} limit ${sql.lit(PAGE_SIZE + 1)})`;
+  where ${maySeeMatch(scope, 'newest.matchId', which.memberId ? 'history' : 'feed')}
+  limit ${sql.lit(PAGE_SIZE + 1)})`;
 
 /** Where a page that is not full goes on, if there are older matches than those that were scanned. */
 async function pastScanned({ db }: MemberScope, which: Which) {
@@ -50,7 +51,7 @@ export async function readFeed(scope: MemberScope, which: Which) {
   const rows = await scope.db
     .selectFrom(confirmedMatches(scope, which).as('page'))
     .innerJoin('match', 'match.id', 'page.matchId')
-    .select(['match.id', 'sport', 'format', 'page.startsAt'])
+    .select(['match.id', 'sport', 'format', 'rated', 'page.startsAt'])
     .select([
       playersOfMatch.as('players'),
       sql<FeedEntry['score']>`(
@@ -71,8 +72,8 @@ export async function readFeed(scope: MemberScope, which: Which) {
       const holders = row.players.filter(({ id, duoId }) => [id, duoId].includes(holderId));
       return { ...changed, ranking, playerIds: holders.map(({ id }) => id) };
     });
-    const { score, kudos } = row;
-    return { match: toPlayedMatch(scope.zone, row), score, tierChanges, kudos };
+    const { score, rated, kudos } = row;
+    return { match: toPlayedMatch(scope.zone, row), score, rated, tierChanges, kudos };
   });
   return { items, next: page.next ?? (await pastScanned(scope, which)) };
 }

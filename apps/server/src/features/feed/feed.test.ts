@@ -72,7 +72,7 @@ test('head to head counts rated matches against each other, doubles too', async 
   await confirmedMatch({ members: [anna, cas] }, { members: [bram, await club.member()] });
 
   expect((await bram.api.feed.headToHead({ id: anna.id })).items).toEqual([
-    { sport: 'tennis', won: 1, lost: 2 },
+    { sport: 'tennis', won: 1, lost: 2, drawn: 0 },
   ]);
   expect((await cas.api.feed.headToHead({ id: anna.id })).items).toEqual([]);
 });

@@ -21,7 +21,7 @@ export async function setKudos(
     .select([playersOfMatch.as('players'), kudosOf(memberId).as('kudos')])
     .where('id', '=', matchId)
     .where('status', '=', 'confirmed')
-    .where(maySeeMatch(scope, 'match.id'))
+    .where(maySeeMatch(scope, 'match.id', 'history'))
     .executeTakeFirstOrThrow(notFound);
   if (players.some(({ id }) => id === memberId)) throw new Refusal('kudos_own_match');
   if (kudos.given === given) return kudos;

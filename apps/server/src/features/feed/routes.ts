@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { forMember } from '../../platform/http/implement';
 import { readFeed } from './entries';
 import { setKudos } from './kudos';
@@ -10,10 +11,10 @@ export const feedRoutes = {
   headToHead: route.headToHead.handler(async ({ context: { scope }, input }) => ({
     items: await scope.db
       .selectFrom('headToHead')
-      .select(['sport', 'won', 'lost'])
+      .select(['sport', 'won', 'lost', 'drawn'])
       .where('memberId', '=', scope.memberId)
       .where('opponentId', '=', input.id)
-      .where((eb) => eb(eb('won', '+', eb.ref('lost')), '>', 0))
+      .where(sql<boolean>`won + lost + drawn > 0`)
       .execute(),
   })),
 };

@@ -4,6 +4,7 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { cursorAt, numberIn } from '../../platform/paging';
+import { isOnRanking } from './off-ranking';
 import { holdersInReach, holdersOfRating, selectStandings, withHistory } from './standings';
 
 const PAGE_SIZE = 30;
@@ -33,6 +34,7 @@ export async function readRanking(
         from (
           select holder_id, ranking, rating, ranked_rating, listed_as from rating
           where sport = ${sport} and ranking = ${ranking} and listed_as is not null
+            and ${isOnRanking('rating.holderId')}
           order by ranked_rating desc nulls last, listed_as, holder_id offset 0
         ) listed
         window by_rating as (order by ranked_rating desc nulls last) offset ${numberIn(cursor) ?? 0}
@@ -48,7 +50,7 @@ export async function readRanking(
   };
 }
 
-/** Null for a member who does not play the sport, or who has no duo in it. */
+/** Null for a member who does not play the sport, has no duo in it, or stays out of the Ranking. */
 export async function readPlace(
   scope: MemberScope,
   { sport, ranking }: WhichRanking,
@@ -61,12 +63,14 @@ export async function readPlace(
            ) as above,
            count(other.ranked_rating) as of
     from rating other
-    where other.sport = ${sport} and other.ranking = ${ranking} and other.listed_as is not null)`;
+    where other.sport = ${sport} and other.ranking = ${ranking} and other.listed_as is not null
+      and ${isOnRanking('other.holderId')})`;
   const mine = await selectStandings(scope, scope.memberId)
     .crossJoinLateral(counts.as('counts'))
     .selectAll('counts')
     .where('sport', '=', sport)
     .where('ranking', '=', ranking)
+    .where(isOnRanking('rating.holderId'))
     .executeTakeFirst();
   if (!mine) return null;
   return {

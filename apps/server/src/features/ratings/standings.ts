@@ -7,6 +7,7 @@ import type { MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { mayMeet } from '../members/reach';
+import { isOnRanking } from './off-ranking';
 
 const HISTORY_LENGTH = 20;
 
@@ -64,6 +65,7 @@ export async function readStandings(
     .executeTakeFirstOrThrow(notFound);
   const standings = await selectStandings(scope, memberId)
     .where(holdersInReach(scope))
+    .where(memberId === scope.memberId ? sql.lit(true) : isOnRanking('rating.holderId'))
     .orderBy(sql`array_position(${[...sports]}::text[], sport::text)`)
     .orderBy(sql`array_position(${[...rankings]}::text[], ranking::text)`)
     .execute();

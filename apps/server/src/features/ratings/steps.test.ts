@@ -25,6 +25,9 @@ test.each([
   [1200, 1000, 0, false, -30],
   [1000, 1400, 25, true, 22],
   [1000, 1400, 25, false, -2],
+  [1000, 1000, 0, null, 0],
+  [1200, 1000, 0, null, -10],
+  [1000, 1200, 0, null, 10],
 ])('%i against %i after %i matches, won %s: %i', async (own, other, played, won, change) => {
   expect(await ask(sql`select elo_step(${own}, ${other}, ${played}, ${won})`)).toEqual({
     eloStep: change,

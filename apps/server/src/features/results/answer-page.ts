@@ -3,7 +3,7 @@ import type { Match } from '@clubmatch/contract/matches';
 import type { Report } from '@clubmatch/contract/results';
 import { DAY } from '@clubmatch/domain/dates';
 import { spanOf } from '@clubmatch/domain/moments';
-import { scoreLine } from '@clubmatch/domain/scores';
+import { isDraw, scoreLine, winnerOf } from '@clubmatch/domain/scores';
 import { otherSide } from '@clubmatch/domain/sports';
 import type { Fact } from '../../platform/pages/layout';
 import type { AnswerPage, Choice, Reader } from '../notifications/mail/answer-page';
@@ -59,9 +59,10 @@ function planChoices({ api, language, say }: Reader, { id, actions, proposal }: 
 
 /** With the reader's own counts first, by the teams that the report names. */
 function sayScore({ language, memberId }: Reader, { score, teams }: Report) {
-  const { endings, won, lost } = pageWords[language];
+  const { endings, won, lost, draw } = pageWords[language];
   const side = teams.a.includes(memberId) ? 'a' : 'b';
-  const outcome = score.awardedTo && (score.awardedTo === side ? won : lost);
+  const winner = score.ending === 'finished' ? null : winnerOf(score);
+  const outcome = isDraw(score) ? draw : winner && (winner === side ? won : lost);
   return [scoreLine(score, side), endings[score.ending], outcome].filter(Boolean).join(', ');
 }
 

@@ -60,7 +60,7 @@ interface Settled extends Scored {
 }
 
 const ratingLine = (label: string, change: number | null) =>
-  change === null ? '' : ` ${label}: ${change < 0 ? '−' : '+'}${Math.abs(change)}.`;
+  !change ? '' : ` ${label}: ${change < 0 ? '−' : '+'}${Math.abs(change)}.`;
 
 const confirmed = defineNotice<Settled>('result.confirmed', {
   kind: 'results',

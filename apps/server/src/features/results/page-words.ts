@@ -8,9 +8,16 @@ const en = {
   courts: { held: 'Not booked yet', none: 'None is free' },
   score: 'Score, yours first',
   otherScore: 'The other version',
-  endings: { finished: '', unfinished: 'unfinished', retired: 'retirement', walkover: 'walkover' },
+  endings: {
+    finished: '',
+    timed: 'time was up',
+    unfinished: 'unfinished',
+    retired: 'retirement',
+    walkover: 'walkover',
+  },
   won: 'you win',
   lost: 'you lose',
+  draw: 'a draw',
   states: {
     scheduled: 'The match is on.',
     cancelled: 'This match was called off.',
@@ -42,12 +49,14 @@ const nl: typeof en = {
   otherScore: 'De andere versie',
   endings: {
     finished: '',
+    timed: 'op tijd',
     unfinished: 'niet uitgespeeld',
     retired: 'opgave',
     walkover: 'walk-over',
   },
   won: 'jij wint',
   lost: 'jij verliest',
+  draw: 'gelijkspel',
   states: {
     scheduled: 'De wedstrijd gaat door.',
     cancelled: 'Deze wedstrijd is afgezegd.',

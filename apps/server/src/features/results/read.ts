@@ -16,9 +16,11 @@ import { reportRefusals } from './actions';
 /** The players of the row of `match` in a select. */
 export const playersOfMatch = sql<(PlayedMatch['players'][number] & { duoId: string | null })[]>`(
   select json_agg(
-    json_build_object(
-      'id', player.member_id, 'name', display_name, 'photoId', photo_id,
-      'side', player.side, 'duoId', player.duo_id)
+    case when guest_of is null
+      then json_build_object('id', player.member_id, 'name', display_name, 'photoId', photo_id,
+        'side', player.side, 'duoId', player.duo_id)
+      else json_build_object('id', player.member_id, 'name', display_name, 'photoId', null,
+        'side', player.side, 'duoId', null, 'guest', true) end
     order by player.side, display_name, player.member_id)
   from match_player player join member on member.id = player.member_id
   where player.match_id = match.id)`;

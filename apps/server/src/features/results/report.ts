@@ -3,6 +3,7 @@ import { CONFIRMS_AFTER } from '@clubmatch/domain/results';
 import {
   type Score,
   gamesWon,
+  isDraw,
   isRated,
   mirrored,
   refuseScore,
@@ -25,7 +26,14 @@ import { readOwnResult, readResult } from './read';
 export function scoreColumns(score: Score) {
   const { a: gamesA, b: gamesB } = gamesWon(score);
   const ratedWinner = isRated(score) ? winnerOf(score) : null;
-  return { ...score, sets: JSON.stringify(score.sets), ratedWinner, gamesA, gamesB };
+  return {
+    ...score,
+    sets: JSON.stringify(score.sets),
+    ratedWinner,
+    drawn: isDraw(score),
+    gamesA,
+    gamesB,
+  };
 }
 
 type Version = Pick<Report, 'teams' | 'score'>;

@@ -10,15 +10,18 @@ export async function readStanding({ db, zone, now }: MemberScope, memberId: str
   const { birthDate, consent, ...member } = await db
     .selectFrom('member')
     .innerJoin('listEntry as entry', 'entry.federationNo', 'member.federationNo')
-    .select(['hidden', 'consent', 'birthDate', 'fullName', 'entry.federationNo'])
+    .select(['hidden', 'offRanking', 'consent', 'birthDate', 'fullName', 'entry.federationNo'])
     .where('id', '=', memberId)
     .where('endedAt', 'is', null)
     .executeTakeFirstOrThrow(notFound);
   return { ...member, consent: consentOf(birthDate, consent, wallTime(zone, now).date) };
 }
 
-export async function setHidden(scope: MemberScope, hidden: boolean): Promise<void> {
-  await scope.db.updateTable('member').set({ hidden }).where('id', '=', scope.memberId).execute();
+export async function setVisibility(
+  scope: MemberScope,
+  choice: { hidden: boolean } | { offRanking: boolean },
+): Promise<void> {
+  await scope.db.updateTable('member').set(choice).where('id', '=', scope.memberId).execute();
 }
 
 export async function recordConsent(scope: MemberScope, memberId: string, consent: Consent) {

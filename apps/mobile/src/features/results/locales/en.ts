@@ -16,21 +16,26 @@ export const en = {
   endingLabel: 'How it ended',
   ending: {
     finished: 'Finished',
+    timed: 'Time was up',
     unfinished: 'Unfinished',
     retired: 'Retired',
     walkover: 'Walkover',
   },
   endingHint: {
     finished: 'It counts once the other side confirms it, or after 72 hours.',
-    unfinished: 'Out of time or rained off. The score is kept, and no rating moves.',
+    timed: 'You played against the clock. The higher total wins, and equal totals are a draw.',
+    unfinished: 'Rained off or broken off. The score is kept, and no rating moves.',
     retired: 'Somebody had to stop. Enter the score so far; it counts for the ranking.',
     walkover: "Somebody didn't turn up. No rating moves.",
   },
   endingNote: {
+    timed: 'Played against the clock',
+    draw: 'Draw',
     unfinished: 'Unfinished, not rated',
     retired: 'Won by retirement',
     walkover: 'Walkover, not rated',
   },
+  forFun: 'Just for fun',
   whoWon: 'Who won?',
   won: 'Won',
   set: 'Set {{number}}',
@@ -41,10 +46,11 @@ export const en = {
   erase: 'Erase',
   countsFrom: 'Numbers from {{from}}',
   incomplete: "Fill in both sides' numbers, from left to right.",
-  levelGame: "A game can't end level. Check it, or choose Unfinished.",
+  levelGame: "A game can't end level. Check it, or choose Time was up or Unfinished.",
   outcome: {
     won: 'You won {{score}}',
     lost: 'You lost {{score}}',
+    draw: 'Draw at {{score}}',
     unfinished: 'Unfinished at {{score}}',
   },
   verdict: { won: 'You won', lost: 'You lost' },
@@ -122,8 +128,10 @@ export const en = {
       'A match tiebreak follows one set all. Erase it, or check the first two sets.',
     score_refused_tiebreakNotWon:
       'A match tiebreak is won with 10 or more, by two. Check it, or choose Unfinished.',
-    score_refused_levelSet: "A set can't end level. Enter a tiebreak as 7–6, or choose Unfinished.",
-    score_refused_levelMatch: 'It stands one all. Add the decider, or choose Unfinished.',
+    score_refused_levelSet:
+      "A set can't end level. Enter a tiebreak as 7–6, or choose Time was up or Unfinished.",
+    score_refused_levelMatch:
+      'It stands one all. Add the decider, or choose Time was up or Unfinished.',
     score_refused_winnerMissing: 'Choose who won.',
     score_refused_winnerNotNeeded: 'Name a winner only for a retirement or a walkover.',
     score_refused_walkoverWithScore: 'A walkover has no score. If you had started, choose Retired.',

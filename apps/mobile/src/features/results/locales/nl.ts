@@ -18,21 +18,26 @@ export const nl: typeof en = {
   endingLabel: 'Hoe het afliep',
   ending: {
     finished: 'Uitgespeeld',
+    timed: 'Tijd was om',
     unfinished: 'Gestaakt',
     retired: 'Opgave',
     walkover: 'Walk-over',
   },
   endingHint: {
     finished: 'De uitslag telt zodra de tegenpartij hem bevestigt, of na 72 uur.',
-    unfinished: 'Tijd op of verregend. De stand blijft bewaard, ratings veranderen niet.',
+    timed: 'Jullie speelden op tijd. Het hoogste totaal wint; een gelijk totaal is gelijkspel.',
+    unfinished: 'Verregend of afgebroken. De stand blijft bewaard, ratings veranderen niet.',
     retired: 'Iemand moest stoppen. Vul de stand tot dan in; dit telt voor de ranglijst.',
     walkover: 'Iemand kwam niet opdagen. Ratings veranderen niet.',
   },
   endingNote: {
+    timed: 'Op tijd gespeeld',
+    draw: 'Gelijkspel',
     unfinished: 'Niet uitgespeeld, telt niet mee',
     retired: 'Gewonnen door opgave',
     walkover: 'Walk-over, telt niet mee',
   },
+  forFun: 'Voor de lol',
   whoWon: 'Wie won?',
   won: 'Gewonnen',
   set: 'Set {{number}}',
@@ -43,10 +48,11 @@ export const nl: typeof en = {
   erase: 'Wissen',
   countsFrom: 'Getallen vanaf {{from}}',
   incomplete: 'Vul steeds de stand van beide kanten in.',
-  levelGame: 'Een game kan niet gelijk eindigen. Kijk hem na, of kies Gestaakt.',
+  levelGame: 'Een game kan niet gelijk eindigen. Kijk hem na, of kies Tijd was om of Gestaakt.',
   outcome: {
     won: 'Je won met {{score}}',
     lost: 'Je verloor met {{score}}',
+    draw: 'Gelijkspel: {{score}}',
     unfinished: 'Gestaakt bij {{score}}',
   },
   verdict: { won: 'Je won', lost: 'Je verloor' },
@@ -125,8 +131,9 @@ export const nl: typeof en = {
     score_refused_tiebreakNotWon:
       'Een supertiebreak win je met 10 of meer, met twee verschil. Kijk hem na, of kies Gestaakt.',
     score_refused_levelSet:
-      'Een set kan niet gelijk eindigen. Vul een tiebreak in als 7–6, of kies Gestaakt.',
-    score_refused_levelMatch: 'Het staat 1–1. Vul de beslissing in, of kies Gestaakt.',
+      'Een set kan niet gelijk eindigen. Vul een tiebreak in als 7–6, of kies Tijd was om of Gestaakt.',
+    score_refused_levelMatch:
+      'Het staat 1–1. Vul de beslissing in, of kies Tijd was om of Gestaakt.',
     score_refused_winnerMissing: 'Kies wie er heeft gewonnen.',
     score_refused_winnerNotNeeded: 'Wijs alleen bij een opgave of walk-over een winnaar aan.',
     score_refused_walkoverWithScore:

@@ -8,9 +8,15 @@ export const en = {
   copyMessage: 'Copy this message',
   hide: {
     label: 'Hide me from Find',
-    hint: 'You are not suggested to clubmates. You stay in the ranking, and can still challenge.',
+    hint: 'You are not suggested to clubmates. You can still challenge.',
     note: 'You are hidden from Find',
     undo: 'Show me',
+  },
+  offRanking: {
+    label: 'Leave me out of the Ranking and Feed',
+    hint: 'Clubmates see neither your rating nor your results. You are still matched by level.',
+    note: 'You stay out of the Ranking and Feed',
+    undo: 'Take part',
   },
   block: {
     label: 'Block',

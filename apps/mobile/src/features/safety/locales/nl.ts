@@ -9,9 +9,15 @@ export const nl: typeof en = {
   copyMessage: 'Dit bericht kopiëren',
   hide: {
     label: 'Verberg mij in Zoeken',
-    hint: 'Je wordt niet aan clubgenoten voorgesteld. Je blijft in de ranglijst en kunt zelf uitdagen.',
+    hint: 'Je wordt niet aan clubgenoten voorgesteld. Je kunt wel zelf uitdagen.',
     note: 'Je bent verborgen in Zoeken',
     undo: 'Toon mij',
+  },
+  offRanking: {
+    label: 'Laat mij uit de ranglijst en de feed',
+    hint: 'Clubgenoten zien je rating en je uitslagen niet. Je vindt nog steeds spelers van jouw niveau.',
+    note: 'Je staat niet in de ranglijst en de feed',
+    undo: 'Doe mee',
   },
   block: {
     label: 'Blokkeren',
