@@ -1,5 +1,5 @@
 import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
-import { type } from 'arktype';
+import { type ArkErrors, type } from 'arktype';
 import { ById, ClubTime, Email, FederationNo, Id, Language, text } from './fields';
 import { adminRoute, madeFrom, memberRoute, publicRoute } from './route';
 
@@ -19,6 +19,7 @@ export const accountsRefusals = {
   unconfirmed: 403,
   wrong_invitation: 403,
   only_member: 409,
+  password_needed: 400,
 } as const;
 
 /** A browser keeps its refresh token in an HttpOnly cookie; a phone gets it in the reply. */
@@ -31,6 +32,12 @@ export type Tokens = typeof Tokens.infer;
 const Password = type.string.atMostLength(PASSWORD_LENGTH.max);
 const NewPassword = Password.atLeastLength(PASSWORD_LENGTH.min);
 
+/** For a form on a server that can mail. Left empty, the account signs in by mail alone. */
+export const OptionalPassword = type('string').pipe((typed): string | ArkErrors =>
+  typed === '' ? typed : NewPassword(typed),
+);
+
+/** Except when signing in, the code of a sign-in mail serves as well. */
 const CurrentPassword = Password.atLeastLength(1);
 
 export const SignInForm = type({ email: Email, password: CurrentPassword });
@@ -70,6 +77,7 @@ const Claim = Proof.pick('invitation').merge({ federationNo: FederationNo, 'club
 export type Claim = typeof Claim.infer;
 
 const Registration = NewAccount.merge(Claim).merge(Proof).merge({
+  'password?': NewPassword,
   acceptsRules: 'true',
   language: Language,
   device: Device,
@@ -184,7 +192,15 @@ export const accounts = {
 
   get: memberRoute('GET', '/account', "The account's address and its sign-ins")
     .meta(madeFrom('profile'))
-    .output(type({ email: 'string', signIns: SignIn.array() })),
+    .output(
+      type({
+        email: 'string',
+        hasPassword: 'boolean',
+        /** A link or code that was mailed to the address has been used. */
+        emailProved: 'boolean',
+        signIns: SignIn.array(),
+      }),
+    ),
   changePassword: memberRoute(
     'PUT',
     '/account/password',
@@ -194,7 +210,7 @@ export const accounts = {
     'PUT',
     '/account/email',
     'Change the address, and tell the old one',
-  ).input(SignInForm.merge({ language: Language })),
+  ).input(SignInForm.merge({ 'password?': CurrentPassword, language: Language })),
   endSignIn: memberRoute('DELETE', '/account/sign-ins/{id}', 'End another sign-in').input(ById),
   endOtherSignIns: memberRoute('DELETE', '/account/sign-ins', 'End every sign-in but this one'),
   download: memberRoute(
@@ -242,7 +258,7 @@ export const accounts = {
     'POST',
     '/account/members/{id}/account',
     'Move a member of the household to an account of their own',
-  ).input(OwnAddressForm.merge(ById)),
+  ).input(OwnAddressForm.merge(ById).merge({ 'newPassword?': NewPassword })),
 
   confirmMember: adminRoute(
     'PUT',

@@ -26,7 +26,7 @@ export const accountRoutes = {
   ),
 
   delete: forAnyone.accounts.delete.handler(async ({ context: { services, request }, input }) => {
-    const account = await authenticate(services, networkOf(request), input);
+    const account = await authenticate(services, networkOf(request), input, { orMailedCode: true });
     if (!account) throw new Refusal('wrong_credentials');
     await inSystem(services, (scope) => deleteAccount(scope, account.id));
   }),

@@ -19,7 +19,7 @@ export function AccountScreen() {
   return (
     <Screen title={t('accounts.account.title')} back="/profile" onRefresh={query.refresh}>
       <Loaded query={query}>
-        {({ email, signIns }) => (
+        {({ email, hasPassword, signIns }) => (
           <>
             <RowGroup>
               <ListRow
@@ -30,7 +30,8 @@ export function AccountScreen() {
               />
               <ListRow
                 icon={KeyRound}
-                title={t('accounts.changePassword')}
+                title={t(hasPassword ? 'accounts.changePassword' : 'accounts.addPassword')}
+                subtitle={hasPassword ? undefined : t('accounts.noPassword')}
                 onPress={() => setChanging('password')}
               />
               <DownloadRow />
@@ -39,8 +40,10 @@ export function AccountScreen() {
           </>
         )}
       </Loaded>
-      {changing === 'email' && <EmailSheet onClose={close} />}
-      {changing === 'password' && <PasswordSheet onClose={close} />}
+      {query.data && changing === 'email' && <EmailSheet account={query.data} onClose={close} />}
+      {query.data && changing === 'password' && (
+        <PasswordSheet account={query.data} onClose={close} />
+      )}
     </Screen>
   );
 }

@@ -27,6 +27,8 @@ const signIn = (id, browser) => ({
 });
 const account = {
   'accounts.get': () => ({
+    hasPassword: true,
+    emailProved: false,
     email: 'tom@example.org',
     signIns: [signIn('here', null), signIn('laptop', 'Firefox, Windows')],
   }),
@@ -45,7 +47,7 @@ test('the password and the address change, with each refusal beside its field', 
   await type('Current password', 'a guess');
   await type('New password', 'a new password');
   await tap('Save');
-  await screen.findByText('This is not your current password');
+  await screen.findByText('This is not your current password or code');
   await type('Current password', 'old');
   await tap('Save');
   await screen.findByText('Your password has been changed');

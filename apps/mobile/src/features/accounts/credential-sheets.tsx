@@ -1,25 +1,31 @@
 import { ChangePasswordForm, SignInForm } from '@clubmatch/contract/accounts';
 import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
 import { useTranslation } from 'react-i18next';
+import type { Output } from '@/client/routes';
 import { useLanguage } from '@/i18n/language';
 import { FormText, useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { OwnerField } from './password-fields';
 import { useChangeEmail, useChangePassword } from './queries';
 
-type Props = { onClose: () => void };
+type Props = { account: Output<'accounts.get'>; onClose: () => void };
 
-export function EmailSheet({ onClose }: Props) {
+/** For an account that has nothing to show but its sign-in: its address may be mistyped. */
+const AddressAloneForm = SignInForm.merge({ password: 'string' });
+
+export function EmailSheet({ account, onClose }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const change = useChangeEmail();
-  const form = useSchemaForm(SignInForm, { email: '', password: '' });
+  const mustShow = account.hasPassword || account.emailProved;
+  const form = useSchemaForm(mustShow ? SignInForm : AddressAloneForm, { email: '', password: '' });
   const submit = form.submit(
-    async (values) => {
-      await change.run({ ...values, language });
+    async ({ email, password }) => {
+      await change.run({ email, ...(password && { password }), language });
       onClose();
-      toast(t('accounts.changeEmail.done', { email: values.email }));
+      toast(t('accounts.changeEmail.done', { email }));
     },
     { email_in_use: 'email', wrong_password: 'password' },
   );
@@ -40,19 +46,21 @@ export function EmailSheet({ onClose }: Props) {
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormText
-        form={form}
-        name="password"
-        kind="password"
-        label={t('accounts.currentPassword')}
-        returnKeyType="go"
-        onSubmitEditing={submit}
-      />
+      {mustShow && (
+        <OwnerField
+          form={form}
+          name="password"
+          account={account}
+          label={t('accounts.currentPassword')}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+      )}
     </FormSheet>
   );
 }
 
-export function PasswordSheet({ onClose }: Props) {
+export function PasswordSheet({ account, onClose }: Props) {
   const { t } = useTranslation();
   const change = useChangePassword();
   const form = useSchemaForm(ChangePasswordForm, { password: '', newPassword: '' });
@@ -66,17 +74,17 @@ export function PasswordSheet({ onClose }: Props) {
   );
   return (
     <FormSheet
-      title={t('accounts.changePassword')}
+      title={t(account.hasPassword ? 'accounts.changePassword' : 'accounts.addPassword')}
       form={form}
       action={change}
       onSubmit={submit}
       onClose={onClose}
     >
       <Text color="muted">{t('accounts.reset.intro')}</Text>
-      <FormText
+      <OwnerField
         form={form}
         name="password"
-        kind="password"
+        account={account}
         label={t('accounts.currentPassword')}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}

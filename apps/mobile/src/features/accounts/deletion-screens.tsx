@@ -2,6 +2,7 @@ import { SignInForm } from '@clubmatch/contract/accounts';
 import { Redirect, router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/client/api';
 import { refusalError, refusalOf } from '@/client/failure';
@@ -18,6 +19,7 @@ import { toast } from '@/ui/toast';
 import { Passage } from '../safety/passage';
 import { DownloadRow } from './download-row';
 import { isHousehold, personName } from './household';
+import { OwnerField } from './password-fields';
 import { showUnreachable, useAccount, useClubs } from './queries';
 import { typedEmail } from './typed-email';
 
@@ -33,7 +35,7 @@ export function OwnDeletionScreen() {
     );
   }
   return (
-    <DeletionForm email={query.data.email} onDeleted={leave}>
+    <DeletionForm email={query.data.email} hasPassword={query.data.hasPassword} onDeleted={leave}>
       <HouseholdWarning />
       <RowGroup>
         <DownloadRow />
@@ -81,11 +83,17 @@ export function PublicDeletionScreen() {
   );
 }
 
-type Props = { email?: string; onDeleted: () => unknown; children: ReactNode };
+type Props = {
+  email?: string;
+  hasPassword?: boolean;
+  onDeleted: () => unknown;
+  children: ReactNode;
+};
 
-function DeletionForm({ email, onDeleted, children }: Props) {
+function DeletionForm({ email, hasPassword, onDeleted, children }: Props) {
   const { t } = useTranslation();
   const form = useSchemaForm(SignInForm, { email: email ?? typedEmail.get(), password: '' });
+  const typed = useWatch({ control: form.control, name: 'email' });
   const [leaderless, setLeaderless] = useState<string>();
   const label = t('accounts.deletion.submit');
 
@@ -144,10 +152,10 @@ function DeletionForm({ email, onDeleted, children }: Props) {
           onSubmitEditing={() => form.setFocus('password')}
         />
       )}
-      <FormText
+      <OwnerField
         form={form}
         name="password"
-        kind="password"
+        account={{ email: typed, hasPassword }}
         label={t('accounts.password')}
         hint={t('accounts.deletion.passwordHint')}
         onSubmitEditing={submit}

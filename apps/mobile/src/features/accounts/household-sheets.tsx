@@ -1,10 +1,10 @@
 import {
   HouseholdMemberForm,
+  OptionalPassword,
   OwnAddressForm,
   type AccountMember,
   type Verdict,
 } from '@clubmatch/contract/accounts';
-import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,8 @@ import { toast } from '@/ui/toast';
 import { CodeRequest, codeInput } from './code-request';
 import { personName } from './household';
 import { heldInvitation } from './invitation';
-import { useJoinClub, useMailClaimCode, useMoveMember } from './queries';
+import { NewPasswordField, OwnerField } from './password-fields';
+import { useAccount, useCanMail, useJoinClub, useMailClaimCode, useMoveMember } from './queries';
 import { checkNumber } from './registration';
 
 type Props = { onClose: () => void };
@@ -86,14 +87,21 @@ export function AddMemberSheet({ onClose }: Props) {
   );
 }
 
+const OwnAddressWithMail = OwnAddressForm.merge({ newPassword: OptionalPassword });
+
 export function OwnAddressSheet({ member, onClose }: Props & { member: AccountMember }) {
   const { t } = useTranslation();
   const move = useMoveMember();
   const name = personName(member);
-  const form = useSchemaForm(OwnAddressForm, { email: '', newPassword: '', password: '' });
+  const account = useAccount().data ?? { email: '' };
+  const form = useSchemaForm(useCanMail() ? OwnAddressWithMail : OwnAddressForm, {
+    email: '',
+    newPassword: '',
+    password: '',
+  });
   const submit = form.submit(
-    async (values) => {
-      await move.run({ ...values, id: member.id });
+    async ({ newPassword, ...values }) => {
+      await move.run({ ...values, ...(newPassword && { newPassword }), id: member.id });
       onClose();
       toast(t('accounts.household.moved', { name, email: values.email }));
     },
@@ -116,19 +124,17 @@ export function OwnAddressSheet({ member, onClose }: Props & { member: AccountMe
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <FormText
+      <NewPasswordField
         form={form}
         name="newPassword"
-        kind="newPassword"
         label={t('accounts.reset.title')}
-        hint={t('accounts.passwordHint', { limit: PASSWORD_LENGTH.min })}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormText
+      <OwnerField
         form={form}
         name="password"
-        kind="password"
+        account={account}
         label={t('accounts.household.sharedPassword')}
         returnKeyType="go"
         onSubmitEditing={submit}

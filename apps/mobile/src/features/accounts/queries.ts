@@ -13,6 +13,7 @@ import { device } from '@/platform/device';
 
 export const useMailClaimCode = () => useAction('accounts.mailClaimCode');
 export const useResetOptions = () => useQuery('accounts.resetOptions');
+export const useCanMail = () => useResetOptions().data?.canMail ?? false;
 export const useRequestSignInMail = () => useAction('accounts.requestSignInMail');
 export const useRequestReset = () => useAction('accounts.requestReset');
 

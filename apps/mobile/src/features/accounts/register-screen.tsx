@@ -1,4 +1,3 @@
-import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
@@ -13,6 +12,7 @@ import { Checkbox } from '@/ui/toggles';
 import { writeTo } from '../clubs/write-to';
 import { PageLinks } from '../safety/page-links';
 import { CodeRequest, codeInput } from './code-request';
+import { NewPasswordField, OwnerField } from './password-fields';
 import { useRegistration } from './registration';
 import { typedEmail } from './typed-email';
 
@@ -22,7 +22,14 @@ export function RegisterScreen() {
   const { t } = useTranslation();
   const { number = '' } = useLocalSearchParams<{ number?: string }>();
   const registration = useRegistration(number);
-  const { form, clubs, clubId, chooseClub, submit } = registration;
+  const { form, clubs, clubId, chooseClub, takenEmail, submit } = registration;
+  const password = {
+    form,
+    name: 'password',
+    label: t('accounts.password'),
+    returnKeyType: 'go',
+    onSubmitEditing: submit,
+  } as const;
   const toSignIn = () => {
     typedEmail.set(form.getValues('email'));
     router.push('/sign-in');
@@ -74,15 +81,11 @@ export function RegisterScreen() {
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormText
-        form={form}
-        name="password"
-        kind="newPassword"
-        label={t('accounts.password')}
-        hint={t('accounts.passwordHint', { limit: PASSWORD_LENGTH.min })}
-        returnKeyType="go"
-        onSubmitEditing={submit}
-      />
+      {takenEmail ? (
+        <OwnerField {...password} account={{ email: takenEmail }} />
+      ) : (
+        <NewPasswordField {...password} />
+      )}
       <FormValue form={form} name="acceptsRules">
         {({ error, ...field }) => (
           <RowGroup>

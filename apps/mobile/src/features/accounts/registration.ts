@@ -1,16 +1,21 @@
-import { RegisterForm, type Claim, type Verdict } from '@clubmatch/contract/accounts';
+import {
+  OptionalPassword,
+  RegisterForm,
+  type Claim,
+  type Verdict,
+} from '@clubmatch/contract/accounts';
 import type { Language } from '@clubmatch/domain/languages';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { call } from '@/client/api';
-import { refusalError } from '@/client/failure';
+import { isRefusal, refusalError } from '@/client/failure';
 import { startSession } from '@/client/sign-in';
 import { useLanguage } from '@/i18n/language';
 import { device } from '@/platform/device';
 import { describeProblem } from '@/i18n/failures';
 import { useSchemaForm } from '@/ui/form';
 import { heldInvitation } from './invitation';
-import { showUnreachable, useMailClaimCode } from './queries';
+import { showUnreachable, useCanMail, useMailClaimCode } from './queries';
 
 export type Clubs = Extract<Verdict, { status: 'several_clubs' }>['clubs'];
 
@@ -32,11 +37,13 @@ export async function checkNumber(
   return answer.status === 'open';
 }
 
+const FormWithMail = RegisterForm.merge({ password: OptionalPassword });
+
 /** One form that grows: the server may ask for a club, and then for a claim code. */
 export function useRegistration(firstNumber: string) {
   const language = useLanguage();
   const mailCode = useMailClaimCode();
-  const form = useSchemaForm(RegisterForm, {
+  const form = useSchemaForm(useCanMail() ? FormWithMail : RegisterForm, {
     federationNo: firstNumber,
     email: '',
     password: '',
@@ -45,6 +52,8 @@ export function useRegistration(firstNumber: string) {
   });
   const typed = useWatch({ control: form.control, name: 'federationNo' });
   const [progress, setProgress] = useState<Progress>();
+  const email = useWatch({ control: form.control, name: 'email' });
+  const [takenEmail, setTakenEmail] = useState<string>();
   const known: Progress = progress?.typed === typed ? progress : { typed };
   const { clubs, clubId, verdict } = known;
   const askedForCode = verdict?.status === 'needs_code';
@@ -59,7 +68,7 @@ export function useRegistration(firstNumber: string) {
       setProgress({ ...known, verdict: answer, ...('clubs' in answer && { clubs: answer.clubs }) }),
     );
 
-  async function register({ code, ...account }: typeof RegisterForm.infer) {
+  async function register({ code, password, ...account }: typeof RegisterForm.infer) {
     const claim = claimOf(account.federationNo);
     if (askedForCode && !code) {
       return form.setError(
@@ -70,11 +79,20 @@ export function useRegistration(firstNumber: string) {
     }
     if (!askedForCode && !(await verify(claim))) return;
     const input = { ...account, ...claim, code: askedForCode ? code : '', language, device };
-    await startSession(await call('accounts.register', input));
+    const tokens = await call('accounts.register', {
+      ...input,
+      ...(password && { password }),
+    }).catch((error: unknown) => {
+      if (isRefusal(error, 'email_taken')) setTakenEmail(email);
+      throw error;
+    });
+    await startSession(tokens);
   }
 
   return {
     form,
+    /** The typed address has an account, to which its owner can add the number. */
+    takenEmail: takenEmail === email ? email : undefined,
     verdict,
     clubs,
     clubId,
@@ -87,6 +105,7 @@ export function useRegistration(firstNumber: string) {
       number_not_found: 'federationNo',
       number_registered: 'federationNo',
       email_taken: 'email',
+      password_needed: 'password',
       ...(askedForCode && { wrong_claim_code: 'code' }),
     }),
   };

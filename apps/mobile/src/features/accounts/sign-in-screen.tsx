@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
 import { Screen } from '@/ui/screen';
-import { showUnreachable, signInAsMyself, useResetOptions } from './queries';
+import { showUnreachable, signInAsMyself, useCanMail } from './queries';
 import { typedEmail } from './typed-email';
 
 export function SignInScreen() {
@@ -13,7 +13,7 @@ export function SignInScreen() {
   const submit = form.submit((values) => signInAsMyself(values).catch(showUnreachable(form)), {
     wrong_credentials: 'password',
   });
-  const canMail = useResetOptions().data?.canMail;
+  const canMail = useCanMail();
   const goTo = (path: string) => () => {
     typedEmail.set(form.getValues('email'));
     router.push(path);

@@ -37,21 +37,20 @@ export async function handOverCode(scope: ClubScope, federationNo: string) {
   return issueCode(scope, federationNo);
 }
 
-/** Whether what was typed is one of the entry's codes, and still good. */
-export async function isClaimCode(
+/** If what was typed is one of the entry's codes and still good: the address that it was mailed to. */
+export function findClaimCode(
   scope: ClubScope,
   { federationNo, email }: { federationNo: string; email: string | null },
   typed: string,
-): Promise<boolean> {
-  const code = await scope.db
+) {
+  return scope.db
     .selectFrom('claimCode')
-    .select('hash')
+    .select('mailedTo')
     .where('federationNo', '=', federationNo)
     .where('hash', '=', hashOf(scope, federationNo, typed))
     .where('expiresAt', '>', scope.now)
     .where('mailedTo', 'in', [BY_HAND, email ?? BY_HAND])
     .executeTakeFirst();
-  return code !== undefined;
 }
 
 export async function endClaimCodes({ db }: ClubScope, federationNo: string): Promise<void> {

@@ -12,7 +12,7 @@ import { trustedNow } from '../../platform/trusted-time';
 import { logAdminAction, readAdminIds } from '../clubs/admin-log';
 import { endMembership, nameAndNumber } from '../members/list';
 import { notify } from '../notifications/notices';
-import { endClaimCodes, isClaimCode } from './claim-codes';
+import { endClaimCodes, findClaimCode } from './claim-codes';
 import { letIn, somebodyWaits } from './notices';
 import { type Listing, entryKey, listingsOf, theUnclaimed } from './verify-member';
 
@@ -25,7 +25,7 @@ export async function countGuess(services: Services, listing: Listing, code: str
 /** What shows that the number is the claimant's own, if anything does. A wrong code is refused. */
 async function evidenceFor(scope: ClubScope, listing: Listing, code = '') {
   if (!code && !listing.needsCode) return listing.invited ? 'invitation' : undefined;
-  if (!(await isClaimCode(scope, listing, code))) throw new Refusal('wrong_claim_code');
+  if (!(await findClaimCode(scope, listing, code))) throw new Refusal('wrong_claim_code');
   return 'code';
 }
 

@@ -1,5 +1,6 @@
-/** Changes to an account's password and address. Each asks for the current password. */
+/** Changes to an account's password and address. Each asks for the password, or a mailed code. */
 import type { Language } from '@clubmatch/domain/languages';
+import { sql } from 'kysely';
 import { type MemberScope, type Scope, inSystem } from '../../platform/database/scopes';
 import { defineJob } from '../../platform/jobs/job';
 import { canMail, sendMail } from '../../platform/mail/mailer';
@@ -9,7 +10,7 @@ import { defineThrottle } from '../../platform/throttle';
 import { HOUR } from '@clubmatch/domain/dates';
 import { emailChangedMail } from './mails';
 import { voidMailedLinks } from './password-reset';
-import { authenticate, hashPassword } from './passwords';
+import { NO_PASSWORD, authenticate, hashPassword } from './passwords';
 import { endOtherSignIns } from './sign-ins';
 
 export type Caller = Omit<MemberScope, 'db'>;
@@ -21,6 +22,8 @@ export const readAccount = ({ db }: Scope, accountId: string) =>
   db
     .selectFrom('account')
     .select(['email', 'createdAt', 'rulesAcceptedAt'])
+    .select(sql<boolean>`password_hash <> ${NO_PASSWORD}`.as('hasPassword'))
+    .select(sql<boolean>`proved_email is not distinct from email`.as('emailProved'))
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow(() => new Refusal('signed_out'));
 
@@ -30,7 +33,7 @@ export async function confirmPassword(
   password: string,
 ) {
   const { email } = await inSystem(services, (scope) => readAccount(scope, accountId));
-  const account = await authenticate(services, from, { email, password });
+  const account = await authenticate(services, from, { email, password }, { orMailedCode: true });
   if (!account) throw new Refusal('wrong_password');
   return { ...account, email };
 }
@@ -70,13 +73,24 @@ export const mailEmailChanged = defineJob<{ accountId: string; to: string; langu
   (services: Services, { to, language }) => sendMail(services, to, emailChangedMail(language)),
 );
 
+/** An address that was mistyped gets no code. Without a password, the sign-in is all there is to show. */
+async function withNothingToShow({ services, accountId }: Caller) {
+  const { email, hasPassword, emailProved } = await inSystem(services, (scope) =>
+    readAccount(scope, accountId),
+  );
+  if (hasPassword || emailProved) throw new Refusal('wrong_password');
+  return { id: accountId, passwordHash: NO_PASSWORD, email };
+}
+
 export async function changeEmail(
   caller: Caller,
   from: string,
-  { email, password, language }: { email: string; password: string; language: Language },
+  { email, password, language }: { email: string; password?: string; language: Language },
 ): Promise<void> {
   const { services, accountId } = caller;
-  const account = await confirmPassword(caller, from, password);
+  const account = await (password
+    ? confirmPassword(caller, from, password)
+    : withNothingToShow(caller));
   if (email === account.email) return;
   await emailChanges.take(services, accountId);
   await inSystem(services, async (scope) => {

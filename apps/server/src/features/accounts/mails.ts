@@ -73,14 +73,14 @@ export const emailChangedMail = (language: Language) =>
       title: 'Your Clubmatch e-mail address was changed',
       paragraphs: [
         'Your Clubmatch account has a new e-mail address. You can no longer sign in with this one.',
-        "Wasn't that you? Then somebody knows your password. Ask an admin of your club to release your number, and register again.",
+        "Wasn't that you? Then somebody else has got into it. Ask an admin of your club to release your number, and register again.",
       ],
     },
     nl: {
       title: 'Je e-mailadres voor Clubmatch is gewijzigd',
       paragraphs: [
         'Je Clubmatch-account heeft een nieuw e-mailadres. Met dit adres kun je niet meer inloggen.',
-        'Was jij dat niet? Dan kent iemand je wachtwoord. Vraag een beheerder van je club om je nummer vrij te geven en meld je opnieuw aan.',
+        'Was jij dat niet? Dan is iemand anders erin gekomen. Vraag een beheerder van je club om je nummer vrij te geven en meld je opnieuw aan.',
       ],
     },
   });

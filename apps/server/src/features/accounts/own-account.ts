@@ -3,22 +3,22 @@ import { inSystem, visitClub } from '../../platform/database/scopes';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { type Caller, confirmPassword, emailChanges, readAccount } from './credentials';
 import { membershipsOf } from './memberships';
-import { hashPassword } from './passwords';
+import { hashOrNone, useUpCode } from './passwords';
 
 interface Move {
   id: string;
   email: string;
   /** That of the shared account. */
   password: string;
-  newPassword: string;
+  newPassword?: string;
 }
 
 /** If this sign-in is using the member, it moves along. Others that do may be anybody's, and end. */
 export async function moveToOwnAccount(caller: Caller, from: string, move: Move): Promise<void> {
   const { services, accountId, sessionId } = caller;
-  await confirmPassword(caller, from, move.password);
+  const shared = await confirmPassword(caller, from, move.password);
   await emailChanges.take(services, accountId);
-  const passwordHash = await hashPassword(move.newPassword);
+  const passwordHash = await hashOrNone(services, move.newPassword);
 
   await inSystem(services, async (scope) => {
     const { db, now } = scope;
@@ -28,6 +28,7 @@ export async function moveToOwnAccount(caller: Caller, from: string, move: Move)
     if (all.every(({ federationNo, endedAt }) => federationNo === number || endedAt))
       throw new Refusal('only_member');
 
+    await useUpCode(scope, { email: shared.email, password: move.password });
     const { rulesAcceptedAt } = await readAccount(scope, accountId);
     const own = await db
       .insertInto('account')

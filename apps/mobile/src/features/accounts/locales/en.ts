@@ -2,6 +2,12 @@ export const en = {
   email: 'E-mail address',
   password: 'Password',
   passwordHint: 'At least {{limit}} characters',
+  optionalPasswordHint:
+    'Optional: without one you sign in with a code by e-mail. At least {{limit}} characters.',
+  owner: {
+    instead: 'No password? E-mail me a code',
+    needsCode: 'To be sure that it is you, we e-mail a code to {{email}}.',
+  },
   unreachable: "Can't reach sign-in, try again",
   welcome: {
     promise: 'Find your next game at your own club',
@@ -65,8 +71,7 @@ export const en = {
   household: {
     add: 'Add a family member',
     addHint: 'A partner or child who shares your e-mail address',
-    addIntro:
-      'They get their own profile, agenda and rating, and sign in with your address and password.',
+    addIntro: 'They get their own profile, agenda and rating, and sign in with your address.',
     addSubmit: 'Add',
     added: 'Added. Switch to them to set up their profile.',
     back: 'Back',
@@ -102,6 +107,8 @@ export const en = {
   },
   account: { title: 'Account', hint: 'E-mail address, password, devices and your data' },
   currentPassword: 'Current password',
+  addPassword: 'Set a password',
+  noPassword: 'You sign in with a code by e-mail',
   changePassword: 'Change password',
   changeEmail: {
     title: 'Change e-mail address',
@@ -178,7 +185,8 @@ export const en = {
     email_taken:
       'This address has an account. Enter its password to add this number to it, for instance for your partner or child.',
     cannot_mail: 'No e-mail can be sent for this. Ask your club for help.',
-    wrong_password: 'This is not your current password',
+    wrong_password: 'This is not your current password or code',
+    password_needed: 'Choose a password: this server cannot e-mail you a code',
     email_in_use: 'Another account has this address',
     club_in_use: 'Switch to another member or club first',
     unconfirmed: 'Your club has yet to confirm that you are a member',

@@ -4,6 +4,12 @@ export const nl: typeof en = {
   email: 'E-mailadres',
   password: 'Wachtwoord',
   passwordHint: 'Minstens {{limit}} tekens',
+  optionalPasswordHint:
+    'Niet verplicht: zonder wachtwoord log je in met een code per mail. Minstens {{limit}} tekens.',
+  owner: {
+    instead: 'Geen wachtwoord? Mail me een code',
+    needsCode: 'Om zeker te weten dat jij het bent, mailen we een code naar {{email}}.',
+  },
   unreachable: 'Inloggen is niet bereikbaar, probeer het opnieuw',
   welcome: {
     promise: 'Vind je volgende potje op je eigen club',
@@ -67,8 +73,7 @@ export const nl: typeof en = {
   household: {
     add: 'Gezinslid toevoegen',
     addHint: 'Een partner of kind met hetzelfde e-mailadres',
-    addIntro:
-      'Je gezinslid krijgt een eigen profiel, agenda en rating, en logt in met jouw adres en wachtwoord.',
+    addIntro: 'Je gezinslid krijgt een eigen profiel, agenda en rating, en logt in met jouw adres.',
     addSubmit: 'Toevoegen',
     added: 'Toegevoegd. Wissel om het profiel in te vullen.',
     back: 'Terug',
@@ -105,6 +110,8 @@ export const nl: typeof en = {
   },
   account: { title: 'Account', hint: 'E-mailadres, wachtwoord, apparaten en je gegevens' },
   currentPassword: 'Huidig wachtwoord',
+  addPassword: 'Wachtwoord instellen',
+  noPassword: 'Je logt in met een code per mail',
   changePassword: 'Wachtwoord wijzigen',
   changeEmail: {
     title: 'E-mailadres wijzigen',
@@ -183,7 +190,8 @@ export const nl: typeof en = {
     email_taken:
       'Dit adres heeft al een account. Vul het wachtwoord ervan in om dit nummer toe te voegen, bijvoorbeeld voor je partner of kind.',
     cannot_mail: 'Hiervoor kan geen e-mail worden verstuurd. Vraag je club om hulp.',
-    wrong_password: 'Dit is niet je huidige wachtwoord',
+    wrong_password: 'Dit is niet je huidige wachtwoord of code',
+    password_needed: 'Kies een wachtwoord: deze server kan je geen code mailen',
     email_in_use: 'Een ander account heeft dit adres al',
     club_in_use: 'Wissel eerst naar een ander lid of een andere club',
     unconfirmed: 'Je club moet nog bevestigen dat je lid bent',

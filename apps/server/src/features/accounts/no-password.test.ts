@@ -1,0 +1,87 @@
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { openMailbox } from '../../platform/mail/testing';
+import { setUpWorld } from '../../testing/world';
+import { linksIn } from '../notifications/mail/testing';
+import { PASSWORD, putOnList, registerAs, registerInvited, signInAs } from './testing';
+
+const mailbox = await openMailbox();
+const world = setUpWorld();
+beforeEach(() => void (world.services.settings.smtpUrl = mailbox.url));
+afterAll(() => mailbox.close());
+
+const refusedAs = (code) => expect.objectContaining({ code });
+const CODE = /\b[A-Z\d]{4}-[A-Z\d]{4}\b/;
+
+async function lastMail() {
+  await world.jobs.runDue();
+  return mailbox.take().at(-1);
+}
+
+async function codeFor(email: string) {
+  await world.stranger.accounts.requestSignInMail({ email, language: 'en' });
+  return CODE.exec((await lastMail()).text)[0];
+}
+
+/** Registers with a claim code that was mailed to the same address. */
+async function withoutPassword(email: string) {
+  const club = await world.club();
+  const federationNo = await putOnList(club, { email });
+  await world.stranger.accounts.mailClaimCode({ federationNo, language: 'en' });
+  const [code] = CODE.exec((await lastMail()).text);
+  const { api } = await registerAs(world, federationNo, { email, code, password: undefined });
+  return { club, api };
+}
+
+test('without mail, a password is needed', async () => {
+  world.services.settings.smtpUrl = undefined;
+  const federationNo = await putOnList(await world.club());
+  await expect(registerAs(world, federationNo, { password: undefined })).rejects.toEqual(
+    refusedAs('password_needed'),
+  );
+});
+
+test('a mailed code stands in for the password, once, and never on the sign-in route', async () => {
+  const email = 'noor@example.org';
+  const { api } = await withoutPassword(email);
+  expect(await api.accounts.get()).toMatchObject({ hasPassword: false, emailProved: true });
+  const change = { email: 'other@example.org', language: 'en' };
+  for (const attempt of [change, { ...change, password: 'AAAA-AAAA' }])
+    await expect(api.accounts.changeEmail(attempt)).rejects.toEqual(refusedAs('wrong_password'));
+
+  const password = await codeFor(email);
+  await expect(signInAs(world, email, password)).rejects.toEqual(refusedAs('wrong_credentials'));
+  await api.accounts.changePassword({ password, newPassword: PASSWORD });
+  await signInAs(world, email);
+  await expect(world.stranger.accounts.delete({ email, password })).rejects.toEqual(
+    refusedAs('wrong_credentials'),
+  );
+  await world.stranger.accounts.delete({ email, password: await codeFor(email) });
+  await expect(api.members.me()).rejects.toEqual(refusedAs('signed_out'));
+});
+
+test('a household member joins and moves out without any password', async () => {
+  const email = 'family@example.org';
+  const { club } = await withoutPassword(email);
+  const partner = await putOnList(club);
+  await expect(
+    registerInvited(world, club, partner, { email, password: undefined }),
+  ).rejects.toEqual(refusedAs('email_taken'));
+  const password = await codeFor(email);
+  const { api } = await registerInvited(world, club, partner, { email, password });
+
+  const move = { id: (await api.members.me()).id, email: 'own@example.org' };
+  await expect(api.accounts.moveMember({ ...move, password })).rejects.toEqual(
+    refusedAs('wrong_password'),
+  );
+  await api.accounts.moveMember({ ...move, password: await codeFor(email) });
+  expect(await api.accounts.get()).toMatchObject({ email: move.email, hasPassword: false });
+});
+
+test('an address that was only typed is asked to be proved, and can be corrected until then', async () => {
+  const club = await world.club();
+  const typed = { email: 'slip@example.org', password: undefined };
+  const { api } = await registerInvited(world, club, await putOnList(club), typed);
+  expect(linksIn(await lastMail(), 'prove-address')).toHaveLength(1);
+  await api.accounts.changeEmail({ email: 'right@example.org', language: 'en' });
+  expect(await api.accounts.get()).toMatchObject({ email: 'right@example.org' });
+});
