@@ -38,6 +38,8 @@ export const Challenge = type({
   opponentId: 'string',
   opponents: Person.array(),
   note: 'string',
+  /** False if it is just for fun. Accepting agrees to that. */
+  rated: 'boolean',
   /** What the member's side offers, and what it can pick. Either side may offer other times. */
   ownMoments: Offered,
   theirMoments: Offered,
@@ -60,6 +62,8 @@ const NewChallenge = type({
   opponentId: Id,
   moments: Moments,
   note: text(MAX_NOTE, 0),
+  /** True unless given. */
+  'rated?': 'boolean',
 });
 export type NewChallenge = typeof NewChallenge.infer;
 

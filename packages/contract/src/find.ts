@@ -1,5 +1,5 @@
 import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
-import { durations } from '@clubmatch/domain/moments';
+import { durations, gameDurations } from '@clubmatch/domain/moments';
 import { type } from 'arktype';
 import {
   ById,
@@ -8,12 +8,14 @@ import {
   Format,
   FreeCourts,
   Id,
+  Instant,
   NextCursor,
   Paging,
   Person,
   Sport,
   queryNumber,
 } from './fields';
+import { Category } from './games';
 import { madeFrom, memberRoute } from './route';
 
 export const findRefusals = { no_duo: 409 } as const;
@@ -66,6 +68,20 @@ const Period = type({
   'skipDays?': queryNumber(0, MAX_DAYS_AHEAD - 1),
 });
 
+const Minutes = queryNumber(gameDurations[0], durations[2]);
+
+const FourWish = type({ sport: Sport, 'partnerId?': Id, 'category?': Category });
+export type FourWish = typeof FourWish.infer;
+
+const Swap = FourWish.merge({
+  start: Instant,
+  /** The two who stay, besides the member. */
+  keepIds: Id.array().exactlyLength(2),
+  /** Those who were swapped out. */
+  withoutIds: Id.array().atLeastLength(1).atMostLength(20),
+});
+export type Swap = typeof Swap.infer;
+
 export const find = {
   search: memberRoute('GET', '/find', 'Clubmates or duos who are free when the member is')
     .meta(madeFrom('freeTime', 'ratings', 'reach', 'profile'))
@@ -99,15 +115,36 @@ export const find = {
       type({
         sport: Sport,
         date: ClubDate,
-        minutes: queryNumber(durations[0], durations[2]),
+        minutes: Minutes,
+        /** Also the starts from right now, for a game with named players. */
+        'notice?': "'none'",
         /** A match that needs another time. Its own court counts as free, and all its players must be. */
         'matchId?': Id,
       }),
     )
     .output(type({ items: Start.array() })),
+  together: memberRoute(
+    'GET',
+    '/together',
+    'The best starts at which the member and these clubmates are all free',
+  )
+    .meta(madeFrom('freeTime', 'reach', 'profile', 'plans'))
+    .input(
+      type({
+        sport: Sport,
+        minutes: Minutes,
+        from: ClubDate,
+        memberIds: Id.array().atLeastLength(1).atMostLength(3),
+      }),
+    )
+    .output(type({ items: Start.array() })),
+  swap: memberRoute('GET', '/fours/swap', 'A proposed four with the next best player for one seat')
+    .meta(madeFrom('freeTime', 'ratings', 'reach', 'profile'))
+    .input(Swap)
+    .output(type({ four: Four.or('null') })),
   fours: memberRoute('GET', '/fours', 'Complete doubles games, the most even first')
     .meta(madeFrom('freeTime', 'ratings', 'reach', 'profile'))
-    .input(Period.merge({ sport: Sport, 'partnerId?': Id }))
+    .input(Period.merge(FourWish))
     .output(type({ items: Four.array(), suggestion: Suggestion.or('null') })),
   demand: memberRoute('GET', '/demand', "When clubmates near the member's level are often free")
     .meta(madeFrom('freeTime', 'ratings', 'reach'))

@@ -45,6 +45,8 @@ export const Match = type({
   status:
     "'scheduled' | 'cancelled' | 'not_played' | 'awaiting_confirmation' | 'confirmed' | 'disputed' | 'void'",
   sides: { a: Person.array(), b: Person.array() },
+  /** False if it is just for fun, or has a guest. */
+  rated: 'boolean',
   mySide: Side,
   /** Four who did not come as two duos in a challenge, and can choose their partners until the result is in. */
   looseTeams: 'boolean',

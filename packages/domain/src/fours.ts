@@ -1,10 +1,12 @@
 /** Four players who are close in level and free together, in the most even teams. */
+import type { Gender } from './genders';
 
 /** Levels are in tenths here, as they are shown, so that equal games compare equal. */
 export interface Entrant {
   tenths: number;
   /** The slots of one day at which they could start. */
   starts: number;
+  gender?: Gender | null;
 }
 
 export const FOUR_MINUTES = 90;
@@ -18,10 +20,10 @@ type Teams<Player> = [[Player, Player], [Player, Player]];
 export const imbalanceOf = ([[a, b], [c, d]]: Teams<Levelled>) =>
   Math.abs(a.tenths + b.tenths - c.tenths - d.tenths);
 
-/** The first player's team comes first. With `paired`, the first two stay together. */
-export function evenTeams<Player extends Levelled>(players: Player[], paired = false) {
+/** The three ways to make two teams of four players. The first player's team comes first. */
+export function splitsOf<Player>(players: Player[]): Teams<Player>[] {
   const [a, b, c, d] = players as [Player, Player, Player, Player];
-  const splits: Teams<Player>[] = [
+  return [
     [
       [a, b],
       [c, d],
@@ -35,9 +37,25 @@ export function evenTeams<Player extends Levelled>(players: Player[], paired = f
       [b, c],
     ],
   ];
-  return splits.reduce((best, split) =>
-    !paired && imbalanceOf(split) < imbalanceOf(best) ? split : best,
-  );
+}
+
+/** Whether neither team has two of one gender. */
+export const isMixed = (teams: Teams<Pick<Entrant, 'gender'>>) =>
+  teams.every(([one, other]) => !one.gender || one.gender !== other.gender);
+
+/** What the teams must be like. With `paired`, the first two players stay together. */
+export interface TeamRules {
+  paired?: boolean;
+  mixed?: boolean;
+}
+
+/** The most even teams that keep to the rules, if there are any. */
+function evenTeams<Player extends Entrant>(players: Player[], { paired, mixed }: TeamRules) {
+  let best: Teams<Player> | undefined;
+  for (const split of splitsOf(players).slice(0, paired ? 1 : 3))
+    if ((!mixed || isMixed(split)) && (!best || imbalanceOf(split) < imbalanceOf(best)))
+      best = split;
+  return best;
 }
 
 export interface Foursome<Player> {
@@ -48,7 +66,7 @@ export interface Foursome<Player> {
 }
 
 /**
- * The best way to complete `fixed`, one player or a pair, from `pool`, if any costs less than
+ * The best way to complete `fixed`, which is one to three players, from `pool`, if any costs less than
  * `toBeat`. The spread alone bounds the cost, which rules out nearly every foursome unseen.
  */
 export function bestFour<Player extends Entrant>(
@@ -56,6 +74,7 @@ export function bestFour<Player extends Entrant>(
   pool: Player[],
   canPlay: (one: Player, other: Player) => boolean,
   toBeat = Infinity,
+  rules: TeamRules = { paired: fixed.length === 2 },
 ): Foursome<Player> | undefined {
   const levels = fixed.map(({ tenths }) => tenths);
   const [low, high] = [Math.min(...levels), Math.max(...levels)];
@@ -68,7 +87,8 @@ export function bestFour<Player extends Entrant>(
   function complete(from: number, starts: number, lowest: number, highest: number) {
     if (starts === 0 || hopeless(highest - lowest)) return;
     if (chosen.length === 4) {
-      const teams = evenTeams(chosen, fixed.length === 2);
+      const teams = evenTeams(chosen, rules);
+      if (!teams) return;
       const cost = 2 * (highest - lowest) + imbalanceOf(teams);
       if (cost < (best?.cost ?? toBeat)) best = { teams, starts, cost };
       return;

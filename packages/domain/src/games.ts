@@ -13,14 +13,14 @@ export const TOLD_A_WEEK = 4;
 /** A game that still lacks a player at this time is off. Until then, a player can drop out. */
 export const lapsesAt = (start: number) => start - 30 * MINUTE;
 
-/** An invitation keeps a seat for half of the time that is left, and a day at most. */
-export const keptUntil = (invited: number, start: number) =>
-  invited + Math.min((lapsesAt(start) - invited) / 2, 24 * HOUR);
+/** In a game that is open to the club, an invitation keeps a seat for half of the time that is left, and a day at most. */
+export const keptUntil = (invited: number, closes: number) =>
+  invited + Math.min((closes - invited) / 2, 24 * HOUR);
 
 /** The nearer the game, the sooner the next few are told. */
 export function nextCallAt(now: number, start: number): number {
   const pause = Math.min(Math.max((start - now) / 12, 10 * MINUTE), 4 * HOUR);
-  return Math.min(now + Math.round(pause), lapsesAt(start));
+  return now + Math.round(pause);
 }
 
 /** Nobody is woken for a game that can wait until morning. `minutes` is the club's wall time. */

@@ -5,6 +5,7 @@ import { leaveThread } from '../features/chat/membership';
 import {
   type GameRow,
   idsOf,
+  membersAmong,
   readGame,
   seatingOf,
   selectGames,
@@ -15,10 +16,10 @@ import { endGame, endLapsedInvitations } from '../features/games/seats';
 import { canMeet } from '../features/members/reach';
 import type { ClubScope } from '../platform/database/scopes';
 
-/** A game in which nobody else has a seat is off. */
+/** A game in which no other member has a seat is off. */
 async function withdrawFrom(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
-  const [first, second] = seatingOf(game, scope.now).players;
-  if (first?.id === memberId && !second) await endGame(scope, game, 'cancelled');
+  const [first, second] = membersAmong(seatingOf(game, scope.now).players);
+  if (first === memberId && !second) await endGame(scope, game, 'cancelled');
   else await removeFromGame(scope, game, memberId);
 }
 
@@ -51,7 +52,7 @@ export async function endImpossibleGames(
   gaveUp: Sport[],
 ): Promise<void> {
   const games = await selectGames(scope)
-    .where('startsAt', '>', scope.now)
+    .where('endsAt', '>', scope.now)
     .where(
       sql<boolean>`(select true from game_seat where game_id = game.id and member_id = ${memberId})`,
     )

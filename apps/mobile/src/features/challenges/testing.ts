@@ -17,6 +17,7 @@ export const aChallenge = (changes: Partial<Challenge> = {}): Challenge => ({
   opponentId: 'daan',
   opponents: [person('Daan')],
   note: '',
+  rated: true,
   ownMoments: [],
   theirMoments: [offered(6, '11:00'), offered(7, '19:00')],
   ourTurn: true,

@@ -16,6 +16,7 @@ export const aMatch = (changes: Partial<Match> = {}): Match => ({
   minutes: 90,
   status: 'scheduled',
   sides: { a: [me], b: [person('Sanne')] },
+  rated: true,
   mySide: 'a',
   looseTeams: false,
   droppedOut: [],

@@ -5,6 +5,8 @@ const WORDS = {
   nl: {
     against: 'Tegen',
     note: 'Bericht',
+    counts: 'Telt mee',
+    forFun: 'Nee, voor de lol',
     theirMoments: 'Voorgestelde momenten',
     ownMoments: 'Jouw voorstel',
     accept: (moment: string) => `Speel op ${moment}`,
@@ -21,6 +23,8 @@ const WORDS = {
   en: {
     against: 'Against',
     note: 'Note',
+    counts: 'Rated',
+    forFun: 'No, just for fun',
     theirMoments: 'Suggested moments',
     ownMoments: 'You suggested',
     accept: (moment: string) => `Play on ${moment}`,
@@ -67,6 +71,7 @@ export const challengePage: AnswerPage = async ({ api, language, say }, id) => {
   if (theirMoments.length > 0)
     facts.push([words.theirMoments, theirMoments.map(say.span).join('\n')]);
   if (ownMoments.length > 0) facts.push([words.ownMoments, ownMoments.map(say.span).join('\n')]);
+  if (!challenge.rated) facts.push([words.counts, words.forFun]);
   if (note) facts.push([words.note, note]);
   const choices = theirMoments.map(({ start }): Choice => ({
     key: `accept ${start}`,

@@ -104,6 +104,7 @@ export async function acceptChallenge(
     threadId,
     teams: teamsOfSides({ a: challengers, b: recipients }),
     origin: { kind: 'challenge' },
+    rated: challenge.rated,
   });
   await record(
     scope,

@@ -25,6 +25,7 @@ export function challengesOf({ db, now }: ClubScope, memberId: string) {
       'sport',
       'ranking',
       'note',
+      'rated',
       'matchId',
       'threadId',
       'senderId',

@@ -38,7 +38,7 @@ async function sidesOf(scope: MemberScope, { sport, format, opponentId }: NewCha
 
 export async function sendChallenge(scope: MemberScope, input: NewChallenge): Promise<void> {
   const { db, now, memberId } = scope;
-  const { id, sport, format, opponentId, note } = input;
+  const { id, sport, format, opponentId, note, rated } = input;
   const moments = inOrder(input.moments);
 
   await keepPace(scope, 'invitations');
@@ -68,6 +68,7 @@ export async function sendChallenge(scope: MemberScope, input: NewChallenge): Pr
       id,
       sport,
       note,
+      rated,
       threadId,
       ranking: format === 'singles' ? 'singles' : 'duo',
       senderId: memberId,

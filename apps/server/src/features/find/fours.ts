@@ -1,15 +1,18 @@
 /** Make a four: complete games around one member or a pair. */
-import type { Four } from '@clubmatch/contract/find';
+import type { Four, FourWish, Swap, Window } from '@clubmatch/contract/find';
 import type { Period } from '@clubmatch/domain/challenges';
 import {
   type Entrant,
   FOUR_MINUTES,
   type Foursome,
   MAX_SPREAD,
+  type TeamRules,
   bestFour,
   imbalanceOf,
 } from '@clubmatch/domain/fours';
+import { type Category, isFor } from '@clubmatch/domain/genders';
 import { SLOT_MINUTES, firstSlot, startsOfRun } from '@clubmatch/domain/slots';
+import { wallTime } from '@clubmatch/domain/zone';
 import { Refusal } from '../../platform/refusal';
 import { mayMeetCached } from '../members/reach';
 import { suggestBlock } from './demand';
@@ -25,51 +28,150 @@ type Player = Entrant & { contender: Contender };
 
 const tenthsOf = ({ level }: Contender) => Math.round(level * 10);
 
+const playerOf = (contender: Contender, starts: number): Player => ({
+  contender,
+  starts,
+  tenths: tenthsOf(contender),
+  gender: contender.gender,
+});
+
 /**
- * Adults without blocks who have the same level can stand in for each other, so three of them for
+ * Adults without blocks who have the same level, and in a mixed game the same gender, can stand in for each other, so three of them for
  * each start are all that the best game can need. That bounds the search in a club of any size.
  */
-function shortlist({ blocks }: Snapshot, others: Contender[], day: number, open: number): Player[] {
+function shortlist(
+  { blocks }: Snapshot,
+  others: Contender[],
+  day: number,
+  open: number,
+  mixed: boolean,
+): Player[] {
   const covered = new Map<number, [once: number, twice: number, thrice: number]>();
   const players: Player[] = [];
   for (const contender of others) {
     const starts = open & startsOfRun(contender.free[day] ?? 0, GAME_SLOTS);
     if (starts === 0) continue;
-    const tenths = tenthsOf(contender);
+    const kind = tenthsOf(contender) * (mixed && contender.gender === 'male' ? -1 : 1);
     if (contender.circles === 1 && !blocks.has(contender.id)) {
-      const [once, twice, thrice] = covered.get(tenths) ?? [0, 0, 0];
+      const [once, twice, thrice] = covered.get(kind) ?? [0, 0, 0];
       if ((starts & ~thrice) === 0) continue;
-      covered.set(tenths, [once | starts, twice | (once & starts), thrice | (twice & starts)]);
+      covered.set(kind, [once | starts, twice | (once & starts), thrice | (twice & starts)]);
     }
-    players.push({ contender, tenths, starts });
+    players.push(playerOf(contender, starts));
   }
   return players;
+}
+
+/** The member and their partner, if they bring one. */
+function fixedPlayers(
+  snapshot: Snapshot,
+  own: Contender,
+  { partnerId, category }: Omit<FourWish, 'sport'>,
+) {
+  if (!isFor(category, own.gender))
+    throw new Refusal(own.gender ? 'other_category' : 'gender_needed');
+  if (!partnerId) return [own];
+  const partner = snapshot.pools.doubles.get(partnerId);
+  const mayPair = (other: Contender) =>
+    (own.duoId && other.duoId === own.duoId && other !== own) || visibleTo(snapshot, [own])(other);
+  if (!partner || !mayPair(partner)) throw new Refusal('player_unavailable');
+  return [own, partner];
+}
+
+/** Starting after the member spreads the invitations over clubmates who fit equally well. */
+function othersFor(snapshot: Snapshot, own: Contender, fixed: Contender[], category?: Category) {
+  const { list } = snapshot.pools.doubles;
+  const position = list.indexOf(own);
+  const visible = visibleTo(snapshot, fixed);
+  return [...list.slice(position), ...list.slice(0, position)].filter(
+    (other) =>
+      Math.abs(tenthsOf(other) - tenthsOf(own)) <= MAX_SPREAD &&
+      isFor(category, other.gender) &&
+      visible(other),
+  );
+}
+
+/** The best way to complete `fixed` on one day, at one of these starts. */
+function complete(
+  snapshot: Snapshot,
+  { fixed, others, rules }: { fixed: Contender[]; others: Contender[]; rules: Required<TeamRules> },
+  day: number,
+  starts: number,
+  toBeat?: number,
+) {
+  const canPlay = ({ contender: one }: Player, { contender: other }: Player) =>
+    mayMeetCached(snapshot.blocks, one, other);
+  const ours = fixed.map((contender) => playerOf(contender, starts));
+  return bestFour(
+    ours,
+    shortlist(snapshot, others, day, starts, rules.mixed),
+    canPlay,
+    toBeat,
+    rules,
+  );
+}
+
+function toFour({ teams }: Foursome<Player>, { start, freeCourts }: Window): Four {
+  const levels = teams.flat().map(({ tenths }) => tenths / 10);
+  const people = (team: Player[]) => team.flatMap(({ contender }) => contender.players);
+  return {
+    start,
+    freeCourts,
+    minutes: FOUR_MINUTES,
+    teams: [people(teams[0]), people(teams[1])],
+    lowestLevel: Math.min(...levels),
+    highestLevel: Math.max(...levels),
+    teamDifference: imbalanceOf(teams) / 20,
+  };
+}
+
+/** The same time and three of the same players, with whoever makes the best game of it. */
+export function swapInFour(snapshot: Snapshot, asker: Asker, swap: Swap): Four | null {
+  const { pools, timetable, dates } = snapshot;
+  const { keepIds, withoutIds, category } = swap;
+  const own = pools.doubles.get(asker.memberId);
+  if (!own) return null;
+  const fixed = fixedPlayers(snapshot, own, swap);
+  const paired = fixed.length === 2;
+  for (const id of keepIds.filter((kept) => kept !== swap.partnerId)) {
+    const kept = pools.doubles.get(id);
+    if (!kept || !isFor(category, kept.gender) || !visibleTo(snapshot, fixed)(kept)) return null;
+    fixed.push(kept);
+  }
+
+  const start = Date.parse(swap.start);
+  const day = dates.indexOf(wallTime(asker.zone, start).date);
+  const free = timetable.playable(own.free, asker.now)[day] ?? 0;
+  const together = fixed.reduce((mask, player) => mask & (player.free[day] ?? 0), free);
+  const starts =
+    startsOfRun(together, GAME_SLOTS) &
+    slotsWhere((slot) => timetable.spanOf(day, slot, slot + 1).start === start);
+  if (fixed.length !== 3 || starts === 0) return null;
+
+  const others = othersFor(snapshot, own, fixed, category).filter(
+    ({ id }) => !withoutIds.includes(id),
+  );
+  const rules = { paired, mixed: category === 'mixed' };
+  const four = complete(snapshot, { fixed, others, rules }, day, starts);
+  const slot = firstSlot(starts);
+  return four
+    ? toFour(four, timetable.windowsAt(asker.now)(day, slot, slot + GAME_SLOTS, FOUR_MINUTES))
+    : null;
 }
 
 /** The best game, and then the best ones on other days with other people. */
 export function proposeFours(
   snapshot: Snapshot,
   asker: Asker,
-  { partnerId, ...period }: Period & { partnerId?: string },
+  { partnerId, category, ...period }: Period & Omit<FourWish, 'sport'>,
 ) {
-  const { pools, timetable, blocks } = snapshot;
+  const { pools, timetable } = snapshot;
   const own = pools.doubles.get(asker.memberId);
   if (!own) return { items: [], suggestion: null };
-  const partner = pools.doubles.get(partnerId);
-  const mayPair = (other: Contender) =>
-    (own.duoId && other.duoId === own.duoId && other !== own) || visibleTo(snapshot, [own])(other);
-  if (partnerId && !(partner && mayPair(partner))) throw new Refusal('player_unavailable');
-  const fixed = partner ? [own, partner] : [own];
-
-  // Starting after the asker spreads the invitations over clubmates who fit equally well.
-  const { list } = pools.doubles;
-  const position = list.indexOf(own);
-  const visible = visibleTo(snapshot, fixed);
-  let others = [...list.slice(position), ...list.slice(0, position)].filter(
-    (other) => Math.abs(tenthsOf(other) - tenthsOf(own)) <= MAX_SPREAD && visible(other),
-  );
-  const canPlay = ({ contender: one }: Player, { contender: other }: Player) =>
-    mayMeetCached(blocks, one, other);
+  const fixed = fixedPlayers(snapshot, own, { partnerId, category });
+  const [, partner] = fixed;
+  const rules = { paired: partner !== undefined, mixed: category === 'mixed' };
+  let others = othersFor(snapshot, own, fixed, category);
 
   const describe = timetable.windowsAt(asker.now);
   const momentAt = (day: number, slot: number) =>
@@ -89,29 +191,13 @@ export function proposeFours(
     let best: (Foursome<Player> & { day: number }) | undefined;
     for (const [day, mask] of open.entries()) {
       if (mask === 0 || usedDays.has(day) || best?.cost === 0) continue;
-      const ours = fixed.map((contender) => ({
-        contender,
-        tenths: tenthsOf(contender),
-        starts: mask,
-      }));
-      const four = bestFour(ours, shortlist(snapshot, others, day, mask), canPlay, best?.cost);
+      const four = complete(snapshot, { fixed, others, rules }, day, mask, best?.cost);
       if (four) best = { ...four, day };
     }
     if (!best) return false;
 
     const { teams, day } = best;
-    const { start, freeCourts } = momentAt(day, firstSlot(best.starts));
-    const levels = teams.flat().map(({ tenths }) => tenths / 10);
-    const people = (team: Player[]) => team.flatMap(({ contender }) => contender.players);
-    items.push({
-      start,
-      freeCourts,
-      minutes: FOUR_MINUTES,
-      teams: [people(teams[0]), people(teams[1])],
-      lowestLevel: Math.min(...levels),
-      highestLevel: Math.max(...levels),
-      teamDifference: imbalanceOf(teams) / 20,
-    });
+    items.push(toFour(best, momentAt(day, firstSlot(best.starts))));
     usedDays.add(day);
     const playing = teams.flat().map(({ contender }) => contender);
     others = others.filter((other) => !playing.includes(other));

@@ -1,6 +1,7 @@
 /** Reads who plays a sport and when they are free, as a mask for each day. */
 import type { Person } from '@clubmatch/contract/fields';
 import { type ClubDate, weekdayOf } from '@clubmatch/domain/dates';
+import type { Gender } from '@clubmatch/domain/genders';
 import { slotsTouching, slotsWithin } from '@clubmatch/domain/slots';
 import type { Sport } from '@clubmatch/domain/sports';
 import { instantAt, wallTime } from '@clubmatch/domain/zone';
@@ -13,6 +14,7 @@ export type Standing = [level: number, rating: number, matchesPlayed: number];
 export interface Player {
   person: Person;
   hidden: boolean;
+  gender: Gender | null;
   circles: number;
   duoId: string | null;
   standings: Record<'singles' | 'doubles' | 'duo', Standing | null>;
@@ -34,6 +36,7 @@ interface Facts {
     doubles: Standing,
     duo: Standing | null,
     week: number[] | null,
+    gender: Gender | null,
   ][];
   exceptions: [
     id: string,
@@ -65,7 +68,8 @@ async function readFacts({ db, zone }: ClubScope, sport: Sport, today: ClubDate,
         select json_build_array(
           id, display_name, photo_id, hidden, circles_of(birth_date, consent, ${today}), duo_id,
           ${standing('id', 'singles')}, ${standing('id', 'doubles')}, ${standing('duo.duoId', 'duo')},
-          (select days from availability_week where member_id = id and sport = ${sport}))
+          (select days from availability_week where member_id = id and sport = ${sport}),
+          (select gender from member person where person.id = wanted_id))
         from ${wanted} wanted (wanted_id)
           cross join lateral (select * from active_member where id = wanted_id limit 1) member
           left join lateral (
@@ -104,6 +108,7 @@ export async function readPlayers(
     doubles,
     duo,
     days,
+    gender,
   ] of facts.players) {
     const week = days ?? NO_WEEK;
     const free = weekdays.map((weekday) => week[weekday] ?? 0);
@@ -111,6 +116,7 @@ export async function readPlayers(
     players.set(id, {
       person: { id, name, photoId },
       hidden,
+      gender,
       circles,
       duoId,
       standings,

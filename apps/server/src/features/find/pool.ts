@@ -1,5 +1,6 @@
 import type { Person } from '@clubmatch/contract/fields';
 import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
+import type { Gender } from '@clubmatch/domain/genders';
 import type { Player, Standing } from './players';
 
 /** A member or a duo, as one side of a possible game. */
@@ -10,6 +11,8 @@ export interface Contender {
   rating: number;
   matchesPlayed: number;
   hidden: boolean;
+  /** Null for a duo. */
+  gender: Gender | null;
   /** Those that all its players are in. Two contenders who share none are kept apart. */
   circles: number;
   duoId: string | null;
@@ -29,6 +32,7 @@ export function contenderOf(id: string, standing: Standing, one: Player, other =
     rating,
     matchesPlayed,
     hidden: one.hidden || other.hidden,
+    gender: one === other ? one.gender : null,
     circles: one.circles & other.circles,
     duoId: one.duoId,
     week: shared(one.week, other.week),

@@ -1,10 +1,11 @@
 import { forMember } from '../../platform/http/implement';
 import { requireFormat } from '../matches/offers';
 import { shadeWeek } from './demand';
-import { proposeFours } from './fours';
+import { proposeFours, swapInFour } from './fours';
 import { momentsWith, search } from './search';
 import { snapshotOf } from './snapshot';
 import { startsOn } from './starts';
+import { startsTogether } from './together';
 
 const route = forMember.find;
 
@@ -19,6 +20,12 @@ export const findRoutes = {
   }),
   starts: route.starts.handler(async ({ context: { scope }, input }) => ({
     items: await startsOn(scope, input),
+  })),
+  together: route.together.handler(async ({ context: { scope }, input }) => ({
+    items: await startsTogether(scope, input),
+  })),
+  swap: route.swap.handler(async ({ context: { scope }, input }) => ({
+    four: swapInFour(await snapshotOf(scope, input.sport), scope, input),
   })),
   fours: route.fours.handler(async ({ context: { scope }, input }) =>
     proposeFours(await snapshotOf(scope, input.sport), scope, input),

@@ -1,5 +1,6 @@
 import { nearEnough } from '@clubmatch/domain/challenges';
 import { type ClubDate, MINUTE } from '@clubmatch/domain/dates';
+import { NOTICE, RIGHT_NOW_GRACE, START_STEP_MINUTES } from '@clubmatch/domain/moments';
 import { SLOTS, runsOf, slotRange } from '@clubmatch/domain/slots';
 import type { Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
@@ -13,6 +14,7 @@ interface Wanted {
   date: ClubDate;
   minutes: number;
   matchId?: string;
+  notice?: 'none';
 }
 
 /** Who must be free. A match that still stands cannot move to the start that it has. */
@@ -28,13 +30,19 @@ async function playersFor(scope: MemberScope, matchId: string | undefined) {
 }
 
 /** The starts within opening hours at which nobody is occupied, whatever their availability says. */
-export async function startsOn(scope: MemberScope, { sport, date, minutes, matchId }: Wanted) {
+export async function startsOn(
+  scope: MemberScope,
+  { sport, date, minutes, matchId, notice }: Wanted,
+) {
   const { now, zone } = scope;
   const { memberIds, current } = await playersFor(scope, matchId);
   const timetable = await readTimetable(scope, sport, [date], matchId);
-  const [open = 0] = timetable.playable([slotRange(0, SLOTS)], now);
+  // Without notice, the first start is the quarter hour that is under way.
+  const offeredAt = notice === 'none' ? new Date(+now - NOTICE - RIGHT_NOW_GRACE) : now;
+  const [open = 0] = timetable.playable([slotRange(0, SLOTS)], offeredAt);
   const starts = runsOf(open)
     .flatMap((run) => timetable.startsIn(timetable.spanOf(0, ...run), minutes, now))
+    .filter(({ start }) => start > +now - START_STEP_MINUTES * MINUTE)
     .filter(({ start }) => start !== current && nearEnough(start, +now))
     .map((choice) => ({ ...choice, end: choice.start + minutes * MINUTE, memberIds }));
   const clashing = await clashingAmong(scope, starts, { kind: 'seat', planId: matchId });

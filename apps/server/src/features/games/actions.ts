@@ -1,16 +1,28 @@
 /** What a member sees of a game, and may do with it. Replies list the open actions, and routes require them. */
 import type { GameAction } from '@clubmatch/contract/games';
 import { MAX_WAITING, inRange } from '@clubmatch/domain/games';
+import { type Gender, isFor } from '@clubmatch/domain/genders';
 import { type InferResult, sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
-import type { Refusals } from '../../platform/may-do';
+import { type Refusals, requireOpen } from '../../platform/may-do';
 import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
 import { isOccupied } from '../matches/occupied';
 import { mayMeet } from '../members/reach';
-import { idsOf, seatState, seatingOf, selectGames, stateOf, takesPlayers } from './game';
+import {
+  hasRoomFor,
+  idsOf,
+  seatState,
+  seatingOf,
+  selectGames,
+  stateOf,
+  takesPlayers,
+} from './game';
 
-/** A game with somebody whom the member may not meet does not exist for them. */
+/**
+ * A game with somebody whom the member may not meet does not exist for them. Nor does one that is
+ * for invited players only, unless they have been asked.
+ */
 export const visibleGames = (scope: MemberScope) =>
   selectGames(scope)
     .select([
@@ -21,6 +33,7 @@ export const visibleGames = (scope: MemberScope) =>
       sql<number | null>`(select level from rating
         where holder_id = ${scope.memberId} and rating.sport = game.sport and ranking::text = game.format::text
           and listed_as is not null)`.as('ownLevel'),
+      sql<Gender | null>`(select gender from member where id = ${scope.memberId})`.as('ownGender'),
       isOccupied(scope.memberId, {
         kind: 'seat',
         startsAt: sql`game.starts_at`,
@@ -28,6 +41,10 @@ export const visibleGames = (scope: MemberScope) =>
         planId: sql`coalesce(game.match_id, game.id)`,
       }).as('busy'),
     ])
+    .where(
+      sql<boolean>`(open_to_club
+        or (select true from game_seat where game_id = game.id and member_id = ${scope.memberId}))`,
+    )
     // "offset 0" keeps the planner from testing every seat in the club before it picks this game's.
     .where(
       sql<boolean>`not exists (
@@ -41,9 +58,26 @@ export type VisibleGame = InferResult<ReturnType<typeof visibleGames>>[number];
 export const readVisibleGame = (scope: MemberScope, id: string) =>
   visibleGames(scope).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-/** The level range limits who may join unasked. Whoever was asked, or had a seat, may be of any level. */
-export const levelFits = (game: VisibleGame, memberId: string) =>
-  game.ownLevel !== null && (stateOf(game, memberId) !== undefined || inRange(game.ownLevel, game));
+/** Refuses an action that the game's reply would not offer. */
+export async function readGameFor(scope: MemberScope, id: string, action: GameAction) {
+  const game = await readVisibleGame(scope, id);
+  requireOpen(gameRefusals(scope, game), action);
+  return game;
+}
+
+/**
+ * Why a game is not meant for the member, if it is not. The level range and the category limit who
+ * may join unasked. Whoever was asked, or had a seat, may be of any level and gender.
+ */
+export function misfitOf(game: VisibleGame, memberId: string) {
+  const state = stateOf(game, memberId);
+  if (game.ownLevel === null) return 'sport_not_played';
+  if (state === 'removed') return 'invitation_needed';
+  if (state && state !== 'asking') return false;
+  if (!isFor(game.category, game.ownGender))
+    return game.ownGender ? 'other_category' : 'gender_needed';
+  return !inRange(game.ownLevel, game) && 'level_outside_range';
+}
 
 export function gameRefusals(
   { memberId, now }: MemberScope,
@@ -52,14 +86,22 @@ export function gameRefusals(
   const { freeSeats, invited, waiting } = seatingOf(game, now);
   const state = stateOf(game, memberId);
   const isInvited = idsOf(invited).includes(memberId);
-  const hasSeatToTake = isInvited || freeSeats > waiting.length;
+  const ahead = game.seats.filter(
+    ({ person, gender }) => waiting.includes(person) && hasRoomFor(game, gender, now),
+  );
+  const hasSeatToTake =
+    isInvited || (freeSeats > ahead.length && hasRoomFor(game, game.ownGender, now));
+  const misfit = misfitOf(game, memberId);
 
   const closed = !takesPlayers(game, now) && 'game_closed';
+  const busy = game.busy && 'you_are_busy';
   const unwelcome =
-    closed ||
-    ((state === 'in' || state === 'waiting') && 'game_closed') ||
-    (!levelFits(game, memberId) && 'level_outside_range') ||
-    (game.busy && 'you_are_busy');
+    closed || ((state === 'in' || state === 'waiting') && 'game_closed') || misfit || busy;
+  const notHost = game.hostId !== memberId && 'not_found';
+  // A match has no host to speak of: any of its players can look for a substitute.
+  const noSay = (game.matchId ? state !== 'in' && 'not_found' : notHost) || closed;
+  const notOwn = notHost || closed || (!!game.matchId && 'game_closed');
+  const hasPlace = state === 'waiting' || state === 'asking' || (state === 'in' && !game.matchId);
 
   return {
     join: unwelcome || (!hasSeatToTake && 'game_full'),
@@ -67,10 +109,19 @@ export function gameRefusals(
       unwelcome ||
       (hasSeatToTake && 'game_closed') ||
       (waiting.length >= MAX_WAITING && 'waiting_list_full'),
+    ask:
+      closed ||
+      (state === 'asking' && 'game_closed') ||
+      (misfit !== 'level_outside_range' && (misfit || 'game_closed')) ||
+      busy ||
+      (!hasSeatToTake && 'game_full'),
     decline: closed || (!isInvited && 'not_found'),
     // A player of a match drops out of the match instead.
-    leave: closed || (state !== 'waiting' && (state !== 'in' || !!game.matchId) && 'game_closed'),
-    cancel:
-      (game.hostId !== memberId && 'not_found') || closed || (!!game.matchId && 'game_closed'),
+    leave: closed || (!hasPlace && 'game_closed'),
+    invite: noSay || (freeSeats <= 0 && 'game_full'),
+    remove: noSay,
+    openUp: noSay || (game.openToClub && 'game_closed'),
+    edit: notOwn,
+    cancel: notOwn,
   };
 }

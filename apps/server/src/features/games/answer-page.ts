@@ -6,6 +6,12 @@ import type { AnswerPage, Choice } from '../notifications/mail/answer-page';
 const WORDS = {
   nl: {
     players: 'Wie spelen er',
+    invitees: 'Uitgenodigd',
+    counts: 'Telt mee',
+    forFun: 'Nee, voor de lol',
+    letIn: (name: string) => `Laat ${name} meedoen`,
+    turnDown: (name: string) => `${name} deze keer niet`,
+    asking: 'Je hebt gevraagd of je mee mag doen.',
     note: 'Bericht',
     join: 'Ik doe mee',
     wait: 'Zet me op de wachtlijst',
@@ -13,7 +19,7 @@ const WORDS = {
     leave: 'Ik kan toch niet',
     askLeave: 'Je plek opgeven? Die gaat dan naar iemand anders.',
     in: 'Je doet mee.',
-    waiting: 'Je staat op de wachtlijst.',
+    waiting: (place: number) => `Je bent nummer ${place} op de wachtlijst.`,
     invited: 'Er is een plek voor je.',
     free: (seats: number) =>
       seats === 1 ? 'Er is nog één plek.' : `Er zijn nog ${seats} plekken.`,
@@ -23,6 +29,12 @@ const WORDS = {
   },
   en: {
     players: 'Who is playing',
+    invitees: 'Invited',
+    counts: 'Rated',
+    forFun: 'No, just for fun',
+    letIn: (name: string) => `Let ${name} join`,
+    turnDown: (name: string) => `Turn ${name} down`,
+    asking: 'You have asked to join.',
     note: 'Note',
     join: "I'm in",
     wait: 'Put me on the waiting list',
@@ -30,7 +42,7 @@ const WORDS = {
     leave: "I can't make it after all",
     askLeave: 'Give up your place? It then goes to somebody else.',
     in: 'You are in.',
-    waiting: 'You are on the waiting list.',
+    waiting: (place: number) => `You are number ${place} on the waiting list.`,
     invited: 'A seat is kept for you.',
     free: (seats: number) => (seats === 1 ? 'One seat is left.' : `${seats} seats are left.`),
     out: 'You are not playing.',
@@ -43,6 +55,7 @@ const isOff = ({ status }: Game) => status === 'lapsed' || status === 'cancelled
 
 function stateOf(game: Game, words: (typeof WORDS)['en']): string {
   if (isOff(game)) return words.off;
+  if (game.mine === 'waiting') return words.waiting(game.waitingPlace ?? 1);
   if (game.mine) return words[game.mine];
   return game.freeSeats === 0 ? words.full : `${words.out} ${words.free(game.freeSeats)}`;
 }
@@ -53,6 +66,8 @@ export const gamePage: AnswerPage = async ({ api, language, say }, id) => {
   const { players, invited, note, matchId, mine } = game;
   const facts: Fact[] = [say.when(game)];
   if (players.length > 0) facts.push([words.players, say.names(players)]);
+  if (invited.length > 0) facts.push([words.invitees, say.names(invited)]);
+  if (!game.rated) facts.push([words.counts, words.forFun]);
   if (note) facts.push([words.note, note]);
 
   const leave = () => api.games.leave({ id });
@@ -64,6 +79,23 @@ export const gamePage: AnswerPage = async ({ api, language, say }, id) => {
     { key: 'leave', ...leaving, act: leave },
   ];
   const choices = offered.filter(({ key }) => game.actions.some((action) => action === key));
+  const asking = game.actions.includes('invite') ? game.asking : [];
+  for (const person of asking) {
+    const [memberId, name] = [person.id, say.names([person])];
+    choices.unshift(
+      {
+        key: `letIn ${memberId}`,
+        label: words.letIn(name),
+        act: () => api.games.invite({ id, player: { memberId } }),
+      },
+      {
+        key: `turnDown ${memberId}`,
+        label: words.turnDown(name),
+        look: 'secondary',
+        act: () => api.games.remove({ id, memberId }),
+      },
+    );
+  }
   if (matchId && (await api.matches.get({ id: matchId })).actions.includes('dropOut'))
     choices.push({ key: 'leave', ...leaving, act: () => api.games.dropOut({ id: matchId }) });
 
@@ -73,7 +105,7 @@ export const gamePage: AnswerPage = async ({ api, language, say }, id) => {
     isOff: isOff(game) || (!mine && game.freeSeats === 0),
     facts,
     choices,
-    awaitsAnswer: game.actions.includes('join'),
+    awaitsAnswer: game.actions.includes('join') || asking.length > 0,
     people: [...players, ...invited],
     until: spanOf(game).end,
     matchId,

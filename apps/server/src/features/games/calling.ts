@@ -1,19 +1,24 @@
 /** An open game tells clubmates who fit, a few at a time. */
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
 import { TOLD_AT_A_TIME, TOLD_A_WEEK, inRange } from '@clubmatch/domain/games';
+import { isFor } from '@clubmatch/domain/genders';
 import { slotsTouching } from '@clubmatch/domain/slots';
 import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { snapshotOf, visibleTo } from '../find/snapshot';
-import { type GameRow, seatingOf, setSeats, stateOf } from './game';
+import { type GameRow, hasRoomFor, seatingOf, setSeats, stateOf } from './game';
 import { tell } from './notices';
 
 /** More than enough to leave a few once those at their weekly cap are taken out. */
 const SHORTLIST = 200;
 
-/** In range, free for the whole game and not yet asked, those nearest the players' level first. */
+/**
+ * In range, free for the whole game and not yet asked, those nearest the players' level first.
+ * Nobody fits a game that has begun, or that is further ahead than Find looks.
+ */
 export async function bestFitting(scope: ClubScope, game: GameRow): Promise<string[]> {
+  if (!game.openToClub || game.startsAt <= scope.now) return [];
   const snapshot = await snapshotOf(scope, game.sport);
   const pool = snapshot.pools[game.format];
   const { players, invited } = seatingOf(game, scope.now);
@@ -35,6 +40,7 @@ export async function bestFitting(scope: ClubScope, game: GameRow): Promise<stri
         slots !== 0 && ((other.free[day] ?? 0) & slots) === slots && inRange(other.level, game),
     )
     .filter((other) => visible(other) && !stateOf(game, other.id))
+    .filter(({ gender }) => isFor(game.category, gender) && hasRoomFor(game, gender, scope.now))
     .sort((one, other) => Math.abs(one.level - aim) - Math.abs(other.level - aim))
     .slice(0, SHORTLIST)
     .map(({ id }) => id);

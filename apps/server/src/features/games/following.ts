@@ -47,6 +47,10 @@ async function openForSubstitute(scope: ClubScope, match: MatchState, hostId: st
   return id;
 }
 
+/** The id of the game through which this match finds a substitute for the member. */
+export const gameForSubstitute = async (scope: ClubScope, match: MatchState, leaverId: string) =>
+  (await gameOf(scope, match))?.id ?? openForSubstitute(scope, match, leaverId);
+
 export const games: MatchSubscriber = {
   async scheduled(scope, { match, gameId }) {
     if (gameId) await handOver(scope, gameId, match.id);
@@ -63,15 +67,18 @@ export const games: MatchSubscriber = {
 
   async calledOff(scope, { match }) {
     const game = await gameOf(scope, match);
-    if (game) await endWaitingList(scope, game, 'cancelled');
+    if (!game) return;
+    await endWaitingList(scope, game, 'cancelled');
+    tell(scope, game, 'cancelled', idsOf(seatingOf(game, scope.now).invited));
   },
 
   async droppedOut(scope, { match, memberId }) {
-    const id =
-      (await gameOf(scope, match))?.id ?? (await openForSubstitute(scope, match, memberId));
+    const id = await gameForSubstitute(scope, match, memberId);
     const game = await settleSeats(byItself(scope), id);
     if (game.status !== 'open') return;
     await reviewGameAt(scope, id, scope.now);
-    tell(scope, game, 'droppedOut', idsOf(seatingOf(game, scope.now).players), match.id);
+    const { players, freeSeats } = seatingOf(game, scope.now);
+    const notice = game.openToClub || freeSeats <= 0 ? 'droppedOut' : 'substituteNeeded';
+    tell(scope, game, notice, idsOf(players), match.id);
   },
 };

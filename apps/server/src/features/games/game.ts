@@ -1,6 +1,7 @@
 /** A game with its seats, as the rest of this feature reads and changes it. */
 import type { Person } from '@clubmatch/contract/fields';
 import { keptUntil, lapsesAt, seatsIn } from '@clubmatch/domain/games';
+import { type Gender, hasRoomInMixed } from '@clubmatch/domain/genders';
 import type { Format, Side, Sport } from '@clubmatch/domain/sports';
 import { type InferResult, type Selectable, sql } from 'kysely';
 import type { DB } from '../../platform/database/schema.generated';
@@ -16,6 +17,9 @@ interface Seat {
   state: State;
   side: Side | null;
   since: string;
+  gender: Gender | null;
+  /** For a guest, the member who brought them. */
+  guestOf: string | null;
 }
 
 type Stored = Selectable<DB['game']>;
@@ -37,8 +41,11 @@ export const selectGames = ({ db }: ClubScope) =>
     .select(
       sql<Seat[]>`to_json(array(
         select json_build_object(
-          'person', ${personIn('seat.memberId')}, 'state', ${seatState}, 'side', side, 'since', since)
-        from game_seat seat where game_id = game.id order by turn))`.as('seats'),
+          'person', ${personIn('seat.memberId')}, 'state', ${seatState}, 'side', side, 'since', since,
+          'gender', gender, 'guestOf', guest_of)
+        from game_seat seat,
+          lateral (select gender, guest_of from member where id = seat.member_id limit 1) seated
+        where game_id = game.id order by turn))`.as('seats'),
     );
 
 export type GameRow = InferResult<ReturnType<typeof selectGames>>[number];
@@ -46,8 +53,13 @@ export type GameRow = InferResult<ReturnType<typeof selectGames>>[number];
 export const readGame = (scope: ClubScope, id: string) =>
   selectGames(scope).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
+/** A game that still lacks a player then is off. */
+export const closesAt = ({ shortNotice, startsAt, endsAt }: GameRow) =>
+  shortNotice ? +endsAt : lapsesAt(+startsAt);
+
+/** An invitation runs out only where somebody else could take its seat. */
 export const seatKeptUntil = (game: GameRow, { since }: Seat) =>
-  keptUntil(Date.parse(since), +game.startsAt);
+  game.openToClub ? keptUntil(Date.parse(since), closesAt(game)) : Infinity;
 
 /** Who is where at this time. An invitation stops keeping its seat whether or not a job ran. */
 export function seatingOf(game: GameRow, now: Date) {
@@ -56,16 +68,32 @@ export function seatingOf(game: GameRow, now: Date) {
   const players = people(having('in'));
   const invited = people(having('invited').filter((seat) => seatKeptUntil(game, seat) > +now));
   const freeSeats = seatsIn(game.format) - players.length - invited.length;
-  return { players, invited, waiting: people(having('waiting')), freeSeats };
+  const [waiting, asking] = [people(having('waiting')), people(having('asking'))];
+  return { players, invited, waiting, asking, freeSeats };
+}
+
+/** False if the game is mixed and has all its players of this gender. */
+export function hasRoomFor(game: GameRow, gender: Gender | null, now: Date): boolean {
+  if (game.category !== 'mixed') return true;
+  const { players, invited } = seatingOf(game, now);
+  const seated = game.seats.filter(({ person }) => [...players, ...invited].includes(person));
+  return hasRoomInMixed(
+    gender,
+    seated.map((seat) => seat.gender),
+    seatsIn(game.format),
+  );
 }
 
 export const idsOf = (people: Person[]) => people.map(({ id }) => id);
 
+/** The ids of those who are no guests. */
+export const membersAmong = (people: Person[]) => idsOf(people.filter(({ guest }) => !guest));
+
 export const stateOf = (game: GameRow, memberId: string) =>
   game.seats.find(({ person }) => person.id === memberId)?.state;
 
-export const takesPlayers = ({ status, startsAt }: GameRow, now: Date) =>
-  (status === 'open' || status === 'full') && +now < lapsesAt(+startsAt);
+export const takesPlayers = (game: GameRow, now: Date) =>
+  (game.status === 'open' || game.status === 'full') && +now < closesAt(game);
 
 /** A seat in this game, as `occupiedAmong` asks about it. */
 export const seatIn = ({ id, matchId, startsAt, endsAt }: GameRow) =>
@@ -83,12 +111,11 @@ export async function setSeats(
     insert into game_seat (game_id, member_id, state, side, since, told_at)
     select ${gameId}, unnest(${memberIds}::uuid[]), ${state}, ${side}, ${now}, ${state === 'told' ? now : null}
     on conflict (club_id, game_id, member_id)
-      do update set state = excluded.state, since = excluded.since, turn = excluded.turn`.execute(
-    db,
-  );
+      do update set state = excluded.state, since = excluded.since, turn = excluded.turn,
+        side = coalesce(excluded.side, game_seat.side)`.execute(db);
 }
 
-/** Of those among these members who play the sport. */
+/** Of those among these members and guests who play the sport. */
 export async function levelsOf(
   { db }: ClubScope,
   { sport, format }: { sport: Sport; format: Format },
@@ -100,7 +127,9 @@ export async function levelsOf(
     .where(sql<boolean>`holder_id = any (${memberIds}::uuid[])`)
     .where('sport', '=', sport)
     .where('ranking', '=', format)
-    .where('listedAs', 'is not', null)
+    .where(
+      sql<boolean>`(select playing from sport_profile where member_id = holder_id and sport = ${sport})`,
+    )
     .execute();
   return new Map(rows.map(({ holderId, level }) => [holderId, level]));
 }

@@ -1,78 +1,173 @@
-import type { NewGame } from '@clubmatch/contract/games';
+/** Opening a game, changing it, and calling it off. */
+import type { GameEdits, NewGame } from '@clubmatch/contract/games';
+import { givesNotice } from '@clubmatch/domain/challenges';
+import { MINUTE } from '@clubmatch/domain/dates';
 import { MAX_HOSTED, seatsIn } from '@clubmatch/domain/games';
+import { type Category, isFor } from '@clubmatch/domain/genders';
 import { spanOf } from '@clubmatch/domain/moments';
-import type { MemberScope } from '../../platform/database/scopes';
+import { type Insertable, sql } from 'kysely';
+import type { DB } from '../../platform/database/schema.generated';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { requireOpen } from '../../platform/may-do';
-import { Refusal, refuseOn } from '../../platform/refusal';
-import { openThread } from '../chat/threads';
+import { Refusal, notFound, refuseOn } from '../../platform/refusal';
+import { openThread, setThreadSubject } from '../chat/threads';
 import { occupiedAmong } from '../matches/occupied';
 import { requireFormat, requireStarts } from '../matches/offers';
 import { keepPace } from '../members/pace';
 import { canPlayTogether } from '../members/playing';
-import { gameRefusals, readVisibleGame } from './actions';
-import { setSeats } from './game';
+import { gameRefusals, readGameFor, readVisibleGame } from './actions';
+import { idsOf, membersAmong, readGame, seatIn, seatingOf, setSeats } from './game';
+import { invitePlayers } from './inviting';
 import { tell } from './notices';
-import { reviewGameAt, settleGamesAround } from './seating';
-import { endGame } from './seats';
+import { reviewGameAt, settleGamesAround, settleSeats } from './seating';
+import { endGame, endWaitingList } from './seats';
 
-async function seatNamed(scope: MemberScope, { id, inviteeIds, partnerId }: NewGame) {
-  const opponents = inviteeIds.filter((invitee) => invitee !== partnerId);
-  await setSeats(scope, id, [scope.memberId], 'in', partnerId ? 'a' : null);
-  if (partnerId) await setSeats(scope, id, [partnerId], 'invited', 'a');
-  await setSeats(scope, id, opponents, 'invited', partnerId ? 'b' : null);
+const CONSTRAINTS = { game_pkey: 'invalid_input', levels_in_order: 'levels_out_of_order' } as const;
+
+type GameToInsert = Omit<Insertable<DB['game']>, 'threadId' | 'tendAt'> & { startsAt: Date };
+
+/** The game and its chat, with these players seated. It checks nothing and tells nobody. */
+export async function insertGame(scope: ClubScope, game: GameToInsert, playerIds: string[]) {
+  const { id, sport, startsAt } = game;
+  const threadId = await openThread(scope, {
+    memberIds: playerIds,
+    about: { kind: 'game', id, sport, startsAt },
+  });
+  await scope.db
+    .insertInto('game')
+    .values({ ...game, threadId, tendAt: scope.now })
+    .execute()
+    .catch(refuseOn(CONSTRAINTS));
+  await setSeats(scope, id, playerIds, 'in');
+  await reviewGameAt(scope, id, scope.now);
 }
 
-export async function openGame(scope: MemberScope, input: NewGame): Promise<void> {
-  const { db, now, memberId: hostId } = scope;
-  const { id, sport, format, lowestLevel, highestLevel, note, inviteeIds, partnerId } = input;
+/** With somebody named, a game can start right now. Clubmates who are not need notice. */
+function timesOf({ now }: MemberScope, moment: { start: string; minutes: number }, named: boolean) {
+  const { start, end } = spanOf(moment);
+  requireStarts([start], now, { rightNow: named });
+  return {
+    startsAt: new Date(start),
+    endsAt: new Date(end),
+    shortNotice: !givesNotice(start, +now),
+  };
+}
+
+async function requireOwnCategory({ db, memberId }: MemberScope, category?: Category | null) {
+  if (!category) return;
+  const { gender } = await db
+    .selectFrom('member')
+    .select('gender')
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  if (!isFor(category, gender)) throw new Refusal(gender ? 'other_category' : 'gender_needed');
+}
+
+async function requireRoomToHost({ db, now, memberId }: MemberScope) {
   const hosted = await db
     .selectFrom('game')
     .select('id')
-    .where('hostId', '=', hostId)
+    .where('hostId', '=', memberId)
     .where('status', '=', 'open')
     .where('startsAt', '>', now)
     .execute();
-
-  const span = spanOf(input);
-  const times = { startsAt: new Date(span.start), endsAt: new Date(span.end) };
-  await keepPace(scope, 'invitations');
-  requireFormat(input);
-  requireStarts([span.start], now);
-  if (inviteeIds.length >= seatsIn(format) || (partnerId && !inviteeIds.includes(partnerId)))
-    throw new Refusal('invalid_input');
   if (hosted.length >= MAX_HOSTED)
     throw new Refusal('too_many_games', { values: { limit: MAX_HOSTED } });
-  const everybody = [hostId, ...inviteeIds];
-  const occupied = await occupiedAmong(scope, everybody, { kind: 'seat', ...times });
-  if (occupied.includes(hostId)) throw new Refusal('you_are_busy');
-  if (occupied.length > 0 || !(await canPlayTogether(scope, sport, everybody)))
-    throw new Refusal(inviteeIds.length > 0 ? 'player_unavailable' : 'sport_not_played');
+}
 
-  const threadId = await openThread(scope, {
-    memberIds: [hostId],
-    about: { kind: 'game', id, sport, startsAt: times.startsAt },
-  });
-  await db
-    .insertInto('game')
-    .values({
-      id,
-      sport,
-      format,
-      ...times,
-      lowestLevel,
-      highestLevel,
-      note,
-      hostId,
-      openedBy: hostId,
-      threadId,
-      tendAt: now,
+/** Puts these players on side a, and everybody else who is seated or invited on side b. */
+const setTeam = ({ db }: ClubScope, gameId: string, team: string[] | null) =>
+  db
+    .updateTable('gameSeat')
+    .set({
+      side:
+        team &&
+        sql`case when member_id = any (${team}::uuid[]) then 'a'
+                 when state in ('in', 'invited') then 'b' end`,
     })
-    .execute()
-    .catch(refuseOn({ game_pkey: 'invalid_input', levels_in_order: 'levels_out_of_order' }));
-  await seatNamed(scope, input);
-  await reviewGameAt(scope, id, now);
-  tell(scope, { id, ...times }, 'invited', inviteeIds);
+    .where('gameId', '=', gameId)
+    .execute();
+
+export async function openGame(scope: MemberScope, input: NewGame): Promise<void> {
+  const { memberId: hostId } = scope;
+  const { id, sport, format, inviteeIds = [], partnerId, category, openToClub, rated } = input;
+  const named = [...inviteeIds.map((memberId) => ({ memberId })), ...(input.named ?? [])];
+
+  await keepPace(scope, 'invitations');
+  requireFormat(input);
+  const times = timesOf(scope, input, named.length > 0);
+  if (named.length >= seatsIn(format) || (partnerId && !inviteeIds.includes(partnerId)))
+    throw new Refusal('invalid_input');
+  await requireRoomToHost(scope);
+  await requireOwnCategory(scope, category);
+  const occupied = await occupiedAmong(scope, [hostId], { kind: 'seat', ...times });
+  if (occupied.length > 0) throw new Refusal('you_are_busy');
+  if (!(await canPlayTogether(scope, sport, [hostId]))) throw new Refusal('sport_not_played');
+
+  const { lowestLevel, highestLevel, note } = input;
+  const terms = { lowestLevel, highestLevel, note, category, openToClub, rated };
+  await insertGame(scope, { id, sport, format, ...times, ...terms, hostId, openedBy: hostId }, [
+    hostId,
+  ]);
+  if (input.named?.some(({ side }) => side)) await setTeam(scope, id, [hostId]);
+  await invitePlayers(scope, await readGame(scope, id), named);
+  if (partnerId) await setTeam(scope, id, [hostId, partnerId]);
   await settleGamesAround(scope, { id, ...times }, [hostId]);
+  await settleSeats(scope, id);
+}
+
+/** The other players agreed to a time and to whether it counts, so a change to either asks them again. */
+export async function editGame(scope: MemberScope, edits: GameEdits): Promise<void> {
+  const { db, now, memberId } = scope;
+  const { id, start, minutes, partnerId, ...terms } = edits;
+  const game = await readGameFor(scope, id, 'edit');
+  const { players, invited } = seatingOf(game, now);
+  const others = [...players, ...invited].filter((person) => person.id !== memberId);
+  const moment = {
+    start: start ?? game.startsAt.toISOString(),
+    minutes: minutes ?? (+game.endsAt - +game.startsAt) / MINUTE,
+  };
+  const span = spanOf(moment);
+  const moves = span.start !== +game.startsAt || span.end !== +game.endsAt;
+  const times = moves ? timesOf(scope, moment, others.length > 0) : {};
+  const edited = { ...game, ...times };
+
+  if (moves) {
+    const occupied = await occupiedAmong(scope, [memberId, ...idsOf(others)], seatIn(edited));
+    if (occupied.length > 0)
+      throw new Refusal(occupied.includes(memberId) ? 'you_are_busy' : 'player_unavailable');
+  }
+  if (partnerId && !idsOf(others).includes(partnerId)) throw notFound();
+  if (terms.category !== game.category) await requireOwnCategory(scope, terms.category);
+  await keepPace(scope, 'invitations');
+  await db
+    .updateTable('game')
+    .set({ ...terms, ...times, openedBy: terms.note === undefined ? game.openedBy : memberId })
+    .where('id', '=', id)
+    .execute()
+    .catch(refuseOn(CONSTRAINTS));
+  if (partnerId !== undefined) await setTeam(scope, id, partnerId ? [memberId, partnerId] : null);
+
+  if (moves || (terms.rated ?? game.rated) !== game.rated) {
+    await setSeats(scope, id, membersAmong(others), 'invited');
+    tell(scope, edited, 'changed', idsOf(others));
+  }
+  if (moves && game.threadId) {
+    const { sport, startsAt } = edited;
+    await setThreadSubject(scope, game.threadId, { kind: 'game', id, sport, startsAt });
+    await endWaitingList(scope, edited, 'moved');
+    await settleGamesAround(scope, edited, [memberId]);
+  }
+  await settleSeats(scope, id);
+  await reviewGameAt(scope, id, now);
+}
+
+/** Invitations had no limit while nobody else could take their seats, so their time starts now. */
+export async function openUpGame(scope: MemberScope, id: string): Promise<void> {
+  const game = await readGameFor(scope, id, 'openUp');
+  await scope.db.updateTable('game').set({ openToClub: true }).where('id', '=', id).execute();
+  await setSeats(scope, id, idsOf(seatingOf(game, scope.now).invited), 'invited');
+  await reviewGameAt(scope, id, scope.now);
 }
 
 export async function cancelGame(scope: MemberScope, id: string): Promise<void> {

@@ -1,14 +1,17 @@
-import { lapsesAt } from '@clubmatch/domain/games';
+import type { NamedPlayer } from '@clubmatch/contract/games';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { requireOpen } from '../../platform/may-do';
 import { notFound } from '../../platform/refusal';
+import { loadMatch } from '../matches/life/events';
 import { dropOut } from '../matches/life/lineup';
 import { readMatchFor } from '../matches/own-matches';
 import { gameRefusals, readVisibleGame } from './actions';
-import { type GameRow, idsOf, readGame, seatingOf, setSeats, stateOf } from './game';
+import { gameForSubstitute } from './following';
+import { type GameRow, closesAt, idsOf, readGame, seatingOf, setSeats, stateOf } from './game';
+import { invitePlayers, requireNameable } from './inviting';
 import { tell } from './notices';
 import { reviewGameAt, settleGamesAround, settleSeats } from './seating';
-import { giveUpSeats, takeSeat } from './seats';
+import { forgetRequests, giveUpSeats, takeSeat } from './seats';
 
 const WAITING = { state: 'waiting' as const, matchId: null };
 const seated = ({ matchId }: GameRow) => ({ state: 'in' as const, matchId });
@@ -25,7 +28,7 @@ export async function joinGame(scope: MemberScope, id: string, orWait = false) {
   if (orWait && refusals.join === 'game_full') {
     requireOpen(refusals, 'wait');
     await setSeats(scope, id, [memberId], 'waiting');
-    if (game.status === 'full') await reviewGameAt(scope, id, new Date(lapsesAt(+game.startsAt)));
+    if (game.status === 'full') await reviewGameAt(scope, id, new Date(closesAt(game)));
     return WAITING;
   }
   requireOpen(refusals, 'join');
@@ -42,7 +45,8 @@ export async function removeFromGame(
   why: 'declined' | 'left' = 'left',
 ): Promise<void> {
   const state = stateOf(before, memberId);
-  if (!state || state === 'out') return;
+  if (!state || state === 'out' || state === 'removed') return;
+  if (state === 'asking') return forgetRequests(scope, before.id, [memberId]);
   if (state === 'in' && before.matchId) return dropOut(scope, before.matchId, memberId);
   await giveUpSeats(scope, before, [memberId]);
   if (state === 'told') return;
@@ -55,8 +59,18 @@ export async function removeFromGame(
   if (game.status === 'open') await reviewGameAt(scope, game.id, scope.now);
 }
 
-export async function dropOutOfMatch(scope: MemberScope, matchId: string): Promise<void> {
+/** A substitute who is named is invited first, so that the seat is never free for anybody else. */
+export async function dropOutOfMatch(
+  scope: MemberScope,
+  matchId: string,
+  substitute?: NamedPlayer,
+) {
   await readMatchFor(scope, matchId, 'dropOut');
+  if (substitute) {
+    await requireNameable(scope, substitute.memberId ? [substitute.memberId] : []);
+    const gameId = await gameForSubstitute(scope, await loadMatch(scope, matchId), scope.memberId);
+    await invitePlayers(scope, await readGame(scope, gameId), [substitute]);
+  }
   await dropOut(scope, matchId, scope.memberId);
 }
 

@@ -22,7 +22,7 @@ test('hosting passes to whoever has been in longest, and the note stays its writ
   expect(await third.api.games.get({ id })).toMatchObject({ note: '', actions: ['leave'] });
   expect(await second.api.games.get({ id })).toMatchObject({
     note: 'Bring balls',
-    actions: ['leave', 'cancel'],
+    actions: ['leave', 'invite', 'remove', 'edit', 'cancel'],
   });
   await second.api.games.cancel({ id });
   expect(await whoHears('Game is off')).toEqual([third.id]);

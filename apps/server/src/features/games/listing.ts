@@ -1,24 +1,19 @@
 import type { Game } from '@clubmatch/contract/games';
 import { countFreeCourts } from '@clubmatch/domain/courts';
 import { MINUTE } from '@clubmatch/domain/dates';
-import { lapsesAt } from '@clubmatch/domain/games';
-import type { Format, Sport } from '@clubmatch/domain/sports';
+import { gameDurations } from '@clubmatch/domain/moments';
+import type { Format, Side, Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { openActions } from '../../platform/may-do';
 import { pageFrom } from '../../platform/paging';
 import { loadCourtPlan } from '../courts/plan';
-import {
-  type VisibleGame,
-  gameRefusals,
-  levelFits,
-  readVisibleGame,
-  visibleGames,
-} from './actions';
-import { idsOf, levelsOf, seatingOf, stateOf, takesPlayers } from './game';
+import { type VisibleGame, gameRefusals, misfitOf, readVisibleGame, visibleGames } from './actions';
+import { closesAt, idsOf, levelsOf, seatingOf, stateOf, takesPlayers } from './game';
 
 const PAGE_SIZE = 40;
+const LONGEST_GAME = Math.max(...gameDurations) * MINUTE;
 
 async function describe(scope: MemberScope, rows: VisibleGame[]): Promise<Game[]> {
   if (rows.length === 0) return [];
@@ -29,27 +24,43 @@ async function describe(scope: MemberScope, rows: VisibleGame[]): Promise<Game[]
   });
 
   return rows.map((game) => {
-    const { waiting, ...seating } = seatingOf(game, now);
+    const { waiting, asking, ...seating } = seatingOf(game, now);
     const state = stateOf(game, memberId);
     const span = { start: +game.startsAt, end: +game.endsAt };
-    const lapsed = game.status === 'open' && +now >= lapsesAt(span.start);
+    const lapsed = game.status === 'open' && +now >= closesAt(game);
     const invited = idsOf(seating.invited).includes(memberId);
+    const refusals = gameRefusals(scope, game);
+    const misfit = misfitOf(game, memberId);
+    const seated = [...seating.players, ...seating.invited];
+    const namedFor = (side: Side) =>
+      game.seats.flatMap((seat) =>
+        seat.side === side && seated.includes(seat.person) ? seat.person.id : [],
+      );
     return {
       ...game,
       ...seating,
+      sides: { a: namedFor('a'), b: namedFor('b') },
+      asking: refusals.remove ? [] : asking.filter(({ id }) => !scope.blockedIds.includes(id)),
+      rated: game.rated && !seated.some(({ guest }) => guest),
       note: game.shownNote,
       start: toClubIso(zone, span.start),
       minutes: (span.end - span.start) / MINUTE,
       status: lapsed ? 'lapsed' : game.status,
       waiting: waiting.length,
-      mine: invited ? 'invited' : state === 'in' || state === 'waiting' ? state : null,
-      fits: levelFits(game, memberId),
+      waitingPlace: idsOf(waiting).indexOf(memberId) + 1 || null,
+      mine: invited
+        ? 'invited'
+        : state === 'in' || state === 'waiting' || state === 'asking'
+          ? state
+          : null,
+      fits: !misfit,
+      misfit: misfit || null,
       scheduled: game.matchId !== null,
       freeCourts: countFreeCourts(plan, game.sport, span, +now),
       matchId: state === 'in' ? game.matchId : null,
       threadId: state === 'in' ? game.threadId : null,
       link: `${services.settings.publicUrl}/game/${game.id}`,
-      actions: openActions(gameRefusals(scope, game)),
+      actions: openActions(refusals),
     };
   });
 }
@@ -60,41 +71,66 @@ export async function viewGame(scope: MemberScope, id: string): Promise<Game> {
 }
 
 const toCome = ({ now }: ClubScope) =>
-  sql<boolean>`starts_at > ${now} and status in ('open', 'full')`;
+  sql<boolean>`starts_at > ${new Date(+now - LONGEST_GAME)} and status in ('open', 'full')`;
 
 /** A game that is a match already stands in its players' Agenda as that match. */
 const isStillAGame = ({ now, memberId }: MemberScope, game: VisibleGame) =>
   takesPlayers(game, now) && !(game.matchId && stateOf(game, memberId) === 'in');
 
-/** In the member's level range: those with a free seat first, and then the soonest. */
-export async function listGames(
-  scope: MemberScope,
-  which: { sport: Sport; format: Format; cursor?: string },
-) {
-  const { memberId } = scope;
-  const ownLevel = (await levelsOf(scope, which, [memberId])).get(memberId) ?? null;
-  const rows = await visibleGames(scope)
+type Which = { sport: Sport; format: Format; levels?: 'own' | 'other'; cursor?: string };
+
+const gamesToCome = (scope: MemberScope, { sport, format }: Which) =>
+  visibleGames(scope)
     .where(toCome(scope))
-    .where('sport', '=', which.sport)
-    .where('format', '=', which.format)
+    .where('sport', '=', sport)
+    .where('format', '=', format)
+    .orderBy('startsAt')
+    .orderBy('id');
+
+/** Those with a free seat first, and then the soonest. */
+async function atOwnLevel(scope: MemberScope, which: Which, ownLevel: number | null) {
+  const { memberId } = scope;
+  const rows = await gamesToCome(scope, which)
     // Roughly, so that games for other levels are not read at all.
     .where(
       sql<boolean>`(${ownLevel}::float8 between lowest_level - 0.1 and highest_level + 0.1
-        or ${hasPart(memberId)})`,
+        and starts_at > ${scope.now} or ${hasPart(memberId)})`,
     )
-    .orderBy('startsAt')
-    .orderBy('id')
     .execute();
   const isFull = (game: VisibleGame) => Number(seatingOf(game, scope.now).freeSeats <= 0);
-  const ranked = rows
-    .filter((game) => isStillAGame(scope, game) && levelFits(game, memberId))
+  return rows
+    .filter((game) => isStillAGame(scope, game) && !misfitOf(game, memberId))
     .sort((one, other) => isFull(one) - isFull(other));
+}
+
+const outsideRange = (scope: MemberScope, which: Which, ownLevel: number | null) =>
+  gamesToCome(scope, which)
+    .where('status', '=', 'open')
+    .where(sql<boolean>`${ownLevel}::float8 not between lowest_level and highest_level`);
+
+export async function listGames(scope: MemberScope, which: Which) {
+  const { memberId } = scope;
+  const ownLevel = (await levelsOf(scope, which, [memberId])).get(memberId) ?? null;
+  const wantsOthers = which.levels === 'other';
+  // The first few are enough to say whether that list is worth opening.
+  const others = await outsideRange(scope, which, ownLevel)
+    .$if(!wantsOthers, (query) => query.limit(5))
+    .execute();
+  const toAskFor = others.filter(
+    (game) => !gameRefusals(scope, game).ask || stateOf(game, memberId) === 'asking',
+  );
+  const ranked = wantsOthers ? toAskFor : await atOwnLevel(scope, which, ownLevel);
   const { items, next } = pageFrom(ranked, PAGE_SIZE, which.cursor);
-  return { items: await describe(scope, items), next, ownLevel };
+  return {
+    items: await describe(scope, items),
+    next,
+    ownLevel,
+    hasOtherLevels: toAskFor.length > 0,
+  };
 }
 
 const hasPart = (memberId: string) => sql<boolean>`game.id = any (array(
-  select game_id from game_seat where member_id = ${memberId} and state in ('in', 'invited', 'waiting')))`;
+  select game_id from game_seat where member_id = ${memberId} and state in ('in', 'invited', 'waiting', 'asking')))`;
 
 export async function ownGames(scope: MemberScope): Promise<Game[]> {
   const rows = await visibleGames(scope)

@@ -9,6 +9,34 @@ const gameNotices = {
     nl: ({ when }) => ['Speel je mee?', `Er is een plek voor je op ${when}.`],
     en: ({ when }) => ['Will you play?', `A seat is kept for you on ${when}.`],
   }),
+  changed: defineNotice('game.changed', {
+    kind: 'challenges',
+    needsAnswer: true,
+    nl: ({ actor, when }) => [
+      'Potje gewijzigd',
+      `${actor} heeft het potje gewijzigd. Speel je mee op ${when}?`,
+    ],
+    en: ({ actor, when }) => [
+      'Game changed',
+      `${actor} changed the game. Will you play on ${when}?`,
+    ],
+  }),
+  asked: defineNotice('game.asked', {
+    kind: 'challenges',
+    needsAnswer: true,
+    nl: ({ actor, when }) => ['Mag er iemand bij?', `${actor} wil graag meedoen op ${when}.`],
+    en: ({ actor, when }) => ['Room for one more?', `${actor} asks to join on ${when}.`],
+  }),
+  letIn: defineNotice('game.letIn', {
+    kind: 'matches',
+    nl: ({ actor, when }) => ['Je doet mee', `${actor} heeft je een plek gegeven op ${when}.`],
+    en: ({ actor, when }) => ['You are in', `${actor} gave you a seat on ${when}.`],
+  }),
+  notLetIn: defineNotice('game.notLetIn', {
+    kind: 'matches',
+    nl: ({ when }) => ['Deze keer niet', `Er is geen plek voor je op ${when}.`],
+    en: ({ when }) => ['Not this time', `There is no seat for you on ${when}.`],
+  }),
   wanted: defineNotice('game.wanted', {
     kind: 'games',
     needsAnswer: true,
@@ -31,6 +59,17 @@ const gameNotices = {
     en: ({ when }) => [
       'Looking for a substitute',
       `Somebody can't play on ${when}. We are asking others.`,
+    ],
+  }),
+  substituteNeeded: defineNotice('game.substituteNeeded', {
+    kind: 'matches',
+    nl: ({ when }) => [
+      'Invaller nodig',
+      `Iemand kan niet op ${when}. Vraag een invaller, of stel de plek open voor de club.`,
+    ],
+    en: ({ when }) => [
+      'You need a substitute',
+      `Somebody can't play on ${when}. Name a substitute, or open the seat to the club.`,
     ],
   }),
   unseated: defineNotice('game.unseated', {
@@ -65,25 +104,13 @@ const gameNotices = {
   }),
   declined: defineNotice('game.declined', {
     kind: 'matches',
-    nl: ({ actor, when }) => [
-      'Uitnodiging afgeslagen',
-      `${actor} speelt niet mee op ${when}. We vragen anderen.`,
-    ],
-    en: ({ actor, when }) => [
-      'Invitation declined',
-      `${actor} will not play on ${when}. We are asking others.`,
-    ],
+    nl: ({ actor, when }) => ['Uitnodiging afgeslagen', `${actor} speelt niet mee op ${when}.`],
+    en: ({ actor, when }) => ['Invitation declined', `${actor} will not play on ${when}.`],
   }),
   left: defineNotice('game.left', {
     kind: 'matches',
-    nl: ({ when }) => [
-      'Er is een plek vrij',
-      `Iemand speelt toch niet mee op ${when}. We vragen anderen.`,
-    ],
-    en: ({ when }) => [
-      'A seat is free again',
-      `Somebody will not play on ${when} after all. We are asking others.`,
-    ],
+    nl: ({ when }) => ['Er is een plek vrij', `Iemand speelt toch niet mee op ${when}.`],
+    en: ({ when }) => ['A seat is free again', `Somebody will not play on ${when} after all.`],
   }),
   unanswered: defineNotice('game.unanswered', {
     kind: 'matches',

@@ -1,6 +1,8 @@
+import type { Person } from '@clubmatch/contract/fields';
+import type { NamedPlayer } from '@clubmatch/contract/games';
 import { rangeAround } from '@clubmatch/domain/games';
-import type { Duration } from '@clubmatch/domain/moments';
-import { otherSide } from '@clubmatch/domain/sports';
+import { type GameDuration, durations } from '@clubmatch/domain/moments';
+import { type Side, otherSide } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { isRepeat } from '../../platform/client-ids';
 import type { MemberScope } from '../../platform/database/scopes';
@@ -17,9 +19,19 @@ async function madeWith({ db }: MemberScope, id: string) {
   return game ? ('game' as const) : ('challenge' as const);
 }
 
+/** What was agreed for a match. One that came from a challenge had no game to say so. */
+const termsOf = ({ db }: MemberScope, matchId: string) =>
+  db
+    .selectFrom('match')
+    .leftJoin('game', 'game.matchId', 'match.id')
+    .select(['match.rated', ({ fn, lit }) => fn.coalesce('openToClub', lit(true)).as('openToClub')])
+    .where('match.id', '=', matchId)
+    .executeTakeFirstOrThrow();
+
 /**
  * Asks the same players again, for `start` or for the same time next week. Singles and two duos get
- * a challenge. Any other four get a game, with their seats kept and in the same teams.
+ * a challenge. Any other four, a match with a guest and a short one get a game, with the seats kept
+ * and in the same teams.
  */
 export async function repeatMatch(
   scope: MemberScope,
@@ -34,8 +46,9 @@ export async function repeatMatch(
   const { sport, format, sides, mySide } = match;
   const moment = {
     start: start ?? toClubIso(scope.zone, match.nextWeek),
-    minutes: match.minutes as Duration,
+    minutes: match.minutes as GameDuration,
   };
+  const terms = await termsOf(scope, matchId);
   const [ours, theirs] = [idsOf(sides[mySide]), idsOf(sides[otherSide(mySide)])];
 
   async function sideIdOf([one = '', other]: string[]) {
@@ -44,15 +57,33 @@ export async function repeatMatch(
       ?.id;
   }
   const opponentId = (await sideIdOf(ours)) && (await sideIdOf(theirs));
-  if (opponentId) {
-    await sendChallenge(scope, { id, sport, format, opponentId, moments: [moment], note: '' });
+  const minutes = durations.find((each) => each === moment.minutes);
+  if (opponentId && minutes && ![...sides.a, ...sides.b].some(({ guest }) => guest)) {
+    const moments = [{ ...moment, minutes }];
+    await sendChallenge(scope, {
+      id,
+      sport,
+      format,
+      opponentId,
+      moments,
+      note: '',
+      rated: terms.rated,
+    });
     return 'challenge' as const;
   }
 
   const players = [...ours, ...theirs];
   const range = rangeAround(...(await levelsOf(scope, { sport, format }, players)).values());
-  const inviteeIds = players.filter((player) => player !== scope.memberId);
-  const partnerId = ours.find((player) => player !== scope.memberId);
+  const again =
+    (side: Side) =>
+    ({ id: memberId, name, guest }: Person): NamedPlayer[] => {
+      if (memberId === scope.memberId) return [];
+      return [guest && name ? { guest: { name }, side } : { memberId, side }];
+    };
+  const named = [
+    ...sides[mySide].flatMap(again('a')),
+    ...sides[otherSide(mySide)].flatMap(again('b')),
+  ];
   await openGame(scope, {
     id,
     sport,
@@ -60,8 +91,8 @@ export async function repeatMatch(
     ...moment,
     ...range,
     note: '',
-    inviteeIds,
-    partnerId,
+    ...terms,
+    named,
   });
   return 'game' as const;
 }

@@ -1,8 +1,8 @@
 /**
- * Who gets a seat: those who were invited, then the waiting list, then clubmates who fit. The
- * club's lock lines joiners up, so the last seat goes to exactly one.
+ * Who gets a seat: those who were named, then the waiting list, then, if the game is open to the
+ * club, clubmates who fit. The club's lock lines joiners up, so the last seat goes to exactly one.
  */
-import { lapsesAt, mayCallAt, nextCallAt, seatsIn } from '@clubmatch/domain/games';
+import { mayCallAt, nextCallAt, seatsIn } from '@clubmatch/domain/games';
 import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { type ClubScope, inClub } from '../../platform/database/scopes';
@@ -11,7 +11,9 @@ import { scheduleMatch } from '../matches/life/schedule';
 import { bestFitting, tellNextFew } from './calling';
 import {
   type GameRow,
+  closesAt,
   idsOf,
+  membersAmong,
   readGame,
   seatKeptUntil,
   seatingOf,
@@ -22,8 +24,10 @@ import { tell } from './notices';
 import {
   endGame,
   endLapsedInvitations,
+  endRequests,
   endWaitingList,
   passOnHosting,
+  seatGuests,
   seatNextWaiting,
   unseatOccupied,
 } from './seats';
@@ -36,7 +40,7 @@ import { teamsFor } from './teams';
 export async function settleSeats(scope: ClubScope, gameId: string): Promise<GameRow> {
   const found = await readGame(scope, gameId);
   if (!takesPlayers(found, scope.now)) return found;
-  const before = await endLapsedInvitations(scope, found);
+  const before = await endLapsedInvitations(scope, await seatGuests(scope, found));
   const game = await unseatOccupied(scope, before);
   if (game !== before && !game.matchId) await reviewGameAt(scope, gameId, scope.now);
 
@@ -46,12 +50,13 @@ export async function settleSeats(scope: ClubScope, gameId: string): Promise<Gam
     return settleSeats(scope, gameId);
   }
 
-  const players = idsOf(seatingOf(game, scope.now).players);
-  if (players.length === 0) await endGame(scope, game, 'cancelled');
-  else {
-    await passOnHosting(scope, game, players);
-    if (!game.matchId && players.length === seatsIn(game.format))
-      await makeMatch(scope, game, players);
+  const { players } = seatingOf(game, scope.now);
+  const members = membersAmong(players);
+  if (members.length === 0) await endGame(scope, game, 'cancelled');
+  else await passOnHosting(scope, game, members);
+  if (players.length === seatsIn(game.format)) {
+    await endRequests(scope, game);
+    if (!game.matchId) await makeMatch(scope, game, idsOf(players));
   }
   return readGame(scope, gameId);
 }
@@ -63,6 +68,7 @@ async function makeMatch(scope: ClubScope, game: GameRow, players: string[]): Pr
     teams: await teamsFor(scope, game, players),
     origin: { kind: 'game', gameId: game.id },
     threadId: game.threadId,
+    rated: game.rated,
   });
   tell(scope, game, 'full', players, matchId);
 }
@@ -93,11 +99,10 @@ const isDue = ({ status, tendAt }: GameRow, now: Date) =>
 
 /** When the next few are told, an invitation runs out, or the game stops taking players. */
 function nextReview(game: GameRow, now: Date): number {
-  const start = +game.startsAt;
-  if (game.status === 'full') return lapsesAt(start);
+  if (game.status === 'full' || !game.openToClub) return closesAt(game);
   const invitations = game.seats.filter(({ state }) => state === 'invited');
   const runOut = invitations.map((seat) => Math.ceil(seatKeptUntil(game, seat)));
-  return Math.min(nextCallAt(+now, start), ...runOut);
+  return Math.min(nextCallAt(+now, +game.startsAt), ...runOut, closesAt(game));
 }
 
 /** Asks the next few, and ends the game or its waiting list when the time is up. */
@@ -116,7 +121,7 @@ export const reviewGame = defineJob<{ clubId: string; gameId: string }>(
       const before = await readGame(scope, gameId);
       const start = +before.startsAt;
       if (!isDue(before, now)) return;
-      if (+now >= lapsesAt(start))
+      if (+now >= closesAt(before))
         return before.status === 'open'
           ? endGame(scope, before, 'lapsed')
           : endWaitingList(scope, before, 'waitEnded');

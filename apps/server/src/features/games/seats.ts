@@ -6,7 +6,7 @@ import { substitute } from '../matches/life/lineup';
 import { callOffMatch } from '../matches/life/schedule';
 import { occupiedAmong } from '../matches/occupied';
 import { canPlayTogether } from '../members/playing';
-import { type GameRow, idsOf, readGame, seatIn, seatingOf, setSeats } from './game';
+import { type GameRow, hasRoomFor, idsOf, readGame, seatIn, seatingOf, setSeats } from './game';
 import { tell } from './notices';
 
 /** For a side effect that the acting member did not ask for, and so hears of like anybody else. */
@@ -19,9 +19,22 @@ export async function takeSeat(scope: ClubScope, game: GameRow, memberId: string
 }
 
 /** For a seat, an invitation or a place on the waiting list, but not for a place in the match. */
-export async function giveUpSeats(scope: ClubScope, game: GameRow, memberIds: string[]) {
-  await setSeats(scope, game.id, memberIds, 'out');
+export async function giveUpSeats(
+  scope: ClubScope,
+  game: GameRow,
+  memberIds: string[],
+  state: 'out' | 'told' | 'removed' = 'out',
+) {
+  await setSeats(scope, game.id, memberIds, state);
   if (game.matchId || !game.threadId) return;
+  // Guests leave with the member who brought them.
+  const guests = game.seats.filter(({ guestOf }) => guestOf && memberIds.includes(guestOf));
+  await setSeats(
+    scope,
+    game.id,
+    guests.map(({ person }) => person.id),
+    'out',
+  );
   for (const memberId of memberIds) await leaveThread(scope, game.threadId, memberId);
 }
 
@@ -32,7 +45,7 @@ export async function endLapsedInvitations(scope: ClubScope, game: GameRow): Pro
     state === 'invited' && !kept.includes(id) ? id : [],
   );
   if (lapsed.length === 0) return game;
-  await setSeats(scope, game.id, lapsed, 'told');
+  await giveUpSeats(scope, game, lapsed, 'told');
   tell(scope, game, 'unanswered', lapsed);
   return readGame(scope, game.id);
 }
@@ -58,11 +71,23 @@ export async function unseatOccupied(scope: ClubScope, game: GameRow): Promise<G
   return readGame(scope, game.id);
 }
 
+/** A guest cannot answer, so the seat that is kept for them is theirs. */
+export async function seatGuests(scope: ClubScope, game: GameRow): Promise<GameRow> {
+  const guests = seatingOf(game, scope.now).invited.filter(({ guest }) => guest);
+  for (const { id } of guests) await takeSeat(scope, game, id);
+  return guests.length > 0 ? readGame(scope, game.id) : game;
+}
+
 /** Gives a free seat to the first on the waiting list who can take it, and answers with their id. */
 export async function seatNextWaiting(scope: ClubScope, game: GameRow) {
-  const { freeSeats, players, invited, waiting } = seatingOf(game, scope.now);
+  const { freeSeats, players, invited } = seatingOf(game, scope.now);
   if (freeSeats <= 0) return undefined;
-  for (const { id } of waiting) {
+  for (const {
+    person: { id },
+    state,
+    gender,
+  } of game.seats) {
+    if (state !== 'waiting' || !hasRoomFor(game, gender, scope.now)) continue;
     if (await canPlayTogether(scope, game.sport, [id, ...idsOf([...players, ...invited])])) {
       await takeSeat(scope, game, id);
       tell(scope, game, 'seated', [id]);
@@ -83,6 +108,23 @@ export async function passOnHosting(scope: ClubScope, game: GameRow, players: st
   if (!game.matchId) tell(scope, game, 'hosting', [hostId]);
 }
 
+/** Leaves no trace, because whoever has had a part in a game may join it at any level. */
+export async function forgetRequests({ db }: ClubScope, gameId: string, memberIds: string[]) {
+  if (memberIds.length === 0) return;
+  await db
+    .deleteFrom('gameSeat')
+    .where('gameId', '=', gameId)
+    .where('memberId', 'in', memberIds)
+    .execute();
+}
+
+/** For when there will be no seat for those who asked to join. */
+export async function endRequests(scope: ClubScope, game: GameRow): Promise<void> {
+  const asking = idsOf(seatingOf(game, scope.now).asking);
+  await forgetRequests(scope, game.id, asking);
+  tell(scope, game, 'notLetIn', asking);
+}
+
 export async function endWaitingList(
   scope: ClubScope,
   game: GameRow,
@@ -91,12 +133,19 @@ export async function endWaitingList(
   const waiting = idsOf(seatingOf(game, scope.now).waiting);
   await setSeats(scope, game.id, waiting, 'out');
   tell(scope, game, why, waiting);
+  await endRequests(scope, game);
 }
 
 /** Those who had a part in it hear that it is off. */
 export async function endGame(scope: ClubScope, game: GameRow, status: 'lapsed' | 'cancelled') {
   if (game.matchId) return callOffMatch(scope, game.matchId, 'cancelled');
-  const { players, invited, waiting } = seatingOf(game, scope.now);
+  const involved = game.seats.filter(({ state }) => ['in', 'invited', 'waiting'].includes(state));
   await scope.db.updateTable('game').set({ status }).where('id', '=', game.id).execute();
-  tell(scope, game, status, idsOf([...players, ...invited, ...waiting]));
+  tell(
+    scope,
+    game,
+    status,
+    involved.map(({ person }) => person.id),
+  );
+  await endRequests(scope, game);
 }

@@ -1,16 +1,8 @@
-import { evenTeams } from '@clubmatch/domain/fours';
-import { sides } from '@clubmatch/domain/sports';
+import { imbalanceOf, isMixed, splitsOf } from '@clubmatch/domain/fours';
 import { type Teams, teamsOfSides } from '@clubmatch/domain/teams';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { type GameRow, levelsOf } from './game';
-
-function namedPair(game: GameRow): string[] | undefined {
-  const seated = game.seats.filter(({ state }) => state === 'in');
-  return sides
-    .map((side) => seated.flatMap((seat) => (seat.side === side ? seat.person.id : [])))
-    .find((pair) => pair.length === 2);
-}
 
 async function oneOfTwoDuos({ db }: ClubScope, { sport }: GameRow, memberIds: string[]) {
   const duos = await db
@@ -23,15 +15,33 @@ async function oneOfTwoDuos({ db }: ClubScope, { sport }: GameRow, memberIds: st
   return duos.length === 2 ? duos[0]?.pair : undefined;
 }
 
-/** Two who were named as a team stay together, and so do two duos. Otherwise the teams are the most even. */
+/** The teams that were named come first, then mixed teams in a mixed game, two duos, and the most even. */
 export async function teamsFor(scope: ClubScope, game: GameRow, players: string[]): Promise<Teams> {
   if (game.format === 'singles') return { a: players.slice(0, 1), b: players.slice(1) };
-  const pair = namedPair(game) ?? (await oneOfTwoDuos(scope, game, players));
+  const duo = await oneOfTwoDuos(scope, game, players);
   const levels = await levelsOf(scope, game, players);
-  const entrants = [...new Set([...(pair ?? []), ...players])].map((id) => ({
-    id,
-    tenths: Math.round((levels.get(id) ?? 0) * 10),
-  }));
-  const [a, b] = evenTeams(entrants, pair !== undefined);
+  const entrants = players.map((id) => {
+    const { side, gender } = game.seats.find(({ person }) => person.id === id) ?? {};
+    return { id, side, gender, tenths: Math.round((levels.get(id) ?? 0) * 10) };
+  });
+
+  type Team = typeof entrants;
+  const misplaced = (onA: Team, onB: Team) =>
+    onA.filter(({ side }) => side === 'b').length + onB.filter(({ side }) => side === 'a').length;
+  const [best] = splitsOf(entrants)
+    .map((teams) => ({
+      teams,
+      misplaced: Math.min(misplaced(teams[0], teams[1]), misplaced(teams[1], teams[0])),
+      unmixed: Number(game.category === 'mixed' && !isMixed(teams)),
+      splitsDuos: Number(teams[0].filter(({ id }) => duo?.includes(id)).length === 1),
+    }))
+    .sort(
+      (one, other) =>
+        one.misplaced - other.misplaced ||
+        one.unmixed - other.unmixed ||
+        one.splitsDuos - other.splitsDuos ||
+        imbalanceOf(one.teams) - imbalanceOf(other.teams),
+    );
+  const [a = [], b = []] = best?.teams ?? [];
   return teamsOfSides({ a, b });
 }

@@ -5,6 +5,7 @@ import {
   nearEnough,
   startsOnQuarter,
 } from '@clubmatch/domain/challenges';
+import { RIGHT_NOW_GRACE } from '@clubmatch/domain/moments';
 import { type Format, type Sport, formatsOf } from '@clubmatch/domain/sports';
 import { Refusal } from '../../platform/refusal';
 
@@ -12,9 +13,13 @@ export function requireFormat({ sport, format }: { sport: Sport; format: Format 
   if (!formatsOf(sport).includes(format)) throw new Refusal('doubles_only');
 }
 
-export function requireStarts(starts: number[], now: Date): void {
+/** With `rightNow`, they need no notice. */
+export function requireStarts(starts: number[], now: Date, { rightNow = false } = {}): void {
   const fits = (start: number) => startsOnQuarter(start) && nearEnough(start, +now);
   if (new Set(starts).size < starts.length || !starts.every(fits))
     throw new Refusal('moments_invalid', { values: { days: PLAN_DAYS_AHEAD } });
-  if (!starts.every((start) => givesNotice(start, +now))) throw new Refusal('moment_too_soon');
+  if (rightNow) {
+    if (starts.some((start) => start < +now - RIGHT_NOW_GRACE)) throw new Refusal('start_passed');
+  } else if (!starts.every((start) => givesNotice(start, +now)))
+    throw new Refusal('moment_too_soon');
 }

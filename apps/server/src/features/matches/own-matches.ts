@@ -58,6 +58,7 @@ function selectOwn(scope: MemberScope, which: Expression<boolean>) {
     .innerJoin('match', 'match.id', 'me.matchId')
     .select(['id', 'sport', 'format', 'me.status', 'threadId', 'me.startsAt', 'me.endsAt'])
     .select([
+      'rated',
       'proposedStart',
       'me.side as mySide',
       sidesOf('me.matchId').as('sides'),

@@ -82,7 +82,9 @@ test('in and out of a game, whose page says when it has filled up', async () => 
   for (let seat = 0; seat < 3; seat++) await (await club.member()).api.games.join({ id });
   const late = await submit(world, link, 'join');
   expect(late.text).toContain('This game is full now.');
-  expect((await press(world, link, 'waiting list')).text).toContain('You are on the waiting list.');
+  expect((await press(world, link, 'waiting list')).text).toContain(
+    'You are number 1 on the waiting list.',
+  );
 });
 
 test('a suggested move is agreed to from the mail', async () => {

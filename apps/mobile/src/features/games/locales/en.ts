@@ -41,6 +41,10 @@ export const en = {
     game_closed: 'This game no longer takes players',
     level_outside_range: 'Your level is outside the range of this game',
     you_are_busy: 'You already play elsewhere then',
+    invitation_needed: 'You can join this game only if you are invited',
+    other_category: 'This game is for another gender',
+    gender_needed: "For ladies', men's and mixed games, first give your gender in your profile",
+    start_passed: 'That time has passed. Choose a later one.',
     waiting_list_full: 'The waiting list is full',
   },
 };

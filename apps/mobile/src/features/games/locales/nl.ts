@@ -43,6 +43,10 @@ export const nl: typeof en = {
     game_closed: 'Dit potje is gesloten',
     level_outside_range: 'Jouw niveau valt buiten dit potje',
     you_are_busy: 'Je speelt dan al ergens anders',
+    invitation_needed: 'Aan dit potje kun je alleen op uitnodiging meedoen',
+    other_category: 'Dit potje is voor een ander geslacht',
+    gender_needed: 'Vul voor dames, heren en gemengd eerst je geslacht in je profiel in',
+    start_passed: 'Dat tijdstip is voorbij. Kies een later.',
     waiting_list_full: 'De wachtlijst is vol',
   },
 };
