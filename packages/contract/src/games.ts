@@ -74,6 +74,8 @@ export const Game = type({
   sides: { a: 'string[]', b: 'string[]' },
   /** They are outside the level range, and asked to join. Only for whoever can let them in. */
   asking: Person.array(),
+  /** The ids that the `remove` action takes. */
+  removable: 'string[]',
   freeSeats: 'number',
   waiting: 'number',
   /** The member's place on the waiting list, from 1. */

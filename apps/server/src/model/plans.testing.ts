@@ -100,7 +100,7 @@ function matchPlan(me: Phone, match: Match): Plan {
 }
 
 function gamePlan(game: Game): Plan {
-  const { id, actions, mine } = game;
+  const { id, actions, mine, players, invited, removable } = game;
   return {
     kind: 'game',
     id,
@@ -112,6 +112,12 @@ function gamePlan(game: Game): Plan {
       wait: (api) => api.games.join({ id, orWait: true }),
       decline: (api) => api.games.leave({ id }),
       leave: (api) => api.games.leave({ id }),
+      ask: (api) => api.games.ask({ id }),
+      invite: (api) => api.games.invite({ id, player: { guest: { name: 'Wim' } } }),
+      remove: (api, { random }) => api.games.remove({ id, memberId: random.pick(removable) }),
+      openUp: (api) => api.games.openUp({ id }),
+      edit: (api, { freeStart }) =>
+        api.games.edit({ id, start: freeStart([...players, ...invited]) }),
       cancel: (api) => api.games.cancel({ id }),
     }),
   };

@@ -20,6 +20,7 @@ export const aGame = (changes: Partial<Game> = {}): Game => ({
   freeSeats: 3,
   sides: { a: [], b: [] },
   asking: [],
+  removable: [],
   waiting: 0,
   waitingPlace: null,
   mine: null,

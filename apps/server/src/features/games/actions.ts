@@ -79,6 +79,14 @@ export function misfitOf(game: VisibleGame, memberId: string) {
   return !inRange(game.ownLevel, game) && 'level_outside_range';
 }
 
+/** Whom the member could take out. A member leaves a match only by their own word, and singles has no substitutes. */
+export const removableIn = (game: VisibleGame, memberId: string) =>
+  game.seats.flatMap(({ person: { id, guest }, state }) => {
+    const canLeave = !game.matchId || (guest && game.format === 'doubles');
+    const isRemovable = state === 'in' ? canLeave : state === 'invited' || state === 'asking';
+    return isRemovable && id !== memberId ? id : [];
+  });
+
 export function gameRefusals(
   { memberId, now }: MemberScope,
   game: VisibleGame,
@@ -119,7 +127,7 @@ export function gameRefusals(
     // A player of a match drops out of the match instead.
     leave: closed || (!hasPlace && 'game_closed'),
     invite: noSay || (freeSeats <= 0 && 'game_full'),
-    remove: noSay,
+    remove: noSay || (removableIn(game, memberId).length === 0 && 'not_found'),
     openUp: noSay || (game.openToClub && 'game_closed'),
     edit: notOwn,
     cancel: notOwn,

@@ -9,7 +9,7 @@ import { mayName } from '../members/clubmates';
 import { addGuest } from '../members/guests';
 import { keepPace } from '../members/pace';
 import { canPlayTogether } from '../members/playing';
-import { readGameFor, readVisibleGame } from './actions';
+import { readGameFor, readVisibleGame, removableIn } from './actions';
 import { type GameRow, idsOf, seatIn, seatingOf, setSeats, stateOf } from './game';
 import { tell } from './notices';
 import { reviewGameAt, settleGamesAround, settleSeats } from './seating';
@@ -75,17 +75,11 @@ export async function inviteToGame(
 /** Takes out a player, withdraws an invitation, or turns down somebody who asked. */
 export async function removePlayer(scope: MemberScope, id: string, memberId: string) {
   const game = await readGameFor(scope, id, 'remove');
-  const seat = game.seats.find(({ person }) => person.id === memberId);
-  if (seat?.state === 'removed') return;
-  if (!seat || memberId === scope.memberId || seat.state === 'told' || seat.state === 'out')
-    throw notFound();
-  if (seat.state === 'in' && game.matchId) {
-    // A member leaves a match only by their own word, and singles has no substitutes.
-    if (!seat.person.guest || game.format === 'singles') throw notFound();
-    return dropOut(scope, game.matchId, memberId);
-  }
+  if (!removableIn(game, scope.memberId).includes(memberId)) throw notFound();
+  const state = stateOf(game, memberId);
+  if (state === 'in' && game.matchId) return dropOut(scope, game.matchId, memberId);
   await giveUpSeats(scope, game, [memberId], 'removed');
-  tell(scope, game, seat.state === 'asking' ? 'notLetIn' : 'removed', [memberId]);
+  tell(scope, game, state === 'asking' ? 'notLetIn' : 'removed', [memberId]);
   await settleSeats(scope, id);
   await reviewGameAt(scope, id, scope.now);
 }

@@ -9,7 +9,14 @@ import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { openActions } from '../../platform/may-do';
 import { pageFrom } from '../../platform/paging';
 import { loadCourtPlan } from '../courts/plan';
-import { type VisibleGame, gameRefusals, misfitOf, readVisibleGame, visibleGames } from './actions';
+import {
+  type VisibleGame,
+  gameRefusals,
+  misfitOf,
+  readVisibleGame,
+  removableIn,
+  visibleGames,
+} from './actions';
 import { closesAt, idsOf, levelsOf, seatingOf, stateOf, takesPlayers } from './game';
 
 const PAGE_SIZE = 40;
@@ -41,6 +48,7 @@ async function describe(scope: MemberScope, rows: VisibleGame[]): Promise<Game[]
       ...seating,
       sides: { a: namedFor('a'), b: namedFor('b') },
       asking: refusals.remove ? [] : asking.filter(({ id }) => !scope.blockedIds.includes(id)),
+      removable: refusals.remove ? [] : removableIn(game, memberId),
       rated: game.rated && !seated.some(({ guest }) => guest),
       note: game.shownNote,
       start: toClubIso(zone, span.start),
