@@ -17,7 +17,7 @@ export const nl: typeof en = {
   empty: 'Nog niemand op deze ranglijst',
   emptyHint: 'Leden verschijnen hier zodra ze deze sport aan hun profiel toevoegen.',
   emptyDuos: 'Vorm een duo met een clubgenoot en klim samen.',
-  findGame: 'Zoek een partij',
+  findGame: 'Zoek een tegenstander',
   graph: 'Rating ging van {{from}} naar {{to}}',
   title: 'Rating en niveau',
   level: 'Niveau {{level}}',
@@ -25,7 +25,11 @@ export const nl: typeof en = {
   matches_other: '{{count}} wedstrijden',
   new: 'Nieuw',
   duoWith: '{{sport}}duo met {{name}}',
-  outlook: { underdog: 'Een pittige partij', close: 'Gelijk op', favourite: 'Jij bent favoriet' },
+  outlook: {
+    underdog: 'Een pittige wedstrijd',
+    close: 'Gelijk op',
+    favourite: 'Jij bent favoriet',
+  },
   stakes: 'Winst {{win}} · verlies {{loss}}',
   explainTitle: 'Zo werken rating en niveau',
   explanation:
