@@ -3,7 +3,11 @@ import { type } from 'arktype';
 import { ById, ClockTime, ClubDate, Sport } from './fields';
 import { madeFrom, memberRoute } from './route';
 
-export const availabilityRefusals = { ends_before_start: 400, too_many_exceptions: 409 } as const;
+export const availabilityRefusals = {
+  ends_before_start: 400,
+  exception_in_past: 400,
+  too_many_exceptions: 409,
+} as const;
 
 const Block = type({ weekday: '0 <= number.integer <= 6', from: ClockTime, to: ClockTime });
 const Blocks = Block.array().atMostLength(7 * SLOTS);

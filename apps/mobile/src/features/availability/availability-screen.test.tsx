@@ -20,7 +20,7 @@ async function open(weeks = {}, more = {}) {
       weeks[sport] = blocksOf(applyChange(weekOf(weeks[sport] ?? []), change));
       return { sport, blocks: weeks[sport] };
     }),
-    'availability.saveException': (exception) => void exceptions.push(exception),
+    'availability.saveException': (exception) => void exceptions.splice(0, 1, exception),
     'availability.removeException': () => void exceptions.pop(),
     ...more,
   };
@@ -99,7 +99,7 @@ test('an empty week is copied from another sport, and then edited with the form'
   expect(weeks.padel).toEqual([hours(3, '20:00', '22:00')]);
 });
 
-test('an exception is added for a day from the date picker, and removed', async () => {
+test('an exception is added for a day from the date picker, changed, removed and put back', async () => {
   const { exceptions } = await open();
   await tap('Add an exception');
   await tap(/^First day/);
@@ -116,8 +116,23 @@ test('an exception is added for a day from the date picker, and removed', async 
   expect(exceptions).toMatchObject([
     { firstDate: '2027-01-18', lastDate: '2027-01-18', sport: null },
   ]);
-  await tap('Remove Away · Mon 18 Jan');
+  const [added] = exceptions;
+
+  await tap(/^Away · Mon 18 Jan/);
+  await tap('Extra time', 'radio');
+  await tap('Save');
+  await tap('Remove Extra time · Mon 18 Jan');
   expect(exceptions).toEqual([]);
+  await tap('Put back');
+  await waitFor(() => expect(exceptions).toEqual([{ ...added, available: true }]));
+});
+
+test('the Mornings preset adds the weekday mornings', async () => {
+  const { weeks } = await open();
+  await tap('+ Mornings');
+  await waitFor(() =>
+    expect(weeks.tennis).toEqual([0, 1, 2, 3, 4].map((day) => hours(day, '09:00', '12:00'))),
+  );
 });
 
 test('shade is drawn in runs of one level, and explained', () => {

@@ -21,6 +21,7 @@ import { TimesSheet } from './times-sheet';
 import { WeekGrid } from './week-grid';
 import { useWeeks } from './weeks';
 
+const MORNINGS = [0, 1, 2, 3, 4].map((weekday) => ({ weekday, from: '09:00', to: '12:00' }));
 const EVENINGS = [0, 1, 2, 3, 4].map((weekday) => ({ weekday, from: '19:00', to: '22:00' }));
 const WEEKEND = [5, 6].map((weekday) => ({ weekday, from: '09:00', to: '17:00' }));
 
@@ -76,6 +77,7 @@ export function AvailabilityScreen() {
         {({ exceptions }) => (
           <>
             <Row wrap gap="xs">
+              <Chip label={t('availability.mornings')} onPress={() => add(MORNINGS)} />
               <Chip label={t('availability.evenings')} onPress={() => add(EVENINGS)} />
               <Chip label={t('availability.weekend')} onPress={() => add(WEEKEND)} />
               <Chip icon={List} label={t('availability.enter')} onPress={() => setEntering(true)} />

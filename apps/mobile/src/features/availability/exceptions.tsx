@@ -1,17 +1,21 @@
 import { type Exception, ExceptionForm } from '@clubmatch/contract/availability';
 import { DAY_HOURS } from '@clubmatch/domain/slots';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
+import { Banner } from '@/ui/banner';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ChipChoice } from '@/ui/chip';
 import { DateField } from '@/ui/date-fields';
 import { FormValue, useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
@@ -23,60 +27,89 @@ export function Exceptions({ exceptions }: { exceptions: Exception[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const remove = useRemoveException();
-  const [adding, setAdding] = useState(false);
+  const save = useSaveException();
+  const [editing, setEditing] = useState<Exception>();
+  const [removed, setRemoved] = useState<Exception>();
+
+  function describe({ available, firstDate, lastDate }: Exception) {
+    const dates = [...new Set([firstDate, lastDate])].map(format.day).join(' – ');
+    return `${t(available ? 'availability.extra' : 'availability.away')} · ${dates}`;
+  }
+
+  function add() {
+    const today = format.today();
+    setEditing({
+      id: newId(),
+      available: false,
+      firstDate: today,
+      lastDate: today,
+      sport: null,
+      ...DAY_HOURS,
+    });
+  }
+
   return (
     <Section title={t('availability.exceptions')}>
       <Card>
-        {exceptions.map(({ id, available, firstDate, lastDate, from, to, sport }) => {
-          const dates = [...new Set([firstDate, lastDate])].map(format.day).join(' – ');
-          const what = `${t(available ? 'availability.extra' : 'availability.away')} · ${dates}`;
+        {exceptions.map((exception) => {
+          const { id, from, to, sport } = exception;
           const hours =
             from <= DAY_HOURS.from && to >= DAY_HOURS.to
               ? t('availability.wholeDay')
               : `${from}–${to}`;
           return (
-            <ListRow
-              key={id}
-              title={what}
-              subtitle={`${hours} · ${sport ? t(`sport.${sport}`) : t('availability.allSports')}`}
-              trailing={
-                <IconButton
-                  icon={Trash}
-                  label={t('availability.removeThis', { what })}
-                  disabled={remove.blocked}
-                  onPress={() => remove.attempt({ id })}
-                />
-              }
-            />
+            <Row key={id} gap="xs">
+              <ListRow
+                style={{ flex: 1 }}
+                title={describe(exception)}
+                subtitle={`${hours} · ${sport ? t(`sport.${sport}`) : t('availability.allSports')}`}
+                trailing={<Icon glyph={Pencil} size={18} />}
+                onPress={() => setEditing(exception)}
+              />
+              <IconButton
+                icon={Trash}
+                label={t('availability.removeThis', { what: describe(exception) })}
+                disabled={remove.blocked}
+                onPress={() => remove.attempt({ id }, () => setRemoved(exception))}
+              />
+            </Row>
           );
         })}
-        <ListRow
-          icon={CalendarOff}
-          title={t('availability.addException')}
-          onPress={() => setAdding(true)}
-        />
+        {removed && (
+          <Banner
+            tone="neutral"
+            message={t('availability.removed', { what: describe(removed) })}
+            action={{
+              label: t('availability.putBack'),
+              onPress: () => save.attempt(removed, () => setRemoved(undefined)),
+            }}
+          />
+        )}
+        <ListRow icon={CalendarOff} title={t('availability.addException')} onPress={add} />
       </Card>
-      {adding && <ExceptionSheet onClose={() => setAdding(false)} />}
+      {editing && (
+        <ExceptionSheet
+          exception={editing}
+          isNew={!exceptions.some(({ id }) => id === editing.id)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </Section>
   );
 }
 
-function ExceptionSheet({ onClose }: { onClose: () => void }) {
+type SheetProps = { exception: Exception; isNew: boolean; onClose: () => void };
+
+function ExceptionSheet({ exception: { id, ...exception }, isNew, onClose }: SheetProps) {
   const { t } = useTranslation();
   const today = useFormat().today();
-  const [id] = useState(newId);
-  const [hours, setHours] = useState(DAY_HOURS);
+  const [hours, setHours] = useState({ from: exception.from, to: exception.to });
   const sports = useSport().options;
   const save = useSaveException();
-  const form = useSchemaForm(ExceptionForm, {
-    available: false,
-    firstDate: today,
-    lastDate: today,
-    sport: null,
-    ...DAY_HOURS,
-  });
+  const form = useSchemaForm(ExceptionForm, exception);
   const submit = form.submit((values) => save.run({ ...values, ...hours, id }).then(onClose), {
     ends_before_start: 'lastDate',
+    exception_in_past: 'lastDate',
   });
 
   function startOn(date: string) {
@@ -94,7 +127,7 @@ function ExceptionSheet({ onClose }: { onClose: () => void }) {
   ];
   return (
     <FormSheet
-      title={t('availability.addException')}
+      title={t(isNew ? 'availability.addException' : 'availability.editException')}
       onClose={onClose}
       form={form}
       action={{ ...save, blocked: save.blocked || hours.to <= hours.from }}
@@ -115,7 +148,7 @@ function ExceptionSheet({ onClose }: { onClose: () => void }) {
           <DateField
             {...field}
             onChange={startOn}
-            min={today}
+            min={exception.firstDate < today ? exception.firstDate : today}
             label={t('availability.firstDate')}
           />
         )}

@@ -57,6 +57,8 @@ test('an exception is listed once, until its last day has passed', async () => {
   await expect(saveException({ ...away, lastDate: '2027-01-09' })).rejects.toMatchObject({
     code: 'ends_before_start',
   });
+  const lastYear = { ...away, firstDate: '2026-01-10', lastDate: '2026-01-12' };
+  await expect(saveException(lastYear)).rejects.toMatchObject({ code: 'exception_in_past' });
   expect((await get()).exceptions).toEqual([away]);
 
   world.clock.advance(9 * DAY);

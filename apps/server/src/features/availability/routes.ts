@@ -45,6 +45,8 @@ export const availabilityRoutes = {
 
   saveException: route.saveException.handler(async ({ context: { scope }, input }) => {
     const { id, sport, available, firstDate, lastDate } = input;
+    if (firstDate <= lastDate && lastDate < wallTime(scope.zone, scope.now).date)
+      throw new Refusal('exception_in_past');
     const others = (await exceptionsToCome(scope)).filter((other) => other.id !== id);
     if (others.length >= MAX_EXCEPTIONS)
       throw new Refusal('too_many_exceptions', { values: { limit: MAX_EXCEPTIONS } });

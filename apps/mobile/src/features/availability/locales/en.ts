@@ -4,6 +4,7 @@ export const en = {
   notSaved: 'A change to your times was not saved.',
   discard: 'Forget that change',
   undo: 'Undo',
+  mornings: '+ Mornings',
   evenings: '+ Evenings',
   weekend: '+ Weekend',
   enter: 'Enter times',
@@ -19,6 +20,9 @@ export const en = {
   removeThis: 'Remove {{what}}',
   exceptions: 'Exceptions',
   addException: 'Add an exception',
+  editException: 'Change the exception',
+  removed: 'Removed: {{what}}',
+  putBack: 'Put back',
   away: 'Away',
   extra: 'Extra time',
   firstDate: 'First day',
@@ -28,6 +32,7 @@ export const en = {
   toFind: 'Find a game',
   refusals: {
     ends_before_start: 'Choose an end after the start',
+    exception_in_past: 'These days are in the past. Check the year.',
     too_many_exceptions: 'You can have up to {{limit}} exceptions',
   },
 };
