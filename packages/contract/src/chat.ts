@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { ById, ClubTime, Id, NextCursor, Paging, Person, Sport, queryNumber, text } from './fields';
 import { madeFrom, memberRoute } from './route';
 
-export const chatRefusals = {} as const;
+export const chatRefusals = { direct_messages_off: 409 } as const;
 
 const MAX_SEQ = 2 ** 31 - 1;
 
@@ -24,7 +24,8 @@ export const Conversation = type({
   about: {
     kind: type.enumerated(...subjectKinds),
     id: 'string',
-    sport: Sport,
+    /** Null for a direct chat. */
+    sport: Sport.or('null'),
     startsAt: ClubTime.or('null'),
     /** The name of a group or a club evening. */
     'title?': 'string',
@@ -32,6 +33,8 @@ export const Conversation = type({
   others: Person.array(),
   unread: 'number',
   last: Message.or('null'),
+  /** A direct chat that takes no new messages, since one of the two has left or switched them off. */
+  'closed?': 'true',
 });
 export type Conversation = typeof Conversation.infer;
 
@@ -50,14 +53,14 @@ export type NewMessage = typeof NewMessage.infer;
 
 export const chat = {
   conversations: memberRoute('GET', '/threads', 'Threads with messages, the latest first')
-    .meta(madeFrom('chat', 'threads'))
+    .meta(madeFrom('chat', 'threads', 'profile'))
     .input(Paging)
     .output(type({ items: Conversation.array(), next: NextCursor })),
   unread: memberRoute('GET', '/unread-messages', 'The threads with unread messages')
     .meta(madeFrom('chat', 'threads'))
     .output(type({ items: type({ threadId: 'string', unread: 'number' }).array() })),
   thread: memberRoute('GET', '/threads/{id}', 'One thread')
-    .meta(madeFrom('chat', 'threads'))
+    .meta(madeFrom('chat', 'threads', 'profile'))
     .input(ById)
     .output(Conversation),
   messages: memberRoute(
@@ -68,6 +71,15 @@ export const chat = {
     .meta(madeFrom('chat', 'threads'))
     .input(ById.merge({ 'after?': queryNumber(0, MAX_SEQ), 'before?': queryNumber(1, MAX_SEQ) }))
     .output(MessagePage),
+  openDirect: memberRoute('PUT', '/clubmates/{id}/thread', 'The direct chat with a clubmate')
+    .input(ById)
+    .output(type({ threadId: 'string' })),
+  direct: memberRoute('GET', '/me/direct-messages', 'Whether you take direct messages')
+    .meta(madeFrom('profile'))
+    .output(type({ on: 'boolean' })),
+  switchDirect: memberRoute('PUT', '/me/direct-messages', 'Switch direct messages on or off').input(
+    type({ on: 'boolean' }),
+  ),
   send: memberRoute('POST', '/threads/{threadId}/messages', 'Send; the same id is one message')
     .meta({ access: 'member', unlocked: true })
     .input(NewMessage)

@@ -51,6 +51,8 @@ export const Me = type({
     name: 'string',
     contactEmail: 'string | null',
     bookingUrl: 'string | null',
+    /** Those that it has courts for. Left out while it has no courts, which leaves every sport open. */
+    'sports?': Sport.array(),
     /** The club's clock at the time of the reply, from which the app knows "today". */
     now: ClubTime,
   },
@@ -67,6 +69,22 @@ export type Guest = typeof Guest.infer;
 
 const ClubmateSearch = Paging.merge({ 'search?': text(MAX_NAME_LENGTH, 0), 'sport?': Sport });
 export type ClubmateSearch = typeof ClubmateSearch.infer;
+
+const ClubmatePage = type({
+  member: Person,
+  favourite: 'boolean',
+  canMessage: 'boolean',
+  /** Whether they can be given a seat in a game. */
+  canName: 'boolean',
+  /** Those that both play. */
+  sports: type({
+    sport: Sport,
+    canFormDuo: 'boolean',
+    /** Their duo, if the member's own can challenge it. */
+    rivalDuo: type({ id: 'string', partner: Person }).or('null'),
+  }).array(),
+});
+export type ClubmatePage = typeof ClubmatePage.infer;
 
 export const Gender = type.enumerated(...genders);
 
@@ -155,7 +173,7 @@ const ENTRY = '/admin/members/{federationNo}';
 
 export const members = {
   me: memberRoute('GET', '/me', 'The signed-in member and their club')
-    .meta(madeFrom('profile', 'club'))
+    .meta(madeFrom('profile', 'club', 'courtList'))
     .output(Me),
   levels: memberRoute('GET', '/me/levels', 'Starting levels, of dropped sports too, and gender')
     .meta(madeFrom('profile'))
@@ -186,10 +204,19 @@ export const members = {
     .meta(madeFrom())
     .input(ById)
     .output(type({ jpeg: 'string' })),
-  clubmates: memberRoute('GET', '/clubmates', 'Clubmates to choose from, familiar ones first')
-    .meta(madeFrom('reach', 'freeTime', 'plans'))
+  clubmates: memberRoute('GET', '/clubmates', 'Clubmates to choose from, favourites first')
+    .meta(madeFrom('reach', 'freeTime', 'plans', 'profile'))
     .input(ClubmateSearch)
-    .output(type({ items: Person.array(), next: NextCursor })),
+    .output(type({ items: Person.merge({ favourite: 'boolean' }).array(), next: NextCursor })),
+  clubmate: memberRoute('GET', '/clubmates/{id}', 'What the member can do with one clubmate')
+    .meta(madeFrom('reach', 'freeTime', 'plans', 'profile'))
+    .input(ById)
+    .output(ClubmatePage),
+  setFavourite: memberRoute(
+    'PUT',
+    '/clubmates/{id}/favourite',
+    'Mark a clubmate as a favourite, or not',
+  ).input(ById.merge({ favourite: 'boolean' })),
 
   list: adminRoute('GET', '/admin/members', 'The member list, by name')
     .meta(madeFrom('admin'))

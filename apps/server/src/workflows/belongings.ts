@@ -27,6 +27,9 @@ export const BELONGINGS: Belonging[] = [
   { table: 'calendar_link', erase: 'row', withhold: ['token_hash'] },
   { table: 'block', owner: 'blocker_id', erase: 'row', withhold: ['blocked_no', 'blocked_name'] },
   { table: 'report', owner: 'reporter_id', withhold: ['quote'] },
+  { table: 'favourite', erase: 'row' },
+  { table: 'favourite', owner: 'favourite_id', erase: 'row', withhold: ['member_id'] },
+  { table: 'direct_messages_off', erase: 'row' },
   { table: 'participant' },
   // The row stays, so that the thread's numbering keeps no gaps.
   { table: 'message', owner: 'sender_id', erase: 'body = null' },

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isFinal } from '@/client/failure';
 import { goBack, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { SafetyButton, SafetyMenu } from '../safety/safety-menu';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
@@ -40,7 +41,13 @@ function ThreadScreen({ id }: { id: string }) {
       }
       scroll={false}
       header={conversation && <SubjectCard conversation={conversation} />}
-      footer={!isRefused && <Composer threadId={id} thread={thread} />}
+      footer={
+        conversation?.closed ? (
+          <Text color="muted">{t('refusals.direct_messages_off')}</Text>
+        ) : (
+          !isRefused && <Composer threadId={id} thread={thread} />
+        )
+      }
     >
       <MessageList threadId={id} thread={thread} state={state} others={others} onChoose={choose} />
       {sender && chosen?.body ? (

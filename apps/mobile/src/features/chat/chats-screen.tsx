@@ -59,7 +59,8 @@ function ConversationCard({ conversation }: { conversation: Conversation }) {
             {last && <Text variant="caption">{when(last.sentAt)}</Text>}
           </Row>
           <Text variant="caption">
-            {t(`sport.${about.sport}`)} · {words.subject(conversation)}
+            {about.sport && `${t(`sport.${about.sport}`)} · `}
+            {words.subject(conversation)}
           </Text>
           <Row>
             <Text

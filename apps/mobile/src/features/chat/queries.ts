@@ -1,6 +1,7 @@
 import type { Conversation, MessagePage } from '@clubmatch/contract/chat';
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useMemo } from 'react';
+import { useAction } from '@/client/action';
 import { call } from '@/client/api';
 import { recall, remember, type QueryKey } from '@/client/cache';
 import { isFinal } from '@/client/failure';
@@ -20,6 +21,10 @@ export const TransportContext = createContext(createSocketTransport({ live, outb
 export const useConversations = () => usePagedQuery('chat.conversations', {});
 
 export const useConversation = (id: string) => useQuery('chat.thread', { id });
+
+export const useOpenDirect = () => useAction('chat.openDirect');
+export const useDirectMessages = () => useQuery('chat.direct');
+export const useSwitchDirect = () => useAction('chat.switchDirect');
 
 /** In one thread, or in all. */
 export function useUnread(threadId?: string) {

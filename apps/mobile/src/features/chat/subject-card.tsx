@@ -2,6 +2,7 @@ import type { Conversation } from '@clubmatch/contract/chat';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/ui/card';
+import { pageOpener } from '@/ui/faces';
 import { ListRow } from '@/ui/list-row';
 import { useSport } from '@/ui/sport-picker';
 import { MatchCourtStatus } from '../courts/court-badge';
@@ -17,6 +18,7 @@ export function SubjectCard({ conversation }: { conversation: Conversation }) {
   const match = useMatchOf(about).data;
   const sport = useSport();
   function open() {
+    if (!about.sport) return others[0] && pageOpener(others[0])?.();
     if (about.kind !== 'post') return router.navigate(`/${about.kind}/${about.id}`);
     sport.onChange(about.sport);
     router.navigate('/partners');
@@ -27,7 +29,7 @@ export function SubjectCard({ conversation }: { conversation: Conversation }) {
         prominent
         leading={<Huddle people={others} />}
         title={words.names(conversation)}
-        subtitle={t(`sport.${about.sport}`)}
+        subtitle={about.sport ? t(`sport.${about.sport}`) : undefined}
         trailing={match && <MatchCourtStatus match={match} />}
       />
     </Card>

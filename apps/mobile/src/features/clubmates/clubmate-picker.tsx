@@ -2,6 +2,7 @@ import type { Person } from '@clubmatch/contract/fields';
 import type { Guest } from '@clubmatch/contract/members';
 import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import type { Sport } from '@clubmatch/domain/sports';
+import Star from 'lucide-react-native/icons/star';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
+import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
@@ -84,12 +86,12 @@ export function ClubmatePicker(props: Props) {
             <Text color="muted">{t(search ? 'clubmates.nobodyNamed' : 'clubmates.nobodyYet')}</Text>
           ) : (
             <RowGroup>
-              {people.map((person) => (
+              {people.map(({ favourite, ...person }) => (
                 <ListRow
                   key={person.id}
                   leading={<Avatar person={person} size={36} />}
                   title={format.name(person)}
-                  trailing={null}
+                  trailing={favourite ? <Icon glyph={Star} size={18} color="primary" /> : null}
                   onPress={() => {
                     startOver();
                     onChoose(person);

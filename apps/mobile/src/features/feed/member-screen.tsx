@@ -6,12 +6,16 @@ import { useStandings } from '@/features/ratings/queries';
 import { SafetyButton } from '@/features/safety/safety-menu';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
+import { ButtonRow } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row, useShare } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { ChallengeButton, possibleOpponents } from './challenge-button';
+import { MessageButton } from '../chat/direct';
+import { FavouriteButton } from '../clubmates/favourite-button';
+import { useClubmate } from '../clubmates/queries';
+import { PlayButton } from './play-button';
 import { PlayerRecord } from './player-record';
 import { useHeadToHead } from './queries';
 
@@ -22,9 +26,8 @@ export function MemberScreen() {
   const share = useShare();
   const { id } = useLocalSearchParams<{ id: string }>();
   const record = useStandings(id);
-  const own = useStandings(me.id).data?.standings ?? [];
+  const page = useClubmate(id === me.id ? undefined : id).data;
   const meetings = useHeadToHead(id).data?.items;
-  const opponents = possibleOpponents(record.data?.standings ?? [], own);
 
   return (
     <Screen
@@ -42,8 +45,12 @@ export function MemberScreen() {
       }
       onRefresh={reloadShown}
       footer={
-        opponents.length > 0 && (
-          <ChallengeButton opponents={opponents} rematch={Boolean(meetings?.length)} />
+        page &&
+        (page.canMessage || page.sports.length > 0) && (
+          <ButtonRow>
+            {page.canMessage && <MessageButton memberId={id} />}
+            <PlayButton page={page} />
+          </ButtonRow>
         )
       }
     >
@@ -70,6 +77,11 @@ export function MemberScreen() {
                   </Column>
                 </Row>
               </Card>
+            )}
+            {page && (
+              <Row>
+                <FavouriteButton id={id} favourite={page.favourite} />
+              </Row>
             )}
             <PlayerRecord memberId={id} />
           </>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { refuse, renderScreen, tom } from '@/testing/render-screen';
+import { tap } from '@/testing/tap';
 import { lotte, lottesReport, played } from '../results/testing';
 import { FeedScreen } from './feed-screen';
 import { MemberScreen } from './member-screen';
@@ -27,7 +28,7 @@ test('kudos that the server refuses are taken back on screen', async () => {
   expect(screen.getByRole('checkbox', { name: 'Give kudos, 2 kudos' })).not.toBeChecked();
 });
 
-test("a clubmate's page has the head to head and a rematch, and no kudos for one's own match", async () => {
+test("a clubmate's page has the head to head and a way to play, and no kudos for one's own match", async () => {
   const standing = {
     sport: 'tennis',
     ranking: 'singles',
@@ -40,6 +41,13 @@ test("a clubmate's page has the head to head and a rematch, and no kudos for one
     api: {
       'feed.list': () => feed,
       'feed.headToHead': () => ({ items: [{ sport: 'tennis', won: 0, lost: 1 }] }),
+      'members.clubmate': () => ({
+        member: lotte,
+        favourite: false,
+        canMessage: true,
+        canName: true,
+        sports: [{ sport: 'tennis', canFormDuo: false, rivalDuo: null }],
+      }),
       'ratings.standings': ({ id }) => {
         const member = id === tom.id ? tom : lotte;
         return {
@@ -52,8 +60,9 @@ test("a clubmate's page has the head to head and a rematch, and no kudos for one
   expect(await screen.findByText('Tennis: you trail 0–1')).toBeOnTheScreen();
   expect(screen.getByText('Level 3.2 · 1 match')).toBeOnTheScreen();
   expect(screen.getByText('New')).toBeOnTheScreen();
-  expect(screen.queryByRole('checkbox')).toBeNull();
-  fireEvent.press(screen.getByRole('button', { name: 'Rematch' }));
+  expect(screen.queryByRole('checkbox', { name: /kudos/ })).toBeNull();
+  await tap('Play');
+  await tap('Challenge to singles');
   expect(router.push).toHaveBeenCalledWith({
     pathname: '/challenge/new',
     params: { sport: 'tennis', format: 'singles', opponent: lotte.id },

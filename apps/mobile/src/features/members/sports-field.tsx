@@ -1,7 +1,7 @@
 import type { ProfileForm } from '@clubmatch/contract/members';
 import { selfLevels } from '@clubmatch/domain/joining';
 import { listRatingOf, readFederationRating } from '@clubmatch/domain/known-levels';
-import { formatsOf, sports, type Format, type Sport } from '@clubmatch/domain/sports';
+import { formatsOf, type Format, type Sport } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
 import type { Output } from '@/client/routes';
 import { useFormat } from '@/i18n/format';
@@ -9,6 +9,7 @@ import { Card } from '@/ui/card';
 import { ChipChoice } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Column, Row } from '@/ui/layout';
+import { useClubSports } from '@/ui/sport-picker';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { space } from '@/ui/theme';
@@ -45,6 +46,7 @@ type Props = {
 
 export function SportsField({ saved, value, onChange, error, checked }: Props) {
   const { t } = useTranslation();
+  const sports = useClubSports();
   const startOf = useStartOf(saved);
   const without = (sport: Sport) => value.filter((chosen) => chosen.sport !== sport);
   const choose = (chosen: Chosen) => onChange([...without(chosen.sport), chosen]);

@@ -27,6 +27,7 @@ import { ContactRow } from '../clubs/contact';
 import { OwnDuos } from '../duos/own-duos';
 import { PlayerRecord } from '../feed/player-record';
 import { NotificationsRow } from '../notifications/notifications-row';
+import { DirectMessagesSwitch } from '../chat/direct';
 import { SafetySection } from '../safety/safety-section';
 import { LanguageChoice } from '../members/language-choice';
 import { useSaveLanguage } from '../members/queries';
@@ -87,7 +88,9 @@ export function ProfileScreen() {
           />
         </RowGroup>
       </Section>
-      <SafetySection />
+      <SafetySection>
+        <DirectMessagesSwitch />
+      </SafetySection>
       <Section title={t('members.clubAndAccount')}>
         <RowGroup>
           <ClubsRow />

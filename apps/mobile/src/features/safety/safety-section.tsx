@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -10,8 +11,8 @@ import { Section } from '@/ui/section';
 import { Switch } from '@/ui/toggles';
 import { useHide, useSetOffRanking, useStanding } from './queries';
 
-/** The part of Profile about who can find the member. */
-export function SafetySection() {
+/** The part of Profile about who can find the member. `children` are more switches. */
+export function SafetySection({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
   const standing = useStanding();
   const hide = useHide();
@@ -47,6 +48,7 @@ export function SafetySection() {
           disabled={!standing.data || stayOut.blocked}
           onChange={setOffRanking}
         />
+        {children}
         {consent && (
           <ListRow
             icon={HeartHandshake}

@@ -6,6 +6,7 @@ import type { MemberScope } from '../../platform/database/scopes';
 import { pageOf, pastTime } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
+import { takesDirectMessages } from '../members/clubmate-page';
 import { mayMeet } from '../members/reach';
 import { toMessage } from './messages';
 
@@ -31,12 +32,16 @@ const existsForMember = (scope: MemberScope) => sql<boolean>`(
     from participant other where other.thread_id = own.thread_id)
 )`;
 
+const isClosed = sql<boolean>`subject_kind = 'direct' and not (
+  select bool_and(${takesDirectMessages('other.memberId')})
+  from participant other where other.thread_id = thread.id)`;
+
 const selectConversations = (scope: MemberScope) =>
   scope.db
     .selectFrom('participant as own')
     .innerJoin('thread', 'thread.id', 'own.threadId')
     .select(['thread.id', 'subjectKind', 'subjectId', 'sport', 'startsAt', 'title', 'unread'])
-    .select([others(scope).as('others'), lastMessage(scope).as('last')])
+    .select([others(scope).as('others'), lastMessage(scope).as('last'), isClosed.as('closed')])
     .where('own.memberId', '=', scope.memberId)
     .where(existsForMember(scope));
 
@@ -50,6 +55,7 @@ function toConversation(scope: MemberScope, row: Row): Conversation {
     about: { kind: subjectKind, id: subjectId, sport, startsAt: start, ...(title && { title }) },
     others,
     unread,
+    ...(row.closed && { closed: true }),
     last: last && toMessage(scope, { ...last, sentAt: new Date(last.sentAt) }),
   };
 }

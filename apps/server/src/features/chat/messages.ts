@@ -8,6 +8,7 @@ import { tellRoom } from '../../platform/live/announce';
 import { refuseOn } from '../../platform/refusal';
 import { keepPace } from '../members/pace';
 import { mayMeet, withinReach } from '../members/reach';
+import { requireDirectMessages } from './direct';
 import { pushUnlessRead } from './message-push';
 import { participantsOf } from './participants';
 
@@ -52,11 +53,12 @@ export async function sendMessage(
 ): Promise<Message> {
   const { db, memberId: senderId, now: sentAt } = scope;
   // The thread's lock makes the order of the numbers the order of the commits.
-  const { memberIds, lastSeq } = await participantsOf(scope, threadId, true);
+  const { memberIds, lastSeq, isDirect } = await participantsOf(scope, threadId, true);
   if (await isRepeat(scope, id, { threadId, body })) {
     const earlier = selectMessages(scope).where('senderId', '=', senderId).where('id', '=', id);
     return toMessage(scope, await earlier.executeTakeFirstOrThrow());
   }
+  if (isDirect) await requireDirectMessages(scope, memberIds);
   const message = { id, seq: lastSeq + 1, senderId, body, sentAt };
 
   await sql`

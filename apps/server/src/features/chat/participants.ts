@@ -11,7 +11,7 @@ export async function participantsOf(scope: MemberScope, threadId: string, lock 
   const participants = await db
     .selectFrom('thread')
     .innerJoin('participant', 'participant.threadId', 'thread.id')
-    .select(['memberId', 'readSeq', 'lastSeq', 'lasting'])
+    .select(['memberId', 'readSeq', 'lastSeq', 'lasting', 'subjectKind'])
     .select(mayMeet(scope, 'participant.memberId').as('inReach'))
     .where('thread.id', '=', threadId)
     .$if(lock, (query) => query.forNoKeyUpdate('thread'))
@@ -22,6 +22,7 @@ export async function participantsOf(scope: MemberScope, threadId: string, lock 
   return {
     lastSeq: own.lastSeq,
     lasting: own.lasting,
+    isDirect: own.subjectKind === 'direct',
     memberIds: reached.map((participant) => participant.memberId),
     reads: reached.map(({ memberId, readSeq }) => ({ memberId, seq: readSeq })),
   };

@@ -1,5 +1,6 @@
 import { forMember } from '../../platform/http/implement';
 import { listConversations, readConversation, unreadThreads } from './conversations';
+import { hasDirectMessagesOn, openDirectThread, switchDirectMessages } from './direct';
 import { markRead, readMessages, sendMessage } from './messages';
 
 const { chat } = forMember;
@@ -13,6 +14,15 @@ export const chatRoutes = {
   })),
   thread: chat.thread.handler(({ context: { scope }, input }) => readConversation(scope, input.id)),
   messages: chat.messages.handler(({ context: { scope }, input }) => readMessages(scope, input)),
+  openDirect: chat.openDirect.handler(async ({ context: { scope }, input }) => ({
+    threadId: await openDirectThread(scope, input.id),
+  })),
+  direct: chat.direct.handler(async ({ context: { scope } }) => ({
+    on: await hasDirectMessagesOn(scope),
+  })),
+  switchDirect: chat.switchDirect.handler(({ context: { scope }, input }) =>
+    switchDirectMessages(scope, input.on),
+  ),
   send: chat.send.handler(({ context: { scope }, input }) => sendMessage(scope, input)),
   markRead: chat.markRead.handler(({ context: { scope }, input }) =>
     markRead(scope, input.id, input.seq),

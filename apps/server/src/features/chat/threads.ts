@@ -3,11 +3,11 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 
-/** What a thread is about. A match has a start, and a lasting chat a title. */
+/** What a thread is about. A match has a start, a lasting chat a title, and a direct chat no sport. */
 export interface Subject {
   kind: SubjectKind;
   id: string;
-  sport: Sport;
+  sport: Sport | null;
   startsAt?: Date;
   title?: string;
 }

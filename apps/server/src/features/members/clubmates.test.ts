@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
 import { eraseBelongings } from '../../workflows/belongings';
+import { formDuo } from '../duos/testing';
 import { playMatch } from '../matches/testing';
 import { addGuest } from './guests';
 import { block } from './reach-testing';
@@ -24,6 +25,48 @@ test('the picker has familiar clubmates first, and leaves out who hides, is bloc
   expect(await namesFor(me, { sport: 'tennis' })).toEqual(['Zoë', 'Anna']);
   expect(await namesFor(me, { search: 'ZOE' })).toEqual(['Zoë']);
   expect(await namesFor(me, { search: 'pia' })).toEqual(['Pia']);
+});
+
+test('favourites come first, and are forgotten when either of the two is erased', async () => {
+  const club = await world.club();
+  const [me, anna, zoe] = await Promise.all(
+    ['Me', 'Anna', 'Zoë'].map((name) => club.member({ name })),
+  );
+  await playMatch(club, { a: [me], b: [anna], start: START });
+  const mark = (favourite: boolean) => me.api.members.setFavourite({ id: zoe.id, favourite });
+
+  await mark(true);
+  await mark(true);
+  expect(await namesFor(me)).toEqual(['Zoë', 'Anna']);
+  expect(await namesFor(zoe)).toEqual(['Anna', 'Me']);
+  await mark(false);
+  expect(await namesFor(me)).toEqual(['Anna', 'Zoë']);
+  for (const { id } of [me, zoe]) {
+    await mark(true);
+    await club.act((scope) => eraseBelongings(scope, id));
+    expect(await club.act(({ db }) => db.selectFrom('favourite').selectAll().execute())).toEqual(
+      [],
+    );
+  }
+});
+
+test("a clubmate's page has what is open in each sport that the two share", async () => {
+  const club = await world.club();
+  const sports = { tennis: 3, padel: 3 };
+  const me = await club.member({ sports: { ...sports, pickleball: 3 } });
+  const [them, mine, theirs] = await Promise.all([1, 2, 3].map(() => club.member({ sports })));
+  await formDuo(me, mine, 'padel');
+  const duoId = await formDuo(them, theirs, 'padel');
+  const pageOf = ({ id }) => me.api.members.clubmate({ id });
+
+  expect((await pageOf(them)).sports).toMatchObject([
+    { sport: 'tennis', canFormDuo: true, rivalDuo: null },
+    { sport: 'padel', canFormDuo: false, rivalDuo: { id: duoId, partner: { id: theirs.id } } },
+  ]);
+  expect((await pageOf(mine)).sports[1].rivalDuo).toBeNull();
+  await block(theirs, me);
+  expect((await pageOf(them)).sports[1].rivalDuo).toBeNull();
+  await expect(pageOf(theirs)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('the picker pages through everybody once', async () => {

@@ -18,6 +18,10 @@ const familiarIds = ({ memberId, now }: MemberScope) => sql<string[]>`(select ar
   select fellow.member_id from match_player own join match_player fellow using (club_id, match_id)
   where own.member_id = ${memberId} and own.starts_at > ${new Date(+now - RECENT)}))::uuid[]`;
 
+export const isFavourite = ({ memberId }: MemberScope, memberIdColumn: string) => sql<boolean>`
+  ${sql.ref(memberIdColumn)} = any (
+    (select array(select favourite_id from favourite where member_id = ${memberId}))::uuid[])`;
+
 /** For a row of `member`. Somebody who hides from Find can be named only by those who know them. */
 const canBeNamed = (scope: MemberScope) =>
   sql<boolean>`(not member.hidden or member.id = any (${familiarIds(scope)}))`;
@@ -32,13 +36,14 @@ export async function mayName(scope: MemberScope, memberIds: string[]): Promise<
   return !hiding;
 }
 
-/** Those whom the member knows come first, and then everybody else, each by name. */
+/** Favourites come first, then those whom the member knows, and then everybody else, each by name. */
 export async function searchClubmates(
   scope: MemberScope,
   { search, sport, cursor }: ClubmateSearch,
 ) {
   const { db, memberId } = scope;
-  const place = sql<string>`case when member.id = any (${familiarIds(scope)}) then '1' else '2' end || shown_name`;
+  const place = sql<string>`case when ${isFavourite(scope, 'member.id')} then '0'
+    when member.id = any (${familiarIds(scope)}) then '1' else '2' end || shown_name`;
   const inOrder = db
     .selectFrom('member')
     .select(['id', 'displayName as name', 'photoId', place.as('place')])
@@ -54,6 +59,7 @@ export async function searchClubmates(
   const rows = await db
     .selectFrom(inOrder.as('clubmate'))
     .selectAll()
+    .select(isFavourite(scope, 'clubmate.id').as('favourite'))
     .where(
       sql<boolean>`(select true from active_member where id = clubmate.id)
         and (select bool_or(playing) from sport_profile

@@ -1,5 +1,7 @@
 import type { Me } from '@clubmatch/contract/members';
+import type { Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { MemberScope } from '../../platform/database/scopes';
 
@@ -17,13 +19,23 @@ export async function readMe({
     .select(['sport', 'selfLevel'])
     .where('memberId', '=', memberId)
     .where('playing', '=', true);
-  const { displayName, name, contactEmail, bookingUrl, ...member } = await db
+  const { displayName, name, contactEmail, bookingUrl, courtSports, ...member } = await db
     .selectFrom(['member', 'club'])
     .select(['displayName', 'photoId', 'language', 'club.name', 'contactEmail', 'bookingUrl'])
     .select(jsonArrayFrom(sports).as('sports'))
+    .select(
+      sql<Sport[] | null>`(select array_agg(distinct sport::text) from court)`.as('courtSports'),
+    )
     .where('member.id', '=', memberId)
     .$narrowType<{ displayName: string }>()
     .executeTakeFirstOrThrow();
-  const club = { id: clubId, name, contactEmail, bookingUrl, now: toClubIso(zone, now) };
+  const club = {
+    id: clubId,
+    name,
+    contactEmail,
+    bookingUrl,
+    ...(courtSports && { sports: courtSports }),
+    now: toClubIso(zone, now),
+  };
   return { ...member, id: memberId, name: displayName, confirmed, isAdmin, club };
 }

@@ -7,6 +7,8 @@ const paces = {
   messages: defineThrottle('messages of', { tries: 600, per: HOUR }),
   /** Challenges, duo invites, posts and games. */
   invitations: defineThrottle('invitations of', { tries: 60, per: HOUR }),
+  /** Direct chats with somebody new. */
+  directChats: defineThrottle('direct chats of', { tries: 20, per: HOUR }),
   reports: defineThrottle('reports of', { tries: 20, per: HOUR }),
 };
 

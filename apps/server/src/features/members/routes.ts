@@ -1,4 +1,5 @@
 import { forMember, forSlowWork } from '../../platform/http/implement';
+import { readClubmatePage, setFavourite } from './clubmate-page';
 import { searchClubmates } from './clubmates';
 import { readEntry, searchEntries } from './entries';
 import { addEntry, removeEntry, setAdmin } from './list';
@@ -25,6 +26,12 @@ export const membersRoutes = {
     context.reply.header('cache-control', 'private, max-age=86400, immutable');
     return { jpeg: jpeg.toString('base64') };
   }),
+  clubmate: route.clubmate.handler(({ context, input }) =>
+    readClubmatePage(context.scope, input.id),
+  ),
+  setFavourite: route.setFavourite.handler(({ context, input }) =>
+    setFavourite(context.scope, input.id, input.favourite),
+  ),
   clubmates: route.clubmates.handler(({ context, input }) => searchClubmates(context.scope, input)),
 
   list: route.list.handler(({ context, input }) => searchEntries(context.scope, input)),

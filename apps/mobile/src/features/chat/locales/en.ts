@@ -20,9 +20,15 @@ export const en = {
   empty: 'No messages yet',
   emptyHint: 'Agree on the time or the court here. Only the people in this chat can read it.',
   none: 'No chats yet',
-  noneHint: 'Every challenge and match has a chat. It shows here after its first message.',
+  noneHint:
+    'Every challenge and match has a chat, and you can write to a clubmate from their page.',
   findAGame: 'Find a game',
+  direct: {
+    label: 'Direct messages',
+    hint: 'You and clubmates can write to each other outside a match.',
+  },
   about: {
+    direct: 'Direct message',
     challenge: 'Challenge',
     match: 'Match',
     post: 'Partner board',
@@ -30,5 +36,5 @@ export const en = {
     group: 'Group',
     evening: 'Club evening',
   },
-  refusals: {},
+  refusals: { direct_messages_off: 'Direct messages are off for one of you.' },
 };

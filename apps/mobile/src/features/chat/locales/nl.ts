@@ -22,9 +22,15 @@ export const nl: typeof en = {
   empty: 'Nog geen berichten',
   emptyHint: 'Spreek hier de tijd of de baan af. Alleen wie in deze chat zit, kan meelezen.',
   none: 'Nog geen chats',
-  noneHint: 'Elke uitdaging en wedstrijd heeft een chat. Die staat hier na het eerste bericht.',
+  noneHint:
+    'Elke uitdaging en wedstrijd heeft een chat. Een clubgenoot schrijf je vanaf diens pagina.',
   findAGame: 'Zoek een potje',
+  direct: {
+    label: 'Privéberichten',
+    hint: 'Clubgenoten en jij kunnen elkaar ook buiten een wedstrijd schrijven.',
+  },
   about: {
+    direct: 'Privébericht',
     group: 'Groep',
     evening: 'Clubavond',
     challenge: 'Uitdaging',
@@ -32,5 +38,5 @@ export const nl: typeof en = {
     post: 'Partnerbord',
     game: 'Open wedstrijd',
   },
-  refusals: {},
+  refusals: { direct_messages_off: 'Bij een van jullie staan privéberichten uit.' },
 };

@@ -1,4 +1,13 @@
 export const en = {
+  title: 'Clubmates',
+  find: 'Search for a clubmate',
+  favourite: 'Favourite',
+  play: 'Play',
+  playWith: 'Play with {{name}}',
+  challengeSingles: 'Challenge to singles',
+  newDoubles: 'Plan a game of doubles',
+  challengeDuo: 'Challenge their duo',
+  formDuo: 'Form a duo',
   search: 'Search by name',
   nobodyNamed: 'No clubmate by that name.',
   nobodyYet: 'No other clubmates to choose from yet.',

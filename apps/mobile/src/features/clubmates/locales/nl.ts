@@ -1,6 +1,15 @@
 import type { en } from './en';
 
 export const nl: typeof en = {
+  title: 'Clubgenoten',
+  find: 'Zoek een clubgenoot',
+  favourite: 'Favoriet',
+  play: 'Spelen',
+  playWith: 'Spelen met {{name}}',
+  challengeSingles: 'Uitdagen voor een enkel',
+  newDoubles: 'Een dubbel plannen',
+  challengeDuo: 'Hun duo uitdagen',
+  formDuo: 'Een vast duo vormen',
   search: 'Zoek op naam',
   nobodyNamed: 'Geen clubgenoot met die naam.',
   nobodyYet: 'Er zijn nog geen andere clubgenoten om uit te kiezen.',

@@ -16,7 +16,5 @@ export const en = {
   level: '{{sport}}: tied at {{won}}–{{lost}}',
   drawn_one: '1 draw',
   drawn_other: '{{count}} draws',
-  challenge: 'Challenge',
-  rematch: 'Rematch',
   refusals: { kudos_own_match: "You can't give kudos to your own match" },
 };

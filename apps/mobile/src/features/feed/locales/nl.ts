@@ -18,7 +18,5 @@ export const nl: typeof en = {
   level: '{{sport}}: het staat {{won}}–{{lost}}',
   drawn_one: '1 keer gelijk',
   drawn_other: '{{count}} keer gelijk',
-  challenge: 'Uitdagen',
-  rematch: 'Revanche',
   refusals: { kudos_own_match: 'Je kunt je eigen wedstrijd geen schouderklopje geven' },
 };
