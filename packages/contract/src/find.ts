@@ -120,6 +120,8 @@ export const find = {
         'notice?': "'none'",
         /** A match that needs another time. Its own court counts as free, and all its players must be. */
         'matchId?': Id,
+        /** A game that needs another time. The member's seat in it does not count. */
+        'gameId?': Id,
       }),
     )
     .output(type({ items: Start.array() })),

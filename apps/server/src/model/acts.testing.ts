@@ -4,6 +4,7 @@
  */
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '@clubmatch/domain/dates';
+import { START_STEP_MINUTES } from '@clubmatch/domain/moments';
 import { addBooking } from '../features/courts/testing';
 import { hostGame } from '../features/games/testing';
 import type { Phone } from './phone.testing';
@@ -51,6 +52,40 @@ const openGame: Act = async (me, { random, others, likelyStart }) => {
   });
 };
 
+/** For invited players only, sometimes with a guest, and sometimes right now. */
+const playWithFriends: Act = async (me, { world, random, others, likelyStart }) => {
+  const named = [
+    ...others(me)
+      .map(({ id }) => ({ memberId: id }))
+      .slice(0, random.pick([1, 2])),
+    ...(random.chance(0.5) ? [{ guest: { name: 'Jet' } }] : []),
+  ];
+  const quarter = START_STEP_MINUTES * MINUTE;
+  const rightNow = new Date(Math.floor(+world.clock.now() / quarter) * quarter).toISOString();
+  const start = random.chance(0.3) ? rightNow : likelyStart();
+  await hostGame(me, start, { named, openToClub: false, rated: random.chance(0.5) });
+};
+
+/** Everybody else is outside the range of this game. */
+const askToJoin: Act = async (me, { random, others, likelyStart }) => {
+  const id = await hostGame(random.pick(others(me)), likelyStart(), { lowestLevel: 5 });
+  await me.api.games.ask({ id });
+};
+
+const inviteToGame: Act = (me, { random, others }) => {
+  const game = me.replies()['agenda.get'].games.find(({ actions }) => actions.includes('invite'));
+  const { id: memberId } = game?.asking[0] ?? random.pick(others(me));
+  return game && me.api.games.invite({ id: game.id, player: { memberId } });
+};
+
+const nameSubstitute: Act = (me, { random, others }) => {
+  const match = me
+    .replies()
+    ['agenda.get'].matches.find(({ actions }) => actions.includes('dropOut'));
+  const substitute = { memberId: random.pick(others(me)).id };
+  return match && me.api.games.dropOut({ id: match.id, substitute });
+};
+
 const inviteToDuo: Act = (me, { random, others }) =>
   me.api.duos.invite({ id: randomUUID(), sport: 'padel', memberId: random.pick(others(me)).id });
 
@@ -91,6 +126,10 @@ const timePasses: Act = (_me, { world, phones, random, runUntil }) => {
 export const ACTS: Record<string, [weight: number, act: Act]> = {
   challenge: [8, challenge],
   openGame: [6, openGame],
+  playWithFriends: [3, playWithFriends],
+  askToJoin: [1, askToJoin],
+  inviteToGame: [3, inviteToGame],
+  nameSubstitute: [3, nameSubstitute],
   inviteToDuo: [4, inviteToDuo],
   chooseSports: [2, chooseSports],
   block: [1, block],

@@ -14,6 +14,7 @@ interface Wanted {
   date: ClubDate;
   minutes: number;
   matchId?: string;
+  gameId?: string;
   notice?: 'none';
 }
 
@@ -32,7 +33,7 @@ async function playersFor(scope: MemberScope, matchId: string | undefined) {
 /** The starts within opening hours at which nobody is occupied, whatever their availability says. */
 export async function startsOn(
   scope: MemberScope,
-  { sport, date, minutes, matchId, notice }: Wanted,
+  { sport, date, minutes, matchId, gameId, notice }: Wanted,
 ) {
   const { now, zone } = scope;
   const { memberIds, current } = await playersFor(scope, matchId);
@@ -45,7 +46,7 @@ export async function startsOn(
     .filter(({ start }) => start > +now - START_STEP_MINUTES * MINUTE)
     .filter(({ start }) => start !== current && nearEnough(start, +now))
     .map((choice) => ({ ...choice, end: choice.start + minutes * MINUTE, memberIds }));
-  const clashing = await clashingAmong(scope, starts, { kind: 'seat', planId: matchId });
+  const clashing = await clashingAmong(scope, starts, { kind: 'seat', planId: matchId ?? gameId });
   return starts
     .filter((choice) => !clashing.includes(choice))
     .map(({ start, freeCourts }) => ({ start: toClubIso(zone, start), freeCourts }));
