@@ -34,7 +34,7 @@ test('check 6: a confirmed win makes 1000 and 1000 into 1020 and 980, and shows 
   await expect(button(hers, /Anna, Challenger, 1,000/)).toBeVisible();
 
   await expect(his.getByText('You lost 4–6 3–6')).toBeVisible();
-  await button(his, 'Confirm').click();
+  await button(his, 'Confirm 4–6 3–6').click();
   await expect(button(hers, '1, Anna, Challenger, 1,020, You')).toBeVisible();
   await expect(button(hers, '2, Bram, Challenger, 980')).toBeVisible();
   await openTab(his, 'Feed');
@@ -121,4 +121,35 @@ test('check 10: offline, the Ranking is the saved one, a challenge is blocked an
   await expect(phone.getByText('Waiting for Bram')).toBeVisible();
   expect(await reported()).toEqual([7, 5, 6, 2]);
   expect((await bram.api.agenda.get()).challenges).toEqual([]);
+});
+
+test('journey: add a result that was never arranged, which counts once the other side confirms', async ({
+  club,
+  openAs,
+}) => {
+  const [anna, bram] = await twoMembers(club);
+  const [hers, his] = [await openAs(anna, '/agenda'), await openAs(bram, '/agenda')];
+
+  await button(hers, 'Add a result').click();
+  await button(hers, /^Opponent/).click();
+  await button(hers, /Bram/).click();
+  await button(hers, 'Day: Today').click();
+  await hers.getByRole('radio', { name: 'Yesterday' }).click();
+  for (const count of [6, 2, 6, 1]) await button(hers, String(count)).click();
+
+  await hers.context().setOffline(true);
+  await button(hers, 'Send result').click();
+  await expect(hers.getByText('Your result against Bram')).toBeVisible();
+  await button(hers, 'Change it').click();
+  await expect(hers.getByText('You won 6–2 6–1')).toBeVisible();
+  for (const count of [6, 2, 6, 2]) await button(hers, String(count)).click();
+  await button(hers, 'Send result').click();
+  await expect(hers.getByText('6–2 6–2 · Will send when online')).toBeVisible();
+  await hers.context().setOffline(false);
+  await expect(hers.getByText('Waiting for Bram', { exact: true })).toBeVisible();
+
+  await expect(his.getByTestId('result-card')).toContainText(/yesterday.*You lost 2–6 2–6/);
+  await button(his, 'Confirm 2–6 2–6').click();
+  await openTab(hers, 'Ranking');
+  await expect(button(hers, '1, Anna, Challenger, 1,020, You')).toBeVisible();
 });

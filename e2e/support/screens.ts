@@ -81,6 +81,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/chats',
       `/chat/${thread?.id}`,
       [`/chat/${thread?.id}`, MENU],
+      '/result/new',
       '/ranking',
       '/feed',
       `/member/${clubmate?.id}`,

@@ -3,6 +3,8 @@ import { endings, scoreFormats } from '@clubmatch/domain/scores';
 import { type } from 'arktype';
 import {
   ById,
+  ClockTime,
+  ClubDate,
   ClubTime,
   Format,
   Id,
@@ -26,6 +28,10 @@ export const resultsRefusals = {
   result_own_match: 403,
   result_match_overlaps: 409,
   result_teams_changed: 409,
+  result_in_future: 409,
+  /** `values` holds the `days`. */
+  result_too_old: 409,
+  result_players: 400,
 } as const;
 
 export const Score = type({
@@ -46,8 +52,11 @@ export type PlayedMatch = typeof PlayedMatch.infer;
 
 const Team = Id.array().atLeastLength(1).atMostLength(2);
 
-/** `correct` is for the side that reported, and the other two are for their opponents. */
-const ReportAction = type.enumerated('confirm', 'dispute', 'correct');
+/**
+ * `confirm` and `dispute` are for the opponents of the side that reported, and the others are for
+ * that side. `agreeNotPlayed` takes the place of `withdraw` for a disputed score that stands alone.
+ */
+const ReportAction = type.enumerated('confirm', 'dispute', 'correct', 'withdraw', 'agreeNotPlayed');
 export type ReportAction = typeof ReportAction.infer;
 
 /** One side's version of the match. Its `side` and its score go by its own `teams`. */
@@ -73,6 +82,10 @@ export const Result = type({
     'disputed',
     'void',
   ),
+  /** False for a match that was played just for fun. */
+  rated: 'boolean',
+  /** It was not arranged in the app, so only the other side can make it count: no deadline and no admin. */
+  added: 'boolean',
   /** Whether a report may name other teams than the match has. */
   looseTeams: 'boolean',
   /** The version that stands or awaits an answer. */
@@ -117,6 +130,31 @@ export const results = {
         'teams?': { a: Team, b: Team },
       }),
     )
+    .output(Result),
+
+  add: memberRoute('POST', '/results', 'Add the result of a match that was not arranged in the app')
+    .input(
+      type({
+        reportId: Id,
+        sport: Sport,
+        /** When it began, on the club's clock. */
+        date: ClubDate,
+        time: ClockTime,
+        /** The member is one of the players. */
+        teams: { a: Team, b: Team },
+        score: Score,
+        /** An earlier `reportId` that this one takes the place of, in case that has arrived. */
+        'replaces?': Id,
+      }),
+    )
+    .output(Result),
+
+  withdraw: memberRoute(
+    'POST',
+    '/matches/{id}/result/withdraw',
+    "Take back my side's score, or agree that the match was not played",
+  )
+    .input(Answer)
     .output(Result),
 
   confirm: memberRoute('POST', '/matches/{id}/result/confirm', "Agree with the other side's score")

@@ -146,6 +146,8 @@ const reportPlan = ({ match: { id } }: Result, { id: reportId, actions, teams }:
   id: reportId,
   offers: offering(actions, {
     confirm: (api) => api.results.confirm({ id, reportId }),
+    withdraw: (api) => api.results.withdraw({ id, reportId }),
+    agreeNotPlayed: (api) => api.results.withdraw({ id, reportId }),
     dispute: (api) => api.results.dispute({ id, reportId, reason: 'We won' }),
     correct: (api, { random }) =>
       api.results.report({ id, reportId: randomUUID(), score: someScore(random), teams }),

@@ -9,6 +9,7 @@ import { ChatsButton } from '../chat/chat-button';
 import { EndedPlans, InboxButton } from '../notifications/agenda-notices';
 import { NotificationBanner } from '../notifications/notification-banner';
 import { useMarkSeen } from '../notifications/seen';
+import { AddResultButton } from '../results/report-action';
 import { partNames, useAgendaParts } from './parts';
 
 export function AgendaScreen() {
@@ -26,6 +27,7 @@ export function AgendaScreen() {
     <Screen
       tab
       title={t('agenda.title')}
+      action={<AddResultButton />}
       header={
         <Row wrap>
           <InboxButton />

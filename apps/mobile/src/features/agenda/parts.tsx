@@ -7,9 +7,9 @@ import { InviteCard } from '../duos/invite-card';
 import { GameCard } from '../games/game-card';
 import { MatchCard } from '../matches/match-card';
 import { MoveProposal } from '../matches/moving';
-import { useOpenResults, useUnsentReports } from '../results/queries';
-import { RefusedReport } from '../results/report-action';
+import { useOpenResults, useUnsentAdditions, useUnsentReports } from '../results/queries';
 import { ResultCard } from '../results/result-card';
+import { RefusedReport, UnsentAddition } from '../results/unsent';
 import { useAgenda } from '../plans/queries';
 
 export const partNames = ['incoming', 'coming', 'played', 'outgoing', 'calledOff'] as const;
@@ -19,6 +19,7 @@ export function useAgendaParts() {
   const query = useAgenda();
   const results = useOpenResults();
   const unsent = useUnsentReports();
+  const additions = useUnsentAdditions();
   const now = useNow();
   const {
     challenges = [],
@@ -58,6 +59,9 @@ export function useAgendaParts() {
     parts.incoming.push(<ResultCard key={result.match.id} result={result} />);
   for (const result of results.waiting)
     parts.outgoing.push(<ResultCard key={result.match.id} result={result} />);
+
+  for (const addition of additions)
+    turn(Boolean(addition.refusal)).push(<UnsentAddition key={addition.id} unsent={addition} />);
 
   // A score is usually refused because its match was settled meanwhile, and then has no card.
   const carded = [...matches, ...calledOff, ...results.toAnswer.map(({ match }) => match)];

@@ -94,7 +94,7 @@ function Substitutes({ match: { sides, droppedOut, gameId } }: { match: Match })
   const me = useMe();
   const leavers = [...sides.a, ...sides.b].filter(({ id }) => droppedOut.includes(id));
   if (leavers.length === 0) return null;
-  const names = format.list(leavers.map(format.firstName));
+  const names = format.list(leavers.map(format.namesAmong([...sides.a, ...sides.b])));
   return (
     <Banner
       icon={UserSearch}

@@ -19,7 +19,9 @@ export function Teams({ teams }: { teams: [Person[], Person[]] }) {
     <Column grow align="center" gap="xs">
       <FaceLinks players={[...team].sort(meFirst)} />
       <Text variant="label" center style={{ maxWidth: '100%' }}>
-        {nameOf(team, team.length === 1 ? format.name : format.firstName)}
+        {team.length === 1 && team[0] && team[0].id !== me.id
+          ? format.name(team[0])
+          : nameOf(team, teams.flat())}
       </Text>
     </Column>
   );

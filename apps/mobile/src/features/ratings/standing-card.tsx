@@ -21,7 +21,7 @@ export function StandingCard({ standing, memberId }: { standing: Standing; membe
     ranking === 'duo'
       ? t('ratings.duoWith', {
           sport: t(`sport.${sport}`),
-          name: partner && format.firstName(partner),
+          name: partner && format.name(partner),
         })
       : format.game(sport, ranking);
 

@@ -1,7 +1,8 @@
-import { DisputeReason } from '@clubmatch/contract/results';
+import { DisputeReason, type Result } from '@clubmatch/contract/results';
 import { REASON_LENGTH } from '@clubmatch/domain/results';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { FormText, useSchemaForm } from '@/ui/form';
@@ -10,42 +11,58 @@ import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useDispute } from './queries';
+import { useResultWords } from './words';
 
 const usualReasons = ['wrongScore', 'wrongWinner', 'notPlayed'] as const;
 
-type Props = { matchId: string; reportId: string; open: boolean; onClose: () => void };
+type Props = {
+  result: Result;
+  /** The version on which the member opened it, and the only one that it disputes. */
+  reportId: string | undefined;
+  onClose: () => void;
+};
 
 /** It stays mounted while closed, so that a reason survives a stray tap beside the sheet. */
-export function DisputeSheet({ matchId, reportId, open, onClose }: Props) {
+export function DisputeSheet({ result: { match, report, added }, reportId = '', onClose }: Props) {
   const { t } = useTranslation();
+  const words = useResultWords();
+  const hasChanged = report?.id !== reportId;
   const dispute = useDispute();
   const form = useSchemaForm(DisputeReason, { reason: '' });
   const send = form.submit(({ reason }) =>
-    dispute.run({ id: matchId, reportId, reason }).then(onClose),
+    dispute.run({ id: match.id, reportId, reason }).then(onClose),
   );
   const enterOwnScore = () => {
     onClose();
-    router.push(`/match/${matchId}/report`);
+    router.push(`/match/${match.id}/report`);
   };
 
   return (
     <Sheet
       title={t('results.disputeTitle')}
-      open={open}
+      open={reportId !== ''}
       onClose={onClose}
       footer={
-        <>
-          <FormSubmit
-            form={form}
-            action={dispute}
-            submitLabel={t('results.sendDispute')}
-            onSubmit={send}
-          />
-          <Button variant="plain" label={t('results.ownScoreInstead')} onPress={enterOwnScore} />
-        </>
+        hasChanged ? (
+          <Button label={t('results.seeChange')} onPress={onClose} />
+        ) : (
+          <>
+            <FormSubmit
+              form={form}
+              action={dispute}
+              submitLabel={t('results.sendDispute')}
+              onSubmit={send}
+            />
+            <Button variant="plain" label={t('results.ownScoreInstead')} onPress={enterOwnScore} />
+          </>
+        )
       }
     >
-      <Text color="muted">{t('results.disputeHint')}</Text>
+      {report && hasChanged && (
+        <Banner message={`${t('results.changedMeanwhile')} ${words.claim(match, report)}`} />
+      )}
+      {report && !hasChanged && <Text variant="label">{words.claim(match, report)}</Text>}
+      <Text color="muted">{t(added ? 'results.add.disputeHint' : 'results.disputeHint')}</Text>
       <Row wrap style={{ rowGap: 0 }}>
         {usualReasons.map((key) => {
           const reason = t(`results.reasons.${key}`);

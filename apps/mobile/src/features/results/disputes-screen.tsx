@@ -1,4 +1,5 @@
 import type { Report, Result } from '@clubmatch/contract/results';
+import { scoreLine, winnerOf } from '@clubmatch/domain/scores';
 import Handshake from 'lucide-react-native/icons/handshake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -89,7 +90,10 @@ function UpholdButton({ result, report }: { result: Result; report: Report }) {
   const { t } = useTranslation();
   const format = useFormat();
   const upholding = useUphold();
-  const label = t('results.admin.upholdOf', { name: format.firstName(report.by) });
+  const label = t('results.admin.upholdOf', {
+    name: format.namesAmong(result.match.players)(report.by),
+    score: scoreLine(report.score, winnerOf(report.score) ?? 'a'),
+  }).trim();
   async function ask() {
     const message = t('results.admin.upholdHint');
     if (!(await confirm({ title: label, message, confirmLabel: t('results.admin.uphold') })))

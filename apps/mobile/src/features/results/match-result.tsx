@@ -6,7 +6,6 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useResult } from './queries';
 import { ResultActions } from './result-actions';
-import { Versions } from './versions';
 import { useResultWords } from './words';
 
 /** The result in Match detail. It shows nothing until a score is reported. */
@@ -22,7 +21,7 @@ export function MatchResult({ matchId }: { matchId: string }) {
       <Text role="heading" aria-level={2} variant="label">
         {words.state(result)}
       </Text>
-      <Versions result={result} />
+      <ResultActions result={result} withVersions />
       {result.changes.map(({ ranking, change, rating }) => (
         <Row key={ranking}>
           <Text variant="caption" grow>
@@ -31,7 +30,6 @@ export function MatchResult({ matchId }: { matchId: string }) {
           <Badge tone={change > 0 ? 'good' : 'neutral'} label={format.signed(change)} />
         </Row>
       ))}
-      <ResultActions result={result} />
     </Card>
   );
 }

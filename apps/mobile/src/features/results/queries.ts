@@ -1,9 +1,13 @@
+import type { Person } from '@clubmatch/contract/fields';
 import type { Match } from '@clubmatch/contract/matches';
 import type { Result } from '@clubmatch/contract/results';
+import type { Side } from '@clubmatch/domain/sports';
+import { useTranslation } from 'react-i18next';
 import { useAction } from '@/client/action';
 import { isFinal } from '@/client/failure';
 import { useQueued, useQueuedAction } from '@/client/outbox';
 import { usePagedQuery, useQuery } from '@/client/query';
+import type { Input } from '@/client/routes';
 import { useMe } from '@/client/session';
 import { asPlayed, needsAnswer } from './viewpoint';
 
@@ -23,6 +27,8 @@ export function useResult(id: string) {
 const withoutScore = (match: Match): Result => ({
   match: asPlayed(match),
   status: match.status,
+  rated: match.rated,
+  added: false,
   looseTeams: match.looseTeams,
   report: null,
   counterReport: null,
@@ -53,6 +59,27 @@ export const useUnsentReport = (matchId: string) =>
     .filter(({ input }) => input.id === matchId)
     .at(-1);
 
+export const useAddResult = () => useQueuedAction('results.add');
+export const useUnsentAdditions = () => useQueued('results.add');
+
+/** An unsent entry holds ids only. The names come from the saved list of clubmates, if it has them. */
+export function usePlayersOf(entry: Input<'results.add'> | undefined): Record<Side, Person[]> {
+  const { t } = useTranslation();
+  const me = useMe();
+  const known = usePagedQuery(
+    'members.clubmates',
+    entry ? { sport: entry.sport, search: '' } : null,
+  );
+  const personOf = (id: string) =>
+    [me, ...(known.items ?? [])].find((person) => person.id === id) ?? {
+      id,
+      name: t('results.add.clubmate'),
+      photoId: null,
+    };
+  return { a: entry?.teams.a.map(personOf) ?? [], b: entry?.teams.b.map(personOf) ?? [] };
+}
+
+export const useWithdraw = () => useAction('results.withdraw');
 export const useConfirm = () => useAction('results.confirm');
 export const useDispute = () => useAction('results.dispute');
 

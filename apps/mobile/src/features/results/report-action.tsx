@@ -1,16 +1,22 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '@clubmatch/contract/matches';
-import type { PlayedMatch } from '@clubmatch/contract/results';
-import { outbox, type QueuedWrite } from '@/client/outbox';
-import { describeRefusal } from '@/i18n/failures';
-import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
+import { useIsNarrow } from '@/ui/theme';
 import { useMay } from '../plans/use-may';
-import { useUnsentReport } from './queries';
-import { asPlayed, isForOtherTeams, withTeams } from './viewpoint';
-import { useResultWords } from './words';
+import { UnlessQueued } from './unsent';
+import { asPlayed } from './viewpoint';
+
+export function AddResultButton() {
+  const { t } = useTranslation();
+  const props = {
+    icon: Plus,
+    label: t('results.add.title'),
+    onPress: () => router.push('/result/new'),
+  };
+  return useIsNarrow() ? <IconButton {...props} /> : <Button variant="plain" {...props} />;
+}
 
 /** For a match without a score. One that was called off may have been played all the same. */
 export function ReportAction({ match }: { match: Match }) {
@@ -28,37 +34,5 @@ export function ReportAction({ match }: { match: Match }) {
         />
       )}
     </UnlessQueued>
-  );
-}
-
-/** A score that waits in the outbox takes the place of the buttons; a refused one stands above them. */
-export function UnlessQueued({ match, children }: { match: PlayedMatch; children: ReactNode }) {
-  const { t } = useTranslation();
-  const words = useResultWords();
-  const unsent = useUnsentReport(match.id);
-  if (!unsent) return children;
-
-  const score = words.outcome(withTeams(match, unsent.input.teams), unsent.input.score);
-  if (!unsent.refusal) return <Banner message={`${score} · ${t('offline.queued')}`} />;
-  return (
-    <>
-      <RefusedReport unsent={unsent} score={isForOtherTeams(unsent) ? undefined : score} />
-      {children}
-    </>
-  );
-}
-
-type RefusedProps = { unsent: QueuedWrite<'results.report'>; score?: string };
-
-export function RefusedReport({ unsent: { id, input, refusal }, score }: RefusedProps) {
-  const { t } = useTranslation();
-  if (!refusal) return null;
-  const sets = input.score.sets.map((set) => set.join('-')).join(' ');
-  return (
-    <Banner
-      tone="danger"
-      message={t('results.notSent', { score: score ?? sets, why: describeRefusal(refusal) })}
-      action={{ label: t('app.remove'), onPress: () => outbox.discard(id) }}
-    />
   );
 }

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
 import { Faces } from '@/ui/faces';
-import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { MatchHeading } from './match-heading';
@@ -19,7 +18,7 @@ export function ResultCard({ result }: { result: Result }) {
   const { match, report, dispute } = result;
   const stage = stageOf(result, me.id);
   const against = t('results.against', { name: words.opponents(match) });
-  const title = report && stage !== 'disputed' ? words.outcome(match, report.score) : against;
+  const title = report && !dispute ? words.outcome(match, report.score) : against;
 
   return (
     <Card testID="result-card">
@@ -31,8 +30,9 @@ export function ResultCard({ result }: { result: Result }) {
         subtitle={words.state(result)}
         onPress={() => router.push(`/match/${match.id}`)}
       />
-      {stage === 'disputed' && dispute && <Banner message={words.grounds(dispute)} />}
-      {stage !== 'waiting' && <ResultActions result={result} />}
+      {(dispute || stage !== 'waiting') && (
+        <ResultActions result={result} withVersions={dispute !== null} />
+      )}
     </Card>
   );
 }

@@ -17,6 +17,7 @@ import { playersOn } from './viewpoint';
 /** A row for each side, the winner's first. */
 export function Scoreboard({ match, score }: { match: PlayedMatch; score: Score }) {
   const { t } = useTranslation();
+  const shortNameOf = useFormat().namesAmong(match.players);
   const winner = winnerOf(score);
   const minWidth = 28 * Math.min(useTextScale(), FIXED_TEXT_SCALE);
   const top = winner ?? 'a';
@@ -32,6 +33,7 @@ export function Scoreboard({ match, score }: { match: PlayedMatch; score: Score 
                 <Player
                   key={player.id}
                   player={player}
+                  shortName={shortNameOf(player)}
                   short={match.format === 'doubles'}
                   lost={lost}
                 />
@@ -65,7 +67,9 @@ export function Scoreboard({ match, score }: { match: PlayedMatch; score: Score 
   );
 }
 
-function Player({ player, short, lost }: { player: Person; short: boolean; lost: boolean }) {
+type PlayerProps = { player: Person; shortName: string; short: boolean; lost: boolean };
+
+function Player({ player, shortName, short, lost }: PlayerProps) {
   const format = useFormat();
   // With doubled text or zoom, three sets leave room for a first name only.
   const cramped = useIsNarrow(280);
@@ -73,11 +77,11 @@ function Player({ player, short, lost }: { player: Person; short: boolean; lost:
     <>
       {!cramped && <Avatar person={player} size={34} />}
       <Text variant="label" color={lost ? 'muted' : 'text'} style={{ flexShrink: 1 }}>
-        {short || cramped ? format.firstName(player) : format.name(player)}
+        {short || cramped ? shortName : format.name(player)}
       </Text>
     </>
   );
-  if (player.name === null) return <Row style={styles.player}>{content}</Row>;
+  if (player.name === null || player.guest) return <Row style={styles.player}>{content}</Row>;
   return (
     <Press aria-label={player.name} onPress={pageOpener(player)} style={styles.player}>
       {content}

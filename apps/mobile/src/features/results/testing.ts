@@ -37,6 +37,8 @@ export const lottesReport: Report = {
 export const resultOf = (changes: Partial<Result> = {}): Result => ({
   match: played,
   status: 'scheduled',
+  rated: true,
+  added: false,
   looseTeams: false,
   report: null,
   counterReport: null,

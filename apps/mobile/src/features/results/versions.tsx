@@ -33,7 +33,7 @@ export function Versions({ result: { match, report, counterReport, dispute }, un
             </Fragment>
           ),
       )}
-      {dispute && <Banner message={words.grounds(dispute)} />}
+      {dispute && <Banner message={words.grounds(match, dispute)} />}
     </>
   );
 }

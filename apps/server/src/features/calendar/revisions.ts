@@ -15,4 +15,5 @@ export const calendars: MatchSubscriber = {
   // A match that was called not played is on again once it has a score.
   reported: revise,
   disputed: revise,
+  withdrawn: revise,
 };

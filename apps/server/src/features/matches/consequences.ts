@@ -14,6 +14,7 @@ export const courtHolds: MatchSubscriber = {
     await hold(scope, match);
   },
   calledOff: (scope, { match }) => releaseCourt(scope, match.id),
+  withdrawn: (scope, { match }) => match.status === 'not_played' && releaseCourt(scope, match.id),
 };
 
 async function labelThread(scope: ActingScope, { match }: { match: MatchState }) {

@@ -11,23 +11,33 @@ const isOpen = (status: Result['status']) =>
 export const isOnSideOf = ({ side, teams }: Pick<Report, 'side' | 'teams'>, memberId: string) =>
   teams[side].includes(memberId);
 
-/** `stands` is false for the other side's version in a dispute. */
+/**
+ * `stands` is false for the other side's version in a dispute. `isRejected` says that the other
+ * side disputes this version and has given none of its own.
+ */
 export function reportRefusals(
   memberId: string | undefined,
   status: Result['status'],
-  report: Pick<Report, 'side' | 'teams'> & { stands: boolean },
+  report: Pick<Report, 'side' | 'teams'> & { stands: boolean; isRejected: boolean },
 ): Refusals<ReportAction> {
   const plays = memberId !== undefined && playersIn(report.teams).includes(memberId);
   const closed = (!plays && 'not_found') || (!isOpen(status) && 'result_settled');
   const isOurs = plays && isOnSideOf(report, memberId);
   const confirm = closed || (isOurs && 'result_own_side');
+  const correct = closed || (!isOurs && 'not_found');
   return {
     confirm,
     // Whoever reported first cannot overwrite the grounds on which their score was disputed.
     dispute: confirm || (!report.stands && 'result_changed'),
-    correct: closed || (!isOurs && 'not_found'),
+    correct,
+    // Or withdrawing and reporting again would be a way round the dispute.
+    withdraw: correct || (report.isRejected && 'result_changed'),
+    agreeNotPlayed: correct || (!report.isRejected && 'result_changed'),
   };
 }
+
+export const isLoneVersionDisputed = (result: { dispute: unknown; counterReport: unknown }) =>
+  result.dispute !== null && result.counterReport === null;
 
 /** The version that an answer is about. One that has been corrected since is refused. */
 export function openReport(result: Result, reportId: string): Report {
@@ -46,7 +56,8 @@ export function reportFor(
 ) {
   const report = openReport(result, reportId);
   const stands = report === result.report;
-  requireOpen(reportRefusals(memberId, result.status, { ...report, stands }), action);
+  const isRejected = isLoneVersionDisputed(result);
+  requireOpen(reportRefusals(memberId, result.status, { ...report, stands, isRejected }), action);
   return report;
 }
 

@@ -3,6 +3,7 @@ import type { Match } from '@clubmatch/contract/matches';
 import type { Report } from '@clubmatch/contract/results';
 import { DAY } from '@clubmatch/domain/dates';
 import { spanOf } from '@clubmatch/domain/moments';
+import { ADDED_LAPSES_AFTER } from '@clubmatch/domain/results';
 import { isDraw, scoreLine, winnerOf } from '@clubmatch/domain/scores';
 import { otherSide } from '@clubmatch/domain/sports';
 import type { Fact } from '../../platform/pages/layout';
@@ -93,7 +94,7 @@ export const matchPage: AnswerPage = async (reader, id) => {
   const words = pageWords[language];
   const match = await api.matches.get({ id });
   const { status, sides, mySide, court, proposal } = match;
-  const { report, counterReport, confirmsAt } = await api.results.get({ id });
+  const { report, counterReport, confirmsAt, added } = await api.results.get({ id });
   const droppedOut = match.droppedOut.includes(memberId);
 
   const partners = sides[mySide].filter((player) => player.id !== memberId);
@@ -111,6 +112,7 @@ export const matchPage: AnswerPage = async (reader, id) => {
 
   const reports = [report, counterReport].filter((one) => one !== null);
   const toConfirm = reports.flatMap((one) => scoreChoices(reader, id, one));
+  const lastDay = spanOf(match).end + AFTERWARDS + (added ? ADDED_LAPSES_AFTER + DAY : 0);
   return {
     title: say.game(match),
     state: droppedOut && status === 'scheduled' ? words.droppedOut : words.states[status],
@@ -120,7 +122,7 @@ export const matchPage: AnswerPage = async (reader, id) => {
     awaitsAnswer:
       proposal?.ours === false || (status === 'awaiting_confirmation' && toConfirm.length > 0),
     people: [...sides.a, ...sides.b],
-    until: Math.max(spanOf(match).end + AFTERWARDS, confirmsAt ? Date.parse(confirmsAt) + DAY : 0),
-    matchId: status === 'scheduled' || status === 'cancelled' ? id : null,
+    until: Math.max(lastDay, confirmsAt ? Date.parse(confirmsAt) + DAY : 0),
+    matchId: !added && (status === 'scheduled' || status === 'cancelled') ? id : null,
   };
 };

@@ -41,11 +41,15 @@ async function pageForAdmin(scope: MemberScope, results: ReturnType<typeof selec
 
 const PLAYED = sql`played_at, result.match_id`;
 
+/** Only its players can make an added result count, so their disagreement is not put to admins. */
+const AWAITS_RULING = sql<boolean>`result.disputed_at is not null
+  and (select origin from match where id = result.match_id) <> 'added'`;
+
 export async function countDisputes({ db }: MemberScope): Promise<number> {
   const { total } = await db
     .selectFrom('result')
     .select(sql<number>`count(*)::int`.as('total'))
-    .where('disputedAt', 'is not', null)
+    .where(AWAITS_RULING)
     .executeTakeFirstOrThrow();
   return total;
 }
@@ -55,7 +59,7 @@ export async function listDisputes(scope: MemberScope, { cursor }: { cursor?: st
   const page = await pageForAdmin(
     scope,
     selectResults(scope)
-      .where('result.disputedAt', 'is not', null)
+      .where(AWAITS_RULING)
       .where(pastTime(cursor, PLAYED, '>'))
       .orderBy('result.playedAt')
       .orderBy('result.matchId'),
@@ -101,7 +105,7 @@ export async function upholdReport(
   const result = await readForRuling(scope, id);
   if (isConfirmedWith(result, reportId)) return;
   const report = openReport(result, reportId);
-  if (!result.dispute) throw new Refusal('result_changed');
+  if (!result.dispute || result.added) throw new Refusal('result_changed');
   await confirmMatch(scope, id, report, 'admin');
   await logAdminAction(scope, 'result_upheld', describeMatch(result));
 }

@@ -1,8 +1,10 @@
-import { MINUTE } from '@clubmatch/domain/dates';
-import { REMINDS_BEFORE } from '@clubmatch/domain/results';
-import { type ClubScope, inClub, inSystem } from '../../platform/database/scopes';
+import { HOUR, MINUTE } from '@clubmatch/domain/dates';
+import { ADDED_LAPSES_AFTER, REMINDS_BEFORE } from '@clubmatch/domain/results';
+import { sql } from 'kysely';
+import { type ClubScope, type Scope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineJob, defineRecurringJob } from '../../platform/jobs/job';
-import { confirmOverdue } from '../matches/life/outcome';
+import { confirmOverdue, dropResult } from '../matches/life/outcome';
+import { trustedNow } from '../../platform/trusted-time';
 import { tellOfDeadline } from './notices';
 import { readResult } from './read';
 
@@ -18,6 +20,22 @@ const autoConfirm = defineRecurringJob('confirm-results', MINUTE, async (service
     do confirmed = await inClub(services, clubId, 'write', (scope) => confirmOverdue(scope, BATCH));
     while (confirmed === BATCH);
   }
+});
+
+const lapseAdded = defineRecurringJob('lapse-added-results', HOUR, async (services) => {
+  const addedBefore = new Date(Number(await trustedNow(services)) - ADDED_LAPSES_AFTER);
+  const overdue = ({ db }: Scope) =>
+    db
+      .selectFrom('match')
+      .where(sql<boolean>`origin = 'added' and status in ('awaiting_confirmation', 'disputed')`)
+      .where('createdAt', '<=', addedBefore);
+  const clubs = await inSystem(services, (scope) =>
+    overdue(scope).select('clubId').distinct().execute(),
+  );
+  for (const { clubId } of clubs)
+    await inClub(services, clubId, 'write', async (scope) => {
+      for (const { id } of await overdue(scope).select('id').execute()) await dropResult(scope, id);
+    });
 });
 
 interface Reported {
@@ -40,4 +58,4 @@ export function remindBeforeConfirming(scope: ClubScope, reported: Reported, con
   return reminder.enqueue(scope, { ...reported, clubId: scope.clubId }, remindAt);
 }
 
-export const resultsJobs = [autoConfirm, reminder];
+export const resultsJobs = [autoConfirm, lapseAdded, reminder];

@@ -30,6 +30,18 @@ const reported = defineNotice<Scored>('result.reported', {
   ],
 });
 
+const added = defineNotice<Scored>('result.added', {
+  ...reported,
+  nl: ({ actor, when, score }) => [
+    'Klopt deze uitslag?',
+    `${actor} voegde jullie wedstrijd van ${when} toe${inBrackets(score)}. Hij telt pas als je hem bevestigt.`,
+  ],
+  en: ({ actor, when, score }) => [
+    'Is this result right?',
+    `${actor} added your match of ${when}${inBrackets(score)}. It counts only if you confirm it.`,
+  ],
+});
+
 const aboutToConfirm = defineNotice<Scored>('result.aboutToConfirm', {
   kind: 'reminders',
   needsAnswer: true,
@@ -92,6 +104,27 @@ const voided = defineNotice('result.voided', {
   en: ({ when }) => ['Result voided', `The match of ${when} does not count.`],
 });
 
+const withdrawn = defineNotice('result.withdrawn', {
+  kind: 'results',
+  nl: ({ actor, when }) => [
+    'Uitslag ingetrokken',
+    `${actor} heeft de uitslag van ${when} ingetrokken.`,
+  ],
+  en: ({ actor, when }) => ['Result withdrawn', `${actor} withdrew the result of ${when}.`],
+});
+
+const lapsed = defineNotice('result.lapsed', {
+  kind: 'results',
+  nl: ({ when }) => [
+    'Uitslag vervallen',
+    `De uitslag van ${when} is niet bevestigd en telt niet mee.`,
+  ],
+  en: ({ when }) => [
+    'Result lapsed',
+    `The result of ${when} was not confirmed, and does not count.`,
+  ],
+});
+
 const scoreFor = ({ report }: Result, side: Side) => (report ? scoreLine(report.score, side) : '');
 
 const playerIds = ({ match }: Result) => match.players.map(({ id }) => id);
@@ -129,14 +162,21 @@ export const resultNotices: MatchSubscriber = {
     const result = await readResult(scope, match.id);
     if (!result.report) return;
     const reached = await reachedPlayers(scope, result);
-    tellSide(scope, reported, result, otherSide(result.report.side), reached);
+    const isNew = result.added && result.report.by.id === scope.memberId;
+    tellSide(scope, isNew ? added : reported, result, otherSide(result.report.side), reached);
   },
 
   async disputed(scope, { match }) {
     const result = await readResult(scope, match.id);
     const admins = (await readAdminIds(scope)).filter((id) => !playerIds(result).includes(id));
     notify(scope, disputed, { to: await reachedPlayers(scope, result), ...about(result) });
-    notify(scope, toSettle, { to: admins, ...about(result) });
+    if (!result.added) notify(scope, toSettle, { to: admins, ...about(result) });
+  },
+
+  async withdrawn(scope, { match }) {
+    const result = await readResult(scope, match.id);
+    const to = await reachedPlayers(scope, result);
+    notify(scope, scope.memberId ? withdrawn : lapsed, { to, ...about(result) });
   },
 
   async confirmed(scope, { match, by }) {

@@ -24,7 +24,7 @@ const en = {
     not_played: 'This match was called off.',
     awaiting_confirmation: 'The result has yet to be confirmed.',
     confirmed: 'The result is confirmed.',
-    disputed: 'The result is disputed. An admin looks at it.',
+    disputed: 'The result is disputed, and does not count yet.',
     void: 'This match does not count.',
   },
   droppedOut: 'You dropped out. We are looking for a substitute.',
@@ -35,7 +35,7 @@ const en = {
   askCancel: 'Call the match off? The others are told at once.',
   confirm: (score: string) => `Confirm ${score}`,
   dispute: 'That is not right',
-  askDispute: 'Dispute this result? An admin then looks at it.',
+  askDispute: 'Dispute this result? It does not count while it is disputed.',
   disputeReason: 'Answered from a mail: this result is not right.',
 };
 
@@ -63,7 +63,7 @@ const nl: typeof en = {
     not_played: 'Deze wedstrijd is afgezegd.',
     awaiting_confirmation: 'De uitslag wacht op bevestiging.',
     confirmed: 'De uitslag is bevestigd.',
-    disputed: 'De uitslag is betwist. Een beheerder kijkt ernaar.',
+    disputed: 'De uitslag is betwist en telt nog niet.',
     void: 'Deze wedstrijd telt niet mee.',
   },
   droppedOut: 'Je hebt je afgemeld. We zoeken een invaller.',
@@ -74,7 +74,7 @@ const nl: typeof en = {
   askCancel: 'De wedstrijd afzeggen? De anderen horen het meteen.',
   confirm: (score) => `Bevestig ${score}`,
   dispute: 'Dat klopt niet',
-  askDispute: 'Deze uitslag betwisten? Dan kijkt een beheerder ernaar.',
+  askDispute: 'Deze uitslag betwisten? Zolang hij betwist is, telt hij niet.',
   disputeReason: 'Geantwoord vanuit een mail: deze uitslag klopt niet.',
 };
 

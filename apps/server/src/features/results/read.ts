@@ -11,7 +11,7 @@ import { personIn } from '../clubs/people';
 import type { ActingScope } from '../matches/life/events';
 import { looseTeams } from '../matches/own-matches';
 import { mayMeet } from '../members/reach';
-import { reportRefusals } from './actions';
+import { isLoneVersionDisputed, reportRefusals } from './actions';
 
 /** The players of the row of `match` in a select. */
 export const playersOfMatch = sql<(PlayedMatch['players'][number] & { duoId: string | null })[]>`(
@@ -59,7 +59,7 @@ export function selectResults(scope: ActingScope) {
   return db
     .selectFrom('match')
     .leftJoin('result', 'result.matchId', 'match.id')
-    .select(['match.id', 'sport', 'format', 'match.startsAt', 'match.status'])
+    .select(['match.id', 'sport', 'format', 'match.startsAt', 'match.status', 'rated', 'origin'])
     .select(['confirmsAt', 'disputedAt', reasonFor(scope, memberId).as('disputeReason')])
     .select([
       playersOfMatch.as('players'),
@@ -83,22 +83,26 @@ export function toPlayedMatch(
 export function toResult({ zone, memberId }: ActingScope, row: ResultRow): Result {
   const { status, changes, confirmsAt } = row;
   const lineup = teamsOf(row.players);
+  const dispute = row.disputedAt && { by: row.disputedBy, reason: row.disputeReason };
+  const isRejected = isLoneVersionDisputed({ ...row, dispute });
   function describe(stored: StoredReport | null, stands: boolean): Report | null {
     if (!stored) return null;
     const { side, by, partnerId } = stored;
     const teams = partnerId ? withTeam(lineup, side, [by.id, partnerId]) : lineup;
-    const refusals = reportRefusals(memberId, status, { side, teams, stands });
+    const refusals = reportRefusals(memberId, status, { side, teams, stands, isRejected });
     return { ...stored, teams, actions: openActions(refusals) };
   }
   return {
     match: toPlayedMatch(zone, row),
     status,
+    rated: row.rated,
+    added: row.origin === 'added',
     looseTeams: row.looseTeams,
     report: describe(row.report, true),
     counterReport: describe(row.counterReport, false),
     changes,
     confirmsAt: confirmsAt && toClubIso(zone, confirmsAt),
-    dispute: row.disputedAt && { by: row.disputedBy, reason: row.disputeReason },
+    dispute,
   };
 }
 

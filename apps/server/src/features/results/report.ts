@@ -10,7 +10,7 @@ import {
   sameScore,
   winnerOf,
 } from '@clubmatch/domain/scores';
-import type { Side } from '@clubmatch/domain/sports';
+import type { Side, Sport } from '@clubmatch/domain/sports';
 import { type Teams, samePairs, samePlayers, sideIn, teamsOf } from '@clubmatch/domain/teams';
 import { isRepeat } from '../../platform/client-ids';
 import type { MemberScope } from '../../platform/database/scopes';
@@ -36,7 +36,7 @@ export function scoreColumns(score: Score) {
   };
 }
 
-type Version = Pick<Report, 'teams' | 'score'>;
+export type Version = Pick<Report, 'teams' | 'score'>;
 type NewReport = Version & { id: string; side: Side };
 
 /** The same version, told so that this member is on this side. */
@@ -45,7 +45,7 @@ const toldFrom = (memberId: string, side: Side, { teams, score }: Version): Vers
     ? { teams, score }
     : { teams: { a: teams.b, b: teams.a }, score: mirrored(score) };
 
-function sameVersion(memberId: string, one: Version, other: Version): boolean {
+export function sameVersion(memberId: string, one: Version, other: Version): boolean {
   const scoreOf = (version: Version) => toldFrom(memberId, 'a', version).score;
   return samePairs(one.teams, other.teams) && sameScore(scoreOf(one), scoreOf(other));
 }
@@ -80,17 +80,33 @@ interface Reporting {
 }
 
 export async function reportScore(scope: MemberScope, input: Reporting): Promise<Result> {
-  const { db, memberId, now } = scope;
-  const { id: matchId, reportId: id } = input;
+  const { id: matchId, reportId: id, score } = input;
   const result = await readOwnResult(scope, matchId);
-  const refusal = refuseScore(result.match.sport, input.score);
-  if (refusal) throw new Refusal('score_refused', { values: { reason: refusal.reason } });
+  requireScore(result.match.sport, score);
   if (await isRepeat(scope, id, input)) return result;
   if (!result.report) await readMatchFor(scope, matchId, 'report');
+  return fileReport(scope, result, {
+    id,
+    score,
+    teams: await teamsMeant(scope, result, input.teams),
+  });
+}
 
-  const side = result.ownSide;
-  const named = { teams: await teamsMeant(scope, result, input.teams), score: input.score };
-  const { teams, score } = toldFrom(memberId, side, named);
+export function requireScore(sport: Sport, score: Score): void {
+  const refusal = refuseScore(sport, score);
+  if (refusal) throw new Refusal('score_refused', { values: { reason: refusal.reason } });
+}
+
+/** Stores the member's version of a match that they played in, and takes the step that follows. */
+export async function fileReport(
+  scope: MemberScope,
+  result: Result,
+  { id, ...version }: Version & { id: string },
+): Promise<Result> {
+  const { db, memberId, now } = scope;
+  const matchId = result.match.id;
+  const side = sideIn(teamsOf(result.match.players), memberId);
+  const { teams, score } = toldFrom(memberId, side, version);
   await db
     .insertInto('scoreReport')
     .values({
@@ -127,7 +143,8 @@ async function takeReport(scope: MemberScope, result: Result, sent: NewReport): 
   await openDispute(scope, match.id, { counterReportId: sent.id, disputedBy });
 }
 
-async function reportFirst(scope: MemberScope, { match, status }: Result, sent: NewReport) {
+async function reportFirst(scope: MemberScope, result: Result, sent: NewReport) {
+  const { match, status } = result;
   const contested = status === 'not_played' && !(await calledOffBySide(scope, match.id, sent));
   await scope.db
     .insertInto('result')
@@ -135,16 +152,20 @@ async function reportFirst(scope: MemberScope, { match, status }: Result, sent: 
       matchId: match.id,
       playedAt: new Date(match.start),
       reportId: sent.id,
-      confirmsAt: contested ? null : startCountdown(scope, match.id, sent.id),
+      confirmsAt: contested ? null : startCountdown(scope, result, sent.id),
       disputedAt: contested ? scope.now : null,
     })
     .execute();
   await markUnsettled(scope, match.id, contested ? 'disputed' : 'reported', sent.teams);
+  // Guests have no account with which to answer, and their matches are not rated.
+  const opponents = match.players.filter(({ id }) => !isOnSideOf(sent, id));
+  if (opponents.every(({ guest }) => guest)) await confirmMatch(scope, match.id, sent, 'player');
 }
 
 /** After a dispute only an answer or an admin settles it, or a correction would be a way round. */
-async function correct(scope: MemberScope, { match, dispute }: Result, sent: NewReport) {
-  const confirmsAt = dispute ? null : startCountdown(scope, match.id, sent.id);
+async function correct(scope: MemberScope, result: Result, sent: NewReport) {
+  const { match, dispute } = result;
+  const confirmsAt = dispute ? null : startCountdown(scope, result, sent.id);
   await scope.db
     .updateTable('result')
     .set({ reportId: sent.id, confirmsAt })
@@ -153,9 +174,11 @@ async function correct(scope: MemberScope, { match, dispute }: Result, sent: New
   await markUnsettled(scope, match.id, 'reported', sent.teams);
 }
 
-function startCountdown(scope: MemberScope, matchId: string, reportId: string) {
+/** Says when the report confirms itself, which that of an added match never does. */
+export function startCountdown(scope: MemberScope, { match, added }: Result, reportId: string) {
+  if (added) return null;
   const confirmsAt = new Date(Number(scope.now) + CONFIRMS_AFTER);
-  remindBeforeConfirming(scope, { matchId, reportId }, confirmsAt);
+  remindBeforeConfirming(scope, { matchId: match.id, reportId }, confirmsAt);
   return confirmsAt;
 }
 

@@ -1,8 +1,10 @@
 import { forMember } from '../../platform/http/implement';
+import { addResult } from './add';
 import { confirmReport, disputeReport } from './answer';
 import { listConfirmed, listDisputes, upholdReport, voidResult } from './disputes';
 import { readOpenResults, readOwnResult } from './read';
 import { reportScore } from './report';
+import { withdrawReport } from './withdraw';
 
 const route = forMember.results;
 
@@ -12,6 +14,8 @@ export const resultsRoutes = {
     items: await readOpenResults(context.scope),
   })),
   report: route.report.handler(({ context, input }) => reportScore(context.scope, input)),
+  add: route.add.handler(({ context, input }) => addResult(context.scope, input)),
+  withdraw: route.withdraw.handler(({ context, input }) => withdrawReport(context.scope, input)),
   confirm: route.confirm.handler(({ context, input }) => confirmReport(context.scope, input)),
   dispute: route.dispute.handler(({ context, input }) => disputeReport(context.scope, input)),
   disputes: route.disputes.handler(({ context, input }) => listDisputes(context.scope, input)),

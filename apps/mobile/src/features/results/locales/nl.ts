@@ -8,6 +8,55 @@ export const nl: typeof en = {
   send: 'Uitslag versturen',
   sent: 'Uitslag verstuurd',
   notSent: 'Niet verstuurd: {{score}}. {{why}}',
+  sentDisputed: 'Verstuurd. Jullie zijn het niet eens, dus de uitslag telt nog niet.',
+  change: 'Aanpassen',
+  dontSend: 'Niet versturen',
+  claim: 'Volgens {{name}}: {{score}}',
+  consequence: {
+    arranged: 'De uitslag telt zodra de tegenpartij hem bevestigt, of na 72 uur.',
+    added: 'De uitslag telt pas als de tegenpartij hem bevestigt.',
+    forFun: 'Jullie speelden voor de lol, dus ratings veranderen niet.',
+    contested: 'Zolang jullie uitslagen verschillen, telt geen van beide.',
+  },
+  unusual: {
+    title: 'Werd het echt {{score}}?',
+    sets: 'Een set eindigt meestal op 6 met twee verschil, 7–5 of 7–6, en een supertiebreak op 10. Zijn jullie eerder gestopt, kies dan Tijd was om of Gestaakt.',
+    points:
+      'Een game eindigt meestal op 11, 15 of 21, met twee verschil. Zijn jullie eerder gestopt, kies dan Tijd was om of Gestaakt.',
+    send: 'Ja, versturen',
+  },
+  withdraw: {
+    label: 'Uitslag intrekken',
+    question: 'Deze uitslag intrekken?',
+    effect: 'Hij telt dan niet mee. Je kunt later opnieuw een uitslag invullen.',
+    confirm: 'Trek {{score}} in',
+    done: 'Uitslag ingetrokken',
+  },
+  notPlayed: {
+    label: 'We hebben toch niet gespeeld',
+    question: 'Is er niet gespeeld?',
+    effect: 'Je trekt je uitslag in, en daarmee is het geschil voorbij.',
+  },
+  add: {
+    title: 'Uitslag toevoegen',
+    intro: 'Gespeeld zonder het hier af te spreken? Kies de spelers en vul daarna de stand in.',
+    format: 'Enkel of dubbel',
+    seat: {
+      partner: 'Je partner',
+      opponent: 'Tegenstander',
+      secondOpponent: 'Tweede tegenstander',
+    },
+    choose: 'Kies een clubgenoot',
+    clubmate: 'Clubgenoot',
+    changePlayers: 'Spelers wijzigen',
+    toScore: 'Stand invullen',
+    began: 'Begonnen rond',
+    disputed: 'Betwist: telt alleen als jullie het eens worden',
+    disputeHint:
+      'De uitslag telt alleen als jullie het eens worden. De andere spelers kunnen je reden lezen.',
+  },
+  changedMeanwhile: 'De uitslag is gewijzigd terwijl je typte. Je reden blijft staan.',
+  seeChange: 'Bekijk de nieuwe uitslag',
   formatLabel: 'Telling',
   format: {
     sets: 'Sets',
@@ -24,10 +73,9 @@ export const nl: typeof en = {
     walkover: 'Walk-over',
   },
   endingHint: {
-    finished: 'De uitslag telt zodra de tegenpartij hem bevestigt, of na 72 uur.',
     timed: 'Jullie speelden op tijd. Het hoogste totaal wint; een gelijk totaal is gelijkspel.',
     unfinished: 'Verregend of afgebroken. De stand blijft bewaard, ratings veranderen niet.',
-    retired: 'Iemand moest stoppen. Vul de stand tot dan in; dit telt voor de ranglijst.',
+    retired: 'Iemand moest stoppen. Vul de stand tot dan in; dit telt als winst en verlies.',
     walkover: 'Iemand kwam niet opdagen. Ratings veranderen niet.',
   },
   endingNote: {
@@ -69,7 +117,7 @@ export const nl: typeof en = {
     confirmed: 'Uitslag bevestigd',
     void: 'Geschrapt door een beheerder: telt niet mee',
   },
-  confirm: 'Bevestigen',
+  confirm: 'Bevestig {{score}}',
   ratingIn: {
     singles: 'Je rating ging naar {{rating}}',
     doubles: 'Je dubbelrating ging naar {{rating}}',
@@ -104,7 +152,7 @@ export const nl: typeof en = {
     noneHint: 'Zijn spelers het oneens over een uitslag, dan zie je hier beide versies.',
     corrected: 'De uitslag is daarna verbeterd; de tegenpartij heeft nog niet gereageerd.',
     uphold: 'Toekennen',
-    upholdOf: 'Uitslag van {{name}} toekennen',
+    upholdOf: 'Toekennen: uitslag van {{name}} {{score}}',
     upholdHint: 'Dit wordt de uitslag, en de spelers krijgen bericht.',
     void: 'Schrappen',
     voidTitle: 'Deze uitslag schrappen?',
@@ -139,6 +187,9 @@ export const nl: typeof en = {
     score_refused_walkoverWithScore:
       'Een walk-over heeft geen stand. Waren jullie al begonnen, kies dan Opgave.',
     result_too_early: 'De wedstrijd is nog niet begonnen',
+    result_in_future: 'Die tijd moet nog komen. Kies wanneer jullie begonnen.',
+    result_too_old: 'Je kunt een uitslag tot {{days}} dagen na de wedstrijd toevoegen',
+    result_players: 'Kies twee even grote teams, met jezelf in een ervan',
     result_settled:
       'Deze uitslag staat al vast. Klopt hij niet, vraag dan een beheerder hem te schrappen.',
     result_changed: 'De uitslag is net gewijzigd. Bekijk hem opnieuw.',

@@ -52,6 +52,8 @@ interface Details {
   substituted: { memberId: string; leaverId: string };
   reported: object;
   disputed: object;
+  /** Its only score is gone: a player took it back, or it was an added one and lapsed. */
+  withdrawn: object;
   confirmed: { by: 'player' | 'admin' | 'deadline' };
   voided: object;
 }

@@ -34,6 +34,28 @@ export async function markUnsettled(
   await raise(scope, step, id, {});
 }
 
+/**
+ * Removes a result that is not settled. An added match goes with it. An arranged one is as it was
+ * before, or not played if the score was disputed: then in the name of whoever disputed it.
+ */
+export async function dropResult(scope: ActingScope, id: string): Promise<void> {
+  const { disputedAt, disputedBy } = await scope.db
+    .deleteFrom('result')
+    .where('matchId', '=', id)
+    .returning(['disputedAt', 'disputedBy'])
+    .executeTakeFirstOrThrow();
+  await scope.db
+    .updateTable('match')
+    .set({
+      status: sql`case when origin = 'added' then 'cancelled'
+        when ${disputedAt !== null} or called_off_by is not null then 'not_played' else 'scheduled' end`,
+      calledOffBy: sql`coalesce(${disputedBy}, called_off_by)`,
+    })
+    .where('id', '=', id)
+    .execute();
+  await raise(scope, 'withdrawn', id, {});
+}
+
 /** Makes a report the result, with the teams that it names, and moves the ratings. */
 export async function confirmMatch(
   scope: MemberScope,

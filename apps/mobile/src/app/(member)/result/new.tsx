@@ -1,0 +1,1 @@
+export { AddResultScreen as default } from '@/features/results/add-screen';
