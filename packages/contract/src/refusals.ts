@@ -18,6 +18,7 @@ import type { FieldProblem } from './problems';
 import { duosRefusals } from './duos';
 import { partnersRefusals } from './partners';
 import { gamesRefusals } from './games';
+import { seriesRefusals } from './series';
 
 /** Every way in which the API says no, with its HTTP status. Clients branch on the code alone. */
 export const refusals = {
@@ -48,6 +49,7 @@ export const refusals = {
   ...duosRefusals,
   ...partnersRefusals,
   ...gamesRefusals,
+  ...seriesRefusals,
   ...agendaRefusals,
   ...feedRefusals,
   ...safetyRefusals,

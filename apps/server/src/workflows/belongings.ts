@@ -43,6 +43,8 @@ export const BELONGINGS: Belonging[] = [
   { table: 'post_reply' },
   { table: 'game', owner: 'opened_by', erase: "note = ''" },
   { table: 'game_seat' },
+  { table: 'series', owner: 'started_by' },
+  { table: 'series_organiser', erase: 'row' },
   { table: 'match_player' },
   { table: 'court_hold', owner: 'booked_by', erase: 'booked_by = null' },
   { table: 'score_report', owner: 'reported_by' },

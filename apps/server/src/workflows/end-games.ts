@@ -14,6 +14,7 @@ import {
 import { removeFromGame } from '../features/games/joining';
 import { endGame, endLapsedInvitations } from '../features/games/seats';
 import { canMeet } from '../features/members/reach';
+import { givePlaceUp } from '../features/series/places';
 import type { ClubScope } from '../platform/database/scopes';
 
 /** A game in which no other member has a seat is off. */
@@ -58,6 +59,12 @@ export async function endImpossibleGames(
     )
     .execute();
   for (const game of games.filter((each) => takesPlayers(each, scope.now))) {
+    // Two who may not meet can both keep their place in a date of a series.
+    if (game.seriesId) {
+      if (gaveUp.includes(game.sport) || !(await canMeet(scope, [memberId])))
+        await givePlaceUp(scope, game, memberId);
+      continue;
+    }
     const end = gaveUp.includes(game.sport) ? withdrawFrom : makeWay;
     await end(scope, await endLapsedInvitations(scope, game), memberId);
     await removeLeaversFromChat(scope, await readGame(scope, game.id));

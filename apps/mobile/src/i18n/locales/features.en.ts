@@ -22,3 +22,4 @@ export { en as feed } from '@/features/feed/locales/en';
 export { en as calendar } from '@/features/calendar/locales/en';
 export { en as overview } from '@/features/overview/locales/en';
 export { en as clubmates } from '@/features/clubmates/locales/en';
+export { en as series } from '@/features/series/locales/en';

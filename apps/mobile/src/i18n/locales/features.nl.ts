@@ -22,3 +22,4 @@ export { nl as feed } from '@/features/feed/locales/nl';
 export { nl as calendar } from '@/features/calendar/locales/nl';
 export { nl as overview } from '@/features/overview/locales/nl';
 export { nl as clubmates } from '@/features/clubmates/locales/nl';
+export { nl as series } from '@/features/series/locales/nl';

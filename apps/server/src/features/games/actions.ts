@@ -21,7 +21,7 @@ import {
 
 /**
  * A game with somebody whom the member may not meet does not exist for them. Nor does one that is
- * for invited players only, unless they have been asked.
+ * for invited players only, unless they have been asked. A series shows its dates itself.
  */
 export const visibleGames = (scope: MemberScope) =>
   selectGames(scope)
@@ -41,6 +41,7 @@ export const visibleGames = (scope: MemberScope) =>
         planId: sql`coalesce(game.match_id, game.id)`,
       }).as('busy'),
     ])
+    .where('seriesId', 'is', null)
     .where(
       sql<boolean>`(open_to_club
         or (select true from game_seat where game_id = game.id and member_id = ${scope.memberId}))`,
@@ -108,7 +109,7 @@ export function gameRefusals(
   const notHost = game.hostId !== memberId && 'not_found';
   // A match has no host to speak of: any of its players can look for a substitute.
   const noSay = (game.matchId ? state !== 'in' && 'not_found' : notHost) || closed;
-  const notOwn = notHost || closed || (!!game.matchId && 'game_closed');
+  const notOwn = notHost || closed || (!!(game.matchId ?? game.dateId) && 'game_closed');
   const hasPlace = state === 'waiting' || state === 'asking' || (state === 'in' && !game.matchId);
 
   return {

@@ -78,7 +78,8 @@ export const games: MatchSubscriber = {
     if (game.status !== 'open') return;
     await reviewGameAt(scope, id, scope.now);
     const { players, freeSeats } = seatingOf(game, scope.now);
-    const notice = game.openToClub || freeSeats <= 0 ? 'droppedOut' : 'substituteNeeded';
+    const notice =
+      game.openToClub || game.dateId || freeSeats <= 0 ? 'droppedOut' : 'substituteNeeded';
     tell(scope, game, notice, idsOf(players), match.id);
   },
 };

@@ -53,9 +53,9 @@ export type GameRow = InferResult<ReturnType<typeof selectGames>>[number];
 export const readGame = (scope: ClubScope, id: string) =>
   selectGames(scope).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-/** A game that still lacks a player then is off. */
-export const closesAt = ({ shortNotice, startsAt, endsAt }: GameRow) =>
-  shortNotice ? +endsAt : lapsesAt(+startsAt);
+/** A game that still lacks a player then is off. A date of a series takes players until it ends. */
+export const closesAt = ({ shortNotice, seriesId, startsAt, endsAt }: GameRow) =>
+  shortNotice || seriesId ? +endsAt : lapsesAt(+startsAt);
 
 /** An invitation runs out only where somebody else could take its seat. */
 export const seatKeptUntil = (game: GameRow, { since }: Seat) =>
@@ -67,7 +67,7 @@ export function seatingOf(game: GameRow, now: Date) {
   const people = (seats: Seat[]) => seats.map(({ person }) => person);
   const players = people(having('in'));
   const invited = people(having('invited').filter((seat) => seatKeptUntil(game, seat) > +now));
-  const freeSeats = seatsIn(game.format) - players.length - invited.length;
+  const freeSeats = (game.places ?? seatsIn(game.format)) - players.length - invited.length;
   const [waiting, asking] = [people(having('waiting')), people(having('asking'))];
   return { players, invited, waiting, asking, freeSeats };
 }
@@ -92,8 +92,9 @@ export const membersAmong = (people: Person[]) => idsOf(people.filter(({ guest }
 export const stateOf = (game: GameRow, memberId: string) =>
   game.seats.find(({ person }) => person.id === memberId)?.state;
 
+/** A date of a series is `full` once its courts have taken over from it. */
 export const takesPlayers = (game: GameRow, now: Date) =>
-  (game.status === 'open' || game.status === 'full') && +now < closesAt(game);
+  (game.status === 'open' || (game.status === 'full' && !game.seriesId)) && +now < closesAt(game);
 
 /** A seat in this game, as `occupiedAmong` asks about it. */
 export const seatIn = ({ id, matchId, startsAt, endsAt }: GameRow) =>

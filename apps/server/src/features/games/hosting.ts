@@ -68,6 +68,8 @@ async function requireRoomToHost({ db, now, memberId }: MemberScope) {
     .selectFrom('game')
     .select('id')
     .where('hostId', '=', memberId)
+    .where('seriesId', 'is', null)
+    .where('dateId', 'is', null)
     .where('status', '=', 'open')
     .where('startsAt', '>', now)
     .execute();

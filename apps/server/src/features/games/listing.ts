@@ -34,7 +34,7 @@ async function describe(scope: MemberScope, rows: VisibleGame[]): Promise<Game[]
     const { waiting, asking, ...seating } = seatingOf(game, now);
     const state = stateOf(game, memberId);
     const span = { start: +game.startsAt, end: +game.endsAt };
-    const lapsed = game.status === 'open' && +now >= closesAt(game);
+    const lapsed = game.status === 'open' && +now >= closesAt(game) && !game.playsShort;
     const invited = idsOf(seating.invited).includes(memberId);
     const refusals = gameRefusals(scope, game);
     const misfit = misfitOf(game, memberId);
@@ -81,9 +81,11 @@ export async function viewGame(scope: MemberScope, id: string): Promise<Game> {
 const toCome = ({ now }: ClubScope) =>
   sql<boolean>`starts_at > ${new Date(+now - LONGEST_GAME)} and status in ('open', 'full')`;
 
-/** A game that is a match already stands in its players' Agenda as that match. */
+/** A game that is a match already stands in its players' Agenda as that match, and a group shows who sits out. */
 const isStillAGame = ({ now, memberId }: MemberScope, game: VisibleGame) =>
-  takesPlayers(game, now) && !(game.matchId && stateOf(game, memberId) === 'in');
+  takesPlayers(game, now) &&
+  !(game.matchId && stateOf(game, memberId) === 'in') &&
+  !(game.dateId && stateOf(game, memberId) === 'waiting');
 
 type Which = { sport: Sport; format: Format; levels?: 'own' | 'other'; cursor?: string };
 

@@ -139,16 +139,26 @@ const gameNotices = {
   }),
 };
 
+type Told = Pick<GameRow, 'id' | 'startsAt'> & Partial<Pick<GameRow, 'seriesKind' | 'dateId'>>;
+
+/** The dates of groups and of club evenings have screens of their own. */
+export const subjectOf = ({ id, seriesKind }: Told) => ({
+  kind: seriesKind === 'group' ? 'date' : (seriesKind ?? 'game'),
+  id,
+});
+
+/** A group's court needs no host, and those who wait for it have heard that they sit out. */
+const NOT_FOR_A_GROUPS_COURT: (keyof typeof gameNotices)[] = ['hosting', 'waitEnded'];
+
 /** A notice about a game opens the game, or with `matchId` the match that it became. */
-export const tell = (
+export function tell(
   scope: ActingScope,
-  game: Pick<GameRow, 'id' | 'startsAt'>,
+  game: Told,
   notice: keyof typeof gameNotices,
   to: string[],
   matchId?: string | null,
-) =>
-  notify(scope, gameNotices[notice], {
-    to,
-    start: game.startsAt,
-    subject: matchId ? { kind: 'match', id: matchId } : { kind: 'game', id: game.id },
-  });
+): void {
+  if (game.dateId && NOT_FOR_A_GROUPS_COURT.includes(notice)) return;
+  const subject = matchId ? { kind: 'match', id: matchId } : subjectOf(game);
+  notify(scope, gameNotices[notice], { to, start: game.startsAt, subject });
+}

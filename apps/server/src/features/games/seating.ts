@@ -42,7 +42,8 @@ export async function settleSeats(scope: ClubScope, gameId: string): Promise<Gam
   if (!takesPlayers(found, scope.now)) return found;
   const before = await endLapsedInvitations(scope, await seatGuests(scope, found));
   const game = await unseatOccupied(scope, before);
-  if (game !== before && !game.matchId) await reviewGameAt(scope, gameId, scope.now);
+  if (game !== before && !game.matchId && !game.seriesId)
+    await reviewGameAt(scope, gameId, scope.now);
 
   const seated = await seatNextWaiting(scope, game);
   if (seated) {
@@ -50,6 +51,8 @@ export async function settleSeats(scope: ClubScope, gameId: string): Promise<Gam
     return settleSeats(scope, gameId);
   }
 
+  // A date of a series needs no host, and makes no match by itself.
+  if (game.seriesId) return game;
   const { players } = seatingOf(game, scope.now);
   const members = membersAmong(players);
   if (members.length === 0) await endGame(scope, game, 'cancelled');
@@ -122,7 +125,7 @@ export const reviewGame = defineJob<{ clubId: string; gameId: string }>(
       const start = +before.startsAt;
       if (!isDue(before, now)) return;
       if (+now >= closesAt(before))
-        return before.status === 'open'
+        return before.status === 'open' && !before.playsShort
           ? endGame(scope, before, 'lapsed')
           : endWaitingList(scope, before, 'waitEnded');
 

@@ -60,8 +60,10 @@ export async function unseatOccupied(scope: ClubScope, game: GameRow): Promise<G
   ];
   if (occupied.length === 0) return game;
   await giveUpSeats(scope, game, occupied);
-  tell(byItself(scope), game, 'unseated', occupied);
-  if (idsOf([...players, ...invited]).some((id) => occupied.includes(id)))
+  // Whoever sits out in a group waits for each of its courts, and need not hear of the others.
+  const upset = game.dateId ? occupied.filter((id) => seated.includes(id)) : occupied;
+  tell(byItself(scope), game, 'unseated', upset);
+  if (!game.seriesId && idsOf([...players, ...invited]).some((id) => occupied.includes(id)))
     tell(
       scope,
       game,
@@ -88,7 +90,9 @@ export async function seatNextWaiting(scope: ClubScope, game: GameRow) {
     gender,
   } of game.seats) {
     if (state !== 'waiting' || !hasRoomFor(game, gender, scope.now)) continue;
-    if (await canPlayTogether(scope, game.sport, [id, ...idsOf([...players, ...invited])])) {
+    // The draw keeps two apart who may not meet, so both can have a place in a date of a series.
+    const fellows = game.seriesId ? [] : idsOf([...players, ...invited]);
+    if (await canPlayTogether(scope, game.sport, [id, ...fellows])) {
       await takeSeat(scope, game, id);
       tell(scope, game, 'seated', [id]);
       return id;

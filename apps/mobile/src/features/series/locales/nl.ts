@@ -1,0 +1,13 @@
+import type { en } from './en';
+
+export const nl: typeof en = {
+  refusals: {
+    organisers_only: 'Alleen een organisator kan dit doen',
+    start_out_of_reach: 'Kies een begin dat nog moet komen, binnen een jaar',
+    last_date_before_first: 'De laatste datum ligt vóór de eerste',
+    ends_after_midnight: 'Het moet uiterlijk om middernacht afgelopen zijn',
+    change_too_far_ahead: 'Een wijziging kan tot 8 weken vooruit ingaan',
+    date_closed: 'Deze datum kan niet meer worden gewijzigd',
+    date_overlaps: 'Op die tijd staat al een andere datum gepland',
+  },
+};

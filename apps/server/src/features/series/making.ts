@@ -1,0 +1,85 @@
+/** Dates are made some weeks ahead, each exactly once: a series has one row for each of its days. */
+import { randomUUID } from 'node:crypto';
+import { type ClubDate, HOUR, MINUTE, clockTime } from '@clubmatch/domain/dates';
+import { comingDates } from '@clubmatch/domain/series';
+import { instantAt, wallTime } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
+import { type ClubScope, inClub, inSystem } from '../../platform/database/scopes';
+import { defineRecurringJob } from '../../platform/jobs/job';
+import { setEntry } from '../courts/manual-bookings';
+import { type Series, type SeriesDate, type SeriesKind, readSeries, selectDates } from './series';
+
+/** The columns of the series' date on this day. It keeps its time on the club's clock. */
+export function dateOn({ zone }: ClubScope, series: Series, day: ClubDate) {
+  const { places, courts, courtIds, lowestLevel, highestLevel, rated } = series;
+  const start = instantAt(zone, day, series.startMinute);
+  const times = { startsAt: new Date(start), endsAt: new Date(start + series.minutes * MINUTE) };
+  return { ...times, places, courts, courtIds, lowestLevel, highestLevel, rated };
+}
+
+/** Books a date's courts under the series' name, in place of what it had booked. */
+export async function blockCourts(
+  scope: ClubScope,
+  kind: SeriesKind,
+  { name }: Series,
+  { id, courtIds, startsAt, endsAt }: SeriesDate,
+): Promise<void> {
+  if (!kind.blocksCourts) return;
+  const { date, minutes } = wallTime(scope.zone, startsAt);
+  const [from, to] = [clockTime(minutes), clockTime(minutes + (+endsAt - +startsAt) / MINUTE)];
+  await setEntry(scope, id, { courtIds, date, from, to, weeks: 1, note: name });
+}
+
+/** Makes those of the coming dates that do not exist yet. */
+export async function makeDates(scope: ClubScope, kind: SeriesKind, id: string): Promise<void> {
+  const { db, now, zone } = scope;
+  const series = await readSeries(scope, kind, id);
+  await db.updateTable('series').set({ datesMadeAt: now }).where('id', '=', id).execute();
+  const { sport, format, startedBy: hostId } = series;
+  const rows = comingDates(series, wallTime(zone, now).date)
+    .map((day) => ({ id: randomUUID(), seriesDate: day, ...dateOn(scope, series, day) }))
+    .filter(({ startsAt }) => startsAt > now);
+  if (series.state !== 'running' || rows.length === 0) return;
+
+  const shared = {
+    seriesId: id,
+    seriesKind: kind.name,
+    sport,
+    format,
+    hostId,
+    tendAt: now,
+    openToClub: false,
+  };
+  const made = await db
+    .insertInto('game')
+    .values(rows.map((row) => ({ ...row, ...shared })))
+    .onConflict((conflict) => conflict.constraint('one_game_a_date').doNothing())
+    .returning('id')
+    .execute();
+  if (made.length === 0) return;
+  const dates = await selectDates(scope, kind)
+    .where(sql<boolean>`id = any (${made.map((date) => date.id)}::uuid[])`)
+    .orderBy('startsAt')
+    .execute();
+  for (const date of dates) await blockCourts(scope, kind, series, date);
+  await kind.made?.(scope, series, dates);
+}
+
+/** The job that keeps the series of one kind supplied with dates. It visits each about twice a day. */
+export const dateMaker = (kind: SeriesKind) =>
+  defineRecurringJob(`make ${kind.name} dates`, HOUR, async (services) => {
+    const due = await inSystem(services, ({ db, now }) =>
+      db
+        .selectFrom('series')
+        .select(['clubId', 'id'])
+        .where('kind', '=', kind.name)
+        .where('state', '=', 'running')
+        .where(
+          sql<boolean>`dates_made_at not between ${new Date(+now - 12 * HOUR)} and ${now}
+            and (last_date is null or last_date >= ${now}::timestamptz::date - 1)`,
+        )
+        .execute(),
+    );
+    for (const { clubId, id } of due)
+      await inClub(services, clubId, 'write', (scope) => makeDates(scope, kind, id));
+  });

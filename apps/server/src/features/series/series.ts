@@ -1,0 +1,103 @@
+/** A series repeats a game. Standing groups and club evenings are its two kinds. */
+import type { Repetition } from '@clubmatch/domain/series';
+import { type InferResult, sql } from 'kysely';
+import type { ClubScope, MemberScope } from '../../platform/database/scopes';
+import { Refusal, notFound } from '../../platform/refusal';
+import { type GameRow, selectGames } from '../games/game';
+
+export const selectSeries = ({ db }: ClubScope) =>
+  db
+    .selectFrom('series')
+    .selectAll('series')
+    .select(
+      sql<string[]>`array(
+        select member_id::text from series_organiser where series_id = series.id)`.as(
+        'organiserIds',
+      ),
+    );
+
+export type Series = InferResult<ReturnType<typeof selectSeries>>[number] & Repetition;
+
+/** One date of a series is a game with any number of places. */
+export type SeriesDate = GameRow & {
+  seriesId: string;
+  seriesKind: Series['kind'];
+  places: number;
+  courts: number;
+  courtIds: string[];
+};
+
+/** What one kind of series does by itself. Each step is part of the transaction that causes it. */
+export interface SeriesKind {
+  name: Series['kind'];
+  /** Whether each date books the series' courts under its name. */
+  blocksCourts: boolean;
+  /** These dates are new or were brought back, and nobody has a seat in them yet. */
+  made?(scope: ClubScope, series: Series, dates: SeriesDate[]): Promise<void>;
+  /** A date has another time or other courts. Its seats are as they were. */
+  changed?(scope: ClubScope, series: Series, date: SeriesDate, before: SeriesDate): Promise<void>;
+  /** A date was skipped, or is no longer part of the series. It is given as it was. */
+  off?(scope: ClubScope, series: Series, date: SeriesDate): Promise<void>;
+}
+
+export const readSeries = (
+  scope: ClubScope,
+  kind: Pick<SeriesKind, 'name'>,
+  id: string,
+): Promise<Series> =>
+  selectSeries(scope)
+    .where('id', '=', id)
+    .where('kind', '=', kind.name)
+    .executeTakeFirstOrThrow(notFound);
+
+/** A date that was taken out of its series has no `seriesDate`. One that was skipped keeps it. */
+export const selectDates = (scope: ClubScope, kind: Pick<SeriesKind, 'name'>) =>
+  selectGames(scope).where('seriesKind', '=', kind.name).$narrowType<{
+    seriesId: string;
+    seriesKind: Series['kind'];
+    places: number;
+    courts: number;
+    courtIds: string[];
+  }>();
+
+export const readDate = (
+  scope: ClubScope,
+  kind: Pick<SeriesKind, 'name'>,
+  id: string,
+): Promise<SeriesDate> =>
+  selectDates(scope, kind).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+/** Those that have not begun, skipped ones included, the soonest first. */
+export const datesToCome = (scope: ClubScope, series: Series): Promise<SeriesDate[]> =>
+  selectDates(scope, { name: series.kind })
+    .where('seriesId', '=', series.id)
+    .where('seriesDate', 'is not', null)
+    .where('startsAt', '>', scope.now)
+    .orderBy('startsAt')
+    .execute();
+
+export const isOff = ({ status }: Pick<GameRow, 'status'>) =>
+  status === 'cancelled' || status === 'lapsed';
+
+export function requireOrganiser({ memberId }: MemberScope, { organiserIds }: Series): void {
+  if (!organiserIds.includes(memberId)) throw new Refusal('organisers_only');
+}
+
+export async function setOrganiser(
+  { db }: ClubScope,
+  seriesId: string,
+  memberId: string,
+  organises: boolean,
+): Promise<void> {
+  await (
+    organises
+      ? db
+          .insertInto('seriesOrganiser')
+          .values({ seriesId, memberId })
+          .onConflict((conflict) => conflict.doNothing())
+      : db
+          .deleteFrom('seriesOrganiser')
+          .where('seriesId', '=', seriesId)
+          .where('memberId', '=', memberId)
+  ).execute();
+}
