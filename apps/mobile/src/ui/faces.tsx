@@ -6,9 +6,9 @@ import { Row } from './layout';
 import { Press } from './press';
 import { touchTarget } from './theme';
 
-/** What a tap on a clubmate does. A former member has no page. */
-export const pageOpener = ({ id, name }: Person) =>
-  name === null ? undefined : () => router.push(`/member/${id}`);
+/** What a tap on a clubmate does. A former member and a guest have no page. */
+export const pageOpener = ({ id, name, guest }: Person) =>
+  name === null || guest ? undefined : () => router.push(`/member/${id}`);
 
 /** One player's avatar, or a pair's, a little smaller. */
 export function Faces({ players, size }: { players: Person[]; size: number }) {
@@ -30,7 +30,7 @@ export function FaceLinks({ players }: { players: Person[] }) {
   return (
     <Row gap="xs">
       {players.map((player) =>
-        player.name === null ? (
+        player.name === null || player.guest ? (
           <Avatar key={player.id} person={player} />
         ) : (
           <Press

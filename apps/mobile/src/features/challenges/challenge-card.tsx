@@ -13,6 +13,7 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { CourtBadge, UnknownCourts, describeFreeCourts } from '../courts/court-badge';
+import { useGameName } from '../plans/game-name';
 import { useTeamName } from '../plans/team-name';
 import { openCompose } from './open-compose';
 import { useAccept, useClose } from './queries';
@@ -27,8 +28,9 @@ export function ChallengeCard({ challenge: saved, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const challenge = asOf(saved, useNow());
-  const { sport, status, incoming, opponents, note, theirMoments } = challenge;
+  const { status, incoming, opponents, note, theirMoments } = challenge;
   const name = useTeamName()(opponents);
+  const gameName = useGameName();
   const pending = status === 'pending';
   const deed = pending && (incoming ? 'challengesYou' : theirMoments.length > 0 && 'suggests');
   return (
@@ -43,7 +45,7 @@ export function ChallengeCard({ challenge: saved, onOpen }: Props) {
             ? t(`challenges.${deed}`, { name, count: opponents.length })
             : format.list(opponents.map(format.name))
         }
-        subtitle={format.game(sport, challenge.format)}
+        subtitle={gameName(challenge)}
         onPress={onOpen}
       />
       {note ? <Text>{`“${note}”`}</Text> : null}

@@ -11,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
+import { JustForFun } from '../plans/just-for-fun';
 import { useNewPlan } from '../plans/new-plan';
 import { useTeamName } from '../plans/team-name';
 import { askPermissionOnce } from '../notifications/permission';
@@ -37,6 +38,7 @@ export function ComposeScreen() {
   const [send, counter] = [useSendChallenge(), useCounter()];
   const plan = useNewPlan('challenge');
   const [note, setNote] = useState('');
+  const [rated, setRated] = useState(true);
   const pending = answering || other?.id === plan.id ? undefined : other;
   useLeaveGuard(note !== '');
 
@@ -49,7 +51,10 @@ export function ComposeScreen() {
     };
     return answering
       ? counter.attempt({ id: answering, moments }, done)
-      : plan.attempt((id) => send.run({ id, sport, format, opponentId, moments, note }), done);
+      : plan.attempt(
+          (id) => send.run({ id, sport, format, opponentId, moments, note, rated }),
+          done,
+        );
   }
 
   const name = query.data && nameOf(query.data.players);
@@ -89,15 +94,18 @@ export function ComposeScreen() {
       <Loaded query={query}>
         {({ ownPlayers, players }) => (
           <>
-            <Stakes
-              sport={sport}
-              format={format}
-              opponentId={opponentId}
-              own={ownPlayers}
-              other={players}
-            />
+            {(answering ? other?.rated !== false : rated) && (
+              <Stakes
+                sport={sport}
+                format={format}
+                opponentId={opponentId}
+                own={ownPlayers}
+                other={players}
+              />
+            )}
             <DurationChoice value={picks.minutes} onChange={picks.setMinutes} />
             <MomentChoice sport={sport} picks={picks} />
+            {!answering && <JustForFun rated={rated} onChange={setRated} />}
             {!answering && (
               <TextField
                 multiline

@@ -15,6 +15,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { CourtBadge } from '../courts/court-badge';
+import { useGameName } from '../plans/game-name';
 import { JoinButtons } from './join-buttons';
 
 export const isOn = ({ status }: Game) => status === 'open' || status === 'full';
@@ -29,17 +30,26 @@ export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
         low: format.number(lowestLevel, 1),
         high: format.number(highestLevel, 1),
       });
+  const about = [
+    useGameName()(game),
+    game.category && t(`games.category.${game.category}`),
+    game.openToClub ? levels : t('games.invitedOnly'),
+  ];
   return (
     <Card>
       <ListRow
         prominent
         title={format.span(game)}
-        subtitle={`${format.game(game.sport, game.format)} · ${levels}`}
+        subtitle={about.filter(Boolean).join(' · ')}
         onPress={linked ? () => router.push(`/game/${game.id}`) : undefined}
       />
       {game.mine === 'invited' && (
-        <Text>{t('games.invitesYou', { name: format.firstName(game.host) })}</Text>
+        <Text>{t('games.invitesYou', { name: format.name(game.host) })}</Text>
       )}
+      {linked &&
+        game.asking.map((person) => (
+          <Text key={person.id}>{t('games.asksToJoin', { name: format.name(person) })}</Text>
+        ))}
       {game.note ? <Text>{`“${game.note}”`}</Text> : null}
       {isOn(game) && (
         <>

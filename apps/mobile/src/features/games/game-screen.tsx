@@ -1,26 +1,22 @@
-import type { Person } from '@clubmatch/contract/fields';
 import type { Game } from '@clubmatch/contract/games';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Link from 'lucide-react-native/icons/link';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Pencil from 'lucide-react-native/icons/pencil';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
-import { useFormat } from '@/i18n/format';
-import { Avatar } from '@/ui/avatar';
-import { Badge } from '@/ui/badge';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
-import { pageOpener } from '@/ui/faces';
 import { ListRow } from '@/ui/list-row';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
 import { PlanScreen } from '../plans/plan-screen';
 import { ChatRow } from '../chat/chat-button';
 import { copy } from '../clubs/copy';
 import { MatchButton } from '../matches/match-button';
 import { GameCard, isOn } from './game-card';
-import { useCancelGame, useGame, useLeave } from './queries';
+import { GamePlayers, JoinRequests } from './game-players';
+import { useCancelGame, useGame, useLeave, useOpenUp } from './queries';
 
 export function GameScreen() {
   const { t } = useTranslation();
@@ -36,7 +32,8 @@ export function GameScreen() {
       {(game) => (
         <>
           <GameCard game={game} />
-          <Players game={game} />
+          <JoinRequests game={game} />
+          <GamePlayers game={game} />
           {game.threadId && <ChatRow threadId={game.threadId} />}
           {isOn(game) && <Actions game={game} />}
         </>
@@ -45,36 +42,9 @@ export function GameScreen() {
   );
 }
 
-function Players({ game }: { game: Game }) {
+function Actions({ game: { id, link, actions, openToClub } }: { game: Game }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const row = (person: Person, seat: 'in' | 'invited') => (
-    <ListRow
-      key={person.id}
-      leading={<Avatar person={person} size={36} />}
-      title={format.name(person)}
-      trailing={<Badge tone={seat === 'in' ? 'good' : 'neutral'} label={t(`games.seat.${seat}`)} />}
-      onPress={pageOpener(person)}
-    />
-  );
-  if (game.players.length === 0) return null;
-  return (
-    <Section
-      title={t('games.players')}
-      aside={game.waiting > 0 ? t('games.waiting', { count: game.waiting }) : undefined}
-    >
-      <RowGroup>
-        {game.players.map((person) => row(person, 'in'))}
-        {isOn(game) && game.invited.map((person) => row(person, 'invited'))}
-      </RowGroup>
-      {game.status === 'open' && <Text variant="caption">{t('games.howItFills')}</Text>}
-    </Section>
-  );
-}
-
-function Actions({ game: { id, link, actions } }: { game: Game }) {
-  const { t } = useTranslation();
-  const [leave, cancel] = [useLeave(), useCancelGame()];
+  const [leave, cancel, openUp] = [useLeave(), useCancelGame(), useOpenUp()];
 
   // A desktop browser has no share sheet.
   const share = () =>
@@ -89,13 +59,32 @@ function Actions({ game: { id, link, actions } }: { game: Game }) {
     };
     if (await confirm({ ...words, danger: true })) await { leave, cancel }[how].attempt({ id });
   }
+  async function askToOpenUp() {
+    const words = { title: t('games.openUpTitle'), message: t('games.howItFills') };
+    if (await confirm({ ...words, confirmLabel: t('games.openUp') })) await openUp.attempt({ id });
+  }
 
   return (
     <RowGroup>
+      {actions.includes('edit') && (
+        <ListRow
+          icon={Pencil}
+          title={t('games.edit')}
+          onPress={() => router.push(`/game/edit?id=${id}`)}
+        />
+      )}
+      {actions.includes('openUp') && (
+        <ListRow
+          icon={Megaphone}
+          title={t('games.openUp')}
+          disabled={openUp.blocked}
+          onPress={askToOpenUp}
+        />
+      )}
       <ListRow
         icon={Link}
         title={t('games.share')}
-        subtitle={t('games.shareHint')}
+        subtitle={t(openToClub ? 'games.shareHint' : 'games.shareHintInvited')}
         onPress={share}
       />
       {actions.includes('leave') && (

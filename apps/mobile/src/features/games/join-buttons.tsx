@@ -9,21 +9,36 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { askPermissionOnce } from '../notifications/permission';
-import { useJoin, useLeave } from './queries';
+import { useAskToJoin, useJoin, useLeave } from './queries';
 
 export function JoinButtons({ game }: { game: Game }) {
-  const { id, mine, fits, freeSeats, invited, actions } = game;
+  const { id, mine, misfit, freeSeats, invited, actions } = game;
   const { t } = useTranslation();
-  const [join, leave] = [useJoin(), useLeave()];
+  const [join, leave, ask] = [useJoin(), useLeave(), useAskToJoin()];
   const lacking = freeSeats + invited.length;
   if (mine === 'in')
     return lacking > 0 && <Text variant="caption">{t('games.lacking', { count: lacking })}</Text>;
-  if (mine === 'waiting') return <Text variant="caption">{t('games.youWait')}</Text>;
+  if (mine === 'waiting')
+    return <Text variant="caption">{t('games.waitingPlace', { place: game.waitingPlace })}</Text>;
+  if (mine === 'asking') return <Text variant="caption">{t('games.youAsked')}</Text>;
   const hasSeat = actions.includes('join');
   const welcome = hasSeat || actions.includes('wait');
   if (!welcome && !actions.includes('decline')) {
-    const why = !fits ? 'level_outside_range' : game.busy ? 'you_are_busy' : 'waiting_list_full';
-    return <Text variant="caption">{t(`games.refusals.${why}`)}</Text>;
+    const why = misfit ?? (game.busy ? 'you_are_busy' : 'waiting_list_full');
+    return (
+      <>
+        <Text variant="caption">{t(`refusals.${why}`)}</Text>
+        {actions.includes('ask') && (
+          <Button
+            variant="secondary"
+            label={t('games.ask')}
+            busy={ask.busy}
+            disabled={ask.blocked}
+            onPress={() => ask.attempt({ id })}
+          />
+        )}
+      </>
+    );
   }
 
   async function takeSeat(orWait: boolean) {

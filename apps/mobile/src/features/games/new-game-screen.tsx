@@ -1,60 +1,86 @@
 import type { Person } from '@clubmatch/contract/fields';
-import { MAX_NOTE } from '@clubmatch/domain/challenges';
-import { type LevelRange, rangeAround } from '@clubmatch/domain/games';
-import type { Duration } from '@clubmatch/domain/moments';
-import type { Format, Sport } from '@clubmatch/domain/sports';
+import { rangeAround } from '@clubmatch/domain/games';
+import { type Format, type Sport, formatsOf } from '@clubmatch/domain/sports';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { FieldRow } from '@/ui/field';
+import { Field } from '@/ui/field';
 import { useLeaveGuard } from '@/ui/leave-guard';
-import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
-import { Select } from '@/ui/select';
-import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
-import { DurationChoice } from '../challenges/moment-choice';
-import { PartnerChoice } from '../duos/partner-choice';
-import { useNewPlan } from '../plans/new-plan';
-import { StartFields, useStartChoice } from '../plans/start-fields';
+import { Segmented } from '@/ui/segmented';
+import { SportPicker, useSport } from '@/ui/sport-picker';
+import { Switch } from '@/ui/toggles';
+import { useClubmate } from '../clubmates/queries';
 import { askPermissionOnce } from '../notifications/permission';
+import { useNewPlan } from '../plans/new-plan';
+import { type Lineup, lineupFor, memberIdsIn, namedIn, sidesIn } from './lineup';
 import { useCreateGame, useGames } from './queries';
+import { SeatFields } from './seat-fields';
+import { TermFields, type Terms } from './term-fields';
+import { TimeFields, useGameTime } from './time-fields';
 
-const halfLevels = [1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5];
+/** `with` is a clubmate who has a seat from the start. */
+type Params = { sport?: string; format?: string; with?: string };
+
+/** What the link asks for, as far as the member plays that. */
+function useSportAndFormat(asked: Params) {
+  const { options, value: usual } = useSport();
+  const [chosen, choose] = useState(asked);
+  const sport = options.find((each) => each === chosen.sport) ?? usual;
+  const format = formatsOf(sport).find((each) => each === chosen.format) ?? 'doubles';
+  return {
+    sports: options,
+    sport,
+    format,
+    setSport: (value: Sport) => choose({ sport: value, format }),
+    setFormat: (value: Format) => choose({ sport, format: value }),
+  };
+}
+
+const startingWith = (member: Person | undefined): Lineup => [member && { member }];
 
 export function NewGameScreen() {
   const { t } = useTranslation();
-  const words = useFormat();
-  const { sport, format } = useLocalSearchParams<{ sport: Sport; format: Format }>();
+  const params = useLocalSearchParams<Params>();
+  const { sports, sport, format, setSport, setFormat } = useSportAndFormat(params);
   const create = useCreateGame();
-  const ownLevel = useGames(sport, format).data?.ownLevel;
   const plan = useNewPlan('game');
-  const [minutes, setMinutes] = useState<Duration>(90);
-  const [chosenRange, setRange] = useState<LevelRange>();
-  const [partner, setPartner] = useState<Person>();
-  const [note, setNote] = useState('');
-  const choice = useStartChoice({ sport, minutes });
-  const start = choice.chosen?.start;
-  const range = chosenRange ?? rangeAround(ownLevel ?? 3);
-  const levels = halfLevels.map((value) => ({ value, label: words.number(value, 1) }));
-  useLeaveGuard(note !== '');
+  const ownLevel = useGames(sport, format).data?.ownLevel;
+  const first = useClubmate(params.with).data?.member;
+  const [seats, setSeats] = useState<Lineup>();
+  const [evenTeams, setEvenTeams] = useState(false);
+  const [emptySeats, setEmptySeats] = useState<'club' | 'invited'>('club');
+  const [changes, setChanges] = useState<Partial<Terms>>({});
+
+  const lineup = lineupFor(format, seats ?? startingWith(first));
+  const [hasNamed, allNamed] = [lineup.some(Boolean), lineup.every(Boolean)];
+  const openToClub = !hasNamed || (!allNamed && emptySeats === 'club');
+  const terms = {
+    ...rangeAround(ownLevel ?? 3),
+    category: null,
+    rated: true,
+    note: '',
+    ...changes,
+  };
+  const time = useGameTime({ sport, hasNamed, everybody: allNamed ? memberIdsIn(lineup) : [] });
+  const { start, minutes } = time;
+  useLeaveGuard(terms.note !== '' || Boolean(seats?.some(Boolean)));
 
   function submit() {
     if (!start) return;
     void askPermissionOnce();
-    const partnerId = partner?.id;
-    const inviteeIds = partnerId ? [partnerId] : [];
-    const game = { sport, format, start, minutes, ...range, note, inviteeIds, partnerId };
+    const named = namedIn(lineup, evenTeams ? undefined : sidesIn(format));
+    const category = openToClub ? terms.category : null;
+    const game = { sport, format, start, minutes, ...terms, category, openToClub, named };
     return plan.attempt(
       (id) => create.run({ ...game, id }),
       () => router.replace(`/game/${plan.id}`),
     );
   }
 
+  const sendsInvitations = memberIdsIn(lineup).length > 0;
   return (
     <Screen
       title={t('games.open')}
@@ -63,7 +89,13 @@ export function NewGameScreen() {
         <>
           <OfflineNote action={create} />
           <Button
-            label={t('games.create')}
+            label={t(
+              sendsInvitations
+                ? 'games.form.send'
+                : openToClub
+                  ? 'games.create'
+                  : 'games.form.plan',
+            )}
             busy={create.busy}
             disabled={create.blocked || !start}
             onPress={submit}
@@ -71,51 +103,48 @@ export function NewGameScreen() {
         </>
       }
     >
-      <Card brand>
-        <ListRow prominent title={words.game(sport, format)} subtitle={t('games.howItFills')} />
-      </Card>
-      <DurationChoice
-        value={minutes}
-        onChange={(next) => {
-          choice.setTime(choice.time);
-          setMinutes(next);
-        }}
-      />
-      <StartFields choice={choice} />
-      <FieldRow>
-        <Select
-          grow
-          dense
-          label={t('games.lowestLevel')}
-          options={levels}
-          value={range.lowestLevel}
-          onChange={(level) =>
-            setRange({ lowestLevel: level, highestLevel: Math.max(level, range.highestLevel) })
-          }
+      <SportPicker options={sports} value={sport} onChange={setSport} />
+      {formatsOf(sport).length > 1 && (
+        <Segmented
+          label={t('games.form.format')}
+          options={formatsOf(sport).map((value) => ({ value, label: t(`games.form.${value}`) }))}
+          value={format}
+          onChange={setFormat}
         />
-        <Select
-          grow
-          dense
-          label={t('games.highestLevel')}
-          options={levels}
-          value={range.highestLevel}
-          onChange={(level) =>
-            setRange({ lowestLevel: Math.min(level, range.lowestLevel), highestLevel: level })
-          }
-        />
-      </FieldRow>
-      {ownLevel ? (
-        <Text variant="caption">{t('games.ownLevel', { level: words.number(ownLevel, 1) })}</Text>
-      ) : null}
-      {format === 'doubles' && (
-        <PartnerChoice sport={sport} value={partner} onChange={setPartner} />
       )}
-      <TextField
-        multiline
-        label={t('challenges.note')}
-        maxLength={MAX_NOTE}
-        value={note}
-        onChangeText={setNote}
+      <Field label={t('games.players')} hint={hasNamed ? undefined : t('games.form.tapASeat')}>
+        <SeatFields sport={sport} format={format} value={lineup} onChange={setSeats} />
+      </Field>
+      {hasNamed && format === 'doubles' && (
+        <Switch
+          label={t('games.form.evenTeams')}
+          hint={t('games.form.evenTeamsHint')}
+          value={evenTeams}
+          onChange={setEvenTeams}
+        />
+      )}
+      {hasNamed && !allNamed && (
+        <Field
+          label={t('games.form.emptySeats')}
+          hint={t(openToClub ? 'games.howItFills' : 'games.nobodyElse')}
+        >
+          <Segmented
+            label={t('games.form.emptySeats')}
+            options={(['club', 'invited'] as const).map((value) => ({
+              value,
+              label: t(`games.form.${value}`),
+            }))}
+            value={emptySeats}
+            onChange={setEmptySeats}
+          />
+        </Field>
+      )}
+      <TimeFields time={time} />
+      <TermFields
+        value={terms}
+        onChange={(changed) => setChanges({ ...changes, ...changed })}
+        openToClub={openToClub}
+        hasGuest={lineup.some((seat) => seat?.guest)}
       />
     </Screen>
   );

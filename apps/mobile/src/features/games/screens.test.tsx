@@ -23,17 +23,19 @@ test('a new game is filled in: tomorrow evening, with a court, around the own le
   await renderScreen(<NewGameScreen />, {
     params: { sport: 'padel', format: 'doubles' },
     api: {
-      'games.list': () => ({ items: [], ownLevel: 2 }),
+      'games.list': () => ({ items: [], next: null, ownLevel: 2 }),
+      'members.levels': () => ({ items: [], listed: {}, gender: null }),
       'members.clubmates': () => ({ items: [person('Lotte'), person('Bram')], next: null }),
       'find.starts': () => ({ items }),
       'games.create': create,
     },
   });
-  await tap('With a partner');
+  await tap('Partner: empty seat');
   await screen.findByText('Lotte');
   await tap(/Bram/);
+  await tap('Done');
   await screen.findByText('1 court free');
-  await tap('Open this game');
+  await tap('Send invitations');
   await waitFor(() => expect(router.replace).toHaveBeenCalled());
   expect(create.mock.calls).toMatchObject([
     [
@@ -42,7 +44,8 @@ test('a new game is filled in: tomorrow evening, with a court, around the own le
         minutes: 90,
         lowestLevel: 1.5,
         highestLevel: 2.5,
-        partnerId: 'bram',
+        openToClub: true,
+        named: [{ memberId: 'bram', side: 'a' }],
       },
     ],
   ]);
@@ -56,10 +59,26 @@ test('whoever takes the last seat lands on the match', async () => {
   await waitFor(() => expect(router.push).toHaveBeenCalledWith('/match/match'));
 });
 
-test('a member outside the level range is told so, and offered no seat', async () => {
-  await openGame(aGame({ fits: false, actions: [] }));
+test('a member outside the level range is told so, and can ask to join', async () => {
+  const ask = jest.fn();
+  await openGame(aGame({ fits: false, misfit: 'level_outside_range', actions: ['ask'] }), {
+    'games.ask': ask,
+  });
   expect(await screen.findByText(/Your level is outside the range/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Join/ })).toBeNull();
+  await tap('Ask to join');
+  await waitFor(() => expect(ask).toHaveBeenCalledWith({ id: 'game' }));
+});
+
+test('a member who does not play the sport is told that, and nothing about their level', async () => {
+  await openGame(aGame({ fits: false, misfit: 'sport_not_played', actions: [] }));
+  expect(await screen.findByText('Add this sport to your profile first')).toBeOnTheScreen();
+  expect(screen.queryByText(/outside the range/)).toBeNull();
+});
+
+test('the waiting list shows one’s place', async () => {
+  await openGame(aGame({ mine: 'waiting', waiting: 3, waitingPlace: 2, actions: ['leave'] }));
+  expect(await screen.findByText('You are number 2 on the waiting list')).toBeOnTheScreen();
 });
 
 test('the host shares nothing but the link, and is asked before calling the game off', async () => {

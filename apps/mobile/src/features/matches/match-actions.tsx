@@ -1,12 +1,18 @@
+import type { NamedPlayer } from '@clubmatch/contract/games';
 import type { Match } from '@clubmatch/contract/matches';
+import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
+import { ClubmatePicker } from '../clubmates/clubmate-picker';
 import { useMay } from '../plans/use-may';
 import { MoveRow } from './moving';
 import { useCallOff, useDropOut } from './queries';
@@ -53,6 +59,14 @@ export function WaysOut({ match }: { match: Match }) {
             onPress={askToDropOut}
           />
         )}
+        {may('dropOut') && <NameSubstitute match={match} />}
+        {may('dropOut') && [...match.sides.a, ...match.sides.b].some(({ guest }) => guest) && (
+          <ListRow
+            icon={Users}
+            title={t('matches.replaceGuest')}
+            onPress={() => router.push(`/game/${match.gameId}`)}
+          />
+        )}
         <ListRow
           danger
           icon={CalendarX}
@@ -62,6 +76,43 @@ export function WaysOut({ match }: { match: Match }) {
         />
       </RowGroup>
       <OfflineNote action={callOff} />
+    </>
+  );
+}
+
+function NameSubstitute({ match: { id, sport, sides } }: { match: Match }) {
+  const { t } = useTranslation();
+  const dropOut = useDropOut();
+  const [choosing, setChoosing] = useState(false);
+  const title = t('matches.nameSubstitute');
+
+  async function handOver(name: string | null, substitute: NamedPlayer) {
+    setChoosing(false);
+    const words = {
+      title: t('matches.handOverTitle', { name }),
+      message: t(substitute.guest ? 'clubmates.guestUnrated' : 'matches.handOverMessage'),
+    };
+    if (await confirm({ ...words, confirmLabel: t('matches.handOver') }))
+      await dropOut.attempt({ id, substitute });
+  }
+  return (
+    <>
+      <ListRow
+        icon={UserPlus}
+        title={title}
+        disabled={dropOut.blocked}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <ClubmatePicker
+          title={title}
+          sport={sport}
+          without={[...sides.a, ...sides.b].map((player) => player.id)}
+          onChoose={(person) => handOver(person.name, { memberId: person.id })}
+          onGuest={(guest) => handOver(guest.name, { guest })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
 }

@@ -16,6 +16,7 @@ import { Text } from '@/ui/text';
 import { useIsNarrow } from '@/ui/theme';
 import { ChatButton } from '../chat/chat-button';
 import { MatchCourtStatus } from '../courts/court-badge';
+import { useGameName } from '../plans/game-name';
 import { useMay } from '../plans/use-may';
 import { ReportAction } from '../results/report-action';
 import { NewTimeButton } from './asking-again';
@@ -30,7 +31,7 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
   const [ours, theirs] = [match.sides[match.mySide], match.sides[otherSide(match.mySide)]];
   const against = t('matches.against', { ours: nameOf(ours), theirs: nameOf(theirs) });
   const toCome = Date.parse(match.start) > useNow();
-  const game = format.game(match.sport, match.format);
+  const game = useGameName()(match);
   const near = Math.abs(daysBetween(format.today(), match.start.slice(0, 10))) <= 1;
   const day = near ? capitalize(format.relativeDay(match.start)) : format.dayMonth(match.start);
   const narrow = useIsNarrow();

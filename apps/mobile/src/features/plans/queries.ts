@@ -3,13 +3,29 @@ import { useQuery } from '@/client/query';
 
 export const useAgenda = () => useQuery('agenda.get');
 
-/** What a start is wanted for. With a `matchId`, that is another time for this match. */
-export type Wanted = { sport: Sport; minutes: number; matchId?: string };
+/**
+ * What a start is wanted for. With a `matchId`, that is another time for this match, and
+ * with a `gameId` for this game. `rightNow` is for a game that needs no notice.
+ */
+export type Wanted = {
+  sport: Sport;
+  minutes: number;
+  matchId?: string;
+  gameId?: string;
+  rightNow?: boolean;
+};
 
-export const useStarts = (date: string, { sport, minutes, matchId }: Wanted) =>
+export const useStarts = (date: string, { sport, minutes, matchId, gameId, rightNow }: Wanted) =>
   useQuery(
     'find.starts',
-    { sport, date, minutes, ...(matchId && { matchId }) },
+    {
+      sport,
+      date,
+      minutes,
+      ...(matchId && { matchId }),
+      ...(gameId && { gameId }),
+      ...(rightNow && { notice: 'none' }),
+    },
     { keepPrevious: true },
   );
 

@@ -16,14 +16,19 @@ import { DayField } from './day-field';
 import { type Wanted, useStarts } from './queries';
 
 /** Any start in the coming weeks. The server lists them, since only it knows the club's offset. */
-export function useStartChoice({ near, ...wanted }: Wanted & { near?: string }) {
+export function useStartChoice({
+  near,
+  initial,
+  ...wanted
+}: Wanted & { near?: string; initial?: string }) {
   const format = useFormat();
   const today = format.today();
   const nearDate = near?.slice(0, 10) ?? today;
   const [date, setDate] = useState(
-    addDays(nearDate > today && nearDate < addDays(today, PLAN_DAYS_AHEAD) ? nearDate : today, 1),
+    initial?.slice(0, 10) ??
+      addDays(nearDate > today && nearDate < addDays(today, PLAN_DAYS_AHEAD) ? nearDate : today, 1),
   );
-  const [named, setTime] = useState<string>();
+  const [named, setTime] = useState(initial && format.time(initial));
   const { data, error } = useStarts(date, wanted);
   const starts = data?.items.filter(({ start }) => start.startsWith(date)) ?? [];
   const later = starts.filter(
@@ -35,7 +40,7 @@ export function useStartChoice({ near, ...wanted }: Wanted & { near?: string }) 
     : (later.find(({ freeCourts }) => freeCourts !== 0) ?? later[0] ?? starts.at(-1));
   const time = named ?? (chosen && format.time(chosen.start));
   const none = data?.items.length === 0;
-  return { date, setDate, time, setTime, starts, chosen, error, none };
+  return { date, setDate, time, setTime, starts, chosen, error, none, isNamed: Boolean(named) };
 }
 
 export function StartFields({ choice }: { choice: ReturnType<typeof useStartChoice> }) {

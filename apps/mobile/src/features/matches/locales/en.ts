@@ -33,7 +33,13 @@ export const en = {
   dropOut: 'Find a substitute for me',
   dropOutTitle: 'Give up your seat?',
   dropOutMessage:
-    'We ask the waiting list, and then clubmates who fit. Without a substitute half an hour before the start, the match is off.',
+    'We ask the waiting list, and then clubmates who fit. In a game for invited players, the others choose somebody. Without a substitute half an hour before the start, the match is off.',
+  nameSubstitute: 'Name a substitute',
+  handOver: 'Give up my seat',
+  handOverTitle: 'Give your seat to {{name}}?',
+  handOverMessage:
+    'We ask them first. Without a substitute half an hour before the start, the match is off.',
+  replaceGuest: 'Replace a guest',
   substituteFor: 'Looking for a substitute for {{names}}',
   substituteForYou: 'Looking for a substitute for you',
   openSeat: 'View',

@@ -35,7 +35,13 @@ export const nl: typeof en = {
   dropOut: 'Zoek een invaller voor mij',
   dropOutTitle: 'Je plek afstaan?',
   dropOutMessage:
-    'We vragen de wachtlijst en daarna clubgenoten die passen. Is er een half uur voor de start geen invaller, dan gaat de wedstrijd niet door.',
+    'We vragen de wachtlijst en daarna clubgenoten die passen. Is het potje alleen voor genodigden, dan kiezen de anderen iemand. Is er een half uur voor de start geen invaller, dan gaat de wedstrijd niet door.',
+  nameSubstitute: 'Zelf een invaller kiezen',
+  handOver: 'Mijn plek afstaan',
+  handOverTitle: 'Je plek aan {{name}} geven?',
+  handOverMessage:
+    'We vragen het eerst. Is er een half uur voor de start geen invaller, dan gaat de wedstrijd niet door.',
+  replaceGuest: 'Een gast vervangen',
   substituteFor: 'We zoeken een invaller voor {{names}}',
   substituteForYou: 'We zoeken een invaller voor je',
   openSeat: 'Bekijk',

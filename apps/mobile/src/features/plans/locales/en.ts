@@ -1,5 +1,7 @@
 export const en = {
   day: 'Day',
+  forFun: 'Just for fun',
+  forFunHint: 'The result changes no ranking or level.',
   noStarts: 'No start is possible on this day',
   timeUnfit:
     '{{time}} is not possible: the courts are closed for part of it, or somebody already plays then. Pick another start.',

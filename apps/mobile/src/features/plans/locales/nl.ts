@@ -2,6 +2,8 @@ import type { en } from './en';
 
 export const nl: typeof en = {
   day: 'Dag',
+  forFun: 'Voor de lol',
+  forFunHint: 'De uitslag telt niet mee voor ranglijst of niveau.',
   noStarts: 'Op deze dag kun je niet meer beginnen',
   timeUnfit:
     '{{time}} kan niet: de banen zijn een deel van die tijd dicht, of iemand speelt dan al. Kies een andere begintijd.',

@@ -1,0 +1,1 @@
+export { EditGameScreen as default } from '@/features/games/edit-game-screen';
