@@ -44,7 +44,6 @@ test('check 3: a duo finds another with the window they share and its free court
   await formDuo(cas, daan, sport);
 
   const phone = await openAs(anna, '/find');
-  await choose(phone, 'Duos');
   await expect(phone.getByRole('radio', { name: 'Singles' })).toHaveCount(0);
   await expect(button(phone, /Cas and Daan|Daan and Cas/)).toContainText(
     'Tue 5 Jan19:30–21:001 court free',
@@ -90,7 +89,7 @@ test('journey: duo, from a partner post to a confirmed padel result', async ({
   await formDuo(cas, daan, sport);
 
   const hers = await openAs(anna, '/find');
-  await choose(hers, 'Partner board');
+  await button(hers, /^Partner board/).click();
   await button(hers, 'Look for a partner').click();
   await hers.getByLabel('Who are you looking for?').fill('Somebody for <b>Tuesdays</b>');
   await button(hers, 'Post').click();
@@ -108,10 +107,10 @@ test('journey: duo, from a partner post to a confirmed padel result', async ({
   await button(his, 'Back').click();
   await button(his, 'Invite Anna').click();
 
+  await button(hers, 'Back').click();
   await hers.getByRole('tab', { name: /Agenda/ }).click();
   await button(hers, 'Form the duo').click();
   await hers.getByRole('tab', { name: /Find/ }).click();
-  await choose(hers, 'Duos');
   await button(hers, /Cas and Daan|Daan and Cas/).click();
   await button(hers, 'Send challenge').click();
   await expect(hers.getByText('Waiting for an answer')).toBeVisible();

@@ -63,7 +63,7 @@ test('journey: first club, from the first command to an accepted challenge', asy
       '12345678',
       /\w{4}-\w{4}/.exec(created)[0],
     );
-    await expect(sanne.getByText('No overlaps. Widen your availability.')).toBeVisible();
+    await expect(sanne.getByText('There is nobody else to find for this sport yet')).toBeVisible();
     await sanne.goto(`${server.url}/admin/invite`);
     const link = await sanne.getByText(/^http\S+invite=\w+$/).innerText();
     await sanne.goto(`${server.url}/find`);

@@ -48,7 +48,7 @@ test('journey: block and report, after which an admin removes and suspends', asy
   await field(phone, /What happened/).fill('He said "<stop>" again');
   await phone.getByRole('checkbox', { name: `Also block ${MARKUP_NAME}` }).click();
   await tap(phone, 'Send report');
-  await expect(shown(phone, 'No overlaps. Widen your availability.')).toBeVisible();
+  await expect(shown(phone, 'Nobody else has set their times yet')).toBeVisible();
   expect(await foundBy(daan)).toEqual([]);
   expect((await daan.api.matches.get({ id })).status).toBe('cancelled');
   await expect(say(daan, threadId, 'Hello?')).rejects.toMatchObject({ code: 'not_found' });

@@ -49,6 +49,30 @@ export type Candidate = typeof Candidate.infer;
 const Suggestion = type({ weekday: 'number', from: 'string', to: 'string', games: 'number' });
 export type Suggestion = typeof Suggestion.infer;
 
+/** The first thing that stands in the way of a search that found nobody. */
+const EmptyReason = type({
+  kind: type.enumerated(
+    'away',
+    'occupied',
+    'too_late',
+    'courts_closed',
+    'courts_full',
+    'no_times',
+    'not_free',
+    'too_few',
+    'partner_not_free',
+    'others_have_no_times',
+    'no_overlap',
+  ),
+  /** The last day on which the member is away. */
+  'until?': ClubDate,
+});
+export type EmptyReason = typeof EmptyReason.infer;
+
+/** Both are null unless nobody was found. */
+const WhenEmpty = type({ reason: EmptyReason.or('null'), suggestion: Suggestion.or('null') });
+export type WhenEmpty = typeof WhenEmpty.infer;
+
 const Start = type({ start: ClubTime, freeCourts: FreeCourts });
 
 const Four = Start.merge({
@@ -87,14 +111,12 @@ export const find = {
     .meta(madeFrom('freeTime', 'ratings', 'reach', 'profile'))
     .input(Period.merge(Paging).merge({ sport: Sport, format: Format }))
     .output(
-      type({
+      WhenEmpty.merge({
         /** In doubles, a member without a duo finds possible partners. */
         finds: "'opponents' | 'partners'",
         items: Candidate.array(),
         next: NextCursor,
         total: 'number',
-        /** Only when nobody was found. */
-        suggestion: Suggestion.or('null'),
       }),
     ),
   moments: memberRoute('GET', '/find/{id}/moments', 'Every start shared with a clubmate or a duo')
@@ -147,7 +169,7 @@ export const find = {
   fours: memberRoute('GET', '/fours', 'Complete doubles games, the most even first')
     .meta(madeFrom('freeTime', 'ratings', 'reach', 'profile'))
     .input(Period.merge(FourWish))
-    .output(type({ items: Four.array(), suggestion: Suggestion.or('null') })),
+    .output(WhenEmpty.merge({ items: Four.array() })),
   demand: memberRoute('GET', '/demand', "When clubmates near the member's level are often free")
     .meta(madeFrom('freeTime', 'ratings', 'reach'))
     .input(type({ sport: Sport }))

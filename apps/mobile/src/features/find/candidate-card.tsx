@@ -1,22 +1,20 @@
 import type { Candidate } from '@clubmatch/contract/find';
-import { isNew } from '@clubmatch/domain/ratings';
-import { tierOf } from '@clubmatch/domain/tiers';
+import { describeGap } from '@clubmatch/domain/level-gaps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { FaceLinks, Faces } from '@/ui/faces';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsNarrow } from '@/ui/theme';
 import { WindowBadge } from '../courts/court-badge';
 
 function LevelBadge({ difference }: { difference: number }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  if (difference === 0) return <Badge tone="accent" label={t('find.sameLevel')} />;
-  return <Badge label={t('find.level', { difference: format.signed(difference, 1) })} />;
+  const gap = describeGap(difference);
+  return <Badge tone={gap === 'same' ? 'accent' : 'neutral'} label={t(`find.levelGap.${gap}`)} />;
 }
 
 type Props = {
@@ -30,14 +28,7 @@ export function CandidateCard({ candidate, challenged, onPress, children }: Prop
   const { t } = useTranslation();
   const format = useFormat();
   const narrow = useIsNarrow();
-  const { players, rating, matchesPlayed, windows, moreWindows } = candidate;
-  const namesFillTheLine = narrow || players.length > 1;
-  const level = <LevelBadge difference={candidate.levelDifference} />;
-  const standing = [
-    t(`tier.${tierOf(rating)}`),
-    format.number(rating),
-    isNew(matchesPlayed) && t('find.new'),
-  ];
+  const { players, windows, moreWindows } = candidate;
   const notes = [
     challenged && t('find.challenged'),
     moreWindows > 0 && t('find.more', { count: moreWindows }),
@@ -46,14 +37,12 @@ export function CandidateCard({ candidate, challenged, onPress, children }: Prop
     <Card onPress={onPress}>
       <Row gap="md">
         {onPress ? <Faces players={players} size={44} /> : <FaceLinks players={players} />}
-        <Column gap="none" grow>
-          <Text variant="heading">{format.list(players.map(format.name))}</Text>
-          <Row wrap justify="space-between" style={{ rowGap: 2 }}>
-            <Text variant="caption">{standing.filter(Boolean).join(' · ')}</Text>
-            {namesFillTheLine && level}
-          </Row>
-        </Column>
-        {!namesFillTheLine && level}
+        <Row wrap justify="space-between" style={{ flex: 1, rowGap: 2 }}>
+          <Text variant="heading" style={{ flexShrink: 1 }}>
+            {format.list(players.map(format.name))}
+          </Text>
+          <LevelBadge difference={candidate.levelDifference} />
+        </Row>
       </Row>
       {windows.map((window) => (
         <Row key={window.start} wrap style={{ rowGap: 2 }}>

@@ -1,93 +1,96 @@
-import { formatsOf } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { match } from 'ts-pattern';
+import { reloadShown } from '@/client/reload';
 import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
 import { IconButton } from '@/ui/button';
 import { Chip, ChipChoice } from '@/ui/chip';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
-import { SportPicker, useSport } from '@/ui/sport-picker';
+import { SportPicker, useFormatChoice, useSport } from '@/ui/sport-picker';
 import { useIsNarrow } from '@/ui/theme';
-import { Board } from '../partners/board';
-import { StandingNote } from '../safety/standing-note';
-import { Candidates } from './candidates';
-import { Fours } from './fours';
-import { PeriodChip } from './period-chip';
+import { SearchButton } from '../clubmates/search-button';
 import { type PeriodChoice, periodOf } from '../plans/periods';
+import { StandingNote } from '../safety/standing-note';
+import { Doubles } from './doubles';
+import { PeriodChip } from './period-chip';
 import type { Search } from './search';
-
-const ways = ['singles', 'four', 'duos', 'board'] as const;
+import { Singles } from './singles';
 
 export function FindScreen() {
   const { t } = useTranslation();
   const today = useFormat().today();
   const { club } = useMe();
-  const picker = useSport();
-  const sport = picker.value;
+  const sports = useSport();
+  const formats = useFormatChoice(sports.value);
   const [when, setWhen] = useState<PeriodChoice>('week');
-  const [chosen, choose] = useState<(typeof ways)[number]>('singles');
-  const offered = ways.filter((each) => each !== 'singles' || formatsOf(sport).includes('singles'));
-  const way = offered.includes(chosen) ? chosen : 'four';
-  const format = way === 'singles' ? way : 'doubles';
+  const [sport, format] = [sports.value, formats.value];
 
   const search: Search = {
     sport,
     format,
     period: periodOf(when, today),
     lookFurther: when === 'fortnight' ? undefined : () => setWhen('fortnight'),
-    tools: (
-      <Row wrap justify="space-between" gap="none">
-        <PeriodChip value={when} onChange={setWhen} />
-        <Chip
-          icon={Plus}
-          label={t('games.open')}
-          onPress={() => router.push(`/game/new?sport=${sport}&format=${format}`)}
-        />
-      </Row>
-    ),
   };
 
   return (
     <Screen
       tab
-      scroll={false}
+      scroll={format === 'doubles'}
+      onRefresh={reloadShown}
       overline={club.name}
       title={t('find.title')}
-      action={<MyTimes />}
-      header={
+      action={
         <>
-          <StandingNote />
-          <SportPicker {...picker} />
-          <ChipChoice
-            strip
-            label={t('find.way')}
-            options={offered.map((value) => ({ value, label: t(`find.ways.${value}`) }))}
-            value={way}
-            onChange={choose}
-          />
+          <SearchButton />
+          <NewGameButton search={search} />
         </>
       }
+      header={
+        <Column gap="none">
+          <StandingNote />
+          <SportPicker {...sports} />
+          <Row wrap justify="space-between" gap="none">
+            {formats.options.length > 1 && (
+              <ChipChoice
+                {...formats}
+                label={t('find.way')}
+                options={formats.options.map((value) => ({
+                  value,
+                  label: t(`find.ways.${value}`),
+                }))}
+              />
+            )}
+            <Row gap="none">
+              <PeriodChip value={when} onChange={setWhen} />
+              <IconButton
+                icon={Clock}
+                label={t('find.myTimes')}
+                onPress={() => router.push('/availability')}
+              />
+            </Row>
+          </Row>
+        </Column>
+      }
     >
-      {match(way)
-        .with('singles', 'duos', () => <Candidates key={sport + way} search={search} />)
-        .with('four', () => <Fours key={sport} search={search} />)
-        .with('board', () => <Board key={sport} sport={sport} />)
-        .exhaustive()}
+      {format === 'singles' ? (
+        <Singles key={sport} search={search} />
+      ) : (
+        <Doubles key={sport} search={search} />
+      )}
     </Screen>
   );
 }
 
-function MyTimes() {
+function NewGameButton({ search: { sport, format } }: { search: Search }) {
   const { t } = useTranslation();
   const props = {
-    icon: Clock,
-    label: t('find.myTimes'),
-    onPress: () => router.push('/availability'),
+    icon: Plus,
+    label: t('games.open'),
+    onPress: () => router.push(`/game/new?sport=${sport}&format=${format}`),
   };
   return useIsNarrow() ? <IconButton variant="secondary" {...props} /> : <Chip {...props} />;
 }

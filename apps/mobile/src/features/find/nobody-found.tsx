@@ -1,9 +1,10 @@
-import type { Suggestion } from '@clubmatch/contract/find';
+import type { Person } from '@clubmatch/contract/fields';
+import type { Suggestion, WhenEmpty } from '@clubmatch/contract/find';
 import type { Sport } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
@@ -17,35 +18,55 @@ import type { Search } from './search';
 
 type Props = {
   search: Search;
-  title: string;
-  message?: string;
-  suggestion: Suggestion | null | undefined;
-  /** One more way on. */
-  children?: ReactNode;
+  /** What the search was for. */
+  wanted: 'opponents' | 'fours' | 'duos' | 'partners';
+  found: WhenEmpty | undefined;
+  partner?: Person;
 };
 
-export function NobodyFound({
-  search: { sport, lookFurther },
-  title,
-  message,
-  suggestion,
-  children,
-}: Props) {
+/** Reasons that a change to the member's own times does nothing about. */
+const BEYOND_OWN_TIMES = ['too_few', 'others_have_no_times', 'too_late'];
+
+/** Says why a search found nobody, and offers only the ways on that can help. */
+export function NobodyFound({ search: { sport, lookFurther }, wanted, found, partner }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
+  if (!found?.reason) return null;
+  const { suggestion, reason } = found;
+  const { kind } = reason;
+  const title =
+    kind === 'too_few' || kind === 'no_overlap'
+      ? t(`find.reasons.${kind}.${wanted}`)
+      : t(`find.reasons.${kind}`, {
+          until: reason.until && format.day(reason.until),
+          name: partner && format.name(partner),
+        });
+  const nobodyToFind = kind === 'too_few' || kind === 'others_have_no_times';
+  const needsBoth = partner && kind === 'no_overlap';
   return (
     <Column>
       <Card>
-        <ListRow prominent icon={Clock} title={title} subtitle={message} />
+        <ListRow
+          prominent
+          icon={nobodyToFind ? Users : Clock}
+          title={title}
+          subtitle={needsBoth ? t('find.bothFree', { name: format.name(partner) }) : undefined}
+        />
       </Card>
       {suggestion && <SuggestedBlock sport={sport} suggestion={suggestion} />}
-      <Button
-        variant={suggestion ? 'secondary' : 'primary'}
-        label={t('find.changeTimes')}
-        onPress={() => router.push('/availability')}
-      />
-      {children}
-      {lookFurther && (
-        <Button variant="plain" label={t('find.lookFurther')} onPress={lookFurther} />
+      {!BEYOND_OWN_TIMES.includes(kind) && (
+        <Button
+          variant={suggestion ? 'secondary' : 'primary'}
+          label={t(kind === 'no_times' ? 'find.setTimes' : 'find.changeTimes')}
+          onPress={() => router.push('/availability')}
+        />
+      )}
+      {lookFurther && !nobodyToFind && kind !== 'no_times' && (
+        <Button
+          variant={kind === 'too_late' ? 'primary' : 'plain'}
+          label={t('find.lookFurther')}
+          onPress={lookFurther}
+        />
       )}
     </Column>
   );

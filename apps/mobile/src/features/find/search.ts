@@ -1,6 +1,5 @@
 import type { Period } from '@clubmatch/domain/challenges';
 import type { Format, Sport } from '@clubmatch/domain/sports';
-import type { ReactNode } from 'react';
 
 /** What the member is looking for, as Find hands it to each of its lists. */
 export type Search = {
@@ -9,6 +8,4 @@ export type Search = {
   period: Period;
   /** Widens the period, unless it is the longest already. */
   lookFurther: (() => void) | undefined;
-  /** Scrolls with the list, above it. */
-  tools: ReactNode;
 };

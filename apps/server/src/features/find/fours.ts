@@ -1,5 +1,5 @@
 /** Make a four: complete games around one member or a pair. */
-import type { Four, FourWish, Swap, Window } from '@clubmatch/contract/find';
+import type { Four, FourWish, Swap, WhenEmpty, Window } from '@clubmatch/contract/find';
 import type { Period } from '@clubmatch/domain/challenges';
 import {
   type Entrant,
@@ -15,7 +15,7 @@ import { SLOT_MINUTES, firstSlot, startsOfRun } from '@clubmatch/domain/slots';
 import { wallTime } from '@clubmatch/domain/zone';
 import { Refusal } from '../../platform/refusal';
 import { mayMeetCached } from '../members/reach';
-import { suggestBlock } from './demand';
+import { NOTHING_TO_EXPLAIN, explainEmpty } from './nobody-found';
 import type { Contender } from './pool';
 import type { Asker } from './search';
 import { type Snapshot, visibleTo } from './snapshot';
@@ -163,11 +163,14 @@ export function swapInFour(snapshot: Snapshot, asker: Asker, swap: Swap): Four |
 export function proposeFours(
   snapshot: Snapshot,
   asker: Asker,
-  { partnerId, category, ...period }: Period & Omit<FourWish, 'sport'>,
-) {
+  input: Period & Omit<FourWish, 'sport'>,
+  /** Tries the search with these times in place of those that the member and their partner share. */
+  supposedFree?: number[],
+): WhenEmpty & { items: Four[] } {
+  const { partnerId, category, ...period } = input;
   const { pools, timetable } = snapshot;
   const own = pools.doubles.get(asker.memberId);
-  if (!own) return { items: [], suggestion: null };
+  if (!own) return { items: [], ...NOTHING_TO_EXPLAIN };
   const fixed = fixedPlayers(snapshot, own, { partnerId, category });
   const [, partner] = fixed;
   const rules = { paired: partner !== undefined, mixed: category === 'mixed' };
@@ -176,7 +179,8 @@ export function proposeFours(
   const describe = timetable.windowsAt(asker.now);
   const momentAt = (day: number, slot: number) =>
     describe(day, slot, slot + GAME_SLOTS, FOUR_MINUTES);
-  const together = own.free.map((mask, day) => mask & ((partner ?? own).free[day] ?? 0));
+  const together =
+    supposedFree ?? own.free.map((mask, day) => mask & ((partner ?? own).free[day] ?? 0));
   const starts = timetable
     .playable(together, asker.now, period)
     .map((mask) => startsOfRun(mask, GAME_SLOTS));
@@ -208,11 +212,15 @@ export function proposeFours(
   for (const open of [withCourts(Boolean), withCourts((free) => free === null)])
     while (items.length < PROPOSALS && proposeAmong(open));
 
-  const side = { ...own, free: together, players: fixed.flatMap(({ players }) => players) };
-  const needs = 4 - fixed.length;
-  const suggestion =
-    items.length > 0
-      ? null
-      : suggestBlock(snapshot, asker, side, others, { ...period, slots: GAME_SLOTS, needs });
-  return { items, suggestion };
+  if (items.length > 0 || supposedFree) return { items, ...NOTHING_TO_EXPLAIN };
+  const empty = explainEmpty(snapshot, asker, {
+    period,
+    own: { ...own, free: together, players: fixed.flatMap(({ players }) => players) },
+    others,
+    slots: GAME_SLOTS,
+    needs: 4 - fixed.length,
+    countFound: (free) => proposeFours(snapshot, asker, input, free).items.length,
+  });
+  const lacksOnlyACourt = proposeAmong(starts);
+  return { items: [], ...empty, ...(lacksOnlyACourt && { reason: { kind: 'courts_full' } }) };
 }

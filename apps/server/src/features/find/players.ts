@@ -11,6 +11,14 @@ import { readKeptApart } from '../members/reach';
 
 export type Standing = [level: number, rating: number, matchesPlayed: number];
 
+/** Hours on a range of dates that an exception or a plan takes out of a member's free time. */
+export interface Absence {
+  first: ClubDate;
+  last: ClubDate;
+  slots: number;
+  isPlan: boolean;
+}
+
 export interface Player {
   person: Person;
   hidden: boolean;
@@ -22,6 +30,7 @@ export interface Player {
   week: number[];
   /** For each day from today. */
   free: number[];
+  absences: Absence[];
 }
 
 interface Facts {
@@ -122,18 +131,25 @@ export async function readPlayers(
       standings,
       week,
       free,
+      absences: [],
     });
   }
 
-  function change(memberId: string, day: number, how: (mask: number) => number) {
-    const free = players.get(memberId)?.free;
-    if (free?.[day] !== undefined) free[day] = how(free[day]);
+  function change(id: string, first: ClubDate, last: ClubDate, how: (mask: number) => number) {
+    const free = players.get(id)?.free ?? [];
+    for (const [day, mask] of free.entries()) {
+      const date = dates[day] ?? '';
+      if (date >= first && date <= last) free[day] = how(mask);
+    }
+  }
+  function takeOut(id: string, absence: Absence) {
+    players.get(id)?.absences.push(absence);
+    change(id, absence.first, absence.last, (mask) => mask & ~absence.slots);
   }
   // Unavailable wins, since those exceptions come last.
   for (const [id, available, first, last, from, to] of facts.exceptions) {
-    const how = (mask: number) =>
-      available ? mask | slotsWithin(from, to) : mask & ~slotsTouching(from, to);
-    dates.forEach((date, day) => date >= first && date <= last && change(id, day, how));
+    if (available) change(id, first, last, (mask) => mask | slotsWithin(from, to));
+    else takeOut(id, { first, last, slots: slotsTouching(from, to), isPlan: false });
   }
   for (const [id, start, end] of facts.plans) {
     const [from, to] = [
@@ -141,7 +157,7 @@ export async function readPlayers(
       wallTime(scope.zone, Date.parse(end)),
     ];
     const busy = slotsTouching(from.minutes, to.date === from.date ? to.minutes : Infinity);
-    change(id, dates.indexOf(from.date), (mask) => mask & ~busy);
+    takeOut(id, { first: from.date, last: from.date, slots: busy, isPlan: true });
   }
 
   return { players, blocks: await readKeptApart(scope) };

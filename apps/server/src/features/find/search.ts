@@ -7,7 +7,7 @@ import { toClubIso } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
 import { cursorAt, numberIn } from '../../platform/paging';
 import { Refusal, notFound } from '../../platform/refusal';
-import { suggestBlock } from './demand';
+import { NOTHING_TO_EXPLAIN, explainEmpty } from './nobody-found';
 import { type Contender, UNPAIRED, levelGap } from './pool';
 import { rank } from './ranking';
 import { type Snapshot, reachOf, visibleTo } from './snapshot';
@@ -42,20 +42,15 @@ export function search(
 ) {
   const { own, pool } = sideOf(snapshot, asker, format);
   const finds = pool === snapshot.pools.doubles ? ('partners' as const) : ('opponents' as const);
-  if (!own) return { finds, items: [], next: null, total: 0, suggestion: null };
+  if (!own) return { finds, items: [], next: null, total: 0, ...NOTHING_TO_EXPLAIN };
 
   const mine = snapshot.timetable.playable(own.free, asker.now, period);
   const { circles, excluded } = reachOf(snapshot, [own]);
   const audience = finds === 'partners' ? circles << UNPAIRED : circles;
   const offset = numberIn(cursor) ?? 0;
   const end = offset + PAGE_SIZE;
-  const { ranked, total } = rank(pool.columns, {
-    level: own.level,
-    mine,
-    audience,
-    excluded,
-    count: end,
-  });
+  const wanted = { level: own.level, mine, audience, excluded, count: end };
+  const { ranked, total } = rank(pool.columns, wanted);
 
   const describe = snapshot.timetable.windowsAt(asker.now);
   const items = ranked.slice(offset).map((other): Candidate => {
@@ -70,12 +65,17 @@ export function search(
       moreWindows: Math.max(windows.length - WINDOWS_SHOWN, 0),
     };
   });
-  const others = () =>
-    pool.list
-      .filter(visibleTo(snapshot, [own]))
-      .filter(({ duoId }) => finds === 'opponents' || !duoId);
-  const suggestion = total > 0 ? null : suggestBlock(snapshot, asker, own, others(), period);
-  return { finds, items, next: end < total ? cursorAt([end]) : null, total, suggestion };
+  const page = { finds, items, next: end < total ? cursorAt([end]) : null, total };
+  if (total > 0) return { ...page, ...NOTHING_TO_EXPLAIN };
+
+  const others = pool.list
+    .filter(visibleTo(snapshot, [own]))
+    .filter(({ duoId }) => finds === 'opponents' || !duoId);
+  const countFound = (free: number[]) =>
+    rank(pool.columns, { ...wanted, mine: snapshot.timetable.playable(free, asker.now, period) })
+      .total;
+  const empty = { period, own, others, slots: 2, needs: 1, countFound };
+  return { ...page, ...explainEmpty(snapshot, asker, empty) };
 }
 
 const startsWithin = (

@@ -63,6 +63,7 @@ export async function readTimetable(
   return {
     spanOf,
     startsIn,
+    whileOpen: (free: number[]) => free.map((mask, day) => mask & (open[day] ?? 0)),
 
     /** What is left of this free time while courts are open and there is time to arrange a game. */
     playable: (

@@ -1,0 +1,42 @@
+import type { Person } from '@clubmatch/contract/fields';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { UnknownCourts } from '../courts/court-badge';
+import { useGames } from '../games/queries';
+import { Duos } from './duos';
+import { Fours } from './fours';
+import { useFours, useSearch } from './queries';
+import type { Search } from './search';
+import { ToJoin } from './to-join';
+
+/** Every way to a game of doubles, the quickest first. */
+export function Doubles({ search }: { search: Search }) {
+  const { t } = useTranslation();
+  const { sport, format, period } = search;
+  const [partner, setPartner] = useState<Person>();
+  const games = useGames(sport, format).items ?? [];
+  const fours = useFours(sport, period, partner?.id);
+  const duos = useSearch(sport, format, period);
+  const windows = duos.items?.flatMap((candidate) => candidate.windows) ?? [];
+
+  return (
+    <>
+      <UnknownCourts times={[...games, ...(fours.data?.items ?? []), ...windows]} />
+      <ToJoin sport={sport} format={format} />
+      <Fours search={search} query={fours} partner={partner} onPartner={setPartner} />
+      <Duos search={search} query={duos} explained={fours.data?.items.length === 0} />
+      <RowGroup>
+        <ListRow
+          icon={Users}
+          title={t('partners.title')}
+          subtitle={t('find.boardHint')}
+          onPress={() => router.push('/partners')}
+        />
+      </RowGroup>
+    </>
+  );
+}

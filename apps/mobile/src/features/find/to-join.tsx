@@ -1,0 +1,11 @@
+import type { Format, Sport } from '@clubmatch/domain/sports';
+import { OpenGames } from '../games/open-games';
+
+/** What a member can join, above Find's own proposals. A part with nothing to offer renders nothing. */
+export function ToJoin({ sport, format }: { sport: Sport; format: Format }) {
+  return (
+    <>
+      <OpenGames sport={sport} format={format} />
+    </>
+  );
+}
