@@ -52,8 +52,8 @@ export const privacy = {
     },
     play: {
       title: 'What you played',
-      text: 'Challenges, open games, duos, matches, who booked their court, scores and ratings.',
-      kept: 'These are your opponents\' history too, so they stay. After deletion they read "Former member", without your notes.',
+      text: 'Challenges, open games, duos, matches, who booked their court, scores and ratings, and the names and levels of guests whom you bring.',
+      kept: 'These are your opponents\' history too, so they stay. After deletion they read "Former member", without your notes or your guests\' names.',
     },
     messages: {
       title: 'Chat messages',

@@ -57,8 +57,8 @@ export const privacy: typeof en.privacy = {
     },
     play: {
       title: 'Wat je speelde',
-      text: 'Uitdagingen, potjes, duo’s, wedstrijden, wie de baan reserveerde, uitslagen en ratings.',
-      kept: 'Dit is ook de geschiedenis van je tegenstanders, dus het blijft. Na verwijdering staat er "Oud-lid", zonder je opmerkingen.',
+      text: 'Uitdagingen, potjes, duo’s, wedstrijden, wie de baan reserveerde, uitslagen en ratings, en de namen en niveaus van gasten die je meeneemt.',
+      kept: 'Dit is ook de geschiedenis van je tegenstanders, dus het blijft. Na verwijdering staat er "Oud-lid", zonder je opmerkingen en de namen van je gasten.',
     },
     messages: {
       title: 'Chatberichten',
