@@ -91,8 +91,6 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
       t(`game.${format}`, { sport: t(`sport.${sport}`) }),
     /** Sanne de Vries, or Former member */
     name,
-    /** Sanne, or Former member */
-    firstName: (person: { name: string | null }) => person.name?.split(' ')[0] ?? name(person),
     /** Names people who are shown together: Sanne, or Jan B. and Jan V. where first names are shared. */
     namesAmong: (people: readonly Named[]) => (person: Named) =>
       person.name === null

@@ -5,10 +5,11 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { START_STEP_MINUTES } from '@clubmatch/domain/moments';
+import { toClubIso } from '@clubmatch/domain/zone';
 import { addBooking } from '../features/courts/testing';
 import { hostGame } from '../features/games/testing';
 import type { Phone } from './phone.testing';
-import { plansOf } from './plans.testing';
+import { plansOf, someScore } from './plans.testing';
 import { MINUTES, SPORTS, type Stage } from './stage.testing';
 
 type Act = (me: Phone, stage: Stage) => unknown;
@@ -86,6 +87,23 @@ const nameSubstitute: Act = (me, { random, others }) => {
   return match && me.api.games.dropOut({ id: match.id, substitute });
 };
 
+/** Few times and scores, so that both sides often enter the same match. */
+const addResult: Act = (me, { world, club, random, others }) => {
+  const [one = '', partner = '', other = ''] = others(me).map(({ id }) => id);
+  const began = toClubIso(club.zone, +world.clock.now() - random.pick([1, 3]) * HOUR);
+  return me.api.results.add({
+    reportId: randomUUID(),
+    sport: 'tennis',
+    date: began.slice(0, 10),
+    time: began.slice(11, 16),
+    teams: random.chance(0.7) ? { a: [me.id], b: [one] } : { a: [me.id, partner], b: [one, other] },
+    score: someScore(random),
+  });
+};
+
+const chooseRanking: Act = (me, { random }) =>
+  me.api.safety.setOffRanking({ offRanking: random.chance(0.5) });
+
 const inviteToDuo: Act = (me, { random, others }) =>
   me.api.duos.invite({ id: randomUUID(), sport: 'padel', memberId: random.pick(others(me)).id });
 
@@ -130,6 +148,8 @@ export const ACTS: Record<string, [weight: number, act: Act]> = {
   askToJoin: [1, askToJoin],
   inviteToGame: [3, inviteToGame],
   nameSubstitute: [3, nameSubstitute],
+  addResult: [4, addResult],
+  chooseRanking: [1, chooseRanking],
   inviteToDuo: [4, inviteToDuo],
   chooseSports: [2, chooseSports],
   block: [1, block],

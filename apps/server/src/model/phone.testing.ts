@@ -11,6 +11,8 @@ const SCREENS: Read[] = [
   ['agenda.get'],
   ['results.open'],
   ['duos.mine'],
+  ['feed.list', {}],
+  ['ratings.ranking', { sport: 'tennis', ranking: 'singles' }],
   ['notifications.unread'],
   ['games.list', { sport: 'padel', format: 'doubles' }],
   ['find.search', { sport: 'tennis', format: 'singles', days: 3 }],

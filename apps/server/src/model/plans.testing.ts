@@ -41,7 +41,8 @@ export interface Plan {
 const offering = <Action extends string>(actions: Action[], ways: Record<Action, Take>) =>
   actions.map((action): [string, Take] => [action, ways[action]]);
 
-const someScore = (random: SeededRandom) => score(random.pick(['6-4 6-3', '3-6 2-6']));
+export const someScore = (random: SeededRandom) =>
+  random.pick([score('6-4 6-3'), score('4-6 3-6'), score('5-5', { ending: 'timed' })]);
 
 function challengePlan(me: Phone, challenge: Challenge): Plan {
   const { id, actions, theirMoments, opponents, sport } = challenge;

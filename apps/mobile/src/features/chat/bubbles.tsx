@@ -65,11 +65,12 @@ export function StoredMessage({ line, others, reads, onChoose }: StoredProps) {
   const isMine = senderId === useMe().id;
   const sender = others.length > 1 && line.startsRun && others.find(({ id }) => id === senderId);
 
+  const nameOf = format.namesAmong(others);
   const readers = isMine ? others.filter(({ id }) => (reads[id] ?? 0) >= seq) : [];
   const read =
     readers.length === others.length
       ? t('chat.read')
-      : t('chat.readBy', { names: format.list(readers.map(format.firstName)) });
+      : t('chat.readBy', { names: format.list(readers.map(nameOf)) });
 
   return (
     <Column gap="xs" align={isMine ? 'flex-end' : 'flex-start'} style={styles.line}>
@@ -80,7 +81,7 @@ export function StoredMessage({ line, others, reads, onChoose }: StoredProps) {
       )}
       {sender && (
         <Text variant="tag" color="muted" style={styles.note}>
-          {format.firstName(sender)}
+          {nameOf(sender)}
         </Text>
       )}
       <Bubble

@@ -53,7 +53,7 @@ export function MessageList({ threadId, thread, state, others, onChoose }: Props
     if (hasEarlier && !earlier.busy) earlier.during(() => thread.loadEarlier()).catch(() => {});
   };
 
-  const typists = others.filter(({ id }) => typing.includes(id)).map(format.firstName);
+  const typists = others.filter(({ id }) => typing.includes(id)).map(format.namesAmong(others));
   const typingNote = (
     <View style={[column, { paddingBottom: space.xs }]}>
       <Text variant="caption" aria-live="polite">

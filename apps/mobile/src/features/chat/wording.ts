@@ -10,7 +10,8 @@ export function useConversationWords() {
   const me = useMe();
   return {
     names: ({ about, others }: Conversation) =>
-      about.title ?? format.list(others.map(others.length > 1 ? format.firstName : format.name)),
+      about.title ??
+      format.list(others.map(others.length > 1 ? format.namesAmong(others) : format.name)),
 
     subject: ({ about }: Conversation) =>
       about.startsAt ? format.moment(about.startsAt) : t(`chat.about.${about.kind}`),
@@ -20,7 +21,7 @@ export function useConversationWords() {
       const body = last.body?.replace(/\s+/g, ' ') ?? t('chat.erased');
       if (last.senderId === me.id) return `${t('app.you')}: ${body}`;
       const sender = others.length > 1 && others.find(({ id }) => id === last.senderId);
-      return sender ? `${format.firstName(sender)}: ${body}` : body;
+      return sender ? `${format.namesAmong(others)(sender)}: ${body}` : body;
     },
   };
 }

@@ -21,7 +21,7 @@ export function InviteButton({
   grow?: boolean;
 }) {
   const { t } = useTranslation();
-  const name = useFormat().firstName(person);
+  const name = useFormat().name(person);
   const invite = useInvite();
   const { duos = [], invites = [] } = useDuos().data ?? {};
   if (duos.some((duo) => duo.sport === sport)) return null;

@@ -20,7 +20,7 @@ export function InviteCard({
   const how = actions.includes('decline') ? 'decline' : 'withdraw';
   const [accept, close] = [useAnswerInvite('accept'), useAnswerInvite(how)];
   const disabled = accept.blocked || accept.busy || close.busy;
-  const name = format.firstName(other);
+  const name = format.name(other);
 
   async function askToClose() {
     if (

@@ -18,7 +18,7 @@ export function OwnDuos() {
   const duos = useDuos().data?.duos ?? [];
 
   async function askToDissolve({ id, partner }: Duo) {
-    const title = t('duos.dissolveTitle', { name: format.firstName(partner) });
+    const title = t('duos.dissolveTitle', { name: format.name(partner) });
     if (
       await confirm({
         title,

@@ -24,7 +24,7 @@ export function PartnerChoice({ sport, value, onChange }: Props) {
       {value ? (
         <Chip
           selected
-          label={t('duos.withPartner', { name: format.firstName(value) })}
+          label={t('duos.withPartner', { name: format.name(value) })}
           onPress={() => onChange()}
         />
       ) : (

@@ -29,7 +29,8 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
   const { bookingUrl } = useMe().club;
   const nameOf = useTeamName();
   const [ours, theirs] = [match.sides[match.mySide], match.sides[otherSide(match.mySide)]];
-  const against = t('matches.against', { ours: nameOf(ours), theirs: nameOf(theirs) });
+  const all = [...ours, ...theirs];
+  const against = t('matches.against', { ours: nameOf(ours, all), theirs: nameOf(theirs, all) });
   const toCome = Date.parse(match.start) > useNow();
   const game = useGameName()(match);
   const near = Math.abs(daysBetween(format.today(), match.start.slice(0, 10))) <= 1;

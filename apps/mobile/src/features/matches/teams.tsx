@@ -1,7 +1,6 @@
 import type { Person } from '@clubmatch/contract/fields';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
-import { useFormat } from '@/i18n/format';
 import { FaceLinks } from '@/ui/faces';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -10,7 +9,6 @@ import { useTeamName } from '../plans/team-name';
 
 export function Teams({ teams }: { teams: [Person[], Person[]] }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const nameOf = useTeamName();
   const me = useMe();
   const meFirst = (one: Person, other: Person) =>
@@ -19,9 +17,7 @@ export function Teams({ teams }: { teams: [Person[], Person[]] }) {
     <Column grow align="center" gap="xs">
       <FaceLinks players={[...team].sort(meFirst)} />
       <Text variant="label" center style={{ maxWidth: '100%' }}>
-        {team.length === 1 && team[0] && team[0].id !== me.id
-          ? format.name(team[0])
-          : nameOf(team, teams.flat())}
+        {nameOf(team, teams.flat())}
       </Text>
     </Column>
   );

@@ -92,8 +92,10 @@ function UpholdButton({ result, report }: { result: Result; report: Report }) {
   const upholding = useUphold();
   const label = t('results.admin.upholdOf', {
     name: format.namesAmong(result.match.players)(report.by),
-    score: scoreLine(report.score, winnerOf(report.score) ?? 'a'),
-  }).trim();
+    score:
+      scoreLine(report.score, winnerOf(report.score) ?? 'a') ||
+      t(`results.ending.${report.score.ending}`),
+  });
   async function ask() {
     const message = t('results.admin.upholdHint');
     if (!(await confirm({ title: label, message, confirmLabel: t('results.admin.uphold') })))

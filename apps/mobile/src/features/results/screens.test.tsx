@@ -142,7 +142,7 @@ test('an admin sees both versions, and is asked before upholding one', async () 
   });
   expect(await screen.findByText('According to Lotte Jansen')).toBeOnTheScreen();
   expect(screen.getByText(/We played one set/)).toBeOnTheScreen();
-  await press("Uphold Tom's score 6–4");
+  await press("Uphold Tom's score: 6–4");
   expect(uphold).not.toHaveBeenCalled();
   await press('Uphold');
   expect(uphold).toHaveBeenCalledWith({ id: played.id, reportId: counterReport.id });
@@ -251,6 +251,6 @@ test('two players with one first name are told apart', async () => {
     me: { isAdmin: true },
     api: { 'results.disputes': () => ({ items: [{ ...item, mayRule: true }], next: null }) },
   });
-  expect(await screen.findByText("Uphold Jan B.'s score 6–4 6–3")).toBeOnTheScreen();
-  expect(screen.getByText("Uphold Jan V.'s score 6–2")).toBeOnTheScreen();
+  expect(await screen.findByText("Uphold Jan B.'s score: 6–4 6–3")).toBeOnTheScreen();
+  expect(screen.getByText("Uphold Jan V.'s score: 6–2")).toBeOnTheScreen();
 });

@@ -16,8 +16,10 @@ export function Versions({ result: { match, report, counterReport, dispute }, un
   const { t } = useTranslation();
   const format = useFormat();
   const words = useResultWords();
+  const grounds = dispute && words.grounds(dispute);
   return (
     <>
+      {grounds && <Banner message={grounds} />}
       {[report, counterReport].map(
         (version) =>
           version && (
@@ -33,7 +35,6 @@ export function Versions({ result: { match, report, counterReport, dispute }, un
             </Fragment>
           ),
       )}
-      {dispute && <Banner message={words.grounds(match, dispute)} />}
     </>
   );
 }

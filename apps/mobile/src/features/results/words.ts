@@ -17,7 +17,12 @@ export function useResultWords() {
   const now = useNow();
   const format = useFormat();
   const nameOf = useTeamName();
-  const team = (match: PlayedMatch, side: Side) => nameOf(playersOn(match, side), match.players);
+  const team = (match: PlayedMatch, side: Side) =>
+    format.list(
+      playersOn(match, side).map((player) =>
+        player.id === me.id ? t('app.you') : format.namesAmong(match.players)(player),
+      ),
+    );
   const opponents = (match: PlayedMatch) => nameOf(opponentsOf(match, me.id), match.players);
 
   function outcome(match: PlayedMatch, score: Score): string {
@@ -44,7 +49,7 @@ export function useResultWords() {
 
   const claim = (match: PlayedMatch, { by, teams, score }: Report) =>
     t('results.claim', {
-      name: nameOf([by], match.players),
+      name: nameOf([by]),
       score: outcome(withTeams(match, teams), score),
     });
 
@@ -69,7 +74,7 @@ export function useResultWords() {
 
   function state(result: Result): string {
     const { match, report, confirmsAt, dispute, added } = result;
-    const name = report && nameOf([report.by], match.players);
+    const name = report && nameOf([report.by]);
     const said = when(stageOf(result, me.id))
       .with('toReport', () => '')
       .with('toAnswer', () => t(dispute ? 'results.correctedBy' : 'results.reportedBy', { name }))
@@ -80,9 +85,9 @@ export function useResultWords() {
     return confirmsAt ? `${said} · ${countdown(confirmsAt)}` : said;
   }
 
-  function grounds(match: PlayedMatch, { by, reason }: NonNullable<Result['dispute']>): string {
+  function grounds({ by, reason }: NonNullable<Result['dispute']>): string {
     if (!by) return t('results.grounds.notPlayed');
-    const name = nameOf([by], match.players);
+    const name = nameOf([by]);
     return reason ? t('results.grounds.reason', { name, reason }) : t('results.grounds.differs');
   }
 
