@@ -28,6 +28,7 @@ const PUBLIC_ROUTES = [
   'accounts.signInByMail',
   'accounts.verifyMember',
   'clubs.registerInterest',
+  'invitations.clubOfGame',
 ];
 
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;

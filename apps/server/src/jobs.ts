@@ -7,6 +7,8 @@ import { remindOfMatch } from './features/calendar/reminders';
 import { tellOfExpiries } from './features/challenges/expiry';
 import { pushMessage } from './features/chat/message-push';
 import { syncDueFeeds } from './features/imports/feed-sync';
+import { mailPlayInvite } from './features/invitations/play-invite-mail';
+import { mailTestInvitation, sendInvitations } from './features/invitations/sending';
 import { checkReceipts, pushNotices } from './features/notifications/delivery';
 import { mailProofLink } from './features/notifications/mail/proving';
 import { resultsJobs } from './features/results/jobs';
@@ -21,8 +23,9 @@ import { reviewGame } from './features/games/seating';
 /** Every kind of job that a server runs. */
 export const jobs: Job[] = [
   ...inLane('mail', mailClaimCode, mailResetLink, mailSignIn, mailEmailChanged, mailProofLink),
+  ...inLane('mail', mailTestInvitation),
   queueDueMail,
-  ...inLane('bulkMail', mailNotices),
+  ...inLane('bulkMail', mailNotices, mailPlayInvite, sendInvitations),
   tidyAccounts,
   cleanUp,
   eraseStragglers,

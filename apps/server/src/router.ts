@@ -16,6 +16,8 @@ import { notificationsRoutes } from './features/notifications/routes';
 import { ratingsRoutes } from './features/ratings/routes';
 import { resultsRoutes } from './features/results/routes';
 import { safetyRoutes } from './features/safety/routes';
+import { announcementsRoutes } from './features/announcements/routes';
+import { invitationsRoutes } from './features/invitations/routes';
 import { forAnyone } from './platform/http/implement';
 import { accountRoutes } from './workflows/account-routes';
 import { clubSettingsRoutes } from './workflows/club-settings';
@@ -51,5 +53,7 @@ export const router = forAnyone.router({
   calendar: calendarRoutes,
   overview: { ...overviewRoutes, ...attentionRoutes },
   feed: feedRoutes,
+  invitations: invitationsRoutes,
+  announcements: announcementsRoutes,
   safety: { ...safetyRoutes, ...keepingApartRoutes },
 });

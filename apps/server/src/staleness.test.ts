@@ -26,6 +26,7 @@ const SILENT_TABLES = [
   'job',
   'mail_link',
   'match_reminder',
+  'personal_link',
   'photo',
   'rating_change',
 ];

@@ -27,6 +27,8 @@ export const things = [
   'results',
   /** Ratings and levels, about a sport and their holder. */
   'ratings',
+  /** What admins have pinned in the Feed. */
+  'announcements',
 
   // These reach only the members whom they concern.
   /** A member's own settings, sports, levels and times. */

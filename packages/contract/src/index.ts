@@ -19,6 +19,8 @@ import { safety } from './safety';
 import { duos } from './duos';
 import { partners } from './partners';
 import { games } from './games';
+import { invitations } from './invitations';
+import { announcements } from './announcements';
 
 /** Every route of the API, by feature. Paths are relative to `/api`. */
 export const contract = {
@@ -43,5 +45,7 @@ export const contract = {
   overview,
   feed,
   safety,
+  invitations,
+  announcements,
 };
 export type Contract = typeof contract;

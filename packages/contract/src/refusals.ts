@@ -18,6 +18,8 @@ import type { FieldProblem } from './problems';
 import { duosRefusals } from './duos';
 import { partnersRefusals } from './partners';
 import { gamesRefusals } from './games';
+import { invitationsRefusals } from './invitations';
+import { announcementsRefusals } from './announcements';
 import { seriesRefusals } from './series';
 
 /** Every way in which the API says no, with its HTTP status. Clients branch on the code alone. */
@@ -53,6 +55,8 @@ export const refusals = {
   ...agendaRefusals,
   ...feedRefusals,
   ...safetyRefusals,
+  ...invitationsRefusals,
+  ...announcementsRefusals,
 } as const;
 export type RefusalCode = keyof typeof refusals;
 

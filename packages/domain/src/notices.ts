@@ -9,6 +9,7 @@ export const noticeKinds = [
   'results',
   'duos',
   'games',
+  'announcements',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
 

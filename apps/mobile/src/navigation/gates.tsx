@@ -2,12 +2,9 @@ import type { Me } from '@clubmatch/contract/members';
 import { Redirect, useGlobalSearchParams, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
 import { memberIdOf, useMe, useSession } from '@/client/session';
-import { createStore } from '@/client/store';
 import { heldInvitation } from '@/features/accounts/invitation';
+import { rememberLink, wantedLink } from '@/features/accounts/wanted-link';
 import { ScreenStack } from './screen-stack';
-
-/** The link that somebody followed before they had signed in. */
-const wanted = createStore<string | null>(null);
 
 /** What a notification or a shared link leads to. It also outlasts setup and an expired sign-in. */
 const isPlan = (href: string | null): href is string =>
@@ -22,7 +19,7 @@ export function SignedOutGate() {
     if (invite) heldInvitation.set(invite);
   }, [invite]);
   if (useSession().status !== 'signedIn') return <ScreenStack />;
-  const link = wanted.get();
+  const link = wantedLink.get();
   return <Redirect href={link ?? '/find'} withAnchor={link ? true : undefined} />;
 }
 
@@ -33,7 +30,7 @@ export function SetupGate() {
   if (session.status !== 'signedIn') return <Redirect href="/welcome" />;
   if (!isIn(session.me)) return <ScreenStack key={session.me.id} />;
   if (session.me.id !== newcomer) return <Redirect href="/find" />;
-  const link = wanted.get();
+  const link = wantedLink.get();
   return <Redirect href={isPlan(link) ? link : '/availability?first=1'} withAnchor />;
 }
 
@@ -42,7 +39,7 @@ export function MemberGate({ children }: { children: ReactNode }) {
   const signedIn = session.status === 'signedIn';
   const isSetUp = signedIn && isIn(session.me);
   useEffect(() => {
-    if (isSetUp) wanted.set(null);
+    if (isSetUp) rememberLink(null);
   }, [isSetUp]);
 
   if (!signedIn) return <ToWelcome />;
@@ -56,7 +53,7 @@ function ToWelcome() {
   const reason = session.status === 'signedOut' && session.reason;
   const [href] = useState(useUnstableGlobalHref());
   const comeBack = !reason || (reason === 'signed_out' && isPlan(href));
-  useEffect(() => wanted.set(comeBack ? href : null), [comeBack, href]);
+  useEffect(() => rememberLink(comeBack ? href : null), [comeBack, href]);
   return <Redirect href="/welcome" />;
 }
 

@@ -23,3 +23,8 @@ export const refuseOn =
     const code = error instanceof Error && 'constraint' in error && codes[String(error.constraint)];
     throw code ? new Refusal(code) : error;
   };
+
+/** For `.catch`, where a refusal only means that there is nothing to show. */
+export function nothingIfRefused(error: unknown): undefined {
+  if (!(error instanceof Refusal)) throw error;
+}

@@ -39,6 +39,7 @@ const Environment = type({
   'TRUSTED_PROXIES?': IpAddresses,
   'SMTP_URL?': address('smtp', 'smtps'),
   'MAIL_FROM?': 'string',
+  'INVITATIONS_PER_HOUR?': matching(/^[1-9]\d{0,6}$/, 'a whole number of 1 or more'),
   'FEED_ALLOWED_ADDRESSES?': IpAddresses,
   'PUSH?': "'send' | 'record'",
   'PUSH_ALLOWED_ADDRESSES?': IpAddresses,
@@ -76,6 +77,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     trustedProxies: given.TRUSTED_PROXIES?.split(/, ?/) ?? [],
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM ?? `Clubmatch <clubmatch@${publicUrl.hostname}>`,
+    /** For all clubs together. Mail providers limit how much they take in an hour. */
+    invitationsPerHour: Number(given.INVITATIONS_PER_HOUR ?? 100),
     /** Non-public addresses that a club's booking feed may have all the same. */
     feedAllowedAddresses: given.FEED_ALLOWED_ADDRESSES?.split(/, ?/) ?? [],
     /** With `record`, no push leaves the server. */

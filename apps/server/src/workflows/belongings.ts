@@ -24,6 +24,8 @@ export const BELONGINGS: Belonging[] = [
   { table: 'client_id', erase: 'row', withhold: ['fingerprint'] },
   { table: 'mail_preference', erase: 'row', withhold: ['refused_address'] },
   { table: 'mail_link', erase: 'row', withhold: ['hash', 'address'] },
+  { table: 'personal_link', erase: 'row', withhold: ['hash', 'address'] },
+  { table: 'play_invite', erase: 'row', withhold: ['federation_no'] },
   { table: 'calendar_link', erase: 'row', withhold: ['token_hash'] },
   { table: 'block', owner: 'blocker_id', erase: 'row', withhold: ['blocked_no', 'blocked_name'] },
   { table: 'report', owner: 'reporter_id', withhold: ['quote'] },

@@ -16,6 +16,10 @@ async function eraseOldRecords({ db }: Scope, limitOf: LimitOf): Promise<void> {
     .where('createdAt', '<=', limitOf('interestRequest'))
     .execute();
   await db.deleteFrom('mailLink').where('createdAt', '<=', limitOf('notices')).execute();
+  await db.deleteFrom('personalLink').where('createdAt', '<=', limitOf('notices')).execute();
+  await db.deleteFrom('playInvite').where('createdAt', '<=', limitOf('notices')).execute();
+  const pinLimit = limitOf('notices').toISOString().slice(0, 10);
+  await db.deleteFrom('announcement').where('pinnedUntil', '<=', pinLimit).execute();
   await db.deleteFrom('notice').where('createdAt', '<=', limitOf('notices')).execute();
   // A message's id is as old as the message, and its fingerprint goes with the text.
   await db.deleteFrom('clientId').where('usedAt', '<=', limitOf('messages')).execute();

@@ -18,6 +18,7 @@ import { toast } from '@/ui/toast';
 import { codeInput } from './code-request';
 import { showUnreachable, signInByMail, useRequestSignInMail } from './queries';
 import { typedEmail } from './typed-email';
+import { restoreLink } from './wanted-link';
 
 /** Asks for a mail, and then for its code. */
 export function MailSignInScreen() {
@@ -87,7 +88,7 @@ export function SignInLinkScreen() {
   const { busy, during } = useBusy();
   const [refusal, setRefusal] = useState<unknown>();
   const enter = () =>
-    during(() => signInByMail({ token })).then(
+    during(() => restoreLink().then(() => signInByMail({ token }))).then(
       () => router.replace('/sign-in'),
       (error: unknown) => (isFinal(error) ? setRefusal(error) : unshownFailures.emit(error)),
     );

@@ -17,6 +17,9 @@ export const useCanMail = () => useResetOptions().data?.canMail ?? false;
 export const useRequestSignInMail = () => useAction('accounts.requestSignInMail');
 export const useRequestReset = () => useAction('accounts.requestReset');
 
+export const useClubOfGame = (id: string | undefined) =>
+  useQuery('invitations.clubOfGame', id ? { id } : null);
+
 export const useAccount = () => useQuery('accounts.get');
 export const useChangeEmail = () => useAction('accounts.changeEmail');
 export const useChangePassword = () => useAction('accounts.changePassword');

@@ -4,6 +4,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flag from 'lucide-react-native/icons/flag';
 import LandPlot from 'lucide-react-native/icons/land-plot';
+import Mail from 'lucide-react-native/icons/mail';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scale from 'lucide-react-native/icons/scale';
@@ -29,6 +31,7 @@ const groups = [
     pages: [
       ['members', Users],
       ['invite', QrCode],
+      ['mailing', Mail],
       ['reports', Flag],
       ['disputes', Scale],
     ],
@@ -44,6 +47,7 @@ const groups = [
   {
     name: 'club',
     pages: [
+      ['announcements', Megaphone],
       ['overview', ChartColumn],
       ['settings', Settings],
       ['log', ScrollText],

@@ -9,12 +9,18 @@ import { RowGroup } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
+import { Sheet } from '@/ui/sheet';
 import { BookingPlaceSheet } from '../courts/booking-place-sheet';
+import { ByNameChoice } from '../invitations/mailing-screen';
+import { useMailing } from '../invitations/queries';
 
 /** The way from a club's first admin to members who play. It goes once every step is done. */
 export function Checklist({ progress }: { progress: Output<'clubs.progress'> }) {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
+  const [asking, setAsking] = useState<'place' | 'byName'>();
+  const mailing = useMailing().data;
+  const allowed = mailing?.membersMayInvite ?? null;
+  const byName = { name: 'byName', href: '/admin/mailing', done: allowed !== null } as const;
   const mustAsk = !progress.bookedAt && !progress.hasBookings;
   const steps = [
     { name: 'contact', href: '/admin/settings', done: progress.hasContact },
@@ -23,8 +29,9 @@ export function Checklist({ progress }: { progress: Output<'clubs.progress'> }) 
     { name: 'courts', href: '/admin/courts', done: progress.courts > 0 },
     { name: mustAsk ? 'place' : 'bookings', href: '/admin/bookings', done: progress.hasBookings },
     { name: 'invite', href: '/admin/invite', done: progress.registered > 1 },
+    ...(mailing?.canMail ? [byName] : []),
   ] as const;
-  const close = () => setAsking(false);
+  const close = () => setAsking(undefined);
   const finished = steps.filter(({ done }) => done).length;
   if (finished === steps.length) return null;
 
@@ -47,11 +54,18 @@ export function Checklist({ progress }: { progress: Output<'clubs.progress'> }) 
             title={t(`admin.steps.${name}.title`)}
             subtitle={done ? undefined : t(`admin.steps.${name}.hint`)}
             trailing={done ? <Badge tone="good" label={t('app.done')} /> : undefined}
-            onPress={() => (name === 'place' ? setAsking(true) : router.push(href))}
+            onPress={() =>
+              name === 'place' || name === 'byName' ? setAsking(name) : router.push(href)
+            }
           />
         ))}
       </RowGroup>
-      {asking && <BookingPlaceSheet value={null} onAnswered={close} onClose={close} />}
+      {asking === 'place' && <BookingPlaceSheet value={null} onAnswered={close} onClose={close} />}
+      {asking === 'byName' && (
+        <Sheet title={t('invitations.byName.setting')} onClose={close}>
+          <ByNameChoice allowed={allowed} onChosen={close} />
+        </Sheet>
+      )}
     </Section>
   );
 }

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
+import Mail from 'lucide-react-native/icons/mail';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,9 +11,10 @@ import { useMe } from '@/client/session';
 import { saveFile } from '@/platform/files';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
+import { Card, RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { EmptyState, Loaded } from '@/ui/states';
@@ -50,6 +53,14 @@ export function InviteScreen() {
         {({ url, qrSvg }) => (
           <>
             {LOOPBACK.test(url) && <Banner message={t('clubs.invite.localOnly')} />}
+            <RowGroup>
+              <ListRow
+                icon={Mail}
+                title={t('invitations.mailing.title')}
+                subtitle={t('invitations.mailing.hint')}
+                onPress={() => router.push('/admin/mailing')}
+              />
+            </RowGroup>
             <Section title={t('clubs.invite.online')}>
               <Card gap="md">
                 <Text selectable>{message(url)}</Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
+import { PinnedAnnouncements } from '../announcements/pinned';
 import { FeedCard } from './feed-card';
 import { useFeed } from './queries';
 
@@ -14,6 +15,7 @@ export function FeedScreen() {
     <Screen tab title={t('tabs.feed')} scroll={false}>
       <List
         query={feed}
+        header={<PinnedAnnouncements />}
         items={feed.items}
         keyOf={({ match }) => match.id}
         renderItem={(entry) => <FeedCard entry={entry} onKudos={feed.toggleKudos} />}

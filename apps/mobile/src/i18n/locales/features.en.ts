@@ -23,3 +23,5 @@ export { en as calendar } from '@/features/calendar/locales/en';
 export { en as overview } from '@/features/overview/locales/en';
 export { en as clubmates } from '@/features/clubmates/locales/en';
 export { en as series } from '@/features/series/locales/en';
+export { en as invitations } from '@/features/invitations/locales/en';
+export { en as announcements } from '@/features/announcements/locales/en';

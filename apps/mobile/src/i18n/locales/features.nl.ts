@@ -23,3 +23,5 @@ export { nl as calendar } from '@/features/calendar/locales/nl';
 export { nl as overview } from '@/features/overview/locales/nl';
 export { nl as clubmates } from '@/features/clubmates/locales/nl';
 export { nl as series } from '@/features/series/locales/nl';
+export { nl as invitations } from '@/features/invitations/locales/nl';
+export { nl as announcements } from '@/features/announcements/locales/nl';

@@ -14,6 +14,7 @@ import { endMembership, nameAndNumber } from '../members/list';
 import { notify } from '../notifications/notices';
 import { endClaimCodes, findClaimCode } from './claim-codes';
 import { letIn, somebodyWaits } from './notices';
+import { bindPersonalLinks, confirmsEntry, openPersonalLink } from './personal-links';
 import { type Listing, entryKey, listingsOf, theUnclaimed } from './verify-member';
 
 const guesses = defineThrottle('claim code guesses', { tries: 10, per: 15 * MINUTE });
@@ -22,8 +23,17 @@ export async function countGuess(services: Services, listing: Listing, code: str
   if (listing.needsCode || code) await guesses.take(services, entryKey(listing));
 }
 
+type Shown = Proof & { personalToken?: string };
+
 /** What shows that the number is the claimant's own, if anything does. A wrong code is refused. */
-async function evidenceFor(scope: ClubScope, listing: Listing, code = '') {
+async function evidenceFor(
+  scope: ClubScope,
+  listing: Listing,
+  { code = '', personalToken }: Shown,
+) {
+  // A personal link reached the listed address, so it shows as much as a mailed code.
+  if (personalToken && confirmsEntry(await openPersonalLink(scope, 'join', personalToken), listing))
+    return 'code';
   if (!code && !listing.needsCode) return listing.invited ? 'invitation' : undefined;
   if (!(await findClaimCode(scope, listing, code))) throw new Refusal('wrong_claim_code');
   return 'code';
@@ -43,6 +53,7 @@ async function confirm(scope: ClubScope, memberId: string, entry: Entry, withCod
     .where('id', '=', memberId)
     .execute();
   await endClaimCodes(scope, entry.federationNo);
+  await bindPersonalLinks(scope, entry.federationNo, memberId);
 }
 
 async function addUnconfirmed(
@@ -64,12 +75,12 @@ async function addUnconfirmed(
 export async function claimEntry(
   scope: ClubScope,
   accountId: string,
-  form: Claim & Proof & { language: Language },
+  form: Claim & Shown & { language: Language },
 ): Promise<string> {
   // Again, now that the club is locked.
   const listing = theUnclaimed(await listingsOf(scope, form));
   const { federationNo, waiting } = listing;
-  const evidence = await evidenceFor(scope, listing, form.code);
+  const evidence = await evidenceFor(scope, listing, form);
   const ownId = waiting?.accountId === accountId ? waiting.memberId : undefined;
   if (waiting && !ownId) {
     if (!evidence) throw new Refusal('number_registered');

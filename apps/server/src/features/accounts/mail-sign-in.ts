@@ -17,7 +17,7 @@ import { hashCode, newCode } from './short-codes';
 const guesses = defineThrottle('sign-in code guesses', { tries: 10, per: 15 * MINUTE });
 
 /** Undefined if no account has this address. */
-async function makeSecrets({ db, now, services }: Scope, email: string) {
+export async function makeSignInSecrets({ db, now, services }: Scope, email: string) {
   const account = await db
     .selectFrom('account')
     .select('id')
@@ -41,7 +41,7 @@ async function makeSecrets({ db, now, services }: Scope, email: string) {
 export const mailSignIn = defineJob<MailOrder>(
   'mail sign-in',
   async (services, { email, language }) => {
-    const secrets = await inSystem(services, (scope) => makeSecrets(scope, email));
+    const secrets = await inSystem(services, (scope) => makeSignInSecrets(scope, email));
     if (secrets) await sendMail(services, email, signInMail(language, secrets));
   },
 );

@@ -33,6 +33,8 @@ interface Declaration<Values, Found> extends Record<Language, Wording<Values & F
   needsAnswer?: true;
   /** Something that the reader had planned will not happen. */
   endsPlan?: true;
+  /** It is mailed within minutes, whatever it is about. */
+  cannotWait?: true;
   /** For what has a list of its own in the app, such as a chat's messages. */
   outsideInbox?: true;
   /** The app route that a tap opens, if it is not the subject's. */
@@ -47,6 +49,20 @@ interface Declaration<Values, Found> extends Record<Language, Wording<Values & F
 export type NoticeType<Values = object, Found = object> = Declaration<Values, Found> & {
   name: string;
 };
+
+/** A `lookUp` that reads one row for each subject. */
+export const bySubject =
+  <Row extends { id: string }>(read: (scope: ClubScope, ids: string[]) => Promise<Row[]>) =>
+  async (scope: ClubScope, notices: StoredNotice<unknown>[]) => {
+    const ids = [...new Set(notices.flatMap(({ subjectId }) => subjectId ?? []))];
+    const rows = new Map((await read(scope, ids)).map((row) => [row.id, row]));
+    return new Map(
+      notices.flatMap(({ id, subjectId }) => {
+        const row = rows.get(subjectId ?? '');
+        return row ? [[id, row] as const] : [];
+      }),
+    );
+  };
 
 const declared = new Map<string, NoticeType>();
 

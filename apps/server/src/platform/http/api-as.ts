@@ -1,10 +1,8 @@
 import type { Contract } from '@clubmatch/contract';
-import type { Language } from '@clubmatch/domain/languages';
 import type { ContractRouterClient } from '@orpc/contract';
 import { type AnyRouter, createRouterClient } from '@orpc/server';
-import { sql } from 'kysely';
+import { asMember } from '../database/as-member';
 import { inClub } from '../database/scopes';
-import { notFound } from '../refusal';
 import type { Services } from '../services';
 import type { Transact } from './implement';
 
@@ -18,24 +16,7 @@ export function apiAs(
   { clubId, memberId }: { clubId: string; memberId: string },
 ): ContractRouterClient<Contract> {
   const onBehalf: Transact = (mode, work) =>
-    inClub(services, clubId, mode, async (scope) => {
-      const member = await scope.db
-        .selectFrom('activeMember')
-        .select(sql<string>`account_id`.as('accountId'))
-        .select(sql<Language>`language`.as('language'))
-        .select(sql<string[]>`blocked_with(id)::text[]`.as('blockedIds'))
-        .where('id', '=', memberId)
-        .where(sql<boolean>`(select affiliated from club)`)
-        .executeTakeFirstOrThrow(notFound);
-      return work({
-        ...scope,
-        ...member,
-        memberId,
-        sessionId: '',
-        confirmed: true,
-        isAdmin: false,
-      });
-    });
+    inClub(services, clubId, mode, async (scope) => work(await asMember(scope, memberId)));
   const client: unknown = createRouterClient(router, { context: { services, onBehalf } });
   return client as ContractRouterClient<Contract>;
 }

@@ -10,7 +10,7 @@ type Received = Pick<ParsedMail, 'html' | 'headerLines' | 'attachments'> & {
 };
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function openMailbox() {
+export async function openMailbox(port = 0) {
   const received: Received[] = [];
   const mailbox = {
     /** For now, with a 451. */
@@ -19,6 +19,10 @@ export async function openMailbox() {
     unknown: [] as string[],
     /** It greets, and then says nothing more. */
     silent: false,
+    /** It keeps a mail, and never says that it did. */
+    swallowing: false,
+    /** How many senders it has left without an answer. */
+    stalled: 0,
   };
   const refusal = (responseCode: number, text: string) =>
     Object.assign(new Error(text), { responseCode });
@@ -27,7 +31,8 @@ export async function openMailbox() {
     disableReverseLookup: true,
     closeTimeout: 100,
     onMailFrom(_from, _session, done) {
-      if (!mailbox.silent) done(mailbox.refusing ? refusal(451, 'Not now') : null);
+      if (mailbox.silent) mailbox.stalled++;
+      else done(mailbox.refusing ? refusal(451, 'Not now') : null);
     },
     onRcptTo: ({ address }, _session, done) =>
       done(mailbox.unknown.includes(address) ? refusal(550, `No user ${address}`) : null),
@@ -36,13 +41,14 @@ export async function openMailbox() {
         ({ subject = '', text = '', html = false, headerLines, attachments }) => {
           for (const { address } of envelope.rcptTo)
             received.push({ to: address, subject, text, html, headerLines, attachments });
-          done();
+          if (mailbox.swallowing) mailbox.stalled++;
+          else done();
         },
         done,
       );
     },
   });
-  const listener = server.listen(0, '127.0.0.1');
+  const listener = server.listen(port, '127.0.0.1');
   await once(listener, 'listening');
   return Object.assign(mailbox, {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,

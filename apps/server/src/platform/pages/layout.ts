@@ -36,8 +36,14 @@ dd{font-weight:600;white-space:pre-line}
 .good,.caution{padding:12px 16px;border-radius:14px;font-weight:600}
 .good{background:var(--goodFill);color:var(--good)}
 .caution{background:var(--cautionFill);color:var(--caution)}
-.button,input{font:inherit;min-height:48px;padding:12px 16px;border:1px solid var(--line);border-radius:14px;background:var(--card);color:var(--text)}
-input{border-color:var(--muted);width:100%}
+.button,select{font:inherit;min-height:48px;padding:12px 16px;border:1px solid var(--line);border-radius:14px;background:var(--card);color:var(--text)}
+select{border-color:var(--muted);width:100%;margin-top:4px}
+label{font-weight:600}
+.tick,.links{display:flex;gap:0 12px;align-items:center}
+.tick{min-height:44px}
+.tick input{flex:none;width:24px;height:24px;accent-color:var(--primary)}
+.links{flex-wrap:wrap}
+.links a{padding:11px 12px 11px 0}
 .button{display:block;font-weight:600;text-align:center;text-decoration:none;cursor:pointer}
 .button:active{opacity:.7}
 .primary{background:var(--primary);border-color:var(--primary);color:var(--onPrimary)}

@@ -39,18 +39,23 @@ function troublePage(request: FastifyRequest, status: number): Page {
   return { language, title, body, status: isPassing ? status : 404 };
 }
 
-const send = (reply: FastifyReply, page: Page) =>
-  reply
-    .status(page.status ?? 200)
-    .type('text/html; charset=utf-8')
-    .headers({ 'content-security-policy': POLICY, 'cache-control': 'no-store' })
-    .send(writePage(page));
+/** A page, or the path of the one that takes over. */
+type Outcome = Page | { goTo: string };
+
+const send = (reply: FastifyReply, page: Outcome) =>
+  'goTo' in page
+    ? reply.redirect(page.goTo, 303)
+    : reply
+        .status(page.status ?? 200)
+        .type('text/html; charset=utf-8')
+        .headers({ 'content-security-policy': POLICY, 'cache-control': 'no-store' })
+        .send(writePage(page));
 
 interface LinkedPage {
   /** Mail scanners fetch every link, so this must change nothing. */
-  show: (token: string) => Promise<Page>;
+  show: (token: string) => Promise<Outcome>;
   /** What the page's button does. */
-  submit?: (token: string, form: URLSearchParams) => Promise<Page>;
+  submit?: (token: string, form: URLSearchParams) => Promise<Outcome>;
 }
 
 /** Under `/api`, which the web app's service worker leaves to the server. */

@@ -1,5 +1,6 @@
 /** The page behind a mail's button. Opening it changes nothing; its buttons run the app's own routes. */
 import type { FastifyInstance } from 'fastify';
+import { mountNeverAgain } from '../../features/invitations/never-again';
 import type { Choice, View } from '../../features/notifications/mail/answer-page';
 import { openLink } from '../../features/notifications/mail/links';
 import { mountProving } from '../../features/notifications/mail/proving';
@@ -17,6 +18,7 @@ import {
 import { mountPage, pagePath } from '../../platform/pages/mount';
 import { Refusal, notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
+import { mountJoinPage } from './join-page';
 import { readerFor, viewOf } from './views';
 
 const calendarPath = (token: string) => `${pagePath('answer', token)}/clubmatch.ics`;
@@ -80,10 +82,12 @@ async function answer(services: Services, opened: Opened, key: string): Promise<
   return pageOf(opened, after ?? { ...view, state, facts: [], choices: [] }, warning);
 }
 
-/** Every page that a notice's mail links to. */
+/** Every page that a mail links to. */
 export function mountMailPages(app: FastifyInstance, services: Services): void {
   mountUnsubscribing(app, services);
   mountProving(app, services);
+  mountJoinPage(app, services);
+  mountNeverAgain(app, services);
   mountPage(app, 'answer', {
     async show(token) {
       const opened = await open(services, token);

@@ -11,8 +11,9 @@ import type { Subject } from '../../features/notifications/notice-types';
 import { type WordedNotice, shorten } from '../../features/notifications/wording';
 import { type LetterCard, writeMail } from '../../platform/mail/layout';
 import type { Mail } from '../../platform/mail/mailer';
+import { nothingIfRefused } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { hasAnswerPage, nothingIfRefused, readerFor, viewOf } from './views';
+import { hasAnswerPage, readerFor, viewOf } from './views';
 
 const MOST_CARDS = 12;
 const MOST_LINES = 5;

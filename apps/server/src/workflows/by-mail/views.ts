@@ -9,7 +9,7 @@ import type { Subject } from '../../features/notifications/notice-types';
 import { matchPage } from '../../features/results/answer-page';
 import { inClub } from '../../platform/database/scopes';
 import { apiAs } from '../../platform/http/api-as';
-import { Refusal } from '../../platform/refusal';
+import { nothingIfRefused } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { router } from '../../router';
 
@@ -27,11 +27,6 @@ export function readerFor(services: Services, recipient: Recipient): Reader {
   const { memberId, language, zone } = recipient;
   const api = apiAs(router, services, recipient);
   return { api, memberId, language, say: phrasesIn(language, zone) };
-}
-
-/** For `.catch`, where a refusal only means that there is nothing to show. */
-export function nothingIfRefused(error: unknown): undefined {
-  if (!(error instanceof Refusal)) throw error;
 }
 
 /** Nothing for a subject that is over, that the member may not see, or with somebody out of reach. */

@@ -10,6 +10,8 @@ export const en = {
   },
   unreachable: "Can't reach sign-in, try again",
   welcome: {
+    sharedGame:
+      'This link is for a game at {{club}}. Sign in or register, and you go straight to it.',
     promise: 'Find your next game at your own club',
     explanation:
       'A clubmate of your level who is free when you are, with a free court. For tennis, padel and pickleball.',

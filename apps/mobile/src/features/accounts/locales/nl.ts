@@ -12,6 +12,8 @@ export const nl: typeof en = {
   },
   unreachable: 'Inloggen is niet bereikbaar, probeer het opnieuw',
   welcome: {
+    sharedGame:
+      'Deze link is voor een potje bij {{club}}. Log in of meld je aan, dan ga je er meteen heen.',
     promise: 'Vind je volgende potje op je eigen club',
     explanation:
       'Een clubgenoot van jouw niveau die kan als jij kunt, met een vrije baan. Voor tennis, padel en pickleball.',

@@ -60,6 +60,7 @@ export const en = {
     results: 'Results',
     duos: 'Duos',
     games: 'Open games',
+    announcements: 'Announcements',
   },
   hints: {
     challenges: 'New, accepted or declined',
@@ -69,6 +70,7 @@ export const en = {
     results: 'To confirm, or disputed',
     duos: 'Invites and answers',
     games: 'Games that fit your level and times, a few a week',
+    announcements: 'From the club, such as courts that are closed',
   },
   footnote: 'Whatever you choose here, everything is in your Agenda and its inbox.',
   refusals: {},

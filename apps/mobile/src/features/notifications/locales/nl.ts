@@ -62,6 +62,7 @@ export const nl: typeof en = {
     results: 'Uitslagen',
     duos: "Duo's",
     games: 'Open potjes',
+    announcements: 'Mededelingen',
   },
   hints: {
     challenges: 'Nieuw, aangenomen of afgeslagen',
@@ -71,6 +72,7 @@ export const nl: typeof en = {
     results: 'Om te bevestigen, of betwist',
     duos: 'Uitnodigingen en antwoorden',
     games: 'Potjes die bij je niveau en tijden passen, een paar per week',
+    announcements: 'Van de club, zoals banen die dicht zijn',
   },
   footnote: 'Wat je hier ook kiest: alles staat in je Agenda en je inbox.',
   refusals: {},

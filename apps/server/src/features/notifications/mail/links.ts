@@ -25,8 +25,8 @@ export async function issueLink(
   { clubId, memberId, address }: MemberKey & { address: string },
   purpose: Purpose,
   subject?: Subject,
+  token = randomBytes(24).toString('base64url'),
 ): Promise<string> {
-  const token = randomBytes(24).toString('base64url');
   await inSystem(services, ({ db, now }) =>
     db
       .insertInto('mailLink')
@@ -40,6 +40,7 @@ export async function issueLink(
         address: digest(address),
         createdAt: now,
       })
+      .onConflict((conflict) => conflict.doNothing())
       .execute(),
   );
   return services.settings.publicUrl + pagePath(purpose, token);

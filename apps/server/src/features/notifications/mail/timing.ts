@@ -16,12 +16,15 @@ export const MOST_A_DAY_WITH_CANCELLATIONS = 12;
 
 interface Occasion {
   needsAnswer?: boolean;
+  cannotWait?: boolean;
   start?: Date;
 }
 
 /** What needs an answer, or is about a plan that is soon, goes within minutes. The rest is bundled. */
-export function mailTime({ needsAnswer, start }: Occasion, now: Date, zone: string): Date {
-  if (needsAnswer || (start && isSoon(+start, +now))) return new Date(+now + TIME_TO_SEE);
+export function mailTime(occasion: Occasion, now: Date, zone: string): Date {
+  const { needsAnswer, cannotWait, start } = occasion;
+  if (needsAnswer || cannotWait || (start && isSoon(+start, +now)))
+    return new Date(+now + TIME_TO_SEE);
   const { date } = wallTime(zone, now);
   const today = [MORNING_BUNDLE, EVENING_BUNDLE].map((time) => instantAt(zone, date, time));
   const next = today.find((bundle) => bundle >= +now + TIME_TO_SEE);

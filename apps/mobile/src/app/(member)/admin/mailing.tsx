@@ -1,0 +1,1 @@
+export { MailingScreen as default } from '@/features/invitations/mailing-screen';

@@ -1,0 +1,1 @@
+export { InviteByNameScreen as default } from '@/features/invitations/by-name-screen';

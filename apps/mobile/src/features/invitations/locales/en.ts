@@ -1,0 +1,83 @@
+export const en = {
+  languages: { nl: 'Nederlands', en: 'English' },
+  mailing: {
+    title: 'Invite by e-mail',
+    hint: 'A personal link for everybody on your list',
+    noMail:
+      'With e-mail, everybody on your list gets a personal link and joins in one screen, and members can invite a clubmate by name. Ask whoever runs the server to set SMTP_URL.',
+    useLink: 'Use the link or QR code',
+    preview: 'The invitation',
+    note: 'Your own words (optional)',
+    personalLink: "Each reader's personal link",
+    test: 'Send a test to myself',
+    tested: 'The test is on its way',
+    send_one: 'Invite 1 member',
+    send_other: 'Invite {{count}} members',
+    start: 'Start sending',
+    started: 'Sending starts within a minute',
+    pace_one:
+      'Up to {{perHour}} mails go out an hour, so this takes an hour at most. You can close the app.',
+    pace_other:
+      'Up to {{perHour}} mails go out an hour, so this takes about {{count}} hours. You can close the app.',
+    nobody: 'There is nobody on the list left to invite.',
+    leftOut: 'Left out: {{list}}.',
+    juniors_one: '1 junior',
+    juniors_other: '{{count}} juniors',
+    withoutAddress: '{{count}} without an e-mail address',
+    neverAgain: '{{count}} who said "never again"',
+  },
+  progress: {
+    sending: 'Sending: {{count}} to go',
+    done: 'Sending is done',
+    counts: '{{sent}} sent · {{joined}} joined · {{undelivered}} not delivered',
+    cancel: 'Stop sending',
+    remind_one: 'Remind 1 member',
+    remind_other: 'Remind {{count}} members',
+    remindOnce: 'Whoever has not joined gets one reminder, and no more.',
+    remindLater: 'Whoever has not joined after {{days}} days can be reminded once.',
+    undelivered: 'Not delivered',
+    why: {
+      refused: 'This address was refused. Correct it, and you can invite them again.',
+      failed: 'The mail server failed. You can send it again.',
+      unsure: 'The mail server gave no answer, so it may have arrived.',
+    },
+  },
+  byName: {
+    setting: 'May members invite clubmates by name?',
+    explanation:
+      "A member types a name, and Clubmatch mails that person an invitation to play. So members can see that an adult is on the club's list. They never see an address, or the list itself.",
+    on: 'Yes, allow it',
+    off: 'No',
+    offer: "Invite somebody who hasn't joined yet",
+    title: 'Invite by name',
+    challengeIntro:
+      "Challenge a clubmate who isn't on Clubmatch yet. They get an e-mail with your name and moments, and are registered when they say yes.",
+    gameIntro:
+      'They get an e-mail with your name and the time, and are registered when they say yes. The seat stays open to others until then.',
+    gameFirst: 'Open a game first, and invite somebody to it from there',
+    name: 'Their name',
+    search: "Search the club's list",
+    tooMany: 'That fits too many people. Type more of the name.',
+    notFound:
+      'Nobody by that name can be invited. They may have joined already, or the club has no address for them.',
+    addMoment: 'Add a moment',
+    send: 'Send invitation',
+    sent: '{{name}} gets an e-mail',
+    sentTitle: 'Invited by e-mail',
+    declined: "Can't make it",
+    withdraw: 'Withdraw',
+  },
+  nearlyEmpty: {
+    title_one: 'You are the first here',
+    title_other: 'Only {{count}} members have joined so far',
+    hint: 'The more clubmates join, the more games you find.',
+    invite: 'Invite clubmates',
+  },
+  refusals: {
+    own_address_unproved: 'First confirm your own e-mail address, under Profile and Notifications.',
+    inviting_off: "Inviting by name isn't available to you at this club",
+    not_invitable: "This person can't be invited by name. Send them a link yourself.",
+    already_invited: 'This person has already been invited to this',
+    invited_too_often: 'This person has had several invitations lately. Try again another week.',
+  },
+};

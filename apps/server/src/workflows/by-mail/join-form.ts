@@ -1,0 +1,52 @@
+/** The one screen on which somebody joins from a mail: sports, levels and the house rules. */
+import type { ProfileForm } from '@clubmatch/contract/members';
+import { selfLevels } from '@clubmatch/domain/joining';
+import type { Language } from '@clubmatch/domain/languages';
+import { type Sport, sports } from '@clubmatch/domain/sports';
+import { html } from '../../platform/pages/html';
+import { joinWords } from './join-words';
+
+const nameOf = (sport: Sport) => sport.charAt(0).toUpperCase() + sport.slice(1);
+
+/** `needed` is the sport that the reader is invited to. */
+export function readJoinForm(language: Language, form: URLSearchParams, needed?: Sport) {
+  const words = joinWords[language];
+  const chosen: ProfileForm['sports'] = sports.flatMap((sport) => {
+    const selfLevel = selfLevels.find((level) => String(level) === form.get(sport));
+    return selfLevel ? { sport, selfLevel } : [];
+  });
+  if (needed && !chosen.some(({ sport }) => sport === needed))
+    return { problem: words.needsLevel(nameOf(needed)) };
+  if (chosen.length === 0) return { problem: words.needsSport };
+  return form.has('rules') ? { sports: chosen } : { problem: words.needsRules };
+}
+
+/** With what `form` held, so that nothing is lost when the page comes back. */
+export function joinFields(language: Language, form: URLSearchParams, needed?: Sport) {
+  const words = joinWords[language];
+  const levelOf = (sport: Sport) =>
+    html`<div>
+      <label for="${sport}">${words.level(nameOf(sport))}</label>
+      <select id="${sport}" name="${sport}" ${sport === needed && 'required'}>
+        <option value="">${sport === needed ? words.chooseLevel : words.notPlayed}</option>
+        ${selfLevels.map(
+          (level) =>
+            html`<option value="${level}" ${String(level) === form.get(sport) && 'selected'}>
+              ${words.levels[level - 1]}
+            </option>`,
+        )}
+      </select>
+    </div>`;
+  const inOrder = needed ? [needed, ...sports.filter((sport) => sport !== needed)] : sports;
+  return html`<div class="card">${inOrder.map(levelOf)}</div>
+    <div class="card">
+      <label class="tick">
+        <input type="checkbox" name="rules" required ${form.has('rules') && 'checked'} />
+        ${words.acceptRules}
+      </label>
+      <p class="links">
+        <a href="/house-rules" target="_blank">${words.rules}</a>
+        <a href="/privacy" target="_blank">${words.privacy}</a>
+      </p>
+    </div>`;
+}
