@@ -120,19 +120,32 @@ async function precompress(/** @type {string} */ file) {
   fs.writeFileSync(`${file}.gz`, await promisify(zlib.gzip)(content));
 }
 
-export function buildWebApp() {
-  return whenStale('web', [...SHARED_SOURCES, 'apps/mobile'], async (folder) => {
-    console.error('Building the web app. The first time takes a minute or so…');
-    const { status, stdout, stderr } = spawnSync(
-      process.execPath,
-      [EXPO, 'export', '--platform', 'web', '--output-dir', folder],
-      { cwd: join(root, 'apps/mobile'), env: EXPO_ENV, encoding: 'utf8' },
-    );
+/**
+ * Builds an Expo project for the web, into `dist/NAME`.
+ * @param {string} name
+ * @param {string} project
+ * @param {string[]} [finish] Node's arguments for a script that is given the folder afterwards.
+ */
+export function buildExpoProject(name, project, finish) {
+  function run(/** @type {string[]} */ ...args) {
+    const { status, stdout, stderr } = spawnSync(process.execPath, args, {
+      cwd: join(root, project),
+      env: EXPO_ENV,
+      encoding: 'utf8',
+    });
     if (status !== 0) throw new Error(`The web app did not build:\n${stdout}${stderr}`);
+  }
+  return whenStale(name, [...SHARED_SOURCES, project], async (folder) => {
+    console.error('Building the web app. The first time takes a minute or so…');
+    run(EXPO, 'export', '--platform', 'web', '--output-dir', folder);
+    if (finish) run(...finish, folder);
     const compressible = filesIn(folder).filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(compressible.map(precompress));
   });
 }
+
+export const buildWebApp = () =>
+  buildExpoProject('web', 'apps/mobile', ['--import', 'tsx', 'scripts/web-page.mjs']);
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) {
   await buildServer();

@@ -8,8 +8,8 @@ const PAGE = '/';
 /** On a court with one bar of signal, the saved page is better than a long wait for a new one. */
 const PATIENCE = 3000;
 
-const SCRIPTS = /\/_expo\/static\/[^"]+/g;
-const FONTS = /\/assets\/[^"]+\.ttf/g;
+/** The page names every file of its version, also those that it only loads on demand. */
+const FILES = /\/_expo\/static\/[^"]+/g;
 
 /**
  * Saves a version of the app. Its files have a hash in their names, and the page that names them
@@ -20,17 +20,13 @@ async function save(page) {
   const html = await page.clone().text();
   if (html === (await (await cache.match(PAGE))?.text())) return;
 
-  const scripts = html.match(SCRIPTS) ?? [];
-  if (scripts.length === 0) return;
-  await cache.addAll(scripts);
-  const code = await Promise.all(scripts.map(async (path) => (await cache.match(path)).text()));
-  const fonts = [...new Set(code.join().match(FONTS))];
-  await cache.addAll(fonts);
+  const files = [...new Set(html.match(FILES))];
+  if (files.length === 0) return;
+  await cache.addAll(files);
   await cache.put(PAGE, page);
 
-  const needed = [PAGE, ...scripts, ...fonts];
   for (const request of await cache.keys()) {
-    if (!needed.includes(new URL(request.url).pathname)) await cache.delete(request);
+    if (![PAGE, ...files].includes(new URL(request.url).pathname)) await cache.delete(request);
   }
 }
 
@@ -66,7 +62,7 @@ self.addEventListener('fetch', (event) => {
   if (origin !== self.location.origin || pathname.startsWith('/api/')) return;
   if (request.mode === 'navigate') {
     if (!/\.\w+$/.test(pathname)) event.respondWith(openApp(event));
-  } else if (/^\/(_expo|assets)\//.test(pathname)) {
+  } else if (pathname.startsWith('/_expo/')) {
     event.respondWith(
       caches.match(request, { ignoreVary: true }).then((saved) => saved ?? fetch(request)),
     );

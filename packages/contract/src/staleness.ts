@@ -1,15 +1,12 @@
 /** Which replies a change makes stale. The server, the app and their tests share this one rule. */
 import type { Change, Thing } from './changes';
-import { contract } from './index';
-import type { RouteMeta } from './route';
-
-type Procedure = { '~orpc': { meta: RouteMeta; route: { method?: string } } };
+import { routes as groups } from './outline';
 
 const READ_BY_ALL: Thing[] = ['everything', 'people'];
 
 const sources = new Map<string, readonly string[] | undefined>(
-  Object.entries(contract).flatMap(([group, routes]) =>
-    Object.entries<Procedure>(routes)
+  Object.entries(groups).flatMap(([group, routes]) =>
+    Object.entries(routes)
       .filter(([, procedure]) => procedure['~orpc'].route.method === 'GET')
       .map(([name, { '~orpc': procedure }]) => [
         `${group}.${name}`,

@@ -1,7 +1,9 @@
+import { fingerprint } from '@clubmatch/contract/outline';
 import { mutate } from 'swr';
 import { storage } from '@/platform/storage';
 import { lastUpdated } from './connection';
-import { accessOf, isReplyOf, type Route } from './routes';
+import { accessOf, type Route } from './routes';
+import { usableReply } from './usable-reply';
 
 const KEY = 'cache';
 
@@ -18,7 +20,7 @@ export type QueryKey = readonly [
 
 /** The replies of a query: one, or one for each page. */
 type Entry = [key: QueryKey, replies: unknown[]];
-type Saved = { member: string; at: number | null; entries: Entry[] };
+type Saved = { member: string; at: number | null; madeUnder?: string; entries: Entry[] };
 
 let owner: string | null = null;
 /** The most recently used comes last. */
@@ -48,7 +50,9 @@ function save() {
     .filter((entry) => (room -= JSON.stringify(entry).length) >= 0)
     .reverse();
   // With a full disk the app works on, and has less to show offline.
-  storage.set(KEY, { member: owner, at: lastUpdated.get(), entries: kept }).catch(() => {});
+  storage
+    .set(KEY, { member: owner, at: lastUpdated.get(), madeUnder: fingerprint, entries: kept })
+    .catch(() => {});
 }
 
 /** Loads what this member saw before. What another member left is never read. */
@@ -59,8 +63,10 @@ export async function restoreSaved(member: string) {
   if (saved?.member !== member) return;
   lastUpdated.set(saved.at);
   for (const [key, replies] of saved.entries) {
-    const fits = await Promise.all(replies.map((reply) => isReplyOf(key[1], reply)));
-    if (fits.every(Boolean)) entries.set(JSON.stringify(key), [key, replies]);
+    // An older version of the app may have saved them in another shape.
+    const checks = replies.map((reply) => usableReply(key[1], reply, saved.madeUnder));
+    const usable = await Promise.all(checks).catch(() => null);
+    if (usable) entries.set(JSON.stringify(key), [key, usable]);
   }
 }
 

@@ -1,4 +1,5 @@
-import { refusals, type RefusalCode, type RefusalDetails } from '@clubmatch/contract/refusals';
+import { refusals } from '@clubmatch/contract/outline';
+import type { RefusalCode, RefusalDetails } from '@clubmatch/contract/refusals';
 import { ORPCError } from '@orpc/client';
 
 /** No answer came. A write may have happened all the same. */

@@ -2,7 +2,6 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { watchOtherTabs } from '@/platform/device';
 import { storage } from '@/platform/storage';
-import { versions } from '@/platform/versions';
 import { onEveryHalfHour } from './club-clock';
 import { lastUpdated, online } from './connection';
 import { finishSignOut } from './leaving';
@@ -113,7 +112,6 @@ export function keepCurrent() {
       if (key.startsWith(OUTBOX_PREFIX)) void outbox.open(member);
     }),
   ];
-  versions.keepForOffline();
   void resumeSession()
     .catch(() => endSession(undefined))
     .then(() => Promise.allSettled([reloadMe(), finishSignOut()]));

@@ -1,11 +1,24 @@
-import { closeCodes, ServerFrame, type ClientFrame } from '@clubmatch/contract/live';
-import { type } from 'arktype';
+import { closeCodes, type ClientFrame, type ServerFrame } from '@clubmatch/contract/live';
+import { fingerprint } from '@clubmatch/contract/outline';
 import { backoff } from './backoff';
+import { loadChecks } from './load-checks';
 import { createSignal, createStore } from './store';
 
 const HEARTBEAT = 20_000;
 
-const Frame = type('string.json.parse').to(ServerFrame);
+/** Reads the frames of one connection, and checks them unless its server has the app's own contract. */
+function frameReader(isKnownFrame: (frame: unknown) => boolean) {
+  let madeUnder: string | undefined;
+  return (data: unknown) => {
+    try {
+      const frame = JSON.parse(String(data)) as ServerFrame;
+      if (frame.type === 'ready') madeUnder = frame.contract;
+      return madeUnder === fingerprint || isKnownFrame(frame) ? frame : null;
+    } catch {
+      return null;
+    }
+  };
+}
 
 type Options = {
   connect: () => WebSocket;
@@ -55,11 +68,9 @@ export function createLiveSocket({ connect, token, onMembershipInactive }: Optio
     after(HEARTBEAT / 2, retry);
   }
 
-  function receive(data: unknown) {
-    const frame = Frame(data);
+  function receive(frame: ServerFrame | null) {
     after(HEARTBEAT, ping);
-    // A newer server may send frames that this version does not know.
-    if (frame instanceof type.errors) return;
+    if (!frame) return;
     if (frame.type === 'ready') {
       failures = 0;
       ready.set(true);
@@ -70,14 +81,16 @@ export function createLiveSocket({ connect, token, onMembershipInactive }: Optio
   async function open() {
     hangUp();
     const attempt: typeof current = (current = {});
-    const hello = await token(rejected).catch(() => null);
+    const needs = await Promise.all([token(rejected), loadChecks()]).catch(() => null);
     if (current !== attempt) return;
-    if (hello === null) return retry();
+    if (!needs) return retry();
 
+    const [hello, { isKnownFrame }] = needs;
+    const read = frameReader(isKnownFrame);
     const socket = (attempt.socket = connect());
     after(HEARTBEAT / 2, retry);
     socket.onopen = () => socket.send(JSON.stringify({ type: 'hello', token: hello }));
-    socket.onmessage = (event) => current === attempt && receive(event.data);
+    socket.onmessage = (event) => current === attempt && receive(read(event.data));
     // Every error is followed by a close.
     socket.onerror = () => {};
     socket.onclose = ({ code }) => {

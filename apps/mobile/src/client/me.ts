@@ -1,4 +1,5 @@
 import type { Me } from '@clubmatch/contract/members';
+import { fingerprint } from '@clubmatch/contract/outline';
 import { storage } from '@/platform/storage';
 import { call } from './api';
 import { forgetSaved, restoreSaved } from './cache';
@@ -11,7 +12,7 @@ export async function enter(me: Me, clockSkew = Date.parse(me.club.now) - Date.n
   if (previous !== null && previous !== me.id) await forgetSaved();
   if (previous !== me.id) await restoreSaved(me.id);
   session.set(next);
-  await storage.set(SESSION_KEY, next);
+  await storage.set(SESSION_KEY, { ...next, madeUnder: fingerprint });
 }
 
 const MOST_DRIFT_MS = 5000;

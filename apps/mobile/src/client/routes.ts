@@ -1,6 +1,6 @@
-import { contract, type Contract } from '@clubmatch/contract';
-import type { RouteMeta } from '@clubmatch/contract/route';
-import type { Schema, InferContractRouterInputs, InferContractRouterOutputs } from '@orpc/contract';
+import type { Contract } from '@clubmatch/contract';
+import { routes } from '@clubmatch/contract/outline';
+import type { InferContractRouterInputs, InferContractRouterOutputs } from '@orpc/contract';
 
 /** A route of the contract by name, such as `'members.me'`. */
 export type Route = {
@@ -18,20 +18,7 @@ export type Output<R extends Route> = At<InferContractRouterOutputs<Contract>, R
 export type InputArgs<R extends Route> =
   undefined extends Input<R> ? [input?: Input<R>] : [Input<R>];
 
-type Procedure = { '~orpc': { meta: RouteMeta; outputSchema?: Schema<unknown, unknown> } };
-
-const procedures = new Map(
-  Object.entries(contract).flatMap(([group, routes]) =>
-    Object.entries<Procedure>(routes).map(
-      ([name, procedure]) => [`${group}.${name}`, procedure['~orpc']] as const,
-    ),
-  ),
-);
-
-export const accessOf = (route: Route) => procedures.get(route)?.meta.access;
-
-/** False for data that an older version of the app saved in another shape. */
-export async function isReplyOf(route: Route, data: unknown) {
-  const result = await procedures.get(route)?.outputSchema?.['~standard'].validate(data);
-  return result !== undefined && !result.issues;
+export function accessOf(route: Route) {
+  const [group = '', name = ''] = route.split('.');
+  return routes[group]?.[name]?.['~orpc'].meta.access;
 }

@@ -73,8 +73,10 @@ test("saved data is not restored in an older version's shape, nor for another me
   remember(chatsKey, noChats);
   remember(oldKey, [{ entries: [] }]);
   await jest.advanceTimersByTimeAsync(0);
+  await AsyncStorage.mergeItem('cache', JSON.stringify({ madeUnder: 'an older contract' }));
   await restartApp();
   expect(recall(oldKey)).toBeUndefined();
+  expect(recall(chatsKey)).toEqual(noChats);
 
   await restoreSaved('somebody else');
   expect(recall(chatsKey)).toBeUndefined();

@@ -1,4 +1,5 @@
 import type { Tokens } from '@clubmatch/contract/accounts';
+import type { Me } from '@clubmatch/contract/members';
 import { device } from '@/platform/device';
 import { storage } from '@/platform/storage';
 import { call } from './api';
@@ -7,7 +8,6 @@ import { beginSignOut, finishSignOut, isLeaving } from './leaving';
 import { live } from './live';
 import { enter } from './me';
 import { outbox } from './outbox';
-import { isReplyOf } from './routes';
 import {
   accessToken,
   endSession,
@@ -18,6 +18,7 @@ import {
 } from './session';
 import { beginSwitchBack, forgetSwitchBack, restoreSwitchBack } from './switch-back';
 import { send } from './transport';
+import { usableReply } from './usable-reply';
 
 /** Takes the tokens from signing in or registering. The layouts then move on. */
 export async function startSession(tokens: Tokens) {
@@ -29,8 +30,13 @@ export async function startSession(tokens: Tokens) {
 
 /** Picks up where the app left off. A member who was signed in needs no network for that. */
 export async function resumeSession() {
-  const [saved] = await Promise.all([storage.get<SignedIn>(SESSION_KEY), restoreSwitchBack()]);
-  if (saved && (await isReplyOf('members.me', saved.me))) return enter(saved.me, saved.clockSkew);
+  const [saved] = await Promise.all([
+    storage.get<SignedIn & { madeUnder?: string }>(SESSION_KEY),
+    restoreSwitchBack(),
+  ]);
+  const known =
+    saved && (await usableReply('members.me', saved.me, saved.madeUnder).catch(() => null));
+  if (known) return enter(known as Me, saved.clockSkew);
   // Safari empties a site's storage after a week away but keeps its cookie. An iPhone's keychain
   // outlives a reinstall, and is not to sign anyone in.
   const mayHaveToken = saved !== null || device === 'browser';

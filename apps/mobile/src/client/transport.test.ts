@@ -1,12 +1,14 @@
+import { fingerprint, FINGERPRINT_HEADER } from '@clubmatch/contract/outline';
 import { tom } from '@/testing/render-screen';
 import { online } from './connection';
 import { refusalOf, Unreachable } from './failure';
+import * as checks from './load-checks';
 
 const { send } = jest.requireActual('./transport');
 
-const answers = (status: number, body: unknown) =>
+const answers = (status: number, body: unknown, madeUnder = 'another contract') =>
   (globalThis.fetch = jest.fn(async () => {
-    const headers = { 'content-type': 'application/json' };
+    const headers = { 'content-type': 'application/json', [FINGERPRINT_HEADER]: madeUnder };
     return new Response(JSON.stringify(body), { status, headers });
   }));
 
@@ -23,6 +25,17 @@ test('a request carries the token, and any answer means that we are online', asy
 test('a reply that breaks the contract is not passed on', async () => {
   answers(200, { ...tom, sports: 'tennis' });
   await expect(send('members.me')).rejects.toThrow('does not match');
+});
+
+test("a reply from a server with the app's own contract needs no schemas", async () => {
+  const loadChecks = jest.spyOn(checks, 'loadChecks');
+  answers(200, tom, fingerprint);
+  expect(await send('members.me')).toEqual(tom);
+  expect(loadChecks).not.toHaveBeenCalled();
+
+  answers(200, tom);
+  await send('members.me');
+  expect(loadChecks).toHaveBeenCalled();
 });
 
 test('a refusal arrives with its code and values', async () => {

@@ -1,10 +1,10 @@
-import { contract } from '@clubmatch/contract';
-import { ResponseValidationPlugin } from '@orpc/contract/plugins';
+import { FINGERPRINT_HEADER, routes } from '@clubmatch/contract/outline';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { online } from './connection';
 import { Unreachable } from './failure';
 import type { Input, Output, Route } from './routes';
 import { serverUrl } from './server-address';
+import { usableReply } from './usable-reply';
 
 const TIMEOUT = 10_000;
 const FILE_TIMEOUT = 90_000;
@@ -27,16 +27,19 @@ const fetchWhole = (request: Request) =>
       .then(resolve, reject);
   });
 
-const link = new OpenAPILink<{ token?: string }>(contract, {
+/** The answer fills in `madeUnder`, the fingerprint of the server's contract. */
+type Exchange = { token?: string; madeUnder?: string | null };
+
+const link = new OpenAPILink<Exchange>(routes, {
   url: () => serverUrl('/api'),
   headers: ({ context }) => (context.token ? { authorization: `Bearer ${context.token}` } : {}),
-  plugins: [new ResponseValidationPlugin(contract)],
-  async fetch(request) {
+  async fetch(request, _init, { context }) {
     const response = await fetchWhole(request).catch((cause: unknown) => {
       throw new Unreachable('No answer', { cause });
     });
     if (gatewayStatuses.includes(response.status)) throw new Unreachable(`${response.status}`);
     online.set(true);
+    context.madeUnder = response.headers.get(FINGERPRINT_HEADER);
     return response;
   },
 });
@@ -49,8 +52,9 @@ export async function send<R extends Route>(route: R, input: Input<R>, token?: s
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), timeoutOf(route));
   try {
-    const options = { signal: abort.signal, context: { token } };
-    return (await link.call(route.split('.'), input, options)) as Output<R>;
+    const context: Exchange = { token };
+    const reply = await link.call(route.split('.'), input, { signal: abort.signal, context });
+    return (await usableReply(route, reply, context.madeUnder)) as Output<R>;
   } catch (error) {
     if (error instanceof Unreachable) online.set(false);
     throw error;

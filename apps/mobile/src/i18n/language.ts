@@ -3,9 +3,11 @@ import { languages, type Language } from '@clubmatch/domain/languages';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { unshownFailures } from '@/client/action';
+import { Unreachable } from '@/client/failure';
 import { page } from '@/platform/page';
 import { storage } from '@/platform/storage';
-import { words } from './words';
+import { loadWords, resources } from './resources';
 
 const KEY = 'language';
 
@@ -17,7 +19,7 @@ i18n.on('languageChanged', (code) => page.setLanguage(code));
 
 void i18n.use(initReactI18next).init({
   lng: getLocales().flatMap(({ languageCode }) => asLanguage(languageCode) ?? [])[0] ?? 'en',
-  resources: { en: { translation: words.en }, nl: { translation: words.nl } },
+  resources,
   initAsync: false,
   // React shows every string as text.
   interpolation: { escapeValue: false },
@@ -25,11 +27,22 @@ void i18n.use(initReactI18next).init({
 
 export const useLanguage = (): Language => asLanguage(useTranslation().i18n.language) ?? 'en';
 
-export async function setLanguage(language: Language) {
-  await Promise.all([i18n.changeLanguage(language), storage.set(KEY, language)]);
+async function speak(language: Language) {
+  if (!i18n.hasResourceBundle(language, 'translation'))
+    i18n.addResourceBundle(language, 'translation', await loadWords(language));
+  await i18n.changeLanguage(language);
 }
 
+export async function setLanguage(language: Language) {
+  // A browser may have to fetch the words first.
+  const spoken = speak(language).catch((cause: unknown) =>
+    unshownFailures.emit(new Unreachable('No words', { cause })),
+  );
+  await Promise.all([spoken, storage.set(KEY, language)]);
+}
+
+/** Resolves when there are words to show. `scripts/first-paint.js` makes the same choice. */
 export async function restoreLanguage() {
-  const chosen = asLanguage(await storage.get<string>(KEY));
-  if (chosen) await i18n.changeLanguage(chosen);
+  const chosen = await storage.get<string>(KEY).catch(() => null);
+  await speak(asLanguage(chosen ?? i18n.language) ?? 'en');
 }

@@ -1,39 +1,29 @@
-import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
-import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
-import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
-import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { keepCurrent } from '@/client/keep-current';
 import { session, SessionContext } from '@/client/session';
 import { useStore } from '@/client/store';
 import { restoreDrafts } from '@/features/chat/drafts';
 import { restoreLanguage } from '@/i18n/language';
+import { useSplash } from '@/platform/splash';
+import { versions } from '@/platform/versions';
 import { Overlays } from '@/ui/overlays';
 import { restoreSport } from '@/ui/sport-picker';
 import { ScreenStack } from './screen-stack';
 
-// Left alone it goes before the session and the fonts are there, and shows a blank screen.
-void SplashScreen.preventAutoHideAsync();
-
 export function Root() {
   const current = useStore(session);
-  const [fontsLoaded, fontError] = useFonts({
-    Figtree_400Regular,
-    Figtree_600SemiBold,
-    Figtree_800ExtraBold,
-  });
+  const [hasWords, setHasWords] = useState(false);
   useEffect(() => {
-    void restoreLanguage();
+    void restoreLanguage().then(() => setHasWords(true));
     void restoreSport();
     void restoreDrafts();
     return keepCurrent();
   }, []);
 
-  const ready = current.status !== 'starting' && (fontsLoaded || fontError !== null);
+  const ready = useSplash(current.status !== 'starting' && hasWords);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (ready) versions.keepForOffline();
   }, [ready]);
 
   if (!ready) return null;

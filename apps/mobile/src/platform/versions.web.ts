@@ -1,15 +1,23 @@
+import { loadRest } from '@/on-demand/load';
 import type * as Phone from './versions';
 
+async function startWorker() {
+  // Browsers offer service workers over HTTPS and on localhost only.
+  if (!__DEV__ && 'serviceWorker' in navigator)
+    await navigator.serviceWorker.register('/service-worker.js');
+}
+
 export const versions: typeof Phone.versions = {
+  /** The screens come first, since somebody may be about to open one. */
   keepForOffline() {
-    // Browsers offer service workers over HTTPS and on localhost only.
-    if (__DEV__ || !('serviceWorker' in navigator)) return;
-    navigator.serviceWorker.register('/service-worker.js').catch(() => {});
+    loadRest()
+      .finally(startWorker)
+      .catch(() => {});
   },
 
-  /** True when the server's page no longer names the script that is running. */
+  /** True when the server's page no longer names the script that is running, whose name changes with any part. */
   async hasNewer() {
-    const running = document.querySelector('script[src^="/_expo/"]')?.getAttribute('src');
+    const running = document.querySelector('script[src*="/entry-"]')?.getAttribute('src');
     const page = await fetch('/', { cache: 'no-cache' }).catch(() => null);
     if (!running || !page?.ok) return false;
     return !(await page.text()).includes(running);

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Appearance, useWindowDimensions, type TextStyle } from 'react-native';
+import { Appearance, Platform, useWindowDimensions, type TextStyle } from 'react-native';
 import { createStore, useStore } from '@/client/store';
 
 const ink = '#13211B';
@@ -81,10 +81,13 @@ export const radius = { badge: 8, button: 14, card: 18, pill: 999 };
 
 export const touchTarget = 44;
 
+/** A browser shows the system's font until ours has arrived. */
+const family = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+
 export const fonts = {
-  regular: 'Figtree_400Regular',
-  semibold: 'Figtree_600SemiBold',
-  extrabold: 'Figtree_800ExtraBold',
+  regular: family('Figtree_400Regular'),
+  semibold: family('Figtree_600SemiBold'),
+  extrabold: family('Figtree_800ExtraBold'),
 };
 
 export const typography = {

@@ -1,3 +1,4 @@
+import { fingerprint, FINGERPRINT_HEADER } from '@clubmatch/contract/outline';
 import type { RouteMeta } from '@clubmatch/contract/route';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { type AnyRouter, traverseContractProcedures } from '@orpc/server';
@@ -53,7 +54,7 @@ export function mountApi(
       onRequest:
         meta.access === 'anyone' ? [] : [identify, ...(meta.maxBodyBytes ? [waitForTurn] : [])],
       async handler(request, reply) {
-        reply.header('cache-control', 'no-store');
+        reply.header('cache-control', 'no-store').header(FINGERPRINT_HEADER, fingerprint);
         const context = { services, tokens, request, reply };
         const { matched } = await handler.handle(request, reply, { prefix: '/api', context });
         if (!matched) reply.callNotFound();

@@ -1,3 +1,4 @@
+import { fingerprint } from '@clubmatch/contract/outline';
 import { sql } from 'kysely';
 import { inClub, inSession, inSystem } from '../database/scopes';
 import type { Services } from '../services';
@@ -55,7 +56,7 @@ export async function openHub(services: Services, rooms: Rooms) {
   const spreadIn = (club: Club | undefined) => spreadFor(club?.byMember.size ?? 0);
 
   const readyFrame = (clubId: string) =>
-    ({ type: 'ready', withinMs: spreadIn(clubs.get(clubId)) }) as const;
+    ({ type: 'ready', withinMs: spreadIn(clubs.get(clubId)), contract: fingerprint }) as const;
 
   function tellChanges(club: Club, announcements: Announcement[]) {
     for (const [memberId, own] of byMember(announcements))

@@ -1,4 +1,5 @@
-import { ClientFrame, type ServerFrame, closeCodes } from '@clubmatch/contract/live';
+import { ClientFrame, type ServerFrame } from '@clubmatch/contract/frames';
+import { closeCodes } from '@clubmatch/contract/live';
 import type { WebSocket } from '@fastify/websocket';
 import { type } from 'arktype';
 import { inSession } from '../database/scopes';

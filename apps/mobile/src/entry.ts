@@ -1,0 +1,2 @@
+import './jitless';
+import 'expo-router/entry';

@@ -1,0 +1,4 @@
+import * as features from '../locales/features.en';
+
+export { en as own } from '../locales/en';
+export { features };
