@@ -55,6 +55,8 @@ export const adminActions = [
   'announcement_removed',
   'admin_appointed',
   'admin_removed',
+  'organiser_added',
+  'organiser_removed',
   'court_saved',
   'court_removed',
   'booking_added',

@@ -7,6 +7,7 @@ export const playStyles = ['toss', 'americano', 'mexicano'] as const;
 export type PlayStyle = (typeof playStyles)[number];
 
 export const MAX_PLAYERS = 100;
+export const MAX_EVENING_COURTS = MAX_PLAYERS / 4;
 export const MAX_ROUNDS = 40;
 export const MAX_SCORE = 99;
 export const pointTotals = [11, 15, 16, 21, 24, 32] as const;

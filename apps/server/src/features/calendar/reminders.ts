@@ -1,5 +1,4 @@
-import { HOUR, addDays } from '@clubmatch/domain/dates';
-import { instantAt, wallTime } from '@clubmatch/domain/zone';
+import { reminderTime } from '@clubmatch/domain/reminders';
 import { sql } from 'kysely';
 import { type ClubScope, inClub } from '../../platform/database/scopes';
 import { defineJob } from '../../platform/jobs/job';
@@ -10,19 +9,6 @@ import {
   playingIn,
 } from '../matches/life/events';
 import { defineNotice, notify } from '../notifications/notices';
-
-/** An hour more than the notice that cancelling needs. */
-const AHEAD = 3 * HOUR;
-const MORNING = 8 * 60;
-const EVENING = 20 * 60;
-
-/** Three hours ahead, or the evening before if that would wake the player. */
-function reminderTime(zone: string, start: Date): number {
-  const { date } = wallTime(zone, start);
-  const usual = +start - AHEAD;
-  if (usual >= instantAt(zone, date, MORNING)) return usual;
-  return instantAt(zone, addDays(date, -1), EVENING);
-}
 
 const matchIsNear = defineNotice<{ sport: string }>('match.near', {
   kind: 'reminders',

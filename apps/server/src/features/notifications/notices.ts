@@ -40,7 +40,8 @@ export function notify<Values, Found>(
   const { clubId, now } = scope;
   const memberIds = [...new Set(to)].filter((id) => id !== actorId);
   if (memberIds.length === 0) return;
-  const mailAt = canMail(scope.services) ? mailTime({ ...type, start }, now, scope.zone) : null;
+  const isMailed = canMail(scope.services) && !type.pushOnly;
+  const mailAt = isMailed ? mailTime({ ...type, start }, now, scope.zone) : null;
   const shared = { clubId, type: type.name, actorId, start, values: values ?? {}, now, mailAt };
   const noticeIds = memberIds.map((memberId) => {
     const id = randomUUID();

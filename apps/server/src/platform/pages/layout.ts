@@ -1,4 +1,4 @@
-/** The look of the small pages that the server makes itself. They have no scripts and fetch nothing. */
+/** The look of the small pages that the server makes itself. Each is one request. */
 import type { Language } from '@clubmatch/domain/languages';
 import { Html, html } from './html';
 import { ACCENT, BRAND, FONT, colours } from './look';
@@ -11,6 +11,9 @@ export interface Page {
   body: Html;
   /** 200 unless given. */
   status?: number;
+  /** More CSS, and a script that may ask this server. Both are constants, never users' text. */
+  style?: string;
+  script?: string;
 }
 
 const variables = (scheme: Record<string, string>) =>
@@ -50,7 +53,7 @@ label{font-weight:600}
 .plain{background:none;border:0;color:var(--primary)}
 `);
 
-export const writePage = ({ language, title, overline, body }: Page): string =>
+export const writePage = ({ language, title, overline, body, style, script }: Page): string =>
   html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -60,7 +63,7 @@ export const writePage = ({ language, title, overline, body }: Page): string =>
         <link rel="icon" href="data:," />
         <title>${title} · Clubmatch</title>
         <style>
-          ${STYLE}
+          ${STYLE} ${new Html(style ?? '')}
         </style>
       </head>
       <body>
@@ -74,6 +77,7 @@ export const writePage = ({ language, title, overline, body }: Page): string =>
           </div>
           ${body}
         </main>
+        ${script && new Html(`<script>${script}</script>`)}
       </body>
     </html>`.markup;
 

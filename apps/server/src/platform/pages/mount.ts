@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { Language } from '@clubmatch/domain/languages';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { toRefusal } from '../http/errors';
@@ -12,6 +13,12 @@ const POLICY = [
   "base-uri 'none'",
   "frame-ancestors 'none'",
 ].join('; ');
+
+function policyFor({ script }: Page): string {
+  if (!script) return POLICY;
+  const hash = createHash('sha256').update(script).digest('base64');
+  return `${POLICY}; script-src 'sha256-${hash}'; connect-src 'self'`;
+}
 
 const WORDS = {
   nl: {
@@ -48,7 +55,7 @@ const send = (reply: FastifyReply, page: Outcome) =>
     : reply
         .status(page.status ?? 200)
         .type('text/html; charset=utf-8')
-        .headers({ 'content-security-policy': POLICY, 'cache-control': 'no-store' })
+        .headers({ 'content-security-policy': policyFor(page), 'cache-control': 'no-store' })
         .send(writePage(page));
 
 interface LinkedPage {

@@ -109,6 +109,7 @@ export const en = {
     club: 'The club',
   },
   pages: {
+    evenings: 'Club evenings',
     overview: 'Overview',
     reports: 'Reports',
     disputes: 'Disputes',
@@ -155,6 +156,8 @@ export const en = {
     code_issued: 'Claim code made',
     admin_appointed: 'Admin appointed',
     admin_removed: 'Admin role ended',
+    organiser_added: 'Made an organiser',
+    organiser_removed: 'No longer an organiser',
     court_saved: 'Court saved',
     court_removed: 'Court removed',
     booking_added: 'Booking added',

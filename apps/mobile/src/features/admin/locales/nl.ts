@@ -111,6 +111,7 @@ export const nl: typeof en = {
     club: 'De club',
   },
   pages: {
+    evenings: 'Clubavonden',
     overview: 'Overzicht',
     reports: 'Meldingen van leden',
     disputes: 'Geschillen',
@@ -157,6 +158,8 @@ export const nl: typeof en = {
     code_issued: 'Aanmeldcode gemaakt',
     admin_appointed: 'Beheerder benoemd',
     admin_removed: 'Beheerdersrol beëindigd',
+    organiser_added: 'Organisator gemaakt',
+    organiser_removed: 'Geen organisator meer',
     court_saved: 'Baan opgeslagen',
     court_removed: 'Baan verwijderd',
     booking_added: 'Reservering toegevoegd',
