@@ -1,4 +1,5 @@
 import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
+import { MAX_SWAPS } from '@clubmatch/domain/fours';
 import { durations, gameDurations } from '@clubmatch/domain/moments';
 import { type } from 'arktype';
 import {
@@ -102,7 +103,7 @@ const Swap = FourWish.merge({
   /** The two who stay, besides the member. */
   keepIds: Id.array().exactlyLength(2),
   /** Those who were swapped out. */
-  withoutIds: Id.array().atLeastLength(1).atMostLength(20),
+  withoutIds: Id.array().atLeastLength(1).atMostLength(MAX_SWAPS),
 });
 export type Swap = typeof Swap.infer;
 

@@ -12,6 +12,8 @@ export interface Entrant {
 export const FOUR_MINUTES = 90;
 /** The most that the strongest and the weakest of a proposed game may differ. */
 export const MAX_SPREAD = 15;
+/** How many players who were swapped out of one proposal stay out. */
+export const MAX_SWAPS = 20;
 
 type Levelled = Pick<Entrant, 'tenths'>;
 type Teams<Player> = [[Player, Player], [Player, Player]];

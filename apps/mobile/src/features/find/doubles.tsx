@@ -1,4 +1,5 @@
 import type { Person } from '@clubmatch/contract/fields';
+import type { Category } from '@clubmatch/domain/genders';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -18,8 +19,9 @@ export function Doubles({ search }: { search: Search }) {
   const { t } = useTranslation();
   const { sport, format, period } = search;
   const [partner, setPartner] = useState<Person>();
+  const [category, setCategory] = useState<Category>();
   const games = useGames(sport, format).items ?? [];
-  const fours = useFours(sport, period, partner?.id);
+  const fours = useFours(sport, period, { partnerId: partner?.id, category });
   const duos = useSearch(sport, format, period);
   const windows = duos.items?.flatMap((candidate) => candidate.windows) ?? [];
 
@@ -27,7 +29,14 @@ export function Doubles({ search }: { search: Search }) {
     <>
       <UnknownCourts times={[...games, ...(fours.data?.items ?? []), ...windows]} />
       <ToJoin sport={sport} format={format} />
-      <Fours search={search} query={fours} partner={partner} onPartner={setPartner} />
+      <Fours
+        search={search}
+        query={fours}
+        partner={partner}
+        onPartner={setPartner}
+        category={category}
+        onCategory={setCategory}
+      />
       <Duos search={search} query={duos} explained={fours.data?.items.length === 0} />
       <RowGroup>
         <ListRow

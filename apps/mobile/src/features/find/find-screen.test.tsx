@@ -35,6 +35,7 @@ const quiet = {
   'games.list': () => ({ items: [], ownLevel: 3 }),
   'duos.mine': () => ({ duos: [], invites: [] }),
   'find.search': () => found([]),
+  'members.levels': () => ({ items: [], listed: {}, gender: null }),
   'find.fours': () => ({ items: [], reason: { kind: 'no_overlap' }, suggestion: null }),
 };
 

@@ -1,7 +1,7 @@
-import type { Four } from '@clubmatch/contract/find';
+import type { Four, FourWish } from '@clubmatch/contract/find';
 import { rangeAround } from '@clubmatch/domain/games';
-import type { Sport } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
@@ -16,15 +16,19 @@ import { useCreateGame } from '../games/queries';
 import { Teams } from '../matches/teams';
 import { askPermissionOnce } from '../notifications/permission';
 import { useNewPlan } from '../plans/new-plan';
+import { SwapPlayer } from './swap-player';
 
 /** Up to this difference between the teams' mean levels, nobody would notice. */
 const EVEN = 0.25;
 
-export function FourCard({ four, sport }: { four: Four; sport: Sport }) {
+export function FourCard({ proposed, wish }: { proposed: Four; wish: FourWish }) {
   const { t } = useTranslation();
   const format = useFormat();
   const create = useCreateGame();
   const plan = useNewPlan('game');
+  const [swapped, setSwapped] = useState<Four>();
+  const four = swapped ?? proposed;
+  const { sport, category } = wish;
   const { start, minutes, teams, lowestLevel, highestLevel } = four;
 
   function invite() {
@@ -34,7 +38,15 @@ export function FourCard({ four, sport }: { four: Four; sport: Sport }) {
       .slice(1)
       .map((player) => player.id);
     const range = rangeAround(lowestLevel, highestLevel);
-    const game = { sport, start, minutes, ...range, inviteeIds, partnerId: teams[0][1]?.id };
+    const game = {
+      sport,
+      start,
+      minutes,
+      ...range,
+      category,
+      inviteeIds,
+      partnerId: teams[0][1]?.id,
+    };
     return plan.attempt(
       (id) => create.run({ ...game, id, format: 'doubles', note: '' }),
       () => {
@@ -52,11 +64,12 @@ export function FourCard({ four, sport }: { four: Four; sport: Sport }) {
         <CourtBadge inList free={four.freeCourts} />
       </Row>
       <Teams teams={teams} />
-      {four.teamDifference <= EVEN && (
+      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
         <Row>
-          <Badge tone="accent" label={t('find.evenTeams')} />
+          {four.teamDifference <= EVEN && <Badge tone="accent" label={t('find.evenTeams')} />}
         </Row>
-      )}
+        <SwapPlayer four={four} wish={wish} onSwapped={setSwapped} />
+      </Row>
       <OfflineNote action={create} />
       <Button
         label={t('find.inviteThree')}

@@ -1,10 +1,14 @@
 import type { Person } from '@clubmatch/contract/fields';
+import type { Category } from '@clubmatch/domain/genders';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Loaded } from '@/ui/states';
+import { space } from '@/ui/theme';
 import { PartnerChoice } from '../duos/partner-choice';
+import { CategoryChoice } from '../games/category-choice';
 import { FourCard } from './four-card';
 import { NobodyFound } from './nobody-found';
 import type { useFours } from './queries';
@@ -15,26 +19,29 @@ type Props = {
   query: ReturnType<typeof useFours>;
   partner: Person | undefined;
   onPartner: (partner?: Person) => void;
+  category: Category | undefined;
+  onCategory: (category?: Category) => void;
 };
 
 /** The best proposed four. Those on other days wait behind a button. */
-export function Fours({ search, query, partner, onPartner }: Props) {
+export function Fours({ search, query, partner, onPartner, category, onCategory }: Props) {
   const { t } = useTranslation();
   const { sport } = search;
   const [all, showAll] = useState(false);
   return (
-    <Section
-      title={t('find.fours')}
-      aside={<PartnerChoice sport={sport} value={partner} onChange={onPartner} />}
-    >
+    <Section title={t('find.fours')}>
+      <Row wrap style={{ rowGap: 0, marginVertical: -space.sm }}>
+        <PartnerChoice sport={sport} value={partner} onChange={onPartner} />
+        <CategoryChoice chip value={category} onChange={onCategory} />
+      </Row>
       <Loaded query={query}>
         {({ items, ...found }) => (
           <>
             {(all ? items : items.slice(0, 1)).map((four) => (
               <FourCard
                 key={[four.start, ...four.teams.flat().map(({ id }) => id)].join()}
-                four={four}
-                sport={sport}
+                proposed={four}
+                wish={{ sport, partnerId: partner?.id, category }}
               />
             ))}
             {!all && items.length > 1 && (

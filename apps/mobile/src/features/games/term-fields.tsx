@@ -1,8 +1,8 @@
 import { MAX_NOTE } from '@clubmatch/domain/challenges';
 import type { LevelRange } from '@clubmatch/domain/games';
 import type { Category } from '@clubmatch/domain/genders';
+import { selfLevels } from '@clubmatch/domain/joining';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/i18n/format';
 import { FieldRow } from '@/ui/field';
 import { Select } from '@/ui/select';
 import { TextField } from '@/ui/text-field';
@@ -24,9 +24,14 @@ type Props = {
 /** What a new game and an edited one share, besides their time. */
 export function TermFields({ value, onChange, openToClub, hasGuest }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { lowestLevel, highestLevel } = value;
-  const levels = halfLevels.map((level) => ({ value: level, label: format.number(level, 1) }));
+  const levels = halfLevels.map((level) => {
+    const whole = selfLevels.find((each) => each === Math.floor(level)) ?? 1;
+    return {
+      value: level,
+      label: t(`members.levelNames.level${whole}`) + (level > whole ? ' +' : ''),
+    };
+  });
   return (
     <>
       {openToClub && (
@@ -34,7 +39,6 @@ export function TermFields({ value, onChange, openToClub, hasGuest }: Props) {
           <FieldRow>
             <Select
               grow
-              dense
               label={t('games.lowestLevel')}
               options={levels}
               value={lowestLevel}
@@ -44,7 +48,6 @@ export function TermFields({ value, onChange, openToClub, hasGuest }: Props) {
             />
             <Select
               grow
-              dense
               label={t('games.highestLevel')}
               options={levels}
               value={highestLevel}
