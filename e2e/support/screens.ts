@@ -64,7 +64,8 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/find',
       ['/find', 'Padel'],
       ['/find', 'Padel', 'With a partner|Met een partner'],
-      ['/find', 'Padel', "Duos|Duo's"],
+      ['/find', 'Doubles|Dubbel'],
+      ['/find', 'Search for a clubmate|Zoek een clubgenoot'],
       `/challenge/new?sport=tennis&format=singles&opponent=${clubmate?.id}`,
       [
         `/challenge/new?sport=padel&format=doubles&opponent=${duo?.id}`,
@@ -85,6 +86,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/ranking',
       '/feed',
       `/member/${clubmate?.id}`,
+      [`/member/${clubmate?.id}`, 'Play$|Spelen$'],
       [`/member/${clubmate?.id}`, MENU, 'Report this member|Dit lid melden'],
       '/profile',
       '/profile/edit',
@@ -98,7 +100,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
     ...stopsOf(
       'daan',
       '/agenda',
-      ['/find', 'Padel', "Duos|Duo's"],
+      ['/find', 'Padel'],
       ['/partners', 'Padel'],
       ['/partners', 'Look for a partner|Zoek een partner'],
       '/clubs',

@@ -1,11 +1,12 @@
 import { Guest } from '@clubmatch/contract/members';
-import { MAX_NAME_LENGTH, selfLevels } from '@clubmatch/domain/joining';
+import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { ChipChoice } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { Text } from '@/ui/text';
+import { useLevelNames } from '../members/level-names';
 
 type Props = { name: string; onAdd: (guest: Guest) => void; onBack: () => void };
 
@@ -13,10 +14,7 @@ export function GuestForm({ name, onAdd, onBack }: Props) {
   const { t } = useTranslation();
   const form = useSchemaForm(Guest, { name, level: 3 });
   const submit = form.submit(onAdd);
-  const levels = selfLevels.map((value) => ({
-    value,
-    label: t(`members.levelNames.level${value}`),
-  }));
+  const levels = useLevelNames().options;
   return (
     <>
       <FormText

@@ -15,6 +15,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { CourtBadge } from '../courts/court-badge';
+import { useLevelNames } from '../members/level-names';
 import { useGameName } from '../plans/game-name';
 import { JoinButtons } from './join-buttons';
 
@@ -23,13 +24,11 @@ export const isOn = ({ status }: Game) => status === 'open' || status === 'full'
 export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { nameOf } = useLevelNames();
   const { lowestLevel, highestLevel } = game;
   const levels = selfLevels.every((level) => inRange(level, game))
     ? t('games.anyLevel')
-    : t('games.levels', {
-        low: format.number(lowestLevel, 1),
-        high: format.number(highestLevel, 1),
-      });
+    : [...new Set([lowestLevel, highestLevel].map(nameOf))].join(' – ');
   const about = [
     useGameName()(game),
     game.category && t(`games.category.${game.category}`),

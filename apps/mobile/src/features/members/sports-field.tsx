@@ -14,6 +14,7 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { space } from '@/ui/theme';
 import { Checkbox } from '@/ui/toggles';
+import { useLevelNames } from './level-names';
 
 /** A sport as the form holds it, with its ratings as typed. */
 type Chosen = (typeof ProfileForm.inferIn)['sports'][number];
@@ -80,9 +81,9 @@ export function SportsField({ saved, value, onChange, error, checked }: Props) {
 
 type LevelProps = { chosen: Chosen; checked: boolean; onChange: (chosen: Chosen) => void };
 
-/** Levels are chosen by their words, since a Dutch player takes a 5 for speelsterkte 5. */
 function Level({ chosen, checked, onChange }: LevelProps) {
   const { t } = useTranslation();
+  const levels = useLevelNames();
   const formats = formatsOf(chosen.sport);
   const typed = (format: Format) => String(chosen[`${format}Rating`] ?? '');
   const isWrong = (format: Format) => typed(format).trim() && !readFederationRating(typed(format));
@@ -109,10 +110,7 @@ function Level({ chosen, checked, onChange }: LevelProps) {
           <Text variant="label">{t('members.rating.orGuess')}</Text>
           <ChipChoice
             label={t('members.levelIn', { sport: t(`sport.${chosen.sport}`) })}
-            options={selfLevels.map((value) => ({
-              value,
-              label: t(`members.levelNames.level${value}`),
-            }))}
+            options={levels.options}
             value={chosen.selfLevel}
             onChange={(selfLevel) => onChange({ ...chosen, selfLevel })}
           />

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/client/session';
 import { Button } from '@/ui/button';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
@@ -10,15 +11,19 @@ import { Section } from '@/ui/section';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { EmptyState } from '@/ui/states';
 import { useDuos } from '../duos/queries';
+import { useStandings } from '../ratings/queries';
 import { AwaitingConsentScreen, useAwaitsConsent } from '../safety/awaiting-consent';
 import { ClubmatePost, OwnPost } from './post-card';
 import { PostSheet } from './post-sheet';
 import { useBoard } from './queries';
 
-export function Board({ sport }: { sport: Sport }) {
+function Board({ sport }: { sport: Sport }) {
   const { t } = useTranslation();
   const query = useBoard(sport);
   const hasDuo = useDuos().data?.duos.some((duo) => duo.sport === sport);
+  const ownLevel = useStandings(useMe().id).data?.standings.find(
+    (each) => each.sport === sport && each.ranking === 'doubles',
+  )?.level;
   const [editing, setEditing] = useState(false);
   const own = query.data?.own;
   const edit = () => setEditing(true);
@@ -47,7 +52,9 @@ export function Board({ sport }: { sport: Sport }) {
           />
         }
       />
-      {editing && <PostSheet sport={sport} post={own} onClose={() => setEditing(false)} />}
+      {editing && (
+        <PostSheet sport={sport} post={own} ownLevel={ownLevel} onClose={() => setEditing(false)} />
+      )}
     </>
   );
 }

@@ -14,6 +14,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { openChat } from '../chat/chat-button';
 import { InviteButton } from '../duos/invite-button';
+import { useLevelNames } from '../members/level-names';
 import { SafetyButton } from '../safety/safety-menu';
 import { useClosePost, useReply } from './queries';
 
@@ -22,6 +23,7 @@ type CardProps = { post: Post; title: string; trailing?: ReactNode; children: Re
 function PostCard({ post, title, trailing, children }: CardProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const levels = useLevelNames();
   const days = post.weekdays.map(format.weekdayShort).join(', ');
   return (
     <Card>
@@ -29,7 +31,7 @@ function PostCard({ post, title, trailing, children }: CardProps) {
         prominent
         leading={<Avatar person={post.author} />}
         title={title}
-        subtitle={`${t('partners.atLevel', { level: post.level })} · ${days}`}
+        subtitle={`${levels.nameOf(post.level)} · ${days}`}
         trailing={trailing}
       />
       <Text>{post.body}</Text>

@@ -3,21 +3,26 @@ import { MAX_POST_LENGTH } from '@clubmatch/domain/duos';
 import { selfLevels } from '@clubmatch/domain/joining';
 import type { Sport } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '@/client/session';
+import { ChipChoice } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
-import { Segmented } from '@/ui/segmented';
 import { WeekdayChoice } from '@/ui/weekday-choice';
+import { useLevelNames } from '../members/level-names';
 import { useSavePost } from './queries';
 
-type Props = { sport: Sport; post: Post | null | undefined; onClose: () => void };
+type Props = {
+  sport: Sport;
+  post: Post | null | undefined;
+  ownLevel: number | undefined;
+  onClose: () => void;
+};
 
-export function PostSheet({ sport, post, onClose }: Props) {
+export function PostSheet({ sport, post, ownLevel, onClose }: Props) {
   const { t } = useTranslation();
   const save = useSavePost();
-  const ownLevel = useMe().sports.find((each) => each.sport === sport)?.selfLevel;
-  const level = selfLevels.find((each) => each === (post?.level ?? ownLevel));
+  const levels = useLevelNames();
+  const level = selfLevels.find((each) => each === (post?.level ?? Math.round(ownLevel ?? NaN)));
   const form = useSchemaForm(PostForm, {
     weekdays: post?.weekdays ?? [],
     level,
@@ -40,9 +45,9 @@ export function PostSheet({ sport, post, onClose }: Props) {
       <FormValue form={form} name="level">
         {({ value, onChange, error }) => (
           <Field label={t('partners.level')} error={error}>
-            <Segmented
+            <ChipChoice
               label={t('partners.level')}
-              options={selfLevels.map((each) => ({ value: each, label: String(each) }))}
+              options={levels.options}
               value={value}
               onChange={onChange}
             />

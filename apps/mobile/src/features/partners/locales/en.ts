@@ -9,7 +9,6 @@ export const en = {
   haveDuo: 'You have a duo in this sport already.',
   days: 'Preferred days',
   level: 'Level',
-  atLevel: 'Level {{level}}',
   body: 'Who are you looking for?',
   fitsLevel: 'Your level',
   fitsTimes: 'Fits your times',

@@ -11,7 +11,6 @@ export const nl: typeof en = {
   haveDuo: 'Je hebt al een duo in deze sport.',
   days: 'Liefst op',
   level: 'Niveau',
-  atLevel: 'Niveau {{level}}',
   body: 'Wie zoek je?',
   fitsLevel: 'Jouw niveau',
   fitsTimes: 'Past bij je tijden',
