@@ -1,5 +1,5 @@
 /** What docs/operating.md promises of a PostgreSQL whose owner is no superuser. */
-import { spawnSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import {
@@ -20,13 +20,19 @@ let cluster: PostgresServer;
 beforeAll(async () => void (cluster = await startPostgres()));
 afterAll(() => cluster.stop());
 
+/** Never synchronous: this process reads the cluster's log, and a full log pipe stalls the cluster. */
 const run = (program: string, args: string[], input?: Buffer) =>
-  spawnSync(join(findPostgres(), program), args, { input, maxBuffer: 2 ** 26 });
+  new Promise<{ status: unknown; stdout: Buffer; stderr: Buffer }>((resolve) => {
+    const options = { encoding: 'buffer', maxBuffer: 2 ** 26 } as const;
+    execFile(join(findPostgres(), program), args, options, (error, stdout, stderr) =>
+      resolve({ status: error?.code ?? 0, stdout, stderr }),
+    ).stdin.end(input);
+  });
 const as = (username: string, url = cluster.url) => Object.assign(new URL(url), { username }).href;
 const psql = (url: string, statement: string) => run('psql', ['-c', statement, url]);
 
 async function databaseOf(owner: string) {
-  psql(as('postgres'), `create role ${owner} login createdb createrole`);
+  await psql(as('postgres'), `create role ${owner} login createdb createrole`);
   return createPostgresDatabase(as(owner), { empty: true });
 }
 
@@ -50,10 +56,10 @@ const accessRules = ({ pool }) =>
 
 async function restoreDumpAs(owner: string) {
   const sanne = await (await world.club()).member();
-  const dump = run('pg_dump', ['--format=custom', world.databaseUrl]);
+  const dump = await run('pg_dump', ['--format=custom', world.databaseUrl]);
   expect([dump.status, String(dump.stderr)]).toEqual([0, '']);
   const url = await databaseOf(owner);
-  run('pg_restore', ['--no-owner', `--dbname=${url}`], dump.stdout);
+  await run('pg_restore', ['--no-owner', `--dbname=${url}`], dump.stdout);
 
   const server = await serve(url);
   expect(await apiAt(server.url, sanne.token).members.me()).toMatchObject({ name: sanne.name });
@@ -70,22 +76,24 @@ test('a second owner on one cluster migrates, and neither can read the data of t
 
   const first = as('second', await createPostgresDatabase(cluster.url));
   for (const other of [as('owner', url), first]) {
-    expect(String(psql(other, 'select from account').stderr)).toContain('permission denied');
+    expect(String((await psql(other, 'select from account')).stderr)).toContain(
+      'permission denied',
+    );
   }
 });
 
 test("the owner's dump is served where its roles are another owner's", async () => {
   const url = await restoreDumpAs('third');
-  expect(String(psql(as('owner', url), 'select from account').stderr)).toContain(
+  expect(String((await psql(as('owner', url), 'select from account')).stderr)).toContain(
     'permission denied',
   );
 });
 
 test("the owner's dump is served on a cluster that lacks its roles", async () => {
   for (const name of ['member', 'system']) {
-    expect(psql(as('postgres'), `alter role clubmatch_${name} rename to gone_${name}`).status).toBe(
-      0,
-    );
+    expect(
+      (await psql(as('postgres'), `alter role clubmatch_${name} rename to gone_${name}`)).status,
+    ).toBe(0);
   }
   await restoreDumpAs('fourth');
 });
