@@ -8,6 +8,7 @@ import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { UnknownCourts } from '../courts/court-badge';
 import { useGames } from '../games/queries';
+import { NearlyEmptyClub } from '../invitations/nearly-empty-club';
 import { Duos } from './duos';
 import { Fours } from './fours';
 import { useFours, useSearch } from './queries';
@@ -46,6 +47,7 @@ export function Doubles({ search }: { search: Search }) {
           onPress={() => router.push('/partners')}
         />
       </RowGroup>
+      <NearlyEmptyClub sport={sport} />
     </>
   );
 }
