@@ -18,6 +18,8 @@ import { checkAttention } from './workflows/attention';
 import { cleanUp } from './workflows/clean-up';
 import { comeOfAge } from './workflows/coming-of-age';
 import { eraseStragglers } from './workflows/erasure';
+import { makeGroupDates } from './features/groups/kind';
+import { reviewGroupDate } from './features/groups/reviewing';
 import { reviewGame } from './features/games/seating';
 
 /** Every kind of job that a server runs. */
@@ -36,6 +38,8 @@ export const jobs: Job[] = [
   ...inLane('feeds', syncDueFeeds),
   tellOfExpiries,
   reviewGame,
+  makeGroupDates,
+  reviewGroupDate,
   remindOfMatch,
   ...resultsJobs,
 ];

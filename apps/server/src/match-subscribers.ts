@@ -1,6 +1,7 @@
 import { reminders } from './features/calendar/reminders';
 import { calendars } from './features/calendar/revisions';
 import { games } from './features/games/following';
+import { groups } from './features/groups/following';
 import { courtHolds, threads } from './features/matches/consequences';
 import type { MatchSubscriber } from './features/matches/life/events';
 import { matchNotices } from './features/matches/notices';
@@ -8,7 +9,7 @@ import { resultNotices } from './features/results/notices';
 
 /**
  * Everything that follows from a change to a match, in the order in which it runs. Games come
- * last, because seating a substitute changes the match again.
+ * late, because seating a substitute changes the match again. Groups then ask for the seats that are left.
  */
 export const matchSubscribers: MatchSubscriber[] = [
   courtHolds,
@@ -18,4 +19,5 @@ export const matchSubscribers: MatchSubscriber[] = [
   matchNotices,
   resultNotices,
   games,
+  groups,
 ];

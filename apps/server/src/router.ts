@@ -29,6 +29,8 @@ import { undoImportRoutes } from './workflows/undo-import';
 import { memberLeavesRoutes } from './workflows/member-leaves';
 import { duosRoutes } from './features/duos/routes';
 import { partnersRoutes } from './features/partners/routes';
+import { groupsRoutes } from './features/groups/routes';
+import { holidayRoutes } from './workflows/holidays';
 import { gamesRoutes } from './features/games/routes';
 import { dissolveDuoRoutes } from './workflows/dissolve-duo';
 
@@ -39,7 +41,7 @@ export const router = forAnyone.router({
   notifications: notificationsRoutes,
   chat: chatRoutes,
   courts: courtsRoutes,
-  availability: availabilityRoutes,
+  availability: { ...availabilityRoutes, ...holidayRoutes },
   ratings: ratingsRoutes,
   matches: matchesRoutes,
   imports: { ...importsRoutes, ...memberImportRoutes, ...undoImportRoutes },
@@ -49,6 +51,7 @@ export const router = forAnyone.router({
   duos: { ...duosRoutes, ...dissolveDuoRoutes },
   partners: partnersRoutes,
   games: gamesRoutes,
+  groups: groupsRoutes,
   agenda: agendaRoutes,
   calendar: calendarRoutes,
   overview: { ...overviewRoutes, ...attentionRoutes },

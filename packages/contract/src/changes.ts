@@ -37,6 +37,8 @@ export const things = [
   'plans',
   /** The seats, sports and blocks of the others in a member's matches, which open and close actions. */
   'fellowPlayers',
+  /** The groups that a member is in, with their dates and answers. */
+  'groups',
   /** A member's inbox. */
   'notices',
   /** The last message and the unread count of a member's threads. */

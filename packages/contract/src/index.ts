@@ -19,6 +19,7 @@ import { safety } from './safety';
 import { duos } from './duos';
 import { partners } from './partners';
 import { games } from './games';
+import { groups } from './groups';
 import { invitations } from './invitations';
 import { announcements } from './announcements';
 
@@ -40,6 +41,7 @@ export const contract = {
   duos,
   partners,
   games,
+  groups,
   agenda,
   calendar,
   overview,

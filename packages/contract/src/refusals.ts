@@ -20,6 +20,7 @@ import { partnersRefusals } from './partners';
 import { gamesRefusals } from './games';
 import { invitationsRefusals } from './invitations';
 import { announcementsRefusals } from './announcements';
+import { groupsRefusals } from './groups';
 import { seriesRefusals } from './series';
 
 /** Every way in which the API says no, with its HTTP status. Clients branch on the code alone. */
@@ -52,6 +53,7 @@ export const refusals = {
   ...partnersRefusals,
   ...gamesRefusals,
   ...seriesRefusals,
+  ...groupsRefusals,
   ...agendaRefusals,
   ...feedRefusals,
   ...safetyRefusals,

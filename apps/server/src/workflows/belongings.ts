@@ -47,6 +47,8 @@ export const BELONGINGS: Belonging[] = [
   { table: 'game_seat' },
   { table: 'series', owner: 'started_by' },
   { table: 'series_organiser', erase: 'row' },
+  { table: 'group_member', erase: 'row' },
+  { table: 'group_answer', erase: 'row' },
   { table: 'match_player' },
   { table: 'court_hold', owner: 'booked_by', erase: 'booked_by = null' },
   { table: 'score_report', owner: 'reported_by' },

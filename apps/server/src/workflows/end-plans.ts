@@ -5,6 +5,7 @@ import { endChallenge } from '../features/challenges/answering';
 import { pendingRows, playersOf } from '../features/challenges/own-challenges';
 import { pendingInvites, withdrawInvites } from '../features/duos/invites';
 import { duosOf } from '../features/duos/own-duos';
+import { leaveImpossibleGroups } from '../features/groups/leaving';
 import { callOffMatch } from '../features/matches/life/schedule';
 import { futureMatches } from '../features/matches/own-matches';
 import { canMeet } from '../features/members/reach';
@@ -25,6 +26,7 @@ export async function endImpossiblePlans(
   const impossible = async (sport: Sport, memberIds: string[]) =>
     gaveUp.includes(sport) || !(await canMeet(scope, [memberId, ...memberIds]));
 
+  await leaveImpossibleGroups(scope, memberId, gaveUp);
   for (const challenge of await pendingRows(scope, memberId))
     if (await impossible(challenge.sport, playersOf(challenge)))
       await endChallenge(scope, challenge, memberId);

@@ -25,3 +25,4 @@ export { en as clubmates } from '@/features/clubmates/locales/en';
 export { en as series } from '@/features/series/locales/en';
 export { en as invitations } from '@/features/invitations/locales/en';
 export { en as announcements } from '@/features/announcements/locales/en';
+export { en as groups } from '@/features/groups/locales/en';

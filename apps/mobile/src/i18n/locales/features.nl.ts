@@ -25,3 +25,4 @@ export { nl as clubmates } from '@/features/clubmates/locales/nl';
 export { nl as series } from '@/features/series/locales/nl';
 export { nl as invitations } from '@/features/invitations/locales/nl';
 export { nl as announcements } from '@/features/announcements/locales/nl';
+export { nl as groups } from '@/features/groups/locales/nl';

@@ -71,7 +71,10 @@ export const matchNotices: MatchSubscriber = {
   moveSuggested: (scope, { match, start }) => tell(scope, match, 'moveProposed', { start }),
   suggestionDropped: (scope, { match }) => tell(scope, match, 'notMoved'),
   moved: (scope, { match }) => tell(scope, match, 'moved', everybodyIn(match)),
-  calledOff: (scope, { match }) => tell(scope, match, 'off', everybodyIn(match)),
+  calledOff(scope, { match }) {
+    // A match that was played with an empty seat is closed by a job afterwards, which is no news.
+    if (scope.memberId || match.endsAt > scope.now) tell(scope, match, 'off', everybodyIn(match));
+  },
   async reinstated(scope, { match }) {
     // Otherwise the Agenda would go on saying that the match is off.
     await scope.db

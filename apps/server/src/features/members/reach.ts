@@ -67,6 +67,10 @@ export async function canMeet(scope: ClubScope, ids: string[]): Promise<boolean>
 export const sharesCircle = (scope: Viewpoint, memberIdColumn: string): RawBuilder<boolean> =>
   inOneCircle(scope, sql`${scope.memberId}::uuid`, sql.ref(memberIdColumn));
 
+/** The same for the members in two columns. */
+export const shareCircle = (scope: ClubScope, oneColumn: string, otherColumn: string) =>
+  inOneCircle(scope, sql.ref(oneColumn), sql.ref(otherColumn));
+
 /** For each member, those whom a block keeps from them. */
 export type KeptApart = Map<string, Set<string>>;
 

@@ -1,6 +1,7 @@
 import { challengePage } from '../../features/challenges/answer-page';
 import { duoInvitePage } from '../../features/duos/answer-page';
 import { gamePage } from '../../features/games/answer-page';
+import { groupDatePage, groupPage } from '../../features/groups/answer-pages';
 import { withinReach } from '../../features/members/reach';
 import type { AnswerPage, Reader, View } from '../../features/notifications/mail/answer-page';
 import { phrasesIn } from '../../features/notifications/mail/phrases';
@@ -18,6 +19,8 @@ const ANSWER_PAGES: Record<string, AnswerPage> = {
   challenge: challengePage,
   'duo-invite': duoInvitePage,
   game: gamePage,
+  group: groupPage,
+  date: groupDatePage,
   match: matchPage,
 };
 

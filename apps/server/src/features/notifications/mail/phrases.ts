@@ -20,7 +20,8 @@ export function phrasesIn(language: Language, zone: string) {
     moment,
     span,
     when: (plan: Parameters<typeof span>[0]): Fact => [words.when, span(plan)],
-    names: (people: Person[]) => list.format(people.map(({ name }) => name ?? words.formerMember)),
+    names: (people: Pick<Person, 'name'>[]) =>
+      list.format(people.map(({ name }) => name ?? words.formerMember)),
     /** "Tennis singles" */
     game: ({ sport, format }: { sport: Sport; format: Format }) =>
       `${sport.charAt(0).toUpperCase()}${sport.slice(1)} ${words[format]}`,
