@@ -1,7 +1,6 @@
 import { AnnouncementForm } from '@clubmatch/contract/announcements';
 import { MAX_ANNOUNCEMENT, MAX_PINNED_DAYS } from '@clubmatch/domain/announcements';
 import { addDays } from '@clubmatch/domain/dates';
-import { sports } from '@clubmatch/domain/sports';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { DateField } from '@/ui/date-fields';
 import { FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
 import { Screen } from '@/ui/screen';
+import { useClubSports } from '@/ui/sport-picker';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
@@ -72,6 +72,7 @@ export function AnnouncementsScreen() {
 function AnnouncementSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const today = useFormat().today();
+  const sports = useClubSports();
   const post = usePostAnnouncement();
   const clientId = useClientId();
   const form = useSchemaForm(AnnouncementForm, {

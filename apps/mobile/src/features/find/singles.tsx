@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { Row } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Section } from '@/ui/section';
 import { UnknownCourts } from '../courts/court-badge';
 import { useGames } from '../games/queries';
+import { InviteByNameChip, NearlyEmptyClub } from '../invitations/nearly-empty-club';
 import { NobodyFound } from './nobody-found';
 import { OpponentCard } from './opponent-card';
 import { useSearch } from './queries';
@@ -26,7 +28,14 @@ export function Singles({ search }: { search: Search }) {
         <>
           <UnknownCourts times={[...games, ...windows]} />
           <ToJoin sport={sport} format={format} />
-          {total > 0 && <Section title={t('find.total', { count: total })} />}
+          <NearlyEmptyClub />
+          {total > 0 ? (
+            <Section title={t('find.total', { count: total })} aside={<InviteByNameChip />} />
+          ) : (
+            <Row>
+              <InviteByNameChip />
+            </Row>
+          )}
         </>
       }
       renderItem={(candidate) => <OpponentCard search={search} candidate={candidate} />}

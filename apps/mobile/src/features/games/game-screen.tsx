@@ -6,13 +6,13 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { PlanScreen } from '../plans/plan-screen';
 import { ChatRow } from '../chat/chat-button';
-import { copy } from '../clubs/copy';
+import { share } from '../clubs/share';
+import { InviteToGame } from '../invitations/sent-invites';
 import { MatchButton } from '../matches/match-button';
 import { GameCard, isOn } from './game-card';
 import { GamePlayers, JoinRequests } from './game-players';
@@ -34,6 +34,7 @@ export function GameScreen() {
           <GameCard game={game} />
           <JoinRequests game={game} />
           <GamePlayers game={game} />
+          {game.actions.includes('invite') && <InviteToGame gameId={game.id} />}
           {game.threadId && <ChatRow threadId={game.threadId} />}
           {isOn(game) && <Actions game={game} />}
         </>
@@ -46,11 +47,6 @@ function Actions({ game: { id, link, actions, openToClub } }: { game: Game }) {
   const { t } = useTranslation();
   const [leave, cancel, openUp] = [useLeave(), useCancelGame(), useOpenUp()];
 
-  // A desktop browser has no share sheet.
-  const share = () =>
-    Share.share({ message: link }).catch((error: Error) =>
-      error.name === 'AbortError' ? undefined : copy(link),
-    );
   async function ask(how: 'leave' | 'cancel') {
     const words = {
       title: t(`games.${how}Title`),
@@ -85,7 +81,7 @@ function Actions({ game: { id, link, actions, openToClub } }: { game: Game }) {
         icon={Link}
         title={t('games.share')}
         subtitle={t(openToClub ? 'games.shareHint' : 'games.shareHintInvited')}
-        onPress={share}
+        onPress={() => share(link)}
       />
       {actions.includes('leave') && (
         <ListRow

@@ -1,29 +1,21 @@
-import { type Sport, formatsOf } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
 import { ListRow } from '@/ui/list-row';
 import { share } from '../clubs/share';
 import { useInviteOptions } from './queries';
 
-/** For the foot of Find. In a club that has filled up, only the way to invite somebody by name stays. */
-export function NearlyEmptyClub({ sport }: { sport: Sport }) {
+/** Tells Find why it has so few clubmates to show. Nothing once the club has filled up. */
+export function NearlyEmptyClub() {
   const { t } = useTranslation();
   const { isAdmin, club } = useMe();
-  const options = useInviteOptions().data;
-  if (!options) return null;
-  const { nearlyEmptyWith: count, link } = options;
-  const byName = options.byName && formatsOf(sport).includes('singles') && (
-    <Button
-      variant="plain"
-      label={t('invitations.byName.offer')}
-      onPress={() => router.push('/invite')}
-    />
-  );
-  if (count === null) return byName;
+  const { nearlyEmptyWith: count, link } = useInviteOptions().data ?? {};
+  if (!count) return null;
   const message = t('clubs.invite.message', { club: club.name, url: link });
   return (
     <Card gap="md">
@@ -40,7 +32,19 @@ export function NearlyEmptyClub({ sport }: { sport: Sport }) {
           onPress={() => (isAdmin ? router.push('/admin/invite') : share(message))}
         />
       )}
-      {byName}
     </Card>
+  );
+}
+
+/** Leads to a challenge for somebody who has not joined, in a club that allows it. */
+export function InviteByNameChip() {
+  const { t } = useTranslation();
+  if (!useInviteOptions().data?.byName) return null;
+  return (
+    <Chip
+      icon={MailPlus}
+      label={t('invitations.byName.title')}
+      onPress={() => router.push('/invite')}
+    />
   );
 }

@@ -17,6 +17,7 @@ const stored = [
   'play',
   'messages',
   'notices',
+  'invitations',
   'fingerprints',
   'signIns',
   'reports',

@@ -85,3 +85,14 @@ test('an address that was only typed is asked to be proved, and can be corrected
   await api.accounts.changeEmail({ email: 'right@example.org', language: 'en' });
   expect(await api.accounts.get()).toMatchObject({ email: 'right@example.org' });
 });
+
+test('whoever only typed an address loses the account when its reader adds a member to it', async () => {
+  const club = await world.club();
+  const email = 'taken@example.org';
+  const stranger = await registerAs(world, await putOnList(club), { email });
+  const password = await codeFor(email);
+  const { api } = await registerInvited(world, club, await putOnList(club), { email, password });
+  expect(await api.members.me()).toMatchObject({ confirmed: true });
+  await expect(stranger.api.accounts.get()).rejects.toEqual(refusedAs('signed_out'));
+  await expect(signInAs(world, email)).rejects.toEqual(refusedAs('wrong_credentials'));
+});

@@ -48,9 +48,17 @@ const isMailedCode = ({ db, now }: Scope, { email, password }: Credentials) =>
     .where('expiresAt', '>', now)
     .executeTakeFirst();
 
-/** Call it once the act has succeeded, so that a refusal for another reason costs no new mail. */
-export async function useUpCode({ db }: Scope, { email, password }: Credentials): Promise<void> {
-  await db.deleteFrom('signInMail').where('codeHash', '=', hashCode(email, password)).execute();
+/**
+ * Part of the act's own transaction, so that a refusal for another reason costs no new mail. Answers
+ * with whether the password was a mailed code.
+ */
+export async function useUpCode({ db }: Scope, { email, password }: Credentials): Promise<boolean> {
+  const used = await db
+    .deleteFrom('signInMail')
+    .where('codeHash', '=', hashCode(email, password))
+    .returning('accountId')
+    .execute();
+  return used.length > 0;
 }
 
 /**

@@ -1,34 +1,14 @@
 /** Registering through a personal link, which proves both the number and the address. */
 import { randomUUID } from 'node:crypto';
 import type { Language } from '@clubmatch/domain/languages';
-import { sql } from 'kysely';
-import { type Scope, inSystem, visitClub } from '../../platform/database/scopes';
+import { inSystem, visitClub } from '../../platform/database/scopes';
 import type { Services } from '../../platform/services';
 import { claimEntry } from './claims';
 import { makeSignInSecrets } from './mail-sign-in';
+import { handToMailboxOwner, markProved } from './mailbox-owner';
 import { NO_PASSWORD } from './passwords';
-import { addAccount, markProved } from './registration';
+import { addAccount } from './registration';
 import { rememberMember } from './sessions';
-
-/** An account is the mailbox owner's if they proved the address, or the club lists it for its member. */
-const accountAt = ({ db }: Scope, email: string) =>
-  db
-    .selectFrom('account')
-    .select('id')
-    .select(
-      sql<boolean>`proved_email is not distinct from email or exists (
-        select from member join list_entry entry using (club_id, federation_no)
-        where account_id = account.id and confirmed and ended_at is null
-          and lower(entry.email) = account.email)`.as('isOwners'),
-    )
-    .where('email', '=', email)
-    .executeTakeFirst();
-
-/** Anybody can type an address when registering. As after a reset, only its owner gets back in. */
-async function lockOthersOut({ db }: Scope, id: string): Promise<void> {
-  await db.updateTable('account').set({ passwordHash: NO_PASSWORD }).where('id', '=', id).execute();
-  await db.deleteFrom('session').where('accountId', '=', id).execute();
-}
 
 interface Joining {
   clubId: string;
@@ -44,10 +24,9 @@ interface Joining {
  */
 export const registerByPersonalLink = (services: Services, { email, ...claim }: Joining) =>
   inSystem(services, async (scope) => {
-    const known = await accountAt(scope, email);
+    const known = await handToMailboxOwner(scope, email);
     const id = known?.id ?? randomUUID();
     if (!known) await addAccount(scope, { id, email, passwordHash: NO_PASSWORD });
-    else if (!known.isOwners) await lockOthersOut(scope, id);
     await markProved(scope, id, email);
     const memberId = await visitClub(scope, claim.clubId, (club) => claimEntry(club, id, claim));
     await rememberMember(scope, id, memberId);

@@ -8,6 +8,7 @@ import { defineThrottle } from '../../platform/throttle';
 import { mailProofLink } from '../notifications/mail/proving';
 import { findClaimCode } from './claim-codes';
 import { claimEntry, countGuess } from './claims';
+import { handToMailboxOwner, markProved } from './mailbox-owner';
 import { authenticate, hashOrNone, useUpCode } from './passwords';
 import { type Grant, type Visitor, openSession, rememberMember } from './sessions';
 import { lookUp, theUnclaimed } from './verify-member';
@@ -40,10 +41,6 @@ export async function addAccount(
     .catch(refuseOn({ account_email_key: 'email_taken' }));
 }
 
-export async function markProved({ db }: Scope, accountId: string, provedEmail: string) {
-  await db.updateTable('account').set({ provedEmail }).where('id', '=', accountId).execute();
-}
-
 export async function register(
   services: Services,
   visitor: Visitor,
@@ -60,7 +57,8 @@ export async function register(
   return inSystem(services, async (scope) => {
     const { id, passwordHash } = account;
     if (account.isNew) await addAccount(scope, { id, email, passwordHash });
-    else await useUpCode(scope, { email, password: password ?? '' });
+    const byCode = await useUpCode(scope, { email, password: password ?? '' });
+    const owned = byCode ? await handToMailboxOwner(scope, email) : undefined;
     const { memberId, codeWentTo } = await visitClub(scope, clubId, async (club) => ({
       codeWentTo: code && (await findClaimCode(club, listing, code))?.mailedTo,
       memberId: await claimEntry(club, id, form),
@@ -69,6 +67,6 @@ export async function register(
     if (codeWentTo?.toLowerCase() === email) await markProved(scope, id, email);
     else if (!password) mailProofLink.enqueue(scope, { clubId, memberId });
     await rememberMember(scope, id, memberId);
-    return openSession(scope, account, visitor);
+    return openSession(scope, owned ?? account, visitor);
   });
 }

@@ -22,7 +22,12 @@ export function readJoinForm(language: Language, form: URLSearchParams, needed?:
 }
 
 /** With what `form` held, so that nothing is lost when the page comes back. */
-export function joinFields(language: Language, form: URLSearchParams, needed?: Sport) {
+export function joinFields(
+  language: Language,
+  form: URLSearchParams,
+  withCourts: Sport[],
+  needed?: Sport,
+) {
   const words = joinWords[language];
   const levelOf = (sport: Sport) =>
     html`<div>
@@ -37,7 +42,8 @@ export function joinFields(language: Language, form: URLSearchParams, needed?: S
         )}
       </select>
     </div>`;
-  const inOrder = needed ? [needed, ...sports.filter((sport) => sport !== needed)] : sports;
+  const offered = sports.filter((sport) => withCourts.length === 0 || withCourts.includes(sport));
+  const inOrder = [...new Set([needed ?? [], offered].flat())];
   return html`<div class="card">${inOrder.map(levelOf)}</div>
     <div class="card">
       <label class="tick">

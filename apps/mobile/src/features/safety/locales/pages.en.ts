@@ -65,6 +65,11 @@ export const privacy = {
       text: 'What you were told and when you read it, a hash of each link that was mailed to you, and when your last mails went out. Mails hold no tracking.',
       kept: '{{notices}} days, or until your account is deleted.',
     },
+    invitations: {
+      title: 'Invitations by e-mail',
+      text: "Whether the club's invitation reached you, which clubmate invited you to play and for when, and a hash of each link. If your club allows it, an adult member who types your name sees that you are on the list, and never your address.",
+      kept: 'Links and invitations to play: {{notices}} days. The club\'s invitation: as long as you are on the list. If you say "never again", a hash of your address stays, so that it keeps working.',
+    },
     fingerprints: {
       title: 'Fingerprints of what you sent',
       text: 'A hash of each challenge, game, score or other item that you sent, and when, so that sending it twice counts once.',

@@ -70,6 +70,11 @@ export const privacy: typeof en.privacy = {
       text: 'Wat je te horen kreeg en wanneer je het las, een hash van elke link die je is gemaild, en wanneer je laatste mails zijn verstuurd. Mails bevatten geen trackers.',
       kept: '{{notices}} dagen, of tot je account is verwijderd.',
     },
+    invitations: {
+      title: 'Uitnodigingen per mail',
+      text: 'Of de uitnodiging van de club je heeft bereikt, welke clubgenoot je heeft gevraagd om te spelen en wanneer, en een hash van elke link. Als je club dat toestaat, ziet een volwassen lid dat je naam typt dat je op de lijst staat, en nooit je adres.',
+      kept: 'Links en uitnodigingen om te spelen: {{notices}} dagen. De uitnodiging van de club: zolang je op de lijst staat. Zeg je "nooit meer", dan blijft een hash van je adres bewaard, zodat dat blijft gelden.',
+    },
     fingerprints: {
       title: 'Controlecodes van wat je verstuurde',
       text: 'Een hash van elke uitdaging, elk potje, elke uitslag en wat je verder verstuurde, met het tijdstip. Zo telt twee keer versturen maar één keer.',

@@ -1,0 +1,38 @@
+import { confirmsEntry, openPersonalLink } from '../../features/accounts/personal-links';
+import { readSetting, selectListed } from '../../features/invitations/listed';
+import { readPlayInvite } from '../../features/invitations/play-invite-view';
+import { withinReach } from '../../features/members/reach';
+import { findRecipient } from '../../features/notifications/mail/recipients';
+import { inClub, inSystem } from '../../platform/database/scopes';
+import { digest } from '../../platform/digest';
+import { notFound } from '../../platform/refusal';
+import type { Services } from '../../platform/services';
+
+/** The link's reader is somebody on the list, or the member that they have become. */
+export async function openJoinLink(services: Services, token: string) {
+  const link = await inSystem(services, (scope) => openPersonalLink(scope, 'join', token));
+  const { clubId, memberId, federationNo, playInviteId } = link;
+  const member = memberId ? await findRecipient(services, { clubId, memberId }) : undefined;
+  return inClub(services, clubId, 'read', async (scope) => {
+    const listed = await selectListed(scope)
+      .where('entry.federationNo', '=', federationNo)
+      .executeTakeFirst();
+    const reader = member?.address
+      ? digest(member.address).equals(link.address) && { name: member.name, email: member.address }
+      : listed && confirmsEntry(link, listed) && { name: listed.fullName, email: listed.email };
+    if (!reader) throw notFound();
+    const invite = playInviteId ? await readPlayInvite(scope, playInviteId) : undefined;
+    if (
+      member &&
+      invite &&
+      (await withinReach({ ...scope, ...member }, [invite.memberId])).length === 0
+    )
+      throw notFound();
+    const { clubName } = await readSetting(scope);
+    const courts = await scope.db.selectFrom('court').select('sport').distinct().execute();
+    const sports = courts.map(({ sport }) => sport);
+    return { ...reader, sports, token, link, member, invite, clubName, zone: scope.zone };
+  });
+}
+
+export type Opened = Awaited<ReturnType<typeof openJoinLink>>;
