@@ -47,7 +47,7 @@ export function Doubles({ search }: { search: Search }) {
           onPress={() => router.push('/partners')}
         />
       </RowGroup>
-      <NearlyEmptyClub sport={sport} />
+      <NearlyEmptyClub />
     </>
   );
 }
