@@ -1,6 +1,9 @@
+import { HOUR } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
-import { confirmedMatch, ratingOf, score } from './testing';
+import { addGuest } from '../members/guests';
+import { scheduleMatch } from '../matches/life/schedule';
+import { confirmedMatch, ratingOf, report, score } from './testing';
 
 const world = setUpWorld();
 const SINGLES = { sport: 'tennis', ranking: 'singles' } as const;
@@ -35,6 +38,24 @@ test('a timed match goes to the side with more games', async () => {
   const [anna, bram] = [await club.member(), await club.member()];
   await confirmedMatch(anna, bram, { score: score('9-12', { ending: 'timed' }) });
   expect((await ratingOf(bram)).rating).toBe(1020);
+});
+
+test('a score against a guest stands at once, and is not rated', async () => {
+  const anna = await (await world.club()).member();
+  const id = await anna.act(async (scope) =>
+    scheduleMatch(scope, {
+      sport: 'tennis',
+      span: { start: +scope.now - HOUR, end: +scope.now },
+      teams: { a: [anna.id], b: [await addGuest(scope, 'tennis', { name: 'Oom Piet' })] },
+      origin: { kind: 'challenge' },
+    }),
+  );
+  await report(anna, id, score('6-0 6-0'));
+  expect(await anna.api.results.get({ id })).toMatchObject({
+    status: 'confirmed',
+    rated: false,
+    changes: [],
+  });
 });
 
 test('whoever stays out of the Ranking and Feed is seen in neither, and is still rated', async () => {
