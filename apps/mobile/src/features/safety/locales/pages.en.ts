@@ -47,7 +47,7 @@ export const privacy = {
     },
     profile: {
       title: 'Your profile',
-      text: "Your name, photo, sports, levels, KNLTB ratings, gender if you give it, times, partner posts, kudos, blocks and settings, and for a junior their guardian's consent. A block keeps the name that the other had at that time.",
+      text: "Your name, photo, sports, levels, KNLTB ratings, gender if you give it, times, partner posts, kudos, favourites, blocks and settings, and for a junior their guardian's consent. A block keeps the name that the other had at that time.",
       kept: 'Until your account is deleted. An exception to your times goes {{availabilityException}} days after its last date.',
     },
     play: {

@@ -52,7 +52,7 @@ export const privacy: typeof en.privacy = {
     },
     profile: {
       title: 'Je profiel',
-      text: 'Je naam, foto, sporten, niveaus, speelsterktes, geslacht als je dat opgeeft, tijden, oproepen, schouderklopjes, blokkades en instellingen, en bij een junior de toestemming van de ouder. Bij een blokkade staat de naam die de ander toen had.',
+      text: 'Je naam, foto, sporten, niveaus, speelsterktes, geslacht als je dat opgeeft, tijden, oproepen, schouderklopjes, favorieten, blokkades en instellingen, en bij een junior de toestemming van de ouder. Bij een blokkade staat de naam die de ander toen had.',
       kept: 'Tot je account wordt verwijderd. Een uitzondering op je tijden verdwijnt {{availabilityException}} dagen na de laatste datum.',
     },
     play: {
