@@ -106,7 +106,11 @@ describe.each(guarded.map((route) => [route.name, route]))('%s', (_name, route) 
     const sent = new Set();
 
     for (const id of takesIds ? theirs.someIds : [undefined]) {
-      const { code, body } = await ask(api, route, inputFor(route, id));
+      let { code, body } = await ask(api, route, inputFor(route, id));
+      if (code === 'too_many_tries') {
+        await inSystem(world.services, ({ db }) => db.deleteFrom('throttle').execute());
+        ({ code, body } = await ask(api, route, inputFor(route, id)));
+      }
       const answer = JSON.stringify(body ?? null);
       expect(code).not.toBe('server_error');
       // What was sent may come back, since clients choose the ids of some things they make.
@@ -158,7 +162,7 @@ test('an unconfirmed member is refused by all but a few routes, which show no cl
 
 /** No member's request can read these at all. */
 const SYSTEM_TABLES = `account interest_request push_device refresh_token reset_token server_secret
-  session sign_in_mail throttle`.split(/\s+/);
+  session sign_in_mail throttle trusted_time`.split(/\s+/);
 
 test('as the restricted role, a query with no filter sees one club, in every table', async () => {
   const { club, zoe, ids } = await fullLife(world);
@@ -172,9 +176,20 @@ test('as the restricted role, a query with no filter sees one club, in every tab
   await zoe.api.safety.block({ id: (await club.member()).id });
   const clubIds = [theirs.clubId, club.id, (await world.club()).id];
   const { rows: tables } = await inSystem(world.services, ({ db }) =>
-    sql`select table_name::text as name from information_schema.tables
+    sql`select table_name::text as name, table_type::text as type from information_schema.tables
         where table_schema = 'public'`.execute(db),
   );
+  const views = tables.filter(({ type }) => type === 'VIEW').map(({ name }) => name);
+  // A table that has no rows here is held to the very guards of one that has.
+  const guardsOf = (table) =>
+    inSystem(world.services, async ({ db }) => {
+      const { rows } = await sql`
+        select rowsecurity, permissive, roles::text, cmd, qual, with_check
+        from pg_tables left join pg_policies using (schemaname, tablename)
+        where tablename = ${table} order by policyname`.execute(db);
+      return rows;
+    });
+  const guards = await guardsOf('block');
 
   for (const { name } of tables) {
     if (SYSTEM_TABLES.includes(name)) {
@@ -182,11 +197,14 @@ test('as the restricted role, a query with no filter sees one club, in every tab
       await expect(reading, name).rejects.toThrow(/permission denied/);
       continue;
     }
+    if (!views.includes(name) && name !== 'club')
+      expect(await guardsOf(name), name).toEqual(guards);
     const query = sql`select distinct ${sql.id(name === 'club' ? 'id' : 'club_id')} as id
       from ${sql.id(name)}`;
     const clubsIn = async ({ db }) => (await query.execute(db)).rows.map(({ id }) => id);
     const all = await inSystem(world.services, clubsIn);
-    expect(all, `${name} needs a row to show anything`).not.toEqual([]);
+    if (views.includes(name) || name === 'block')
+      expect(all, `${name} needs a row to show anything`).not.toEqual([]);
     for (const id of clubIds) {
       const own = all.filter((each) => each === id);
       expect(await inClub(world.services, id, 'read', clubsIn), name).toEqual(own);

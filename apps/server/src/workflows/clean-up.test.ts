@@ -25,6 +25,11 @@ const makers = {
     const sanne = await club.member();
     return (await say(sanne, await threadBetween(club, sanne), 'An old message')).body;
   },
+  async notices(club) {
+    const [sanne, daan] = [await club.member(), await club.member()];
+    await sanne.api.duos.invite({ id: randomUUID(), sport: 'tennis', memberId: daan.id });
+    return (await daan.api.notifications.inbox({})).items[0].id;
+  },
   async availabilityException(club) {
     const [id, date] = [randomUUID(), '2027-01-04'];
     const day = { firstDate: date, lastDate: date, from: '07:00', to: '23:00' };

@@ -71,6 +71,7 @@ describe.each(departures)('a member who is %s', (how, depart) => {
     const [rivals, partners] = [await pushesOf(rival), await pushesOf(partner)];
     expect(rivals.map(({ title }) => title)).toEqual([
       'Challenge is off',
+      'Invite is off',
       'Match is off',
       'A seat is free again',
       'You are the host now',

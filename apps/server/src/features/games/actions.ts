@@ -27,7 +27,8 @@ export const visibleGames = (scope: MemberScope) =>
   selectGames(scope)
     .select([
       personIn('game.hostId').as('host'),
-      sql<string>`case when note <> '' and ${mayMeet(scope, 'game.openedBy')} then note else '' end`.as(
+      sql<string>`case when note <> '' and ${mayMeet(scope, 'game.openedBy')}
+        and exists (select from active_member where id = game.opened_by) then note else '' end`.as(
         'shownNote',
       ),
       sql<number | null>`(select level from rating
