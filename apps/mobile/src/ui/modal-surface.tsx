@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Layer } from './layer';
 import { OnBrand, radius, space, useColors, useIsWide } from './theme';
 
 type Props = { label: string; onClose: () => void; centered?: boolean; children: ReactNode };
@@ -8,18 +9,11 @@ type Props = { label: string; onClose: () => void; centered?: boolean; children:
 /** Rises from the bottom of a phone, and floats in the middle of a wide screen. */
 export function ModalSurface(props: Props) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={props.label}
-      onRequestClose={props.onClose}
-    >
+    <Layer label={props.label} onClose={props.onClose}>
       <OnBrand value={false}>
         <Surface {...props} />
       </OnBrand>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -8,8 +8,8 @@ import { toast, Toast } from './toast';
 const hosts = createStore<string[]>([]);
 
 /**
- * Shows the dialog and the toast. The root has one and so has every open sheet, and only the
- * newest is in use: iOS presents nothing over a modal from outside it.
+ * The root shows questions. The toast is shown by the newest open sheet, and otherwise by the root,
+ * because a sheet covers everything outside it.
  */
 export function Overlays({ root = false }: { root?: boolean }) {
   const id = useId();
@@ -20,11 +20,10 @@ export function Overlays({ root = false }: { root?: boolean }) {
     return () => hosts.set(hosts.get().filter((host) => host !== id));
   }, [id, root]);
 
-  if (newest !== (root ? undefined : id)) return null;
   return (
     <>
-      <Toast />
-      <ConfirmDialog />
+      {newest === (root ? undefined : id) && <Toast />}
+      {root && <ConfirmDialog />}
     </>
   );
 }
