@@ -15,7 +15,12 @@ self.addEventListener('push', (event) => {
 });
 
 async function open(path) {
-  const [app] = await self.clients.matchAll({ type: 'window' });
+  // iOS starts a closed app at its first screen, before the page can listen. So the path is also
+  // left where `push.web.ts` collects it.
+  const taps = await caches.open('tapped-push');
+  await taps.put('/tapped-push', new Response(JSON.stringify({ path, at: Date.now() })));
+
+  const [app] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
   if (!app) return self.clients.openWindow(path);
   // A running app goes there by itself, which keeps what was being typed.
   app.postMessage({ open: path });

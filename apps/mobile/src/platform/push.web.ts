@@ -9,6 +9,18 @@ const keyOf = ({ options }: PushSubscription) =>
     .replace(/\//g, '_')
     .replace(/=/g, '');
 
+/** An older tap is no longer what the member came for. */
+const TAP_LASTS_MS = 5 * 60_000;
+
+/** The path that `push-worker.js` left when a notification was tapped. It is given out once. */
+async function collectTap() {
+  const taps = await caches.open('tapped-push');
+  const left = await taps.match('/tapped-push');
+  const tap = (await left?.json()) as { path: unknown; at: number } | undefined;
+  if (!tap || !(await taps.delete('/tapped-push'))) return undefined;
+  return Date.now() - tap.at < TAP_LASTS_MS ? tap.path : undefined;
+}
+
 export const push: typeof Phone.push = {
   permission() {
     if (supported)
@@ -46,11 +58,20 @@ export const push: typeof Phone.push = {
     await (await worker.pushManager.getSubscription())?.unsubscribe();
   },
 
-  // With no window open, the service worker opens one at the path itself.
   onTap(listener) {
     if (!supported) return () => {};
-    const follow = ({ data }: MessageEvent<{ open?: unknown }>) => listener(data.open);
-    navigator.serviceWorker.addEventListener('message', follow);
-    return () => navigator.serviceWorker.removeEventListener('message', follow);
+    const follow = async (told?: unknown) => {
+      const path = (await collectTap().catch(() => undefined)) ?? told;
+      if (path) listener(path);
+    };
+    const onMessage = ({ data }: MessageEvent<{ open?: unknown }>) => void follow(data.open);
+    const onShown = () => void (document.visibilityState === 'visible' && follow());
+    navigator.serviceWorker.addEventListener('message', onMessage);
+    document.addEventListener('visibilitychange', onShown);
+    void follow();
+    return () => {
+      navigator.serviceWorker.removeEventListener('message', onMessage);
+      document.removeEventListener('visibilitychange', onShown);
+    };
   },
 };
