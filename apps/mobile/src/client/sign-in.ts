@@ -34,8 +34,10 @@ export async function resumeSession() {
     storage.get<SignedIn & { madeUnder?: string }>(SESSION_KEY),
     restoreSwitchBack(),
   ]);
+  // Release 0.1.0 saved no `confirmed`, since all its members were.
+  const savedMe = saved && { confirmed: true, ...(saved.me as Partial<Me>) };
   const known =
-    saved && (await usableReply('members.me', saved.me, saved.madeUnder).catch(() => null));
+    saved && (await usableReply('members.me', savedMe, saved.madeUnder).catch(() => null));
   if (known) return enter(known as Me, saved.clockSkew);
   // Safari empties a site's storage after a week away but keeps its cookie. An iPhone's keychain
   // outlives a reinstall, and is not to sign anyone in.
