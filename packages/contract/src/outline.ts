@@ -32,3 +32,6 @@ export const fingerprint = v5(JSON.stringify([replies, ServerFrame.expression]),
 
 /** The header in which a server names its fingerprint. A socket names it in its `ready` frame. */
 export const FINGERPRINT_HEADER = 'clubmatch-contract';
+
+/** The header in which a phone app names its version, such as 1.2.0. */
+export const APP_VERSION_HEADER = 'clubmatch-app';

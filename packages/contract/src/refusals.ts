@@ -33,6 +33,7 @@ export const refusals = {
   not_found: 404,
   id_already_used: 409,
   too_large: 413,
+  app_too_old: 426,
   too_many_tries: 429,
   server_error: 500,
   disk_full: 507,

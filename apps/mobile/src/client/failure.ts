@@ -7,6 +7,9 @@ export class Unreachable extends Error {}
 
 export const isUnreachable = (error: unknown) => error instanceof Unreachable;
 
+/** The answer came from another version of the server, in a shape that this app cannot use. */
+export class OtherVersion extends Error {}
+
 export type Refusal = RefusalDetails & { code: RefusalCode };
 
 /** The server's reason for saying no, if that is what the error is. */
@@ -30,6 +33,6 @@ export function refusalError({ code, ...data }: Refusal) {
 export function isFinal(error: unknown) {
   return (
     refusalOf(error) !== undefined &&
-    !isRefusal(error, 'server_error', 'disk_full', 'too_many_tries')
+    !isRefusal(error, 'server_error', 'disk_full', 'too_many_tries', 'app_too_old')
   );
 }

@@ -5,6 +5,8 @@
 import { contract } from '@clubmatch/contract';
 import { ServerFrame } from '@clubmatch/contract/frames';
 import { type, type Type } from 'arktype';
+import { OtherVersion } from './failure';
+import { knownPart } from './known-part';
 import type { Route } from './routes';
 
 type Groups = Record<string, Record<string, { '~orpc': { outputSchema?: unknown } }>>;
@@ -15,9 +17,9 @@ export function checkedReply(route: Route, reply: unknown): unknown {
   const procedure = (contract as Groups)[group]?.[name];
   if (!procedure) throw new Error(`There is no route ${route}`);
   const schema = procedure['~orpc'].outputSchema as Type | undefined;
-  const checked = schema ? schema(reply) : reply;
+  const checked = schema ? knownPart(schema, reply) : reply;
   if (checked instanceof type.errors)
-    throw new Error(`The reply of ${route} does not match the contract: ${checked.summary}`);
+    throw new OtherVersion(`The reply of ${route} does not match the contract: ${checked.summary}`);
   return checked;
 }
 

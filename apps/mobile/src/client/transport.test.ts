@@ -1,8 +1,10 @@
-import { fingerprint, FINGERPRINT_HEADER } from '@clubmatch/contract/outline';
+import { APP_VERSION_HEADER, fingerprint, FINGERPRINT_HEADER } from '@clubmatch/contract/outline';
 import { tom } from '@/testing/render-screen';
-import { online } from './connection';
-import { refusalOf, Unreachable } from './failure';
+import { appIsTooOld, online } from './connection';
+import { isFinal, refusalOf, Unreachable } from './failure';
 import * as checks from './load-checks';
+
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.0' } }));
 
 const { send } = jest.requireActual('./transport');
 
@@ -42,6 +44,16 @@ test('a refusal arrives with its code and values', async () => {
   const data = { values: { minutes: 5 } };
   answers(429, { defined: false, code: 'too_many_tries', status: 429, message: '', data });
   expect(await send('members.me').catch(refusalOf)).toEqual({ code: 'too_many_tries', ...data });
+});
+
+test('a phone names its version, and knows that it is too old for as long as the server says so', async () => {
+  const fetch = answers(426, { defined: false, code: 'app_too_old', status: 426, message: '' });
+  expect(await send('members.me').catch(isFinal)).toBe(false);
+  expect(fetch.mock.calls[0][0].headers.get(APP_VERSION_HEADER)).toBe('1.2.0');
+  expect(appIsTooOld.get()).toBe(true);
+  answers(200, tom);
+  await send('members.me');
+  expect(appIsTooOld.get()).toBe(false);
 });
 
 test('a proxy whose server is down counts as offline', async () => {

@@ -1,7 +1,8 @@
-import { FINGERPRINT_HEADER, routes } from '@clubmatch/contract/outline';
+import { APP_VERSION_HEADER, FINGERPRINT_HEADER, routes } from '@clubmatch/contract/outline';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
-import { online } from './connection';
-import { Unreachable } from './failure';
+import { versions } from '@/platform/versions';
+import { appIsTooOld, online } from './connection';
+import { isRefusal, Unreachable } from './failure';
 import type { Input, Output, Route } from './routes';
 import { serverUrl } from './server-address';
 import { usableReply } from './usable-reply';
@@ -32,7 +33,10 @@ type Exchange = { token?: string; madeUnder?: string | null };
 
 const link = new OpenAPILink<Exchange>(routes, {
   url: () => serverUrl('/api'),
-  headers: ({ context }) => (context.token ? { authorization: `Bearer ${context.token}` } : {}),
+  headers: ({ context }) => ({
+ ...(context.token && { authorization: `Bearer ${context.token}` }),
+ ...(versions.installed && { [APP_VERSION_HEADER]: versions.installed }),
+}),
   async fetch(request, _init, { context }) {
     const response = await fetchWhole(request).catch((cause: unknown) => {
       throw new Unreachable('No answer', { cause });
@@ -54,9 +58,11 @@ export async function send<R extends Route>(route: R, input: Input<R>, token?: s
   try {
     const context: Exchange = { token };
     const reply = await link.call(route.split('.'), input, { signal: abort.signal, context });
+    appIsTooOld.set(false);
     return (await usableReply(route, reply, context.madeUnder)) as Output<R>;
   } catch (error) {
     if (error instanceof Unreachable) online.set(false);
+    if (isRefusal(error, 'app_too_old')) appIsTooOld.set(true);
     throw error;
   } finally {
     clearTimeout(timer);

@@ -1,5 +1,5 @@
 import type { FieldProblem } from '@clubmatch/contract/problems';
-import { isUnreachable, refusalOf, type Refusal } from '@/client/failure';
+import { isUnreachable, OtherVersion, refusalOf, type Refusal } from '@/client/failure';
 import { i18n } from './language';
 
 // words.ts proves that every code has words. Typed keys would read `_many` as a plural.
@@ -15,5 +15,6 @@ export const describeRefusal = ({ code, values }: Refusal): string =>
 /** Words for anything that a request can throw. */
 export function describeFailure(error: unknown): string {
   if (isUnreachable(error)) return i18n.t('offline.unreachable');
+  if (error instanceof OtherVersion) return i18n.t('app.otherVersion');
   return describeRefusal(refusalOf(error) ?? { code: 'server_error' });
 }

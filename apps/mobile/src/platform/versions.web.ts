@@ -8,6 +8,9 @@ async function startWorker() {
 }
 
 export const versions: typeof Phone.versions = {
+  // The web app comes from the server itself.
+  installed: undefined,
+
   /** The screens come first, since somebody may be about to open one. */
   keepForOffline() {
     loadRest()

@@ -31,6 +31,7 @@ const Environment = type({
     /^[\w.]+(?:, ?(?:[\dA-F]{2}:){31}[\dA-F]{2})+$/,
     'a package name and its SHA-256 certificate fingerprints, with commas between',
   ),
+  'OLDEST_APP?': matching(/^\d+\.\d+\.\d+$/, 'a version, as in 1.2.0'),
   'HOST?': 'string',
   'DATA_DIR?': 'string',
   'DATABASE_URL?': address('postgres', 'postgresql'),
@@ -92,6 +93,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     /** The phone apps that may open this server's links. */
     iosApp: given.IOS_APP,
     androidApp: androidName ? { name: androidName, fingerprints } : undefined,
+    /** An older phone app is told to update. Raise the default with a change that such apps cannot follow. */
+    oldestApp: given.OLDEST_APP ?? '0.1.0',
     logLevel: given.LOG_LEVEL ?? 'info',
   };
 }

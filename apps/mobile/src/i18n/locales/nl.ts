@@ -31,6 +31,7 @@ export const nl: typeof en = {
     leave: 'Weggaan',
     stay: 'Verder invullen',
     newVersion: 'Er staat een nieuwe versie klaar',
+    otherVersion: 'Deze versie van de app kan dit niet tonen. Werk de app bij, of meld het aan je club.',
     reload: 'Vernieuwen',
   },
   tabs: {
@@ -105,6 +106,7 @@ export const nl: typeof en = {
     id_already_used: 'Je eerdere poging is toch aangekomen, zonder je laatste wijzigingen.',
     too_large: 'Dit is te groot om te versturen',
     too_many_tries: 'Te veel pogingen. Wacht even en probeer het opnieuw.',
+    app_too_old: 'Deze versie van Clubmatch is te oud. Werk de app bij in je appwinkel.',
     disk_full: 'De opslag van de server is vol, dus opslaan kan even niet. Meld het aan je club.',
     server_error: 'Er ging bij ons iets mis. Probeer het opnieuw.',
   },

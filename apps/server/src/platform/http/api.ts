@@ -1,8 +1,9 @@
-import { fingerprint, FINGERPRINT_HEADER } from '@clubmatch/contract/outline';
+import { APP_VERSION_HEADER, fingerprint, FINGERPRINT_HEADER } from '@clubmatch/contract/outline';
 import type { RouteMeta } from '@clubmatch/contract/route';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { type AnyRouter, traverseContractProcedures } from '@orpc/server';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
 import { toRefusal } from './errors';
@@ -15,6 +16,8 @@ declare module 'fastify' {
     sessionId?: string;
   }
 }
+
+const byVersion = new Intl.Collator('en', { numeric: true }).compare;
 
 /** Gives each procedure a Fastify route of its own, for its size limit and its name in the log. */
 export function mountApi(
@@ -39,6 +42,14 @@ export function mountApi(
     );
   }
 
+  // A program that names no version is never too old.
+  function checkVersion(request: FastifyRequest, _reply: unknown, done: (error?: Error) => void) {
+    const version = request.headers[APP_VERSION_HEADER];
+    const isTooOld =
+      typeof version === 'string' && byVersion(version, services.settings.oldestApp) < 0;
+    done(isTooOld ? new Refusal('app_too_old') : undefined);
+  }
+
   const waitForTurn = largeBodiesInTurn();
 
   traverseContractProcedures({ router, path: [] }, ({ contract }) => {
@@ -51,8 +62,10 @@ export function mountApi(
       url: `/api${route.path.replaceAll(/\{(\w+)\}/g, ':$1')}`,
       exposeHeadRoute: false,
       bodyLimit: meta.maxBodyBytes,
-      onRequest:
-        meta.access === 'anyone' ? [] : [identify, ...(meta.maxBodyBytes ? [waitForTurn] : [])],
+      onRequest: [
+        checkVersion,
+        ...(meta.access === 'anyone' ? [] : [identify, ...(meta.maxBodyBytes ? [waitForTurn] : [])]),
+      ],
       async handler(request, reply) {
         reply.header('cache-control', 'no-store').header(FINGERPRINT_HEADER, fingerprint);
         const context = { services, tokens, request, reply };
