@@ -1,7 +1,6 @@
 import { fingerprint } from '@clubmatch/contract/outline';
 import { mutate } from 'swr';
 import { storage } from '@/platform/storage';
-import { lastUpdated } from './connection';
 import { accessOf, type Route } from './routes';
 import { usableReply } from './usable-reply';
 
@@ -9,7 +8,7 @@ const KEY = 'cache';
 
 /** Well inside the 2 MB that Android reads from one row, and a browser's 5 MB in all. */
 const MAX_CHARACTERS = 800_000;
-const MAX_ENTRIES = 150;
+const MAX_ENTRIES = 250;
 
 export type QueryKey = readonly [
   member: string | null,
@@ -18,23 +17,35 @@ export type QueryKey = readonly [
   paged: boolean,
 ];
 
-/** The replies of a query: one, or one for each page. */
-type Entry = [key: QueryKey, replies: unknown[]];
-type Saved = { member: string; at: number | null; madeUnder?: string; entries: Entry[] };
+/** The replies of a query: one, or one for each page. `at` is when they were asked for. */
+type Entry = [key: QueryKey, replies: unknown[], at?: number];
+type Saved = { member: string; madeUnder?: string; entries: Entry[] };
 
 let owner: string | null = null;
 /** The most recently used comes last. */
 const entries = new Map<string, Entry>();
 let saving: ReturnType<typeof setTimeout> | undefined;
 
-export const recall = (key: QueryKey) => entries.get(JSON.stringify(key))?.[1];
+/** The same for the same question, in whatever order its fields are written. */
+export const idOf = ([member, route, input, paged]: QueryKey) =>
+  JSON.stringify([
+    member,
+    route,
+    input && Object.fromEntries(Object.entries(input).sort(([a], [b]) => (a < b ? -1 : 1))),
+    paged,
+  ]);
+
+export const recall = (key: QueryKey) => entries.get(idOf(key))?.[1];
+
+/** In milliseconds since the epoch. */
+export const savedAt = (key: QueryKey) => entries.get(idOf(key))?.[2];
 
 /** Keeps what the server answered, or with `undefined` drops it. */
-export function remember(key: QueryKey, replies: unknown[] | undefined) {
+export function remember(key: QueryKey, replies: unknown[] | undefined, at = Date.now()) {
   if (owner === null || key[0] !== owner) return;
-  const id = JSON.stringify(key);
+  const id = idOf(key);
   entries.delete(id);
-  if (replies) entries.set(id, [key, replies]);
+  if (replies) entries.set(id, [key, replies, at]);
   for (const oldest of [...entries.keys()].slice(0, -MAX_ENTRIES)) entries.delete(oldest);
   saving ??= setTimeout(save, 0);
 }
@@ -45,13 +56,13 @@ function save() {
   const kept = [...entries.values()]
     // The member list and its claim codes have no business staying behind on a laptop.
     .filter(([key]) => accessOf(key[1]) === 'member')
-    .map(([key, replies]): Entry => [key, replies.slice(0, 2)])
+    .map(([key, replies, at]): Entry => [key, replies.slice(0, 2), at])
     .reverse()
     .filter((entry) => (room -= JSON.stringify(entry).length) >= 0)
     .reverse();
   // With a full disk the app works on, and has less to show offline.
   storage
-    .set(KEY, { member: owner, at: lastUpdated.get(), madeUnder: fingerprint, entries: kept })
+    .set(KEY, { member: owner, madeUnder: fingerprint, entries: kept })
     .catch(() => {});
 }
 
@@ -61,12 +72,11 @@ export async function restoreSaved(member: string) {
   entries.clear();
   owner = member;
   if (saved?.member !== member) return;
-  lastUpdated.set(saved.at);
-  for (const [key, replies] of saved.entries) {
+  for (const [key, replies, at] of saved.entries) {
     // An older version of the app may have saved them in another shape.
     const checks = replies.map((reply) => usableReply(key[1], reply, saved.madeUnder));
     const usable = await Promise.all(checks).catch(() => null);
-    if (usable) entries.set(JSON.stringify(key), [key, usable]);
+    if (usable) entries.set(idOf(key), [key, usable, at ?? undefined]);
   }
 }
 
@@ -75,7 +85,6 @@ export async function forgetSaved() {
   saving = undefined;
   owner = null;
   entries.clear();
-  lastUpdated.set(null);
   const ofAMember = (key: unknown) => Array.isArray(key) && key[0] !== null;
   await Promise.all([storage.remove(KEY), mutate(ofAMember, undefined, { revalidate: false })]);
 }

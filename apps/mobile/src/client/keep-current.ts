@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { watchOtherTabs } from '@/platform/device';
 import { storage } from '@/platform/storage';
 import { onEveryHalfHour } from './club-clock';
-import { lastUpdated, online } from './connection';
+import { online } from './connection';
 import { finishSignOut } from './leaving';
 import { inForeground, live } from './live';
 import { reloadMe } from './me';
@@ -100,7 +100,6 @@ export function keepCurrent() {
       else live.stop();
     }),
     live.subscribe((frame) => {
-      lastUpdated.set(Date.now());
       reloader.hear(frame);
       if (frame.type !== 'ready') return;
       void outbox.flush();

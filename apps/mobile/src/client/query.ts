@@ -2,9 +2,10 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import useSWR from 'swr';
 import { callAny } from './api';
-import { recall, remember, type QueryKey } from './cache';
-import { lastUpdated } from './connection';
+import { recall, remember, savedAt, type QueryKey } from './cache';
+import { useIsOnline } from './connection';
 import { isFinal, isUnreachable } from './failure';
+import { useShownOnScreen } from './last-updated';
 import { inForeground } from './live';
 import { reloader } from './reload';
 import type { Input, Output, Route } from './routes';
@@ -31,8 +32,9 @@ const fetchPage = async ([, route, input]: QueryKey, cursor: string) =>
   (await callAny(route, { ...(input as object), cursor })) as Page;
 
 /** Fetches as many pages as were shown, so that a list keeps its length when it is refreshed. */
-async function fetchReplies(key: QueryKey) {
+export async function fetchReplies(key: QueryKey) {
   const [, route, input, paged] = key;
+  const askedAt = Date.now();
   try {
     const replies = [await callAny(route, input)];
     while (paged && replies.length < (recall(key)?.length ?? 1)) {
@@ -40,8 +42,7 @@ async function fetchReplies(key: QueryKey) {
       if (!next) break;
       replies.push(await fetchPage(key, next));
     }
-    if (key[0]) lastUpdated.set(Date.now());
-    remember(key, replies);
+    remember(key, replies, askedAt);
     return replies;
   } catch (error) {
     if (isFinal(error)) remember(key, undefined);
@@ -91,13 +92,16 @@ function useReplies(route: Route, paged: boolean, input: unknown, options?: Opti
     mutate(
       (current = data) => {
         const replies = current && next(current);
-        if (key) remember(key, replies);
+        if (key) remember(key, replies, savedAt(key));
         return replies;
       },
       { revalidate },
     );
+  useShownOnScreen(key);
+  // What was saved ahead can be newer than what this screen last loaded.
+  const saved = (!useIsOnline() || isUnreachable(error)) && key ? recall(key) : undefined;
   // What the server now refuses to show must not linger from an earlier answer.
-  const replies = isFinal(error) ? undefined : data;
+  const replies = isFinal(error) ? undefined : (saved ?? data);
   return { key, replies, change, isValidating, query: { error, refresh: () => mutate() } };
 }
 

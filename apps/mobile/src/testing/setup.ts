@@ -48,6 +48,7 @@ jest.mock('expo-router', () => {
   return {
     router,
     useRouter: () => router,
+    useRoute: () => ({ key: 'screen' }),
     useNavigation: () => ({}),
     useLocalSearchParams: jest.fn(() => ({})),
     useIsFocused: () => true,

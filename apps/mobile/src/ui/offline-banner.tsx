@@ -1,15 +1,17 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { lastUpdated, useIsOnline } from '@/client/connection';
+import { useIsOnline } from '@/client/connection';
+import { useLastUpdated } from '@/client/last-updated';
 import { useFormat } from '@/i18n/format';
 import { Banner } from './banner';
 import { Text } from './text';
 
-export function OfflineBanner() {
+export const OfflineBanner = () => (useIsOnline() ? null : <OfflineSince />);
+
+function OfflineSince() {
   const { t } = useTranslation();
   const format = useFormat();
-  if (useIsOnline()) return null;
-  const since = lastUpdated.get();
+  const since = useLastUpdated();
   const message = since
     ? t('offline.bannerSince', { when: format.recent(since) })
     : t('offline.banner');

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { enqueue } from '@/client/outbox';
+import { Unreachable } from '@/client/failure';
 import { refuse, renderScreen, tom } from '@/testing/render-screen';
 import { ChatScreen } from './chat-screen';
+import { ChatsScreen } from './chats-screen';
 import { createMemoryChat } from './memory-transport';
 import { TransportContext } from './queries';
 
@@ -62,4 +65,16 @@ it('keeps the text of a message that is too long or refused, and sends it on a r
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(await screen.findByText('12:00')).toBeOnTheScreen();
   expect(screen.getAllByText('Court 3')).toHaveLength(1);
+});
+
+it("lists a thread's first message in Chats while it waits to be sent", async () => {
+  await renderScreen(<ChatsScreen />, {
+    api: {
+      'chat.conversations': () => ({ items: [], next: null }),
+      'chat.thread': () => conversation('Sanne'),
+      'chat.send': () => Promise.reject(new Unreachable()),
+    },
+  });
+  await act(() => enqueue('chat.send', '1', { threadId: id, id: '1', body: 'Court 3?' }));
+  expect(await screen.findByText('Waiting to send: Court 3?')).toBeOnTheScreen();
 });

@@ -21,7 +21,8 @@ function ThreadScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const words = useConversationWords();
   const { data: conversation } = useConversation(id);
-  const { thread, ...state } = useThread(id);
+  const [isAtEnd, setAtEnd] = useState(true);
+  const { thread, ...state } = useThread(id, isAtEnd);
   const isRefused = isFinal(state.error);
   const others = conversation?.others ?? [];
   const members = others.filter(({ name }) => name !== null);
@@ -49,7 +50,7 @@ function ThreadScreen({ id }: { id: string }) {
         )
       }
     >
-      <MessageList threadId={id} thread={thread} state={state} others={others} onChoose={choose} />
+      <MessageList threadId={id} thread={thread} state={state} others={others} isAtEnd={isAtEnd} onScrolled={setAtEnd} onChoose={choose} />
       {sender && chosen?.body ? (
         <SafetyMenu
           people={[sender]}

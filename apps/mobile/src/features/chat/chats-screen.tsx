@@ -13,20 +13,25 @@ import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { openChat } from './chat-button';
 import { Huddle } from './huddle';
-import { useConversations } from './queries';
+import { useConversation, useConversations, useThreadsWithUnsent } from './queries';
 import { useConversationWords } from './wording';
 
 export function ChatsScreen() {
   const { t } = useTranslation();
   const conversations = useConversations();
+  const withUnsent = useThreadsWithUnsent();
+  const listed = new Map(conversations.items?.map((one) => [one.id, one]));
   return (
     <Screen title={t('chat.title')} back="/agenda" scroll={false}>
       <List
         query={conversations}
-        items={conversations.items}
+        items={[...new Set([...withUnsent, ...listed.keys()])]}
         gap="sm"
-        keyOf={({ id }) => id}
-        renderItem={(conversation) => <ConversationCard conversation={conversation} />}
+        keyOf={(id) => id}
+        renderItem={(id) => {
+          const conversation = listed.get(id);
+          return conversation ? <ConversationCard conversation={conversation} /> : <UnlistedCard id={id} />;
+        }}
         empty={
           <EmptyState
             icon={MessagesSquare}
@@ -38,6 +43,12 @@ export function ChatsScreen() {
       />
     </Screen>
   );
+}
+
+/** The server lists a thread once it has a message, and the first may still wait on this device. */
+function UnlistedCard({ id }: { id: string }) {
+  const conversation = useConversation(id).data;
+  return conversation ? <ConversationCard conversation={conversation} /> : null;
 }
 
 function ConversationCard({ conversation }: { conversation: Conversation }) {

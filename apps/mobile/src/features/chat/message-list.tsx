@@ -1,14 +1,16 @@
 import type { Message } from '@clubmatch/contract/chat';
 import type { Person } from '@clubmatch/contract/fields';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type NativeScrollEvent } from 'react-native';
 import { useBusy } from '@/client/action';
 import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
 import { useScreenFrame } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -24,10 +26,19 @@ type Props = {
   thread: Thread;
   state: ThreadState;
   others: Person[];
+  isAtEnd: boolean;
+  onScrolled: (isAtEnd: boolean) => void;
   onChoose: (message: Message) => void;
 };
 
-export function MessageList({ threadId, thread, state, others, onChoose }: Props) {
+/** This near the end, as a share of its height, the list follows a new message by itself. */
+const NEAR_END = 0.1;
+
+const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
+  contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + NEAR_END);
+
+export function MessageList(props: Props) {
+  const { threadId, thread, state, others, isAtEnd, onScrolled, onChoose } = props;
   const { messages, reads, typing, error } = state;
   const { t } = useTranslation();
   const format = useFormat();
@@ -45,6 +56,10 @@ export function MessageList({ threadId, thread, state, others, onChoose }: Props
   useEffect(() => {
     if (newest) void list.current?.scrollToEnd({ animated: false });
   }, [newest]);
+
+  const unread = (messages ?? []).filter(
+    ({ seq, senderId, hidden }) => seq > (reads[memberId] ?? 0) && senderId !== memberId && !hidden,
+  ).length;
 
   // After a failure the button stays, and is the retry.
   const earlier = useBusy();
@@ -108,6 +123,8 @@ export function MessageList({ threadId, thread, state, others, onChoose }: Props
         alignItemsAtEnd
         initialScrollAtEnd
         maintainScrollAtEnd
+        maintainScrollAtEndThreshold={NEAR_END}
+        onScroll={({ nativeEvent }) => onScrolled(isNearEnd(nativeEvent))}
         maintainVisibleContentPosition
         onStartReached={loadEarlier}
         keyboardShouldPersistTaps="handled"
@@ -123,6 +140,14 @@ export function MessageList({ threadId, thread, state, others, onChoose }: Props
           ) : null
         }
       />
+      {!isAtEnd && unread > 0 && (
+        <Chip
+          icon={ArrowDown}
+          label={t('chat.unread', { count: unread })}
+          onPress={() => list.current?.scrollToEnd({ animated: false })}
+          style={{ position: 'absolute', bottom: space.xl, alignSelf: 'center' }}
+        />
+      )}
       {typingNote}
     </>
   );

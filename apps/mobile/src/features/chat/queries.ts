@@ -5,6 +5,7 @@ import { useAction } from '@/client/action';
 import { call } from '@/client/api';
 import { recall, remember, type QueryKey } from '@/client/cache';
 import { isFinal } from '@/client/failure';
+import { useShownOnScreen } from '@/client/last-updated';
 import { inForeground, live } from '@/client/live';
 import { outbox, useQueued } from '@/client/outbox';
 import { usePagedQuery, useQuery } from '@/client/query';
@@ -43,7 +44,17 @@ export function useUnsent(threadId: string) {
   );
 }
 
-export function useThread(threadId: string) {
+/** The threads with such messages, the one written in last first. */
+export const useThreadsWithUnsent = () => [
+  ...new Set(
+    useQueued('chat.send')
+      .map(({ input }) => input.threadId)
+      .reverse(),
+  ),
+];
+
+/** `showsNewest` is false while the member has scrolled up, where a new message is off screen. */
+export function useThread(threadId: string, showsNewest: boolean) {
   const transport = use(TransportContext);
   const memberId = useMe().id;
   const { thread, key } = useMemo(() => {
@@ -52,10 +63,12 @@ export function useThread(threadId: string) {
     return { key, thread: createThread({ transport, threadId, memberId, saved }) };
   }, [transport, threadId, memberId]);
   useEffect(() => thread.open(), [thread]);
+  useShownOnScreen(key);
 
   const isFocused = useIsFocused();
   const isInFront = useStore(inForeground);
-  useEffect(() => thread.watch(isFocused && isInFront), [thread, isFocused, isInFront]);
+  const isWatched = isFocused && isInFront && showsNewest;
+  useEffect(() => thread.watch(isWatched), [thread, isWatched]);
 
   useEffect(
     () =>

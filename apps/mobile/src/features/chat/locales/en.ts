@@ -5,6 +5,7 @@ export const en = {
   message: 'Message',
   send: 'Send',
   sending: 'Sending…',
+  last: { waiting: 'Waiting to send', refused: 'Not sent' },
   notSent: 'Not sent. {{reason}}',
   tooLong_one: 'This message is 1 character too long',
   tooLong_other: 'This message is {{count}} characters too long',

@@ -7,6 +7,7 @@ export const nl: typeof en = {
   message: 'Bericht',
   send: 'Verstuur',
   sending: 'Versturen…',
+  last: { waiting: 'Nog te versturen', refused: 'Niet verstuurd' },
   notSent: 'Niet verstuurd. {{reason}}',
   tooLong_one: 'Dit bericht is 1 teken te lang',
   tooLong_other: 'Dit bericht is {{count}} tekens te lang',
