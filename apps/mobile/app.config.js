@@ -8,7 +8,10 @@ const LINKED = [
   '/agenda',
   '/challenge',
   '/chat',
+  '/date',
+  '/evening',
   '/game',
+  '/group',
   '/match',
 ];
 
