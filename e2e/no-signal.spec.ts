@@ -43,7 +43,9 @@ test('journey: no signal, after a look at the Agenda alone', async ({ club, open
   await phone.goto('/find');
   const showsSaved = async (locator) => {
     await expect(locator.filter({ visible: true }).first()).toBeVisible();
-    await expect(phone.getByText(/^Offline · last updated/).filter({ visible: true })).toBeVisible();
+    await expect(
+      phone.getByText(/^Offline · last updated/).filter({ visible: true }),
+    ).toBeVisible();
     await expect(phone.getByText('No connection').filter({ visible: true })).toHaveCount(0);
   };
 

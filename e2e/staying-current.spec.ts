@@ -27,7 +27,11 @@ test('an open Find follows a new name, and a holiday that was added behind anoth
   await phone.getByRole('tab', { name: /Agenda/ }).click();
   await expect(phone.getByRole('heading', { name: 'Agenda' })).toBeVisible();
   const searches = [];
-  phone.on('request', (request) => /\/api\/find\?sport=tennis&format=singles/.test(request.url()) && searches.push(request));
+  phone.on(
+    'request',
+    (request) =>
+      /\/api\/find\?sport=tennis&format=singles/.test(request.url()) && searches.push(request),
+  );
   const holiday = { firstDate: '2027-01-04', lastDate: '2027-01-20', from: '07:00', to: '23:00' };
   await daan.api.availability.saveException({
     id: randomUUID(),

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
-import { findChromium, findPostgres } from '../apps/server/src/testing/programs';
+import { findChromium, findPostgres, hasWebKit } from '../apps/server/src/testing/programs';
 
 export interface Tally {
   passed: number;
@@ -30,8 +30,8 @@ function jestTally(name: string): Tally {
   return { passed: report.numPassedTests, failed: report.numTotalTests - report.numPassedTests };
 }
 
-function playwrightTally(): Tally {
-  const { stats } = readReport('browser') as {
+function playwrightTally(name: string): Tally {
+  const { stats } = readReport(name) as {
     stats: { expected: number; unexpected: number; skipped: number };
   };
   return { passed: stats.expected, failed: stats.unexpected + stats.skipped };
@@ -52,7 +52,14 @@ const browser: Check = {
   name: 'browser tests',
   command: `playwright test --workers=${workers}`,
   missing: findChromium() ? undefined : 'Chromium was not found (install it or set CHROMIUM_BIN)',
-  tally: playwrightTally,
+  tally: () => playwrightTally('browser'),
+};
+
+const webkit: Check = {
+  name: 'WebKit tests',
+  command: 'playwright test --config e2e/webkit',
+  missing: hasWebKit() ? undefined : 'WebKit was not found (install webkit2gtk-driver and xvfb)',
+  tally: () => playwrightTally('webkit'),
 };
 
 const independent: Check[] = [
@@ -78,6 +85,7 @@ const independent: Check[] = [
   },
   { name: 'types', command: 'npm run -s typecheck' },
   { name: 'unit tests', ...vitest('unit') },
+  { name: 'iOS and Android configuration', command: 'tsx scripts/phone-config.ts' },
   { name: 'translations', command: 'tsx scripts/translations.ts' },
   { name: 'formatting', command: 'prettier --check --cache .' },
   { name: 'import direction', command: 'npm run -s lint:imports' },
@@ -92,5 +100,5 @@ const independent: Check[] = [
 export const stages = [
   { checks: [build], atOnce: 1 },
   { checks: independent, atOnce: CHECKS_AT_ONCE },
-  { checks: [browser], atOnce: 1 },
+  { checks: [browser, webkit], atOnce: 1 },
 ];

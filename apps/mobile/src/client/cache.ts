@@ -61,9 +61,7 @@ function save() {
     .filter((entry) => (room -= JSON.stringify(entry).length) >= 0)
     .reverse();
   // With a full disk the app works on, and has less to show offline.
-  storage
-    .set(KEY, { member: owner, madeUnder: fingerprint, entries: kept })
-    .catch(() => {});
+  storage.set(KEY, { member: owner, madeUnder: fingerprint, entries: kept }).catch(() => {});
 }
 
 /** Loads what this member saw before. What another member left is never read. */

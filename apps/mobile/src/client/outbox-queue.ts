@@ -72,7 +72,8 @@ export function createOutbox(storage: Storage, send: (entry: Queued) => Promise<
       await discard(entry.id);
     } catch (error) {
       if (prefix !== member) return true;
-      const passing = isUnreachable(error) || isRefusal(error, 'too_many_tries', 'signed_out', 'app_too_old');
+      const passing =
+        isUnreachable(error) || isRefusal(error, 'too_many_tries', 'signed_out', 'app_too_old');
       if (passing || (!isFinal(error) && ++serverErrors < MAX_SERVER_ERRORS)) return false;
       const refused = { ...entry, refusal: refusalOf(error) ?? { code: 'server_error' as const } };
       await inTurn(() => put(refused));

@@ -12,7 +12,9 @@ const conversation = (id, kind) => ({
 });
 
 test('a list skips the items of a kind that this version does not know, and keeps its cursor', () => {
-  const items = ['ladder', 'match', 'ladder', 'game'].map((kind, at) => conversation(`${at}`, kind));
+  const items = ['ladder', 'match', 'ladder', 'game'].map((kind, at) =>
+    conversation(`${at}`, kind),
+  );
   expect(checkedReply('chat.conversations', { items, next: 'more' })).toEqual({
     items: [conversation('1', 'match'), conversation('3', 'game')],
     next: 'more',

@@ -78,7 +78,11 @@ test('without signal, a screen shows what was saved after it last loaded', async
 
 test('"last updated" is the age of what that screen shows', async () => {
   await renderScreen(<></>, { offline: true });
-  remember([tom.id, 'chat.unread', undefined, false], [{ items: [] }], Date.now() - 72 * 60 * MINUTE);
+  remember(
+    [tom.id, 'chat.unread', undefined, false],
+    [{ items: [] }],
+    Date.now() - 72 * 60 * MINUTE,
+  );
   remember([tom.id, 'courts.list', undefined, false], [{ items: [] }]);
   await act(async () => screen.rerender(<Unread />));
   expect(screen.getByText(/^Offline · last updated Sunday/)).toBeOnTheScreen();

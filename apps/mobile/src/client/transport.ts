@@ -34,9 +34,9 @@ type Exchange = { token?: string; madeUnder?: string | null };
 const link = new OpenAPILink<Exchange>(routes, {
   url: () => serverUrl('/api'),
   headers: ({ context }) => ({
- ...(context.token && { authorization: `Bearer ${context.token}` }),
- ...(versions.installed && { [APP_VERSION_HEADER]: versions.installed }),
-}),
+    ...(context.token && { authorization: `Bearer ${context.token}` }),
+    ...(versions.installed && { [APP_VERSION_HEADER]: versions.installed }),
+  }),
   async fetch(request, _init, { context }) {
     const response = await fetchWhole(request).catch((cause: unknown) => {
       throw new Unreachable('No answer', { cause });

@@ -21,7 +21,11 @@ const chatOf = ({ threadId: id }: { threadId?: string | null }) =>
 
 const conversation = (chat: Conversation) => [
   copy('chat.thread', { id: chat.id }, chat),
-  load('chat.messages', { id: chat.id }, { isBehind: (saved) => saved.lastSeq < (chat.last?.seq ?? 0) }),
+  load(
+    'chat.messages',
+    { id: chat.id },
+    { isBehind: (saved) => saved.lastSeq < (chat.last?.seq ?? 0) },
+  ),
 ];
 
 /** One line for each kind of plan. */
@@ -38,12 +42,18 @@ function plans(agenda: Output<'agenda.get'>): Wanted[] {
 
 const ownNews = (language: Language) => [
   load('chat.unread', undefined, { own: true }),
-  load('chat.conversations', {}, {
-    own: true,
-    paged: true,
-    leadsTo: ({ items }) =>
-      items.filter(({ unread }, place) => unread > 0 || place < LATEST_CHATS).flatMap(conversation),
-  }),
+  load(
+    'chat.conversations',
+    {},
+    {
+      own: true,
+      paged: true,
+      leadsTo: ({ items }) =>
+        items
+          .filter(({ unread }, place) => unread > 0 || place < LATEST_CHATS)
+          .flatMap(conversation),
+    },
+  ),
   load('agenda.get', undefined, { own: true, leadsTo: plans }),
   load('results.open', undefined, {
     own: true,

@@ -24,3 +24,6 @@ export function findPostgres(): string | undefined {
 export function findChromium(): string | undefined {
   return process.env.CHROMIUM_BIN || findProgram(['chromium', 'chromium-browser', 'google-chrome']);
 }
+
+/** The WebDriver of WebKitGTK, and the screen without a monitor that it needs. */
+export const hasWebKit = () => ['WebKitWebDriver', 'Xvfb'].every((name) => findProgram([name]));

@@ -50,7 +50,15 @@ function ThreadScreen({ id }: { id: string }) {
         )
       }
     >
-      <MessageList threadId={id} thread={thread} state={state} others={others} isAtEnd={isAtEnd} onScrolled={setAtEnd} onChoose={choose} />
+      <MessageList
+        threadId={id}
+        thread={thread}
+        state={state}
+        others={others}
+        isAtEnd={isAtEnd}
+        onScrolled={setAtEnd}
+        onChoose={choose}
+      />
       {sender && chosen?.body ? (
         <SafetyMenu
           people={[sender]}

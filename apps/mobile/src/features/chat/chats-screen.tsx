@@ -30,7 +30,11 @@ export function ChatsScreen() {
         keyOf={(id) => id}
         renderItem={(id) => {
           const conversation = listed.get(id);
-          return conversation ? <ConversationCard conversation={conversation} /> : <UnlistedCard id={id} />;
+          return conversation ? (
+            <ConversationCard conversation={conversation} />
+          ) : (
+            <UnlistedCard id={id} />
+          );
         }}
         empty={
           <EmptyState

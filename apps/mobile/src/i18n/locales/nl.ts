@@ -31,7 +31,8 @@ export const nl: typeof en = {
     leave: 'Weggaan',
     stay: 'Verder invullen',
     newVersion: 'Er staat een nieuwe versie klaar',
-    otherVersion: 'Deze versie van de app kan dit niet tonen. Werk de app bij, of meld het aan je club.',
+    otherVersion:
+      'Deze versie van de app kan dit niet tonen. Werk de app bij, of meld het aan je club.',
     reload: 'Vernieuwen',
   },
   tabs: {

@@ -64,7 +64,9 @@ export function mountApi(
       bodyLimit: meta.maxBodyBytes,
       onRequest: [
         checkVersion,
-        ...(meta.access === 'anyone' ? [] : [identify, ...(meta.maxBodyBytes ? [waitForTurn] : [])]),
+        ...(meta.access === 'anyone'
+          ? []
+          : [identify, ...(meta.maxBodyBytes ? [waitForTurn] : [])]),
       ],
       async handler(request, reply) {
         reply.header('cache-control', 'no-store').header(FINGERPRINT_HEADER, fingerprint);
