@@ -29,7 +29,13 @@ function inputsFor(route, { member, photo, duo, game, post, thread, played }) {
   const sample = sampleFor(route, world.url, '12345678') ?? {};
   if (route.method !== 'GET' && !JSON.stringify(sample).includes(SOME_ID)) return [];
   const free = { start: evening(10), minutes: 60 };
-  const texts = ('sport' in sample ? WAYS_TO_PLAY : [{}]).flatMap((way) =>
+  // A game can name its players in two ways, and refuses somebody who is named twice.
+  const namings =
+    'inviteeIds' in sample ? [{ named: [] }, { inviteeIds: [], partnerId: undefined }] : [{}];
+  const ways = ('sport' in sample ? WAYS_TO_PLAY : [{}]).flatMap((way) =>
+    namings.map((naming) => ({ ...way, ...naming })),
+  );
+  const texts = ways.flatMap((way) =>
     [member, photo, duo, game, post, thread, played].map((id) =>
       JSON.stringify({
         ...sample,
