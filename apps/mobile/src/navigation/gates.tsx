@@ -8,7 +8,7 @@ import { ScreenStack } from './screen-stack';
 
 /** What a notification or a shared link leads to. It also outlasts setup and an expired sign-in. */
 const isPlan = (href: string | null): href is string =>
-  /^\/(game|match|challenge|chat)\//.test(href ?? '');
+  /^\/(game|match|challenge|chat|group|date|evening)\//.test(href ?? '');
 
 const isIn = (me: Me) => me.confirmed && me.sports.length > 0;
 

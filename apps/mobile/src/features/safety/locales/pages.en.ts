@@ -121,7 +121,7 @@ export const privacy = {
     },
     device: {
       title: 'This device',
-      text: 'The app keeps what you last saw, so that it works offline. Signing out clears that.',
+      text: 'The app keeps what you last saw, your plans and your latest messages, so that it works offline. Signing out clears that.',
     },
   },
   rights: 'You decide',

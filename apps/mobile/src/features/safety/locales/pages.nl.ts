@@ -126,7 +126,7 @@ export const privacy: typeof en.privacy = {
     },
     device: {
       title: 'Dit apparaat',
-      text: 'De app bewaart wat je het laatst zag, zodat hij offline werkt. Uitloggen wist dat.',
+      text: 'De app bewaart wat je het laatst zag, je afspraken en je laatste berichten, zodat hij offline werkt. Uitloggen wist dat.',
     },
   },
   rights: 'Jij beslist',
