@@ -84,7 +84,7 @@ test('a host adds a guest, changes the time, opens the game up and lets in someb
   await field(hers, "Guest's name").fill('Oom Wim');
   await expectAccessible(hers);
   await tap(hers, 'Add a guest');
-  await expect(hers.getByText(/Just for fun · invited players only/)).toBeVisible();
+  await expect(hers.getByRole('main').getByText(/Just for fun · invited players only/)).toBeVisible();
 
   await tap(hers, 'Change this game');
   await tap(hers, 'Start time: 20:00');
@@ -92,7 +92,7 @@ test('a host adds a guest, changes the time, opens the game up and lets in someb
   await expect(hers.getByText('The other players will be asked again.')).toBeVisible();
   await expectAccessible(hers);
   await tap(hers, 'Save');
-  await expect(hers.getByText('Tue 5 Jan · 20:30–22:00')).toBeVisible();
+  await expect(hers.getByRole('main').getByText('Tue 5 Jan · 20:30–22:00')).toBeVisible();
   await tapAndConfirm(hers, 'Open to the club');
 
   const his = await openAs(cas, '/find');
@@ -101,4 +101,18 @@ test('a host adds a guest, changes the time, opens the game up and lets in someb
   await tap(hers, 'Let them join');
   await expect.poll(async () => (await cas.api.games.get({ id })).mine).toBe('in');
   expect((await bram.api.games.get({ id })).mine).toBe('invited');
+});
+
+test('two friends play right now, for 45 minutes, just for fun', async ({ club, openAs }) => {
+  const [anna, bram] = await Promise.all(['Anna', 'Bram'].map((name) => club.member({ name })));
+  const hers = await openAs(anna, '/game/new');
+  await choose(hers, 'Singles');
+  await tap(hers, 'Opponent: empty seat');
+  await tap(sheet(hers), 'Bram');
+  await hers.getByRole('checkbox', { name: 'Right now' }).click();
+  await choose(hers, '45 min');
+  await hers.getByRole('switch', { name: /Just for fun/ }).click();
+  await tap(hers, 'Send invitations');
+  await expect(hers.getByRole('main').getByText('Mon 4 Jan · 09:00–09:45')).toBeVisible();
+  expect((await bram.api.agenda.get()).games).toMatchObject([{ rated: false, mine: 'invited' }]);
 });

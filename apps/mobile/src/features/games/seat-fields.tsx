@@ -165,8 +165,9 @@ function Seat({ person, label }: { person: Person | undefined; label: string }) 
         </View>
       )}
       <Text variant="tag" color={person ? 'text' : 'muted'} center>
-        {person?.guest ? `${label} (${t('clubmates.guest').toLowerCase()})` : label}
+        {label}
       </Text>
+      {person?.guest && <Text variant="caption">{t('clubmates.guest')}</Text>}
     </Column>
   );
 }
@@ -174,7 +175,7 @@ function Seat({ person, label }: { person: Person | undefined; label: string }) 
 const FACE = 48;
 
 const styles = StyleSheet.create({
-  seat: { flexGrow: 1, minWidth: FACE + 8, maxWidth: '100%', borderRadius: radius.button },
+  seat: { flexGrow: 1, paddingHorizontal: 2, minWidth: FACE + 8, maxWidth: '100%', borderRadius: radius.button },
   versus: { paddingTop: 15 },
   empty: {
     width: FACE,

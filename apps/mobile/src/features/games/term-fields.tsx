@@ -29,7 +29,7 @@ export function TermFields({ value, onChange, openToClub, hasGuest }: Props) {
     const whole = selfLevels.find((each) => each === Math.floor(level)) ?? 1;
     return {
       value: level,
-      label: t(`members.levelNames.level${whole}`) + (level > whole ? ' +' : ''),
+      label: t(`members.levelNames.level${whole}`) + (level > whole ? '+' : ''),
     };
   });
   return (

@@ -1,5 +1,5 @@
 import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
-import { daysBetween } from '@clubmatch/domain/dates';
+import { MINUTE, daysBetween } from '@clubmatch/domain/dates';
 import { type GameDuration, gameDurations } from '@clubmatch/domain/moments';
 import type { Sport } from '@clubmatch/domain/sports';
 import { useState } from 'react';
@@ -38,7 +38,7 @@ export function useGameTime({ sport, hasNamed, everybody = [], game }: Wish) {
   );
   const suitsAll = together.data?.items.map(({ start }) => start);
   const firstToday = useStarts(today, wanted).data?.items[0]?.start;
-  const rightNow = hasNamed && firstToday && Date.parse(firstToday) <= now ? firstToday : undefined;
+  const rightNow = hasNamed && firstToday && Date.parse(firstToday) <= now + MINUTE ? firstToday : undefined;
 
   // Until the host names a time, the day's best for everybody is the likeliest.
   const suiting = !choice.isNamed && choice.starts.find(({ start }) => suitsAll?.includes(start));

@@ -69,6 +69,21 @@ test('a challenge is declined, and a duo formed, from one mail with a link for e
   expect(await sanne.api.challenges.get({ id })).toMatchObject({ status: 'declined' });
 });
 
+test('a named player sees the guests and answers, and a host lets in whoever asks', async () => {
+  const { club, sanne, daan } = await pair();
+  const named = [{ memberId: daan.id }, { guest: { name: 'Oom <b>Wim</b>' } }];
+  const id = await hostGame(sanne, inDays(21), { named, openToClub: false, lowestLevel: 5 });
+  const { text, markup } = await press(world, await linkFor(daan), "I'm in");
+  expect(text).toMatch(/You are in\..*Wim.*just for fun/);
+  expect(markup).not.toContain('<b>Wim');
+
+  await listAddress(club, sanne);
+  await sanne.api.games.openUp({ id });
+  await (await club.member({ name: 'Eva' })).api.games.ask({ id });
+  await press(world, await linkFor(sanne), 'Let Eva join');
+  expect(await sanne.api.games.get({ id })).toMatchObject({ status: 'full' });
+});
+
 test('in and out of a game, whose page says when it has filled up', async () => {
   const { club, sanne, daan } = await pair();
   const id = await hostGame(sanne, inDays(3), { inviteeIds: [daan.id] });

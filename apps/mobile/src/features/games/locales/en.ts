@@ -92,7 +92,7 @@ export const en = {
     plan: 'Plan this game',
   },
   seat: { in: 'Playing', invited: 'Invited', guest: 'Guest' },
-  status: { open: 'Open', full: 'Full', lapsed: 'Did not fill', cancelled: 'Called off' },
+  status: { open: 'Not full yet', full: 'Full', lapsed: 'Did not fill', cancelled: 'Called off' },
   refusals: {
     levels_out_of_order: 'The lowest level is above the highest',
     too_many_games: 'You have {{limit}} open games. Wait until one is full, or call one off.',

@@ -94,7 +94,7 @@ export const nl: typeof en = {
     plan: 'Dit potje plannen',
   },
   seat: { in: 'Doet mee', invited: 'Uitgenodigd', guest: 'Gast' },
-  status: { open: 'Open', full: 'Vol', lapsed: 'Niet vol gekomen', cancelled: 'Afgezegd' },
+  status: { open: 'Nog niet vol', full: 'Vol', lapsed: 'Niet vol gekomen', cancelled: 'Afgezegd' },
   refusals: {
     levels_out_of_order: 'Het laagste niveau ligt boven het hoogste',
     too_many_games: 'Je hebt {{limit}} open potjes. Wacht tot er een vol is of zeg er een af.',
