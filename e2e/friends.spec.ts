@@ -84,7 +84,9 @@ test('a host adds a guest, changes the time, opens the game up and lets in someb
   await field(hers, "Guest's name").fill('Oom Wim');
   await expectAccessible(hers);
   await tap(hers, 'Add a guest');
-  await expect(hers.getByRole('main').getByText(/Just for fun · invited players only/)).toBeVisible();
+  await expect(
+    hers.getByRole('main').getByText(/Just for fun · invited players only/),
+  ).toBeVisible();
 
   await tap(hers, 'Change this game');
   await tap(hers, 'Start time: 20:00');

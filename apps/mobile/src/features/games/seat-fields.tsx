@@ -175,7 +175,13 @@ function Seat({ person, label }: { person: Person | undefined; label: string }) 
 const FACE = 48;
 
 const styles = StyleSheet.create({
-  seat: { flexGrow: 1, paddingHorizontal: 2, minWidth: FACE + 8, maxWidth: '100%', borderRadius: radius.button },
+  seat: {
+    flexGrow: 1,
+    paddingHorizontal: 2,
+    minWidth: FACE + 8,
+    maxWidth: '100%',
+    borderRadius: radius.button,
+  },
   versus: { paddingTop: 15 },
   empty: {
     width: FACE,

@@ -38,7 +38,8 @@ export function useGameTime({ sport, hasNamed, everybody = [], game }: Wish) {
   );
   const suitsAll = together.data?.items.map(({ start }) => start);
   const firstToday = useStarts(today, wanted).data?.items[0]?.start;
-  const rightNow = hasNamed && firstToday && Date.parse(firstToday) <= now + MINUTE ? firstToday : undefined;
+  const rightNow =
+    hasNamed && firstToday && Date.parse(firstToday) <= now + MINUTE ? firstToday : undefined;
 
   // Until the host names a time, the day's best for everybody is the likeliest.
   const suiting = !choice.isNamed && choice.starts.find(({ start }) => suitsAll?.includes(start));

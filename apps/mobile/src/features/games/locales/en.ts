@@ -5,7 +5,6 @@ export const en = {
   toJoin: 'Open games you can join',
   more_one: 'Show {{count}} more game',
   more_other: 'Show {{count}} more games',
-  levels: 'level {{low}}–{{high}}',
   anyLevel: 'any level',
   lowestLevel: 'From level',
   highestLevel: 'Up to level',

@@ -7,7 +7,6 @@ export const nl: typeof en = {
   toJoin: 'Open potjes voor jou',
   more_one: 'Toon nog {{count}} potje',
   more_other: 'Toon nog {{count}} potjes',
-  levels: 'niveau {{low}}–{{high}}',
   anyLevel: 'elk niveau',
   lowestLevel: 'Vanaf niveau',
   highestLevel: 'Tot en met niveau',
