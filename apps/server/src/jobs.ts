@@ -6,6 +6,7 @@ import { tidyAccounts } from './features/accounts/tidy';
 import { remindOfMatch } from './features/calendar/reminders';
 import { tellOfExpiries } from './features/challenges/expiry';
 import { pushMessage } from './features/chat/message-push';
+import { eveningJobs } from './features/evenings/timeline';
 import { syncDueFeeds } from './features/imports/feed-sync';
 import { mailPlayInvite } from './features/invitations/play-invite-mail';
 import { mailTestInvitation, sendInvitations } from './features/invitations/sending';
@@ -38,6 +39,7 @@ export const jobs: Job[] = [
   ...inLane('feeds', syncDueFeeds),
   tellOfExpiries,
   reviewGame,
+  ...eveningJobs,
   makeGroupDates,
   reviewGroupDate,
   remindOfMatch,

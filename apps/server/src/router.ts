@@ -32,6 +32,7 @@ import { partnersRoutes } from './features/partners/routes';
 import { groupsRoutes } from './features/groups/routes';
 import { holidayRoutes } from './workflows/holidays';
 import { gamesRoutes } from './features/games/routes';
+import { eveningsRoutes, roundsRoutes } from './features/evenings/routes';
 import { dissolveDuoRoutes } from './workflows/dissolve-duo';
 
 export const router = forAnyone.router({
@@ -52,6 +53,8 @@ export const router = forAnyone.router({
   partners: partnersRoutes,
   games: gamesRoutes,
   groups: groupsRoutes,
+  evenings: eveningsRoutes,
+  rounds: roundsRoutes,
   agenda: agendaRoutes,
   calendar: calendarRoutes,
   overview: { ...overviewRoutes, ...attentionRoutes },

@@ -1,4 +1,5 @@
 import { mountCalendar } from './features/calendar/subscription';
+import { mountClubhouse } from './features/evenings/clubhouse';
 import { threadRooms } from './features/chat/rooms';
 import { subscribeToMatches } from './features/matches/life/events';
 import { jobs } from './jobs';
@@ -21,6 +22,7 @@ export async function createServer(services: Services) {
   const http = createHttpServer(router, services, tokens);
   mountAppLinks(http, services.settings);
   mountCalendar(http, services);
+  mountClubhouse(http, services);
   mountMailPages(http, services);
   await mountLive(http, services, tokens, threadRooms);
   const jobRunner = await createJobRunner(services, jobs);

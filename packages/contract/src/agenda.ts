@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { Challenge } from './challenges';
 import { DuoInvite } from './duos';
+import { Evening } from './evenings';
 import { Game } from './games';
 import { Match } from './matches';
 import { madeFrom, memberRoute } from './route';
@@ -9,7 +10,7 @@ export const agendaRefusals = {} as const;
 
 export const agenda = {
   get: memberRoute('GET', '/agenda', 'What is pending, and matches without a result')
-    .meta(madeFrom('plans', 'fellowPlayers', 'courts'))
+    .meta(madeFrom('plans', 'fellowPlayers', 'courts', 'evenings'))
     .output(
       type({
         challenges: Challenge.array(),
@@ -19,6 +20,8 @@ export const agenda = {
         duoInvites: DuoInvite.array(),
         /** Open games with a seat, an invitation or a place on the waiting list. */
         games: Game.array(),
+        /** Club evenings with a place or on the waiting list, and an organiser's next 24 hours. */
+        evenings: Evening.array(),
       }),
     ),
 };

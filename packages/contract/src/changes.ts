@@ -21,6 +21,8 @@ export const things = [
   'courts',
   /** Games and their seats, about a sport. */
   'games',
+  /** Club evenings, with their players and rounds, about a date or a court. */
+  'evenings',
   /** The partner board, about a sport. */
   'posts',
   /** Confirmed results, and kudos about a match. */

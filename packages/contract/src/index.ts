@@ -20,6 +20,8 @@ import { duos } from './duos';
 import { partners } from './partners';
 import { games } from './games';
 import { groups } from './groups';
+import { evenings } from './evenings';
+import { rounds } from './rounds';
 import { invitations } from './invitations';
 import { announcements } from './announcements';
 
@@ -42,6 +44,8 @@ export const contract = {
   partners,
   games,
   groups,
+  evenings,
+  rounds,
   agenda,
   calendar,
   overview,

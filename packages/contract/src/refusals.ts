@@ -21,6 +21,8 @@ import { gamesRefusals } from './games';
 import { invitationsRefusals } from './invitations';
 import { announcementsRefusals } from './announcements';
 import { groupsRefusals } from './groups';
+import { eveningsRefusals } from './evenings';
+import { roundsRefusals } from './rounds';
 import { seriesRefusals } from './series';
 
 /** Every way in which the API says no, with its HTTP status. Clients branch on the code alone. */
@@ -55,6 +57,8 @@ export const refusals = {
   ...gamesRefusals,
   ...seriesRefusals,
   ...groupsRefusals,
+  ...eveningsRefusals,
+  ...roundsRefusals,
   ...agendaRefusals,
   ...feedRefusals,
   ...safetyRefusals,

@@ -57,6 +57,10 @@ export const BELONGINGS: Belonging[] = [
   { table: 'rating_change', owner: 'holder_id' },
   { table: 'head_to_head' },
   { table: 'kudos', erase: 'row' },
+  { table: 'evening_organiser', erase: 'row' },
+  { table: 'attendance', withhold: ['asks_for'] },
+  { table: 'evening_score' },
+  { table: 'evening_kudos', erase: 'row' },
   { table: 'admin_action', owner: 'admin_id', withhold: ['details'] },
 ];
 

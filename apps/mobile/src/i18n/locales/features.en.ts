@@ -26,3 +26,4 @@ export { en as series } from '@/features/series/locales/en';
 export { en as invitations } from '@/features/invitations/locales/en';
 export { en as announcements } from '@/features/announcements/locales/en';
 export { en as groups } from '@/features/groups/locales/en';
+export { en as evenings } from '@/features/evenings/locales/en';

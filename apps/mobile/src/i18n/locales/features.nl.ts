@@ -26,3 +26,4 @@ export { nl as series } from '@/features/series/locales/nl';
 export { nl as invitations } from '@/features/invitations/locales/nl';
 export { nl as announcements } from '@/features/announcements/locales/nl';
 export { nl as groups } from '@/features/groups/locales/nl';
+export { nl as evenings } from '@/features/evenings/locales/nl';

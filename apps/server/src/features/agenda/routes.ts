@@ -1,6 +1,7 @@
 import { forMember } from '../../platform/http/implement';
 import { pendingChallenges } from '../challenges/own-challenges';
 import { pendingInvites } from '../duos/invites';
+import { ownEvenings } from '../evenings/viewing';
 import { ownGames } from '../games/listing';
 import { agendaMatches } from '../matches/own-matches';
 
@@ -10,5 +11,6 @@ export const agendaRoutes = {
     ...(await agendaMatches(scope)),
     duoInvites: await pendingInvites(scope),
     games: await ownGames(scope),
+    evenings: await ownEvenings(scope),
   })),
 };

@@ -4,7 +4,7 @@ import { wallTime } from '@clubmatch/domain/zone';
 import type { ClubScope } from '../../platform/database/scopes';
 import { seatingOf, setSeats, stateOf } from '../games/game';
 import { reviewGameAt } from '../games/seating';
-import { pairsApart } from '../series/drawing';
+import { pairsApart } from '../members/reach';
 import { ofDates, readAnswers } from './answers';
 import { type CourtRow, playersOn } from './courts';
 import { type GroupRow, memberOf } from './group';

@@ -9,7 +9,7 @@ import type { ClubScope } from '../../platform/database/scopes';
 import { idsOf, seatingOf, setSeats } from '../games/game';
 import { insertGame } from '../games/hosting';
 import { settleSeats } from '../games/seating';
-import { pairsApart } from '../series/drawing';
+import { pairsApart } from '../members/reach';
 import { type SeriesDate, readDate } from '../series/series';
 import { applyAnswers, ofDates } from './answers';
 import { GROUP, type GroupRow, joinedIn } from './group';

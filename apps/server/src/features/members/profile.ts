@@ -14,7 +14,8 @@ const readLevels = ({ db, memberId }: MemberScope) =>
     .select(
       sql<boolean>`exists (
         select from rating
-        where holder_id = ${memberId} and rating.sport = sport_profile.sport and matches_played > 0
+        where holder_id = ${memberId} and rating.sport = sport_profile.sport 
+          and matches_played + evenings_played > 0
       )`.as('locked'),
     )
     .where('memberId', '=', memberId)

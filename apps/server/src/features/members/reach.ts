@@ -63,6 +63,18 @@ export async function canMeet(scope: ClubScope, ids: string[]): Promise<boolean>
   return rows[0]?.can ?? true;
 }
 
+/** The pairs among these members who may not meet: the `apart` of a draw. Each member is looked up once. */
+export async function pairsApart(scope: ClubScope, memberIds: string[]) {
+  const { rows } = await sql<{ one: string; other: string }>`
+    with player as materialized (
+      select id, blocked_with(id) as blocked, ${circlesOf(scope, sql.ref('asked.id'))} as circles
+      from unnest(${memberIds}::uuid[]) asked (id))
+    select one.id as one, other.id as other from player one join player other on one.id < other.id
+    where other.id = any (one.blocked) or one.circles & other.circles = 0
+    order by 1, 2`.execute(scope.db);
+  return rows.map(({ one, other }): [string, string] => [one, other]);
+}
+
 /** The half of the rule that is about juniors, for the list of whom a member has blocked. */
 export const sharesCircle = (scope: Viewpoint, memberIdColumn: string): RawBuilder<boolean> =>
   inOneCircle(scope, sql`${scope.memberId}::uuid`, sql.ref(memberIdColumn));

@@ -1,5 +1,6 @@
 import { challengePage } from '../../features/challenges/answer-page';
 import { duoInvitePage } from '../../features/duos/answer-page';
+import { eveningPage } from '../../features/evenings/answer-page';
 import { gamePage } from '../../features/games/answer-page';
 import { groupDatePage, groupPage } from '../../features/groups/answer-pages';
 import { withinReach } from '../../features/members/reach';
@@ -18,6 +19,7 @@ import { router } from '../../router';
 const ANSWER_PAGES: Record<string, AnswerPage> = {
   challenge: challengePage,
   'duo-invite': duoInvitePage,
+  evening: eveningPage,
   game: gamePage,
   group: groupPage,
   date: groupDatePage,
