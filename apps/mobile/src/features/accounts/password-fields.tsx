@@ -26,10 +26,12 @@ type OwnerProps<In extends FieldValues, Out> = FieldProps<In, Out> & {
 
 /** Shows that an account is one's own: with its password, or with a code that is mailed to it. */
 export function OwnerField<In extends FieldValues, Out>({
-  account: { email, hasPassword = true },
+  account,
   ...field
 }: OwnerProps<In, Out>) {
   const { t } = useTranslation();
+  const { email, hasPassword = true } = account;
+  const sent = account.hasPassword === undefined ? 'accounts.byMail.sent' : 'accounts.owner.sent';
   const language = useLanguage();
   const canMail = useCanMail();
   const request = useRequestSignInMail();
@@ -53,9 +55,7 @@ export function OwnerField<In extends FieldValues, Out>({
     );
   return (
     <>
-      <Text role="status">
-        {t(isSent ? 'accounts.byMail.sent' : 'accounts.owner.needsCode', { email })}
-      </Text>
+      <Text role="status">{t(isSent ? sent : 'accounts.owner.needsCode', { email })}</Text>
       {!isSent && button}
       <FormText
         {...field}

@@ -2,6 +2,7 @@ import type { Game } from '@clubmatch/contract/games';
 import { spanOf } from '@clubmatch/domain/moments';
 import type { Fact } from '../../platform/pages/layout';
 import type { AnswerPage, Choice } from '../notifications/mail/answer-page';
+import { wayOutOf } from '../results/answer-page';
 
 const WORDS = {
   nl: {
@@ -60,7 +61,8 @@ function stateOf(game: Game, words: (typeof WORDS)['en']): string {
   return game.freeSeats === 0 ? words.full : `${words.out} ${words.free(game.freeSeats)}`;
 }
 
-export const gamePage: AnswerPage = async ({ api, language, say }, id) => {
+export const gamePage: AnswerPage = async (reader, id) => {
+  const { api, language, say } = reader;
   const words = WORDS[language];
   const game = await api.games.get({ id });
   const { players, invited, note, matchId, mine } = game;
@@ -96,8 +98,7 @@ export const gamePage: AnswerPage = async ({ api, language, say }, id) => {
       },
     );
   }
-  if (matchId && (await api.matches.get({ id: matchId })).actions.includes('dropOut'))
-    choices.push({ key: 'leave', ...leaving, act: () => api.games.dropOut({ id: matchId }) });
+  if (matchId) choices.push(...wayOutOf(reader, await api.matches.get({ id: matchId })));
 
   return {
     title: say.game(game),

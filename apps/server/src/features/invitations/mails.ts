@@ -31,7 +31,7 @@ const nl: typeof en = {
   reason: (club) => `Je krijgt deze mail omdat je op de ledenlijst van ${club} staat.`,
   neverAgain: 'Nodig me nooit meer uit',
 
-  asks: (name, game) => `${name} vraagt je voor ${game.toLowerCase()}`,
+  asks: (name, game) => `${name} nodigt je uit voor ${game.toLowerCase()}`,
   explanation: (club) =>
     `Bij ${club} spreken leden af met Clubmatch. Zeg je ja, dan ben je daar meteen aangemeld, zonder app of wachtwoord.`,
   note: 'Bericht',

@@ -7,7 +7,7 @@ import { setUpWorld } from '../../testing/world';
 import { deleteAccount } from '../../workflows/erasure';
 import { putOnList } from '../accounts/testing';
 import { hostGame } from '../games/testing';
-import { linksIn, openPage, press } from '../notifications/mail/testing';
+import { linksIn, openPage, press, submit } from '../notifications/mail/testing';
 import { joinAt, nextRun } from './testing';
 
 const mailbox = await openMailbox();
@@ -117,6 +117,11 @@ test('a game takes them at any level, and its page says when it has filled up', 
     const { markup } = await joinAt(world, link, { choice: TUESDAY, tennis: '1' });
     expect(markup).toContain(isTaken ? 'This game is full now.' : 'You are in.');
     expect((await admin.api.clubs.progress()).registered).toBe(isTaken ? 2 : 3);
+    if (!isTaken) {
+      const page = link.replace('/join/', '/answer/');
+      const question = await press(world, page, "I can't make it");
+      expect((await submit(world, page, question.buttons.Yes)).text).toContain('This game is off.');
+    }
     expect(await world.stranger.invitations.clubOfGame({ id: gameId })).toEqual({
       clubName: 'TV De Smash',
     });

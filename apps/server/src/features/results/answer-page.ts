@@ -13,7 +13,7 @@ import { pageWords } from './page-words';
 /** How long after a match its link works, unless a score waits for an answer for longer. */
 const AFTERWARDS = 14 * DAY;
 
-function planChoices({ api, language, say }: Reader, { id, actions, proposal }: Match): Choice[] {
+function moveChoices({ api, language, say }: Reader, { id, actions, proposal }: Match): Choice[] {
   const words = pageWords[language];
   const choices: Choice[] = [];
   if (proposal && !proposal.ours) {
@@ -33,29 +33,22 @@ function planChoices({ api, language, say }: Reader, { id, actions, proposal }: 
         act: answer(false),
       });
   }
-  const leaving = { label: words.cannotPlay, look: 'secondary' } as const;
-  if (actions.includes('dropOut'))
-    choices.push({
-      key: 'drop out',
-      ...leaving,
-      ask: words.askDropOut,
-      act: () => api.games.dropOut({ id }),
-    });
-  else if (actions.includes('cancel'))
-    choices.push({
-      key: 'cancel',
-      ...leaving,
-      ask: words.askCancel,
-      act: () => api.matches.cancel({ id }),
-    });
-  else if (actions.includes('callOff') && !actions.includes('report'))
-    choices.push({
-      key: 'call off',
-      ...leaving,
-      ask: words.askCancel,
-      act: () => api.matches.callOff({ id }),
-    });
   return choices;
+}
+
+/** "I can't make it", for any page that shows a match: its own, and that of its game or challenge. */
+export function wayOutOf({ api, language }: Reader, { id, actions }: Match): Choice[] {
+  const words = pageWords[language];
+  const leaving = { label: words.cannotPlay, look: 'secondary', ask: words.askCancel } as const;
+  if (actions.includes('dropOut'))
+    return [
+      { key: 'drop out', ...leaving, ask: words.askDropOut, act: () => api.games.dropOut({ id }) },
+    ];
+  if (actions.includes('cancel'))
+    return [{ key: 'cancel', ...leaving, act: () => api.matches.cancel({ id }) }];
+  if (actions.includes('callOff') && !actions.includes('report'))
+    return [{ key: 'call off', ...leaving, act: () => api.matches.callOff({ id }) }];
+  return [];
 }
 
 /** With the reader's own counts first, by the teams that the report names. */
@@ -118,7 +111,7 @@ export const matchPage: AnswerPage = async (reader, id) => {
     state: droppedOut && status === 'scheduled' ? words.droppedOut : words.states[status],
     isOff: droppedOut || ['cancelled', 'not_played', 'void'].includes(status),
     facts,
-    choices: [...toConfirm, ...planChoices(reader, match)],
+    choices: [...toConfirm, ...moveChoices(reader, match), ...wayOutOf(reader, match)],
     awaitsAnswer:
       proposal?.ours === false || (status === 'awaiting_confirmation' && toConfirm.length > 0),
     people: [...sides.a, ...sides.b],

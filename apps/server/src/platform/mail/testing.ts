@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -30,6 +30,7 @@ export async function openMailbox(port = 0) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    greetingDelay: 0,
     onMailFrom(_from, _session, done) {
       if (mailbox.silent) mailbox.stalled++;
       else done(mailbox.refusing ? refusal(451, 'Not now') : null);
@@ -49,11 +50,17 @@ export async function openMailbox(port = 0) {
     },
   });
   const listener = server.listen(port, '127.0.0.1');
+  const sockets = new Set<Socket>();
+  listener.on('connection', (socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
   await once(listener, 'listening');
   return Object.assign(mailbox, {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     /** What has arrived since the last time. */
     take: () => received.splice(0),
+    /** Drops its connections without a word, as a server that crashes does. */
+    hangUp: () => sockets.forEach((socket) => socket.destroy()),
     close: () => new Promise<void>((closed) => server.close(closed)),
   });
 }

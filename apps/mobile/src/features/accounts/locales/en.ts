@@ -6,6 +6,7 @@ export const en = {
     'Optional: without one you sign in with a code by e-mail. At least {{limit}} characters.',
   owner: {
     instead: 'No password? E-mail me a code',
+    sent: 'A code is on its way to {{email}}. Look in your spam folder too.',
     needsCode: 'To be sure that it is you, we e-mail a code to {{email}}.',
   },
   unreachable: "Can't reach sign-in, try again",

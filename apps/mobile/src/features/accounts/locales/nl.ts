@@ -8,6 +8,7 @@ export const nl: typeof en = {
     'Niet verplicht: zonder wachtwoord log je in met een code per mail. Minstens {{limit}} tekens.',
   owner: {
     instead: 'Geen wachtwoord? Mail me een code',
+    sent: 'Er is een code onderweg naar {{email}}. Kijk ook bij je spam.',
     needsCode: 'Om zeker te weten dat jij het bent, mailen we een code naar {{email}}.',
   },
   unreachable: 'Inloggen is niet bereikbaar, probeer het opnieuw',
