@@ -71,6 +71,8 @@ test('an old profile form keeps what another device changed meanwhile', async ()
     api: {
       'members.me': () => ({ ...tom, name, sports: items }),
       'members.levels': () => ({ ...NO_LEVELS, items }),
+      'agenda.get': () => ({ matches: [], games: [], challenges: [], duoInvites: [] }),
+      'duos.mine': () => ({ duos: [], invites: [] }),
       'members.saveProfile': save,
     },
   });
@@ -113,7 +115,7 @@ test('releasing a number asks first, and a refusal is explained', async () => {
   const entry = {
     ...{ federationNo: '12345678', fullName: 'Marijke Smit', email: null, birthDate: null },
     ...{ active: true, isAdmin: true, needsCode: true, gender: null, ratings: {} },
-    claim: { person, at: '2027-01-01T12:00:00+01:00', withCode: false },
+    claim: { person, at: '2027-01-01T12:00:00+01:00', withCode: false, confirmed: true },
   };
   const release = jest.fn(() => refuse('last_admin'));
   await renderScreen(<EntryScreen />, {
