@@ -124,6 +124,20 @@ test('a page confirms only the score that it showed', async () => {
   expect(await sanne.api.results.get({ id })).toMatchObject({ status: 'confirmed' });
 });
 
+test('an added draw is confirmed from its mail', async () => {
+  const { sanne, daan } = await pair();
+  const { match } = await sanne.api.results.add({
+    reportId: randomUUID(),
+    sport: 'tennis',
+    date: inDays(-10).slice(0, 10),
+    time: '19:00',
+    teams: { a: [sanne.id], b: [daan.id] },
+    score: score('6-4 3-5', { ending: 'timed' }),
+  });
+  await press(world, await linkFor(daan), 'Confirm 4–6 5–3, time was up, a draw');
+  expect(await sanne.api.results.get({ id: match.id })).toMatchObject({ status: 'confirmed' });
+});
+
 const everyRow = () =>
   inSystem(world.services, async ({ db }) => {
     const { rows } = await sql`
