@@ -15,16 +15,16 @@ test('the web app comes compressed from the API’s port, and sends a visitor to
   await expectAccessible(page);
 });
 
-const REST = /\/rest-\w+\.js$/;
+const REST = /\/(rest|en|nl)-\w+\.js$/;
 
 test('the first download stays small', () => {
   const html = readFileSync(join(WEB_APP_FOLDER, 'index.html'), 'utf8');
-  const scripts = [...html.matchAll(/(?:<script src|"part:nl" content)="([^"]+)"/g)];
+  const scripts = [...html.matchAll(/<script src="([^"]+)"/g)];
   const bytes = ['index.html', ...scripts.map(([, path]) => path)]
     .map((path) => statSync(join(WEB_APP_FOLDER, `${path}.br`)).size)
     .reduce((sum, size) => sum + size);
 
-  expect(bytes, 'See "The first download" in docs/architecture.md').toBeLessThan(350_000);
+  expect(bytes, 'See "The first download" in docs/architecture.md').toBeLessThan(340_000);
 });
 
 test('a visitor reads what the app is for, in their language, before it has arrived', async ({
@@ -44,7 +44,11 @@ test('Welcome needs none of the other screens, and one that did not arrive can b
 }) => {
   await page.route(REST, (route) => route.abort());
   await page.goto('/');
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  const signIn = page.getByRole('button', { name: 'Sign in', exact: true });
+  await expect(signIn).toBeVisible();
+  // A word that first-words.ts leaves out shows as its key.
+  expect(await page.locator('#root').ariaSnapshot()).not.toMatch(/[a-z]\.[a-z]/);
+  await signIn.click();
   const retry = page.getByRole('button', { name: 'Try again' });
   await expect(retry).toBeVisible();
   await expectAccessible(page);

@@ -124,9 +124,10 @@ async function precompress(/** @type {string} */ file) {
  * Builds an Expo project for the web, into `dist/NAME`.
  * @param {string} name
  * @param {string} project
+ * @param {string[]} sources Those outside the project.
  * @param {string[]} [finish] Node's arguments for a script that is given the folder afterwards.
  */
-export function buildExpoProject(name, project, finish) {
+export function buildExpoProject(name, project, sources, finish) {
   function run(/** @type {string[]} */ ...args) {
     const { status, stdout, stderr } = spawnSync(process.execPath, args, {
       cwd: join(root, project),
@@ -135,7 +136,7 @@ export function buildExpoProject(name, project, finish) {
     });
     if (status !== 0) throw new Error(`The web app did not build:\n${stdout}${stderr}`);
   }
-  return whenStale(name, [...SHARED_SOURCES, project], async (folder) => {
+  return whenStale(name, [...sources, project], async (folder) => {
     console.error('Building the web app. The first time takes a minute or so…');
     run(EXPO, 'export', '--platform', 'web', '--output-dir', folder);
     if (finish) run(...finish, folder);
@@ -145,7 +146,11 @@ export function buildExpoProject(name, project, finish) {
 }
 
 export const buildWebApp = () =>
-  buildExpoProject('web', 'apps/mobile', ['--import', 'tsx', 'scripts/web-page.mjs']);
+  buildExpoProject('web', 'apps/mobile', SHARED_SOURCES, [
+    '--import',
+    'tsx',
+    'scripts/web-page.mjs',
+  ]);
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) {
   await buildServer();

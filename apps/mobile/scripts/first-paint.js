@@ -11,7 +11,7 @@
   page.toggleAttribute('data-visitor', !isMember);
 
   const needsRest = isMember || !['/', '/welcome'].includes(location.pathname);
-  for (const href of [page.lang, ...(needsRest ? ['rest'] : [])].map(fileOf)) {
+  for (const href of needsRest ? ['rest', page.lang].map(fileOf) : []) {
     head.append(
       Object.assign(document.createElement('link'), { rel: 'preload', as: 'script', href }),
     );

@@ -1,4 +1,3 @@
-import { loadRest } from '@/on-demand/load';
 import type * as Phone from './load-checks';
 
-export const loadChecks: typeof Phone.loadChecks = loadRest;
+export const loadChecks: typeof Phone.loadChecks = () => import('@/on-demand/rest');

@@ -7,7 +7,7 @@ import { unshownFailures } from '@/client/action';
 import { Unreachable } from '@/client/failure';
 import { page } from '@/platform/page';
 import { storage } from '@/platform/storage';
-import { loadWords, resources } from './resources';
+import { addOtherWords, bundledWords } from './resources';
 
 const KEY = 'language';
 
@@ -19,7 +19,7 @@ i18n.on('languageChanged', (code) => page.setLanguage(code));
 
 void i18n.use(initReactI18next).init({
   lng: getLocales().flatMap(({ languageCode }) => asLanguage(languageCode) ?? [])[0] ?? 'en',
-  resources,
+  resources: { en: { translation: bundledWords.en }, nl: { translation: bundledWords.nl } },
   initAsync: false,
   // React shows every string as text.
   interpolation: { escapeValue: false },
@@ -27,22 +27,19 @@ void i18n.use(initReactI18next).init({
 
 export const useLanguage = (): Language => asLanguage(useTranslation().i18n.language) ?? 'en';
 
-async function speak(language: Language) {
-  if (!i18n.hasResourceBundle(language, 'translation'))
-    i18n.addResourceBundle(language, 'translation', await loadWords(language));
-  await i18n.changeLanguage(language);
-}
+/** Resolves when every word of the current language is there. */
+export const loadWords = () => addOtherWords(i18n, asLanguage(i18n.language) ?? 'en');
 
 export async function setLanguage(language: Language) {
-  // A browser may have to fetch the words first.
-  const spoken = speak(language).catch((cause: unknown) =>
-    unshownFailures.emit(new Unreachable('No words', { cause })),
+  const spoken = addOtherWords(i18n, language).then(
+    () => i18n.changeLanguage(language),
+    (cause: unknown) => unshownFailures.emit(new Unreachable('No words', { cause })),
   );
   await Promise.all([spoken, storage.set(KEY, language)]);
 }
 
-/** Resolves when there are words to show. `scripts/first-paint.js` makes the same choice. */
+/** `scripts/first-paint.js` makes the same choice, for the splash. */
 export async function restoreLanguage() {
-  const chosen = await storage.get<string>(KEY).catch(() => null);
-  await speak(asLanguage(chosen ?? i18n.language) ?? 'en');
+  const chosen = asLanguage(await storage.get<string>(KEY));
+  if (chosen) await i18n.changeLanguage(chosen);
 }

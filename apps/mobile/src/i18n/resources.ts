@@ -1,8 +1,8 @@
 import type { Language } from '@clubmatch/domain/languages';
-import type { Resource } from 'i18next';
+import type { i18n } from 'i18next';
 import { words } from './words';
 
-/** The languages that come with the app's code. */
-export const resources: Resource = { en: { translation: words.en }, nl: { translation: words.nl } };
+/** The words that come with the app's code. A phone has them all. */
+export const bundledWords: Record<Language, object> = words;
 
-export const loadWords = (language: Language) => Promise.resolve(words[language]);
+export const addOtherWords = (_to: i18n, _language: Language) => Promise.resolve();

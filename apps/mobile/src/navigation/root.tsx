@@ -13,15 +13,15 @@ import { ScreenStack } from './screen-stack';
 
 export function Root() {
   const current = useStore(session);
-  const [hasWords, setHasWords] = useState(false);
+  const [hasLanguage, setHasLanguage] = useState(false);
   useEffect(() => {
-    void restoreLanguage().then(() => setHasWords(true));
+    void restoreLanguage().finally(() => setHasLanguage(true));
     void restoreSport();
     void restoreDrafts();
     return keepCurrent();
   }, []);
 
-  const ready = useSplash(current.status !== 'starting' && hasWords);
+  const ready = useSplash(current.status !== 'starting' && hasLanguage);
   useEffect(() => {
     if (ready) versions.keepForOffline();
   }, [ready]);
