@@ -7,20 +7,10 @@ import {
 } from '@clubmatch/domain/groups';
 import { durations } from '@clubmatch/domain/moments';
 import { type } from 'arktype';
-import {
-  ById,
-  ClockTime,
-  ClubDate,
-  ClubTime,
-  Format,
-  Id,
-  NextCursor,
-  Paging,
-  Sport,
-} from './fields';
+import { ById, ClubTime, Format, Id, NextCursor, Paging, Sport } from './fields';
 import { Score } from './results';
 import { madeFrom, memberRoute } from './route';
-import { SeriesPlan } from './series';
+import { NewStart, SeriesPlan } from './series';
 
 export const groupsRefusals = {
   group_full: 409,
@@ -252,7 +242,5 @@ export const groups = {
     '/group-dates/{id}/skipped',
     'Skip a date, or bring it back',
   ).input(ById.merge({ skipped: 'boolean' })),
-  move: memberRoute('PUT', '/group-dates/{id}/start', 'Move one date').input(
-    ById.merge({ date: ClubDate, time: ClockTime }),
-  ),
+  move: memberRoute('PUT', '/group-dates/{id}/start', 'Move one date').input(NewStart.merge(ById)),
 };

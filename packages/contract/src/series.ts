@@ -24,3 +24,6 @@ export const SeriesPlan = type({
   time: ClockTime,
 });
 export type SeriesPlan = typeof SeriesPlan.infer;
+
+/** Where one date is moved to. */
+export const NewStart = type({ date: ClubDate, time: ClockTime });

@@ -1,4 +1,16 @@
 export const en = {
+  firstDate: 'First date',
+  from: 'From',
+  date: 'Date',
+  time: 'Time',
+  repeat: 'Repeat',
+  every: { 0: 'Once', 1: 'Weekly', 2: 'Fortnightly' },
+  weekly: 'Every {{weekday}} at {{time}}',
+  fortnightly: 'Every other {{weekday}} at {{time}}',
+  hasLastDate: 'It has a last date',
+  lastDate: 'Last date',
+  move: 'Move this date',
+  moveHint: 'Only this date moves. Everybody who is in hears of it.',
   refusals: {
     organisers_only: 'Only an organiser can do this',
     start_out_of_reach: 'Choose a start that is still to come, within a year',

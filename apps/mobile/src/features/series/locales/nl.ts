@@ -1,6 +1,18 @@
 import type { en } from './en';
 
 export const nl: typeof en = {
+  firstDate: 'Eerste datum',
+  from: 'Vanaf',
+  date: 'Datum',
+  time: 'Tijd',
+  repeat: 'Herhalen',
+  every: { 0: 'Eén keer', 1: 'Elke week', 2: 'Om de week' },
+  weekly: 'Elke {{weekday}} om {{time}}',
+  fortnightly: 'Om de week op {{weekday}} om {{time}}',
+  hasLastDate: 'Er is een laatste datum',
+  lastDate: 'Laatste datum',
+  move: 'Deze datum verzetten',
+  moveHint: 'Alleen deze datum wordt verzet. Wie meedoet, hoort het.',
   refusals: {
     organisers_only: 'Alleen een organisator kan dit doen',
     start_out_of_reach: 'Kies een begin dat nog moet komen, binnen een jaar',
