@@ -53,6 +53,8 @@ export const Match = type({
   /** The players for whom a substitute is being sought, through the game. */
   droppedOut: 'string[]',
   gameId: 'string | null',
+  /** The standing group whose date it is, if the member is in that group. */
+  'groupId?': 'string | null',
   /** Another start that the member's side, or the other, suggested. */
   proposal: type({ start: ClubTime, ours: 'boolean' }).or('null'),
   court: MatchCourt,

@@ -1,5 +1,5 @@
 /** The limits and the timing of standing groups. Who gets a place is in `group-places.ts`. */
-import { DAY, HOUR } from './dates';
+import { DAY, HOUR, MINUTE } from './dates';
 import { lapsesAt } from './games';
 import type { Format } from './sports';
 
@@ -21,13 +21,17 @@ export const asksAt = (deadline: number) => deadline - 2 * DAY;
 
 /**
  * When the players of a court that is short are asked to play anyway or cancel: with four hours to
- * go, or the evening before a morning game. After a later drop-out, substitutes first get a third
- * of the time that is left. `minutes` is the start on the club's clock.
+ * go, or at 20:00 the evening before a morning game. `minutes` is the start on the club's clock.
  */
-export function warnsAt(now: number, start: number, minutes: number): number {
-  const usual = minutes >= 12 * 60 ? start - 4 * HOUR : start - (minutes / 60 + 4) * HOUR;
-  return Math.max(usual, now + Math.max(0, Math.round((lapsesAt(start) - now) / 3)));
-}
+export const usualWarning = (start: number, minutes: number) =>
+  start - 4 * HOUR - (minutes < 12 * 60 ? minutes * MINUTE : 0);
+
+/** After a late drop-out, substitutes first get a third of the time that is left. */
+export const warnsAt = (now: number, start: number, minutes: number) =>
+  Math.max(
+    usualWarning(start, minutes),
+    now + Math.max(0, Math.round((lapsesAt(start) - now) / 3)),
+  );
 
 /**
  * How somebody stands for one date. Until the deadline that is their answer, where `away` is a

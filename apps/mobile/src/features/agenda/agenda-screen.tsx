@@ -6,6 +6,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { EmptyState, Loaded } from '@/ui/states';
 import { ChatsButton } from '../chat/chat-button';
+import { GroupsButton } from '../groups/in-agenda';
 import { EndedPlans, InboxButton } from '../notifications/agenda-notices';
 import { NotificationBanner } from '../notifications/notification-banner';
 import { useMarkSeen } from '../notifications/seen';
@@ -32,6 +33,7 @@ export function AgendaScreen() {
         <Row wrap>
           <InboxButton />
           <ChatsButton />
+          <GroupsButton />
         </Row>
       }
       onRefresh={query.refresh}

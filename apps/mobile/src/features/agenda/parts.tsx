@@ -5,6 +5,7 @@ import { ChallengeCard } from '../challenges/challenge-card';
 import { asOf } from '../challenges/as-of';
 import { InviteCard } from '../duos/invite-card';
 import { GameCard } from '../games/game-card';
+import { useGroupsInAgenda } from '../groups/in-agenda';
 import { MatchCard } from '../matches/match-card';
 import { MoveProposal } from '../matches/moving';
 import { useOpenResults, useUnsentAdditions, useUnsentReports } from '../results/queries';
@@ -20,6 +21,7 @@ export function useAgendaParts() {
   const results = useOpenResults();
   const unsent = useUnsentReports();
   const additions = useUnsentAdditions();
+  const groups = useGroupsInAgenda();
   const now = useNow();
   const {
     challenges = [],
@@ -35,6 +37,7 @@ export function useAgendaParts() {
     played: [],
     calledOff: calledOff.map((match) => <MatchCard key={match.id} match={match} linked />),
   };
+  const coming: { start: string; card: ReactElement }[] = [];
   const turn = (mine: boolean) => (mine ? parts.incoming : parts.outgoing);
 
   for (const challenge of challenges.map((saved) => asOf(saved, now))) {
@@ -44,17 +47,23 @@ export function useAgendaParts() {
       <ChallengeCard key={challenge.id} challenge={challenge} onOpen={open} />,
     );
   }
-  for (const game of games)
+  // A group's date shows its own court.
+  for (const game of games.filter(({ id }) => !groups.courtIds.includes(id)))
     turn(game.mine === 'invited').push(<GameCard key={game.id} game={game} linked />);
   for (const invite of duoInvites)
     turn(invite.incoming).push(<InviteCard key={invite.id} invite={invite} />);
   for (const match of matches) {
     if (match.proposal?.ours === false)
       parts.incoming.push(<MoveProposal key={match.id} match={match} />);
-    parts[Date.parse(match.start) <= now ? 'played' : 'coming'].push(
-      <MatchCard key={match.id} match={match} linked />,
-    );
+    const card = <MatchCard key={match.id} match={match} linked />;
+    if (Date.parse(match.start) <= now) parts.played.push(card);
+    else coming.push({ start: match.start, card });
   }
+  for (const { part, start, card } of groups.entries)
+    if (start) coming.push({ start, card });
+    else parts[part].push(card);
+  coming.sort((one, other) => Date.parse(one.start) - Date.parse(other.start));
+  parts.coming.push(...coming.map(({ card }) => card));
   for (const result of results.toAnswer)
     parts.incoming.push(<ResultCard key={result.match.id} result={result} />);
   for (const result of results.waiting)
@@ -75,7 +84,7 @@ export function useAgendaParts() {
   const whole = {
     data: known ? query.data : undefined,
     error: query.error ?? results.error,
-    refresh: () => Promise.all([query.refresh(), results.refresh()]),
+    refresh: () => Promise.all([query.refresh(), results.refresh(), groups.refresh()]),
   };
   return { query: whole, parts };
 }

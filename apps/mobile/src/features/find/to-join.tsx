@@ -1,12 +1,14 @@
 import type { Format, Sport } from '@clubmatch/domain/sports';
 import { OpenGames } from '../games/open-games';
 import { OtherLevels } from '../games/other-levels';
+import { SeekingGroups } from '../groups/group-card';
 
 /** What a member can join, above Find's own proposals. A part with nothing to offer renders nothing. */
 export function ToJoin({ sport, format }: { sport: Sport; format: Format }) {
   return (
     <>
       <OpenGames sport={sport} format={format} />
+      <SeekingGroups sport={sport} format={format} />
       <OtherLevels sport={sport} format={format} />
     </>
   );

@@ -3,6 +3,7 @@ import { otherSide } from '@clubmatch/domain/sports';
 import { router, useLocalSearchParams } from 'expo-router';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserSearch from 'lucide-react-native/icons/user-search';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
@@ -10,6 +11,7 @@ import { isRefusal } from '@/client/failure';
 import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
 import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
@@ -66,6 +68,7 @@ function Replaced() {
 }
 
 function Details({ match }: { match: Match }) {
+  const { t } = useTranslation();
   const me = useMe();
   const may = useMay(match);
   const started = Date.parse(match.start) <= useNow();
@@ -83,6 +86,22 @@ function Details({ match }: { match: Match }) {
       {may('recordCourt') && <BookedCourt match={match} />}
       {playing && !started && <AddToCalendar matchId={match.id} />}
       {may('repeat') && <RepeatButton matchId={match.id} />}
+      {may('repeat') && (
+        <Button
+          variant="secondary"
+          icon={Users}
+          label={t('groups.fromMatch')}
+          onPress={() => router.push(`/group/new?match=${match.id}`)}
+        />
+      )}
+      {match.groupId && (
+        <Button
+          variant="secondary"
+          icon={Users}
+          label={t('groups.toGroup')}
+          onPress={() => router.navigate(`/group/${match.groupId}`)}
+        />
+      )}
       <WaysOut match={match} />
     </>
   );

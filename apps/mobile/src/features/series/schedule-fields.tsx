@@ -13,6 +13,8 @@ export type Schedule = Omit<SeriesPlan, 'name'>;
 
 export const START_TIMES = { step: START_STEP_MINUTES, min: '07:00', max: '22:00' };
 
+const REPEATS = ['once', 'week', 'fortnight'] as const;
+
 type Props = {
   value: Schedule;
   onChange: (changes: Partial<Schedule>) => void;
@@ -58,7 +60,7 @@ export function ScheduleFields({ value, onChange, errors, once, changing }: Prop
           label={t('series.repeat')}
           options={(once ? ([0, 1, 2] as const) : ([1, 2] as const)).map((weeks) => ({
             value: weeks,
-            label: t(`series.every.${weeks}`),
+            label: t(`series.every.${REPEATS[weeks]}`),
           }))}
           value={everyWeeks ?? 0}
           onChange={(weeks) => onChange({ everyWeeks: weeks || null })}

@@ -4,6 +4,7 @@ import { type InferResult, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { seatingOf, selectGames, stateOf, takesPlayers } from '../games/game';
 import { removeFromGame } from '../games/joining';
+import { isOff } from '../series/series';
 
 /** For use in a select: who plays the match in this column, or null if there is none. */
 export const teamsOfMatch = (matchIdColumn: string) => sql<Teams | null>`(
@@ -29,6 +30,10 @@ export const readCourts = (scope: ClubScope, dates: { id: string }[]) =>
     .orderBy('courtName')
     .orderBy('id')
     .execute();
+
+/** A match that was played with an empty seat is cancelled afterwards, but did take place. */
+export const fellThrough = (court: CourtRow) =>
+  isOff(court) && !(court.playsShort && court.matchId);
 
 /** It still takes players, and lacks one. */
 export const isShort = (court: CourtRow, now: Date) =>

@@ -13,7 +13,7 @@ import { closesAt, stateOf, takesPlayers } from '../games/game';
 import { canBeChanged, canBeRestored } from '../series/dates';
 import { type SeriesDate, isOff, readDate } from '../series/series';
 import { type AnswerRow, ofDates, readAnswers } from './answers';
-import { type CourtRow, isShort, playersOn, readCourts } from './courts';
+import { type CourtRow, fellThrough, isShort, playersOn, readCourts } from './courts';
 import { GROUP, type GroupRow, type Naming, joinedIn, namesFor, readOwnGroup } from './group';
 import { readTurns } from './turns';
 
@@ -51,7 +51,7 @@ export async function readOwnDate(scope: MemberScope, id: string): Promise<DateF
 
 /** The court, not called off, on which the member has a seat. */
 export const courtOf = ({ courts }: DateFacts, memberId: string) =>
-  courts.find((court) => !isOff(court) && stateOf(court, memberId) === 'in');
+  courts.find((court) => !fellThrough(court) && stateOf(court, memberId) === 'in');
 
 /** Null for a reserve who has no part in the date. */
 export function answerOf(facts: DateFacts, memberId: string, now: Date): GroupAnswer | null {
@@ -68,7 +68,7 @@ export function answerOf(facts: DateFacts, memberId: string, now: Date): GroupAn
 }
 
 const isAllOff = ({ date, courts }: DateFacts) =>
-  isOff(date) || (date.status === 'full' && courts.every(isOff));
+  isOff(date) || (date.status === 'full' && courts.every(fellThrough));
 
 export function dateRefusals(
   { memberId, now }: MemberScope,
@@ -143,7 +143,7 @@ export function describeDate(scope: MemberScope, facts: DateFacts, nameOf: Namin
         teams: { a: a.map(nameOf), b: b.map(nameOf) },
         freeSeats: seatsIn(court.format) - a.length - b.length,
         playsShort: court.playsShort,
-        off: isOff(court),
+        off: fellThrough(court),
       };
     }),
     actions: openActions(dateRefusals(scope, facts)),

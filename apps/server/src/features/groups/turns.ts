@@ -16,19 +16,19 @@ const placedDates = (group: GroupRow, before: Date) =>
 
 /**
  * By the dates before this time. Somebody sat out if they were in, others played, and they did not:
- * they waited in vain, or their court never filled.
+ * they waited in vain, or their court fell through.
  */
 export async function readTurns({ db }: ClubScope, group: GroupRow, before: Date) {
   const { rows } = await sql<{ id: string; played: number; satOut: number; last: Date | null }>`
     with date as (${placedDates(group, before)}),
     place as (
-      select date_id, member_id, game.match_id,
+      select date_id, member_id,
         game.status in ('open', 'full') or plays_short and game.match_id is not null as goes_ahead
       from game_now game join game_seat seat on game_id = game.id
       where date_id = any (array(select id from date)) and ${seatState} = 'in'),
     turn as (
       select date_id, member_id, bool_or(goes_ahead) as played from (
-        select date_id, member_id, goes_ahead from place where goes_ahead or match_id is null
+        select date_id, member_id, goes_ahead from place
         union all
         select game_id, member_id, false from game_seat
         where game_id = any (array(select id from date)) and state = 'waiting') wanted

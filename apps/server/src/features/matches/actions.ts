@@ -11,6 +11,8 @@ export interface MatchFacts extends Omit<Match, 'actions' | 'laterActions'> {
   /** A block or a departure leaves a match that has started standing, but it must not come back. */
   keptApart: boolean;
   allPlaySport: boolean;
+  /** A group plays it with an empty seat, so it has no score. */
+  playsShort: boolean;
   /** A challenge between these two sides awaits an answer. */
   challenged: boolean;
   nextWeek: number;
@@ -53,11 +55,11 @@ export function matchRefusals(
     report:
       (now < start && 'result_too_early') ||
       (status !== 'scheduled' && status !== 'not_played' && 'result_settled') ||
-      (droppedOut && 'match_closed') ||
+      ((droppedOut || match.playsShort) && 'match_closed') ||
       (occupiedAt.start && 'result_match_overlaps'),
     repeat:
       (status === 'scheduled' && now < start && 'result_too_early') ||
-      (!nearEnough(match.nextWeek, now) && 'match_closed') ||
+      ((!!match.groupId || !nearEnough(match.nextWeek, now)) && 'match_closed') ||
       cannotAskAgain ||
       (occupiedAt.nextWeek && 'player_unavailable'),
     offerNewTime: (!calledOff && 'match_closed') || cannotAskAgain,

@@ -71,6 +71,15 @@ function selectOwn(scope: MemberScope, which: Expression<boolean>) {
         sql`bool_or(side = me.side) filter (where member_id = proposed_by)`,
       ).as('proposedByUs'),
       sql<string | null>`(select id from game where match_id = match.id)`.as('gameId'),
+      sql<boolean>`exists (select from game where match_id = match.id and plays_short)`.as(
+        'playsShort',
+      ),
+      sql<string | null>`(
+        select series_id from group_member
+        where group_member.member_id = me.member_id and state = 'joined' and series_id = (
+          select series_id from game where id = (select date_id from game where match_id = match.id)))`.as(
+        'groupId',
+      ),
       unlessToCome(now, keptApart(scope)).as('keptApart'),
       unlessToCome(now, allPlaySport).as('allPlaySport'),
       unlessToCome(now, challenged(now)).as('challenged'),

@@ -4,7 +4,7 @@ export const en = {
   date: 'Date',
   time: 'Time',
   repeat: 'Repeat',
-  every: { 0: 'Once', 1: 'Weekly', 2: 'Fortnightly' },
+  every: { once: 'Once', week: 'Weekly', fortnight: 'Fortnightly' },
   weekly: 'Every {{weekday}} at {{time}}',
   fortnightly: 'Every other {{weekday}} at {{time}}',
   hasLastDate: 'It has a last date',

@@ -6,7 +6,7 @@ export const nl: typeof en = {
   date: 'Datum',
   time: 'Tijd',
   repeat: 'Herhalen',
-  every: { 0: 'Eén keer', 1: 'Elke week', 2: 'Om de week' },
+  every: { once: 'Eén keer', week: 'Elke week', fortnight: 'Om de week' },
   weekly: 'Elke {{weekday}} om {{time}}',
   fortnightly: 'Om de week op {{weekday}} om {{time}}',
   hasLastDate: 'Er is een laatste datum',

@@ -1,0 +1,1 @@
+export { DateScreen as default } from '@/features/groups/date-screen';

@@ -1,0 +1,49 @@
+import type { GroupSummary } from '@clubmatch/contract/groups';
+import type { Format, Sport } from '@clubmatch/domain/sports';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { useSeekingGroups } from './queries';
+import { useGroupLine } from './words';
+
+export function GroupCard({ group }: { group: GroupSummary }) {
+  const { t } = useTranslation();
+  const line = useGroupLine();
+  const { id, name, mine, state, regulars } = group;
+  return (
+    <Card onPress={() => router.push(`/group/${id}`)}>
+      <ListRow prominent title={name} subtitle={line(group)} />
+      <Row wrap>
+        {mine && mine.state !== 'joined' && (
+          <Badge tone="accent" label={t(`groups.own.${mine.state}`)} />
+        )}
+        {mine?.role === 'reserve' && <Badge label={t('groups.role.reserve')} />}
+        {state !== 'running' && <Badge label={t(`groups.state.${state}`)} />}
+        <Text variant="caption">{t('groups.regularCount', { count: regulars })}</Text>
+      </Row>
+    </Card>
+  );
+}
+
+/** For Find: groups at the member's level and usual times that look for a regular. */
+export function SeekingGroups({ sport, format }: { sport: Sport; format: Format }) {
+  const { t } = useTranslation();
+  const { items = [], hasMore, isLoadingMore, loadMore } = useSeekingGroups(sport, format);
+  if (items.length === 0) return null;
+  return (
+    <Section title={t('groups.seeking')}>
+      {items.map((group) => (
+        <GroupCard key={group.id} group={group} />
+      ))}
+      {hasMore && (
+        <Button variant="plain" label={t('app.showMore')} busy={isLoadingMore} onPress={loadMore} />
+      )}
+    </Section>
+  );
+}
