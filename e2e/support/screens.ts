@@ -38,6 +38,10 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
   const [clubmate] = (await api.find.search({ sport: 'tennis', format: 'singles', days: 14 }))
     .items;
 
+  const hosted = (await (await apiOf('fatima')).agenda.get()).games.find(({ actions }) =>
+    actions.includes('edit'),
+  );
+
   const stopsOf = (as: string, ...stops: (string | string[])[]) =>
     stops.map((stop) => {
       const [path = '', ...taps] = [stop].flat();
@@ -59,6 +63,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/delete-account',
       '/nowhere',
     ),
+    ...stopsOf('fatima', `/game/${hosted?.id}`, `/game/edit?id=${hosted?.id}`),
     ...stopsOf(
       'sanne',
       '/find',
@@ -79,6 +84,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       `/match/${result?.match.id}/report`,
       `/game/${game?.id}`,
       '/game/new?sport=padel&format=doubles',
+      ['/game/new', 'Partner: empty seat|Partner: lege plek'],
       '/invite',
       '/chats',
       `/chat/${thread?.id}`,
