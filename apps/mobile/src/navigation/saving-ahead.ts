@@ -55,6 +55,14 @@ const ownNews = (language: Language) => [
     },
   ),
   load('agenda.get', undefined, { own: true, leadsTo: plans }),
+  load('groups.list', undefined, {
+    own: true,
+    leadsTo: ({ items }) =>
+      items.flatMap(({ id, next }) => [
+        load('groups.get', { id }, { own: true, leadsTo: chatOf }),
+        ...(next ? [load('groups.date', { id: next.id }, { own: true })] : []),
+      ]),
+  }),
   load('results.open', undefined, {
     own: true,
     leadsTo: ({ items }) =>

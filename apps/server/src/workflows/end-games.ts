@@ -24,15 +24,18 @@ async function withdrawFrom(scope: ClubScope, game: GameRow, memberId: string): 
   else await removeFromGame(scope, game, memberId);
 }
 
-/** The member makes way for those who have a seat, and an invitation makes way for the member. */
+/** The member makes way for those who have a seat, and whoever has none yet makes way for the member. */
 async function makeWay(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
   const seating = seatingOf(game, scope.now);
   const [players, invited] = [idsOf(seating.players), idsOf(seating.invited)];
   const seated = players.includes(memberId);
+  // Whoever sits out in a group keeps waiting, since the seat that comes free may be the other's.
+  if (game.dateId && idsOf(seating.waiting).includes(memberId)) return;
+  const waiting = seated && !game.dateId ? idsOf([...seating.waiting, ...seating.asking]) : [];
   if (await canMeet(scope, seated ? players : [memberId, ...players, ...invited])) {
-    for (const invitee of invited) {
-      if (!(await canMeet(scope, [memberId, invitee])))
-        await removeFromGame(scope, await readGame(scope, game.id), invitee);
+    for (const other of [...waiting, ...invited]) {
+      if (!(await canMeet(scope, [memberId, other])))
+        await removeFromGame(scope, await readGame(scope, game.id), other);
     }
   } else await withdrawFrom(scope, game, memberId);
 }

@@ -60,7 +60,7 @@ export const en = {
   },
   whoseTurn: 'Whose turn it is',
   turnRule:
-    'With too many in, whoever has sat out most goes first. After that, whoever sat out last, and then whoever has played least.',
+    'With too many in, whoever has sat out most goes first. After that, whoever sat out last, then whoever has played least, and then a fixed order that was drawn by lot.',
   turns: 'Played {{played}}× · sat out {{sitOuts}}×',
   turnsOfNewcomer:
     'Played {{played}}× · sat out {{sitOuts}}×, of which {{headStart}} given on joining',

@@ -68,7 +68,7 @@ export const nl: typeof en = {
   },
   whoseTurn: 'Wie is er aan de beurt',
   turnRule:
-    'Zijn er te veel, dan gaat voor wie het vaakst heeft overgeslagen. Daarna wie het laatst oversloeg, en dan wie het minst heeft gespeeld.',
+    'Zijn er te veel, dan gaat voor wie het vaakst heeft overgeslagen. Daarna wie het laatst oversloeg, dan wie het minst heeft gespeeld, en dan een vaste, gelote volgorde.',
   turns: '{{played}}× gespeeld · {{sitOuts}}× overgeslagen',
   turnsOfNewcomer:
     '{{played}}× gespeeld · {{sitOuts}}× overgeslagen, waarvan {{headStart}} gekregen als nieuwkomer',

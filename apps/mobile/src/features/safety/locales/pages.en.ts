@@ -55,6 +55,11 @@ export const privacy = {
       text: 'Challenges, open games, duos, matches, who booked their court, scores and ratings, and the names and levels of guests whom you bring.',
       kept: 'These are your opponents\' history too, so they stay. After deletion they read "Former member", without your notes or your guests\' names.',
     },
+    groups: {
+      title: 'Your groups',
+      text: 'Which groups you are in, your role, and your answer for each date. The others in a group see that answer, also when it is a holiday or another match, and how often you played and sat out.',
+      kept: 'Your role until you leave the group, and your answers until your account is deleted. The name of a group stays with the group.',
+    },
     messages: {
       title: 'Chat messages',
       text: 'What you wrote and when, and how far you have read.',

@@ -60,6 +60,11 @@ export const privacy: typeof en.privacy = {
       text: 'Uitdagingen, potjes, duo’s, wedstrijden, wie de baan reserveerde, uitslagen en ratings, en de namen en niveaus van gasten die je meeneemt.',
       kept: 'Dit is ook de geschiedenis van je tegenstanders, dus het blijft. Na verwijdering staat er "Oud-lid", zonder je opmerkingen en de namen van je gasten.',
     },
+    groups: {
+      title: 'Je groepen',
+      text: 'In welke groepen je zit, je rol, en je antwoord per datum. De anderen in een groep zien dat antwoord, ook als het een vakantie of een andere wedstrijd is, en hoe vaak je speelde en oversloeg.',
+      kept: 'Je rol tot je de groep verlaat, en je antwoorden tot je account is verwijderd. De naam van een groep blijft bij de groep.',
+    },
     messages: {
       title: 'Chatberichten',
       text: 'Wat je schreef en wanneer, en tot waar je hebt gelezen.',
