@@ -1,11 +1,14 @@
 // The whole app on the real router, from a cold start.
+import { pathAs } from '@clubmatch/domain/joining';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 import { Unreachable } from '@/client/failure';
 import { session, SESSION_KEY } from '@/client/session';
 import { startSession } from '@/client/sign-in';
 import { send } from '@/client/transport';
+import { heldInvitation } from '@/features/accounts/invitation';
 import { i18n } from '@/i18n/language';
 import { push } from '@/platform/push';
 import { tom } from '@/testing/render-screen';
@@ -43,6 +46,27 @@ test('a notification starts the app at its screen with no network, with the tabs
   await arrivesAt('/find');
 });
 
+test("a housemate's notification switches to them, and opens its screen", async () => {
+  const arrivesAt = await start();
+  await arrivesAt('/find');
+  const anna = { ...tom, id: '00000000-0000-4000-8000-000000000002', name: 'Anna' };
+  const replies = {
+    'accounts.refresh': { accessToken: 'access' },
+    'accounts.switchClub': undefined,
+    'members.me': anna,
+  };
+  jest.mocked(send).mockImplementation(async (route) => {
+    if (route in replies) return replies[route];
+    throw new Unreachable();
+  });
+  const wanted = { clubId: tom.club.id, memberId: anna.id };
+  const [follow] = jest.mocked(push.onTap).mock.lastCall;
+  await act(async () => follow(pathAs(wanted, MATCH)));
+  await arrivesAt(MATCH);
+  expect(send).toHaveBeenCalledWith('accounts.switchClub', wanted, 'access');
+  expect(session.get().me.name).toBe('Anna');
+});
+
 test('a link that is opened while signed out is followed after signing in', async () => {
   const arrivesAt = await start({ signedIn: false, link: MATCH });
   await arrivesAt('/welcome');
@@ -62,4 +86,32 @@ test('going back asks before it throws away what was typed', async () => {
   await arrivesAt('/interest');
   fireEvent.press(await screen.findByRole('button', { name: i18n.t('app.leave') }));
   await arrivesAt('/welcome');
+});
+
+describe('a link that the phone hands to the running app', () => {
+  /** As React Native's Linking documents it: a `url` event with the whole address. */
+  async function startAndFollow(url, options) {
+    const arrivesAt = await start(options);
+    await arrivesAt(options?.signedIn === false ? '/welcome' : '/find');
+    const listeners = jest.mocked(Linking.addEventListener).mock.calls;
+    await act(async () => listeners.forEach(([, listener]) => listener({ url })));
+    return arrivesAt;
+  }
+
+  test.each([`https://club.example.org${MATCH}`, `clubmatch:/${MATCH}`])(
+    'opens %s over the tabs',
+    async (url) => {
+      const arrivesAt = await startAndFollow(url);
+      await arrivesAt(MATCH);
+      await act(async () => router.back());
+      await arrivesAt('/find');
+    },
+  );
+
+  test("brings the club's invitation to Register", async () => {
+    const url = 'https://club.example.org/register?invite=a-secret';
+    const arrivesAt = await startAndFollow(url, { signedIn: false });
+    await arrivesAt('/register');
+    expect(heldInvitation.get()).toBe('a-secret');
+  });
 });
