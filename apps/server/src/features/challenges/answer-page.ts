@@ -1,5 +1,6 @@
 import type { Fact } from '../../platform/pages/layout';
 import type { AnswerPage, Choice } from '../notifications/mail/answer-page';
+import { wayOutOf } from '../results/answer-page';
 
 const WORDS = {
   nl: {
@@ -40,7 +41,8 @@ const WORDS = {
   },
 };
 
-export const challengePage: AnswerPage = async ({ api, language, say }, id) => {
+export const challengePage: AnswerPage = async (reader, id) => {
+  const { api, language, say } = reader;
   const words = WORDS[language];
   const challenge = await api.challenges.get({ id });
   const { status, opponents, note, theirMoments, ownMoments, actions, matchId } = challenge;
@@ -59,6 +61,7 @@ export const challengePage: AnswerPage = async ({ api, language, say }, id) => {
       isOff,
       state,
       facts,
+      choices: wayOutOf(reader, match),
       until: Date.parse(match.start),
       matchId,
       path: `/match/${matchId}`,

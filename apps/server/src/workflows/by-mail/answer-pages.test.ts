@@ -45,7 +45,8 @@ test('a moment is accepted from the mail, once, and the page then shows the matc
 
   const [first, second] = Object.values(buttons);
   const accepted = await submit(world, link, second);
-  expect(accepted).toMatchObject({ text: expect.stringContaining('Game on.'), buttons: {} });
+  expect(accepted.text).toContain('Game on.');
+  expect(accepted.buttons).toEqual({ "I can't make it": 'cancel' });
   expect((await submit(world, link, first)).text).toContain('Something changed');
   const { matchId } = await sanne.api.challenges.get({ id });
   const { start } = await sanne.api.matches.get({ id: matchId });
