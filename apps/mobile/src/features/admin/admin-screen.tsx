@@ -11,6 +11,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scale from 'lucide-react-native/icons/scale';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
+import Shuffle from 'lucide-react-native/icons/shuffle';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { reloadShown } from '@/client/reload';
@@ -47,6 +48,7 @@ const groups = [
   {
     name: 'club',
     pages: [
+      ['evenings', Shuffle],
       ['announcements', Megaphone],
       ['overview', ChartColumn],
       ['settings', Settings],

@@ -4,6 +4,9 @@ import { useNow } from '@/client/club-clock';
 import { ChallengeCard } from '../challenges/challenge-card';
 import { asOf } from '../challenges/as-of';
 import { InviteCard } from '../duos/invite-card';
+import { EveningCard } from '../evenings/evening-card';
+import { RefusedScores } from '../evenings/unsent-scores';
+import { useUnsentScores } from '../evenings/queries';
 import { GameCard } from '../games/game-card';
 import { useGroupsInAgenda } from '../groups/in-agenda';
 import { MatchCard } from '../matches/match-card';
@@ -21,6 +24,7 @@ export function useAgendaParts() {
   const results = useOpenResults();
   const unsent = useUnsentReports();
   const additions = useUnsentAdditions();
+  const courtScores = useUnsentScores();
   const groups = useGroupsInAgenda();
   const now = useNow();
   const {
@@ -29,6 +33,7 @@ export function useAgendaParts() {
     calledOff = [],
     duoInvites = [],
     games = [],
+    evenings = [],
   } = query.data ?? {};
   const parts: Record<(typeof partNames)[number], ReactElement[]> = {
     incoming: [],
@@ -62,6 +67,10 @@ export function useAgendaParts() {
   for (const { part, start, card } of groups.entries)
     if (start) coming.push({ start, card });
     else parts[part].push(card);
+  for (const evening of evenings) {
+    const card = <EveningCard key={evening.id} evening={evening} linked />;
+    coming.push({ start: evening.start, card });
+  }
   coming.sort((one, other) => Date.parse(one.start) - Date.parse(other.start));
   parts.coming.push(...coming.map(({ card }) => card));
   for (const result of results.toAnswer)
@@ -78,6 +87,8 @@ export function useAgendaParts() {
     if (report.refusal && !carded.some(({ id }) => id === report.input.id))
       parts.incoming.push(<RefusedReport key={report.id} unsent={report} />);
   }
+
+  if (courtScores.some(({ refusal }) => refusal)) parts.incoming.push(<RefusedScores key="evenings" />);
 
   // "Nothing planned" needs the word of both.
   const known = results.data ?? partNames.some((name) => parts[name].length > 0);

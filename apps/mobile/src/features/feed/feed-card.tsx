@@ -10,11 +10,11 @@ import { useFormat } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
 import { Row, useShare } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { KudosChip } from './kudos-chip';
 
 type Props = { entry: FeedEntry; onKudos: (entry: FeedEntry) => void };
 
@@ -53,13 +53,7 @@ export function FeedCard({ entry, onKudos }: Props) {
             </Text>
           </Row>
         ) : (
-          <Chip
-            icon={Hand}
-            label={String(kudos.count)}
-            aria-label={`${t('feed.giveKudos')}, ${counted}`}
-            selected={kudos.given}
-            onPress={() => onKudos(entry)}
-          />
+          <KudosChip kudos={kudos} onPress={() => onKudos(entry)} />
         )}
         {own && (
           <IconButton

@@ -5,20 +5,23 @@ import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { PinnedAnnouncements } from '../announcements/pinned';
+import { ComingEvenings } from '../evenings/coming-evenings';
+import { PlayedCard } from '../evenings/played-card';
+import { useClubFeed } from './club-feed';
 import { FeedCard } from './feed-card';
-import { useFeed } from './queries';
+import { KudosChip } from './kudos-chip';
 
 export function FeedScreen() {
   const { t } = useTranslation();
-  const feed = useFeed();
+  const { query, items, matches, evenings } = useClubFeed();
   return (
     <Screen tab title={t('tabs.feed')} scroll={false}>
       <List
-        query={feed}
-        header={<PinnedAnnouncements />}
-        items={feed.items}
-        keyOf={({ match }) => match.id}
-        renderItem={(entry) => <FeedCard entry={entry} onKudos={feed.toggleKudos} />}
+        query={query}
+        header={<><PinnedAnnouncements /><ComingEvenings /></>}
+        items={items}
+        keyOf={(item) => ('match' in item ? item.match.id : item.id)}
+        renderItem={(item) => 'match' in item ? <FeedCard entry={item} onKudos={matches.toggleKudos} /> : <PlayedCard evening={item} kudos={<KudosChip kudos={item.kudos} onPress={() => evenings.toggleKudos(item)} />} />}
         empty={
           <EmptyState
             icon={Activity}

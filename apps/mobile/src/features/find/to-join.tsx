@@ -1,4 +1,5 @@
 import type { Format, Sport } from '@clubmatch/domain/sports';
+import { ComingEvenings } from '../evenings/coming-evenings';
 import { OpenGames } from '../games/open-games';
 import { OtherLevels } from '../games/other-levels';
 import { SeekingGroups } from '../groups/group-card';
@@ -7,6 +8,7 @@ import { SeekingGroups } from '../groups/group-card';
 export function ToJoin({ sport, format }: { sport: Sport; format: Format }) {
   return (
     <>
+      <ComingEvenings sport={sport} />
       <OpenGames sport={sport} format={format} />
       <SeekingGroups sport={sport} format={format} />
       <OtherLevels sport={sport} format={format} />

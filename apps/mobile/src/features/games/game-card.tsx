@@ -1,6 +1,4 @@
 import type { Game } from '@clubmatch/contract/games';
-import { inRange } from '@clubmatch/domain/games';
-import { selfLevels } from '@clubmatch/domain/joining';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -15,20 +13,16 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { CourtBadge } from '../courts/court-badge';
-import { useLevelNames } from '../members/level-names';
 import { useGameName } from '../plans/game-name';
 import { JoinButtons } from './join-buttons';
+import { useLevelRange } from './level-range';
 
 export const isOn = ({ status }: Game) => status === 'open' || status === 'full';
 
 export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { nameOf } = useLevelNames();
-  const { lowestLevel, highestLevel } = game;
-  const levels = selfLevels.every((level) => inRange(level, game))
-    ? t('games.anyLevel')
-    : [...new Set([lowestLevel, highestLevel].map(nameOf))].join(' – ');
+  const levels = useLevelRange(game);
   const about = [
     useGameName()(game),
     game.category && t(`games.category.${game.category}`),

@@ -8,7 +8,7 @@ const weeks = [
 ];
 const open = (hours) =>
   renderScreen(<OverviewScreen />, {
-    api: { 'overview.get': () => ({ listed: 120, registered: 30, weeks, hours }) },
+    api: { 'overview.get': () => ({ listed: 120, registered: 30, weeks, hours, players: 21, evenings: 1, groups: 2 }) },
   });
 
 test('every chart is also there in words', async () => {
@@ -18,6 +18,7 @@ test('every chart is also there in words', async () => {
   ]);
 
   expect(await screen.findByText('of 120 on the list (25%)')).toBeOnTheScreen();
+  expect(screen.getByText('different members played')).toBeOnTheScreen();
   expect(screen.getByLabelText('Matches per week. 28 Dec: 3, 4 Jan: 5')).toBeOnTheScreen();
   expect(
     screen.getByText('Most matches start on Tue 19:00 (6) and Sat 10:00 (2).'),

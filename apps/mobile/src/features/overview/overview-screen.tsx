@@ -17,7 +17,7 @@ export function OverviewScreen() {
   return (
     <Screen title={t('admin.pages.overview')} back="/admin" onRefresh={query.refresh}>
       <Loaded query={query}>
-        {({ listed, registered, weeks, hours }) => (
+        {({ listed, registered, weeks, hours, ...counts }) => (
           <>
             <Trend
               of="registered"
@@ -28,6 +28,16 @@ export function OverviewScreen() {
               })}
             />
             <Trend of="matches" weeks={weeks} caption={t('overview.thisWeek')} />
+            <Section title={t('overview.play')} aside={t('overview.weeks', { weeks: weeks.length })}>
+              <Card>
+                {(['players', 'evenings', 'groups'] as const).map((what) => (
+                  <Row key={what} align="baseline" wrap accessible>
+                    <Text variant="title">{counts[what]}</Text>
+                    <Text color="muted">{t(`overview.${what}`, { count: counts[what] })}</Text>
+                  </Row>
+                ))}
+              </Card>
+            </Section>
             <Section
               title={t('overview.hours')}
               aside={t('overview.weeks', { weeks: weeks.length })}

@@ -22,6 +22,7 @@ import { useSignOut } from '@/ui/sign-out';
 import { Text } from '@/ui/text';
 import { ClubsRow } from '../accounts/clubs-screen';
 import { AdminRow } from '../admin/admin-row';
+import { OrganiserRow } from '../evenings/evenings-screen';
 import { CalendarRow } from '../calendar/calendar-rows';
 import { ContactRow } from '../clubs/contact';
 import { OwnDuos } from '../duos/own-duos';
@@ -70,6 +71,7 @@ export function ProfileScreen() {
         </Row>
       </Card>
       {me.isAdmin && <AdminRow />}
+      <OrganiserRow />
       <PlayerRecord memberId={me.id} />
       <OwnDuos />
       <Section title={t('members.settings')}>

@@ -134,7 +134,6 @@ export const en = {
   organising: 'Organising',
   changeCourts: 'Change the courts of this date',
   changePlan: 'Change the plan',
-  move: 'Move this date',
   skip: 'Call off this date',
   skipTitle: 'Call off this date for everybody?',
   restore: 'Put this date back on',

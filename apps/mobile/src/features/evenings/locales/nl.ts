@@ -135,7 +135,6 @@ export const nl: typeof en = {
   organising: 'Organiseren',
   changeCourts: 'Banen van deze datum wijzigen',
   changePlan: 'Opzet wijzigen',
-  move: 'Deze datum verzetten',
   skip: 'Deze datum afzeggen',
   skipTitle: 'Deze datum voor iedereen afzeggen?',
   restore: 'Toch laten doorgaan',

@@ -1,0 +1,1 @@
+export { EveningScreen as default } from '@/features/evenings/evening-screen';

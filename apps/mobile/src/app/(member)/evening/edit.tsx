@@ -1,0 +1,1 @@
+export { EditEveningScreen as default } from '@/features/evenings/plan-screens';

@@ -1,0 +1,1 @@
+export { NewEveningScreen as default } from '@/features/evenings/plan-screens';

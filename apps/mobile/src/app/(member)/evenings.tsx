@@ -1,0 +1,1 @@
+export { EveningsScreen as default } from '@/features/evenings/evenings-screen';
