@@ -36,6 +36,14 @@ const NEVER = {
     union all (
       select id from match where status = 'confirmed'
       except select match_id from rating_change where not voided)`,
+  "an evening's rounds have a gap": sql`
+    select game_id from evening_round group by 1 having max(number) <> count(*)`,
+  'somebody is on two courts in one round': sql`
+    select player from pairing, unnest(a || b) player group by game_id, round, player having count(*) > 1`,
+  'an evening moved a level twice, or not at all': sql`
+    select holder_id from rating where sport = 'padel' and ranking = 'doubles' and evenings_played <> (
+      select count(distinct game_id) from pairing join evening using (game_id)
+      where closed_at is not null and score_a is not null and holder_id = any (a || b))`,
   'a message is there twice': sql`
     select body from message where body is not null group by 1 having count(*) > 1`,
   "a thread's numbers have a gap": sql`

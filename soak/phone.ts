@@ -29,9 +29,11 @@ const WITH_CLIENT_ID: Record<string, (answer: never) => unknown> = {
   'chat.send': whole,
   'courts.book': whole,
   'duos.invite': () => undefined,
+  'evenings.plan': whole,
   'games.create': whole,
   'games.repeat': whole,
   'results.report': ({ match }: Result) => match.id,
+  'rounds.score': whole,
   'safety.report': whole,
 };
 

@@ -4,6 +4,7 @@ import { adminActs } from './acts/admin';
 import { arranging } from './acts/arranging';
 import { clubLife } from './acts/club-life';
 import { doubles } from './acts/doubles';
+import { evenings } from './acts/evenings';
 import { playing } from './acts/playing';
 import type { Act } from './acts/turn';
 import { audit } from './audit';
@@ -24,7 +25,7 @@ interface Plan {
   onDay?: (day: number) => void;
 }
 
-const memberActs = [...arranging, ...doubles, ...playing, ...clubLife];
+const memberActs = [...arranging, ...doubles, ...playing, ...clubLife, ...evenings];
 
 /** Others got there first, or the rules say no. Anything else is a fault. */
 const FAIR_REFUSALS = [403, 404, 409, 429];

@@ -41,6 +41,10 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
   const hosted = (await (await apiOf('fatima')).agenda.get()).games.find(({ actions }) =>
     actions.includes('edit'),
   );
+  const [underWay, coming] = (await admin.evenings.list({})).items.map(
+    ({ id }) => `/evening/${id}`,
+  );
+  const [played] = (await api.evenings.played({})).items;
 
   const stopsOf = (as: string, ...stops: (string | string[])[]) =>
     stops.map((stop) => {
@@ -85,6 +89,10 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       `/game/${game?.id}`,
       '/game/new?sport=padel&format=doubles',
       ['/game/new', 'Partner: empty seat|Partner: lege plek'],
+      '/evenings',
+      `${underWay}`,
+      `${coming}`,
+      `/evening/${played?.id}`,
       '/invite',
       '/chats',
       `/chat/${thread?.id}`,
@@ -133,7 +141,14 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
         '/announcements',
         '/settings',
         '/log',
+        '/evenings',
       ].map((path) => `/admin${path}`),
+      '/evening/new',
+      `${underWay}`,
+      [`${underWay}`, 'Baan 1'],
+      [`${underWay}`, 'Swap two players|Twee spelers wisselen'],
+      [`${underWay}`, 'Players|Spelers', 'Lotte Jansen'],
+      `${coming}`.replace('/evening/', '/evening/edit?id='),
     ),
   ];
 }

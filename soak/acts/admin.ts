@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { challenge } from './arranging';
+import { runEvening } from './evenings';
 import { type Act, dateIn, words } from './turn';
 
 const asUpload = (...lines: string[]) => ({ content: btoa(lines.join('\n')) });
@@ -59,4 +60,4 @@ const seeOffNewcomer: Act = async (turn) => {
 };
 
 /** Each of these, every day. */
-export const adminActs = [bookCourts, rule, keepOrder, seeOffNewcomer];
+export const adminActs = [runEvening, bookCourts, rule, keepOrder, seeOffNewcomer];

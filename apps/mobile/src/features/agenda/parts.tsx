@@ -88,7 +88,8 @@ export function useAgendaParts() {
       parts.incoming.push(<RefusedReport key={report.id} unsent={report} />);
   }
 
-  if (courtScores.some(({ refusal }) => refusal)) parts.incoming.push(<RefusedScores key="evenings" />);
+  if (courtScores.some(({ refusal }) => refusal))
+    parts.incoming.push(<RefusedScores key="evenings" />);
 
   // "Nothing planned" needs the word of both.
   const known = results.data ?? partNames.some((name) => parts[name].length > 0);

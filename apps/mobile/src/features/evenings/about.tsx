@@ -17,7 +17,8 @@ export function About({ evening }: { evening: EveningPage }) {
   const { t } = useTranslation();
   const format = useFormat();
   const follow = useFollow();
-  const { id, style, pointsTotal, roundMinutes, courts, courtNames, threadId, otherDates } = evening;
+  const { id, style, pointsTotal, roundMinutes, courts, courtNames, threadId, otherDates } =
+    evening;
   const rules = [
     t(`evenings.styleHints.${style}`),
     ...(pointsTotal ? [t('evenings.toTotal', { total: pointsTotal })] : []),

@@ -32,7 +32,9 @@ export function EveningScreen() {
       title={evening?.name ?? t('evenings.title')}
       query={query}
       status={isOver ? { label: t(`evenings.status.${status}`), good: false } : undefined}
-      footer={status === 'open' && evening?.actions.includes('organise') && <Draw evening={evening} />}
+      footer={
+        status === 'open' && evening?.actions.includes('organise') && <Draw evening={evening} />
+      }
     >
       {(loaded) => <Evening evening={loaded} />}
     </PlanScreen>
@@ -61,7 +63,9 @@ function Evening({ evening }: { evening: EveningPage }) {
   return (
     <>
       <RefusedScores eveningId={id} />
-      {status === 'open' && latest && <OwnCourt evening={evening} round={latest} onScore={onScore} />}
+      {status === 'open' && latest && (
+        <OwnCourt evening={evening} round={latest} onScore={onScore} />
+      )}
       {!isPlaying && <EveningCard evening={evening} />}
       {latest && (
         <Segmented

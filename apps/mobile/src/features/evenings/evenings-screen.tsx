@@ -24,7 +24,9 @@ export function EveningsScreen() {
       title={t('evenings.listTitle')}
       back="/find"
       onRefresh={query.refresh}
-      footer={query.data?.mayPlan && <Button icon={Plus} label={t('evenings.plan')} onPress={plan} />}
+      footer={
+        query.data?.mayPlan && <Button icon={Plus} label={t('evenings.plan')} onPress={plan} />
+      }
     >
       <Loaded query={query}>
         {({ items, mayPlan, paused }) => (

@@ -30,7 +30,12 @@ import { useClose, useMove, useSetCourts, useSetSkipped, useSetState } from './q
 /** What an organiser can do with this date and with its series. */
 export function Organising({ evening }: { evening: EveningPage }) {
   const { t } = useTranslation();
-  const [close, move, setSkipped, setState] = [useClose(), useMove(), useSetSkipped(), useSetState()];
+  const [close, move, setSkipped, setState] = [
+    useClose(),
+    useMove(),
+    useSetSkipped(),
+    useSetState(),
+  ];
   const [sheet, setSheet] = useState<'move' | 'courts'>();
   const { id, seriesId, seriesState, screenLink, plan, rounds, style } = evening;
   const may = (action: EveningAction) => evening.actions.includes(action);
@@ -57,9 +62,12 @@ export function Organising({ evening }: { evening: EveningPage }) {
   const resume = () =>
     setState.attempt({ id: seriesId, state: 'running' }, () => router.replace('/evenings'));
 
-  const row = (icon: Glyph, title: string, onPress: () => unknown, more?: Partial<ListRowProps>) => (
-    <ListRow key={title} disabled={close.blocked} {...{ icon, title, onPress, ...more }} />
-  );
+  const row = (
+    icon: Glyph,
+    title: string,
+    onPress: () => unknown,
+    more?: Partial<ListRowProps>,
+  ) => <ListRow key={title} disabled={close.blocked} {...{ icon, title, onPress, ...more }} />;
   const rows = [
     screenLink &&
       row(Monitor, t('evenings.screen'), () => Linking.openURL(screenLink), {
@@ -74,7 +82,9 @@ export function Organising({ evening }: { evening: EveningPage }) {
       row(CalendarCheck, t('evenings.restore'), () => setSkipped.attempt({ id, skipped: false })),
     plan && row(Pencil, t('evenings.changePlan'), () => router.push(`/evening/edit?id=${id}`)),
     seriesState === 'paused' && row(Play, t('evenings.series.running'), resume),
-    repeats && seriesState === 'running' && row(Pause, t('evenings.series.paused'), () => stop('paused')),
+    repeats &&
+      seriesState === 'running' &&
+      row(Pause, t('evenings.series.paused'), () => stop('paused')),
     repeats && row(Square, t('evenings.series.ended'), () => stop('ended'), { danger: true }),
   ].filter(Boolean);
   if (rows.length === 0) return null;

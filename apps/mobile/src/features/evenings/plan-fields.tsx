@@ -72,7 +72,10 @@ export function PlanFields({ sport, value, onChange, errors, changing }: Props) 
         sport={sport}
         value={value}
         onChange={(next) =>
-          onChange({ ...next, ...(places === placesFor(courts) && { places: placesFor(next.courts) }) })
+          onChange({
+            ...next,
+            ...(places === placesFor(courts) && { places: placesFor(next.courts) }),
+          })
         }
       />
       <Select
@@ -106,7 +109,10 @@ export function PlanFields({ sport, value, onChange, errors, changing }: Props) 
         <Select
           grow
           label={t('evenings.roundMinutes')}
-          options={[...numbered(roundLengths, format.minutes), { value: 0, label: t('evenings.noClock') }]}
+          options={[
+            ...numbered(roundLengths, format.minutes),
+            { value: 0, label: t('evenings.noClock') },
+          ]}
           value={value.roundMinutes ?? 0}
           onChange={(minutes) => onChange({ roundMinutes: minutes || null })}
         />

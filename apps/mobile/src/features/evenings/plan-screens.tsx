@@ -24,7 +24,10 @@ function usePlanForm(start: EveningPlan) {
   useLeaveGuard(isDirty);
   function onChange(changes: Partial<EveningPlan>) {
     for (const name of Object.keys(changes) as (keyof EveningPlan)[])
-      form.setValue(name, changes[name] ?? null, { shouldDirty: true, shouldValidate: isSubmitted });
+      form.setValue(name, changes[name] ?? null, {
+        shouldDirty: true,
+        shouldValidate: isSubmitted,
+      });
   }
   return { form, fields: { value, errors, onChange } };
 }
@@ -51,7 +54,14 @@ export function NewEveningScreen() {
     <Screen
       title={t('evenings.plan')}
       back="/evenings"
-      footer={<FormSubmit form={form} action={plan} submitLabel={t('evenings.planIt')} onSubmit={submit} />}
+      footer={
+        <FormSubmit
+          form={form}
+          action={plan}
+          submitLabel={t('evenings.planIt')}
+          onSubmit={submit}
+        />
+      }
     >
       <SportPicker
         options={options}
@@ -86,7 +96,13 @@ export function EditEveningScreen() {
   );
 }
 
-function EditForm({ evening: { seriesId, sport }, plan }: { evening: EveningPage; plan: EveningPlan }) {
+function EditForm({
+  evening: { seriesId, sport },
+  plan,
+}: {
+  evening: EveningPage;
+  plan: EveningPlan;
+}) {
   const { t } = useTranslation();
   const change = useChangePlan();
   const { form, fields } = usePlanForm(plan);

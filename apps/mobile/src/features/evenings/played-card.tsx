@@ -18,7 +18,12 @@ export function PlayedCard({ evening, kudos }: { evening: PlayedEvening; kudos: 
   const about = [t(`sport.${sport}`), t(`evenings.styles.${style}`), format.relativeDay(start)];
   return (
     <Card gap="xs" testID="feed-evening" style={{ paddingBottom: space.sm }}>
-      <ListRow prominent title={name} subtitle={about.join(' · ')} onPress={() => openEvening(id)} />
+      <ListRow
+        prominent
+        title={name}
+        subtitle={about.join(' · ')}
+        onPress={() => openEvening(id)}
+      />
       {best.map(({ person, place }) => (
         <Row key={person.id} accessible>
           <Text variant="label" color="muted">

@@ -63,7 +63,9 @@ export function Players({ evening }: { evening: EveningPage }) {
         );
       })}
       {adding && <AddPlayers evening={evening} onClose={() => setAdding(false)} />}
-      {chosen && <PlayerSheet evening={evening} player={chosen} onClose={() => choose(undefined)} />}
+      {chosen && (
+        <PlayerSheet evening={evening} player={chosen} onClose={() => choose(undefined)} />
+      )}
     </>
   );
 }

@@ -97,7 +97,9 @@ function SwapSheet({ evening, round, onClose }: Props & { onClose: () => void })
 
   function toggle(id: string) {
     entry.renew();
-    setChosen(chosen.includes(id) ? chosen.filter((each) => each !== id) : [...chosen, id].slice(-2));
+    setChosen(
+      chosen.includes(id) ? chosen.filter((each) => each !== id) : [...chosen, id].slice(-2),
+    );
   }
   const which = { id: evening.id, roundId: round.id, entryId: entry.id };
   return (
@@ -108,7 +110,9 @@ function SwapSheet({ evening, round, onClose }: Props & { onClose: () => void })
         <>
           <OfflineNote action={swap} />
           <Button
-            label={otherId ? t('evenings.swapThese', { names: names.team(chosen) }) : t('evenings.swap')}
+            label={
+              otherId ? t('evenings.swapThese', { names: names.team(chosen) }) : t('evenings.swap')
+            }
             busy={swap.busy}
             disabled={swap.blocked || !chosen.some((id) => playing.includes(id)) || !otherId}
             onPress={() => oneId && otherId && swap.attempt({ ...which, oneId, otherId }, onClose)}

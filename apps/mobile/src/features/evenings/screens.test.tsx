@@ -70,7 +70,9 @@ test('a score without signal is sent later, for the right side', async () => {
 
 test('a score that is refused later stays on the screen, with the reason', async () => {
   await enterOffline(jest.fn(() => refuse('score_differs')));
-  expect(await screen.findByText(/9–15.*Somebody else has entered another score/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/9–15.*Somebody else has entered another score/),
+  ).toBeOnTheScreen();
 });
 
 test('somebody who cannot sign up reads why, and gets no button', async () => {

@@ -6,7 +6,13 @@ const timeOf = (item: FeedEntry | PlayedEvening) =>
   Date.parse('match' in item ? item.match.start : item.closedAt);
 
 /** Before this time, a list may have items that are not loaded yet. */
-function loadedSince({ items, hasMore }: { items?: (FeedEntry | PlayedEvening)[]; hasMore: boolean }) {
+function loadedSince({
+  items,
+  hasMore,
+}: {
+  items?: (FeedEntry | PlayedEvening)[];
+  hasMore: boolean;
+}) {
   const oldest = items?.at(-1);
   return hasMore && oldest ? timeOf(oldest) : -Infinity;
 }
@@ -20,6 +26,13 @@ export function useClubFeed() {
     .sort((one, other) => timeOf(other) - timeOf(one));
   const { hasMore, isLoadingMore, loadMore } = behind;
   const refresh = () => Promise.all([matches.refresh(), evenings.refresh()]);
-  const query = { data: matches.data, error: matches.error, refresh, hasMore, isLoadingMore, loadMore };
+  const query = {
+    data: matches.data,
+    error: matches.error,
+    refresh,
+    hasMore,
+    isLoadingMore,
+    loadMore,
+  };
   return { query, items, matches, evenings };
 }

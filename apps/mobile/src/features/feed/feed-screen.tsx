@@ -18,10 +18,24 @@ export function FeedScreen() {
     <Screen tab title={t('tabs.feed')} scroll={false}>
       <List
         query={query}
-        header={<><PinnedAnnouncements /><ComingEvenings /></>}
+        header={
+          <>
+            <PinnedAnnouncements />
+            <ComingEvenings />
+          </>
+        }
         items={items}
         keyOf={(item) => ('match' in item ? item.match.id : item.id)}
-        renderItem={(item) => 'match' in item ? <FeedCard entry={item} onKudos={matches.toggleKudos} /> : <PlayedCard evening={item} kudos={<KudosChip kudos={item.kudos} onPress={() => evenings.toggleKudos(item)} />} />}
+        renderItem={(item) =>
+          'match' in item ? (
+            <FeedCard entry={item} onKudos={matches.toggleKudos} />
+          ) : (
+            <PlayedCard
+              evening={item}
+              kudos={<KudosChip kudos={item.kudos} onPress={() => evenings.toggleKudos(item)} />}
+            />
+          )
+        }
         empty={
           <EmptyState
             icon={Activity}

@@ -19,25 +19,25 @@ export function LevelFields({ value: { lowestLevel, highestLevel }, onChange }: 
     };
   });
   return (
-          <FieldRow>
-            <Select
-              grow
-              label={t('games.lowestLevel')}
-              options={levels}
-              value={lowestLevel}
-              onChange={(level) =>
-                onChange({ lowestLevel: level, highestLevel: Math.max(level, highestLevel) })
-              }
-            />
-            <Select
-              grow
-              label={t('games.highestLevel')}
-              options={levels}
-              value={highestLevel}
-              onChange={(level) =>
-                onChange({ lowestLevel: Math.min(level, lowestLevel), highestLevel: level })
-              }
-            />
-          </FieldRow>
+    <FieldRow>
+      <Select
+        grow
+        label={t('games.lowestLevel')}
+        options={levels}
+        value={lowestLevel}
+        onChange={(level) =>
+          onChange({ lowestLevel: level, highestLevel: Math.max(level, highestLevel) })
+        }
+      />
+      <Select
+        grow
+        label={t('games.highestLevel')}
+        options={levels}
+        value={highestLevel}
+        onChange={(level) =>
+          onChange({ lowestLevel: Math.min(level, lowestLevel), highestLevel: level })
+        }
+      />
+    </FieldRow>
   );
 }

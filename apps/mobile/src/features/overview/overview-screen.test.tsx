@@ -8,7 +8,17 @@ const weeks = [
 ];
 const open = (hours) =>
   renderScreen(<OverviewScreen />, {
-    api: { 'overview.get': () => ({ listed: 120, registered: 30, weeks, hours, players: 21, evenings: 1, groups: 2 }) },
+    api: {
+      'overview.get': () => ({
+        listed: 120,
+        registered: 30,
+        weeks,
+        hours,
+        players: 21,
+        evenings: 1,
+        groups: 2,
+      }),
+    },
   });
 
 test('every chart is also there in words', async () => {

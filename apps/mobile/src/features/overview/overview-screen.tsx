@@ -28,7 +28,10 @@ export function OverviewScreen() {
               })}
             />
             <Trend of="matches" weeks={weeks} caption={t('overview.thisWeek')} />
-            <Section title={t('overview.play')} aside={t('overview.weeks', { weeks: weeks.length })}>
+            <Section
+              title={t('overview.play')}
+              aside={t('overview.weeks', { weeks: weeks.length })}
+            >
               <Card>
                 {(['players', 'evenings', 'groups'] as const).map((what) => (
                   <Row key={what} align="baseline" wrap accessible>
