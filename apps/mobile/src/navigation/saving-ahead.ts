@@ -36,6 +36,7 @@ function plans(agenda: Output<'agenda.get'>): Wanted[] {
     ...matches.map((match) => copy('matches.get', { id: match.id }, match)),
     ...challenges.map((challenge) => copy('challenges.get', { id: challenge.id }, challenge)),
     ...games.map((game) => copy('games.get', { id: game.id }, game)),
+    ...agenda.evenings.map(({ id }) => load('evenings.get', { id }, { own: true, leadsTo: chatOf })),
     ...[...matches, ...challenges, ...games].flatMap(chatOf),
   ];
 }
@@ -84,6 +85,7 @@ function tabsOf(sport: Sport, { club }: Me) {
       load('find.search', { sport, format, ...week }, paged),
       load('games.list', { sport, format }, paged),
     ]),
+    load('evenings.list', { sport }),
     load('find.fours', { sport, ...week }),
     ...rankingsOf(sport).flatMap((ranking) => [
       load('ratings.ranking', { sport, ranking }, paged),
@@ -100,6 +102,8 @@ const wantedBy = (me: Me, language: Language) => [
   load('safety.standing', undefined),
   load('duos.mine', undefined),
   load('feed.list', {}, paged),
+  load('evenings.list', {}),
+  load('evenings.played', {}, paged),
   load('announcements.pinned', undefined),
   load('ratings.standings', { id: me.id }),
   load('feed.list', { memberId: me.id }, paged),

@@ -4,6 +4,7 @@ import { type Expression, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { maskBlocked } from '../../platform/mask-blocked';
 import { courtOf } from '../courts/holds';
+import { selectEvenings } from '../evenings/evening';
 import { sidesOf } from '../matches/own-matches';
 import { words } from './words';
 
@@ -46,6 +47,25 @@ export async function eventsOf(scope: ClubScope, memberId: string, which: Expres
 }
 
 type Event = Awaited<ReturnType<typeof eventsOf>>[number];
+
+/** The club evenings since this time in which the member has a place, or had one on the night. */
+export async function eveningsOf(scope: ClubScope, memberId: string, since: Date): Promise<Event[]> {
+  const evenings = await selectEvenings(scope)
+    .innerJoin('gameSeat as seat', 'seat.gameId', 'game.id')
+    .select(sql<string>`(select name || ', ' || city from club)`.as('location'))
+    .where('seat.memberId', '=', memberId)
+    .where(
+      sql<boolean>`(seat.state = 'in'
+        or exists (select from attendance where (game_id, member_id) = (game.id, seat.member_id)))`,
+    )
+    .where('game.startsAt', '>', since)
+    .execute();
+  const { publicUrl } = scope.services.settings;
+  return evenings.map(({ id, name: title, startsAt, endsAt, isOff: off, location }) => {
+    return { id, revision: 0, startsAt, endsAt, off, title, location, url: `${publicUrl}/evening/${id}` };
+  });
+}
+
 type Property = [name: string, type: string, value: string | number];
 
 const utc = (instant: Date) => `${instant.toISOString().slice(0, 19)}Z`;

@@ -6,7 +6,7 @@ import { type MemberScope, inClub, inSystem } from '../../platform/database/scop
 import { digest } from '../../platform/digest';
 import { notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { eventsOf, writeCalendar } from './events';
+import { eveningsOf, eventsOf, writeCalendar } from './events';
 
 const DAYS_BACK = 60;
 
@@ -38,10 +38,12 @@ async function calendarAt(services: Services, token: string): Promise<string> {
       .executeTakeFirstOrThrow(notFound),
   );
   return inClub(services, clubId, 'read', async (scope) => {
-    const recent = sql<boolean>`me.starts_at > ${new Date(+scope.now - DAYS_BACK * DAY)}`;
-    return writeCalendar(await eventsOf(scope, memberId, recent), scope.now, {
-      subscription: true,
-    });
+    const since = new Date(+scope.now - DAYS_BACK * DAY);
+    const events = [
+      ...(await eventsOf(scope, memberId, sql<boolean>`me.starts_at > ${since}`)),
+      ...(await eveningsOf(scope, memberId, since)),
+    ];
+    return writeCalendar(events, scope.now, { subscription: true });
   });
 }
 

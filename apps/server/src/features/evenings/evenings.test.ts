@@ -180,6 +180,18 @@ test('all whom it suits hear of a new series, and only its followers of later da
   expect((await other.api.evenings.get({ id })).threadId).toBeNull();
 });
 
+test('a place is in the calendar subscription, and stays there as cancelled when the date is off', async () => {
+  const { admin, members } = await scene(1);
+  const id = await planEvening(admin);
+  const { url } = await members[0].api.calendar.renew();
+  const calendar = async () => (await fetch(world.url + new URL(url).pathname)).text();
+  expect(await calendar()).not.toContain('Americano');
+  await members[0].api.evenings.join({ id });
+  expect(await calendar()).toMatch(/DTSTART:20270104T183000Z.*CONFIRMED.*Monday Americano/s);
+  await admin.api.evenings.setSkipped({ id, skipped: true });
+  expect(await calendar()).toMatch(/CANCELLED.*Monday Americano/s);
+});
+
 test('planning twice under one id makes one series', async () => {
   const { admin } = await scene(0);
   const plan = anEveningPlan();

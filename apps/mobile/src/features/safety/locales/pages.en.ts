@@ -60,6 +60,11 @@ export const privacy = {
       text: 'Which groups you are in, your role, and your answer for each date. The others in a group see that answer, also when it is a holiday or another match, and how often you played and sat out.',
       kept: 'Your role until you leave the group, and your answers until your account is deleted. The name of a group stays with the group.',
     },
+    evenings: {
+      title: 'Club evenings',
+      text: 'Which evenings you signed up for and checked in at, with whom you played, your scores, and whether you are an organiser. On the night, a screen in the clubhouse can show your short name to anybody with its link.',
+      kept: 'They are the other players\' history too, so they stay. After deletion they read "Former member".',
+    },
     messages: {
       title: 'Chat messages',
       text: 'What you wrote and when, and how far you have read.',

@@ -65,6 +65,11 @@ export const privacy: typeof en.privacy = {
       text: 'In welke groepen je zit, je rol, en je antwoord per datum. De anderen in een groep zien dat antwoord, ook als het een vakantie of een andere wedstrijd is, en hoe vaak je speelde en oversloeg.',
       kept: 'Je rol tot je de groep verlaat, en je antwoorden tot je account is verwijderd. De naam van een groep blijft bij de groep.',
     },
+    evenings: {
+      title: 'Clubavonden',
+      text: 'Voor welke avonden je je opgaf en incheckte, met wie je speelde, je scores, en of je organisator bent. Op de avond zelf kan een scherm in het clubhuis je korte naam tonen aan iedereen met de link.',
+      kept: 'Het is ook de geschiedenis van de andere spelers, dus dit blijft. Na verwijdering staat er "Oud-lid".',
+    },
     messages: {
       title: 'Chatberichten',
       text: 'Wat je schreef en wanneer, en tot waar je hebt gelezen.',
