@@ -36,7 +36,9 @@ function plans(agenda: Output<'agenda.get'>): Wanted[] {
     ...matches.map((match) => copy('matches.get', { id: match.id }, match)),
     ...challenges.map((challenge) => copy('challenges.get', { id: challenge.id }, challenge)),
     ...games.map((game) => copy('games.get', { id: game.id }, game)),
-    ...agenda.evenings.map(({ id }) => load('evenings.get', { id }, { own: true, leadsTo: chatOf })),
+    ...agenda.evenings.map(({ id }) =>
+      load('evenings.get', { id }, { own: true, leadsTo: chatOf }),
+    ),
     ...[...matches, ...challenges, ...games].flatMap(chatOf),
   ];
 }

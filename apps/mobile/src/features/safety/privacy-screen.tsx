@@ -15,6 +15,8 @@ const stored = [
   'account',
   'profile',
   'play',
+  'groups',
+  'evenings',
   'messages',
   'notices',
   'invitations',

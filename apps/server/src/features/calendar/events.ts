@@ -49,7 +49,11 @@ export async function eventsOf(scope: ClubScope, memberId: string, which: Expres
 type Event = Awaited<ReturnType<typeof eventsOf>>[number];
 
 /** The club evenings since this time in which the member has a place, or had one on the night. */
-export async function eveningsOf(scope: ClubScope, memberId: string, since: Date): Promise<Event[]> {
+export async function eveningsOf(
+  scope: ClubScope,
+  memberId: string,
+  since: Date,
+): Promise<Event[]> {
   const evenings = await selectEvenings(scope)
     .innerJoin('gameSeat as seat', 'seat.gameId', 'game.id')
     .select(sql<string>`(select name || ', ' || city from club)`.as('location'))
@@ -62,7 +66,16 @@ export async function eveningsOf(scope: ClubScope, memberId: string, since: Date
     .execute();
   const { publicUrl } = scope.services.settings;
   return evenings.map(({ id, name: title, startsAt, endsAt, isOff: off, location }) => {
-    return { id, revision: 0, startsAt, endsAt, off, title, location, url: `${publicUrl}/evening/${id}` };
+    return {
+      id,
+      revision: 0,
+      startsAt,
+      endsAt,
+      off,
+      title,
+      location,
+      url: `${publicUrl}/evening/${id}`,
+    };
   });
 }
 
