@@ -12,12 +12,12 @@ import { entryAddress, hasNotJoined, isAdult, readSetting, saidNeverAgain } from
 
 const PAGE = 50;
 
-/** Each entry, with the invitation that went to the address that it has now. */
-const entriesAndInvitations = sql`list_entry entry left join club_invitation invitation
+/** Whoever has not joined, with the invitation that went to the address that they have now. */
+const notJoined = sql`(select * from list_entry entry where ${hasNotJoined}) entry left join club_invitation invitation
   on invitation.federation_no = entry.federation_no and invitation.address = ${entryAddress}`;
 
 const isInvitable = (scope: ClubScope) =>
-  sql`${hasNotJoined} and ${isAdult(scope)} and entry.email is not null and not ${saidNeverAgain}`;
+  sql`${isAdult(scope)} and entry.email is not null and not ${saidNeverAgain}`;
 
 /** A mail that failed through the mail server's fault is tried again by the next sending. */
 const needsInviting = (scope: ClubScope) =>
@@ -27,10 +27,7 @@ const needsReminding = (scope: ClubScope) =>
   sql`${isInvitable(scope)} and case when is_reminder then state = 'failed'
     else state in ('sent', 'unsure') and tried_at <= ${new Date(+scope.now - REMINDER_AFTER_DAYS * DAY)} end`;
 
-const isUndelivered = sql`${hasNotJoined} and state in ('refused', 'failed', 'unsure')`;
-
-const hasJoined = sql`exists (
-  select from member where member.federation_no = entry.federation_no and confirmed and ended_at is null)`;
+const isUndelivered = sql`state in ('refused', 'failed', 'unsure')`;
 
 type Counts = Pick<
   Mailing,
@@ -40,19 +37,20 @@ type Counts = Pick<
 
 export async function readMailing(scope: ClubScope): Promise<Mailing> {
   const { db, services } = scope;
-  const adult = sql`${hasNotJoined} and ${isAdult(scope)}`;
+  const adult = isAdult(scope);
   const { rows } = await sql<Counts>`
     select
       count(*) filter (where ${needsInviting(scope)}) as to_invite,
       count(*) filter (where ${needsReminding(scope)}) as to_remind,
-      count(*) filter (where ${hasNotJoined} and not ${isAdult(scope)}) as juniors,
+      count(*) filter (where not ${adult}) as juniors,
       count(*) filter (where ${adult} and entry.email is null) as without_address,
       count(*) filter (where ${adult} and ${saidNeverAgain}) as never_again,
-      count(*) filter (where state = 'waiting') as waiting,
-      count(*) filter (where state = 'sent') as sent,
+      (select count(*) from club_invitation where state = 'waiting') as waiting,
+      (select count(*) from club_invitation where state = 'sent') as sent,
       count(*) filter (where ${isUndelivered}) as undelivered,
-      count(*) filter (where state is not null and ${hasJoined}) as joined
-    from ${entriesAndInvitations}`.execute(db);
+      (select count(*) from club_invitation join member using (federation_no)
+        where confirmed and ended_at is null) as joined
+    from ${notJoined}`.execute(db);
   const [{ juniors, withoutAddress, neverAgain, ...counts }] = rows as [Counts];
   return {
     ...(await readSetting(scope)),
@@ -72,7 +70,7 @@ export async function listUndelivered({ db }: ClubScope, cursor: string | undefi
     why: 'refused' | 'failed' | 'unsure';
   }>`
     select entry.federation_no, full_name, search_name, email, state as why
-    from ${entriesAndInvitations}
+    from ${notJoined}
     where ${isUndelivered} and ${pastName(cursor, sql`search_name, entry.federation_no`)}
     order by search_name, entry.federation_no limit ${PAGE + 1}`.execute(db);
   return pageOf(rows, PAGE, (last) => [last.searchName, last.federationNo]);
@@ -101,7 +99,7 @@ export async function queueMails(scope: ClubScope, kind: 'invitation' | 'reminde
   const { rows } = await sql`
     insert into club_invitation (federation_no, address, is_reminder, state, due_at)
     select entry.federation_no, ${entryAddress}, ${isReminder}, 'waiting', ${scope.now}
-    from ${entriesAndInvitations} where ${isReminder ? needsReminding(scope) : needsInviting(scope)}
+    from ${notJoined} where ${isReminder ? needsReminding(scope) : needsInviting(scope)}
     on conflict (club_id, federation_no) do update set address = excluded.address,
       is_reminder = excluded.is_reminder, state = 'waiting', due_at = excluded.due_at, tries = 0
     returning 1`.execute(scope.db);
