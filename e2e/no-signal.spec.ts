@@ -1,5 +1,7 @@
 import { arrangeMatch } from '../apps/server/src/features/challenges/testing';
 import { say } from '../apps/server/src/features/chat/testing';
+import { planEvening } from '../apps/server/src/features/evenings/testing';
+import { formGroup } from '../apps/server/src/features/groups/testing';
 import { confirmedMatch } from '../apps/server/src/features/results/testing';
 import { field, tap } from './support/controls';
 import { expect, test } from './support/test';
@@ -15,6 +17,9 @@ test('journey: no signal, after a look at the Agenda alone', async ({ club, open
   await confirmedMatch(sanne, daan);
   const id = await arrangeMatch(sanne, tom, '2027-01-12T19:30:00+01:00');
   const { threadId } = await tom.api.matches.get({ id });
+  const group = await formGroup([daan, sanne], { name: 'Friday four', firstDate: '2027-01-15' });
+  const evening = await planEvening(await club.member({ admin: true }));
+  await sanne.api.evenings.join({ id: evening });
 
   const first = await openAs(sanne, '/agenda', { serviceWorkers: 'allow' });
   const browser = first.context();
@@ -61,7 +66,14 @@ test('journey: no signal, after a look at the Agenda alone', async ({ club, open
     await showsSaved(phone.getByTestId('feed-entry'));
     await openTab(phone, 'Profile');
     await showsSaved(phone.getByText('1,020'));
-    await openTab(phone, /Agenda/);
+  });
+
+  await test.step('her group and her club evening', async () => {
+    await phone.goto(`/group/${group}`);
+    await showsSaved(phone.getByText('Daan'));
+    await phone.goto(`/evening/${evening}`);
+    await showsSaved(phone.getByRole('heading', { name: 'Monday Americano' }));
+    await phone.goto('/agenda');
   });
 
   await test.step('the match and its new messages', async () => {

@@ -69,7 +69,7 @@ test('"Tomorrow" moves on at midnight', async ({ club, server, openAs }) => {
   const phone = await openAs(sanne, '/find');
   await phone.clock.install();
   await phone.reload();
-  await phone.getByRole('button', { name: /Next 7 days/ }).click();
+  await phone.getByRole('button', { name: /7 days/ }).click();
   const asked = phone.waitForResponse(/skipDays=1/);
   await phone.getByRole('radio', { name: 'Tomorrow' }).click();
   await asked;

@@ -16,6 +16,8 @@ import { useLanguage } from '@/i18n/language';
 /** Beside those with unread messages, and those of the member's plans. */
 const LATEST_CHATS = 10;
 
+const paged = { paged: true };
+
 const chatOf = ({ threadId: id }: { threadId?: string | null }) =>
   id ? [load('chat.thread', { id }), load('chat.messages', { id })] : [];
 
@@ -63,6 +65,7 @@ const ownNews = (language: Language) => [
     leadsTo: ({ items }) =>
       items.flatMap(({ id, next }) => [
         load('groups.get', { id }, { own: true, leadsTo: chatOf }),
+        load('groups.results', { id }, paged),
         ...(next ? [load('groups.date', { id: next.id }, { own: true })] : []),
       ]),
   }),
@@ -78,14 +81,13 @@ const ownNews = (language: Language) => [
   load('notifications.inbox', { language }, { own: true, paged: true }),
 ];
 
-const paged = { paged: true };
-
 function tabsOf(sport: Sport, { club }: Me) {
   const week = periodOf('week', club.now.slice(0, 10));
   return [
     ...formatsOf(sport).flatMap((format) => [
       load('find.search', { sport, format, ...week }, paged),
       load('games.list', { sport, format }, paged),
+      load('groups.seeking', { sport, format }, paged),
     ]),
     load('evenings.list', { sport }),
     load('find.fours', { sport, ...week }),
