@@ -9,13 +9,13 @@ export const Consent = type.enumerated(...consents);
 const Reason = type.enumerated(...reportReasons);
 const Kind = type.enumerated(...reportKinds);
 
-export const ReportForm = type({ reason: Reason, note: text(MAX_REPORT_NOTE, 0) });
+export const ConductReportForm = type({ reason: Reason, note: text(MAX_REPORT_NOTE, 0) });
 
 /** `subjectId` is the member's message or post. A report of the member has none. */
-const NewReport = ReportForm.merge({ id: Id, memberId: Id, kind: Kind, 'subjectId?': Id });
-export type NewReport = typeof NewReport.infer;
+const NewConductReport = ConductReportForm.merge({ id: Id, memberId: Id, kind: Kind, 'subjectId?': Id });
+export type NewConductReport = typeof NewConductReport.infer;
 
-export const Report = type({
+export const ConductReport = type({
   id: 'string',
   at: ClubTime,
   kind: Kind,
@@ -27,7 +27,7 @@ export const Report = type({
   reported: Person,
   entry: { federationNo: 'string', fullName: 'string', suspended: 'boolean', isAdmin: 'boolean' },
 });
-export type Report = typeof Report.infer;
+export type ConductReport = typeof ConductReport.infer;
 
 export const safety = {
   standing: memberRoute('GET', '/me/standing', 'Who can find and meet you')
@@ -52,14 +52,14 @@ export const safety = {
   ),
   unblock: memberRoute('DELETE', '/blocks/{id}', 'Lift your block').input(ById),
   report: memberRoute('POST', '/reports', 'Report a member, message or post to the admins').input(
-    NewReport,
+    NewConductReport,
   ),
 
   reports: adminRoute('GET', '/admin/reports', 'Open reports, oldest first')
     .meta(madeFrom('admin'))
     .input(Paging)
     .meta(madeFrom('admin'))
-    .output(type({ items: Report.array(), next: NextCursor, total: 'number' })),
+    .output(type({ items: ConductReport.array(), next: NextCursor, total: 'number' })),
   settleReport: adminRoute(
     'POST',
     '/admin/reports/{id}/outcome',

@@ -51,9 +51,9 @@ async function restoreOver(settings: Settings, backup: Backup, replace = false):
       await withProgress('Backing up what is there', () => backUp(services, kept));
       console.log(`What was there is kept in ${kept}.`);
     }
-    await withProgress('Restoring', (report) =>
+    await withProgress('Restoring', (setProgress) =>
       restore(connection, backup, {
-        onProgress: (rows) => report(`${rows} of ${backup.rows} rows`),
+        onProgress: (rows) => setProgress(`${rows} of ${backup.rows} rows`),
       }),
     );
   } finally {

@@ -24,7 +24,7 @@ function spellValue([field, value]: [string, unknown]): string {
   return typeof value === 'string' ? value : JSON.stringify(value);
 }
 
-function report(reading: Reading<object, RowProblem, string>, json: boolean | undefined): void {
+function printReading(reading: Reading<object, RowProblem, string>, json: boolean | undefined): void {
   const { rows, layout, refusal } = reading;
   const problems = refusal ? [refusal] : reading.problems;
   const leftOut = reading.problems.filter(leavesRowOut).length;
@@ -57,7 +57,7 @@ const members = fileCommand('members', MEMBER_FIELDS)
     const bytes = await loadFile(file, command);
     const reading = await readMemberFile(bytes, { ...choicesOf(options), today });
     const rows = reading.rows.map(({ bornFrom: _, ...row }) => row);
-    report({ ...reading, rows }, options.json);
+    printReading({ ...reading, rows }, options.json);
   });
 
 const bookings = fileCommand('bookings', BOOKING_FIELDS)
@@ -80,7 +80,7 @@ const bookings = fileCommand('bookings', BOOKING_FIELDS)
       end: spell(end),
     }));
     if (!options.json) console.log(`Bookings from ${from} to ${to}`);
-    report({ ...reading, rows }, options.json);
+    printReading({ ...reading, rows }, options.json);
   });
 
 export const checkCommand = new Command('check')

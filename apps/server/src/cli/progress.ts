@@ -3,7 +3,7 @@ const PATIENCE_MS = 2_000;
 /** Says what is going on once `work` takes a while. It writes to stderr: stdout is for results. */
 export async function withProgress<T>(
   doing: string,
-  work: (report: (howFar: string) => void) => Promise<T>,
+  work: (setProgress: (howFar: string) => void) => Promise<T>,
 ): Promise<T> {
   const { stderr } = process;
   const started = performance.now();
@@ -20,9 +20,9 @@ export async function withProgress<T>(
 
   const timer = setInterval(show, PATIENCE_MS / 4);
   try {
-    // The embedded database can keep timers waiting, so a report shows itself too.
-    return await work((report) => {
-      howFar = `${report} `;
+    // The embedded database can keep timers waiting, so each step is also a moment to show it.
+    return await work((progress) => {
+      howFar = `${progress} `;
       show();
     });
   } finally {

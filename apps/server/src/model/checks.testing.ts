@@ -37,11 +37,11 @@ export function expectToldOfEndings(
   now: Date,
 ): void {
   const own = notices.filter(({ memberId }) => memberId === phone.id);
-  const standing = plansOf(phone).flatMap(({ id, endsWith }) => (endsWith ? id : []));
+  const stillOn = plansOf(phone).flatMap(({ id, endsWith }) => (endsWith ? id : []));
   const untold = before.filter(
     ({ id, endsWith, until }) =>
       endsWith &&
-      !standing.includes(id) &&
+      !stillOn.includes(id) &&
       !(until && Date.parse(until) <= +now) &&
       !own.some(({ type, subjectId }) => subjectId === id || endsWith.includes(type)),
   );

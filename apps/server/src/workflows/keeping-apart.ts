@@ -4,7 +4,7 @@ import { markSuspended, nameAndNumber } from '../features/members/list';
 import { readEntry } from '../features/members/entries';
 import { addBlock } from '../features/safety/blocks';
 import { closeReport, removeReported } from '../features/safety/reports';
-import { recordConsent } from '../features/safety/standing';
+import { recordConsent } from '../features/safety/visibility';
 import type { MemberScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
 import { Refusal } from '../platform/refusal';

@@ -32,7 +32,7 @@ export function ChallengeCard({ challenge: saved, onOpen }: Props) {
   const name = useTeamName()(opponents);
   const gameName = useGameName();
   const pending = status === 'pending';
-  const deed = pending && (incoming ? 'challengesYou' : theirMoments.length > 0 && 'suggests');
+  const asks = pending && (incoming ? 'challengesYou' : theirMoments.length > 0 && 'suggests');
   return (
     <Card>
       <ListRow
@@ -41,8 +41,8 @@ export function ChallengeCard({ challenge: saved, onOpen }: Props) {
           onOpen ? <Faces players={opponents} size={44} /> : <FaceLinks players={opponents} />
         }
         title={
-          deed
-            ? t(`challenges.${deed}`, { name, count: opponents.length })
+          asks
+            ? t(`challenges.${asks}`, { name, count: opponents.length })
             : format.list(opponents.map(format.name))
         }
         subtitle={gameName(challenge)}

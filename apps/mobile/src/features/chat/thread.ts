@@ -40,10 +40,10 @@ export function createThread({ transport, threadId, memberId, saved }: Options) 
   function learn(news: Partial<MessagePage>) {
     state.set(withNews(state.get(), news));
     if (cursor !== undefined) cursor = endOfRun(messages(), cursor);
-    reportRead();
+    sendReadMark();
   }
 
-  function reportRead() {
+  function sendReadMark() {
     const upTo = cursor ?? 0;
     const known = Math.max(reported, state.get().reads[memberId] ?? 0);
     const isUnread = ({ seq, senderId }: Message) =>
@@ -139,7 +139,7 @@ export function createThread({ transport, threadId, memberId, saved }: Options) 
     /** Messages count as read only while the member has the thread in front of them. */
     watch(watched: boolean) {
       isWatched = watched;
-      reportRead();
+      sendReadMark();
     },
 
     async loadEarlier() {

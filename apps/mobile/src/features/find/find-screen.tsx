@@ -14,7 +14,7 @@ import { SportPicker, useFormatChoice, useSport } from '@/ui/sport-picker';
 import { useIsNarrow } from '@/ui/theme';
 import { SearchButton } from '../clubmates/search-button';
 import { type PeriodChoice, periodOf } from '../plans/periods';
-import { StandingNote } from '../safety/standing-note';
+import { VisibilityNote } from '../safety/visibility-note';
 import { Doubles } from './doubles';
 import { PeriodChip } from './period-chip';
 import type { Search } from './search';
@@ -51,7 +51,7 @@ export function FindScreen() {
       }
       header={
         <Column gap="none">
-          <StandingNote />
+          <VisibilityNote />
           <SportPicker {...sports} />
           <Row wrap justify="space-between" gap="none">
             {formats.options.length > 1 && (

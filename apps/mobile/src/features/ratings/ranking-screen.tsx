@@ -22,7 +22,7 @@ import { SportPicker, useSport } from '@/ui/sport-picker';
 import { EmptyState } from '@/ui/states';
 import { SearchField } from '@/ui/text-field';
 import { space } from '@/ui/theme';
-import { useSetOffRanking, useStanding } from '../safety/queries';
+import { useSetOffRanking, useVisibility } from '../safety/queries';
 import { ExplanationButton } from './explanation';
 import { PlaceCard } from './place-card';
 import { usePlace, useRanking, useStandings } from './queries';
@@ -33,7 +33,7 @@ export function RankingScreen() {
   const sport = useSport('all');
   const [chosen, choose] = useState<Ranking>('singles');
   const [search, setSearch] = useState<string | null>(null);
-  const offRanking = useStanding().data?.offRanking;
+  const offRanking = useVisibility().data?.offRanking;
   const stayOut = useSetOffRanking();
   const offered = rankingsOf(sport.value);
   const ranking = offered.includes(chosen) ? chosen : 'doubles';

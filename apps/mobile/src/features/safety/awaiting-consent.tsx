@@ -10,9 +10,9 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { ContactRow } from '../clubs/contact';
-import { useStanding } from './queries';
+import { useVisibility } from './queries';
 
-export const useAwaitsConsent = () => useStanding().data?.consent === 'nobody';
+export const useAwaitsConsent = () => useVisibility().data?.consent === 'nobody';
 
 type Frame = Pick<ComponentProps<typeof Screen>, 'title' | 'tab' | 'back'>;
 
@@ -21,7 +21,7 @@ export function AwaitingConsentScreen(frame: Frame) {
   const { t } = useTranslation();
   const { club } = useMe();
   return (
-    <Screen {...frame} onRefresh={useStanding().refresh}>
+    <Screen {...frame} onRefresh={useVisibility().refresh}>
       <EmptyState
         icon={HeartHandshake}
         title={t('safety.junior.title')}

@@ -1,7 +1,7 @@
 import { useAction } from '@/client/action';
 import { usePagedQuery, useQuery } from '@/client/query';
 
-export const useStanding = () => useQuery('safety.standing');
+export const useVisibility = () => useQuery('safety.standing');
 export const useHide = () => useAction('safety.hide');
 export const useSetOffRanking = () => useAction('safety.setOffRanking');
 export const useBlocks = () => useQuery('safety.blocks');

@@ -1,5 +1,5 @@
 import type { Person } from '@clubmatch/contract/fields';
-import { ReportForm } from '@clubmatch/contract/safety';
+import { ConductReportForm } from '@clubmatch/contract/safety';
 import { MAX_REPORT_NOTE, reportReasons } from '@clubmatch/domain/safety';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ export function useReporting(subject: Subject | undefined) {
   const { send } = useClientId();
   const [alsoBlock, setAlsoBlock] = useState(false);
   const report = useReport();
-  const form = useSchemaForm(ReportForm, { note: '' });
+  const form = useSchemaForm(ConductReportForm, { note: '' });
   const about = subject
     ? { kind: subject.kind, subjectId: subject.id }
     : { kind: 'member' as const };

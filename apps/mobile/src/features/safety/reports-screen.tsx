@@ -1,4 +1,4 @@
-import type { Report } from '@clubmatch/contract/safety';
+import type { ConductReport } from '@clubmatch/contract/safety';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
@@ -46,7 +46,7 @@ export function ReportsScreen() {
   );
 }
 
-function ReportCard({ report }: { report: Report }) {
+function ReportCard({ report }: { report: ConductReport }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { at, kind, reason, note, quote, reporter, reported, entry } = report;
@@ -81,7 +81,7 @@ function ReportCard({ report }: { report: Report }) {
   );
 }
 
-function Outcome({ report: { id, kind, reported, entry } }: { report: Report }) {
+function Outcome({ report: { id, kind, reported, entry } }: { report: ConductReport }) {
   const { t } = useTranslation();
   const me = useMe();
   const settle = useSettleReport();

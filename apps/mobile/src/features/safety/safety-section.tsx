@@ -9,26 +9,26 @@ import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Switch } from '@/ui/toggles';
-import { useHide, useSetOffRanking, useStanding } from './queries';
+import { useHide, useSetOffRanking, useVisibility } from './queries';
 
 /** The part of Profile about who can find the member. `children` are more switches. */
 export function SafetySection({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
-  const standing = useStanding();
+  const visibility = useVisibility();
   const hide = useHide();
   const stayOut = useSetOffRanking();
-  const consent = standing.data?.consent;
+  const consent = visibility.data?.consent;
 
   async function setHidden(hidden: boolean) {
-    standing.patch((known) => ({ ...known, hidden }));
+    visibility.patch((known) => ({ ...known, hidden }));
     if (!(await hide.attempt({ hidden })))
-      standing.patch((known) => ({ ...known, hidden: !hidden }));
+      visibility.patch((known) => ({ ...known, hidden: !hidden }));
   }
 
   async function setOffRanking(offRanking: boolean) {
-    standing.patch((known) => ({ ...known, offRanking }));
+    visibility.patch((known) => ({ ...known, offRanking }));
     if (!(await stayOut.attempt({ offRanking })))
-      standing.patch((known) => ({ ...known, offRanking: !offRanking }));
+      visibility.patch((known) => ({ ...known, offRanking: !offRanking }));
   }
 
   return (
@@ -37,15 +37,15 @@ export function SafetySection({ children }: { children?: ReactNode }) {
         <Switch
           label={t('safety.hide.label')}
           hint={t('safety.hide.hint')}
-          value={standing.data?.hidden ?? false}
-          disabled={!standing.data || hide.blocked}
+          value={visibility.data?.hidden ?? false}
+          disabled={!visibility.data || hide.blocked}
           onChange={setHidden}
         />
         <Switch
           label={t('safety.offRanking.label')}
           hint={t('safety.offRanking.hint')}
-          value={standing.data?.offRanking ?? false}
-          disabled={!standing.data || stayOut.blocked}
+          value={visibility.data?.offRanking ?? false}
+          disabled={!visibility.data || stayOut.blocked}
           onChange={setOffRanking}
         />
         {children}

@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { readKeptApart } from '../members/reach';
 
-export type Standing = [level: number, rating: number, matchesPlayed: number];
+export type Strength = [level: number, rating: number, matchesPlayed: number];
 
 /** Hours on a range of dates that an exception or a plan takes out of a member's free time. */
 export interface Absence {
@@ -25,7 +25,7 @@ export interface Player {
   gender: Gender | null;
   circles: number;
   duoId: string | null;
-  standings: Record<'singles' | 'doubles' | 'duo', Standing | null>;
+  standings: Record<'singles' | 'doubles' | 'duo', Strength | null>;
   /** Their usual week, Monday first. */
   week: number[];
   /** For each day from today. */
@@ -41,9 +41,9 @@ interface Facts {
     hidden: boolean,
     circles: number,
     duoId: string | null,
-    singles: Standing | null,
-    doubles: Standing,
-    duo: Standing | null,
+    singles: Strength | null,
+    doubles: Strength,
+    duo: Strength | null,
     week: number[] | null,
     gender: Gender | null,
   ][];
@@ -66,7 +66,7 @@ async function readFacts({ db, zone }: ClubScope, sport: Sport, today: ClubDate,
     ? sql`unnest(${only}::uuid[])`
     : sql`(select member_id from sport_profile where sport = ${sport})`;
   const ofWanted = only ? sql`member_id = any (${only}::uuid[])` : sql`true`;
-  const standing = (holder: string, ranking: string) => sql`(
+  const strength = (holder: string, ranking: string) => sql`(
     select json_build_array(level, rating, matches_played) from rating
     where holder_id = ${sql.ref(holder)} and sport = ${sport} and ranking = ${sql.lit(ranking)})`;
 
@@ -76,7 +76,7 @@ async function readFacts({ db, zone }: ClubScope, sport: Sport, today: ClubDate,
       'players', array(
         select json_build_array(
           id, display_name, photo_id, hidden, circles_of(birth_date, consent, ${today}), duo_id,
-          ${standing('id', 'singles')}, ${standing('id', 'doubles')}, ${standing('duo.duoId', 'duo')},
+          ${strength('id', 'singles')}, ${strength('id', 'doubles')}, ${strength('duo.duoId', 'duo')},
           (select days from availability_week where member_id = id and sport = ${sport}),
           (select gender from member person where person.id = wanted_id))
         from ${wanted} wanted (wanted_id)

@@ -1,7 +1,7 @@
 import type { Person } from '@clubmatch/contract/fields';
 import { MAX_DAYS_AHEAD } from '@clubmatch/domain/challenges';
 import type { Gender } from '@clubmatch/domain/genders';
-import type { Player, Standing } from './players';
+import type { Player, Strength } from './players';
 
 /** A member or a duo, as one side of a possible game. */
 export interface Contender {
@@ -23,8 +23,8 @@ export interface Contender {
 const shared = (one: number[], other: number[]) =>
   one === other ? one : one.map((mask, day) => mask & (other[day] ?? 0));
 
-export function contenderOf(id: string, standing: Standing, one: Player, other = one): Contender {
-  const [level, rating, matchesPlayed] = standing;
+export function contenderOf(id: string, strength: Strength, one: Player, other = one): Contender {
+  const [level, rating, matchesPlayed] = strength;
   return {
     id,
     players: one === other ? [one.person] : [one.person, other.person],

@@ -42,8 +42,8 @@ function replace(
     if (player) players.set(id, player);
     else players.delete(id);
     for (const ranking of ['singles', 'doubles'] as const) {
-      const standing = player?.standings[ranking];
-      pools[ranking].put(id, standing && contenderOf(id, standing, player));
+      const strength = player?.standings[ranking];
+      pools[ranking].put(id, strength && contenderOf(id, strength, player));
     }
   }
 
@@ -53,8 +53,8 @@ function replace(
       .sort()
       .flatMap((id) => players.get(id) ?? [])
       .filter((player) => player.duoId === duoId);
-    const standing = one?.standings.duo;
-    pools.duo.put(duoId, standing && other && contenderOf(duoId, standing, one, other));
+    const strength = one?.standings.duo;
+    pools.duo.put(duoId, strength && other && contenderOf(duoId, strength, one, other));
   }
 }
 

@@ -32,13 +32,13 @@ export function toDelivery(
   });
   const span = spanOf(coverage);
   const covered = new Set(coverage.courtIds);
-  const doubts = new Map<string | null, Span[]>();
-  const doubt = (courtId: string | null, dates: DateRange) => {
+  const unknownSpans = new Map<string | null, Span[]>();
+  const markUnknown = (courtId: string | null, dates: DateRange) => {
     const { start, end } = spanOf(dates);
-    const spans = doubts.get(courtId) ?? [];
+    const spans = unknownSpans.get(courtId) ?? [];
     if (start >= span.end || end <= span.start) return;
     spans.push({ start: Math.max(start, span.start), end: Math.min(end, span.end) });
-    doubts.set(courtId, spans);
+    unknownSpans.set(courtId, spans);
   };
 
   // Some systems export a row per player.
@@ -48,7 +48,7 @@ export function toDelivery(
     const { start, end } = row;
     const courtIds = courtsOf(row)?.filter((id) => covered.has(id));
     if (!courtIds)
-      doubt(null, { from: wallTime(zone, start).date, to: wallTime(zone, end - 1).date });
+      markUnknown(null, { from: wallTime(zone, start).date, to: wallTime(zone, end - 1).date });
     else if (courtIds.length === 0 || start >= span.end || end <= span.start) outside += 1;
     else
       for (const courtId of courtIds)
@@ -56,15 +56,15 @@ export function toDelivery(
   }
   for (const { court, sport, dates = coverage } of problems) {
     for (const courtId of (court ? courtsOf({ court, sport }) : null) ?? [null])
-      doubt(courtId, dates);
+      markUnknown(courtId, dates);
   }
 
-  const anywhere = merge(doubts.get(null) ?? []);
+  const anywhere = merge(unknownSpans.get(null) ?? []);
   return {
     coverage: { courtIds: coverage.courtIds, span },
     bookings: [...bookings.values()].sort((a, b) => a.start - b.start),
     unreadable: coverage.courtIds.flatMap((courtId) =>
-      merge(anywhere.concat(doubts.get(courtId) ?? [])).map((gap) => ({ courtId, ...gap })),
+      merge(anywhere.concat(unknownSpans.get(courtId) ?? [])).map((gap) => ({ courtId, ...gap })),
     ),
     outside,
   };

@@ -17,7 +17,7 @@ import { keepPace } from '../members/pace';
 import { canPlayTogether } from '../members/playing';
 import { isOnSideOf } from './actions';
 import { readResult, selectResults, toResult } from './read';
-import { type Version, fileReport, requireScore, sameVersion } from './report';
+import { type Version, submitScore, requireScore, sameVersion } from './report';
 import { withdrawReport } from './withdraw';
 
 interface Adding extends Version {
@@ -46,7 +46,7 @@ export async function addResult(scope: MemberScope, input: Adding): Promise<Resu
   const result =
     (await findSameMatch(scope, input, start)) ??
     (await readResult(scope, await addPlayedMatch(scope, { sport, start, teams })));
-  return fileReport(scope, result, { id, teams, score });
+  return submitScore(scope, result, { id, teams, score });
 }
 
 function startOf({ zone, now }: MemberScope, { date, time }: Adding): number {

@@ -85,7 +85,7 @@ export async function reportScore(scope: MemberScope, input: Reporting): Promise
   requireScore(result.match.sport, score);
   if (await isRepeat(scope, id, input)) return result;
   if (!result.report) await readMatchFor(scope, matchId, 'report');
-  return fileReport(scope, result, {
+  return submitScore(scope, result, {
     id,
     score,
     teams: await teamsMeant(scope, result, input.teams),
@@ -98,7 +98,7 @@ export function requireScore(sport: Sport, score: Score): void {
 }
 
 /** Stores the member's version of a match that they played in, and takes the step that follows. */
-export async function fileReport(
+export async function submitScore(
   scope: MemberScope,
   result: Result,
   { id, ...version }: Version & { id: string },
@@ -120,12 +120,12 @@ export async function fileReport(
     })
     .execute()
     .catch(refuseOn({ score_report_pkey: 'id_already_used' }));
-  await takeReport(scope, result, { id, side, teams, score });
+  await applyReport(scope, result, { id, side, teams, score });
   return readResult(scope, matchId);
 }
 
 /** The first report, a correction, or the other side's own version: the result's state decides. */
-async function takeReport(scope: MemberScope, result: Result, sent: NewReport): Promise<void> {
+async function applyReport(scope: MemberScope, result: Result, sent: NewReport): Promise<void> {
   const { memberId } = scope;
   const { match, status, report, counterReport } = result;
   if (!report) return reportFirst(scope, result, sent);

@@ -1,4 +1,4 @@
-import type { NewReport, Report } from '@clubmatch/contract/safety';
+import type { NewConductReport, ConductReport } from '@clubmatch/contract/safety';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
@@ -21,7 +21,7 @@ const newReport = defineNotice('report.filed', {
 });
 
 /** The server copies the words itself, so a report cannot put any in somebody's mouth. */
-async function quoteOf(scope: MemberScope, { memberId, kind, subjectId }: NewReport) {
+async function quoteOf(scope: MemberScope, { memberId, kind, subjectId }: NewConductReport) {
   const { db } = scope;
   const { displayName } = await clubmate(scope, memberId);
   if ((kind === 'member') !== (subjectId === undefined)) throw new Refusal('invalid_input');
@@ -43,7 +43,7 @@ async function quoteOf(scope: MemberScope, { memberId, kind, subjectId }: NewRep
   return (await subject.executeTakeFirst())?.body;
 }
 
-export async function fileReport(scope: MemberScope, report: NewReport): Promise<void> {
+export async function reportConduct(scope: MemberScope, report: NewConductReport): Promise<void> {
   const { db, now, memberId: reporterId } = scope;
   const { id, memberId: reportedId, kind, subjectId, reason, note } = report;
   const quote = await quoteOf(scope, report);
@@ -86,10 +86,10 @@ export async function listReports(scope: MemberScope, cursor: string | undefined
     .orderBy('report.createdAt')
     .orderBy('ticket')
     .limit(PAGE + 1)
-    .$narrowType<Pick<Report, 'kind' | 'reason'>>()
+    .$narrowType<Pick<ConductReport, 'kind' | 'reason'>>()
     .execute();
   const page = pageOf(rows, PAGE, (last) => [last.createdAt, last.ticket]);
-  const items = page.items.map((row): Report => ({
+  const items = page.items.map((row): ConductReport => ({
     ...row,
     id: row.ticket,
     at: toClubIso(scope.zone, row.createdAt),

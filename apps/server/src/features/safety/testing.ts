@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { NewReport } from '@clubmatch/contract/safety';
+import type { NewConductReport } from '@clubmatch/contract/safety';
 
 /** Of the member themselves, unless `more` names their message or post. */
 export const reportOf = (
   { id: memberId }: { id: string },
-  more: Partial<NewReport> = {},
-): NewReport => ({
+  more: Partial<NewConductReport> = {},
+): NewConductReport => ({
   id: randomUUID(),
   memberId,
   kind: 'member',

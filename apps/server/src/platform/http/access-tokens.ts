@@ -10,7 +10,7 @@ const LIFETIME = 15 * MINUTE;
 
 export type AccessTokens = Awaited<ReturnType<typeof loadAccessTokens>>;
 
-/** A token names a session and nothing else: club, role and standing are read at each request. */
+/** A token names a session and nothing else: club, role and membership are read at each request. */
 export async function loadAccessTokens(services: Services) {
   const secret = await sharedSecret(services, 'access tokens', () =>
     randomBytes(32).toString('hex'),

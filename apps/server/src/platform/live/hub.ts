@@ -22,7 +22,7 @@ export type Hub = Awaited<ReturnType<typeof openHub>>;
 export async function openHub(services: Services, rooms: Rooms) {
   const clubs = new Map<string, Club>();
   /** Counts the moments at which somebody may have lost access. */
-  let doubts = 0;
+  let accessChanges = 0;
 
   const listenersIn = ({ byMember }: Club, memberIds = [...byMember.keys()]) =>
     [...new Set(memberIds)].flatMap((id) => [...(byMember.get(id) ?? [])]);
@@ -44,9 +44,9 @@ export async function openHub(services: Services, rooms: Rooms) {
         from unnest(${listeners.map(({ sessionId }) => sessionId)}::uuid[]) id, admit(id, false)
       `.execute(db),
     );
-    const standing = new Map(rows.map((row) => [row.id, row]));
+    const admissions = new Map(rows.map((row) => [row.id, row]));
     for (const listener of listeners) {
-      const admitted = standing.get(listener.sessionId);
+      const admitted = admissions.get(listener.sessionId);
       // A sign-in that moved to another club connects again, as that club's member.
       if (admitted?.memberId !== listener.memberId) listener.close('signedOut');
       else if (!admitted.active) listener.close('membershipInactive');
@@ -95,7 +95,7 @@ export async function openHub(services: Services, rooms: Rooms) {
 
   function onEvent(payload: string) {
     const event = JSON.parse(payload) as LiveEvent;
-    if (event.type === 'doubt') doubts += 1;
+    if (event.type === 'doubt') accessChanges += 1;
     const club = clubs.get(event.clubId);
     if (!club) return;
     if (event.type === 'changed') return gather(club, event);
@@ -105,7 +105,7 @@ export async function openHub(services: Services, rooms: Rooms) {
 
   /** Whatever was sent while the link was down is lost, news of ended access included. */
   function onRecovered() {
-    doubts += 1;
+    accessChanges += 1;
     for (const [clubId, club] of clubs)
       inTurn(club, async () => {
         await readmit(listenersIn(club));
@@ -120,14 +120,14 @@ export async function openHub(services: Services, rooms: Rooms) {
 
     /** Refuses as a request would be refused. The listener hears events until it is removed. */
     async admit(sessionId: string, socket: Pick<Listener, 'send' | 'close'>): Promise<Listener> {
-      let doubtsBefore, listener: Listener;
-      // A doubt that comes in meanwhile does not find this socket yet, so it is asked again.
+      let changesBefore, listener: Listener;
+      // A change of access that comes in meanwhile does not find this socket yet, so ask again.
       do {
-        doubtsBefore = doubts;
+        changesBefore = accessChanges;
         listener = await inSession(services, sessionId, 'read', ({ clubId, memberId }) =>
           Promise.resolve({ ...socket, clubId, memberId, sessionId, rooms: new Set<string>() }),
         );
-      } while (doubts !== doubtsBefore);
+      } while (accessChanges !== changesBefore);
 
       const club: Club = clubs.get(listener.clubId) ?? {
         byMember: new Map(),

@@ -6,7 +6,7 @@ import { Refusal, notFound } from '../../platform/refusal';
 import { logAdminAction } from '../clubs/admin-log';
 import { nameAndNumber } from '../members/list';
 
-export async function readStanding({ db, zone, now }: MemberScope, memberId: string) {
+export async function readVisibility({ db, zone, now }: MemberScope, memberId: string) {
   const { birthDate, consent, ...member } = await db
     .selectFrom('member')
     .innerJoin('listEntry as entry', 'entry.federationNo', 'member.federationNo')
@@ -25,7 +25,7 @@ export async function setVisibility(
 }
 
 export async function recordConsent(scope: MemberScope, memberId: string, consent: Consent) {
-  const junior = await readStanding(scope, memberId);
+  const junior = await readVisibility(scope, memberId);
   if (junior.consent === null) throw new Refusal('not_a_junior');
   if (junior.consent === consent) return;
   await scope.db
