@@ -12,7 +12,12 @@ const Kind = type.enumerated(...reportKinds);
 export const ConductReportForm = type({ reason: Reason, note: text(MAX_REPORT_NOTE, 0) });
 
 /** `subjectId` is the member's message or post. A report of the member has none. */
-const NewConductReport = ConductReportForm.merge({ id: Id, memberId: Id, kind: Kind, 'subjectId?': Id });
+const NewConductReport = ConductReportForm.merge({
+  id: Id,
+  memberId: Id,
+  kind: Kind,
+  'subjectId?': Id,
+});
 export type NewConductReport = typeof NewConductReport.infer;
 
 export const ConductReport = type({

@@ -1,12 +1,11 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode, RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Paging, Query } from '@/client/query';
-import { Button } from './button';
 import { Column } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
 import { useScreenFrame } from './screen';
+import { ShowMore } from './show-more';
 import { Loaded } from './states';
 import { space, type Space } from './theme';
 
@@ -26,7 +25,6 @@ export type ListProps<Item> = {
 /** A long list that fills a `<Screen scroll={false}>`. */
 export function List<Item>(props: ListProps<Item>) {
   const { query, items = [], keyOf, renderItem, empty, header, gap = 'md', ref } = props;
-  const { t } = useTranslation();
   const { column, bottom } = useScreenFrame();
   const pull = usePullToRefresh(query.refresh);
   const spacing = { paddingBottom: gap === 'none' ? 0 : space[gap] };
@@ -57,14 +55,7 @@ export function List<Item>(props: ListProps<Item>) {
       ListFooterComponent={
         <View style={[column, { paddingBottom: bottom }]}>
           {items.length === 0 && !query.hasMore && <Loaded query={query}>{() => empty}</Loaded>}
-          {query.hasMore && (
-            <Button
-              variant="plain"
-              label={t('app.showMore')}
-              busy={query.isLoadingMore}
-              onPress={query.loadMore}
-            />
-          )}
+          <ShowMore query={query} />
         </View>
       }
     />

@@ -24,7 +24,10 @@ function spellValue([field, value]: [string, unknown]): string {
   return typeof value === 'string' ? value : JSON.stringify(value);
 }
 
-function printReading(reading: Reading<object, RowProblem, string>, json: boolean | undefined): void {
+function printReading(
+  reading: Reading<object, RowProblem, string>,
+  json: boolean | undefined,
+): void {
   const { rows, layout, refusal } = reading;
   const problems = refusal ? [refusal] : reading.problems;
   const leftOut = reading.problems.filter(leavesRowOut).length;

@@ -8,11 +8,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
-import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
+import { ShowMore } from '@/ui/show-more';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { SearchField } from '@/ui/text-field';
@@ -102,14 +102,7 @@ export function ClubmatePicker(props: Props) {
           )
         }
       </Loaded>
-      {query.hasMore && (
-        <Button
-          variant="plain"
-          label={t('app.showMore')}
-          busy={query.isLoadingMore}
-          onPress={query.loadMore}
-        />
-      )}
+      <ShowMore query={query} />
     </Sheet>
   );
 }

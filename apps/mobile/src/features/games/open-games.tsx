@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/section';
+import { ShowMore } from '@/ui/show-more';
 import { GameCard } from './game-card';
 import { useGames } from './queries';
 
@@ -10,7 +11,8 @@ import { useGames } from './queries';
 export function OpenGames({ sport, format }: { sport: Sport; format: Format }) {
   const { t } = useTranslation();
   const [all, showAll] = useState(false);
-  const { items: games = [], hasMore, isLoadingMore, loadMore } = useGames(sport, format);
+  const query = useGames(sport, format);
+  const { items: games = [], hasMore } = query;
   if (games.length === 0) return null;
   const shown = all
     ? games
@@ -29,14 +31,7 @@ export function OpenGames({ sport, format }: { sport: Sport; format: Format }) {
           onPress={() => showAll(true)}
         />
       ) : (
-        hasMore && (
-          <Button
-            variant="plain"
-            label={t('app.showMore')}
-            busy={isLoadingMore}
-            onPress={loadMore}
-          />
-        )
+        <ShowMore query={query} />
       )}
     </Section>
   );

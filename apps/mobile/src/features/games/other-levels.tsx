@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/section';
+import { ShowMore } from '@/ui/show-more';
 import { Loaded } from '@/ui/states';
 import { GameCard } from './game-card';
 import { useGames, useGamesAtOtherLevels } from './queries';
@@ -27,14 +28,7 @@ function Listed({ sport, format }: Props) {
       <Loaded query={query}>
         {() => query.items?.map((game) => <GameCard key={game.id} game={game} linked />)}
       </Loaded>
-      {query.hasMore && (
-        <Button
-          variant="plain"
-          label={t('app.showMore')}
-          busy={query.isLoadingMore}
-          onPress={query.loadMore}
-        />
-      )}
+      <ShowMore query={query} />
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import { Card, RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
+import { ShowMore } from '@/ui/show-more';
 import { Text } from '@/ui/text';
 import { useCancelSending, useRemind, useUndelivered } from './queries';
 
@@ -64,7 +65,8 @@ export function MailingProgress({ mailing }: { mailing: Mailing }) {
 
 function Undelivered() {
   const { t } = useTranslation();
-  const { items, hasMore, isLoadingMore, loadMore } = useUndelivered();
+  const query = useUndelivered();
+  const { items } = query;
   if (!items?.length) return null;
   return (
     <Section title={t('invitations.progress.undelivered')}>
@@ -78,9 +80,7 @@ function Undelivered() {
           />
         ))}
       </RowGroup>
-      {hasMore && (
-        <Button variant="plain" label={t('app.showMore')} busy={isLoadingMore} onPress={loadMore} />
-      )}
+      <ShowMore query={query} />
     </Section>
   );
 }

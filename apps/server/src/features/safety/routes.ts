@@ -7,7 +7,9 @@ import { readVisibility, setVisibility } from './visibility';
 const route = forMember.safety;
 
 export const safetyRoutes = {
-  standing: route.standing.handler(({ context: { scope } }) => readVisibility(scope, scope.memberId)),
+  standing: route.standing.handler(({ context: { scope } }) =>
+    readVisibility(scope, scope.memberId),
+  ),
   hide: route.hide.handler(({ context, input }) =>
     setVisibility(context.scope, { hidden: input.hidden }),
   ),
