@@ -10,7 +10,11 @@
   page.lang = [chosen, ...spoken].find(fileOf) ?? 'en';
   page.toggleAttribute('data-visitor', !isMember);
 
-  const needsRest = isMember || !['/', '/welcome'].includes(location.pathname);
+  // The app would send them there too, after drawing itself once more. Its router sets the state.
+  if (location.pathname === '/' && history.state === null)
+    history.replaceState(null, '', isMember ? '/find' : '/welcome');
+
+  const needsRest = isMember || location.pathname !== '/welcome';
   for (const href of needsRest ? ['rest', page.lang].map(fileOf) : []) {
     head.append(
       Object.assign(document.createElement('link'), { rel: 'preload', as: 'script', href }),

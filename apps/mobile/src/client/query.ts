@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, useMemo, useRef, useState } from 'react';
 import useSWR from 'swr';
 import { callAny } from './api';
 import { recall, remember, savedAt, type QueryKey } from './cache';
@@ -31,10 +31,16 @@ type Page = { items: unknown[]; next: string | null };
 const fetchPage = async ([, route, input]: QueryKey, cursor: string) =>
   (await callAny(route, { ...(input as object), cursor })) as Page;
 
+/** The requests under way. SWR knows too, but asking it draws a screen twice more for each one. */
+const underWay = new Set<{ id: string }>();
+const isLoading = (key: QueryKey) => [...underWay].some(({ id }) => id === JSON.stringify(key));
+
 /** Fetches as many pages as were shown, so that a list keeps its length when it is refreshed. */
 export async function fetchReplies(key: QueryKey) {
   const [, route, input, paged] = key;
   const askedAt = Date.now();
+  const request = { id: JSON.stringify(key) };
+  underWay.add(request);
   try {
     const replies = [await callAny(route, input)];
     while (paged && replies.length < (recall(key)?.length ?? 1)) {
@@ -47,38 +53,40 @@ export async function fetchReplies(key: QueryKey) {
   } catch (error) {
     if (isFinal(error)) remember(key, undefined);
     throw error;
+  } finally {
+    underWay.delete(request);
   }
 }
 
 /** Loads a query again when it has gone stale and its screen is in front. */
 function useReloading(key: QueryKey | null, replies: unknown, load: () => Promise<unknown>) {
-  const isFocused = useIsFocused();
-  const latest = useRef({ key, replies, load, isFocused });
+  // Not useIsFocused, with which every move to another screen would draw the one behind it again.
+  const screen = use(NavigationContext);
+  const latest = useRef({ key, replies, load, screen });
   useEffect(() => {
-    latest.current = { key, replies, load, isFocused };
+    latest.current = { key, replies, load, screen };
   });
 
   const id = JSON.stringify(key);
   useEffect(() => {
-    if (!latest.current.key) return;
-    const [, route, input] = latest.current.key;
+    const watched = latest.current.key;
+    if (!watched) return;
+    const [, route, input] = watched;
     return reloader.watch({
       route,
       input,
-      reply: () => latest.current.replies,
-      isShown: () => latest.current.isFocused && inForeground.get(),
+      reply: () => (isLoading(watched) ? undefined : (recall(watched) ?? latest.current.replies)),
+      isShown: () => (latest.current.screen?.isFocused() ?? true) && inForeground.get(),
       load: () => latest.current.load(),
     });
   }, [id]);
-  useEffect(() => {
-    if (isFocused) reloader.loadWhatCameIntoView();
-  }, [isFocused]);
+  useEffect(() => screen?.addListener('focus', () => reloader.loadWhatCameIntoView()), [screen]);
 }
 
 function useReplies(route: Route, paged: boolean, input: unknown, options?: Options) {
   const member = memberIdOf(useSession());
   const key: QueryKey | null = input === null ? null : [member, route, input ?? undefined, paged];
-  const { data, error, mutate, isValidating } = useSWR<unknown[], unknown>(key, fetchReplies, {
+  const { data, error, mutate } = useSWR<unknown[], unknown>(key, fetchReplies, {
     fallbackData: key ? recall(key) : undefined,
     keepPreviousData: options?.keepPrevious,
     dedupingInterval: 0,
@@ -87,7 +95,7 @@ function useReplies(route: Route, paged: boolean, input: unknown, options?: Opti
     revalidateOnReconnect: false,
     shouldRetryOnError: (failure) => !isFinal(failure) && !isUnreachable(failure),
   });
-  useReloading(key, isValidating ? undefined : data, () => mutate());
+  useReloading(key, data, () => mutate());
   const change = (next: (replies: unknown[]) => unknown[], revalidate: boolean) =>
     mutate(
       (current = data) => {
@@ -102,7 +110,7 @@ function useReplies(route: Route, paged: boolean, input: unknown, options?: Opti
   const saved = (!useIsOnline() || isUnreachable(error)) && key ? recall(key) : undefined;
   // What the server now refuses to show must not linger from an earlier answer.
   const replies = isFinal(error) ? undefined : (saved ?? data);
-  return { key, replies, change, isValidating, query: { error, refresh: () => mutate() } };
+  return { key, replies, change, query: { error, refresh: () => mutate() } };
 }
 
 /** Reads a route, and again whenever something that it is made from changes. */
@@ -123,7 +131,7 @@ type ItemOf<Reply> = Reply extends { items: (infer Item)[] } ? Item : never;
 /** Reads a route that answers with `items` and a `next` cursor. `data` is the first page. */
 export function usePagedQuery<R extends PagedRoute>(route: R, ...[input, options]: Args<Input<R>>) {
   type Item = ItemOf<Output<R>>;
-  const { key, replies, change, isValidating, query } = useReplies(route, true, input, options);
+  const { key, replies, change, query } = useReplies(route, true, input, options);
   const pages = replies as Page[] | undefined;
   const items = useMemo(() => pages?.flatMap((page) => page.items) as Item[] | undefined, [pages]);
   const [isLoadingMore, setLoadingMore] = useState(false);
@@ -137,7 +145,7 @@ export function usePagedQuery<R extends PagedRoute>(route: R, ...[input, options
     // After a failure the list keeps its "Show more" button, which is the retry.
     const page = await fetchPage(key, next).catch(() => null);
     const follows = (shown: unknown[]) => page && (shown.at(-1) as Page).next === next;
-    await change((shown) => (follows(shown) ? [...shown, page] : shown), isValidating);
+    await change((shown) => (follows(shown) ? [...shown, page] : shown), isLoading(key));
     loading.current = false;
     setLoadingMore(false);
   }

@@ -1,10 +1,10 @@
 import './plural-rules';
 import { languages, type Language } from '@clubmatch/domain/languages';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { unshownFailures } from '@/client/action';
 import { Unreachable } from '@/client/failure';
+import { deviceLanguages } from '@/platform/languages';
 import { page } from '@/platform/page';
 import { storage } from '@/platform/storage';
 import { addOtherWords, bundledWords } from './resources';
@@ -18,7 +18,7 @@ export const i18n = createInstance();
 i18n.on('languageChanged', (code) => page.setLanguage(code));
 
 void i18n.use(initReactI18next).init({
-  lng: getLocales().flatMap(({ languageCode }) => asLanguage(languageCode) ?? [])[0] ?? 'en',
+  lng: deviceLanguages().map(asLanguage).find(Boolean) ?? 'en',
   resources: { en: { translation: bundledWords.en }, nl: { translation: bundledWords.nl } },
   initAsync: false,
   // React shows every string as text.

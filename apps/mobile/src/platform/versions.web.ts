@@ -11,11 +11,13 @@ export const versions: typeof Phone.versions = {
   // The web app comes from the server itself.
   installed: undefined,
 
-  /** The screens come first, since somebody may be about to open one. */
+  /** Once the first screen is drawn, fetches the others, which somebody may be about to open. */
   keepForOffline() {
-    loadRest()
-      .finally(startWorker)
-      .catch(() => {});
+    const fetchAll = () =>
+      loadRest()
+        .finally(startWorker)
+        .catch(() => {});
+    requestAnimationFrame(() => setTimeout(() => void fetchAll()));
   },
 
   /** True when the server's page no longer names the script that is running, whose name changes with any part. */

@@ -38,7 +38,10 @@ jest.mock('expo-secure-store', () => {
 // Legend List draws nothing until it is measured, and Jest measures nothing.
 jest.mock('@legendapp/list/react-native', () => jest.requireActual<object>('./whole-list'));
 
-jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
+jest.mock('expo-router/react-navigation', () => ({
+  usePreventRemove: jest.fn(),
+  NavigationContext: jest.requireActual<typeof import('react')>('react').createContext(undefined),
+}));
 jest.mock('expo-router', () => {
   const { useEffect } = jest.requireActual<typeof import('react')>('react');
   const moves = ['push', 'replace', 'navigate', 'back', 'dismiss', 'dismissTo', 'setParams'];

@@ -1,6 +1,6 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -59,9 +59,14 @@ export function Screen(props: Props) {
     if (focused) page.setTitle(`${title} · Clubmatch`);
   }, [focused, title]);
 
-  const column = { ...styles.column, maxWidth: wide ? 1080 : 640 };
   const homeBar = tab ? 0 : insets.bottom;
   const bottom = space.xl + (footer ? 0 : homeBar);
+  // A list draws its rows again when this changes.
+  const frame = useMemo(
+    () => ({ column: { ...styles.column, maxWidth: wide ? 1080 : 640 }, bottom }),
+    [wide, bottom],
+  );
+  const { column } = frame;
   const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <KeyboardAvoidingView
@@ -76,7 +81,7 @@ export function Screen(props: Props) {
         {tab && <NewVersionBanner />}
         {header}
       </Column>
-      <Frame value={{ column, bottom }}>
+      <Frame value={frame}>
         {scroll ? (
           <FormScroll
             tabIndex={0}
