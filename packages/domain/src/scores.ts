@@ -132,7 +132,7 @@ export function refuseScore(sport: Sport, score: Score): ScoreRefusal | null {
   return ending === 'finished' && !leaderOf(sets) ? { reason: 'levelMatch' } : null;
 }
 
-const POINTS_TO_WIN = [11, 15, 21];
+export const POINTS_TO_WIN = [11, 15, 21];
 
 /** Whether a set, a match tiebreak or a pickleball game can be over at these counts. */
 export function canEndSet(format: ScoreFormat, index: number, set: SetScore): boolean {

@@ -1,13 +1,14 @@
 import {
+  type Ending,
   type Score,
   type SetScore,
-  canEndSet,
   isMatchTiebreak,
   maxSets,
   needsNamedWinner,
   scoreLimits,
 } from '@clubmatch/domain/scores';
 import type { Side } from '@clubmatch/domain/sports';
+import { type Typing, likeliestReadings, overwritten } from './key-readings';
 
 /** A score while it is being entered. Cells run set by set: the own count, then the other side's. */
 export interface Draft extends Omit<Score, 'sets'> {
@@ -15,10 +16,9 @@ export interface Draft extends Omit<Score, 'sets'> {
   active: number;
   /** Holds an earlier score, which typing replaces whole unless a cell is picked first. */
   isEarlier: boolean;
-  /** The cell that the last key filled, to which a second digit may belong. */
-  justTyped?: number;
-  /** A count has been typed as two digits, so the next may be too. */
-  typesDigits?: boolean;
+  typing?: Typing;
+  /** The keys can just as well mean another score: 1, 1, 1 is 11–1 or 1–11. */
+  isAmbiguous?: boolean;
 }
 
 const cellCount = ({ format }: Draft) => 2 * maxSets(format);
@@ -38,38 +38,41 @@ export const pick = (draft: Draft, active: number): Draft => ({
   ...draft,
   active,
   isEarlier: false,
-  justTyped: undefined,
+  typing: undefined,
+  isAmbiguous: false,
 });
 
-/** Whether, in points, this key is the second digit of the count before it: 1, 5, 1, 3 is 15–13. */
-function continuesCount({ format, ending, cells, justTyped, typesDigits }: Draft, key: number) {
-  if (justTyped === undefined || ending !== 'finished' || key > 9) return false;
-  const [set, tens = 0] = [justTyped >> 1, cells[justTyped]];
-  if (format !== 'points' && !isMatchTiebreak(format, set)) return false;
-  // No game ends with 1 against a single digit.
-  if (justTyped % 2 === 0) return tens === 1;
-  const own = cells[justTyped - 1] ?? 0;
-  const endsAt = (other: number) => canEndSet(format, set, [own, other]);
-  return (tens === 1 || tens === 2) && endsAt(10 * tens + key) && (typesDigits || !endsAt(tens));
+/** Puts what the keys most likely mean into the cells. Null when no reading of them fits. */
+function withTyping(draft: Draft, typing: Typing): Draft | null {
+  const { from, over } = typing;
+  const [best, ...asLikely] = likeliestReadings(draft, typing);
+  if (!best) return null;
+  const cells = overwritten(over, from, best);
+  const active = Math.min(from + best.length, cellCount(draft) - 1);
+  return { ...pick(draft, active), cells, typing, isAmbiguous: asLikely.length > 0 };
 }
 
 /** Fills the active cell and moves on, so that a whole score takes one tap a number. */
 export function enter(draft: Draft, count: number): Draft {
-  const { active, justTyped = active } = draft;
-  const cells = draft.isEarlier ? [] : [...draft.cells];
-  if (continuesCount(draft, count)) {
-    cells[justTyped] = 10 * (cells[justTyped] ?? 0) + count;
-    return { ...draft, cells, justTyped: undefined, typesDigits: true };
-  }
-  cells[active] = count;
+  const { active, typing } = draft;
+  const over = draft.isEarlier ? [] : draft.cells;
   // More than a set can hold, where a match tiebreak would stand, can only be one.
   const tiebreak =
     draft.format === 'sets' &&
     count > scoreLimits.games &&
     isMatchTiebreak('matchTiebreak', active >> 1);
-  const format = tiebreak ? 'matchTiebreak' : draft.format;
-  const next = Math.min(active + 1, cellCount(draft) - 1);
-  return { ...pick(draft, next), format, cells, justTyped: active };
+  const next: Draft = { ...draft, format: tiebreak ? 'matchTiebreak' : draft.format };
+  return (
+    (typing && withTyping(next, { ...typing, keys: [...typing.keys, count] })) ??
+    withTyping(next, { from: active, over, keys: [count] }) ??
+    next
+  );
+}
+
+/** The same keys can mean another score once the ending is known: 2, 5 is 2–5 for whoever retired. */
+export function withEnding(draft: Draft, ending: Ending): Draft {
+  const next = { ...draft, ending };
+  return (draft.typing && withTyping(next, draft.typing)) ?? next;
 }
 
 export function erase(draft: Draft): Draft {

@@ -25,7 +25,7 @@ import { Text } from '@/ui/text';
 import { FIXED_TEXT_SCALE } from '@/ui/theme';
 import { Keypad } from './keypad';
 import { ScoreCells } from './score-cells';
-import { type Draft, draftOf, enter, erase, pick, scoreOf } from './score-draft';
+import { type Draft, draftOf, enter, erase, pick, scoreOf, withEnding } from './score-draft';
 import { useResultWords } from './words';
 
 type Props = {
@@ -61,6 +61,7 @@ export function ScoreForm(props: Props) {
     setTyped({ ...draft, ...change });
   };
 
+  const hasSets = draft.ending !== 'walkover';
   const score = scoreOf(draft, ownSide);
   const refusal = score && refuseScore(sport, score);
   const levelGame = draft.format === 'points' && refusal?.reason === 'levelSet';
@@ -77,21 +78,22 @@ export function ScoreForm(props: Props) {
   const hint =
     draft.ending === 'finished' ? props.consequence : t(`results.endingHint.${draft.ending}`);
 
-  const isMeant = (unusual: Score) =>
+  const isMeant = (unusual: Score, why: 'digits' | 'points' | 'sets') =>
     confirm({
       title: t('results.unusual.title', { score: scoreLine(unusual, ownSide) }),
-      message: t(unusual.format === 'points' ? 'results.unusual.points' : 'results.unusual.sets'),
+      message: t(`results.unusual.${why}`),
       confirmLabel: t('results.unusual.send'),
       cancelLabel: t('results.change'),
     });
 
   async function send() {
     if (!score || refusal) return setFailure(problem);
-    if (looksUnfinished(score) && !(await isMeant(score))) return;
+    const counted = score.format === 'points' ? 'points' : 'sets';
+    const doubt = looksUnfinished(score) ? counted : hasSets && draft.isAmbiguous && 'digits';
+    if (doubt && !(await isMeant(score, doubt))) return;
     await props.onSend(score).catch((error: unknown) => setFailure(describeFailure(error)));
   }
 
-  const hasSets = draft.ending !== 'walkover';
   return (
     <Screen
       title={title}
@@ -148,7 +150,7 @@ export function ScoreForm(props: Props) {
           label={t('results.formatLabel')}
           options={formats.map((value) => ({ value, label: t(`results.format.${value}`) }))}
           value={draft.format}
-          onChange={(format) => edit({ format, active: format === 'longSet' ? 0 : draft.active })}
+          onChange={(format) => edit({ format, typing: undefined, active: format === 'longSet' ? 0 : draft.active })}
         />
       )}
       {match && hasSets && (
@@ -166,7 +168,7 @@ export function ScoreForm(props: Props) {
             label={t('results.endingLabel')}
             options={endings.map((value) => ({ value, label: t(`results.ending.${value}`) }))}
             value={draft.ending}
-            onChange={(ending) => edit({ ending })}
+            onChange={(ending) => edit(withEnding(draft, ending))}
           />
           <Text variant="caption">{hint}</Text>
         </Column>

@@ -168,6 +168,15 @@ test.each([
   expect(screen.getByText(said)).toBeOnTheScreen();
 });
 
+test('digits that can mean two scores are sent only after a question', async () => {
+  const send = await openReport(resultOf({ match: { ...played, sport: 'pickleball' } }));
+  await press(1, 1, 1, 'Send result');
+  expect(screen.getByText('Did it really end 11–1?')).toBeOnTheScreen();
+  expect(send).not.toHaveBeenCalled();
+  await press('Yes, send it');
+  expect(send).toHaveBeenCalledWith(sent({ sets: [[1, 11]] }));
+});
+
 test('a score that cannot be the end is sent only after a question', async () => {
   const send = await openReport();
   await press(1, 0, 'Send result');

@@ -21,6 +21,7 @@ export const en = {
     sets: 'A set usually ends at 6 with two clear, 7–5 or 7–6, and a match tiebreak at 10. If you stopped early, choose Time was up or Unfinished.',
     points:
       'A game usually ends at 11, 15 or 21, with two clear. If you stopped early, choose Time was up or Unfinished.',
+    digits: 'Your digits can be read in more than one way. To change a number, tap its box.',
     send: 'Yes, send it',
   },
   withdraw: {

@@ -23,6 +23,7 @@ export const nl: typeof en = {
     sets: 'Een set eindigt meestal op 6 met twee verschil, 7–5 of 7–6, en een supertiebreak op 10. Zijn jullie eerder gestopt, kies dan Tijd was om of Gestaakt.',
     points:
       'Een game eindigt meestal op 11, 15 of 21, met twee verschil. Zijn jullie eerder gestopt, kies dan Tijd was om of Gestaakt.',
+    digits: 'Je cijfers zijn op meer dan één manier te lezen. Tik op een vakje om het te wijzigen.',
     send: 'Ja, versturen',
   },
   withdraw: {
