@@ -21,7 +21,9 @@ test.each(Object.entries(typists))(
   (_, keysOf) => {
     const wrong = [11, 15, 21]
       .map(endsOfAGameTo)
-      .flatMap((games) => games.flatMap((first) => [[first], ...games.map((next) => [first, next])]))
+      .flatMap((games) =>
+        games.flatMap((first) => [[first], ...games.map((next) => [first, next])]),
+      )
       .filter((sets) => {
         const draft = typed(sets.flat().flatMap(keysOf));
         return draft.isAmbiguous ? !scoreOf(draft, 'a') : `${draft.cells}` !== `${sets}`;

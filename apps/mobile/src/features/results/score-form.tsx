@@ -150,7 +150,9 @@ export function ScoreForm(props: Props) {
           label={t('results.formatLabel')}
           options={formats.map((value) => ({ value, label: t(`results.format.${value}`) }))}
           value={draft.format}
-          onChange={(format) => edit({ format, typing: undefined, active: format === 'longSet' ? 0 : draft.active })}
+          onChange={(format) =>
+            edit({ format, typing: undefined, active: format === 'longSet' ? 0 : draft.active })
+          }
         />
       )}
       {match && hasSets && (
