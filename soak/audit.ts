@@ -44,6 +44,8 @@ const NEVER = {
     select holder_id from rating where sport = 'padel' and ranking = 'doubles' and evenings_played <> (
       select count(distinct game_id) from pairing join evening using (game_id)
       where closed_at is not null and score_a is not null and holder_id = any (a || b))`,
+  "a group's date has more courts than it may": sql`
+    select id from game date where courts < (select count(*) from game where date_id = date.id)`,
   'a message is there twice': sql`
     select body from message where body is not null group by 1 having count(*) > 1`,
   "a thread's numbers have a gap": sql`

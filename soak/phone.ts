@@ -32,6 +32,7 @@ const WITH_CLIENT_ID: Record<string, (answer: never) => unknown> = {
   'evenings.plan': whole,
   'games.create': whole,
   'games.repeat': whole,
+  'groups.create': whole,
   'results.report': ({ match }: Result) => match.id,
   'rounds.score': whole,
   'safety.report': whole,

@@ -16,7 +16,7 @@ test('a short season loses and doubles nothing while its servers fail', async ()
 
   expect([...breaches]).toEqual([]);
   expect([...answered.keys()]).toEqual(
-    expect.arrayContaining(['challenges.accept', 'chat.send', 'results.report']),
+    expect.arrayContaining(['challenges.accept', 'chat.send', 'results.report', 'groups.join']),
   );
   expect(promises.size).toBeGreaterThan(40);
 }, 240_000);

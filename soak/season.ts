@@ -5,6 +5,7 @@ import { arranging } from './acts/arranging';
 import { clubLife } from './acts/club-life';
 import { doubles } from './acts/doubles';
 import { evenings } from './acts/evenings';
+import { inGroups, keepAGroup } from './acts/groups';
 import { playing } from './acts/playing';
 import type { Act } from './acts/turn';
 import { audit } from './audit';
@@ -25,7 +26,7 @@ interface Plan {
   onDay?: (day: number) => void;
 }
 
-const memberActs = [...arranging, ...doubles, ...playing, ...clubLife, ...evenings];
+const memberActs = [...arranging, ...doubles, ...playing, ...clubLife, ...inGroups, ...evenings];
 
 /** Others got there first, or the rules say no. Anything else is a fault. */
 const FAIR_REFUSALS = [403, 404, 409, 429];
@@ -52,7 +53,8 @@ export async function playSeason(plan: Plan) {
       let recovery: Promise<unknown> | undefined;
       await Promise.all(
         members.map(async (member, place) => {
-          for (const act of place === 0 ? Object.values(adminActs) : []) await perform(act, member);
+          for (const act of place === 0 ? [keepAGroup, ...Object.values(adminActs)] : [])
+            await perform(act, member);
           for (let done = 0; done < actsADay; done++) {
             if (--actsToMishap === 0) {
               recovery = site.mishaps[day % site.mishaps.length]?.();

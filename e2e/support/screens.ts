@@ -44,6 +44,8 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
   const [underWay, coming] = (await admin.evenings.list({})).items.map(
     ({ id }) => `/evening/${id}`,
   );
+  const [group] = (await api.groups.list()).items;
+  const [seeking] = (await api.groups.seeking({ sport: 'padel', format: 'doubles' })).items;
   const [played] = (await api.evenings.played({})).items;
 
   const stopsOf = (as: string, ...stops: (string | string[])[]) =>
@@ -89,6 +91,13 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       `/game/${game?.id}`,
       '/game/new?sport=padel&format=doubles',
       ['/game/new', 'Partner: empty seat|Partner: lege plek'],
+      '/groups',
+      '/group/new',
+      `/group/${group?.id}`,
+      `/group/edit?id=${group?.id}`,
+      `/group/${seeking?.id}`,
+      `/date/${group?.next?.id}`,
+      [`/date/${group?.next?.id}`, 'Move this date|Deze datum verzetten'],
       '/evenings',
       `${underWay}`,
       `${coming}`,

@@ -8,6 +8,7 @@ import { START_STEP_MINUTES } from '@clubmatch/domain/moments';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { addBooking } from '../features/courts/testing';
 import { hostGame } from '../features/games/testing';
+import { formGroup, goOnHoliday } from '../features/groups/testing';
 import type { Phone } from './phone.testing';
 import { plansOf, someScore } from './plans.testing';
 import { MINUTES, SPORTS, type Stage } from './stage.testing';
@@ -101,6 +102,17 @@ const addResult: Act = (me, { world, club, random, others }) => {
   });
 };
 
+/** With one date, so that the list of groups shows all that it takes of a member's time. */
+const startGroup: Act = (me, { random, others, likelyStart }) => {
+  const [start, mates] = [likelyStart(), others(me)];
+  const [firstDate, time] = [start.slice(0, 10), start.slice(11, 16)];
+  const regulars = [me, ...mates.slice(1, random.between(3, 5))];
+  const plan = { firstDate, lastDate: firstDate, time, deadlineDays: 1 } as const;
+  return formGroup(regulars, { ...plan, reserves: mates.slice(0, 1) });
+};
+
+const takeADayOff: Act = (me, { likelyStart }) => goOnHoliday(me, likelyStart().slice(0, 10));
+
 const chooseRanking: Act = (me, { random }) =>
   me.api.safety.setOffRanking({ offRanking: random.chance(0.5) });
 
@@ -149,6 +161,8 @@ export const ACTS: Record<string, [weight: number, act: Act]> = {
   inviteToGame: [3, inviteToGame],
   nameSubstitute: [3, nameSubstitute],
   addResult: [4, addResult],
+  startGroup: [3, startGroup],
+  takeADayOff: [1, takeADayOff],
   chooseRanking: [1, chooseRanking],
   inviteToDuo: [4, inviteToDuo],
   chooseSports: [2, chooseSports],

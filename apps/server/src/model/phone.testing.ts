@@ -11,6 +11,7 @@ const SCREENS: Read[] = [
   ['agenda.get'],
   ['results.open'],
   ['duos.mine'],
+  ['groups.list'],
   ['feed.list', {}],
   ['ratings.ranking', { sport: 'tennis', ranking: 'singles' }],
   ['notifications.unread'],
@@ -29,6 +30,7 @@ export interface Replies {
   'agenda.get': Reply<'agenda', 'get'>;
   'results.open': Reply<'results', 'open'>;
   'duos.mine': Reply<'duos', 'mine'>;
+  'groups.list': Reply<'groups', 'list'>;
   'games.list': Reply<'games', 'list'>;
 }
 

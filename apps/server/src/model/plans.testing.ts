@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import type { Challenge } from '@clubmatch/contract/challenges';
 import type { Duo, DuoInvite } from '@clubmatch/contract/duos';
 import type { Game } from '@clubmatch/contract/games';
+import type { GroupDate, GroupSummary } from '@clubmatch/contract/groups';
 import type { Match } from '@clubmatch/contract/matches';
 import type { Report, Result } from '@clubmatch/contract/results';
 import { teamsOfSides } from '@clubmatch/domain/teams';
@@ -100,13 +101,14 @@ function matchPlan(me: Phone, match: Match): Plan {
   };
 }
 
-function gamePlan(game: Game): Plan {
+function gamePlan(game: Game, playsShort: boolean): Plan {
   const { id, actions, mine, players, invited, removable } = game;
   return {
     kind: 'game',
     id,
     screen: 'games.get',
-    ...(mine && { endsWith: ['game.full'] }),
+    // A group's court that goes ahead with an empty seat stays in the Agenda as its date.
+    ...(mine && !playsShort && { endsWith: ['game.full', 'group.playsShort'] }),
     ...(mine === 'in' && { takes: game }),
     offers: offering(actions, {
       join: (api) => api.games.join({ id }),
@@ -120,6 +122,42 @@ function gamePlan(game: Game): Plan {
       edit: (api, { freeStart }) =>
         api.games.edit({ id, start: freeStart([...players, ...invited]) }),
       cancel: (api) => api.games.cancel({ id }),
+    }),
+  };
+}
+
+const groupPlan = (me: Phone, { id, actions }: GroupSummary): Plan => ({
+  kind: 'group',
+  id,
+  screen: 'groups.get',
+  offers: offering(actions, {
+    join: (api, { random }) => api.groups.join({ id, inByDefault: random.chance(0.8) }),
+    ask: (api) => api.groups.join({ id, inByDefault: true }),
+    leave: (api) => api.groups.remove({ id, memberId: me.id }),
+    organise: (api, { random }) =>
+      api.groups.setState({ id, state: random.pick(['running', 'running', 'paused']) }),
+  }),
+});
+
+function datePlan(date: GroupDate): Plan {
+  const { id, actions, mine } = date;
+  const endsWith = ['game.full', 'series.paused', 'series.ended'];
+  return {
+    kind: 'date',
+    id,
+    screen: 'groups.date',
+    ...(mine === 'in' && { takes: date, endsWith, until: date.start }),
+    offers: offering(actions, {
+      in: (api) => api.groups.answer({ id, answer: 'in' }),
+      out: (api) => api.groups.answer({ id, answer: 'out' }),
+      playShort: (api) => api.groups.settleShort({ id, play: true }),
+      cancelCourt: (api) => api.groups.settleShort({ id, play: false }),
+      skip: (api) => api.groups.setSkipped({ id, skipped: true }),
+      restore: (api) => api.groups.setSkipped({ id, skipped: false }),
+      move(api, { freeStart }) {
+        const start = freeStart([]);
+        return api.groups.move({ id, date: start.slice(0, 10), time: start.slice(11, 16) });
+      },
     }),
   };
 }
@@ -159,10 +197,16 @@ export function plansOf(me: Phone): Plan[] {
   const replies = me.replies();
   const agenda = replies['agenda.get'];
   const othersGames = replies['games.list'].items.filter(({ mine }) => !mine);
+  const groups = replies['groups.list'].items;
+  const dates = groups.flatMap(({ next }) => next ?? []);
+  const playsShort = ({ id }: Game) =>
+    dates.some(({ courts }) => courts.some((court) => court.gameId === id && court.playsShort));
   return [
     ...agenda.challenges.map((challenge) => challengePlan(me, challenge)),
     ...[...agenda.matches, ...agenda.calledOff].map((match) => matchPlan(me, match)),
-    ...[...agenda.games, ...othersGames].map(gamePlan),
+    ...[...agenda.games, ...othersGames].map((game) => gamePlan(game, playsShort(game))),
+    ...groups.map((group) => groupPlan(me, group)),
+    ...dates.map(datePlan),
     ...agenda.duoInvites.map(invitePlan),
     ...replies['duos.mine'].duos.map(duoPlan),
     ...replies['results.open'].items.flatMap((result) =>

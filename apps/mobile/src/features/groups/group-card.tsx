@@ -1,10 +1,12 @@
 import type { GroupSummary } from '@clubmatch/contract/groups';
 import type { Format, Sport } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
@@ -18,7 +20,12 @@ export function GroupCard({ group }: { group: GroupSummary }) {
   const { id, name, mine, state, regulars } = group;
   return (
     <Card onPress={() => router.push(`/group/${id}`)}>
-      <ListRow prominent title={name} subtitle={line(group)} />
+      <ListRow
+        prominent
+        title={name}
+        subtitle={line(group)}
+        trailing={<Icon glyph={ChevronRight} />}
+      />
       <Row wrap>
         {mine && mine.state !== 'joined' && (
           <Badge tone="accent" label={t(`groups.own.${mine.state}`)} />
