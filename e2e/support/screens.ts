@@ -91,6 +91,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       `/game/${game?.id}`,
       '/game/new?sport=padel&format=doubles',
       ['/game/new', 'Partner: empty seat|Partner: lege plek'],
+      `/switch?clubId=${clubmate?.id}&memberId=${clubmate?.id}`,
       '/groups',
       '/group/new',
       `/group/${group?.id}`,

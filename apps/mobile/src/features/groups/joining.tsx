@@ -10,6 +10,7 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { goBack } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
+import { useLevelRange } from '../games/level-range';
 import { askPermissionOnce } from '../notifications/permission';
 import { useJoinGroup, useRemoveMember } from './queries';
 
@@ -45,7 +46,7 @@ export function JoinCard({ group, linkKey }: { group: Group; linkKey: string | u
   const me = useMe();
   const [join, remove] = [useJoinGroup(), useRemoveMember()];
   const [inByDefault, setInByDefault] = useState(true);
-  const { id, mine, actions, lowestLevel, highestLevel } = group;
+  const { id, mine, actions } = group;
   const way = (['join', 'ask'] as const).find((action) => actions.includes(action));
   const isReserve = mine?.role === 'reserve';
   const situation =
@@ -58,7 +59,7 @@ export function JoinCard({ group, linkKey }: { group: Group; linkKey: string | u
         : mine
           ? 'asking'
           : 'full';
-  const levels = { low: format.number(lowestLevel, 1), high: format.number(highestLevel, 1) };
+  const levels = useLevelRange(group);
 
   function submit() {
     void askPermissionOnce();
@@ -67,7 +68,7 @@ export function JoinCard({ group, linkKey }: { group: Group; linkKey: string | u
   return (
     <Card gap="md">
       <Text>{t(`groups.joining.${situation}`)}</Text>
-      <Text variant="caption">{`${format.minutes(group.minutes)} · ${t('groups.levels', levels)}`}</Text>
+      <Text variant="caption">{`${format.minutes(group.minutes)} · ${levels}`}</Text>
       {way && !isReserve && <DefaultChoice value={inByDefault} onChange={setInByDefault} />}
       <ButtonRow>
         {mine && (

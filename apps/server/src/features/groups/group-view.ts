@@ -186,7 +186,8 @@ export async function seekingGroups(
   const fitting = seeking.filter((group) => {
     const slots = slotsTouching(group.startMinute, group.startMinute + group.minutes);
     const isFree = ((week?.days[weekdayOf(group.firstDate)] ?? 0) & slots) === slots;
-    const fits = level !== undefined && inRange(level, rangeOf(group)) && isFree;
+    const fits =
+      joinedIn(group).length > 0 && level !== undefined && inRange(level, rangeOf(group)) && isFree;
     return (
       fits && !isOver(scope, group) && (memberOf(group, memberId)?.state ?? 'asking') === 'asking'
     );

@@ -59,13 +59,23 @@ export async function removeMember(scope: ClubScope, group: GroupRow, memberId: 
     await setSeriesState(scope, groupKind, group, 'ended');
 }
 
+const hasEnded = ({ db }: ClubScope, memberId: string) =>
+  db
+    .selectFrom('member')
+    .select('id')
+    .where('id', '=', memberId)
+    .where('endedAt', 'is not', null)
+    .executeTakeFirst();
+
 /**
  * Comes before the member's other plans are ended, so that a court looks for a substitute instead
  * of being called off. After a block, the member makes way only on a court that the two share.
  */
 export async function leaveImpossibleGroups(scope: ClubScope, memberId: string, gaveUp: Sport[]) {
   for (const group of await groupsOf(scope, memberId)) {
-    if (!(await canMeet(scope, [memberId]))) {
+    if (await hasEnded(scope, memberId)) {
+      await removeMember(scope, group, memberId);
+    } else if (!(await canMeet(scope, [memberId]))) {
       await leaveAllDates(scope, group, memberId);
       await keepAnOrganiser(scope, group.id);
     } else if (gaveUp.includes(group.sport) || !(await fitInCircles(scope, group, [memberId]))) {

@@ -134,7 +134,8 @@ test('the group goes on when its organiser leaves the club, and ends with its la
   expect((await next.api.groups.get({ id })).actions).toContain('organise');
   expect(having(await next.api.groups.date(first), 'playing')).toEqual(ids([next, ...rest]));
 
-  for (const member of [next, ...rest]) await member.api.groups.remove({ id, memberId: member.id });
+  for (const member of rest) await member.api.groups.remove({ id, memberId: member.id });
+  await admin.api.members.release({ id: next.id });
   const { state } = await club.act(({ db }) =>
     db.selectFrom('series').select('state').executeTakeFirstOrThrow(),
   );

@@ -9,7 +9,6 @@ export const en = {
   seeking: 'Groups that look for a regular',
   regularCount_one: '1 regular',
   regularCount_other: '{{count}} regulars',
-  levels: 'Level {{low}}–{{high}}',
   state: { paused: 'Paused', ended: 'Ended' },
   stateNote: {
     paused: 'This group is paused. It gets new dates when an organiser resumes it.',

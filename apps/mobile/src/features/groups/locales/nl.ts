@@ -11,7 +11,6 @@ export const nl: typeof en = {
   seeking: 'Groepen die een vaste speler zoeken',
   regularCount_one: '1 vaste speler',
   regularCount_other: '{{count}} vaste spelers',
-  levels: 'Niveau {{low}}–{{high}}',
   state: { paused: 'Gepauzeerd', ended: 'Gestopt' },
   stateNote: {
     paused: 'Deze groep is gepauzeerd. Er komen nieuwe data zodra een organisator hem hervat.',
