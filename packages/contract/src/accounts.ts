@@ -30,7 +30,7 @@ export const Tokens = type({ accessToken: 'string', 'refreshToken?': 'string' })
 export type Tokens = typeof Tokens.infer;
 
 const Password = type.string.atMostLength(PASSWORD_LENGTH.max);
-const NewPassword = Password.atLeastLength(PASSWORD_LENGTH.min);
+export const NewPassword = Password.atLeastLength(PASSWORD_LENGTH.min);
 
 /** For a form on a server that can mail. Left empty, the account signs in by mail alone. */
 export const OptionalPassword = type('string').pipe((typed): string | ArkErrors =>
@@ -69,7 +69,7 @@ export type MailedProof = typeof MailedProof.infer;
 export const NewPasswordForm = type({ password: NewPassword });
 
 /** What shows that a number is somebody's own: a claim code, or the secret in the club's link. */
-const Proof = type({ 'code?': text(MAX_CODE_LENGTH, 0), 'invitation?': text(100, 0) });
+export const Proof = type({ 'code?': text(MAX_CODE_LENGTH, 0), 'invitation?': text(100, 0) });
 export type Proof = typeof Proof.infer;
 
 /** The club is needed only for a number that is on several lists, and an invitation names it too. */
@@ -103,31 +103,6 @@ export const Verdict = type.or(
 );
 export type Verdict = typeof Verdict.infer;
 
-/** A club of the account (the first three standings), or another that has its number on the list. */
-const Membership = type({
-  clubId: 'string',
-  clubName: 'string',
-  city: 'string',
-  standing: "'current' | 'member' | 'inactive' | 'open' | 'needs_code' | 'taken'",
-  /** Whether its claim code can be mailed. */
-  byMail: 'boolean',
-});
-export type Membership = typeof Membership.infer;
-
-/** A member of the account: its owner at a club, or somebody of their household. */
-const AccountMember = type({
-  id: 'string',
-  name: 'string',
-  federationNo: 'string',
-  clubId: 'string',
-  clubName: 'string',
-  active: 'boolean',
-  confirmed: 'boolean',
-  /** How many unread notices and chats wait for them. */
-  waiting: 'number',
-});
-export type AccountMember = typeof AccountMember.infer;
-
 const SignIn = type({
   id: 'string',
   /** Null for the phone app, and empty for a browser that has no known name. */
@@ -136,8 +111,6 @@ const SignIn = type({
   since: ClubTime,
   usedAt: ClubTime,
 });
-
-const ByClub = type({ clubId: Id });
 
 export const accounts = {
   verifyMember: publicRoute('POST', '/verify-member', 'Whether a federation number can register')
@@ -223,42 +196,6 @@ export const accounts = {
     '/account/deletion',
     'Delete an account. It needs no sign-in, which an inactive member cannot get',
   ).input(SignInForm),
-
-  clubs: memberRoute(
-    'GET',
-    '/account/clubs',
-    "The clubs that this number is in or can join, and all of the account's members",
-  )
-    .meta(madeFrom('profile', 'club', 'notices', 'chat'))
-    .output(
-      type({ federationNo: 'string', clubs: Membership.array(), members: AccountMember.array() }),
-    ),
-  joinClub: memberRoute(
-    'POST',
-    '/account/clubs',
-    "Claim the same number at another club, or a household member's number",
-  ).input(ByClub.merge(Proof).merge({ 'federationNo?': FederationNo, language: Language })),
-  switchClub: memberRoute(
-    'PUT',
-    '/account/club',
-    'Move this sign-in to another club, or to another member of the account',
-  ).input(ByClub.merge({ 'memberId?': Id })),
-  leaveClub: memberRoute(
-    'DELETE',
-    '/account/clubs/{clubId}',
-    'End and erase the membership of another club',
-  ).input(ByClub),
-
-  removeMember: memberRoute(
-    'DELETE',
-    '/account/members/{id}',
-    'End and erase a member of the account, other than the one in use',
-  ).input(ById),
-  moveMember: memberRoute(
-    'POST',
-    '/account/members/{id}/account',
-    'Move a member of the household to an account of their own',
-  ).input(OwnAddressForm.merge(ById).merge({ 'newPassword?': NewPassword })),
 
   confirmMember: adminRoute(
     'PUT',

@@ -12,6 +12,7 @@ import { find } from './find';
 import { imports } from './imports';
 import { matches } from './matches';
 import { members } from './members';
+import { memberships } from './memberships';
 import { notifications } from './notifications';
 import { ratings } from './ratings';
 import { results } from './results';
@@ -29,7 +30,7 @@ import { announcements } from './announcements';
 export const contract = {
   clubs,
   members,
-  accounts,
+  accounts: { ...accounts, ...memberships },
   notifications,
   chat,
   courts,

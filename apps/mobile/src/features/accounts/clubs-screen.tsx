@@ -1,4 +1,4 @@
-import type { Membership } from '@clubmatch/contract/accounts';
+import type { Membership } from '@clubmatch/contract/memberships';
 import { router } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import UserPlus from 'lucide-react-native/icons/user-plus';

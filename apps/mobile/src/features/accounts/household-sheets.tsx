@@ -2,9 +2,9 @@ import {
   HouseholdMemberForm,
   OptionalPassword,
   OwnAddressForm,
-  type AccountMember,
   type Verdict,
 } from '@clubmatch/contract/accounts';
+import type { AccountMember } from '@clubmatch/contract/memberships';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { FormText, useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { CodeRequest, codeInput } from './code-request';
+import { ClaimCodeField } from './code-fields';
 import { personName } from './household';
 import { heldInvitation } from './invitation';
 import { NewPasswordField, OwnerField } from './password-fields';
@@ -70,18 +70,10 @@ export function AddMemberSheet({ onClose }: Props) {
         onSubmitEditing={submit}
       />
       {asked && (
-        <CodeRequest
+        <ClaimCodeField form={form} name="code" onSubmitEditing={submit} 
           byMail={asked.byMail}
           mailAgain={(onSent) => mailCode.attempt({ ...claim, language }, onSent)}
-        >
-          <FormText
-            form={form}
-            name="code"
-            label={t('accounts.code.label')}
-            {...codeInput}
-            onSubmitEditing={submit}
-          />
-        </CodeRequest>
+         />
       )}
     </FormSheet>
   );

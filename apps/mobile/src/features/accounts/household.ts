@@ -1,4 +1,4 @@
-import type { AccountMember } from '@clubmatch/contract/accounts';
+import type { AccountMember } from '@clubmatch/contract/memberships';
 import { unshownFailures, useBusy } from '@/client/action';
 import { useIsOnline } from '@/client/connection';
 import { outbox } from '@/client/outbox';

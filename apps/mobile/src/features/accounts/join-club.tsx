@@ -1,13 +1,14 @@
-import { ClaimCodeForm, type Membership } from '@clubmatch/contract/accounts';
+import { ClaimCodeForm } from '@clubmatch/contract/accounts';
+import type { Membership } from '@clubmatch/contract/memberships';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { unshownFailures } from '@/client/action';
 import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
-import { FormText, useSchemaForm } from '@/ui/form';
+import { useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
 import { toast } from '@/ui/toast';
-import { CodeRequest, codeInput } from './code-request';
+import { ClaimCodeField } from './code-fields';
 import { proofIn } from './invitation';
 import { useJoinClub, useMailClaimCode } from './queries';
 import { checkNumber } from './registration';
@@ -56,15 +57,7 @@ export function JoinButton({ club: { clubId, clubName, standing, byMail }, feder
           onSubmit={submit}
           onClose={() => setAsking(false)}
         >
-          <CodeRequest byMail={byMail} mailAgain={mail}>
-            <FormText
-              form={form}
-              name="code"
-              label={t('accounts.code.label')}
-              {...codeInput}
-              onSubmitEditing={submit}
-            />
-          </CodeRequest>
+          <ClaimCodeField form={form} name="code" onSubmitEditing={submit}  byMail={byMail} mailAgain={mail} />
         </FormSheet>
       )}
     </>

@@ -15,7 +15,7 @@ import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { codeInput } from './code-request';
+import { codeInput } from './code-fields';
 import { showUnreachable, signInByMail, useRequestSignInMail } from './queries';
 import { typedEmail } from './typed-email';
 import { restoreLink } from './wanted-link';

@@ -1,4 +1,4 @@
-import type { AccountMember } from '@clubmatch/contract/accounts';
+import type { AccountMember } from '@clubmatch/contract/memberships';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

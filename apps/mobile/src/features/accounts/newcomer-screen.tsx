@@ -16,7 +16,7 @@ import { Text } from '@/ui/text';
 import { ContactRow } from '../clubs/contact';
 import { SetupScreen } from '../members/setup-screen';
 import { PageLinks } from '../safety/page-links';
-import { codeInput } from './code-request';
+import { codeInput } from './code-fields';
 import { heldInvitation, proofIn } from './invitation';
 import { useConfirm, useDemoGuide } from './queries';
 import { WayOut } from './way-out';

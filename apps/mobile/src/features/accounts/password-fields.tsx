@@ -7,7 +7,7 @@ import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
 import { FormText } from '@/ui/form';
 import { Text } from '@/ui/text';
-import { codeInput } from './code-request';
+import { codeInput } from './code-fields';
 import { useCanMail, useRequestSignInMail } from './queries';
 
 type FieldProps<In extends FieldValues, Out> = ComponentProps<typeof FormText<In, Out>>;

@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { Checkbox } from '@/ui/toggles';
 import { writeTo } from '../clubs/write-to';
 import { PageLinks } from '../safety/page-links';
-import { CodeRequest, codeInput } from './code-request';
+import { ClaimCodeField } from './code-fields';
 import { NewPasswordField, OwnerField } from './password-fields';
 import { useRegistration } from './registration';
 import { typedEmail } from './typed-email';
@@ -137,15 +137,7 @@ function NextStep({ form, verdict, mailAgain, submit }: Registration) {
     .with({ status: 'needs_code' }, ({ byMail, contested }) => (
       <Card>
         {contested && <Text>{t('accounts.register.contested')}</Text>}
-        <CodeRequest byMail={byMail} mailAgain={mailAgain}>
-          <FormText
-            form={form}
-            name="code"
-            label={t('accounts.code.label')}
-            {...codeInput}
-            onSubmitEditing={submit}
-          />
-        </CodeRequest>
+        <ClaimCodeField form={form} name="code" onSubmitEditing={submit}  byMail={byMail} mailAgain={mailAgain} />
       </Card>
     ))
     .otherwise(() => null);

@@ -1,5 +1,6 @@
 /** An account's members: one person at several clubs, or a household. Each passes its club's check. */
-import type { Claim, Membership, Proof } from '@clubmatch/contract/accounts';
+import type { Claim, Proof } from '@clubmatch/contract/accounts';
+import type { Membership } from '@clubmatch/contract/memberships';
 import type { Language } from '@clubmatch/domain/languages';
 import { sql } from 'kysely';
 import { type Scope, inClub, inSystem, visitClub } from '../../platform/database/scopes';

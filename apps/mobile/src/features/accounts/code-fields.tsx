@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
+import { FormText } from '@/ui/form';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 
@@ -12,15 +14,15 @@ export const codeInput = {
   returnKeyType: 'go',
 } as const;
 
-type Props = { byMail: boolean; mailAgain: (onSent: () => void) => unknown; children: ReactNode };
+type Props<In extends FieldValues, Out> = Pick<ComponentProps<typeof FormText<In, Out>>, 'form' | 'name' | 'onSubmitEditing'> & { byMail: boolean; mailAgain: (onSent: () => void) => unknown };
 
-/** Says, around the field for a claim code, where to get one. */
-export function CodeRequest({ byMail, mailAgain, children }: Props) {
+/** The field for a claim code, which says where to get one. */
+export function ClaimCodeField<In extends FieldValues, Out>({ byMail, mailAgain, ...field }: Props<In, Out>) {
   const { t } = useTranslation();
   return (
     <>
       <Text role="status">{t(byMail ? 'accounts.code.byMail' : 'accounts.code.byHand')}</Text>
-      {children}
+      <FormText {...field} {...codeInput} label={t('accounts.code.label')} />
       {byMail && (
         <Button
           variant="plain"
