@@ -67,5 +67,4 @@ export const memberships = {
     '/account/members/{id}/account',
     'Move a member of the household to an account of their own',
   ).input(OwnAddressForm.merge(ById).merge({ 'newPassword?': NewPassword })),
-
 };

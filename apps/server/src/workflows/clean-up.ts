@@ -1,4 +1,4 @@
-/** Keeps the privacy page's word on how long things are stored. */
+/** Erases what has been stored for as long as the privacy page allows. */
 import { DAY } from '@clubmatch/domain/dates';
 import { KEPT_DAYS } from '@clubmatch/domain/privacy';
 import { sql } from 'kysely';

@@ -14,10 +14,17 @@ export const codeInput = {
   returnKeyType: 'go',
 } as const;
 
-type Props<In extends FieldValues, Out> = Pick<ComponentProps<typeof FormText<In, Out>>, 'form' | 'name' | 'onSubmitEditing'> & { byMail: boolean; mailAgain: (onSent: () => void) => unknown };
+type Props<In extends FieldValues, Out> = Pick<
+  ComponentProps<typeof FormText<In, Out>>,
+  'form' | 'name' | 'onSubmitEditing'
+> & { byMail: boolean; mailAgain: (onSent: () => void) => unknown };
 
 /** The field for a claim code, which says where to get one. */
-export function ClaimCodeField<In extends FieldValues, Out>({ byMail, mailAgain, ...field }: Props<In, Out>) {
+export function ClaimCodeField<In extends FieldValues, Out>({
+  byMail,
+  mailAgain,
+  ...field
+}: Props<In, Out>) {
   const { t } = useTranslation();
   return (
     <>

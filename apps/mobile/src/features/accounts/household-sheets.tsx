@@ -70,10 +70,13 @@ export function AddMemberSheet({ onClose }: Props) {
         onSubmitEditing={submit}
       />
       {asked && (
-        <ClaimCodeField form={form} name="code" onSubmitEditing={submit} 
+        <ClaimCodeField
+          form={form}
+          name="code"
+          onSubmitEditing={submit}
           byMail={asked.byMail}
           mailAgain={(onSent) => mailCode.attempt({ ...claim, language }, onSent)}
-         />
+        />
       )}
     </FormSheet>
   );

@@ -57,7 +57,13 @@ export function JoinButton({ club: { clubId, clubName, standing, byMail }, feder
           onSubmit={submit}
           onClose={() => setAsking(false)}
         >
-          <ClaimCodeField form={form} name="code" onSubmitEditing={submit}  byMail={byMail} mailAgain={mail} />
+          <ClaimCodeField
+            form={form}
+            name="code"
+            onSubmitEditing={submit}
+            byMail={byMail}
+            mailAgain={mail}
+          />
         </FormSheet>
       )}
     </>

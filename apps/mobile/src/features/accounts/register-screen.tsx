@@ -137,7 +137,13 @@ function NextStep({ form, verdict, mailAgain, submit }: Registration) {
     .with({ status: 'needs_code' }, ({ byMail, contested }) => (
       <Card>
         {contested && <Text>{t('accounts.register.contested')}</Text>}
-        <ClaimCodeField form={form} name="code" onSubmitEditing={submit}  byMail={byMail} mailAgain={mailAgain} />
+        <ClaimCodeField
+          form={form}
+          name="code"
+          onSubmitEditing={submit}
+          byMail={byMail}
+          mailAgain={mailAgain}
+        />
       </Card>
     ))
     .otherwise(() => null);

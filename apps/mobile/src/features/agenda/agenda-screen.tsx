@@ -10,7 +10,7 @@ import { GroupsButton } from '../groups/in-agenda';
 import { EndedPlans, InboxButton } from '../notifications/agenda-notices';
 import { NotificationBanner } from '../notifications/notification-banner';
 import { useMarkSeen } from '../notifications/seen';
-import { AddResultButton } from '../results/report-action';
+import { AddResultButton } from '../results/score-buttons';
 import { partNames, useAgendaParts } from './parts';
 
 export function AgendaScreen() {

@@ -18,7 +18,7 @@ import { ChatButton } from '../chat/chat-button';
 import { MatchCourtStatus } from '../courts/court-badge';
 import { useGameName } from '../plans/game-name';
 import { useMay } from '../plans/use-may';
-import { ReportAction } from '../results/report-action';
+import { ReportScoreButton } from '../results/score-buttons';
 import { NewTimeButton } from './asking-again';
 import { OwnBookingQuestion } from './own-booking';
 import { useTeamName } from '../plans/team-name';
@@ -86,7 +86,7 @@ export function NextStep({ match }: { match: Match }) {
   return (
     <>
       {may('offerNewTime') && <NewTimeButton match={match} />}
-      <ReportAction match={match} />
+      <ReportScoreButton match={match} />
     </>
   );
 }

@@ -21,7 +21,7 @@ const tones = {
   registered: 'good',
 } satisfies Record<string, Tone>;
 
-function standingOf({ active, suspended, claim }: Entry): keyof typeof tones {
+function statusOf({ active, suspended, claim }: Entry): keyof typeof tones {
   if (!active) return 'inactive';
   if (suspended) return 'suspended';
   if (!claim) return 'unregistered';
@@ -32,10 +32,10 @@ function standingOf({ active, suspended, claim }: Entry): keyof typeof tones {
 
 export function EntryBadges({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
-  const standing = standingOf(entry);
+  const status = statusOf(entry);
   return (
     <Row wrap gap="xs" style={{ flexShrink: 1 }}>
-      <Badge tone={tones[standing]} label={t(`members.standing.${standing}`)} />
+      <Badge tone={tones[status]} label={t(`members.standing.${status}`)} />
       {entry.isAdmin && <Badge tone="accent" label={t('members.standing.admin')} />}
     </Row>
   );

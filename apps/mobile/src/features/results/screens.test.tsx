@@ -5,7 +5,7 @@ import { tap } from '@/testing/tap';
 import { aMatch, me } from '../matches/testing';
 import { DisputesScreen } from './disputes-screen';
 import { MatchResult } from './match-result';
-import { ReportAction } from './report-action';
+import { ReportScoreButton } from './score-buttons';
 import { ReportScreen } from './report-screen';
 import { ResultCard } from './result-card';
 import { lotte, lottesReport, played, resultOf, scoreOf } from './testing';
@@ -20,7 +20,7 @@ async function press(...names: (string | number)[]) {
 async function openReport(result = resultOf(), send = jest.fn(() => result)) {
   await renderScreen(
     <>
-      <ReportAction
+      <ReportScoreButton
         match={aMatch({ id: played.id, sides: { a: [lotte], b: [me] }, mySide: 'b' })}
       />
       <ReportScreen />

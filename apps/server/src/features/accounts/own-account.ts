@@ -8,7 +8,7 @@ import { hashOrNone, useUpCode } from './passwords';
 interface Move {
   id: string;
   email: string;
-  /** That of the shared account. */
+  /** The password of the account that the member shared until now. */
   password: string;
   newPassword?: string;
 }

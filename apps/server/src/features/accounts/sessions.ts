@@ -11,7 +11,7 @@ import { type Credentials, authenticate } from './passwords';
 
 /** A sign-in that goes unused for this long ends. */
 export const IDLE_LIFETIME = KEPT_DAYS.signIn * DAY;
-/** For a request that was under way when another tab moved on. */
+/** An old refresh token stays good this long, for a request that was under way when another tab renewed it. */
 const GRACE = 2 * MINUTE;
 const TOKENS_KEPT = 50;
 

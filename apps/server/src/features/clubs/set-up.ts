@@ -1,4 +1,4 @@
-/** What takes a club from its first admin to members who play. */
+/** The checklist by which an admin sets up a new club. */
 import type { BookingPlace } from '@clubmatch/contract/courts';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';

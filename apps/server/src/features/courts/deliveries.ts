@@ -12,7 +12,7 @@ export interface Booking extends Span {
 
 export interface Delivery {
   source: Exclude<Source, 'manual'>;
-  /** The courts and times that the source speaks for. */
+  /** The courts and times for which this source lists every booking. */
   coverage: Covered;
   /** Each of them once, and within the coverage. */
   bookings: Booking[];
@@ -86,7 +86,7 @@ export async function replaceBookings(
   await settleHolds(scope);
 }
 
-/** A source's bookings to come go, and so does its word. */
+/** Removes the coming bookings of a source, and the courts and times that it covered. */
 export async function forgetSource(scope: ClubScope, source: Delivery['source']): Promise<void> {
   const { db, now } = scope;
   await db

@@ -13,7 +13,7 @@ import { type Contender, Pool, contenderOf } from './pool';
 import { type Timetable, readTimetable } from './timetable';
 
 const CACHED_PLAYERS = 60_000;
-/** What a timetable weighs, counted in players. */
+/** In the cache, a timetable takes as much memory as this many players. */
 const TIMETABLE_SIZE = 200;
 
 export interface Snapshot {

@@ -19,7 +19,7 @@ export function AddResultButton() {
 }
 
 /** For a match without a score. One that was called off may have been played all the same. */
-export function ReportAction({ match }: { match: Match }) {
+export function ReportScoreButton({ match }: { match: Match }) {
   const { t } = useTranslation();
   const may = useMay(match);
   const calledOff = match.status === 'not_played' || match.status === 'cancelled';
