@@ -50,7 +50,7 @@ describe.each(departures)('a member who is %s', (how, depart) => {
 
   test('leaves no challenge, match, hold, duo, invite, seat or post behind', async () => {
     const { club, admin, rival, partner, other, ids } = life;
-    const nothing = { challenges: [], matches: [], calledOff: [], duoInvites: [] };
+    const nothing = { challenges: [], matches: [], calledOff: [], duoInvites: [], evenings: [] };
     expect(await partner.api.agenda.get()).toEqual({ ...nothing, games: [] });
     expect(await rival.api.agenda.get()).toMatchObject({
       ...nothing,
