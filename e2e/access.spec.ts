@@ -47,7 +47,7 @@ test('journey: stranger, who sees nothing and loses the number to its true membe
   const honest = await open('/register');
   await registerWithNumberAlone(honest, await putOnList(club, { fullName: 'Kim Bos' }), 'Kim');
   const admin = await openAs(marijke, '/inbox');
-  await admin.getByText('Somebody waits to be confirmed').first().click();
+  await admin.getByText('Somebody is waiting to be confirmed').first().click();
   await admin.getByRole('button', { name: /Kim Bos/ }).click();
   await tap(admin, 'Confirm and let in');
   await expect(honest).toHaveURL(/\/availability/);
@@ -134,7 +134,7 @@ test('a mail signs in without a password, and opening its link changes nothing',
 
   const scanner = await open(/http\S+/.exec(first.text)[0]);
   await expect(button(scanner, 'Sign in')).toBeVisible();
-  await field(phone, 'Code from the mail').fill(/^\w{4}-\w{4}$/m.exec(first.text)[0]);
+  await field(phone, 'Code from the e-mail').fill(/^\w{4}-\w{4}$/m.exec(first.text)[0]);
   await tap(phone, 'Sign in');
   await expect(phone).toHaveURL('/find');
 

@@ -52,7 +52,7 @@ test('check 8: the job confirms a result that had no answer for 72 hours', async
   await server.jobs.runDue();
   const phone = await openAs(anna, `/match/${id}`);
   const result = phone.getByTestId('match-result');
-  await expect(result).toContainText('confirms itself within the hour');
+  await expect(result).toContainText('counts automatically within the hour');
 
   server.clock.advance(2 * MINUTE);
   await server.jobs.runDue();

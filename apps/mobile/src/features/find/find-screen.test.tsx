@@ -170,5 +170,5 @@ test.each([
     api: { ...quiet, 'find.search': () => found([], { reason }) },
   });
   expect(await screen.findByText(words)).toBeTruthy();
-  expect(screen.queryAllByText('Change my availability')).toHaveLength(ownTimesHelp ? 1 : 0);
+  expect(screen.queryAllByText('Change my times')).toHaveLength(ownTimesHelp ? 1 : 0);
 });

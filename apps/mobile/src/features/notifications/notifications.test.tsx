@@ -136,7 +136,7 @@ it('switches the mails of a kind, and leaves its pushes on', async () => {
     'notifications.mail': () => mailSettings('own', kinds),
     'notifications.switchMail': ({ kind }) => void (kinds = kinds.filter((one) => one !== kind)),
   });
-  fireEvent.press(await screen.findByRole('switch', { name: 'Results by mail' }));
+  fireEvent.press(await screen.findByRole('switch', { name: 'Results by e-mail' }));
   await waitFor(() => expect(kinds).toEqual(['duos']));
   expect(screen.getByRole('switch', { name: /To confirm, or disputed/ })).toBeChecked();
 });
@@ -146,13 +146,13 @@ it('offers to prove an address, in place of switches that would do nothing', asy
     'notifications.mail': () => mailSettings('nobody'),
     'notifications.proveAddress': () => undefined,
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Mail me a link to confirm' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'E-mail me a link to confirm' }));
   expect(await screen.findByText(/We sent a link to tom@example.org/)).toBeTruthy();
-  expect(screen.queryByRole('switch', { name: /by mail/ })).toBeNull();
+  expect(screen.queryByRole('switch', { name: /by e-mail/ })).toBeNull();
 });
 
 it('says what mail would add on a server that sends none', async () => {
   await showMail({ 'notifications.mail': () => mailSettings('unavailable') });
-  expect(await screen.findByText(/not set up to send mail/)).toBeTruthy();
+  expect(await screen.findByText(/not set up to send e-mail/)).toBeTruthy();
   expect(screen.queryByRole('button', { name: /link/ })).toBeNull();
 });

@@ -26,7 +26,7 @@ test('a number alone shows the club and not the listed name, until an admin conf
   const { club, admin, api, me, pushesOf } = await waiting();
   expect(me).toMatchObject({ confirmed: false, name: '', club: { name: club.name } });
   await refused(api.feed.list({}), 'unconfirmed');
-  expect(await pushesOf(admin)).toMatchObject([{ title: 'Somebody waits to be confirmed' }]);
+  expect(await pushesOf(admin)).toMatchObject([{ title: 'Somebody is waiting to be confirmed' }]);
   expect((await admin.api.members.list({ filter: 'unconfirmed' })).items).toMatchObject([
     { claim: { confirmed: false, person: { id: me.id } } },
   ]);

@@ -5,7 +5,10 @@ export const somebodyWaits = defineNotice('member.waiting', {
   kind: 'messages',
   opens: () => '/admin/members?filter=unconfirmed',
   nl: () => ['Iemand wacht op bevestiging', 'Er is een aanmelding met alleen een bondsnummer.'],
-  en: () => ['Somebody waits to be confirmed', 'They registered with a federation number alone.'],
+  en: () => [
+    'Somebody is waiting to be confirmed',
+    'They registered with a federation number alone.',
+  ],
 });
 
 export const letIn = defineNotice('member.confirmed', {

@@ -11,7 +11,7 @@ export const duoNotices = {
   accepted: defineNotice('duo.accepted', {
     kind: 'duos',
     opens: () => '/profile',
-    nl: ({ actor }) => ['Jullie zijn een duo', `${actor} heeft je uitnodiging aangenomen.`],
+    nl: ({ actor }) => ['Jullie zijn een duo', `${actor} heeft je uitnodiging geaccepteerd.`],
     en: ({ actor }) => ['You are a duo', `${actor} accepted your invite.`],
   }),
   declined: defineNotice('duo.declined', {

@@ -8,7 +8,7 @@ const WORDS = {
     join: 'Ik doe mee',
     wait: 'Zet me op de wachtlijst',
     leave: 'Ik kan toch niet',
-    askLeave: 'Je plek opgeven? Die gaat dan naar iemand anders.',
+    askLeave: 'Je plek afstaan? Die gaat dan naar iemand anders.',
     in: 'Je doet mee.',
     waiting: 'Je staat op de wachtlijst.',
     room: 'Er is nog plek.',

@@ -6,7 +6,7 @@ import { wayOutOf } from '../results/answer-page';
 
 const WORDS = {
   nl: {
-    players: 'Wie spelen er',
+    players: 'Wie er spelen',
     invitees: 'Uitgenodigd',
     counts: 'Telt mee',
     forFun: 'Nee, voor de lol',
@@ -18,7 +18,7 @@ const WORDS = {
     wait: 'Zet me op de wachtlijst',
     decline: 'Ik kan niet',
     leave: 'Ik kan toch niet',
-    askLeave: 'Je plek opgeven? Die gaat dan naar iemand anders.',
+    askLeave: 'Je plek afstaan? Die gaat dan naar iemand anders.',
     in: 'Je doet mee.',
     waiting: (place: number) => `Je bent nummer ${place} op de wachtlijst.`,
     invited: 'Er is een plek voor je.',
@@ -41,7 +41,7 @@ const WORDS = {
     wait: 'Put me on the waiting list',
     decline: "I can't make it",
     leave: "I can't make it after all",
-    askLeave: 'Give up your place? It then goes to somebody else.',
+    askLeave: 'Give up your seat? It then goes to somebody else.',
     in: 'You are in.',
     waiting: (place: number) => `You are number ${place} on the waiting list.`,
     invited: 'A seat is kept for you.',

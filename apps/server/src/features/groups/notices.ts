@@ -38,7 +38,7 @@ const aboutDates = {
     ],
     en: ({ name, when }) => [
       'No substitute yet',
-      `${name} is short on ${when}. Do you play anyway, or cancel?`,
+      `${name} is short on ${when}. Will you play anyway, or call it off?`,
     ],
   }),
   playsShort: defineNotice<object, Named>('group.playsShort', {
@@ -46,7 +46,7 @@ const aboutDates = {
     nl: ({ name, when }) => ['Het gaat door', `${name} speelt op ${when}, ook zonder invaller.`],
     en: ({ name, when }) => [
       'It goes ahead',
-      `${name} plays on ${when}, also without a substitute.`,
+      `${name} plays on ${when}, even without a substitute.`,
     ],
   }),
 };

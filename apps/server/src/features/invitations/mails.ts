@@ -10,7 +10,8 @@ const en = {
     `${club} uses Clubmatch. It finds you a clubmate of your level who is free when you are, with a free court. Joining takes a minute, and you need no app or password.`,
   join: 'Join Clubmatch',
   personal: `This link is yours alone, so do not forward it. It works for ${PERSONAL_LINK_DAYS} days.`,
-  reason: (club: string) => `You get this mail because you are on the member list of ${club}.`,
+  reason: (club: string) =>
+    `You are getting this e-mail because you are on the member list of ${club}.`,
   neverAgain: 'Never invite me again',
 
   asks: (name: string, game: string) => `${name} invites you to play ${game.toLowerCase()}`,

@@ -19,7 +19,7 @@ const WORDS = {
   },
   en: {
     title: 'No more invitations?',
-    text: 'Clubmatch then mails this address no more invitations, from the club or from clubmates.',
+    text: 'Clubmatch will then send no more invitations to this address, from the club or from clubmates.',
     doneTitle: 'You get no more invitations',
     doneText: 'You can still register by yourself.',
     undo: 'Invite me again after all',

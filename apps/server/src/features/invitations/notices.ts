@@ -16,6 +16,6 @@ export const inviteDeclined = defineNotice<{ path: string }, { name: string }>(
         .execute(),
     ),
     nl: ({ name }) => [`${name} kan niet`, 'Dat is het antwoord op je uitnodiging per mail.'],
-    en: ({ name }) => [`${name} can't make it`, 'That is the answer to your invitation by mail.'],
+    en: ({ name }) => [`${name} can't make it`, 'That is the answer to your invitation by e-mail.'],
   },
 );

@@ -51,7 +51,7 @@ const aboutToConfirm = defineNotice<Scored>('result.aboutToConfirm', {
   ],
   en: ({ when, score }) => [
     'One day left to answer',
-    `After that, the result of ${when}${inBrackets(score)} counts by itself.`,
+    `After that, the result of ${when}${inBrackets(score)} counts automatically.`,
   ],
 });
 

@@ -29,14 +29,14 @@ const en = {
   },
   droppedOut: 'You dropped out. We are looking for a substitute.',
   move: (moment: string) => `Move to ${moment}`,
-  stay: 'Keep the present time',
+  stay: 'Keep the current time',
   cannotPlay: "I can't make it",
-  askDropOut: 'Give your place to a substitute?',
+  askDropOut: 'Give your seat to a substitute?',
   askCancel: 'Call the match off? The others are told at once.',
   confirm: (score: string) => `Confirm ${score}`,
   dispute: 'That is not right',
   askDispute: 'Dispute this result? It does not count while it is disputed.',
-  disputeReason: 'Answered from a mail: this result is not right.',
+  disputeReason: 'Answered by e-mail: this result is not right.',
 };
 
 const nl: typeof en = {

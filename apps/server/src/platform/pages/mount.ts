@@ -23,12 +23,12 @@ function policyFor({ script }: Page): string {
 const WORDS = {
   nl: {
     gone: ['Deze link werkt niet meer', 'In Clubmatch zie je hoe het er nu voor staat.'],
-    failed: ['Dat ging mis', 'Probeer het over een paar minuten opnieuw.'],
+    failed: ['Er ging iets mis', 'Probeer het over een paar minuten opnieuw.'],
     open: 'Open Clubmatch',
   },
   en: {
     gone: ['This link no longer works', 'Clubmatch shows how things stand now.'],
-    failed: ['That went wrong', 'Try again in a few minutes.'],
+    failed: ['Something went wrong', 'Try again in a few minutes.'],
     open: 'Open Clubmatch',
   },
 } as const;

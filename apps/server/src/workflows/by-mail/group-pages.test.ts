@@ -50,7 +50,7 @@ test('a regular joins, says in, and chooses to play short, all from mails', asyn
   await linkAt('10T19:30', 'not complete yet');
   const warning = await linkAt('12T15:30', 'play anyway');
   expect((await press(world, warning, 'We play anyway')).text).toContain(
-    'also without a substitute',
+    'even without a substitute',
   );
   expect((await sanne.api.groups.list()).items[0].next.courts).toMatchObject([
     { playsShort: true },

@@ -30,7 +30,7 @@ const en = {
   off: 'This invitation no longer stands. You can still join Clubmatch.',
   joined: 'You are in',
   joinedText:
-    'Clubmates can invite you now, and you can answer from your mail. Say in Clubmatch when you can play, and it finds who is free then.',
+    'Clubmates can invite you now, and you can answer by e-mail. Say in Clubmatch when you can play, and it finds who is free then.',
   missed: 'That plan did not work out after all. Something changed in the meantime.',
   signInWith: (email: string) => `You sign in with ${email} and a code by e-mail.`,
   open: 'Open Clubmatch',
@@ -48,7 +48,7 @@ const nl: typeof en = {
     'Licht gevorderd (KNLTB 9 of 8)',
     'Clubspeler (KNLTB 7)',
     'Gevorderd (KNLTB 6 of 5)',
-    'Topspeler (KNLTB 4 of beter)',
+    'Topspeler (KNLTB 4 of sterker)',
   ],
   acceptRules: 'Ik ga akkoord met de huisregels: gedraag je hier zoals op de club',
   rules: 'Huisregels',

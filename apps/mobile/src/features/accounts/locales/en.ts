@@ -22,7 +22,7 @@ export const en = {
     signInAs: 'Tap a name to sign in',
     admin: '{{name}} (admin)',
     useInvitation: "Use the demo club's invitation link",
-    mailbox: 'Read the mails that the demo sends',
+    mailbox: 'Read the e-mails that the demo sends',
     registerWith: 'Or register with a free number',
   },
   signIn: {
@@ -33,13 +33,13 @@ export const en = {
     title: 'Sign in by e-mail',
     intro: 'We e-mail you a code and a link. Either one signs you in.',
     send: 'E-mail me a code',
-    sent: 'If this address has an account, the mail is on its way. Look in your spam folder too.',
-    code: 'Code from the mail',
+    sent: 'If this address has an account, the e-mail is on its way. Look in your spam folder too.',
+    code: 'Code from the e-mail',
     ready: 'One more tap signs you in on this device',
   },
   register: {
     title: 'Register',
-    intro: "Clubmatch is for members. Your federation number finds you on your club's list.",
+    intro: "Clubmatch is for members. We find you on your club's list by your federation number.",
     numberHint: 'The 8 digits on your membership card',
     acceptRules: 'I accept the house rules',
     rulesNeeded: 'Accept the house rules to create an account',
@@ -50,7 +50,7 @@ export const en = {
     notFoundHint:
       'Check the number, or ask your club to add you to its list. Your club may also not have joined yet.',
     contested:
-      "Somebody has registered with this number and waits to be confirmed. Was that you? Then sign in. If it wasn't, a claim code or your club's invitation link gives the number to you.",
+      "Somebody has registered with this number and is waiting to be confirmed. Was that you? Then sign in. If it wasn't, a claim code or your club's invitation link gives the number to you.",
     registeredHint:
       "Was that you? Then sign in. If it wasn't, ask an admin of {{club}} to release your number.",
   },
@@ -93,7 +93,7 @@ export const en = {
   },
   forgot: {
     title: 'Forgot your password?',
-    intro: 'We will e-mail you a link with which to choose a new one.',
+    intro: 'We will e-mail you a link to choose a new one.',
     send: 'Send the link',
     sent: 'Check your e-mail',
     sentHint: 'If {{email}} has an account, a link is on its way. Look in your spam folder too.',
@@ -116,7 +116,7 @@ export const en = {
   changeEmail: {
     title: 'Change e-mail address',
     label: 'New e-mail address',
-    hint: 'Check it well: you sign in with it, and a reset link goes there.',
+    hint: 'Check it carefully: you sign in with it, and a reset link goes there.',
     done: 'You now sign in with {{email}}',
   },
   signIns: {
@@ -164,7 +164,7 @@ export const en = {
       inactive: 'Your membership here is not active. Ask this club if that is wrong.',
     },
     apart:
-      'Each has their own profile, agenda and ranking. This device gets the notifications of all. To remove the one in use, switch first.',
+      'Each has their own profile, agenda and ranking. This device gets notifications for all of them. To remove the one in use, switch first.',
     another:
       'Do you play at another club too? It shows here once it uses Clubmatch and has your number, {{number}}, on its list.',
     join: 'Join',

@@ -100,8 +100,7 @@ export const nl: typeof en = {
     sent: 'Kijk in je mail',
     sentHint: 'Als er een account is met {{email}}, is er een link onderweg. Kijk ook bij je spam.',
     noMail: 'Deze server kan geen e-mail versturen',
-    noMailHint:
-      'Vraag het je club. Wie Clubmatch voor de club draait, kan je een herstellink geven.',
+    noMailHint: 'Vraag het je club. De serverbeheerder kan je een herstellink geven.',
     back: 'Terug naar inloggen',
   },
   reset: {
@@ -168,9 +167,9 @@ export const nl: typeof en = {
       inactive: 'Je lidmaatschap is hier niet actief. Klopt dat niet, vraag het dan aan deze club.',
     },
     apart:
-      'Profiel, agenda en ranglijst zijn voor elk apart. Dit apparaat krijgt alle meldingen. Wil je het profiel weghalen dat in gebruik is, wissel dan eerst.',
+      'Elk gezinslid heeft per club een eigen profiel, agenda en ranglijst. Dit apparaat krijgt alle meldingen. Wil je het profiel weghalen dat in gebruik is, wissel dan eerst.',
     another:
-      'Speel je ook bij een andere club? Die staat hier zodra ze Clubmatch gebruikt en je nummer, {{number}}, op de lijst heeft.',
+      'Speel je ook bij een andere club? Die staat hier zodra de club Clubmatch gebruikt en je nummer, {{number}}, op de lijst heeft.',
     join: 'Aanmelden',
     joined: 'Je kunt nu wisselen naar {{club}}',
     switch: 'Wisselen',

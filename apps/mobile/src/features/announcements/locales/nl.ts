@@ -15,7 +15,8 @@ export const nl: typeof en = {
   posted: 'Geplaatst',
   remove: 'Weghalen',
   removeQuestion: 'Deze mededeling weghalen?',
-  removeEffect: 'Ze verdwijnt uit de Feed en uit elke inbox. Wat al gemeld of gemaild is, blijft.',
+  removeEffect:
+    'Ze verdwijnt uit de Feed en uit elke inbox. Verstuurde meldingen en mails blijven.',
   refusals: {
     pin_date_invalid: 'Kies een datum van vandaag tot {{days}} dagen vooruit',
     too_many_pinned: 'Je kunt er hooguit {{limit}} tegelijk vastzetten. Haal er eerst een weg.',

@@ -9,7 +9,7 @@ export const nl: typeof en = {
   limit: 'Maximaal {{limit}} momenten',
   start: 'Begintijd',
   noMoments: 'Zo lang kunnen jullie niet tegelijk. Stel zelf iets voor.',
-  note: 'Berichtje erbij (optioneel)',
+  note: 'Berichtje erbij (niet verplicht)',
   send: 'Uitdaging versturen',
   sent: 'Uitdaging verstuurd',
   pick: 'Tik op een moment om te accepteren',

@@ -37,7 +37,7 @@ export const nl: typeof en = {
     challenge: 'Uitdaging',
     match: 'Wedstrijd',
     post: 'Partnerbord',
-    game: 'Open wedstrijd',
+    game: 'Open potje',
   },
   refusals: { direct_messages_off: 'Bij een van jullie staan privéberichten uit.' },
 };

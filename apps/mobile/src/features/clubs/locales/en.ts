@@ -23,7 +23,7 @@ export const en = {
       '{{club}} is on Clubmatch! Find a clubmate of your level who is free when you are. Register with your federation number: {{url}}',
     copy: 'Copy invitation',
     clubhouse: 'For the clubhouse',
-    qr: 'QR code of the link to register',
+    qr: 'QR code of the invitation link',
     secret:
       'Whoever registers through this link or QR code is in at once. So share them with members only, not on a public website.',
     renew: 'Renew the link',
@@ -39,7 +39,7 @@ export const en = {
     contactHint:
       'An e-mail address. Members see it, and so does anyone whose number is already registered.',
     booking: 'Booking link',
-    bookingHint: 'Where members reserve a court',
+    bookingHint: 'Where members book a court',
     zone: 'Time zone',
     zoneHint: 'Every time in the app is on this clock',
     zoneSearch: 'Search a large city',

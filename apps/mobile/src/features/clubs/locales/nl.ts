@@ -25,7 +25,7 @@ export const nl: typeof en = {
       '{{club}} zit op Clubmatch! Vind een clubgenoot van jouw niveau die kan als jij kunt. Meld je aan met je bondsnummer: {{url}}',
     copy: 'Uitnodiging kopiëren',
     clubhouse: 'Voor in het clubhuis',
-    qr: 'QR-code van de aanmeldlink',
+    qr: 'QR-code van de uitnodigingslink',
     secret:
       'Wie zich via deze link of QR-code aanmeldt, is meteen binnen. Deel ze dus alleen met leden, niet op een openbare website.',
     renew: 'Link vernieuwen',

@@ -6,7 +6,7 @@ export const en = {
   partlyUnknown: 'Court status unknown for times without a label',
   freeFrom: '{{free}} from {{time}}',
   freeUntil: '{{free}} until {{time}}',
-  notReserved: 'Not reserved yet',
+  notReserved: 'Not booked yet',
   booked: '{{court}} booked',
   admin: {
     title: 'Courts',

@@ -13,7 +13,7 @@ export const nl: typeof en = {
   admin: {
     title: 'Banen',
     add: 'Baan toevoegen',
-    edit: '{{court}} bewerken',
+    edit: '{{court}} wijzigen',
     emptyTitle: 'Nog geen banen',
     emptyMessage: 'Voeg je banen toe, dan zien leden wanneer er een vrij is.',
     name: 'Naam',
@@ -24,7 +24,7 @@ export const nl: typeof en = {
     closes: 'Open tot',
     linked: 'Ligt op dezelfde plek als',
     linkedHint:
-      'Voor pickleballlijnen op een tennisbaan: is de ene geboekt, dan is de andere ook bezet.',
+      'Voor pickleballlijnen op een tennisbaan: is de ene gereserveerd, dan is de andere ook bezet.',
     linkedTo: 'Gedeeld met {{courts}}',
     addAnother: 'Opslaan en nog een',
     added: '{{court}} toegevoegd',
@@ -38,7 +38,7 @@ export const nl: typeof en = {
     elsewhereHint:
       'Leden zien vrije banen na een import of met een koppeling. Wat je hier invoert, houdt alleen banen bezet.',
     here: 'Nergens anders',
-    hereHint: 'Er is niet meer dan wat je hier invoert. Op andere tijden staat een baan op vrij.',
+    hereHint: 'Alle reserveringen voer je hier in. Op andere tijden staat een baan op vrij.',
     chosen: 'Gekozen',
   },
   bookings: {
@@ -62,13 +62,13 @@ export const nl: typeof en = {
     repeat: 'Herhalen',
     once: 'Alleen deze keer',
     weekly: 'Elke week t/m {{date}}',
-    note: 'Waarvoor (optioneel)',
+    note: 'Waarvoor (niet verplicht)',
     match: 'Wedstrijd',
     source: {
       manual: 'Met de hand ingevoerd.',
       import: 'Uit een geïmporteerd bestand. De volgende import vervangt deze reservering.',
       feed: 'Uit de reserveringskoppeling. Wijzig de reservering in het reserveringssysteem.',
-      app: 'Leden hebben hier een wedstrijd. Hebben ze de baan niet geboekt, dan schuift die op als jij hem boekt.',
+      app: 'Leden hebben hier een wedstrijd. Hebben zij de baan niet gereserveerd, dan zoeken we een andere voor ze als jij hem reserveert.',
     },
     whichWeeks: 'Welke weken',
     thisWeek: 'Deze week',

@@ -55,7 +55,7 @@ export const en = {
   noDuosNow: 'No duo is free when yours is.',
   boardHint: 'Clubmates who are looking for a regular partner',
   bothFree: 'You and {{name}} both have to be free.',
-  changeTimes: 'Change my availability',
+  changeTimes: 'Change my times',
   lookFurther: 'Search the next 14 days',
   challenged: 'A challenge is open',
   way: 'Singles or doubles',

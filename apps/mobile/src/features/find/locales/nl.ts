@@ -57,7 +57,7 @@ export const nl: typeof en = {
   noDuosNow: 'Geen enkel duo kan wanneer jullie kunnen.',
   boardHint: 'Clubgenoten die een vaste partner zoeken',
   bothFree: '{{name}} en jij moeten allebei kunnen.',
-  changeTimes: 'Mijn tijden aanpassen',
+  changeTimes: 'Mijn tijden wijzigen',
   lookFurther: 'Zoek in de komende 14 dagen',
   challenged: 'Er staat een uitdaging open',
   way: 'Enkel of dubbel',

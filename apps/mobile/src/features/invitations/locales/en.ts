@@ -16,9 +16,9 @@ export const en = {
     start: 'Start sending',
     started: 'Sending starts within a minute',
     pace_one:
-      'Up to {{perHour}} mails go out an hour, so this takes an hour at most. You can close the app.',
+      'Up to {{perHour}} e-mails go out per hour, so this takes an hour at most. You can close the app.',
     pace_other:
-      'Up to {{perHour}} mails go out an hour, so this takes about {{count}} hours. You can close the app.',
+      'Up to {{perHour}} e-mails go out per hour, so this takes about {{count}} hours. You can close the app.',
     nobody: 'There is nobody on the list left to invite.',
     leftOut: 'Left out: {{list}}.',
     juniors_one: '1 junior',
@@ -45,7 +45,7 @@ export const en = {
   byName: {
     setting: 'May members invite clubmates by name?',
     explanation:
-      "A member types a name, and Clubmatch mails that person an invitation to play. So members can see that an adult is on the club's list. They never see an address, or the list itself.",
+      "A member types a name, and Clubmatch e-mails that person an invitation to play. So members can see that an adult is on the club's list. They never see an address, or the list itself.",
     on: 'Yes, allow it',
     off: 'No',
     offer: "Invite somebody who hasn't joined yet",

@@ -6,7 +6,7 @@ export const nl: typeof en = {
     title: 'Uitnodigen per mail',
     hint: 'Een persoonlijke link voor iedereen op je lijst',
     noMail:
-      'Met e-mail krijgt iedereen op je lijst een persoonlijke link en is aanmelden één scherm. Leden kunnen dan ook een clubgenoot op naam uitnodigen. Vraag wie de server beheert om SMTP_URL in te stellen.',
+      'Met e-mail krijgt iedereen op je lijst een persoonlijke link en is aanmelden één scherm. Leden kunnen dan ook een clubgenoot op naam uitnodigen. Vraag de serverbeheerder om SMTP_URL in te stellen.',
     useLink: 'Gebruik de link of QR-code',
     preview: 'De uitnodiging',
     note: 'Je eigen woorden (niet verplicht)',
@@ -56,7 +56,7 @@ export const nl: typeof en = {
       'Daag een clubgenoot uit die Clubmatch nog niet gebruikt. Die krijgt een mail met je naam en momenten, en is bij een ja meteen aangemeld.',
     gameIntro:
       'Je clubgenoot krijgt een mail met je naam en de tijd, en is bij een ja meteen aangemeld. Tot dan blijft de plek open voor anderen.',
-    gameFirst: 'Zet eerst een potje uit, en nodig daar iemand voor uit',
+    gameFirst: 'Zet eerst een potje open, en nodig daar iemand voor uit',
     name: 'Naam van je clubgenoot',
     search: 'Zoek op de ledenlijst',
     tooMany: 'Dat past bij te veel mensen. Typ meer van de naam.',

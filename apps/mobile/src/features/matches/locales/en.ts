@@ -53,7 +53,7 @@ export const en = {
   toAgenda: 'Go to the Agenda',
   refusals: {
     doubles_only: 'Padel is always played with four',
-    same_time: 'That is when the match is already',
+    same_time: 'The match is already at that time',
     proposal_gone: 'That suggestion no longer stands',
     teams_fixed: 'The teams of this match are fixed',
     player_busy: 'One of you has another match then. Pick another moment.',

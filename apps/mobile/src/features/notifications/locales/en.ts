@@ -26,31 +26,31 @@ export const en = {
       'Your browser blocks them. Tap the icon beside the web address and allow notifications.',
     installFirst: 'In Safari, tap Share and then Add to Home Screen. Open Clubmatch from there.',
     unavailable: 'This browser or app cannot show notifications.',
-    failed: "Signing this device up did not work. We'll try again when you next open the app.",
+    failed: "Notifications could not be turned on. We'll try again when you next open the app.",
   },
   channels: { push: 'On your phone or computer', mail: 'By e-mail' },
   mail: {
-    on: 'Mail can reach you',
-    off: 'You get no mail',
+    on: 'You can be reached by e-mail',
+    off: 'You get no e-mail',
     to: {
-      own: 'It goes to {{address}}. You can answer from the mail, without signing in.',
+      own: 'It goes to {{address}}. You can answer from the e-mail, without signing in.',
       listed:
         "It goes to your address on the club's member list. To get it at {{address}}, confirm that address.",
       nobody:
-        'Confirm {{address}}, and you can get challenges and changes by mail, and answer from there.',
+        'Confirm {{address}}, and you can get challenges and changes by e-mail, and answer from there.',
       refused:
-        'Mail to your address was refused. Check that {{address}} is right and confirm it, or change it under Account.',
+        'E-mail to your address was refused. Check that {{address}} is right and confirm it, or change it under Account.',
       unavailable:
-        "Your club's Clubmatch is not set up to send mail. If it were, you could get challenges and changes by mail, and answer from there. Your club can ask whoever runs the server.",
+        "Your club's Clubmatch is not set up to send e-mail. If it were, you could get challenges and changes by e-mail, and answer from there. Your club can ask whoever runs the server.",
     },
     forAdmins:
-      'This server sends no mail. With mail, members without notifications hear of challenges too, answer from their mailbox, and sign in without a password. Ask whoever runs the server to set SMTP_URL.',
-    prove: 'Mail me a link to confirm',
+      'This server sends no e-mail. With e-mail, members without notifications hear of challenges too, answer from their mailbox, and sign in without a password. Ask whoever runs the server to set SMTP_URL.',
+    prove: 'E-mail me a link to confirm',
     sendAgain: 'Send the link again',
     sent: 'We sent a link to {{address}}. Open it, and tap its button.',
-    switch: '{{kind}} by mail',
+    switch: '{{kind}} by e-mail',
     footnote:
-      'Until you choose, you get mail only while none of your devices gets notifications. What is urgent comes within minutes, and the rest at 8:00 or 17:00. What you already saw here is not mailed.',
+      'Until you choose, you get e-mail only while none of your devices gets notifications. What is urgent comes within minutes, and the rest at 8:00 or 17:00. What you already saw here is not e-mailed.',
   },
   kinds: {
     challenges: 'Challenges',

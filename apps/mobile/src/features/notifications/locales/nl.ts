@@ -28,7 +28,7 @@ export const nl: typeof en = {
       'Je browser blokkeert ze. Tik op het pictogram naast het webadres en sta meldingen toe.',
     installFirst: 'Tik in Safari op Deel en dan op Zet op beginscherm. Open Clubmatch daarvandaan.',
     unavailable: 'Deze browser of app kan geen meldingen tonen.',
-    failed: 'Dit apparaat aanmelden is niet gelukt. We proberen het weer als je de app opent.',
+    failed: 'Meldingen aanzetten is niet gelukt. We proberen het weer als je de app opent.',
   },
   channels: { push: 'Op je telefoon of computer', mail: 'Per e-mail' },
   mail: {
@@ -43,10 +43,10 @@ export const nl: typeof en = {
       refused:
         'Mail aan jouw adres is geweigerd. Controleer of {{address}} klopt en bevestig het, of wijzig het onder Account.',
       unavailable:
-        'Bij jouw club kan Clubmatch nog geen mail versturen. Anders kon je uitdagingen en wijzigingen per mail krijgen en daar beantwoorden. Je club kan het vragen aan wie de server draait.',
+        'Bij jouw club kan Clubmatch nog geen mail versturen. Anders kon je uitdagingen en wijzigingen per mail krijgen en daar beantwoorden. Je club kan het vragen aan de serverbeheerder.',
     },
     forAdmins:
-      'Deze server verstuurt geen mail. Met mail horen ook leden zonder meldingen van uitdagingen, antwoorden ze vanuit hun postvak en loggen ze in zonder wachtwoord. Vraag wie de server draait om SMTP_URL in te stellen.',
+      'Deze server verstuurt geen mail. Met mail horen ook leden zonder meldingen van uitdagingen, antwoorden ze vanuit hun postvak en loggen ze in zonder wachtwoord. Vraag de serverbeheerder om SMTP_URL in te stellen.',
     prove: 'Mail me een bevestigingslink',
     sendAgain: 'Stuur de link opnieuw',
     sent: 'We hebben een link gestuurd naar {{address}}. Open die en tik op de knop.',
@@ -65,7 +65,7 @@ export const nl: typeof en = {
     announcements: 'Mededelingen',
   },
   hints: {
-    challenges: 'Nieuw, aangenomen of afgeslagen',
+    challenges: 'Nieuw, geaccepteerd of afgeslagen',
     matches: 'Afgezegd, of geen baan vrij',
     reminders: 'Voor een wedstrijd, en voordat een uitslag vanzelf vaststaat',
     messages: 'Behalve als je de chat open hebt',

@@ -103,10 +103,10 @@ export const en = {
   reportedBy: '{{name}} reported it',
   correctedBy: '{{name}} corrected it',
   waitingFor: 'Waiting for {{name}}',
-  confirmsInDays_one: 'confirms itself in 1 day',
-  confirmsInDays_other: 'confirms itself in {{count}} days',
-  confirmsInHours_one: 'confirms itself within the hour',
-  confirmsInHours_other: 'confirms itself in {{count}} hours',
+  confirmsInDays_one: 'counts automatically in 1 day',
+  confirmsInDays_other: 'counts automatically in {{count}} days',
+  confirmsInHours_one: 'counts automatically within the hour',
+  confirmsInHours_other: 'counts automatically in {{count}} hours',
   state: {
     disputed: 'Disputed: agree on a score, or an admin decides',
     confirmed: 'Result confirmed',
@@ -142,7 +142,7 @@ export const en = {
     open: 'Open disputes',
     confirmed: 'Confirmed results',
     search: 'Search by player',
-    noMatch: 'No results of “{{search}}”',
+    noMatch: 'No results for “{{search}}”',
     none: 'No disputes',
     noneHint: 'When players disagree on a result, both versions appear here.',
     corrected: 'The score has been corrected since, and the other side has not answered yet.',
@@ -152,7 +152,7 @@ export const en = {
     void: 'Void',
     voidTitle: 'Void this result?',
     voidHint:
-      'It counts for nothing and leaves the feed. What it did to ratings is taken back; later results stand. This cannot be undone.',
+      'It counts for nothing and leaves the Feed. What it did to ratings is taken back; later results stand. This cannot be undone.',
     voided: 'Result voided',
   },
   playedWith: 'You played with',
@@ -176,7 +176,7 @@ export const en = {
     score_refused_levelSet:
       "A set can't end level. Enter a tiebreak as 7–6, or choose Time was up or Unfinished.",
     score_refused_levelMatch:
-      'It stands one all. Add the decider, or choose Time was up or Unfinished.',
+      'It is one set all. Add the decider, or choose Time was up or Unfinished.',
     score_refused_winnerMissing: 'Choose who won.',
     score_refused_winnerNotNeeded: 'Name a winner only for a retirement or a walkover.',
     score_refused_walkoverWithScore: 'A walkover has no score. If you had started, choose Retired.',

@@ -158,7 +158,7 @@ export const nl: typeof en = {
     void: 'Schrappen',
     voidTitle: 'Deze uitslag schrappen?',
     voidHint:
-      'Hij telt niet mee en verdwijnt uit de feed. Wat hij met ratings deed, wordt teruggedraaid; latere uitslagen blijven staan. Je kunt dit niet ongedaan maken.',
+      'Hij telt niet mee en verdwijnt uit de Feed. Wat hij met ratings deed, wordt teruggedraaid; latere uitslagen blijven staan. Je kunt dit niet ongedaan maken.',
     voided: 'Uitslag geschrapt',
   },
   playedWith: 'Je speelde met',
