@@ -67,9 +67,11 @@ export const BELONGINGS: Belonging[] = [
 const rowsOf = ({ owner = 'member_id' }: Belonging, memberId: string) =>
   sql`${sql.id(owner)} = ${memberId}`;
 
+export type StoredRow = Record<string, unknown>;
+
 /** The member's rows, by table. */
 export async function gatherBelongings({ db }: ClubScope, memberId: string) {
-  const gathered: Record<string, unknown[]> = {};
+  const gathered: Record<string, StoredRow[]> = {};
   for (const belonging of BELONGINGS) {
     const { table, withhold = [] } = belonging;
     const { rows } = await sql<{ json: string }>`
@@ -77,7 +79,7 @@ export async function gatherBelongings({ db }: ClubScope, memberId: string) {
       from ${sql.id(table)} own where ${rowsOf(belonging, memberId)}`.execute(db);
     gathered[table] = [
       ...(gathered[table] ?? []),
-      ...rows.map(({ json }): unknown => JSON.parse(json)),
+      ...rows.map(({ json }) => JSON.parse(json) as StoredRow),
     ];
   }
   return gathered;

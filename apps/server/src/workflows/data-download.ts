@@ -8,6 +8,7 @@ import { readPhotoOf } from '../features/members/photos';
 import { type ClubScope, inClub, inSystem } from '../platform/database/scopes';
 import { defineThrottle } from '../platform/throttle';
 import { gatherBelongings } from './belongings';
+import { readableRecords } from './readable-records';
 
 const downloads = defineThrottle('downloads of', { tries: 10, per: HOUR });
 
@@ -41,7 +42,7 @@ async function gatherMembership(scope: ClubScope, memberId: string) {
     member,
     listEntry,
     photo: photo && `data:image/jpeg;base64,${photo.toString('base64')}`,
-    records: await gatherBelongings(scope, memberId),
+    records: await readableRecords(scope, memberId, await gatherBelongings(scope, memberId)),
   };
 }
 

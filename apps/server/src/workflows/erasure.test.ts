@@ -234,3 +234,23 @@ test('the download holds all that is the member’s own, and no secret or word o
   for (const other of ['Shall we try?', junior.name, junior.federationNo, '_hash"', 'Hash"'])
     expect(json).not.toContain(other);
 });
+
+test('the download gives people by name and hours by the clock, and masks whoever is blocked', async () => {
+  const { zoe, partner, rival, ids } = await fullLife(world);
+  await zoe.api.results.confirm({ id: ids.disputed, reportId: ids.report });
+  const download = async () => JSON.parse((await zoe.api.accounts.download()).json).clubs[0].records;
+  const records = await download();
+
+  expect(records.availability_week[0].hours).toContain('Monday 18:00-22:00');
+  expect(records.availability_exception).toMatchObject([{ from_time: '07:00', to_time: '23:00' }]);
+  expect(records.result).toMatchObject([{ disputed_by: zoe.name, confirmed_by: 'player' }]);
+  expect(records.partner_post).toMatchObject([{ weekdays: ['Tuesday'] }]);
+  expect(records.head_to_head).toMatchObject([{ member: zoe.name, opponent: rival.name }]);
+  expect(records.match_player.find(({ starts_at }) => starts_at === evening(7)).match).toBe(
+    `tennis: ${zoe.name} against ${rival.name}`,
+  );
+  for (const { id } of [partner, rival]) expect(JSON.stringify(records)).not.toContain(id);
+
+  await rival.api.safety.block({ id: zoe.id });
+  expect((await download()).head_to_head).toMatchObject([{ opponent: 'Clubmate' }]);
+});
