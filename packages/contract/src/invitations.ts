@@ -74,7 +74,7 @@ export const invitations = {
     'Challenge them to singles; the same id has one effect',
   ).input(ListedChallenge),
   sent: memberRoute('GET', '/invitations', "The member's invites that are open or were declined")
-    .meta(madeFrom('plans'))
+    .meta(madeFrom('plans', 'games'))
     .output(
       type({
         items: type({

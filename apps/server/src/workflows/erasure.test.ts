@@ -238,7 +238,8 @@ test('the download holds all that is the member’s own, and no secret or word o
 test('the download gives people by name and hours by the clock, and masks whoever is blocked', async () => {
   const { zoe, partner, rival, ids } = await fullLife(world);
   await zoe.api.results.confirm({ id: ids.disputed, reportId: ids.report });
-  const download = async () => JSON.parse((await zoe.api.accounts.download()).json).clubs[0].records;
+  const download = async () =>
+    JSON.parse((await zoe.api.accounts.download()).json).clubs[0].records;
   const records = await download();
 
   expect(records.availability_week[0].hours).toContain('Monday 18:00-22:00');

@@ -16,7 +16,8 @@ const REFERENCE = /_id$|_by$|^member_[ab]$|^guest_of$/;
 const INSTANT = /_at$|_until$|^since$/;
 
 /** Such a column can also hold a word, as `confirmed_by` does. */
-const isReference = ([column, value]: [string, unknown]) => REFERENCE.test(column) && Id.allows(value);
+const isReference = ([column, value]: [string, unknown]) =>
+  REFERENCE.test(column) && Id.allows(value);
 
 /** Whoever the member may not meet has a neutral name here too. Only their own matches have one. */
 async function namesOf(scope: ClubScope, memberId: string, ids: unknown[]) {
@@ -34,7 +35,9 @@ async function namesOf(scope: ClubScope, memberId: string, ids: unknown[]) {
     union all select id, name from court join asked using (id)
     union all select id, name from series join asked using (id)
     union all select id, sport || ': ' || ${team('a')} || ' against ' || ${team('b')} from match join asked using (id)
-      where id in (select match_id from match_player where member_id = ${memberId})`.execute(scope.db);
+      where id in (select match_id from match_player where member_id = ${memberId})`.execute(
+    scope.db,
+  );
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 

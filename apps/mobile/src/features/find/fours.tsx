@@ -39,7 +39,12 @@ export function Fours({ search, query, partner, onPartner, category, onCategory 
           <>
             {(all ? items : items.slice(0, 1)).map((four) => (
               <FourCard
-                key={[four.start, ...four.teams.flat().map(({ id }) => id)].join()}
+                key={[
+                  category,
+                  partner?.id,
+                  four.start,
+                  ...four.teams.flat().map(({ id }) => id),
+                ].join()}
                 proposed={four}
                 wish={{ sport, partnerId: partner?.id, category }}
               />

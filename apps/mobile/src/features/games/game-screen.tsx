@@ -6,6 +6,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '@/client/club-clock';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
@@ -21,6 +22,7 @@ import { useCancelGame, useGame, useLeave, useOpenUp } from './queries';
 export function GameScreen() {
   const { t } = useTranslation();
   const query = useGame(useLocalSearchParams<{ id: string }>().id);
+  const now = useNow();
   const { status, matchId } = query.data ?? {};
   return (
     <PlanScreen
@@ -34,7 +36,9 @@ export function GameScreen() {
           <GameCard game={game} />
           <JoinRequests game={game} />
           <GamePlayers game={game} />
-          {game.actions.includes('invite') && <InviteToGame gameId={game.id} />}
+          {game.actions.includes('invite') && Date.parse(game.start) > now && (
+            <InviteToGame gameId={game.id} />
+          )}
           {game.threadId && <ChatRow threadId={game.threadId} />}
           {isOn(game) && <Actions game={game} />}
         </>

@@ -20,8 +20,9 @@ export function JoinButtons({ game }: { game: Game }) {
     return lacking > 0 && <Text variant="caption">{t('games.lacking', { count: lacking })}</Text>;
   if (mine === 'waiting')
     return <Text variant="caption">{t('games.waitingPlace', { place: game.waitingPlace })}</Text>;
-  if (mine === 'asking') return <Text variant="caption">{t('games.youAsked')}</Text>;
   const hasSeat = actions.includes('join');
+  // The host may have widened the level range since the member asked.
+  if (mine === 'asking' && !hasSeat) return <Text variant="caption">{t('games.youAsked')}</Text>;
   const welcome = hasSeat || actions.includes('wait');
   if (!welcome && !actions.includes('decline')) {
     const why = misfit ?? (game.busy ? 'you_are_busy' : 'waiting_list_full');

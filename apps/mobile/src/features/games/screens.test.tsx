@@ -99,3 +99,8 @@ test('a member who plays elsewhere then is told so, and offered no seat', async 
   expect(await screen.findByText('You already play elsewhere then')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Join/ })).toBeNull();
 });
+
+test('somebody who asked to join takes a seat themselves once the range includes them', async () => {
+  await openGame(aGame({ mine: 'asking', actions: ['join', 'leave'] }));
+  expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
@@ -142,6 +143,28 @@ test('somebody outside the range asks to join, and only the host’s word seats 
     misfit: 'sport_not_played',
     actions: [],
   });
+});
+
+test('a request to join ends when the asker takes a seat elsewhere at that time', async () => {
+  const { members } = await clubOf(5, 1, 1);
+  const [host, asker, otherHost] = members;
+  const id = await hostGame(host, THURSDAY, { lowestLevel: 4 });
+  await asker.api.games.ask({ id });
+  await asker.api.games.join({ id: await hostGame(otherHost, THURSDAY) });
+  expect((await host.api.games.get({ id })).asking).toEqual([]);
+  expect(await asker.api.games.get({ id })).toMatchObject({ mine: null, fits: false });
+});
+
+test('a ladies’ game that is repeated stays one', async () => {
+  const { members } = await clubOf(3, 3, 3, 3);
+  const [host, ...others] = members;
+  for (const member of members) await setGender(member, 'female');
+  const gameId = await hostGame(host, THURSDAY, { category: 'ladies', inviteeIds: ids(others) });
+  for (const { api } of others) await api.games.join({ id: gameId });
+  const { matchId } = await host.api.games.get({ id: gameId });
+  const id = randomUUID();
+  await host.api.games.repeat({ matchId, id });
+  expect((await host.api.games.get({ id })).category).toBe('ladies');
 });
 
 test('a named substitute comes before the waiting list, which shows one’s place', async () => {

@@ -1,6 +1,7 @@
 import type { Person } from '@clubmatch/contract/fields';
 import type { NamedPlayer } from '@clubmatch/contract/games';
 import { rangeAround } from '@clubmatch/domain/games';
+import { isFor } from '@clubmatch/domain/genders';
 import { type GameDuration, durations } from '@clubmatch/domain/moments';
 import { type Side, otherSide } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
@@ -19,14 +20,24 @@ async function madeWith({ db }: MemberScope, id: string) {
   return game ? ('game' as const) : ('challenge' as const);
 }
 
-/** What was agreed for a match. One that came from a challenge had no game to say so. */
-const termsOf = ({ db }: MemberScope, matchId: string) =>
-  db
+/**
+ * What was agreed for a match. One that came from a challenge had no game to say so. A ladies' game
+ * that is repeated by a man who was invited to it becomes one for anybody.
+ */
+async function termsOf({ db, memberId }: MemberScope, matchId: string) {
+  const { rated, openToClub, category, gender } = await db
     .selectFrom('match')
     .leftJoin('game', 'game.matchId', 'match.id')
-    .select(['match.rated', ({ fn, lit }) => fn.coalesce('openToClub', lit(true)).as('openToClub')])
+    .innerJoin('member', (join) => join.on('member.id', '=', memberId))
+    .select(['match.rated', 'openToClub', 'category', 'gender'])
     .where('match.id', '=', matchId)
     .executeTakeFirstOrThrow();
+  return {
+    rated,
+    openToClub: openToClub ?? true,
+    category: isFor(category, gender) ? category : null,
+  };
+}
 
 /**
  * Asks the same players again, for `start` or for the same time next week. Singles and two duos get

@@ -22,6 +22,7 @@ import {
 } from './game';
 import { tell } from './notices';
 import {
+  dropOccupiedRequests,
   endGame,
   endLapsedInvitations,
   endRequests,
@@ -40,7 +41,8 @@ import { teamsFor } from './teams';
 export async function settleSeats(scope: ClubScope, gameId: string): Promise<GameRow> {
   const found = await readGame(scope, gameId);
   if (!takesPlayers(found, scope.now)) return found;
-  const before = await endLapsedInvitations(scope, await seatGuests(scope, found));
+  const withGuests = await seatGuests(scope, await dropOccupiedRequests(scope, found));
+  const before = await endLapsedInvitations(scope, withGuests);
   const game = await unseatOccupied(scope, before);
   if (game !== before && !game.matchId && !game.seriesId)
     await reviewGameAt(scope, gameId, scope.now);
@@ -88,7 +90,7 @@ export async function settleGamesAround(
     .where(
       sql<boolean>`id = any (array(
         select game_id from game_seat
-        where member_id = any (${memberIds}::uuid[]) and state in ('in', 'invited', 'waiting')))`,
+        where member_id = any (${memberIds}::uuid[]) and state in ('in', 'invited', 'waiting', 'asking')))`,
     )
     .where('id', '<>', plan.id)
     .where('startsAt', '<', plan.endsAt)
@@ -97,6 +99,7 @@ export async function settleGamesAround(
   for (const { id } of clashing) await settleSeats(scope, id);
 }
 
+/** `tendAt` is when the game is next reviewed. The column and the job's kind are stored under that name. */
 const isDue = ({ status, tendAt }: GameRow, now: Date) =>
   (status === 'open' || status === 'full') && tendAt <= now;
 

@@ -73,6 +73,15 @@ export async function unseatOccupied(scope: ClubScope, game: GameRow): Promise<G
   return readGame(scope, game.id);
 }
 
+/** The host could not let in somebody who has found another game at this time. */
+export async function dropOccupiedRequests(scope: ClubScope, game: GameRow): Promise<GameRow> {
+  const asking = idsOf(seatingOf(game, scope.now).asking);
+  const occupied = await occupiedAmong(scope, asking, seatIn(game));
+  await forgetRequests(scope, game.id, occupied);
+  tell(byItself(scope), game, 'notLetIn', occupied);
+  return occupied.length > 0 ? readGame(scope, game.id) : game;
+}
+
 /** A guest cannot answer, so the seat that is kept for them is theirs. */
 export async function seatGuests(scope: ClubScope, game: GameRow): Promise<GameRow> {
   const guests = seatingOf(game, scope.now).invited.filter(({ guest }) => guest);

@@ -128,6 +128,21 @@ test('a game takes them at any level, and its page says when it has filled up', 
   }
 });
 
+test('an invite follows its game to a later day, and none is taken for a game that has begun', async () => {
+  const { sanne } = await scene();
+  const gameId = await hostGame(sanne, TUESDAY);
+  await sanne.api.invitations.toGame({ id: randomUUID(), name, gameId });
+  await sanne.api.games.edit({ id: gameId, start: FRIDAY });
+  world.clock.advance(2 * DAY);
+  expect((await sanne.api.invitations.sent()).items).toMatchObject([{ gameId, until: FRIDAY }]);
+
+  const named = [{ guest: { name: 'Wim' } }];
+  const begun = await hostGame(sanne, world.clock.now().toISOString(), { named });
+  await expect(
+    sanne.api.invitations.toGame({ id: randomUUID(), name, gameId: begun }),
+  ).rejects.toMatchObject({ code: 'start_passed' });
+});
+
 const suspend = (admin, federationNo) =>
   admin.api.safety.setSuspended({ federationNo, suspended: true });
 const endings = {

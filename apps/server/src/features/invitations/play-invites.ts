@@ -113,6 +113,7 @@ export async function inviteToGame(
 ): Promise<void> {
   await requireInviting(scope);
   const { sport, startsAt } = await readGameFor(scope, input.gameId, 'invite');
+  if (startsAt <= scope.now) throw new Refusal('start_passed');
   await invite(scope, { ...input, sport, expiresAt: startsAt });
 }
 
@@ -130,14 +131,16 @@ export async function inviteToChallenge(scope: MemberScope, input: ListedChallen
 }
 
 export async function listSent({ db, memberId, now, zone }: MemberScope) {
+  // A game may have been moved since the invite was sent.
+  const until = sql<Date>`coalesce((select starts_at from game_now where id = game_id), expires_at)`;
   const rows = await db
     .selectFrom('playInvite')
     .innerJoin('listEntry as entry', 'entry.federationNo', 'playInvite.federationNo')
-    .select(['id', 'fullName as name', 'sport', 'gameId', 'status', 'expiresAt'])
+    .select(['id', 'fullName as name', 'sport', 'gameId', 'status', until.as('expiresAt')])
     .where('memberId', '=', memberId)
     .where('status', 'in', ['open', 'declined'])
-    .where('expiresAt', '>', now)
-    .orderBy('expiresAt')
+    .where(until, '>', now)
+    .orderBy(until)
     .execute();
   return rows.map(({ status, expiresAt, ...row }) => ({
     ...row,

@@ -64,7 +64,7 @@ export async function acceptInvite(
       .where('memberId', '=', memberId)
       .executeTakeFirst();
     // Whoever was asked may join at any level.
-    if (!seat) await setSeats(scope, gameId, [memberId], 'told');
+    if (!seat || seat.state === 'asking') await setSeats(scope, gameId, [memberId], 'told');
   });
   await (gameId ? api.games.join({ id: gameId }) : api.challenges.accept({ id, start })).catch(
     nothingIfRefused,

@@ -95,7 +95,7 @@ export const en = {
   refusals: {
     levels_out_of_order: 'The lowest level is above the highest',
     too_many_games: 'You have {{limit}} open games. Wait until one is full, or call one off.',
-    player_unavailable: "One of these players can't play then any more",
+    player_unavailable: "One of these players can't play then, or doesn't play this sport",
     game_full: 'The last seat was just taken',
     game_closed: 'This game no longer takes players',
     level_outside_range: 'Your level is outside the range of this game',

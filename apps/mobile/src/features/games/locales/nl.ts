@@ -97,7 +97,7 @@ export const nl: typeof en = {
   refusals: {
     levels_out_of_order: 'Het laagste niveau ligt boven het hoogste',
     too_many_games: 'Je hebt {{limit}} open potjes. Wacht tot er een vol is of zeg er een af.',
-    player_unavailable: 'Een van deze spelers kan dan niet meer',
+    player_unavailable: 'Een van deze spelers kan dan niet, of speelt deze sport niet',
     game_full: 'De laatste plek is net vergeven',
     game_closed: 'Dit potje is gesloten',
     level_outside_range: 'Jouw niveau valt buiten dit potje',
