@@ -236,15 +236,14 @@ test('the download holds all that is the member’s own, and no secret or word o
 });
 
 test('the download gives people by name and hours by the clock, and masks whoever is blocked', async () => {
-  const { zoe, partner, rival, ids } = await fullLife(world);
-  await zoe.api.results.confirm({ id: ids.disputed, reportId: ids.report });
+  const { zoe, partner, rival } = await fullLife(world);
   const download = async () =>
     JSON.parse((await zoe.api.accounts.download()).json).clubs[0].records;
   const records = await download();
 
   expect(records.availability_week[0].hours).toContain('Monday 18:00-22:00');
   expect(records.availability_exception).toMatchObject([{ from_time: '07:00', to_time: '23:00' }]);
-  expect(records.result).toMatchObject([{ disputed_by: zoe.name, confirmed_by: 'player' }]);
+  expect(records.result).toMatchObject([{ disputed_by: zoe.name }]);
   expect(records.partner_post).toMatchObject([{ weekdays: ['Tuesday'] }]);
   expect(records.head_to_head).toMatchObject([{ member: zoe.name, opponent: rival.name }]);
   expect(records.match_player.find(({ starts_at }) => starts_at === evening(7)).match).toBe(

@@ -60,7 +60,7 @@ export async function readableRecords(
     if (column === 'weekdays') return [column, (value as number[]).map((day) => WEEKDAYS[day])];
     if (column.endsWith('_minute'))
       return [column.replace(/minute$/, 'time'), clockTime(value as number)];
-    if (INSTANT.test(column) && typeof value === 'string' && !value.endsWith('infinity'))
+    if (INSTANT.test(column) && typeof value === 'string')
       return [column, toClubIso(scope.zone, new Date(value))];
     return [column, value];
   }
