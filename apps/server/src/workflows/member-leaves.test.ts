@@ -74,7 +74,7 @@ describe.each(departures)('a member who is %s', (how, depart) => {
       'Invite is off',
       'Match is off',
       'A seat is free again',
-      'You are the host now',
+      'You are the organiser now',
     ]);
     expect(partners.map(({ title }) => title)).toEqual(['Challenge is off', 'Duo dissolved']);
     expect(JSON.stringify([rivals, partners])).not.toContain(mark);

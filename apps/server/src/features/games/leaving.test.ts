@@ -14,7 +14,7 @@ test('hosting passes to whoever has been in longest, and the note stays its writ
   const id = await hostGame(host, THURSDAY, { note: 'Bring balls' });
   for (const { api } of [second, third]) await api.games.join({ id });
   await host.api.games.leave({ id });
-  expect(await whoHears('You are the host now')).toEqual([second.id]);
+  expect(await whoHears('You are the organiser now')).toEqual([second.id]);
   expect((await host.api.games.get({ id })).actions).toEqual(['join']);
   await refused(host.api.games.cancel({ id }), 'not_found');
 

@@ -76,13 +76,13 @@ const gameNotices = {
     kind: 'matches',
     endsPlan: true,
     nl: ({ when }) => ['Je plek is vrijgegeven', `Je speelt al ergens anders op ${when}.`],
-    en: ({ when }) => ['Your seat was given up', `You already play elsewhere on ${when}.`],
+    en: ({ when }) => ['Your seat was given up', `You are already playing elsewhere on ${when}.`],
   }),
   moved: defineNotice('game.moved', {
     kind: 'matches',
     endsPlan: true,
     nl: ({ when }) => [
-      'Potje verplaatst',
+      'Potje verzet',
       `Het potje is nu op ${when}. Kun je dan? Ga opnieuw op de wachtlijst.`,
     ],
     en: ({ when }) => [
@@ -115,13 +115,13 @@ const gameNotices = {
   unanswered: defineNotice('game.unanswered', {
     kind: 'matches',
     nl: ({ when }) => ['Uitnodiging verlopen', `We houden geen plek meer voor je vast op ${when}.`],
-    en: ({ when }) => ['Invitation ran out', `A seat is no longer kept for you on ${when}.`],
+    en: ({ when }) => ['Invitation expired', `A seat is no longer kept for you on ${when}.`],
   }),
   removed: defineNotice('game.removed', {
     kind: 'matches',
     endsPlan: true,
     nl: ({ when }) => ['Je speelt niet mee', `Je plek in het potje van ${when} is vervallen.`],
-    en: ({ when }) => ['You are not playing', `Your place in the game on ${when} has ended.`],
+    en: ({ when }) => ['You are not playing', `Your seat in the game on ${when} has ended.`],
   }),
   hosting: defineNotice('game.hosting', {
     kind: 'matches',
@@ -129,7 +129,7 @@ const gameNotices = {
       'Jij organiseert nu',
       `De organisator van het potje van ${when} doet niet meer mee.`,
     ],
-    en: ({ when }) => ['You are the host now', `The host of the game on ${when} has left it.`],
+    en: ({ when }) => ['You are the organiser now', `The organiser of the game on ${when} has left it.`],
   }),
   waitEnded: defineNotice('game.waitEnded', {
     kind: 'matches',
