@@ -96,7 +96,7 @@ test('the host shares nothing but the link, and is asked before calling the game
 
 test('a member who plays elsewhere then is told so, and offered no seat', async () => {
   await openGame(aGame({ busy: true, actions: [] }));
-  expect(await screen.findByText('You already play elsewhere then')).toBeOnTheScreen();
+  expect(await screen.findByText('You are already playing elsewhere then')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Join/ })).toBeNull();
 });
 

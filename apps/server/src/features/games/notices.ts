@@ -129,7 +129,10 @@ const gameNotices = {
       'Jij organiseert nu',
       `De organisator van het potje van ${when} doet niet meer mee.`,
     ],
-    en: ({ when }) => ['You are the organiser now', `The organiser of the game on ${when} has left it.`],
+    en: ({ when }) => [
+      'You are the organiser now',
+      `The organiser of the game on ${when} has left it.`,
+    ],
   }),
   waitEnded: defineNotice('game.waitEnded', {
     kind: 'matches',
