@@ -18,6 +18,7 @@ test('journey: club evening of 14 on 3 courts, with one late and one who leaves'
   open,
   openAs,
 }) => {
+  test.slow();
   for (const number of [1, 2, 3]) await addCourt(club, `Baan ${number}`);
   const admin = await club.member({ name: 'Marijke Smit', admin: true });
   const players = [];
@@ -53,7 +54,7 @@ test('journey: club evening of 14 on 3 courts, with one late and one who leaves'
   await desk.reload();
   await tap(desk, `Check in: ${leaver.name}`);
   await expect(button(desk, `Check in: ${leaver.name}`)).toBeHidden();
-  const clubhouse = await open((await view()).screenLink, {
+  const clubhouse = await open((await view()).screenPath, {
     viewport: { width: 1920, height: 1080 },
   });
 

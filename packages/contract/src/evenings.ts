@@ -119,8 +119,8 @@ const EveningPage = Evening.merge({
   /** Only for a member who follows the series. */
   threadId: 'string | null',
   link: 'string',
-  /** The clubhouse screen: for an organiser, while the evening is open. */
-  screenLink: 'string | null',
+  /** Where this server has the clubhouse screen: for an organiser, while the evening is open. */
+  screenPath: 'string | null',
   /** For an organiser: the plan from this date on, if it can still be changed. */
   plan: EveningPlan.or('null'),
 });

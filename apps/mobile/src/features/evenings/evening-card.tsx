@@ -26,6 +26,7 @@ export function EveningCard({ evening, linked }: { evening: Evening; linked?: bo
   const line = useEveningLine(evening);
   const signUp = useSignUp(evening);
   const { id, name, status, signedUp, places, waiting, mine, round, barred } = evening;
+  const runsIt = evening.actions.includes('runNight') && !mine;
   const turnout = [
     t('evenings.turnout', { signedUp, places: Math.max(places, signedUp) }),
     ...(waiting > 0 ? [t('games.waiting', { count: waiting })] : []),
@@ -50,7 +51,7 @@ export function EveningCard({ evening, linked }: { evening: Evening; linked?: bo
             <>
               <OfflineNote action={signUp} />
               <Button
-                variant={signUp.way === 'wait' ? 'secondary' : 'primary'}
+                variant={signUp.way === 'wait' || runsIt ? 'secondary' : 'primary'}
                 label={signUp.label}
                 busy={signUp.busy}
                 disabled={signUp.blocked}

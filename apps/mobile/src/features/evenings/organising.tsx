@@ -14,6 +14,7 @@ import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { serverUrl } from '@/client/server-address';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
@@ -37,7 +38,7 @@ export function Organising({ evening }: { evening: EveningPage }) {
     useSetState(),
   ];
   const [sheet, setSheet] = useState<'move' | 'courts'>();
-  const { id, seriesId, seriesState, screenLink, plan, rounds, style } = evening;
+  const { id, seriesId, seriesState, screenPath, plan, rounds, style } = evening;
   const may = (action: EveningAction) => evening.actions.includes(action);
   const repeats = Boolean(plan?.everyWeeks) || seriesState === 'paused';
 
@@ -69,11 +70,11 @@ export function Organising({ evening }: { evening: EveningPage }) {
     more?: Partial<ListRowProps>,
   ) => <ListRow key={title} disabled={close.blocked} {...{ icon, title, onPress, ...more }} />;
   const rows = [
-    screenLink &&
-      row(Monitor, t('evenings.screen'), () => Linking.openURL(screenLink), {
+    screenPath &&
+      row(Monitor, t('evenings.screen'), () => Linking.openURL(serverUrl(screenPath)), {
         subtitle: t('evenings.screenHint'),
       }),
-    screenLink && row(Copy, t('evenings.copyScreenLink'), () => copy(screenLink)),
+    screenPath && row(Copy, t('evenings.copyScreenLink'), () => copy(serverUrl(screenPath))),
     may('addPlayer') && row(LandPlot, t('evenings.changeCourts'), () => setSheet('courts')),
     may('close') && row(Flag, t('evenings.close'), finish),
     may('move') && row(CalendarClock, t('series.move'), () => setSheet('move')),

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useClientId } from '@/client/client-id';
+import { serverUrl } from '@/client/server-address';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { Chip } from '@/ui/chip';
@@ -29,8 +30,8 @@ export function RoundTools({ evening, round }: Props) {
   const { t } = useTranslation();
   const [draw, restart] = [useDraw(), useRestartClock()];
   const [swapping, setSwapping] = useState(false);
-  const { id, actions, screenLink } = evening;
-  if (!screenLink) return null;
+  const { id, actions, screenPath } = evening;
+  if (!screenPath) return null;
 
   async function drawAgain() {
     const words = { title: t('evenings.redrawTitle', round), message: t('evenings.redrawHint') };
@@ -69,7 +70,7 @@ export function RoundTools({ evening, round }: Props) {
         <ListRow
           icon={Printer}
           title={t('evenings.print')}
-          onPress={() => Linking.openURL(`${screenLink}#print`)}
+          onPress={() => Linking.openURL(serverUrl(`${screenPath}#print`))}
         />
       </RowGroup>
       {swapping && <SwapSheet evening={evening} round={round} onClose={() => setSwapping(false)} />}

@@ -15,7 +15,7 @@ const anEvening = (changes = {}) => ({
   ...{ start: '2027-01-06T11:30:00+01:00', minutes: 120, status: 'open', seriesState: 'running' },
   ...{ category: null, lowestLevel: 1, highestLevel: 5, places: 8, signedUp: 4, waiting: 0 },
   ...{ pointsTotal: 24, roundMinutes: 20, courts: 1, courtIds: [], courtNames: [] },
-  ...{ threadId: null, link: '', screenLink: null, plan: null, otherDates: [], standings: [] },
+  ...{ threadId: null, link: '', screenPath: null, plan: null, otherDates: [], standings: [] },
   ...{ round: 1, mine: 'present', barred: null, actions: ['leave'] },
   players: [
     present(tom.id, tom.name),

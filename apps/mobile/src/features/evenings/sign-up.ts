@@ -18,6 +18,8 @@ export function useSignUp({ id, actions, mine, round }: Evening) {
   const way = checksIn ? 'checkIn' : (['join', 'wait'] as const).find((it) => actions.includes(it));
   if (!way) return undefined;
 
+  const label = t(`evenings.${checksIn && !mine ? 'walkIn' : way}`);
+
   function press() {
     void askPermissionOnce();
     if (checksIn) return attend.attempt({ id, memberId: me.id, attendance: 'present' });
@@ -25,5 +27,5 @@ export function useSignUp({ id, actions, mine, round }: Evening) {
       toast(t(state === 'in' ? 'games.youAreIn' : 'games.youWait')),
     );
   }
-  return { ...join, busy: join.busy || attend.busy, way, label: t(`evenings.${way}`), press };
+  return { ...join, busy: join.busy || attend.busy, way, label, press };
 }

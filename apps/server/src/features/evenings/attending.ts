@@ -12,7 +12,7 @@ import { settleGamesAround } from '../games/seating';
 import { occupiedAmong } from '../matches/occupied';
 import { addGuest } from '../members/guests';
 import { canPlayTogether } from '../members/playing';
-import { canMeet, withinReach } from '../members/reach';
+import { canMeet, sharesCircle, withinReach } from '../members/reach';
 import { givePlaceUp, takePlace } from '../series/places';
 import { readDate } from '../series/series';
 import {
@@ -39,13 +39,28 @@ async function followIfNew(scope: MemberScope, evening: VisibleEvening, memberId
   if (!earlier) await joinThread(scope, evening.threadId, memberId);
 }
 
+/** A junior without consent could never be drawn. */
+async function meetsNobody(scope: MemberScope, memberId: string): Promise<boolean> {
+  const inCircle = await scope.db
+    .selectFrom('member')
+    .select('id')
+    .where('id', '=', memberId)
+    .where(sharesCircle({ ...scope, memberId }, 'member.id'))
+    .executeTakeFirst();
+  return !inCircle;
+}
+
 /** An organiser's word goes before the level range, the category and the number of places. */
 async function givePlace(scope: MemberScope, evening: VisibleEvening, memberId: string) {
   const date = await readDate(scope, eveningKind, evening.id);
   const had = stateOf(date, memberId);
   if (had === 'in') return;
   const isKnown = had || scope.isAdmin || (await withinReach(scope, [memberId])).length > 0;
-  if (!isKnown || !(await canPlayTogether(scope, evening.sport, [memberId])))
+  if (
+    !isKnown ||
+    (await meetsNobody(scope, memberId)) ||
+    !(await canPlayTogether(scope, evening.sport, [memberId]))
+  )
     throw new Refusal('player_unavailable');
   if ((await occupiedAmong(scope, [memberId], seatIn(date))).length > 0)
     throw new Refusal('player_unavailable');

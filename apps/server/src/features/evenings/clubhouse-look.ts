@@ -8,12 +8,14 @@ main{max-width:none;padding:1rem 1.25rem;gap:.6rem}
 h1{font-size:2.25rem}
 .clock{position:absolute;top:1.5rem;right:1.25rem;padding:.3rem .8rem;border-radius:14px;font-size:1.5rem;font-weight:800;background:var(--goodFill);color:var(--good)}
 .courts,.places{display:grid;gap:.6rem;grid-template-columns:repeat(auto-fit,minmax(min(100%,14rem),1fr))}
-.places{grid-template-columns:repeat(auto-fill,minmax(min(100%,8.5rem),1fr));gap:.1rem 1.5rem}
+.places{grid-template-columns:repeat(auto-fill,minmax(min(100%,11rem),1fr));gap:.1rem 1.5rem}
 .card{gap:.2rem;padding:.6rem .8rem;align-content:start;break-inside:avoid}
 h2{color:var(--primary)}
 .line{display:flex;justify-content:space-between;gap:.5rem}
 .line b{flex:none}
 .courts .line{font-size:1.3rem;font-weight:600}
+.courts .line+.line{border-top:2px solid var(--line);padding-top:.2rem}
+.name{display:inline-block}
 .side{font-size:1.15rem}
 #print{justify-self:start;font-size:16px}
 @media print{

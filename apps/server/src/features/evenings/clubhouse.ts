@@ -48,13 +48,18 @@ const WORDS = {
 
 const PLACES_SHOWN = 10;
 
-export const screenLinkOf = (
-  { settings }: Services,
-  { screenToken }: EveningRow,
-  language: Language,
-) => settings.publicUrl + pagePath('clubhouse', `${language}-${screenToken}`);
+export const screenPathOf = ({ screenToken }: EveningRow, language: Language) =>
+  pagePath('clubhouse', `${language}-${screenToken}`);
 
 const initials = (name: string) => name.replace(/(\S)\S*\s*/gu, '$1').toUpperCase();
+
+/** Never a whole surname: Jan Bakker and Jan Bos are Jan Ba. and Jan Bo. */
+function shortest(name: string, others: string[]): string {
+  const short = shortName(name, others);
+  const [first, ...rest] = name.split(/\s+/);
+  const surname = rest.at(-1);
+  return short === name && surname ? `${first} ${[...surname].slice(0, 2).join('')}.` : short;
+}
 
 /** Anybody in the clubhouse can read along, so a junior whom not everybody may meet has initials only. */
 async function shortNames({ db, zone, now }: ClubScope, ids: string[], language: Language) {
@@ -65,7 +70,7 @@ async function shortNames({ db, zone, now }: ClubScope, ids: string[], language:
     where id = any (${ids}::uuid[]) and display_name is not null`.execute(db);
   const shown = rows.flatMap(({ name, isPublic }) => (isPublic ? name : []));
   const names = new Map(
-    rows.map(({ id, name, isPublic }) => [id, isPublic ? shortName(name, shown) : initials(name)]),
+    rows.map(({ id, name, isPublic }) => [id, isPublic ? shortest(name, shown) : initials(name)]),
   );
   return (id: string) => names.get(id) ?? NEUTRAL_NAME[language];
 }
@@ -89,7 +94,9 @@ async function clubhousePage(scope: ClubScope, id: string, language: Language): 
 
   const team = (teamIds: string[], points?: number) =>
     html`<p class="line">
-      <span>${teamIds.map(nameOf).join(` ${words.and} `)}</span><b class="points">${points}</b>
+      <span
+        >${teamIds.map((each, place) => html`${place > 0 && ` ${words.and} `}<span class="name">${nameOf(each)}</span>`)}</span
+      ><b class="points">${points}</b>
     </p>`;
   const courts = ({ pairings, sittingOut, endsAt: until }: StoredRound) =>
     html`${

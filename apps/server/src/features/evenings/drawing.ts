@@ -24,17 +24,14 @@ interface Wanted {
 const clockFrom = ({ now }: ClubScope, { roundMinutes }: EveningRow) =>
   roundMinutes === null ? null : new Date(+now + roundMinutes * MINUTE);
 
+/** Each is looked up by their key. As a join, it tests every player against every rating. */
 async function readLevels({ db }: ClubScope, { sport }: EveningRow, ids: string[]) {
-  return db
-    .selectFrom('member')
-    .innerJoin('rating', 'rating.holderId', 'member.id')
-    .select(['member.id', 'level', 'gender'])
-    .where(sql<boolean>`member.id = any (${ids}::uuid[])`)
-    .where('sport', '=', sport)
-    .where('ranking', '=', 'doubles')
-    .where(canPlay('rating.holderId'))
-    .orderBy('member.id')
-    .execute();
+  const { rows } = await sql<DrawRequest['players'][number]>`
+    select asked.id, (select gender from member where id = asked.id) as gender,
+           (select level from rating
+            where holder_id = asked.id and sport = ${sport} and ranking = 'doubles') as level
+    from unnest(${ids}::uuid[]) asked (id) where ${canPlay('asked.id')} order by 1`.execute(db);
+  return rows;
 }
 
 /** Nothing if the round is there already, because another organiser was first or a reply was lost. */

@@ -38,7 +38,7 @@ test('a member plans only once an admin has made them an organiser, and need not
 
   await admin.api.evenings.setOrganiser({ id: tom.id, organises: false });
   await refused(tom.api.evenings.setSkipped({ id, skipped: true }), 'organisers_only');
-  expect(await tom.api.evenings.get({ id })).toMatchObject({ plan: null, screenLink: null });
+  expect(await tom.api.evenings.get({ id })).toMatchObject({ plan: null, screenPath: null });
 });
 
 test('each date blocks its courts under its name, and frees them when it is off', async () => {
@@ -136,7 +136,8 @@ test('it says why somebody cannot sign up, and an organiser can overrule its ter
   }
   await refused(busy.api.evenings.join({ id }), 'you_are_busy');
   await refused(man.api.evenings.join({ id, memberId: beginner.id }), 'organisers_only');
-  await refused(admin.api.evenings.join({ id, memberId: busy.id }), 'player_unavailable');
+  for (const { id: memberId } of [busy, junior, padeller])
+    await refused(admin.api.evenings.join({ id, memberId }), 'player_unavailable');
   await admin.api.evenings.join({ id, memberId: beginner.id });
   expect(await beginner.api.evenings.get({ id })).toMatchObject({ mine: 'signedUp', barred: null });
 });

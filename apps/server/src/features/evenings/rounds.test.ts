@@ -261,6 +261,8 @@ describe('closing', () => {
         ],
       },
     ]);
+    const { standings } = await reader.api.evenings.get({ id });
+    expect(standings.map((each) => each.id)).toEqual([pairing.a[1], pairing.b[1]]);
     expect(await admin.api.overview.get()).toMatchObject({ evenings: 1, groups: 0, players: 5 });
   });
 });
@@ -269,13 +271,14 @@ test('the clubhouse screen gives short names only, to anybody with the link, on 
   const { club, admin, players, id, view } = await night(5);
   await makeJunior(club, players[4], 'juniors');
   await admin.api.rounds.addGuest({ id, entryId: randomUUID(), guest: { name: '<b>Kim' } });
+  await checkIn(admin, id, [await club.member({ name: 'Anna Vos' })]);
   await drawNext(admin, id);
-  const path = new URL((await view()).screenLink).pathname;
+  const path = (await view()).screenPath;
   const { text, markup } = await openPage(world, path);
-  for (const shown of ['Round 1', '20 min left', 'Anna', 'EV', '<b>Kim'])
+  for (const shown of ['Round 1', '20 min left', 'Anna Vi.', 'Anna Vo.', 'EV', '<b>Kim'])
     expect(text).toContain(shown);
   expect(markup).not.toMatch(/Visser|Eva|<b>Kim/);
-  expect((await view(players[0])).screenLink).toBeNull();
+  expect((await view(players[0])).screenPath).toBeNull();
 
   world.clock.advance(9 * HOUR);
   expect((await openPage(world, path)).status).toBe(404);

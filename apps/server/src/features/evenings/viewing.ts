@@ -10,6 +10,7 @@ import type { MemberScope } from '../../platform/database/scopes';
 import { openActions } from '../../platform/may-do';
 import { notFound } from '../../platform/refusal';
 import { withinReach } from '../members/reach';
+import { isOnRanking } from '../ratings/off-ranking';
 import {
   type VisibleEvening,
   barredFrom,
@@ -18,9 +19,9 @@ import {
   statusOf,
   visibleEvenings,
 } from './actions';
-import { screenLinkOf } from './clubhouse';
+import { screenPathOf } from './clubhouse';
 import { courtsAmong } from './evening';
-import { type Night, pairingsIn, partnerOf, readNight } from './night';
+import { type Night, isThere, pairingsIn, partnerOf, readNight } from './night';
 import { organisesEvenings } from './organisers';
 import { planFrom } from './planning';
 
@@ -32,6 +33,16 @@ const describe = (scope: MemberScope, evening: VisibleEvening, night?: Night): E
   barred: barredFrom(evening),
   actions: openActions(eveningRefusals(scope, evening, night)),
 });
+
+/** Whoever stays out of the Ranking and the Feed shows their scores only to those who were there. */
+async function keptFromOnlookers({ db }: MemberScope, evening: VisibleEvening, ids: string[]) {
+  if (evening.organises || isThere(evening.mine) || evening.mine === 'left') return [];
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${ids}::uuid[]) player (id) where not ${isOnRanking('player.id')}`.execute(
+    db,
+  );
+  return rows.map(({ id }) => id);
+}
 
 /**
  * The night without those whom the member may not meet. An organiser has to place everybody, so
@@ -48,6 +59,8 @@ async function describeNight(scope: MemberScope, evening: VisibleEvening, night:
     .filter((ids) => ids.includes(memberId))
     .flat();
   const isShown = (id: string) => evening.organises || reached.includes(id);
+  const unpublished = await keptFromOnlookers(scope, evening, reached);
+  const isPublished = (id: string) => !unpublished.includes(id);
   const neutral = { name: NEUTRAL_NAME[language], photoId: null };
 
   return {
@@ -70,12 +83,18 @@ async function describeNight(scope: MemberScope, evening: VisibleEvening, night:
       sittingOut: round.sittingOut.filter(isShown),
       pairings: round.pairings
         .filter((each) => playersIn(each).every(isShown) || playersIn(each).includes(memberId))
-        .map((pairing) => ({ ...pairing, mayScore: !scoreRefusal(scope, evening, pairing) })),
+        .map((pairing) => ({
+          ...pairing,
+          score: playersIn(pairing).every(isPublished) ? pairing.score : null,
+          mayScore: !scoreRefusal(scope, evening, pairing),
+        })),
     })),
     standings:
       evening.style === 'toss'
         ? []
-        : withPlaces(tallyScores(pairingsIn(night.rounds))).filter(({ id }) => isShown(id)),
+        : withPlaces(tallyScores(pairingsIn(night.rounds))).filter(
+            ({ id }) => isShown(id) && isPublished(id),
+          ),
   };
 }
 
@@ -124,7 +143,7 @@ export async function viewEvening(scope: MemberScope, id: string): Promise<Eveni
     plan: evening.organises ? await planFrom(scope, evening) : null,
     threadId: chatMember ? evening.threadId : null,
     link: `${services.settings.publicUrl}/evening/${evening.id}`,
-    screenLink: runsNight ? screenLinkOf(services, evening, language) : null,
+    screenPath: runsNight ? screenPathOf(evening, language) : null,
     otherDates: otherDates
       .filter(({ seriesDate }) => seriesDate !== null)
       .map((date) => describe(scope, date)),

@@ -24,6 +24,7 @@ export const en = {
   join: 'Sign up',
   wait: 'Join the waiting list',
   checkIn: "I'm here",
+  walkIn: 'Join in',
   mine: {
     signedUp: 'You are in',
     waiting: 'On the waiting list',
@@ -150,7 +151,7 @@ export const en = {
   planIt: 'Plan it',
   name: 'Name',
   nameExample: 'Tuesday toss',
-  until: 'Until',
+  until: 'End time',
   courts: 'Courts',
   courtsHint: 'They are blocked under the name of the evening.',
   courtCount: 'Number of courts',

@@ -18,7 +18,7 @@ export const nl: typeof en = {
     toss: 'Elke ronde een andere partner en gelijkwaardige teams. Scores hoeven niet.',
     americano: 'Elke ronde een andere partner en gelijkwaardige teams. Ieder spaart eigen punten.',
     mexicano:
-      'Als een Americano, maar wie in de stand dicht bij elkaar staan, delen daarna een baan.',
+      'Als een Americano, maar spelers die dicht bij elkaar staan in de stand delen daarna een baan.',
   },
   status: { closed: 'Afgelopen', cancelled: 'Gaat niet door' },
   turnout: '{{signedUp}} van {{places}} spelers',
@@ -26,6 +26,7 @@ export const nl: typeof en = {
   join: 'Meedoen',
   wait: 'Op de wachtlijst',
   checkIn: 'Ik ben er',
+  walkIn: 'Ik speel mee',
   mine: {
     signedUp: 'Je doet mee',
     waiting: 'Je staat op de wachtlijst',
@@ -151,7 +152,7 @@ export const nl: typeof en = {
   planIt: 'Inplannen',
   name: 'Naam',
   nameExample: 'Dinsdagtoss',
-  until: 'Tot',
+  until: 'Eindtijd',
   courts: 'Banen',
   courtsHint: 'Die worden op naam van de avond geblokkeerd.',
   courtCount: 'Aantal banen',
