@@ -31,7 +31,12 @@ const readTheBoard: Act = async (turn) => {
   const { items, own } = await api.partners.board({ sport });
   if (own) await api.partners.close({ sport });
   else await api.partners.save({ sport, weekdays: [1, 3], level: 3, body: words() });
-  logbook.promise(`post ${me}`, sql`partner_post where member_id = ${me} and active = ${!own}`);
+  // Dissolving a duo closes its members' posts, so a member who has had one may find theirs closed.
+  const hadDuo = sql`exists (select from duo where sport = ${sport} and ${me} in (member_a, member_b))`;
+  logbook.promise(
+    `post ${me}`,
+    sql`partner_post where member_id = ${me} and (active = ${!own} or not active and ${hadDuo})`,
+  );
 
   const id = one(turn, items)?.id;
   if (!id) return;

@@ -23,7 +23,7 @@ test('counts members and matches by the weeks and hours of the club’s clock', 
 
   const { weeks, hours, ...totals } = await admin.api.overview.get();
 
-  expect(totals).toEqual({ listed: 4, registered: 3 });
+  expect(totals).toEqual({ listed: 4, registered: 3, players: 2, groups: 0, evenings: 0 });
   expect([weeks[0], ...weeks.slice(-2)]).toEqual([
     { monday: '2027-01-11', registered: 2, matches: 0 },
     { monday: '2027-03-22', registered: 2, matches: 1 },
