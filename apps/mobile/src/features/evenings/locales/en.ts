@@ -15,8 +15,7 @@ export const en = {
   styleHints: {
     toss: 'New partners and even teams each round. Scores are optional.',
     americano: 'New partners and even teams each round. Everybody collects their own points.',
-    mexicano:
-      'As an Americano, but later rounds put those together who are close in the standings.',
+    mexicano: 'Like an Americano, but the standings decide who you play with in the next round.',
   },
   status: { closed: 'Finished', cancelled: 'Off' },
   turnout: '{{signedUp}} of {{places}} players',
@@ -35,7 +34,7 @@ export const en = {
   barred: {
     consent: "You can sign up once the club has recorded your guardian's consent.",
     sport: 'Add this sport to your profile to sign up.',
-    busy: 'You already play elsewhere then.',
+    busy: 'You are already playing elsewhere then.',
     gender: 'This evening is for another gender.',
     noGender: 'Give your gender in your profile to sign up.',
     level: 'Your level is outside its range. An organiser can still add you.',
@@ -103,7 +102,7 @@ export const en = {
   copyScreenLink: 'Copy the link to the screen',
   close: 'Finish the evening',
   closeTitle: 'Finish the evening?',
-  closeHint: 'The scores then move the levels, and cannot be changed any more.',
+  closeHint: 'The scores then count towards levels, and can no longer be changed.',
   closeUnscored_one: 'One court has no score, and will not count.',
   closeUnscored_other: '{{count}} courts have no score, and will not count.',
 
@@ -121,7 +120,7 @@ export const en = {
   pointsIn_one: '{{points}} points in 1 round',
   pointsIn_other: '{{points}} points in {{count}} rounds',
   howStandingsCount:
-    'By points per round, so sitting out costs nothing. A place takes at least half as many rounds as the most that anybody played.',
+    'By points per round, so sitting out costs nothing. To be ranked, play at least half as many rounds as the player who played most.',
   playedBy_one: '{{players}} players · 1 round',
   playedBy_other: '{{players}} players · {{count}} rounds',
 
@@ -144,7 +143,7 @@ export const en = {
     ended: 'End the series',
     pausedTitle: 'Pause the series?',
     endedTitle: 'End the series for good?',
-    hint: 'All dates to come are called off, and their courts come free.',
+    hint: 'All dates to come are called off, and their courts are freed.',
   },
 
   plan: 'Plan a club evening',
@@ -175,7 +174,7 @@ export const en = {
     too_many_players: 'An evening has {{limit}} players at most',
     too_few_players: 'There are too few players for a round',
     too_many_rounds: 'This evening cannot have any more rounds',
-    round_changed: 'The round has been changed meanwhile',
+    round_changed: 'The round has just been changed',
     round_has_scores: 'A score has been entered. Remove it first.',
     swap_not_possible: 'These two cannot change places',
     score_not_total: 'The points must add up to {{total}}',

@@ -44,7 +44,7 @@ export const nl: typeof en = {
   },
   own: {
     signOff: 'Ik kan toch niet',
-    signOffTitle: 'Je plek opgeven?',
+    signOffTitle: 'Je plek afstaan?',
     goHome: 'Ik stop voor vandaag',
   },
   other: {
@@ -114,7 +114,7 @@ export const nl: typeof en = {
   saveScore: '{{score}} opslaan',
   clearScore: 'Score weghalen',
   enteredMeanwhile: 'Iemand heeft net {{score}} ingevuld.',
-  replaceScore: 'Neem de mijne',
+  replaceScore: 'Mijn score gebruiken',
   inGames: 'De games die elk team won.',
   inPoints: 'De punten die elk team won.',
   toTotal: 'De punten zijn samen {{total}}.',
@@ -122,7 +122,7 @@ export const nl: typeof en = {
   pointsIn_one: '{{points}} punten in 1 ronde',
   pointsIn_other: '{{points}} punten in {{count}} rondes',
   howStandingsCount:
-    'Het gaat om de punten per ronde, dus aan de kant staan kost niets. Voor een plaats speel je minstens half zoveel rondes als wie het meest speelde.',
+    'Het gaat om de punten per ronde, dus aan de kant staan kost niets. Je staat in de stand als je minstens half zoveel rondes speelde als de speler met de meeste.',
   playedBy_one: '{{players}} spelers · 1 ronde',
   playedBy_other: '{{players}} spelers · {{count}} rondes',
 
