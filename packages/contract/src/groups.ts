@@ -18,6 +18,7 @@ export const groupsRefusals = {
   too_many_groups: 409,
   last_organiser: 409,
   too_many_courts: 400,
+  cannot_rename_group: 409,
 } as const;
 
 const Role = type.enumerated(...groupRoles);

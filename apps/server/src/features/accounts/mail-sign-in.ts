@@ -9,6 +9,7 @@ import { sendMail } from '../../platform/mail/mailer';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { defineThrottle } from '../../platform/throttle';
+import { takeOverIfUnconfirmed } from './mailbox-owner';
 import { signInMail } from './mails';
 import type { MailOrder } from './password-reset';
 import { type Grant, type Visitor, newToken, openSession } from './sessions';
@@ -61,6 +62,7 @@ export async function signInByMail(
         ? mails.where('codeHash', '=', hashCode(email, code ?? ''))
         : mails.where('tokenHash', '=', digest(token ?? ''))
     ).executeTakeFirstOrThrow(() => new Refusal(email ? 'wrong_claim_code' : 'reset_link_expired'));
+    await takeOverIfUnconfirmed(scope, accountId);
     // A new address voids these mails, so this one reached the address that the account has now.
     const account = await db
       .updateTable('account')

@@ -8,6 +8,23 @@ export async function markProved({ db }: Scope, accountId: string, provedEmail: 
 }
 
 /**
+ * For somebody who signs in by mail. A stranger may have registered their number with their address,
+ * and must not come along when they confirm it. An account with a confirmed member stays as it is.
+ */
+export async function takeOverIfUnconfirmed(scope: Scope, accountId: string): Promise<void> {
+  const account = await scope.db
+    .selectFrom('account')
+    .select('email')
+    .where('id', '=', accountId)
+    .where(
+      sql<boolean>`not exists (
+        select from member where account_id = account.id and confirmed and ended_at is null)`,
+    )
+    .executeTakeFirst();
+  if (account) await handToMailboxOwner(scope, account.email);
+}
+
+/**
  * For somebody who has shown that they read this address, before a member joins its account, if it
  * has one. Unless the address was proved before, or a club lists it for one of the account's members,
  * the password and the sign-ins may be a stranger's. They end then, as after a reset.

@@ -86,6 +86,16 @@ test('an address that was only typed is asked to be proved, and can be corrected
   expect(await api.accounts.get()).toMatchObject({ email: 'right@example.org' });
 });
 
+test('a stranger who typed a member’s number and address does not get in along with her', async () => {
+  const club = await world.club();
+  const [email, federationNo] = ['hers@example.org', await putOnList(club)];
+  const stranger = await registerAs(world, federationNo, { email });
+  const proof = { email, code: await codeFor(email), device: 'phone' };
+  await world.stranger.accounts.signInByMail(proof);
+  await expect(stranger.api.accounts.get()).rejects.toEqual(refusedAs('signed_out'));
+  await expect(signInAs(world, email)).rejects.toEqual(refusedAs('wrong_credentials'));
+});
+
 test('whoever only typed an address loses the account when its reader adds a member to it', async () => {
   const club = await world.club();
   const email = 'taken@example.org';

@@ -46,6 +46,9 @@ export async function startGroup(scope: MemberScope, input: NewGroup): Promise<v
 
 export async function changeGroup(scope: MemberScope, plan: GroupPlan & { id: string }) {
   const group = await readGroupToOrganise(scope, plan.id);
+  // The name is in every member's Agenda, notices and calendar, where it would get past a block.
+  if (plan.name !== group.name && group.members.some(({ id }) => scope.blockedIds.includes(id)))
+    throw new Refusal('cannot_rename_group');
   await keepPace(scope, 'invitations');
   await scope.db
     .updateTable('standingGroup')

@@ -3,6 +3,7 @@ import { fullLife } from '../../testing/full-life';
 import { ask, routes, sampleFor } from '../../testing/route-walk';
 import { SOME_ID } from '../../testing/sample-input';
 import { setUpWorld } from '../../testing/world';
+import { TUESDAYS, formGroup } from '../groups/testing';
 import { reportOf } from './testing';
 
 const world = setUpWorld();
@@ -35,6 +36,18 @@ test('after a block, no reply or calendar carries the other’s name or photo, e
   ]);
   await zoe.api.safety.report(reportOf(rival));
   expect((await admin.api.safety.reports({})).items).toMatchObject([{ quote: sentence }]);
+});
+
+test('the name of a group is no way to reach the blocker', async () => {
+  const club = await world.club();
+  const [rival, zoe] = [await club.member(), await club.member()];
+  const id = await formGroup([rival, zoe]);
+  await zoe.api.safety.block({ id: rival.id });
+  const change = (name) => rival.api.groups.change({ ...TUESDAYS, id, name, time: '20:00' });
+  await expect(change('I know where you live')).rejects.toMatchObject({
+    code: 'cannot_rename_group',
+  });
+  await change(TUESDAYS.name);
 });
 
 test('a name must be readable, and may not pose as one of the product’s labels', async () => {

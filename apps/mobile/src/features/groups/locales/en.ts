@@ -153,6 +153,7 @@ export const en = {
     cannot_join_group: 'One of these clubmates cannot join this group',
     too_many_groups: 'You are in {{limit}} groups. Leave one first.',
     last_organiser: 'Make somebody else an organiser first',
+    cannot_rename_group: "You can't change the name. Have another organiser do it.",
     too_many_courts: 'That is more courts than the group plays on',
   },
 };

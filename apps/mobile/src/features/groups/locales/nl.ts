@@ -157,6 +157,7 @@ export const nl: typeof en = {
     cannot_join_group: 'Een van deze clubgenoten kan niet bij deze groep',
     too_many_groups: 'Je zit in {{limit}} groepen. Verlaat er eerst een.',
     last_organiser: 'Maak eerst iemand anders organisator',
+    cannot_rename_group: 'Jij kunt de naam niet wijzigen. Laat een andere organisator dat doen.',
     too_many_courts: 'Dat zijn meer banen dan waarop de groep speelt',
   },
 };
