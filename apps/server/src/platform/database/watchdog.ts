@@ -29,12 +29,19 @@ export function watchDatabase(pool: ClientPool, patienceMs = PATIENCE_MS) {
     workerData: { checks: CHECKS, everyMs, lastWords },
   });
   watcher.unref();
-  const asking = setInterval(() => {
-    withClient(pool, (client) => client.query('select')).then(
-      () => watcher.postMessage('answered'),
-      () => undefined,
-    );
-  }, everyMs).unref();
+  // Any answer counts, since one long transaction, such as a backup on a full disk, holds the only
+  // client. It emits `drain` whenever its queries are done.
+  let hasAnswered = false;
+  const noteAnswer = () => (hasAnswered = true);
+  function ask(): void {
+    if (hasAnswered) watcher.postMessage('answered');
+    hasAnswered = false;
+    withClient(pool, (client) =>
+      client.off('drain', noteAnswer).on('drain', noteAnswer).query('select'),
+    ).then(noteAnswer, () => undefined);
+  }
+  ask();
+  const asking = setInterval(ask, everyMs).unref();
   return {
     async close(): Promise<void> {
       clearInterval(asking);

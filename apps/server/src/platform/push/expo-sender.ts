@@ -7,18 +7,17 @@ import { type Outcome, PUSH_TIMEOUT_MS, PUSH_TTL_SECONDS, type PushSender } from
 type Failure = { statusCode?: number; code?: string };
 
 /** The SDK takes no signal, and the agent's timeouts start again with every byte that arrives. */
-function inTime<T>(call: Promise<T>): Promise<T> {
+function inTime<T>(deadlineMs: number, call: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
-    const deadline = setTimeout(
-      reject,
-      2 * PUSH_TIMEOUT_MS,
-      new Error('Expo did not answer in time.'),
-    );
+    const deadline = setTimeout(reject, deadlineMs, new Error('Expo did not answer in time.'));
     void call.then(resolve, reject).finally(() => clearTimeout(deadline));
   });
 }
 
-export function expoSender({ settings, log }: Services): PushSender {
+export function expoSender(
+  { settings, log }: Services,
+  deadlineMs = 2 * PUSH_TIMEOUT_MS,
+): PushSender {
   const origin = new URL(settings.expoPushUrl).origin;
   const expo = new Expo({
     accessToken: settings.expoAccessToken,
@@ -39,7 +38,7 @@ export function expoSender({ settings, log }: Services): PushSender {
 
   async function sendBatch(batch: ExpoPushMessage[]): Promise<Outcome[]> {
     try {
-      return (await inTime(expo.sendPushNotificationsAsync(batch))).map((ticket) =>
+      return (await inTime(deadlineMs, expo.sendPushNotificationsAsync(batch))).map((ticket) =>
         ticket.status === 'ok' ? { status: 'accepted', receiptId: ticket.id } : judge(ticket),
       );
     } catch (error) {
@@ -74,7 +73,7 @@ export function expoSender({ settings, log }: Services): PushSender {
     async receipts(ids) {
       const outcomes = new Map<string, Outcome>();
       for (const batch of expo.chunkPushNotificationReceiptIds(ids)) {
-        const receipts = await inTime(expo.getPushNotificationReceiptsAsync(batch));
+        const receipts = await inTime(deadlineMs, expo.getPushNotificationReceiptsAsync(batch));
         for (const [id, receipt] of Object.entries(receipts))
           outcomes.set(id, receipt.status === 'ok' ? { status: 'accepted' } : judge(receipt));
       }
