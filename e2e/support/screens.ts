@@ -6,7 +6,7 @@ import { apiAt } from '../../apps/server/src/testing/scenario';
 import { sheetsFadedIn } from './accessibility';
 
 export interface Stop {
-  /** The first name of one of the demo's cast, or `nobody`. */
+  /** The first name of one of the demo's members, or `nobody`. */
   as: string;
   path: string;
   /** Texts or buttons to tap after arriving, each in English and in Dutch. */
@@ -75,7 +75,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/find',
       ['/find', 'Padel'],
       ['/find', 'Padel', 'With a partner|Met een partner'],
-      ['/find', 'Doubles|Dubbel'],
+      ['/find', 'Tennis', 'Doubles|Dubbel'],
       ['/find', 'Search for a clubmate|Zoek een clubgenoot'],
       `/challenge/new?sport=tennis&format=singles&opponent=${clubmate?.id}`,
       [
@@ -130,6 +130,8 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       ['/partners', 'Look for a partner|Zoek een partner'],
       '/clubs',
     ),
+    // He is not confirmed, so every path shows the waiting screen.
+    ...stopsOf('wim', '/find'),
     ...stopsOf(
       'marijke',
       ...[
