@@ -18,6 +18,7 @@ import { mailNotices, queueDueMail } from './workflows/by-mail/jobs';
 import { checkAttention } from './workflows/attention';
 import { cleanUp } from './workflows/clean-up';
 import { comeOfAge } from './workflows/coming-of-age';
+import { applyEndDates } from './workflows/end-dates';
 import { eraseStragglers } from './workflows/erasure';
 import { makeGroupDates } from './features/groups/kind';
 import { reviewGroupDate } from './features/groups/reviewing';
@@ -33,6 +34,7 @@ export const jobs: Job[] = [
   cleanUp,
   eraseStragglers,
   comeOfAge,
+  applyEndDates,
   checkAttention,
   ...inLane('push', pushNotices, checkReceipts),
   pushMessage,

@@ -1,9 +1,27 @@
 /** What member lists and booking files share: the upload, and the report on how it was read. */
 import { DATE_ORDERS, FILE_LIMITS, FILE_PROBLEMS, ROW_PROBLEMS } from '@clubmatch/domain/imports';
 import { type } from 'arktype';
+import { ClubTime, Sport } from './fields';
 
 const BASE64_LENGTH = Math.ceil(FILE_LIMITS.bytes / 3) * 4;
 export const withFile = { access: 'admin', maxBodyBytes: BASE64_LENGTH + 512 * 1024 } as const;
+
+export const Courts = type({ id: 'string', name: 'string', sport: Sport }).array();
+
+export const Bookings = type({
+  count: 'number',
+  items: type({ courtId: 'string', start: ClubTime, end: ClubTime }).array(),
+});
+
+/** What a booking file changes, as its preview and the log show it. */
+export const BookingChanges = type({
+  courts: Courts,
+  /** Those of its bookings that the club did not have yet. */
+  added: Bookings,
+  /** Bookings from earlier imports that it covers and does not hold. */
+  removed: Bookings,
+});
+export type BookingChanges = typeof BookingChanges.infer;
 
 const Position = type('number.integer >= 0').atMost(FILE_LIMITS.columns);
 

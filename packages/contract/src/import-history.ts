@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { ById, ClubTime, Person } from './fields';
+import { BookingChanges } from './import-files';
 import { Changes, Entries, Losses, Plans } from './member-imports';
 import { adminRoute, madeFrom } from './route';
 
@@ -32,6 +33,8 @@ const ImportDetails = PastImport.merge({
   /** The entries of a member list. Both are empty for bookings. */
   added: Entries,
   changed: Changes,
+  /** What a booking file added and removed, on the courts that the club had then. */
+  bookings: BookingChanges.or('null'),
   /** What undoing a member list would do now. */
   memberUndo: Losses.merge({
     removed: 'number',

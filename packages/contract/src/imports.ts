@@ -8,8 +8,18 @@ import {
   type ChosenColumns,
 } from '@clubmatch/domain/imports';
 import { type } from 'arktype';
-import { ClubDate, ClubTime, Id, Sport, text } from './fields';
-import { columnsOf, FileProblem, FileReport, Problems, Upload, withFile } from './import-files';
+import { ClubDate, ClubTime, Id, text } from './fields';
+import {
+  BookingChanges,
+  Bookings,
+  columnsOf,
+  Courts,
+  FileProblem,
+  FileReport,
+  Problems,
+  Upload,
+  withFile,
+} from './import-files';
 import { importHistory } from './import-history';
 import { memberImports } from './member-imports';
 import { adminRoute, madeFrom } from './route';
@@ -34,29 +44,17 @@ export type Mapping = typeof Mapping.infer;
 const CourtName = type({ name: 'string', bookings: 'number', courtIds: 'string[] | null' });
 export type CourtName = typeof CourtName.infer;
 
-const Courts = type({ id: 'string', name: 'string', sport: Sport }).array();
-
 const BookingUpload = Upload.merge({
   'columns?': columnsOf(BOOKING_FIELDS).as<ChosenColumns<BookingField>>(),
   'mapping?': Mapping,
   'coverage?': { 'courtIds?': CourtIds, 'from?': ClubDate, 'to?': ClubDate },
 });
 
-const Bookings = type({
-  count: 'number',
-  items: type({ courtId: 'string', start: ClubTime, end: ClubTime }).array(),
-});
-
-export const BookingImport = FileReport.merge({
-  courts: Courts,
+export const BookingImport = FileReport.merge(BookingChanges).merge({
   names: CourtName.array(),
   /** The courts and dates whose imported bookings this file replaces. */
   coverage: { courtIds: 'string[]', from: 'string', to: 'string' },
   bookings: Bookings,
-  /** Those of its bookings that the club does not have yet. */
-  added: Bookings,
-  /** Bookings from earlier imports that it covers and does not hold. */
-  removed: Bookings,
   /** Bookings in the file that are past, or on other courts or dates than it covers. */
   outside: 'number',
   /** Covered dates on which a court's status stays unknown, for a row unread or a name unmapped. */

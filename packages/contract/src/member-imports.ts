@@ -16,6 +16,8 @@ const Entry = type({
   email: 'string | null',
   birthDate: 'string | null',
   active: 'boolean',
+  /** The last day of the membership, where the list gave one that was still to come. */
+  lastDay: 'string | null',
   gender: Gender.or('null'),
   ratings: ListRatings,
 });
@@ -26,9 +28,12 @@ export const Changes = type({
   items: type({ before: Entry, after: Entry }).array(),
 });
 
-/** `game` is a seat in a game that is not full yet. A duo and a challenge have no start. */
+/**
+ * `game` is a seat in a game that is not full yet. `group` and `evening` are a place on one of their
+ * dates, which goes on for the others. A duo and a challenge have no start.
+ */
 const Plan = type({
-  kind: "'match' | 'game' | 'challenge' | 'duo'",
+  kind: "'match' | 'game' | 'challenge' | 'duo' | 'group' | 'evening'",
   sport: Sport,
   start: ClubTime.or('null'),
   players: 'string[]',

@@ -133,6 +133,8 @@ export const Entry = type({
   email: 'string | null',
   birthDate: 'string | null',
   active: 'boolean',
+  /** From an imported end date. The entry becomes inactive after this day. */
+  lastDay: 'string | null',
   isAdmin: 'boolean',
   suspended: 'boolean',
   gender: Gender.or('null'),
@@ -156,6 +158,7 @@ export const entryFilters = [
   'unregistered',
   'unconfirmed',
   'without_code',
+  'mail_refused',
   'without_consent',
   'admins',
   'inactive',

@@ -11,6 +11,7 @@ export const attentionKinds = [
   'juniors',
   'disputes',
   'mail_failing',
+  'addresses_refused',
   'backup_failed',
   'backup_overdue',
   'backup_shrank',
@@ -27,4 +28,5 @@ export const ATTENTION_SCREENS: Partial<Record<AttentionKind, `/admin/${string}`
   unconfirmed: '/admin/members?filter=unconfirmed',
   juniors: '/admin/members?filter=without_consent',
   disputes: '/admin/disputes',
+  addresses_refused: '/admin/members?filter=mail_refused',
 };

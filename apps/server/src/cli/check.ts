@@ -59,7 +59,7 @@ const members = fileCommand('members', MEMBER_FIELDS)
     const today = wallTime(DEFAULT_ZONE, Date.now()).date;
     const bytes = await loadFile(file, command);
     const reading = await readMemberFile(bytes, { ...choicesOf(options), today });
-    const rows = reading.rows.map(({ bornFrom: _, ...row }) => row);
+    const rows = reading.rows.map(({ bornFrom: _, lastDay: _day, ...row }) => row);
     printReading({ ...reading, rows }, options.json);
   });
 

@@ -23,7 +23,7 @@ const ADVICE: Record<Trouble, string> = {
     'The backup is less than half as large as earlier ones, so none is removed. ' +
     'If nothing was lost, move the larger ones out of DATA_DIR/backups.',
   mail_failing: 'Mail is not going out. Check SMTP_URL and MAIL_FROM.',
-  clock_jumped: 'The clock has jumped by months. Nothing is erased by age for a week.',
+  clock_jumped: 'The clock has jumped by months. Nothing is erased or confirmed by age for a week.',
 };
 
 // In memory, so that it also works when nothing can be written. The next attempt after a restart

@@ -7,7 +7,7 @@ import { noteTrouble } from './troubles';
 const LONGEST_STEP = 3 * DAY;
 const BELIEVED_AFTER = 7 * DAY;
 /** A shorter jump is more likely an outage or a restored backup, which nobody needs telling of. */
-const REPORTED_JUMP = 90 * DAY;
+export const REPORTED_JUMP = 90 * DAY;
 
 interface Reading {
   trustedAt: Date;
@@ -42,3 +42,7 @@ export function trustedNow(services: Services): Promise<Date> {
     return next.trustedAt < now ? next.trustedAt : now;
   });
 }
+
+/** Whether the clock is months ahead of the trusted time. What is due by it may not be due at all. */
+export const isClockAhead = async (services: Services) =>
+  +services.now() - +(await trustedNow(services)) > REPORTED_JUMP;

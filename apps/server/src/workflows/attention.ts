@@ -23,6 +23,7 @@ const countUnannounced = async (scope: ClubScope): Promise<Counts> => ({
   ...oneOfEach(listTroubles(scope.services).map(({ kind }) => kind)),
   ...oneOfEach(await bookingTrouble(scope)),
   juniors: await countWaiting(scope, 'without_consent'),
+  addresses_refused: await countWaiting(scope, 'mail_refused'),
 });
 
 const itemsOf = (counts: Counts) =>
@@ -64,6 +65,10 @@ const WORDS: Partial<Record<AttentionKind, Record<Language, string>>> = {
   mail_failing: {
     nl: 'De server kan geen mail versturen.',
     en: 'The server cannot send mail.',
+  },
+  addresses_refused: {
+    nl: 'De mailserver weigert een adres van de ledenlijst.',
+    en: 'The mail server refuses an address on the member list.',
   },
   backup_failed: { nl: 'De back-up is mislukt.', en: 'The backup has failed.' },
 };

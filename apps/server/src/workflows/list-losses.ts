@@ -29,10 +29,19 @@ async function plansOf({ db, now }: ClubScope, memberIds: string[]): Promise<Pla
         select member_id from match_player where match_id = match.id and not dropped_out
         order by side, member_id) as player_ids
       from match where starts_at > ${now} and status = 'scheduled'
+        and not exists (select from game where match_id = match.id and date_id is not null)
       union all
       select 'game', id, sport, starts_at, array(
         select member_id from game_seat where game_id = game.id and state = 'in')
       from game where starts_at > ${now} and status = 'open' and match_id is null
+        and series_id is null and date_id is null
+      union all
+      select distinct date.series_kind::text, date.id, date.sport, date.starts_at, array[member_id]
+      from game date
+      join game seated on date.id = coalesce(seated.date_id, seated.id)
+      join game_seat on game_id = seated.id
+      where date.series_id is not null and date.starts_at > ${now}
+        and seated.status not in ('cancelled', 'lapsed') and state in ('in', 'waiting')
       union all
       select 'challenge', id, sport, null, case when ranking = 'duo'
         then array(select member_id from duo_member where duo_id in (challenger_id, recipient_id))

@@ -26,7 +26,8 @@ export const memberLeavesRoutes = {
     const { federationNo, active } = input;
     const entry = await readEntry(scope, federationNo);
     if (entry.active === active) return;
-    await settleDeparture(scope, await saveEntries(scope, [{ ...entry, active }]));
+    // The admin's decision takes the place of an end date.
+    await settleDeparture(scope, await saveEntries(scope, [{ ...entry, active, lastDay: null }]));
     await logAdminAction(
       scope,
       active ? 'member_reactivated' : 'member_deactivated',

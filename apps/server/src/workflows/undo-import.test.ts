@@ -48,11 +48,12 @@ test('any import followed by its Undo leaves the list and the profiles as they w
     oneOf('Actief', 'Opgezegd', 'Donateur'),
     oneOf('M', 'V'),
     oneOf('4', '7,25', '12'),
+    oneOf('', '31-12-2026', '31-12-2027', 'binnenkort'),
   );
   const anImport = fc
     .record({ rows: fc.array(row, { minLength: 1, maxLength: 6 }), deactivateAbsent: fc.boolean() })
     .map(({ rows, deactivateAbsent }) => {
-      const titles = 'Bondsnummer;Naam;E-mail;Geboortedatum;Status;Geslacht;Speelsterkte';
+      const titles = 'Bondsnummer;Naam;E-mail;Geboortedatum;Status;Geslacht;Speelsterkte;Einddatum';
       const lines = rows.map((cells) => cells.join(';'));
       return { ...upload([titles, ...lines].join('\n')), deactivateAbsent };
     });
@@ -203,6 +204,14 @@ test('bookings are undone by the same route, and leave the Undo of the list open
 
   await imports.undo({ id });
   expect(await booked()).toBe(0);
-  expect(await imports.details({ id })).toMatchObject({ undone: true, canUndo: false });
+  expect(await imports.details({ id })).toMatchObject({
+    undone: true,
+    canUndo: false,
+    bookings: {
+      courts: [{ name: 'Baan 1' }],
+      added: { items: [{ start: expect.stringContaining('2027-02-20T19:00') }] },
+      removed: { count: 0 },
+    },
+  });
   expect((await imports.undoable()).items).toMatchObject([{ kind: 'members' }]);
 });

@@ -11,19 +11,18 @@ import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { DateField } from '@/ui/date-fields';
 import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { goBack } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { BookingList } from './booking-list';
 import { CourtMapping, toggled } from './court-mapping';
 import { FileReading } from './file-reading';
 import { ImportFrame } from './import-frame';
 import { ProblemList } from './problem-list';
 import { previewBookings, useImportBookings } from './queries';
 import { RemoveSource } from './remove-source';
-import { ShortList } from './short-list';
 import { Tally } from './tally';
 import { useUpload } from './upload';
 
@@ -119,26 +118,6 @@ function Outcome({ report }: { report: BookingImport }) {
       {coverage.courtIds.length > 0 && <Text>{t('imports.bookings.dates', dates)}</Text>}
       <BookingList title={t('imports.bookings.toRemove')} report={report} list="removed" />
     </>
-  );
-}
-
-type ListProps = { title: string; report: BookingImport; list: 'added' | 'removed' };
-
-function BookingList({ title, report, list }: ListProps) {
-  const format = useFormat();
-  const names = new Map(report.courts.map((court) => [court.id, courtLabel(court, report.courts)]));
-  return (
-    <ShortList
-      title={title}
-      list={report[list]}
-      row={({ courtId, start, end }, key) => (
-        <ListRow
-          key={key}
-          title={names.get(courtId) ?? ''}
-          subtitle={`${format.day(start)} · ${format.range(start, end)}`}
-        />
-      )}
-    />
   );
 }
 

@@ -5,7 +5,15 @@ import { useFormat } from '@/i18n/format';
 import { ListRow } from '@/ui/list-row';
 import { ShortList } from './short-list';
 
-const FIELDS = ['name', 'email', 'birthDate', 'active', 'gender', ...LIST_RATINGS] as const;
+const FIELDS = [
+  'name',
+  'email',
+  'birthDate',
+  'active',
+  'lastDay',
+  'gender',
+  ...LIST_RATINGS,
+] as const;
 
 /** An entry's values in words, by field. */
 function useEntryWords() {
@@ -14,7 +22,8 @@ function useEntryWords() {
   return (entry: ImportedEntry) =>
     (field: (typeof FIELDS)[number]): string | null => {
       if (field === 'name' || field === 'email') return entry[field];
-      if (field === 'birthDate') return entry.birthDate && format.date(entry.birthDate);
+      if (field === 'birthDate' || field === 'lastDay')
+        return entry[field] && format.date(entry[field]);
       if (field === 'active') return t(`imports.members.${entry.active ? 'active' : 'inactive'}`);
       if (field === 'gender') return entry.gender && t(`members.genders.${entry.gender}`);
       const rating = entry.ratings[field];
@@ -33,6 +42,7 @@ export function EntryRow({ entry }: { entry: ImportedEntry }) {
     ...LIST_RATINGS.map(
       (field) => words(field) && `${t(`imports.field.${field}`)} ${words(field)}`,
     ),
+    entry.lastDay && `${t('imports.field.lastDay')} ${words('lastDay')}`,
     !entry.active && words('active'),
   ];
   return <ListRow title={entry.name} subtitle={details.filter(Boolean).join(' · ')} />;
@@ -43,7 +53,7 @@ function ChangeRow({ before, after }: MemberImport['changed']['items'][number]) 
   const wordsOf = useEntryWords();
   const [was, is] = [wordsOf(before), wordsOf(after)];
   const lines = FIELDS.filter((field) => was(field) !== is(field)).map((field) => {
-    const change = [was(field), is(field)].filter(Boolean).join(' → ');
+    const change = [was(field), is(field) ?? '–'].filter(Boolean).join(' → ');
     return field === 'active' ? change : `${t(`imports.field.${field}`)}: ${change}`;
   });
   return <ListRow title={after.name} subtitle={lines.join('\n')} />;

@@ -14,6 +14,7 @@ const entry = {
   active: true,
   gender: null,
   ratings: {},
+  lastDay: null,
 };
 const report = {
   refusal: null,

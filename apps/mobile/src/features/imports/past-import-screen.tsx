@@ -13,6 +13,7 @@ import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { BookingList } from './booking-list';
 import { EntryChanges } from './entry-rows';
 import { useImportSummary } from './import-summary';
 import { LossLists, PlanList } from './losses';
@@ -78,6 +79,17 @@ export function PastImportScreen() {
               />
             </Card>
             <EntryChanges {...past} />
+            {(['added', 'removed'] as const).map(
+              (list) =>
+                past.bookings && (
+                  <BookingList
+                    key={list}
+                    title={t(`imports.past.${list}`)}
+                    report={past.bookings}
+                    list={list}
+                  />
+                ),
+            )}
             <Sheet
               open={asking && past.canUndo}
               title={t('imports.undo.question')}

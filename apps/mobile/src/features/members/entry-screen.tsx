@@ -74,7 +74,7 @@ export function EntryScreen() {
 }
 
 function Facts({ entry }: { entry: Entry }) {
-  const { federationNo, email, birthDate, gender, ratings, claim } = entry;
+  const { federationNo, email, birthDate, lastDay, gender, ratings, claim } = entry;
   const { t } = useTranslation();
   const format = useFormat();
   const fact = (label: string, value: string | null | undefined) =>
@@ -89,6 +89,7 @@ function Facts({ entry }: { entry: Entry }) {
       {fact(t('members.federationNo'), federationNo)}
       {fact(t('accounts.email'), email)}
       {fact(t('members.entry.birthDate'), birthDate && format.date(birthDate))}
+      {fact(t('members.entry.lastDay'), lastDay && format.date(lastDay))}
       {fact(t('imports.field.gender'), gender && t(`members.genders.${gender}`))}
       {LIST_RATINGS.map((field) => {
         const rating = ratings[field];

@@ -114,7 +114,7 @@ test('releasing a number asks first, and a refusal is explained', async () => {
   const person = { id: 'marijke', name: 'Marijke', photoId: null };
   const entry = {
     ...{ federationNo: '12345678', fullName: 'Marijke Smit', email: null, birthDate: null },
-    ...{ active: true, isAdmin: true, needsCode: true, gender: null, ratings: {} },
+    ...{ active: true, isAdmin: true, needsCode: true, gender: null, ratings: {}, lastDay: null },
     claim: { person, at: '2027-01-01T12:00:00+01:00', withCode: false, confirmed: true },
   };
   const release = jest.fn(() => refuse('last_admin'));

@@ -116,6 +116,7 @@ test("an admin records consent on a junior's entry, and lifts a suspension", asy
     active: true,
     suspended: true,
     ratings: {},
+    lastDay: null,
     claim,
   };
   const [setConsent, setSuspended] = [jest.fn(), jest.fn()];

@@ -91,6 +91,7 @@ export async function importBookings(
   await replaceBookings(scope, delivery, changes);
   const [added, removed] = [changes.added.length, changes.removed.length];
   const summary = { added, changed: 0, removed, from, to };
-  await recordImport(scope, { kind: 'bookings', summary, undo });
+  const bookings = { courts: report.courts, added: report.added, removed: report.removed };
+  await recordImport(scope, { kind: 'bookings', summary, bookings, undo });
   return report;
 }

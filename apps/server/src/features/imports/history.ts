@@ -1,4 +1,5 @@
 /** The imports that a club has made. The latest of each kind can be undone. */
+import type { BookingChanges } from '@clubmatch/contract/import-files';
 import type { ImportKind, ImportSummary, PastImport } from '@clubmatch/contract/import-history';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { ClubScope } from '../../platform/database/scopes';
@@ -9,6 +10,7 @@ import { personIn } from '../clubs/people';
 interface NewImport {
   kind: ImportKind;
   summary: ImportSummary;
+  bookings?: BookingChanges;
   /** Plain data, which is handed back when the import is undone. */
   undo: object;
 }
@@ -26,14 +28,20 @@ export async function closeUndo({ db }: ClubScope, kind: ImportKind): Promise<vo
 /** Logs an import, which takes the place of the one before it as the one to undo. Returns its id. */
 export async function recordImport(
   scope: ClubScope,
-  { kind, summary, undo }: NewImport,
+  { kind, summary, bookings, undo }: NewImport,
 ): Promise<string> {
   await closeUndo(scope, kind);
   const details = String(summary.added + summary.changed + summary.removed);
   const logId = await logAdminAction(scope, `${kind}_imported`, details);
   const { id } = await scope.db
     .insertInto('importRun')
-    .values({ logId, kind, summary: JSON.stringify(summary), undo: JSON.stringify(undo) })
+    .values({
+      logId,
+      kind,
+      summary: JSON.stringify(summary),
+      bookings: bookings && JSON.stringify(bookings),
+      undo: JSON.stringify(undo),
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
@@ -55,7 +63,8 @@ export async function listUndoable(scope: ClubScope): Promise<PastImport[]> {
 
 export async function readImport(scope: ClubScope, id: string) {
   const { undo, createdAt, ...run } = await selectImports(scope)
-    .select('undo')
+    .select(['undo', 'bookings'])
+    .$narrowType<{ bookings: BookingChanges | null }>()
     .where('run.id', '=', id)
     .executeTakeFirstOrThrow(notFound);
   const at = toClubIso(scope.zone, createdAt);

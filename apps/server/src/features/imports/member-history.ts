@@ -28,7 +28,10 @@ export async function forgetChangesOf({ db }: ClubScope, federationNo: string): 
 
 /** A value that an admin has corrected since the import stays as it is. */
 function reverted(current: ImportedEntry, before: ImportedEntry, after: ImportedEntry) {
-  const untouched = ENTRY_FIELDS.filter((field) => agreeOn(field, current, after));
+  // An end date that has passed since is the import's doing too.
+  const hasEnded = after.lastDay !== null && after.lastDay === current.lastDay && !current.active;
+  const imported = hasEnded ? { ...after, active: false } : after;
+  const untouched = ENTRY_FIELDS.filter((field) => agreeOn(field, current, imported));
   return { ...current, ...Object.fromEntries(untouched.map((field) => [field, before[field]])) };
 }
 

@@ -19,7 +19,14 @@ test('every sample gives its expected result through upload, and a preview chang
   for (const [name, want] of Object.entries(expected)) {
     const file = readFileSync(new URL(`fixtures/members/${name}`, import.meta.url));
     const { added, problems } = await imports.previewMembers(upload(file));
-    const blank = { email: null, birthDate: null, active: true, gender: null, ratings: {} };
+    const blank = {
+      email: null,
+      birthDate: null,
+      active: true,
+      lastDay: null,
+      gender: null,
+      ratings: {},
+    };
     expect(added.items, name).toEqual(want.rows.map((row) => ({ ...blank, ...row })));
     expect(problems.items, name).toMatchObject(want.problems);
   }

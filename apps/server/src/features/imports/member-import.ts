@@ -15,7 +15,7 @@ export const loadEntries = ({ db }: ClubScope) =>
   db
     .selectFrom('listEntry')
     .select(['federationNo as number', 'fullName as name', 'email', 'birthDate'])
-    .select(['active', 'gender', 'ratings', 'isAdmin'])
+    .select(['active', 'lastDay', 'gender', 'ratings', 'isAdmin'])
     .orderBy('federationNo')
     .$narrowType<{ ratings: ListRatings }>()
     .execute();
@@ -26,19 +26,38 @@ function birthDateOf({ birthDate, bornFrom }: MemberRow, known: string | null) {
   return known && bornFrom && bornFrom <= known && known <= birthDate ? known : birthDate;
 }
 
-/** An empty cell erases nothing: a birth date protects a junior, and an address a number. */
-const merge = (row: MemberRow, before?: ImportedEntry): ImportedEntry => ({
+/** An end date is withdrawn by an empty cell in its column, and by becoming active again. */
+function lastDayOf(row: MemberRow, before: ImportedEntry | undefined, hasEndDates: boolean) {
+  const isWithdrawn = row.active === undefined && (hasEndDates || !before?.active);
+  return row.lastDay ?? (isWithdrawn ? null : (before?.lastDay ?? null));
+}
+
+/** Any other empty cell erases nothing: a birth date protects a junior, and an address a number. */
+const merge = (
+  row: MemberRow,
+  before: ImportedEntry | undefined,
+  hasEndDates: boolean,
+): ImportedEntry => ({
   number: row.number,
   name: row.name,
   email: row.email ?? before?.email ?? null,
   birthDate: birthDateOf(row, before?.birthDate ?? null),
   // A status that was not understood changes nobody's.
   active: row.active === null ? (before?.active ?? true) : (row.active ?? true),
+  lastDay: lastDayOf(row, before, hasEndDates),
   gender: row.gender ?? before?.gender ?? null,
   ratings: { ...before?.ratings, ...row.ratings },
 });
 
-export const ENTRY_FIELDS = ['name', 'email', 'birthDate', 'active', 'gender', 'ratings'] as const;
+export const ENTRY_FIELDS = [
+  'name',
+  'email',
+  'birthDate',
+  'active',
+  'lastDay',
+  'gender',
+  'ratings',
+] as const;
 
 export const agreeOn = (
   field: (typeof ENTRY_FIELDS)[number],
@@ -76,7 +95,7 @@ export async function planMemberImport(
   for (const row of reading.rows) {
     const before = listed.get(row.number);
     listed.delete(row.number);
-    const after = merge(row, before);
+    const after = merge(row, before, reading.layout?.columns.endDate !== undefined);
     if (admins.has(row.number) && before?.active && !after.active) {
       after.active = true;
       adminsKept.push(after.name);

@@ -21,6 +21,10 @@ const filtersOn = (today: string) => ({
   unregistered: sql<boolean>`active
     and entry.federation_no not in (select federation_no from member where ended_at is null)`,
   without_code: sql<boolean>`active and confirmed and not claimed_with_code`,
+  // Refusals are kept by the address's hash, so one ends when the address is corrected.
+  mail_refused: sql<boolean>`active and sha256(convert_to(lower(entry.email), 'utf8')) in (
+    select refused_address from mail_preference
+    union all select address from club_invitation where state = 'refused')`,
   admins: sql<boolean>`is_admin`,
   inactive: sql<boolean>`not active`,
   suspended: sql<boolean>`suspended`,
@@ -38,6 +42,7 @@ const selectEntries = ({ db }: ClubScope) =>
       'email',
       'birthDate',
       'active',
+      'lastDay',
       'isAdmin',
       'released',
       'suspended',
@@ -90,8 +95,11 @@ export async function readEntry(scope: ClubScope, federationNo: string): Promise
   return toEntry(scope, row);
 }
 
-/** How many registered members wait for an admin. */
-export async function countWaiting(scope: ClubScope, filter: 'unconfirmed' | 'without_consent') {
+/** How many entries wait for an admin. */
+export async function countWaiting(
+  scope: ClubScope,
+  filter: 'unconfirmed' | 'without_consent' | 'mail_refused',
+) {
   const { total } = await selectEntries(scope)
     .clearSelect()
     .select(sql<number>`count(*)`.as('total'))

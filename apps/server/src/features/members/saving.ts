@@ -8,13 +8,14 @@ import type { ClubScope } from '../../platform/database/scopes';
 
 export type WholeEntry = EntryForm & {
   active: boolean;
+  lastDay: string | null;
   gender: Gender | null;
   ratings: ListRatings;
 };
 
 const asRows = (entries: WholeEntry[]) => sql`
   json_to_recordset(${JSON.stringify(entries)}) as saved ("federationNo" text, "fullName" text,
-    email text, "birthDate" date, active boolean, gender text, ratings jsonb)`;
+    email text, "birthDate" date, active boolean, "lastDay" date, gender text, ratings jsonb)`;
 
 /**
  * The members whom saving these entries would deactivate, or whose new birth date would put
@@ -38,11 +39,12 @@ export async function whoLosesReach({ db, zone, now }: ClubScope, entries: Whole
 /** An inactive entry is no admin any more. */
 export async function writeEntries({ db }: ClubScope, entries: WholeEntry[]): Promise<void> {
   await sql`
-    insert into list_entry (federation_no, full_name, email, birth_date, active, gender, ratings)
+    insert into list_entry (federation_no, full_name, email, birth_date, active, last_day, gender, ratings)
     select * from ${asRows(entries)}
     on conflict (club_id, federation_no) do update set
       full_name = excluded.full_name, email = excluded.email, birth_date = excluded.birth_date,
-      active = excluded.active, gender = excluded.gender, ratings = excluded.ratings,
+      active = excluded.active, last_day = excluded.last_day,
+      gender = excluded.gender, ratings = excluded.ratings,
       is_admin = list_entry.is_admin and excluded.active`.execute(db);
 }
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { type ClubScope, type Scope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineJob, defineRecurringJob } from '../../platform/jobs/job';
 import { confirmOverdue, dropResult } from '../matches/life/outcome';
-import { trustedNow } from '../../platform/trusted-time';
+import { isClockAhead, trustedNow } from '../../platform/trusted-time';
 import { tellOfDeadline } from './notices';
 import { readResult } from './read';
 
@@ -15,6 +15,7 @@ const autoConfirm = defineRecurringJob('confirm-results', MINUTE, async (service
   const clubs = await inSystem(services, ({ db, now }) =>
     db.selectFrom('result').select('clubId').distinct().where('confirmsAt', '<=', now).execute(),
   );
+  if (clubs.length === 0 || (await isClockAhead(services))) return;
   for (const { clubId } of clubs) {
     let confirmed;
     do confirmed = await inClub(services, clubId, 'write', (scope) => confirmOverdue(scope, BATCH));

@@ -6,6 +6,7 @@ import { instantAt, wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { type ClubScope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineRecurringJob } from '../../platform/jobs/job';
+import { isClockAhead } from '../../platform/trusted-time';
 import { setEntry } from '../courts/manual-bookings';
 import { type Series, type SeriesDate, type SeriesKind, readSeries, selectDates } from './series';
 
@@ -80,6 +81,7 @@ export const dateMaker = (kind: SeriesKind) =>
         )
         .execute(),
     );
+    if (due.length === 0 || (await isClockAhead(services))) return;
     for (const { clubId, id } of due)
       await inClub(services, clubId, 'write', (scope) => makeDates(scope, kind, id));
   });

@@ -106,6 +106,16 @@ test('jobs that a wrong clock put far off come back, and one that was planned fa
   expect([recur.mock.calls.length, retry.mock.calls.length, planned.ran.length]).toEqual([2, 2, 0]);
 });
 
+test('a job that was queued under a clock that ran ahead is not parked there', async () => {
+  const { ran, job } = recording('parked');
+  const runner = await createJobRunner(world.services, [job]);
+  world.clock.advance(1000 * DAY);
+  await inSystem(world.services, (scope) => job.enqueue(scope, {}, new Date(+scope.now + MINUTE)));
+  world.clock.advance(-1000 * DAY);
+  await runner.runDue();
+  expect(ran).toHaveLength(1);
+});
+
 test('a lane that is stuck holds up no other, nor a stop, and its jobs are kept', async () => {
   const hang = vi.fn(() => new Promise<void>(() => undefined));
   const [stuck, push, plain] = [defineJob('stuck', hang), recording('push'), recording('plain')];

@@ -2,6 +2,7 @@
 import { HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
 import type { Scope } from '../database/scopes';
+import { REPORTED_JUMP } from '../trusted-time';
 import type { Job } from './job';
 
 const LEASE = 5 * MINUTE;
@@ -11,7 +12,8 @@ const CLOCK_MARGIN = MINUTE;
 
 /**
  * Adds the recurring jobs that have no row yet. It also brings back what is due later than the
- * runner would ever have set it, which happens when the clock was ahead for a while.
+ * runner would ever have set it, which happens when the clock was ahead for a while. So does a job
+ * that was queued under such a clock to run within the hour.
  */
 export async function repairSchedule({ db, now }: Scope, jobs: Job[]): Promise<void> {
   const latest = (delay: number) => new Date(+now + delay + CLOCK_MARGIN);
@@ -30,8 +32,16 @@ export async function repairSchedule({ db, now }: Scope, jobs: Job[]): Promise<v
     update job set run_at = ${now}
     where run_at > ${now} and case
       when attempts > 0 then run_at > ${latest(LONGEST_RETRY_DELAY)}
-      else recurring and run_at > (select latest from known where known.kind = job.kind)
+      when recurring then run_at > (select latest from known where known.kind = job.kind)
+      else queued_at > ${latest(LONGEST_RETRY_DELAY)} and run_at <= queued_at + interval '1 hour'
     end`.execute(db);
+}
+
+/** A clock that jumps months ahead makes every planned job due. They wait until it is believed. */
+function isDueByJump(now: Date) {
+  const monthsAgo = new Date(+now - REPORTED_JUMP);
+  return sql<boolean>`(not recurring and coalesce(queued_at, run_at) < ${monthsAgo}
+    and exists (select from trusted_time where trusted_at < ${monthsAgo}))`;
 }
 
 /** Takes the longest-waiting job of these kinds, for as long as the lease lasts. */
@@ -41,6 +51,7 @@ export function claimJob({ db, now }: Scope, kinds: string[]) {
     .select('id')
     .where('runAt', '<=', now)
     .where('kind', '=', sql<string>`any(${kinds})`)
+    .where(({ not }) => not(isDueByJump(now)))
     .orderBy('runAt')
     .orderBy('id')
     .limit(1)
@@ -67,5 +78,9 @@ export async function settleJob(
 ): Promise<void> {
   if (delay === undefined) return void (await db.deleteFrom('job').where('id', '=', id).execute());
   const runAt = new Date(+now + delay);
-  await db.updateTable('job').set({ runAt, attempts }).where('id', '=', id).execute();
+  await db
+    .updateTable('job')
+    .set({ runAt, attempts, queuedAt: now })
+    .where('id', '=', id)
+    .execute();
 }

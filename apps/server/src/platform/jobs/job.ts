@@ -39,10 +39,12 @@ export interface Job {
 
 export const inLane = (lane: Lane, ...jobs: Job[]): Job[] => jobs.map((job) => ({ ...job, lane }));
 
-const queue = defineBatch<{ kind: string; payload: object; runAt: Date }>((db, jobs) =>
-  sql`
-    insert into job (kind, payload, run_at)
-    select * from jsonb_to_recordset(${JSON.stringify(jobs)}) as queued (kind text, payload jsonb, "runAt" timestamptz)
+const queue = defineBatch<{ kind: string; payload: object; runAt: Date; queuedAt: Date }>(
+  (db, jobs) =>
+    sql`
+    insert into job (kind, payload, run_at, queued_at)
+    select * from jsonb_to_recordset(${JSON.stringify(jobs)})
+      as queued (kind text, payload jsonb, "runAt" timestamptz, "queuedAt" timestamptz)
     returning pg_notify(${JOB_CHANNEL}, '')`.execute(db),
 );
 
@@ -55,7 +57,7 @@ export function defineJob<Payload extends object>(
     run,
     /** Part of the scope's transaction: the job exists only if its cause does. */
     enqueue: (scope: Scope, payload: Payload, runAt = scope.now) =>
-      queue(scope, { kind, payload, runAt }),
+      queue(scope, { kind, payload, runAt, queuedAt: scope.now }),
   };
 }
 

@@ -189,6 +189,16 @@ test('a busy mail server is tried again, and an address that it refuses is left 
   await challenge(await club.member(), daan, [inDays(5)]);
   await mailsTo(daan);
   expect(await daan.api.notifications.mail()).toMatchObject({ to: 'refused' });
+
+  const { members, overview } = (await club.member({ admin: true })).api;
+  const listed = { kind: 'addresses_refused', count: 1 };
+  expect((await overview.attention()).items).toContainEqual(listed);
+  const [{ federationNo, fullName }] = (await members.list({ filter: 'mail_refused' })).items;
+  expect(federationNo).toBe(daan.federationNo);
+  const listAs = (email) => members.edit({ federationNo, fullName, email, birthDate: '' });
+  await listAs('right@example.org');
+  expect((await overview.attention()).items).not.toContainEqual(listed);
+  await listAs(daan.email);
   await listAddress(club, daan, 'corrected@example.org');
   expect(await daan.api.notifications.mail()).toMatchObject({ to: 'listed' });
 });

@@ -47,6 +47,11 @@ export const en = {
       what_other: "{{count}} juniors are waiting for a guardian's consent",
       hint: "They can't meet anybody until then.",
     },
+    addresses_refused: {
+      what_one: 'Mail to 1 member is refused',
+      what_other: 'Mail to {{count}} members is refused',
+      hint: 'Correct or remove the address on the member list.',
+    },
     disputes: {
       what_one: '1 disputed result',
       what_other: '{{count}} disputed results',

@@ -49,6 +49,11 @@ export const nl: typeof en = {
       what_other: '{{count}} junioren wachten op toestemming van een ouder',
       hint: 'Wie wacht, kan nog met niemand afspreken.',
     },
+    addresses_refused: {
+      what_one: 'Mail aan 1 lid wordt geweigerd',
+      what_other: 'Mail aan {{count}} leden wordt geweigerd',
+      hint: 'Verbeter of verwijder het adres op de ledenlijst.',
+    },
     disputes: {
       what_one: '1 betwiste uitslag',
       what_other: '{{count}} betwiste uitslagen',

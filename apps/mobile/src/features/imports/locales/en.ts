@@ -35,6 +35,7 @@ export const en = {
     lastName: 'Last name',
     email: 'E-mail',
     birthDate: 'Birth date',
+    lastDay: 'Member until',
     active: 'Active',
     birthYear: 'Birth year',
     age: 'Age',
@@ -87,7 +88,14 @@ export const en = {
     told: 'The other players are told at once.',
     noPlans: 'No match, challenge or duo ends.',
   },
-  plan: { match: 'Match', game: 'Seat in a game', challenge: 'Challenge', duo: 'Duo' },
+  plan: {
+    match: 'Match',
+    game: 'Seat in a game',
+    challenge: 'Challenge',
+    duo: 'Duo',
+    group: 'Place in a standing group',
+    evening: 'Place on a club evening',
+  },
   summary: {
     added: '{{amount}} new',
     changed: '{{amount}} changed',
@@ -96,6 +104,8 @@ export const en = {
     nothing: 'Nothing changed',
   },
   past: {
+    added: 'Bookings added',
+    removed: 'Bookings removed',
     title: 'Import',
     members: 'Member import',
     bookings: 'Booking import',

@@ -37,6 +37,7 @@ export const nl: typeof en = {
     lastName: 'Achternaam',
     email: 'E-mail',
     birthDate: 'Geboortedatum',
+    lastDay: 'Lid tot en met',
     active: 'Actief',
     birthYear: 'Geboortejaar',
     age: 'Leeftijd',
@@ -90,7 +91,14 @@ export const nl: typeof en = {
     told: 'De andere spelers krijgen meteen bericht.',
     noPlans: 'Er vervalt geen wedstrijd, uitdaging of duo.',
   },
-  plan: { match: 'Wedstrijd', game: 'Plek in een potje', challenge: 'Uitdaging', duo: 'Duo' },
+  plan: {
+    match: 'Wedstrijd',
+    game: 'Plek in een potje',
+    challenge: 'Uitdaging',
+    duo: 'Duo',
+    group: 'Plek in een vaste groep',
+    evening: 'Plek op een clubavond',
+  },
   summary: {
     added: '{{amount}} nieuw',
     changed: '{{amount}} gewijzigd',
@@ -99,6 +107,8 @@ export const nl: typeof en = {
     nothing: 'Niets gewijzigd',
   },
   past: {
+    added: 'Toegevoegde reserveringen',
+    removed: 'Verwijderde reserveringen',
     title: 'Import',
     members: 'Ledenimport',
     bookings: 'Import van reserveringen',

@@ -35,6 +35,8 @@ export interface MemberDetails {
   bornFrom?: ClubDate;
   /** Left out for an active member. Null when the row says something that is not understood. */
   active?: false | null;
+  /** An active member's end date. */
+  lastDay?: ClubDate;
   gender?: Gender;
   ratings?: ListRatings;
 }
@@ -72,8 +74,8 @@ function birthOf(cell: Cells<MemberField>, { order, today }: ListHabits, notice:
   return childsYearIn(cell('birthDate'), today);
 }
 
-/** Whether the end date has passed. Undefined without one, and null for one that is unreadable. */
-function hasEnded(text: string, { order, today }: ListHabits, notice: Notice) {
+/** The last day, or true for a plain yes. Undefined without one, and null for one that is unreadable. */
+function endOf(text: string, { order, today }: ListHabits, notice: Notice) {
   // A column called "Opgezegd" holds dates in one club, and yes or no in another.
   const answer = readYesOrNo(text);
   if (answer !== undefined) return answer || undefined;
@@ -81,21 +83,26 @@ function hasEnded(text: string, { order, today }: ListHabits, notice: Notice) {
   const latestYear = Number(today.slice(0, 4)) + END_YEARS_AHEAD;
   const range = readDateRange(text, { order, latestYear });
   if (!range) notice('end_date_invalid', text);
-  return range ? range.last < today : null;
+  return range ? range.last : null;
 }
 
-function isActive(cell: Cells<MemberField>, habits: ListHabits, notice: Notice): boolean | null {
+function membershipOf(
+  cell: Cells<MemberField>,
+  habits: ListHabits,
+  notice: Notice,
+): Pick<MemberDetails, 'active' | 'lastDay'> {
   const status = isNotFilledIn(cell('status')) && cell('status') !== '0' ? '' : cell('status');
   const said = [cell('active'), status].filter(Boolean).map((text) => {
     const membership = readMembership(text);
     if (!membership) notice('active_invalid', text);
     return membership;
   });
-  const ended = hasEnded(cell('endDate'), habits, notice);
-  if (ended || said.includes('ended') || (habits.ticked && !cell('active'))) return false;
-  if (ended === false) return true;
-  if (said.includes('gave_notice')) return false;
-  return ended === null || (said.length > 0 && !said.includes('active')) ? null : true;
+  const end = endOf(cell('endDate'), habits, notice);
+  if (end === true || said.includes('ended') || (habits.ticked && !cell('active')))
+    return { active: false };
+  if (end) return end < habits.today ? { active: false } : { lastDay: end };
+  if (said.includes('gave_notice')) return { active: false };
+  return end === null || (said.length > 0 && !said.includes('active')) ? { active: null } : {};
 }
 
 export function detailsOf(
@@ -112,7 +119,7 @@ export function detailsOf(
 
   const email = read('email', 'email_invalid', readEmail);
   const born = birthOf(cell, habits, notice);
-  const active = isActive(cell, habits, notice);
+  const membership = membershipOf(cell, habits, notice);
   const gender = read('gender', 'gender_invalid', (text) => readGender(text, habits.boysAndGirls));
 
   const ratings: ListRatings = {};
@@ -129,7 +136,7 @@ export function detailsOf(
     ...(email && { email }),
     ...(born && { birthDate: born.last }),
     ...(born && born.first !== born.last && { bornFrom: born.first }),
-    ...(active !== true && { active }),
+    ...membership,
     ...(gender && { gender }),
     ...(Object.keys(ratings).length > 0 && { ratings }),
   };

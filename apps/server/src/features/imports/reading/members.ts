@@ -70,10 +70,17 @@ function combine(earlier: MemberRow, later: MemberRow): MemberRow {
   if (sameName.compare(earlier.name, later.name) !== 0) {
     throw new RowFault('number_repeated', later.number);
   }
-  const { active, ...member } = { ...later, ...earlier };
+  const { active, lastDay: _, ...member } = { ...later, ...earlier };
   const ratings = { ...later.ratings, ...earlier.ratings };
-  const isActive = earlier.active === undefined || later.active === undefined;
-  return { ...member, ...(!isActive && { active }), ...(member.ratings && { ratings }) };
+  const ends = [earlier, later].filter((row) => row.active === undefined).map((row) => row.lastDay);
+  // A row without an end date sorts last, so the member stays.
+  const lastDay = ends.sort().at(-1);
+  return {
+    ...member,
+    ...(ends.length === 0 && { active }),
+    ...(lastDay && { lastDay }),
+    ...(member.ratings && { ratings }),
+  };
 }
 
 function readRows(table: Table, layout: Layout<MemberField>, options: MemberOptions) {

@@ -194,7 +194,9 @@ test.each([
 test.each(Object.entries(untidy))('the untidy %s gives its expected rows', async (name, want) => {
   const file = readFileSync(new URL(`../fixtures/members-untidy/${name}`, import.meta.url));
   const { rows } = await read(file);
-  expect(rows.map((row) => ({ ...row, bornFrom: undefined }))).toEqual(want.rows);
+  expect(rows.map((row) => ({ ...row, bornFrom: undefined, lastDay: undefined }))).toEqual(
+    want.rows,
+  );
 });
 
 /** Sanne's row under these titles, and the codes of its notices. */
@@ -264,6 +266,25 @@ test.each([
 ])('%s of %s gives the ratings %o', async (titles, cells, ratings) => {
   const row = await readSanne(titles, cells);
   expect([row.ratings, row.notices]).toEqual([ratings, []]);
+});
+
+test('a member with several rows leaves when the last of them ends', async () => {
+  const lastDayOf = async (...ends: string[]) => {
+    const lines = ends.map((end) => `12345678;Sanne;${end}`);
+    return (await read(['Bondsnummer;Naam;Einddatum', ...lines].join('\n'))).rows[0].lastDay;
+  };
+  expect(await lastDayOf('2027-12-31', '2027-03-31')).toBe('2027-12-31');
+  expect(await lastDayOf('2026-12-31', '2027-03-31')).toBe('2027-03-31');
+  expect(await lastDayOf('2027-03-31', '')).toBeUndefined();
+});
+
+test('a list in JSON is refused whole', async () => {
+  const list = [{ Bondsnummer: '12345678', Naam: 'Sanne' }];
+  for (const json of [list, { leden: list }])
+    expect(await read(JSON.stringify(json, null, 2))).toMatchObject({
+      rows: [],
+      refusal: { code: 'format_unsupported' },
+    });
 });
 
 test('a rating or a gender that is not understood is reported, and the member is kept', async () => {
