@@ -9,11 +9,13 @@ import {
   readGame,
   seatingOf,
   selectGames,
+  stateOf,
   takesPlayers,
 } from '../features/games/game';
 import { removeFromGame } from '../features/games/joining';
+import { tell } from '../features/games/notices';
 import { endGame, endLapsedInvitations } from '../features/games/seats';
-import { canMeet } from '../features/members/reach';
+import { canMeet, canPlay, shareCircle } from '../features/members/reach';
 import { givePlaceUp } from '../features/series/places';
 import type { ClubScope } from '../platform/database/scopes';
 
@@ -50,6 +52,21 @@ async function removeLeaversFromChat(scope: ClubScope, game: GameRow): Promise<v
   }
 }
 
+/** False for somebody who is no active member, and for a junior without consent. */
+async function canMeetAnybody(scope: ClubScope, memberId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select from (values (${memberId}::uuid)) own (id)
+    where ${canPlay('own.id')} and ${shareCircle(scope, 'own.id', 'own.id')}`.execute(scope.db);
+  return rows.length > 0;
+}
+
+async function losePlace(scope: ClubScope, date: GameRow, memberId: string): Promise<void> {
+  const state = stateOf(date, memberId);
+  if (state !== 'in' && state !== 'waiting') return;
+  await givePlaceUp(scope, date, memberId);
+  tell(scope, date, 'removed', [memberId]);
+}
+
 export async function endImpossibleGames(
   scope: ClubScope,
   memberId: string,
@@ -64,8 +81,8 @@ export async function endImpossibleGames(
   for (const game of games.filter((each) => takesPlayers(each, scope.now))) {
     // Two who may not meet can both keep their place in a date of a series.
     if (game.seriesId) {
-      if (gaveUp.includes(game.sport) || !(await canMeet(scope, [memberId])))
-        await givePlaceUp(scope, game, memberId);
+      if (gaveUp.includes(game.sport) || !(await canMeetAnybody(scope, memberId)))
+        await losePlace(scope, game, memberId);
       continue;
     }
     const end = gaveUp.includes(game.sport) ? withdrawFrom : makeWay;

@@ -32,6 +32,15 @@ export async function nameCourts(scope: ClubScope, ids: string[]): Promise<strin
   return named.map((court) => courtLabel(court, courts)).join(', ');
 }
 
+/** Groups and club evenings stop planning on a court that is gone, or that is for another sport. */
+async function dropFromSeries({ db, now }: ClubScope, id: string): Promise<void> {
+  const isLost = sql`${id}::uuid = any (court_ids)
+    and sport is distinct from (select sport from court where court.id = ${id})`;
+  const drop = sql`set court_ids = array_remove(court_ids, ${id}::uuid)`;
+  await sql`update series ${drop} where ${isLost}`.execute(db);
+  await sql`update game ${drop} where ends_at > ${now} and ${isLost}`.execute(db);
+}
+
 /** Adds the court with this id, or changes it. */
 export async function saveCourt(scope: ClubScope, id: string, form: CourtForm): Promise<void> {
   const { db } = scope;
@@ -52,6 +61,7 @@ export async function saveCourt(scope: ClubScope, id: string, form: CourtForm): 
     .onConflict((conflict) => conflict.columns(['clubId', 'id']).doUpdateSet(court))
     .execute()
     .catch(refuseOn({ court_name_once: 'court_name_taken' }));
+  await dropFromSeries(scope, id);
 
   const linkedIds = [...new Set(form.linkedIds)];
   if (!linkedIds.every((linkedId) => others.some((other) => other.id === linkedId)))
@@ -78,6 +88,7 @@ export async function removeCourt(scope: ClubScope, id: string): Promise<string>
   await sql`
     update court_hold set booked = false, court_id = case when starts_at > ${now} then court_id end
     where court_id = ${id}`.execute(db);
+  await dropFromSeries(scope, id);
   await settleHolds(scope);
   return name;
 }

@@ -96,6 +96,17 @@ export const eveningKind: SeriesKind = {
   name: 'evening',
   blocksCourts: true,
 
+  async begun({ db }, series) {
+    const drawn = await db
+      .selectFrom('evening')
+      .innerJoin('eveningRound', 'eveningRound.gameId', 'evening.gameId')
+      .select('evening.gameId')
+      .where('seriesId', '=', series.id)
+      .where('number', '=', 1)
+      .execute();
+    return drawn.map(({ gameId }) => gameId);
+  },
+
   async made(scope, series, dates) {
     const { db, now } = scope;
     const ids = dates.map(({ id }) => id);
@@ -110,13 +121,15 @@ export const eveningKind: SeriesKind = {
     for (const date of dates) queueSteps(scope, date, date.id === firstId ? +now : undefined);
   },
 
-  async changed(scope, _series, date, before) {
+  async changed(scope, series, date, before) {
     const { db } = scope;
-    await sql`
+    // A date from before the plan's first keeps the way of playing that it had.
+    if (date.seriesDate && date.seriesDate >= series.firstDate)
+      await sql`
       update evening set (${PLAN}) = (select ${PLAN} from evening_plan where series_id = evening.series_id)
       where game_id = ${date.id} and not exists (select from evening_round where game_id = ${date.id})`.execute(
-      db,
-    );
+        db,
+      );
     if (+date.startsAt === +before.startsAt && +date.endsAt === +before.endsAt) return;
     await sql`
       delete from attendance

@@ -71,14 +71,17 @@ function summaryOf(scope: MemberScope, group: GroupRow, key?: string): GroupSumm
   };
 }
 
-/** Those of these groups in which the member may meet all the people whom `whom` names. */
-async function inReach(
-  scope: MemberScope,
-  groups: GroupRow[],
-  whom: (group: GroupRow) => string[],
-) {
-  const reached = new Set(await withinReach(scope, [...new Set(groups.flatMap(whom))]));
-  return groups.filter((group) => whom(group).every((id) => reached.has(id)));
+/**
+ * Those of these groups that the member may see from outside. For a group that they know of, by
+ * invitation or link, they must be able to meet one organiser, and otherwise all its members.
+ */
+async function inReach(scope: MemberScope, groups: GroupRow[], { isKnown }: { isKnown: boolean }) {
+  const people = groups.flatMap((group) => [...group.organiserIds, ...idsOf(joinedIn(group))]);
+  const reached = new Set(await withinReach(scope, [...new Set(people)]));
+  const isReached = (id: string) => reached.has(id);
+  return groups.filter((group) =>
+    isKnown ? group.organiserIds.some(isReached) : idsOf(joinedIn(group)).every(isReached),
+  );
 }
 
 /**
@@ -91,12 +94,11 @@ export async function readVisibleGroup(scope: MemberScope, id: string, key?: str
   const state = memberOf(group, memberId)?.state;
   if (state === 'joined') return group;
   const isKnown = !!state || key === group.linkKey;
-  const whom = isKnown ? group.organiserIds : idsOf(joinedIn(group));
   const isVisible =
     (isKnown || group.seeksRegular) &&
     group.state !== 'ended' &&
     (await levelsOf(scope, group, [memberId])).size > 0 &&
-    (await inReach(scope, [group], () => whom)).length > 0 &&
+    (await inReach(scope, [group], { isKnown })).length > 0 &&
     (await fitInCircles(scope, group, [memberId]));
   if (!isVisible) throw notFound();
   return group;
@@ -147,7 +149,7 @@ export async function listGroups(scope: MemberScope) {
   const joined = groups.filter((group) => memberOf(group, memberId)?.state === 'joined');
   if (groups.length === 0) return [];
   const pending = groups.filter((group) => !joined.includes(group) && group.state !== 'ended');
-  const visible = [...(await inReach(scope, pending, (group) => group.organiserIds)), ...joined];
+  const visible = [...(await inReach(scope, pending, { isKnown: true })), ...joined];
   const dates = await datesOf(scope, joined).execute();
   const firsts = joined.flatMap(
     ({ id }) => dates.find((date) => date.seriesId === id && !isOff(date)) ?? [],
@@ -192,7 +194,7 @@ export async function seekingGroups(
       fits && !isOver(scope, group) && (memberOf(group, memberId)?.state ?? 'asking') === 'asking'
     );
   });
-  const visible = await inReach(scope, fitting, (group) => idsOf(joinedIn(group)));
+  const visible = await inReach(scope, fitting, { isKnown: false });
   const { items, next } = pageFrom(visible, PAGE_SIZE, which.cursor);
   return { items: items.map((group) => summaryOf(scope, group)), next };
 }

@@ -8,7 +8,7 @@ import { canMeet, shareCircle } from '../members/reach';
 import { setSeriesState } from '../series/planning';
 import { datesToCome, setOrganiser } from '../series/series';
 import { leaveCourts, playersOn, readCourts } from './courts';
-import { type GroupRow, groupsOf, joinedIn, readGroup } from './group';
+import { type GroupRow, groupsOf, joinedIn, memberOf, readGroup } from './group';
 import { groupKind } from './kind';
 import { tellOfGroup } from './notices';
 
@@ -80,6 +80,8 @@ export async function leaveImpossibleGroups(scope: ClubScope, memberId: string, 
       await keepAnOrganiser(scope, group.id);
     } else if (gaveUp.includes(group.sport) || !(await fitInCircles(scope, group, [memberId]))) {
       await removeMember(scope, group, memberId);
+      if (memberOf(group, memberId)?.state === 'joined')
+        tellOfGroup(scope, group, 'removed', [memberId]);
     } else {
       for (const court of await readCourts(scope, await datesToCome(scope, group)))
         if (

@@ -4,6 +4,7 @@ import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { pageOf, pastTime } from '../../platform/paging';
+import { isOnRanking } from '../ratings/off-ranking';
 import { scoreOfReport } from '../results/read';
 import { teamsOfMatch } from './courts';
 import { namesFor, readOwnGroup } from './group';
@@ -25,6 +26,11 @@ export async function resultsOfGroup(scope: MemberScope, id: string, cursor?: st
     ])
     .where('date.seriesId', '=', id)
     .where('match.status', '=', 'confirmed')
+    // A match of somebody who stays out of the Ranking and the Feed shows only to its players.
+    .where(
+      sql<boolean>`(select bool_and(${isOnRanking('player.memberId')}) or bool_or(member_id = ${scope.memberId})
+        from match_player player where match_id = match.id and not dropped_out)`,
+    )
     .where(pastTime(cursor, sql`match.starts_at, match.id`, '<'))
     .orderBy('match.startsAt', 'desc')
     .orderBy('match.id', 'desc')

@@ -15,6 +15,7 @@ import { blockCourts, dateOn, makeDates } from './making';
 import { tellOfSeries } from './notices';
 import {
   type Series,
+  type SeriesDate,
   type SeriesKind,
   datesToCome,
   isOff,
@@ -74,10 +75,35 @@ export async function startSeries(
   await setOrganiser(scope, id, memberId, true);
 }
 
+/** The coming dates, without one that began early. */
+async function datesToChange(scope: ClubScope, kind: SeriesKind, series: Series) {
+  const begun = (await kind.begun?.(scope, series)) ?? [];
+  return (await datesToCome(scope, series)).filter(({ id }) => !begun.includes(id));
+}
+
+type Times = Pick<SeriesDate, 'startsAt' | 'endsAt'>;
+
+const sameTime = (one: Times, other: Times) =>
+  +one.startsAt === +other.startsAt && +one.endsAt === +other.endsAt;
+
+/** A date's columns under the series' plan. Unless the time is new, a date that was moved stays so. */
+function replan(
+  scope: ClubScope,
+  kind: SeriesKind,
+  series: Series,
+  date: SeriesDate,
+  newTime: boolean,
+) {
+  const planned = dateOn(scope, series, date.seriesDate as ClubDate);
+  if (newTime || sameTime(planned, date)) return planned;
+  const courtIds = kind.blocksCourts ? planned.courtIds : [];
+  return { ...planned, startsAt: date.startsAt, endsAt: date.endsAt, courtIds };
+}
+
 /**
  * The plan replaces the dates from `from` on, which is the week of its first date unless given.
- * Those that stay on their day keep their seats, and
- * stay skipped or moved if they were. Dates before `from` stay as they are.
+ * Those that stay on their day keep their seats, and stay skipped if they were. Dates before
+ * `from` stay as they are.
  */
 export async function changeSeries(
   scope: ClubScope,
@@ -101,17 +127,22 @@ export async function changeSeries(
   const since = from < plan.firstDate ? from : plan.firstDate;
 
   const upset = [];
-  for (const date of await datesToCome(scope, series)) {
+  for (const date of await datesToChange(scope, kind, series)) {
     const day = date.seriesDate as ClubDate;
     if (day >= since && !fallsOn(series, day)) {
       await takeOut(scope, kind, series, date);
       if (!isOff(date)) upset.push(date);
-    } else if (isOff(date)) continue;
-    else if (day < since) await blockCourts(scope, kind, series, date);
-    else {
-      const { startsAt, endsAt, ...rest } = dateOn(scope, series, day);
-      await changeDate(scope, kind, series, date, newTime ? { ...rest, startsAt, endsAt } : rest);
-      if (newTime) upset.push(date);
+    } else if (day < since) {
+      if (!isOff(date)) await blockCourts(scope, kind, series, date);
+    } else {
+      // A date before the earlier plan began still has the time of the plan before that.
+      const columns = replan(scope, kind, series, date, newTime || day < before.firstDate);
+      if (isOff(date))
+        await scope.db.updateTable('game').set(columns).where('id', '=', date.id).execute();
+      else {
+        await changeDate(scope, kind, series, date, columns);
+        if (!sameTime(columns, date)) upset.push(date);
+      }
     }
   }
   await makeDates(scope, kind, id);
@@ -129,7 +160,7 @@ export async function setSeriesState(
   if (state === series.state) return;
   if (series.state === 'ended') throw new Refusal('date_closed');
   await scope.db.updateTable('series').set({ state }).where('id', '=', series.id).execute();
-  const dates = (await datesToCome(scope, series)).filter((date) => !isOff(date));
+  const dates = (await datesToChange(scope, kind, series)).filter((date) => !isOff(date));
   for (const date of dates) await takeOut(scope, kind, series, date);
   await makeDates(scope, kind, series.id);
   await tellOfSeries(scope, series, state, dates);

@@ -32,6 +32,8 @@ export interface SeriesKind {
   name: Series['kind'];
   /** Whether each date books the series' courts under its name. */
   blocksCourts: boolean;
+  /** The ids of the dates that are being played, though they may not have reached their start. */
+  begun?(scope: ClubScope, series: Series): Promise<string[]>;
   /** These dates are new or were brought back, and nobody has a seat in them yet. */
   made?(scope: ClubScope, series: Series, dates: SeriesDate[]): Promise<void>;
   /** A date has another time or other courts. Its seats are as they were. */
