@@ -59,10 +59,10 @@ const Layout = type({
   columns: type({ field: 'string', position: 'number' }).array(),
 });
 
-export const FileReport = type({
+export const FileFindings = type({
   /** Why the file cannot be imported as it is, or the question that must be answered first. */
   refusal: FileProblem.or('null'),
   layout: Layout.or('null'),
   problems: Problems,
 });
-export type FileReport = typeof FileReport.infer;
+export type FileFindings = typeof FileFindings.infer;

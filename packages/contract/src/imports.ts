@@ -15,7 +15,7 @@ import {
   columnsOf,
   Courts,
   FileProblem,
-  FileReport,
+  FileFindings,
   Problems,
   Upload,
   withFile,
@@ -50,7 +50,7 @@ const BookingUpload = Upload.merge({
   'coverage?': { 'courtIds?': CourtIds, 'from?': ClubDate, 'to?': ClubDate },
 });
 
-export const BookingImport = FileReport.merge(BookingChanges).merge({
+export const BookingImport = FileFindings.merge(BookingChanges).merge({
   names: CourtName.array(),
   /** The courts and dates whose imported bookings this file replaces. */
   coverage: { courtIds: 'string[]', from: 'string', to: 'string' },

@@ -1,7 +1,7 @@
 import { type ChosenColumns, MEMBER_FIELDS, type MemberField } from '@clubmatch/domain/imports';
 import { type } from 'arktype';
 import { ClubTime, Language, Sport } from './fields';
-import { columnsOf, FileReport, Upload, withFile } from './import-files';
+import { columnsOf, FileFindings, Upload, withFile } from './import-files';
 import { Gender, ListRatings } from './members';
 import { adminRoute, madeFrom } from './route';
 
@@ -57,7 +57,7 @@ export const Losses = type({
 });
 export type Losses = typeof Losses.infer;
 
-export const MemberImport = FileReport.merge(Losses).merge({
+export const MemberImport = FileFindings.merge(Losses).merge({
   added: Entries,
   changed: Changes,
   unchanged: 'number',

@@ -1,6 +1,6 @@
 /** What the import commands share. */
 import { createInterface } from 'node:readline/promises';
-import type { FileReport } from '@clubmatch/contract/import-files';
+import type { FileFindings } from '@clubmatch/contract/import-files';
 import type { Losses } from '@clubmatch/contract/member-imports';
 import { Option } from '@commander-js/extra-typings';
 import type { Upload } from '../features/imports/uploads';
@@ -22,10 +22,10 @@ function listLines<Item>(list: { count: number; items: Item[] }, line: (item: It
   return [...list.items.map(line), ...(unlisted > 0 ? [`And ${unlisted} more.`] : [])];
 }
 
-export const problemLines = ({ problems }: FileReport) => listLines(problems, problemLine);
+export const problemLines = ({ problems }: FileFindings) => listLines(problems, problemLine);
 
 /** A bad row stops the import, unless the operator said to skip it. */
-export function requireReadable(report: FileReport, { skipBadRows }: Order<string>): void {
+export function requireReadable(report: FileFindings, { skipBadRows }: Order<string>): void {
   if (report.refusal) throw new Error(problemLine(report.refusal));
   if (report.problems.rowsLeftOut === 0 || skipBadRows) return;
   const advice = 'Nothing was imported. Correct these lines, or add --skip-bad-rows.';

@@ -5,7 +5,7 @@ import { Command, InvalidArgumentError, Option } from '@commander-js/extra-typin
 import { listCourts } from '../features/courts/courts';
 import { importBookings, planBookingImport } from '../features/imports/booking-import';
 import { courtsByName, nameKey } from '../features/imports/court-names';
-import { fileReport } from '../features/imports/report';
+import { findingsOf } from '../features/imports/findings';
 import { readBookingUpload } from '../features/imports/uploads';
 import { inClub, type ClubScope } from '../platform/database/scopes';
 import { clubOption, findClub } from './club-option';
@@ -52,7 +52,7 @@ const importBookingFile = defineOperation(
   async (services, order: BookingOrder) => {
     const clubId = await findClub(services, order.club);
     const reading = await readBookingUpload(await inClub(services, clubId, 'read', clockOf), order);
-    requireReadable(fileReport(reading), order);
+    requireReadable(findingsOf(reading), order);
     return inClub(services, clubId, 'write', async (scope) => {
       const choices = { mapping: await mappingOf(scope, order.map), coverage: order.coverage };
       const { report } = await planBookingImport(scope, reading, choices);

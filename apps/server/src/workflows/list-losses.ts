@@ -3,7 +3,7 @@ import type { ImportedEntry, Losses, NamedPlan } from '@clubmatch/contract/membe
 import { toClubIso, wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { deactivates, type EntryChange } from '../features/imports/member-import';
-import { firstOf } from '../features/imports/report';
+import { firstOf } from '../features/imports/findings';
 import { whoLosesReach } from '../features/members/saving';
 import type { ClubScope } from '../platform/database/scopes';
 

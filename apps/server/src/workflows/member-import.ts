@@ -4,7 +4,7 @@ import { recordImport } from '../features/imports/history';
 import { recordChanges } from '../features/imports/member-history';
 import { deactivates, type EntryChange, planMemberImport } from '../features/imports/member-import';
 import type { MemberReading } from '../features/imports/reading/members';
-import { refuseUnread } from '../features/imports/report';
+import { refuseUnread } from '../features/imports/findings';
 import { takeTurn } from '../features/imports/turns';
 import { readMemberUpload } from '../features/imports/uploads';
 import { saveEntries } from '../features/members/list';

@@ -1,4 +1,4 @@
-import type { FileReport } from '@clubmatch/contract/import-files';
+import type { FileFindings } from '@clubmatch/contract/import-files';
 import {
   DATE_ORDERS,
   type BookingField,
@@ -18,7 +18,7 @@ import { Text } from '@/ui/text';
 import { useProblemWords } from './problem-words';
 
 type Props<Field extends string> = {
-  report: FileReport;
+  report: FileFindings;
   fields: readonly Field[];
   choices: FileChoices<Field>;
   onChoose: (choices: FileChoices<Field>) => void;
@@ -66,7 +66,7 @@ function Columns<Field extends MemberField | BookingField>({
   fields,
   choices,
   onChoose,
-}: Props<Field> & { layout: NonNullable<FileReport['layout']> }) {
+}: Props<Field> & { layout: NonNullable<FileFindings['layout']> }) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState(false);
   const asked = refusal?.code.startsWith('column_') ? refusal.value : undefined;

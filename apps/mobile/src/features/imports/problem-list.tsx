@@ -1,4 +1,4 @@
-import type { FileReport } from '@clubmatch/contract/import-files';
+import type { FileFindings } from '@clubmatch/contract/import-files';
 import { leavesRowOut } from '@clubmatch/domain/imports';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/ui/badge';
@@ -6,7 +6,7 @@ import { ListRow } from '@/ui/list-row';
 import { useProblemWords } from './problem-words';
 import { ShortList } from './short-list';
 
-export function ProblemList({ problems }: Pick<FileReport, 'problems'>) {
+export function ProblemList({ problems }: Pick<FileFindings, 'problems'>) {
   const { t } = useTranslation();
   const words = useProblemWords();
   return (

@@ -1,4 +1,4 @@
-import type { FileReport } from '@clubmatch/contract/import-files';
+import type { FileFindings } from '@clubmatch/contract/import-files';
 import { FILE_LIMITS } from '@clubmatch/domain/imports';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
@@ -15,7 +15,7 @@ interface Draft<Input> {
 type Content = { content: string };
 
 /** A chosen file, the admin's choices about it, and the server's preview of the two together. */
-export function useUpload<Input extends Content, Report extends FileReport>(
+export function useUpload<Input extends Content, Report extends FileFindings>(
   preview: (input: Input | Content) => Promise<Report>,
 ) {
   const { t } = useTranslation();

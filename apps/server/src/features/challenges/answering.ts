@@ -9,7 +9,7 @@ import { requireOpen } from '../../platform/may-do';
 import { Refusal, notFound } from '../../platform/refusal';
 import { scheduleMatch } from '../matches/life/schedule';
 import { requireStarts } from '../matches/offers';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { challengeRefusals } from './actions';
@@ -65,7 +65,7 @@ export async function counterChallenge(scope: MemberScope, id: string, offered: 
   const challenge = await challengeFor(scope, id);
   const { incoming, theirMoments } = challenge;
   requireOpen(challengeRefusals(challenge), 'counter');
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   requireStarts(startsOf(offered), scope.now);
   await requireFree(scope, offered, playersOf(challenge));
   await record(scope, challenge, scope.memberId, 'countered', {

@@ -6,7 +6,7 @@ import { Refusal, refuseOn } from '../../platform/refusal';
 import { openThread } from '../chat/threads';
 import { duosOf, membersOfDuo } from '../duos/own-duos';
 import { requireFormat, requireStarts } from '../matches/offers';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { challengeNotices } from './notices';
@@ -41,7 +41,7 @@ export async function sendChallenge(scope: MemberScope, input: NewChallenge): Pr
   const { id, sport, format, opponentId, note, rated } = input;
   const moments = inOrder(input.moments);
 
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   requireFormat(input);
   const starts = startsOf(moments);
   requireStarts(starts, now);

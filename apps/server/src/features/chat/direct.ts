@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
 import { requireClubmate, takesDirectMessages } from '../members/clubmate-page';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { openThread } from './threads';
 
 export async function requireDirectMessages({ db }: MemberScope, memberIds: string[]) {
@@ -28,7 +28,7 @@ export async function openDirectThread(scope: MemberScope, otherId: string): Pro
     .where('subjectId', '=', pairId)
     .executeTakeFirst();
   if (existing) return existing.id;
-  await keepPace(scope, 'directChats');
+  await limitRate(scope, 'directChats');
   return openThread(scope, { memberIds, about: { kind: 'direct', id: pairId, sport: null } });
 }
 

@@ -6,7 +6,7 @@ import { isRepeat } from '../../platform/client-ids';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { tellRoom } from '../../platform/live/announce';
 import { refuseOn } from '../../platform/refusal';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { mayMeet, withinReach } from '../members/reach';
 import { requireDirectMessages } from './direct';
 import { pushUnlessRead } from './message-push';
@@ -75,7 +75,7 @@ export async function sendMessage(
     .execute(db)
     .catch(refuseOn({ message_club_id_sender_id_id_key: 'id_already_used' }));
 
-  await keepPace(scope, 'messages');
+  await limitRate(scope, 'messages');
   tellRoom(scope, memberIds, { type: 'message', room: roomOf(threadId), seq: message.seq });
   pushUnlessRead(scope, threadId, message.seq);
   return toMessage(scope, message);

@@ -8,7 +8,7 @@ import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { type Refusals, openActions, requireOpen } from '../../platform/may-do';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { personIn } from '../clubs/people';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { canPlayTogether } from '../members/playing';
 import { notify } from '../notifications/notices';
 import { pairUp } from './forming';
@@ -130,7 +130,7 @@ export async function invite(
   const { db, now, memberId: inviterId } = scope;
   const duos = await duosOf(scope, inviterId);
   if (duos.some((duo) => duo.sport === sport && duo.partner.id === inviteeId)) return;
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   await requireFreeToPair(scope, sport, inviteeId);
 
   const pending = await pendingInvites(scope);

@@ -13,7 +13,7 @@ import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { openThread, setThreadSubject } from '../chat/threads';
 import { occupiedAmong } from '../matches/occupied';
 import { requireFormat, requireStarts } from '../matches/offers';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { canPlayTogether } from '../members/playing';
 import { gameRefusals, readGameFor, readVisibleGame } from './actions';
 import { idsOf, membersAmong, readGame, seatIn, seatingOf, setSeats } from './game';
@@ -95,7 +95,7 @@ export async function openGame(scope: MemberScope, input: NewGame): Promise<void
   const { id, sport, format, inviteeIds = [], partnerId, category, openToClub, rated } = input;
   const named = [...inviteeIds.map((memberId) => ({ memberId })), ...(input.named ?? [])];
 
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   requireFormat(input);
   const times = timesOf(scope, input, named.length > 0);
   if (named.length >= seatsIn(format) || (partnerId && !inviteeIds.includes(partnerId)))
@@ -141,7 +141,7 @@ export async function editGame(scope: MemberScope, edits: GameEdits): Promise<vo
   }
   if (partnerId && !idsOf(others).includes(partnerId)) throw notFound();
   if (terms.category !== game.category) await requireOwnCategory(scope, terms.category);
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   await db
     .updateTable('game')
     .set({ ...terms, ...times, openedBy: terms.note === undefined ? game.openedBy : memberId })

@@ -7,7 +7,7 @@ import { dropOut } from '../matches/life/lineup';
 import { occupiedAmong } from '../matches/occupied';
 import { mayName } from '../members/clubmates';
 import { addGuest } from '../members/guests';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { canPlayTogether } from '../members/playing';
 import { readGameFor, readVisibleGame, removableIn } from './actions';
 import { type GameRow, idsOf, seatIn, seatingOf, setSeats, stateOf } from './game';
@@ -57,7 +57,7 @@ export async function inviteToGame(
   const game = await readGameFor(scope, id, 'invite');
   const { players, invited, waiting, asking } = seatingOf(game, scope.now);
   const { memberId } = player;
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
 
   if (memberId && idsOf([...waiting, ...asking]).includes(memberId)) {
     await requireAvailable(scope, game, [memberId], idsOf([...players, ...invited]));
@@ -87,7 +87,7 @@ export async function removePlayer(scope: MemberScope, id: string, memberId: str
 export async function askToJoin(scope: MemberScope, id: string): Promise<void> {
   if (stateOf(await readVisibleGame(scope, id), scope.memberId) === 'asking') return;
   const game = await readGameFor(scope, id, 'ask');
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   await setSeats(scope, id, [scope.memberId], 'asking');
   tell(scope, game, 'asked', [game.hostId]);
 }

@@ -8,7 +8,7 @@ import { Refusal, notFound } from '../../platform/refusal';
 import { joinThread } from '../chat/membership';
 import { levelsOf } from '../games/game';
 import { mayName } from '../members/clubmates';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { withinReach } from '../members/reach';
 import { setOrganiser } from '../series/series';
 import { applyAnswers, ofMembers } from './answers';
@@ -103,7 +103,7 @@ export async function inviteToGroup(
     (await mayName(scope, ids)) &&
     (await fitInCircles(scope, group, ids));
   if (!canCome) throw new Refusal('cannot_join_group');
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   await saveMembers(scope, group.id, ids, { role, state: 'invited' });
   tellOfGroup(scope, group, 'invited', ids);
 }
@@ -123,7 +123,7 @@ export async function joinGroup(
 
   if (!state) {
     requireOpen(refusals, 'ask');
-    await keepPace(scope, 'invitations');
+    await limitRate(scope, 'invitations');
     tellOfGroup(scope, group, 'asking', group.organiserIds);
   }
   await saveMembers(scope, id, [memberId], { role, inByDefault, state: 'asking' });

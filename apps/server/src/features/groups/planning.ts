@@ -5,7 +5,7 @@ import { mostCourtsFor } from '@clubmatch/domain/groups';
 import type { Format } from '@clubmatch/domain/sports';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { canPlayTogether } from '../members/playing';
 import { makeDates } from '../series/making';
 import { type Plan, changeSeries, startSeries } from '../series/planning';
@@ -30,7 +30,7 @@ const settingsOf = ({ deadlineDays, asksClub, seeksRegular }: GroupPlan) => ({
 export async function startGroup(scope: MemberScope, input: NewGroup): Promise<void> {
   const { db, memberId } = scope;
   const { id, sport, format, inByDefault } = input;
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   await requireRoomForGroup(scope);
   if (!(await canPlayTogether(scope, sport, [memberId]))) throw new Refusal('sport_not_played');
   await startSeries(scope, groupKind, { ...seriesPlanOf(input, format), id, sport, format });
@@ -49,7 +49,7 @@ export async function changeGroup(scope: MemberScope, plan: GroupPlan & { id: st
   // The name is in every member's Agenda, notices and calendar, where it would get past a block.
   if (plan.name !== group.name && group.members.some(({ id }) => scope.blockedIds.includes(id)))
     throw new Refusal('cannot_rename_group');
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   await scope.db
     .updateTable('standingGroup')
     .set(settingsOf(plan))

@@ -11,7 +11,7 @@ import { loadCourtFinder, nameKey, namesIn, rememberMapping } from './court-name
 import { rangeAhead, toDelivery, type Coverage } from './delivery';
 import { recordImport } from './history';
 import type { BookingReading } from './reading/booking';
-import { fileReport, firstOf, refuseUnread } from './report';
+import { findingsOf, firstOf, refuseUnread } from './findings';
 
 interface Choices {
   mapping?: Mapping;
@@ -63,7 +63,7 @@ export async function planBookingImport(
   };
   const unknownTime = merge(delivery.unreadable).reduce((sum, gap) => sum + gap.end - gap.start, 0);
   const report: BookingImport = {
-    ...fileReport(reading),
+    ...findingsOf(reading),
     courts,
     names: namesIn(reading, courtsOf),
     coverage,

@@ -12,7 +12,7 @@ import { download } from './download';
 import type { FeedSummary } from './feed';
 import type { BookingOptions, BookingReading } from './reading/booking';
 import { readBookingFile } from './reading/isolated';
-import { problemsReport } from './report';
+import { summariseProblems } from './findings';
 
 type Fetched = { reading: BookingReading } | { failure: FeedFailure };
 
@@ -56,7 +56,7 @@ async function takeIn(scope: ClubScope, reading: BookingReading, range: BookingO
   return {
     bookings: delivery.bookings.length,
     names: namesIn(reading, courtsOf),
-    problems: problemsReport(reading.problems),
+    problems: summariseProblems(reading.problems),
   } satisfies FeedSummary;
 }
 

@@ -5,11 +5,11 @@ import type { ClubScope } from '../../platform/database/scopes';
 import { saveBookingPlace } from '../courts/booking-place';
 import { listCourts } from '../courts/courts';
 import { forgetSource } from '../courts/deliveries';
-import { problemsReport } from './report';
+import { summariseProblems } from './findings';
 
 export type FeedSummary = Pick<NonNullable<BookingFeed['feed']>, 'bookings' | 'names' | 'problems'>;
 
-const NEVER_SYNCED: FeedSummary = { bookings: 0, names: [], problems: problemsReport([]) };
+const NEVER_SYNCED: FeedSummary = { bookings: 0, names: [], problems: summariseProblems([]) };
 
 export async function describeFeed(scope: ClubScope): Promise<BookingFeed> {
   const courts = await listCourts(scope);

@@ -3,7 +3,7 @@ import { leavesRowOut } from '@clubmatch/domain/imports';
 import { LIST_RATINGS, type ListRatings } from '@clubmatch/domain/known-levels';
 import type { ClubScope } from '../../platform/database/scopes';
 import type { MemberReading, MemberRow } from './reading/members';
-import { fileReport, firstOf } from './report';
+import { findingsOf, firstOf } from './findings';
 
 /** One entry of the list. `before` is null for one that is new. */
 export interface EntryChange {
@@ -114,7 +114,7 @@ export async function planMemberImport(
   adminsKept.push(...missing.filter(({ number }) => admins.has(number)).map(({ name }) => name));
 
   const report = {
-    ...fileReport(reading),
+    ...findingsOf(reading),
     ...listChanges(changes),
     unchanged: reading.rows.length - changes.length,
     absent: firstOf(absent),

@@ -4,14 +4,14 @@ import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
 import { openThread } from '../chat/threads';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { canPlayTogether } from '../members/playing';
 import { openPosts } from './board';
 
 export async function savePost(scope: MemberScope, sport: Sport, form: PostForm): Promise<void> {
   const { db, now, memberId } = scope;
   if (!(await canPlayTogether(scope, sport, [memberId]))) throw new Refusal('sport_not_played');
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   const weekdays = [...new Set(form.weekdays)].sort();
   const post = { weekdays, level: form.level, body: form.body, active: true, postedAt: now };
   await db

@@ -13,7 +13,7 @@ import { addPlayedMatch } from '../matches/life/added';
 import { requireFormat } from '../matches/offers';
 import { mayName } from '../members/clubmates';
 import { includesGuest } from '../members/guests';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { canPlayTogether } from '../members/playing';
 import { isOnSideOf } from './actions';
 import { readResult, selectResults, toResult } from './read';
@@ -37,7 +37,7 @@ export async function addResult(scope: MemberScope, input: Adding): Promise<Resu
   const repeated = (await isRepeat(scope, id, input)) && (await resultOfReport(scope, id));
   if (repeated) return repeated;
 
-  await keepPace(scope, 'invitations');
+  await limitRate(scope, 'invitations');
   requireScore(sport, score);
   const start = startOf(scope, input);
   await requirePlayers(scope, input);

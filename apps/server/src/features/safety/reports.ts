@@ -5,7 +5,7 @@ import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { pageOf, pastTime } from '../../platform/paging';
 import { Refusal, notFound } from '../../platform/refusal';
 import { readAdminIds } from '../clubs/admin-log';
-import { keepPace } from '../members/pace';
+import { limitRate } from '../members/rate-limits';
 import { personIn } from '../clubs/people';
 import { defineNotice, notify } from '../notifications/notices';
 import { clubmate } from './blocks';
@@ -48,7 +48,7 @@ export async function reportConduct(scope: MemberScope, report: NewConductReport
   const { id, memberId: reportedId, kind, subjectId, reason, note } = report;
   const quote = await quoteOf(scope, report);
   if (!quote) throw notFound();
-  await keepPace(scope, 'reports');
+  await limitRate(scope, 'reports');
   await db
     .insertInto('report')
     .values({ id, reporterId, reportedId, kind, subjectId, reason, note, quote, createdAt: now })

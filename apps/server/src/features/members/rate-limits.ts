@@ -3,7 +3,7 @@ import { HOUR } from '@clubmatch/domain/dates';
 import type { MemberScope } from '../../platform/database/scopes';
 import { defineThrottle } from '../../platform/throttle';
 
-const paces = {
+const limits = {
   messages: defineThrottle('messages of', { tries: 600, per: HOUR }),
   /** Challenges, duo invites, posts and games. */
   invitations: defineThrottle('invitations of', { tries: 60, per: HOUR }),
@@ -13,5 +13,5 @@ const paces = {
 };
 
 /** Call it once a request is known to be no repeat, so that a retry costs nothing. */
-export const keepPace = (scope: MemberScope, kind: keyof typeof paces) =>
-  paces[kind].count(scope, scope.memberId);
+export const limitRate = (scope: MemberScope, kind: keyof typeof limits) =>
+  limits[kind].count(scope, scope.memberId);

@@ -1,4 +1,4 @@
-import type { FileReport } from '@clubmatch/contract/import-files';
+import type { FileFindings } from '@clubmatch/contract/import-files';
 import { leavesRowOut, type RowProblem } from '@clubmatch/domain/imports';
 import { Refusal } from '../../platform/refusal';
 import { excerpt, type Reading } from './reading/reading';
@@ -12,7 +12,7 @@ export const firstOf = <Item>(items: Item[]) => ({
 });
 
 /** Rows that are left out come first, so that notices never crowd them off the list. */
-export function problemsReport(problems: RowProblem[]): FileReport['problems'] {
+export function summariseProblems(problems: RowProblem[]): FileFindings['problems'] {
   const leftOut = problems.filter(leavesRowOut);
   const { count, items } = firstOf([...leftOut, ...problems.filter((each) => !leavesRowOut(each))]);
   return {
@@ -27,17 +27,17 @@ export function problemsReport(problems: RowProblem[]): FileReport['problems'] {
   };
 }
 
-export function fileReport({ refusal, layout, problems }: Reading<unknown, RowProblem, string>) {
+export function findingsOf({ refusal, layout, problems }: Reading<unknown, RowProblem, string>) {
   const columns = Object.entries(layout?.columns ?? {}).flatMap(([field, position]) =>
     position === undefined ? [] : { field, position },
   );
   return {
     refusal,
     layout: layout && { ...layout, columns },
-    problems: problemsReport(problems),
-  } satisfies FileReport;
+    problems: summariseProblems(problems),
+  } satisfies FileFindings;
 }
 
-export function refuseUnread({ refusal }: Pick<FileReport, 'refusal'>): void {
+export function refuseUnread({ refusal }: Pick<FileFindings, 'refusal'>): void {
   if (refusal) throw new Refusal('file_refused', { values: { code: refusal.code } });
 }
