@@ -42,7 +42,7 @@ export const privacy = {
     },
     account: {
       title: 'Your account',
-      text: 'Your e-mail address, a hash of your password and of any link or code mailed to you, which member you used last, and when you registered and accepted the house rules. Everybody who shares an account can open all of its members.',
+      text: 'Your e-mail address, a hash of your password and of any link or code e-mailed to you, whether you confirmed the address, which member you used last, and when you registered and accepted the house rules. Everybody who shares an account can open all of its members.',
       kept: 'Until you delete it, or {{accountWithoutClub}} days after your last club has released your number, or left your registration unconfirmed.',
     },
     profile: {
@@ -52,7 +52,7 @@ export const privacy = {
     },
     play: {
       title: 'What you played',
-      text: 'Challenges, open games, duos, matches, who booked their court, scores and ratings, and the names and levels of guests whom you bring.',
+      text: 'Challenges, games and their waiting lists, duos, matches, who booked their court, scores and ratings, and the names and levels of guests whom you bring.',
       kept: 'These are your opponents\' history too, so they stay. After deletion they read "Former member", without your notes or your guests\' names.',
     },
     groups: {
@@ -62,18 +62,18 @@ export const privacy = {
     },
     evenings: {
       title: 'Club evenings',
-      text: 'Which evenings you signed up for and checked in at, with whom you played, your scores, and whether you are an organiser. On the night, a screen in the clubhouse can show your short name to anybody with its link.',
-      kept: 'They are the other players\' history too, so they stay. After deletion they read "Former member".',
+      text: 'Which evenings you signed up for and checked in at, whom you asked for as a partner, with whom you played, your scores, and whether you are an organiser. On the night, a screen in the clubhouse can show your short name to anybody with its link.',
+      kept: 'Rounds and scores stay. After deletion your name reads "Former member".',
     },
     messages: {
       title: 'Chat messages',
-      text: 'What you wrote and when, and how far you have read.',
+      text: 'What you wrote and when, in direct and group chats too, and how far you have read.',
       kept: 'The text is erased after {{messages}} days, or when your account is deleted.',
     },
     notices: {
-      title: 'Your inbox and mails',
-      text: 'What you were told and when you read it, a hash of each link that was mailed to you, and when your last mails went out. Mails hold no tracking.',
-      kept: '{{notices}} days, or until your account is deleted.',
+      title: 'Your inbox and e-mails',
+      text: 'What you were told and when you read it, the club’s announcements, a hash of each link that was e-mailed to you, when your last e-mails went out, and whether your address refused one. E-mails hold no tracking.',
+      kept: '{{notices}} days, or until your account is deleted. An announcement goes {{notices}} days after its last day in the Feed.',
     },
     invitations: {
       title: 'Invitations by e-mail',
@@ -115,7 +115,7 @@ export const privacy = {
   readers: {
     clubmates: {
       title: 'Clubmates',
-      text: 'Your name, photo, level, results and posts, and the hours at which you are both free, never your whole week. Other clubs see nothing. Members under {{age}} are seen only with the consent of a parent or guardian.',
+      text: 'Your name, photo, level, rating, results and posts, the games and evenings that you join, and the hours at which you are both free, never your whole week. Other clubs see nothing. Members under {{age}} are seen only with the consent of a parent or guardian.',
     },
     admins: {
       title: "Your club's admins",
@@ -136,5 +136,5 @@ export const privacy = {
   },
   rights: 'You decide',
   rightsText:
-    'In Profile you can correct your profile, hide from Find, download your data and delete your account. If you cannot sign in, choose "Delete account" on the welcome screen. For the member list, or any question, ask your club.',
+    'In Profile you can correct your profile, hide from Find, stay out of the Ranking and Feed, download your data and delete your account. If you cannot sign in, choose "Delete account" below. For the member list, or any question, ask your club.',
 };

@@ -47,7 +47,7 @@ export const privacy: typeof en.privacy = {
     },
     account: {
       title: 'Je account',
-      text: 'Je e-mailadres, een hash van je wachtwoord en van gemailde links en codes, welk lid je het laatst gebruikte, en wanneer je je aanmeldde en de huisregels accepteerde. Wie een account deelt, kan bij alle leden ervan.',
+      text: 'Je e-mailadres, een hash van je wachtwoord en van gemailde links en codes, of je het adres hebt bevestigd, welk lid je het laatst gebruikte, en wanneer je je aanmeldde en de huisregels accepteerde. Wie een account deelt, kan bij alle leden ervan.',
       kept: 'Tot je het verwijdert, of {{accountWithoutClub}} dagen nadat je laatste club je nummer heeft vrijgegeven of je aanmelding niet heeft bevestigd.',
     },
     profile: {
@@ -57,7 +57,7 @@ export const privacy: typeof en.privacy = {
     },
     play: {
       title: 'Wat je speelde',
-      text: 'Uitdagingen, potjes, duo’s, wedstrijden, wie de baan reserveerde, uitslagen en ratings, en de namen en niveaus van gasten die je meeneemt.',
+      text: 'Uitdagingen, potjes met hun wachtlijst, duo’s, wedstrijden, wie de baan reserveerde, uitslagen en ratings, en de namen en niveaus van gasten die je meeneemt.',
       kept: 'Dit is ook de geschiedenis van je tegenstanders, dus het blijft. Na verwijdering staat er "Oud-lid", zonder je opmerkingen en de namen van je gasten.',
     },
     groups: {
@@ -67,18 +67,18 @@ export const privacy: typeof en.privacy = {
     },
     evenings: {
       title: 'Clubavonden',
-      text: 'Voor welke avonden je je opgaf en incheckte, met wie je speelde, je scores, en of je organisator bent. Op de avond zelf kan een scherm in het clubhuis je korte naam tonen aan iedereen met de link.',
-      kept: 'Het is ook de geschiedenis van de andere spelers, dus dit blijft. Na verwijdering staat er "Oud-lid".',
+      text: 'Voor welke avonden je je opgaf en incheckte, wie je als vaste partner vroeg, met wie je speelde, je scores, en of je organisator bent. Op de avond zelf kan een scherm in het clubhuis je korte naam tonen aan iedereen met de link.',
+      kept: 'Rondes en scores blijven. Na verwijdering staat er "Oud-lid".',
     },
     messages: {
       title: 'Chatberichten',
-      text: 'Wat je schreef en wanneer, en tot waar je hebt gelezen.',
+      text: 'Wat je schreef en wanneer, ook in privéberichten en groepschats, en tot waar je hebt gelezen.',
       kept: 'De tekst wordt na {{messages}} dagen gewist, of als je account wordt verwijderd.',
     },
     notices: {
       title: 'Je inbox en mails',
-      text: 'Wat je te horen kreeg en wanneer je het las, een hash van elke link die je is gemaild, en wanneer je laatste mails zijn verstuurd. Mails bevatten geen trackers.',
-      kept: '{{notices}} dagen, of tot je account is verwijderd.',
+      text: 'Wat je te horen kreeg en wanneer je het las, de mededelingen van de club, een hash van elke link die je is gemaild, wanneer je laatste mails zijn verstuurd en of je adres er een weigerde. Mails bevatten geen trackers.',
+      kept: '{{notices}} dagen, of tot je account is verwijderd. Een mededeling verdwijnt {{notices}} dagen na de laatste dag in de Feed.',
     },
     invitations: {
       title: 'Uitnodigingen per mail',
@@ -113,21 +113,21 @@ export const privacy: typeof en.privacy = {
     backups: {
       title: 'Back-ups',
       text: 'Kopieën van dit alles, waarin verwijderde gegevens nog een tijd blijven staan.',
-      kept: 'De dagelijkse, wekelijkse en maandelijkse back-ups van Clubmatch zelf: tot {{backup}} dagen. Wie de server draait kan er meer bewaren; je club kan navragen hoe lang.',
+      kept: 'De dagelijkse, wekelijkse en maandelijkse back-ups van Clubmatch zelf: tot {{backup}} dagen. De serverbeheerder kan er meer bewaren; je club kan navragen hoe lang.',
     },
   },
   who: 'Wie het ziet',
   readers: {
     clubmates: {
       title: 'Clubgenoten',
-      text: 'Je naam, foto, niveau, uitslagen en oproepen, en de uren waarop jullie allebei kunnen, nooit je hele week. Andere clubs zien niets. Leden onder de {{age}} zijn alleen zichtbaar met toestemming van een ouder of voogd.',
+      text: 'Je naam, foto, niveau, rating, uitslagen en oproepen, de potjes en avonden waaraan je meedoet, en de uren waarop jullie allebei kunnen, nooit je hele week. Andere clubs zien niets. Leden onder de {{age}} zijn alleen zichtbaar met toestemming van een ouder of voogd.',
     },
     admins: {
       title: 'De beheerders van je club',
       text: 'Ook de ledenlijst, betwiste uitslagen en meldingen. Van je chats zien ze alleen een bericht dat wordt gemeld.',
     },
     operator: {
-      title: 'Wie de server draait',
+      title: 'De serverbeheerder',
       text: 'Die beheert de database voor je club, en kan dus bij alles wat erin staat. Chats zijn niet end-to-end versleuteld.',
     },
     services: {
@@ -141,5 +141,5 @@ export const privacy: typeof en.privacy = {
   },
   rights: 'Jij beslist',
   rightsText:
-    'In Profiel kun je je profiel aanpassen, je verbergen in Zoeken, je gegevens downloaden en je account verwijderen. Kun je niet inloggen, kies dan "Account verwijderen" op het welkomstscherm. Voor de ledenlijst en andere vragen kun je bij je club terecht.',
+    'In Profiel kun je je profiel wijzigen, je verbergen in Zoeken, uit de ranglijst en de Feed blijven, je gegevens downloaden en je account verwijderen. Kun je niet inloggen, kies dan hieronder "Account verwijderen". Voor de ledenlijst en andere vragen kun je bij je club terecht.',
 };
