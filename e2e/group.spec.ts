@@ -135,7 +135,7 @@ test('an organiser moves and skips a date, admits a clubmate from Find, and the 
   const id = await formGroup([anna, bram], { asksClub: false });
   const annas = await openAs(anna, `/group/${id}`);
   await tap(annas, 'Change the group');
-  await annas.getByRole('switch', { name: /We look for a regular/ }).click();
+  await annas.getByRole('switch', { name: /We are looking for a regular/ }).click();
   await expectAccessible(annas);
   await tap(annas, 'Save');
 
@@ -152,7 +152,7 @@ test('an organiser moves and skips a date, admits a clubmate from Find, and the 
   await annas.getByLabel('Date', { exact: true }).fill('2027-01-20');
   await tap(annas, 'Save');
   await expect(button(evas, 'Eva, Wed 20 Jan: In')).toBeVisible();
-  await tapAndConfirm(annas, 'Skip this date');
+  await tapAndConfirm(annas, 'Call off this date');
   await expect(evas.getByRole('img', { name: 'Eva, Wed 20 Jan: Off' })).toBeVisible();
 
   await passing(server)('10T19:30');

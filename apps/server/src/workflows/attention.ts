@@ -64,7 +64,7 @@ const WORDS: Partial<Record<AttentionKind, Record<Language, string>>> = {
   },
   mail_failing: {
     nl: 'De server kan geen mail versturen.',
-    en: 'The server cannot send mail.',
+    en: 'The server cannot send e-mail.',
   },
   addresses_refused: {
     nl: 'De mailserver weigert een adres van de ledenlijst.',

@@ -172,7 +172,7 @@ test('one click unsubscribes, as RFC 8058 describes it, and opening the link doe
   expect(reply.status).toBe(200);
   await challenge(await club.member(), daan, [inDays(5)]);
   expect(await mailsTo(daan)).toEqual([]);
-  await press(world, path, 'Mail me again');
+  await press(world, path, 'E-mail me again');
   expect((await daan.api.notifications.mail()).kinds).toEqual(noticeKinds);
 });
 

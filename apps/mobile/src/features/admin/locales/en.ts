@@ -58,7 +58,7 @@ export const en = {
       hint: "A disputed result doesn't count until it is settled.",
     },
     mail_failing: {
-      what: "Mail isn't being sent",
+      what: "E-mail isn't being sent",
       hint: 'Codes and links do not arrive. Ask whoever runs the server to look into it.',
     },
     backup_failed: {

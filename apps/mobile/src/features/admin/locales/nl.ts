@@ -12,7 +12,7 @@ export const nl: typeof en = {
     title: 'Aandacht nodig',
     database_damaged: {
       what: 'De database is beschadigd',
-      hint: 'Vraag wie de server beheert vandaag nog een back-up terug te zetten.',
+      hint: 'Vraag de serverbeheerder vandaag nog een back-up terug te zetten.',
     },
     disk_full: {
       what: 'De schijf van de server is vol',
@@ -61,23 +61,23 @@ export const nl: typeof en = {
     },
     mail_failing: {
       what: 'Er wordt geen mail verstuurd',
-      hint: 'Codes en links komen niet aan. Vraag wie de server beheert ernaar te kijken.',
+      hint: 'Codes en links komen niet aan. Vraag de serverbeheerder ernaar te kijken.',
     },
     backup_failed: {
       what: 'De laatste back-up is mislukt',
-      hint: 'Vraag wie de server beheert ernaar te kijken.',
+      hint: 'Vraag de serverbeheerder ernaar te kijken.',
     },
     backup_overdue: {
       what: 'Er is geen recente back-up',
-      hint: 'Vraag wie de server beheert ernaar te kijken.',
+      hint: 'Vraag de serverbeheerder ernaar te kijken.',
     },
     backup_shrank: {
       what: 'De laatste back-up is veel kleiner dan de vorige',
-      hint: 'Misschien ontbreken er gegevens. Vraag wie de server beheert ernaar te kijken.',
+      hint: 'Misschien ontbreken er gegevens. Vraag de serverbeheerder ernaar te kijken.',
     },
     clock_jumped: {
       what: 'De klok van de server is versprongen',
-      hint: 'Vraag wie de server beheert ernaar te kijken.',
+      hint: 'Vraag de serverbeheerder ernaar te kijken.',
     },
   },
   steps: {
@@ -186,7 +186,7 @@ export const nl: typeof en = {
     consent_nobody: 'Toestemming van ouder ingetrokken',
     consent_juniors: 'Toestemming van ouder: andere junioren',
     consent_everyone: 'Toestemming van ouder: iedereen',
-    result_voided: 'Uitslag ongeldig verklaard',
-    result_upheld: 'Uitslag gehandhaafd',
+    result_voided: 'Uitslag geschrapt',
+    result_upheld: 'Uitslag toegekend',
   },
 };

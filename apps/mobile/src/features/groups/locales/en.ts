@@ -6,7 +6,7 @@ export const en = {
   none: 'No groups yet',
   noneHint:
     'Do you play with the same people every week? A group asks who is in, keeps track of turns and finds substitutes by itself.',
-  seeking: 'Groups that look for a regular',
+  seeking: 'Groups looking for a regular',
   regularCount_one: '1 regular',
   regularCount_other: '{{count}} regulars',
   state: { paused: 'Paused', ended: 'Ended' },
@@ -59,26 +59,27 @@ export const en = {
   },
   whoseTurn: 'Whose turn it is',
   turnRule:
-    'With too many in, whoever has sat out most goes first. After that, whoever sat out last, then whoever has played least, and then a fixed order that was drawn by lot.',
+    'When too many are in, whoever has sat out most gets a place first. After that, whoever sat out last, then whoever has played least, and then a fixed order that was drawn by lot.',
   turns: 'Played {{played}}× · sat out {{sitOuts}}×',
   turnsOfNewcomer:
     'Played {{played}}× · sat out {{sitOuts}}×, of which {{headStart}} given on joining',
   substitute: 'Substitute',
   toGroup: 'Go to the group',
-  skip: 'Skip this date',
-  skipTitle: 'Skip this date for everybody?',
-  restore: 'Bring this date back',
+  skip: 'Call off this date',
+  skipTitle: 'Call off this date for everybody?',
+  restore: 'Put this date back on',
   default: {
     label: 'Your usual answer',
     in: "I'm in",
     ask: 'Ask me',
-    inHint: 'You are in unless you say otherwise. A holiday or another match says so for you.',
+    inHint:
+      'You are in unless you say otherwise. If you are away or have another match, we say so for you.',
     askHint: 'We ask you two days before the places are given.',
   },
   joining: {
     regular: 'You are welcome to join this group as a regular.',
     reserve: 'You are invited as a reserve. We only ask you when the group is short.',
-    seeking: 'This group looks for a regular. An organiser decides who joins.',
+    seeking: 'This group is looking for a regular. An organiser decides who joins.',
     asking: 'You have asked to join. An organiser will answer.',
     full: 'This group has no room for more people.',
     join: 'Join',
@@ -140,13 +141,13 @@ export const en = {
     daysBefore_other: '{{count}} days before',
     asksClub: 'Ask the club when short',
     asksClubHint: 'After the reserves, clubmates of your level who are free',
-    seeksRegular: 'We look for a regular',
+    seeksRegular: 'We are looking for a regular',
     seeksRegularHint: 'Clubmates who fit see the group in Find',
     rated: 'Matches count',
     ratedHint: 'Scores move levels and the ranking',
     submit: 'Start the group',
     changeHint:
-      'A change holds from the week of the date that you choose. Earlier dates stay as they are.',
+      'A change applies from the week of the date that you choose. Earlier dates stay as they are.',
   },
   refusals: {
     group_full: 'This group has no room for more people',

@@ -125,7 +125,8 @@ export const en = {
     backHint:
       'Their players are told. A plan stays off if one of them has another match or duo by now.',
     lost: "Plans that don't come back",
-    lostHint: 'Members can make these again themselves, and so with posts on the partner board.',
+    lostHint:
+      'Members can make these again themselves. The same goes for posts on the partner board.',
     notBack: "Plans that didn't come back",
     bookings:
       'The bookings that this file added are removed, and those that it removed come back. Bookings entered by hand and those from the feed stay.',
