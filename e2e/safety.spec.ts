@@ -101,8 +101,7 @@ test('journey: junior, who sees clubmates as far as a guardian has consented', a
   expect([await foundBy(marijke), await foundBy(puck)]).toEqual([[], []]);
 
   const laptop = await openAs(marijke, '/admin');
-  await expect(shown(laptop, "A junior is waiting for a guardian's consent")).toBeVisible();
-  await tap(laptop, 'Show');
+  await tap(laptop, /^A junior is waiting for a guardian's consent/);
   await tap(laptop, /Noor/);
   async function record(consent: string) {
     await laptop.getByRole('radio', { name: consent }).click();
