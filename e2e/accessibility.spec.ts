@@ -17,9 +17,9 @@ test('accessibility: every screen, in both themes, fits 320 pixels and passes ax
   open,
   openAs,
 }) => {
-  test.setTimeout(480_000);
   const { password } = await inventClub(server.services.connection, server.clock.now());
   const stops = await everyScreen(server, server.url);
+  test.setTimeout(stops.length * 10_000);
   const paths = [...stops.map(({ path }) => path), '/setup'];
   expect(routes.filter((route) => !paths.some((path) => route.test(path)))).toEqual([]);
 

@@ -10,7 +10,8 @@ export const sheetsFadedIn = (page: Page) =>
 /** Checks what is on the screen now, so first wait for its content. */
 export async function expectAccessible(page: Page): Promise<void> {
   await sheetsFadedIn(page);
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA).analyze();
+  // The default mode opens a second page for every check, to reach frames that the app never has.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_AA).analyze();
   const found = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
   );
