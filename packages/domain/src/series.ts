@@ -1,8 +1,6 @@
 /** A series repeats a game: it is a standing group or a club evening. */
 import { type ClubDate, addDays, daysBetween } from './dates';
 
-export const seriesKinds = ['group', 'evening'] as const;
-
 export const MAX_SERIES_NAME = 60;
 /** Dates are made this far ahead. */
 export const SERIES_DAYS_AHEAD = 8 * 7;

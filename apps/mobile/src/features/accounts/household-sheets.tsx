@@ -23,7 +23,7 @@ import { checkNumber } from './registration';
 
 type Props = { onClose: () => void };
 
-/** Adds a partner's or child's number at this club, after the same check as any registration. */
+/** Adds a partner's or child's number at this club, after the same check as every registration. */
 export function AddMemberSheet({ onClose }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();

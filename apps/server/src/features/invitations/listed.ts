@@ -31,12 +31,6 @@ export const selectListed = (scope: ClubScope) =>
 export const selectInvitable = (scope: ClubScope) =>
   selectListed(scope).where(sql<boolean>`not ${saidNeverAgain}`);
 
-export interface Listed {
-  federationNo: string;
-  fullName: string;
-  email: string;
-}
-
 export const readSetting = ({ db }: ClubScope) =>
   db
     .selectFrom('club')
