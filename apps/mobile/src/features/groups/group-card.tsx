@@ -4,12 +4,12 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
+import { ShowMore } from '@/ui/show-more';
 import { Text } from '@/ui/text';
 import { useSeekingGroups } from './queries';
 import { useGroupLine } from './words';
@@ -41,16 +41,15 @@ export function GroupCard({ group }: { group: GroupSummary }) {
 /** For Find: groups at the member's level and usual times that look for a regular. */
 export function SeekingGroups({ sport, format }: { sport: Sport; format: Format }) {
   const { t } = useTranslation();
-  const { items = [], hasMore, isLoadingMore, loadMore } = useSeekingGroups(sport, format);
+  const query = useSeekingGroups(sport, format);
+  const { items = [] } = query;
   if (items.length === 0) return null;
   return (
     <Section title={t('groups.seeking')}>
       {items.map((group) => (
         <GroupCard key={group.id} group={group} />
       ))}
-      {hasMore && (
-        <Button variant="plain" label={t('app.showMore')} busy={isLoadingMore} onPress={loadMore} />
-      )}
+      <ShowMore query={query} />
     </Section>
   );
 }

@@ -2,17 +2,18 @@ import { scoreLine, winnerOf } from '@clubmatch/domain/scores';
 import { otherSide } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
-import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
+import { ShowMore } from '@/ui/show-more';
 import { useGroupResults } from './queries';
 
 /** The winners stand first. */
 export function GroupResults({ id }: { id: string }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { items = [], hasMore, isLoadingMore, loadMore } = useGroupResults(id);
+  const query = useGroupResults(id);
+  const { items = [] } = query;
   if (items.length === 0) return null;
   return (
     <Section title={t('groups.results')}>
@@ -33,9 +34,7 @@ export function GroupResults({ id }: { id: string }) {
           );
         })}
       </RowGroup>
-      {hasMore && (
-        <Button variant="plain" label={t('app.showMore')} busy={isLoadingMore} onPress={loadMore} />
-      )}
+      <ShowMore query={query} />
     </Section>
   );
 }
