@@ -52,6 +52,8 @@ alter table game
   add series_kind series_kind,
   -- The day for which the series made it, also after a move. Null once it was taken out.
   add series_date date,
+  -- It is off only because its series is paused, and comes back when the series resumes.
+  add paused boolean not null default false,
   add places integer,
   add courts integer,
   add court_ids uuid[] not null default '{}',
@@ -71,7 +73,7 @@ create index game_by_date on game (club_id, date_id) where date_id is not null;
 create or replace view game_now with (security_invoker) as
 select club_id, id, sport, format, lowest_level, highest_level, host_id, opened_by, note, tend_at,
        match_id, starts_at, ends_at, thread_id, status, open_to_club, rated, category, short_notice,
-       series_id, series_kind, series_date, places, courts, court_ids, date_id, plays_short
+       series_id, series_kind, series_date, places, courts, court_ids, date_id, plays_short, paused
 from game where match_id is null
 union all
 select game.club_id, game.id, game.sport, game.format, lowest_level, highest_level, host_id, opened_by,
@@ -84,7 +86,7 @@ select game.club_id, game.id, game.sport, game.format, lowest_level, highest_lev
          else 'full'
        end::game_status,
        open_to_club, match.rated, category, false,
-       series_id, series_kind, series_date, places, courts, court_ids, date_id, plays_short
+       series_id, series_kind, series_date, places, courts, court_ids, date_id, plays_short, paused
 from game join match on (match.club_id, match.id) = (game.club_id, game.match_id);
 
 call announce_changes('series', 'games', about => 'array[sport]',

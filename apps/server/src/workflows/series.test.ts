@@ -64,6 +64,60 @@ test('an evening from before a change is played as planned, also on other courts
   expect(await evenings.get({ id })).toMatchObject({ style: 'americano', courts: 2 });
 });
 
+test('resuming brings back the dates from before a change, with their answers', async () => {
+  const { id, regulars, organiser, first, date, dates } = await tuesdayGroup(world, 2);
+  const { groups } = organiser.api;
+  await regulars[1].api.groups.answer({ ...first, answer: 'out' });
+  await groups.change({ ...TUESDAYS, id, firstDate: '2027-01-28', time: '20:00' });
+  const before = await dates();
+  await groups.setState({ id, state: 'paused' });
+  expect(await dates()).toEqual([]);
+  await groups.setState({ id, state: 'running' });
+  expect(await dates()).toEqual(before);
+  expect(having(await date(), 'out')).toEqual([regulars[1].id]);
+  expect(having(await date(), 'in')).toEqual([organiser.id]);
+});
+
+test('a change late in a long pause keeps the dates before it', async () => {
+  const { id, organiser, dates } = await tuesdayGroup(world, 1);
+  const { groups } = organiser.api;
+  await groups.setState({ id, state: 'paused' });
+  world.clock.set('2027-03-01T09:00:00+01:00');
+  await groups.change({ ...TUESDAYS, id, firstDate: '2027-03-18', time: '20:00' });
+  await groups.setState({ id, state: 'running' });
+  expect((await dates()).slice(0, 3)).toMatchObject([
+    { start: '2027-03-02T19:30:00+01:00' },
+    { start: '2027-03-09T19:30:00+01:00' },
+    { start: '2027-03-18T20:00:00+01:00' },
+  ]);
+});
+
+test('a skipped date cannot come back while another date has its time', async () => {
+  const { organiser, first, dates } = await tuesdayGroup(world, 1);
+  const { groups } = organiser.api;
+  const { id } = (await dates())[1];
+  await groups.setSkipped({ ...first, skipped: true });
+  await groups.move({ id, date: '2027-01-12', time: '20:00' });
+  await expect(groups.setSkipped({ ...first, skipped: false })).rejects.toMatchObject({
+    code: 'date_overlaps',
+  });
+});
+
+test('a skipped evening comes back with the way of playing that holds on its day', async () => {
+  const admin = await (await world.club()).member({ admin: true });
+  const { evenings } = admin.api;
+  const id = await planEvening(admin, { everyWeeks: 1 });
+  const { plan, seriesId, otherDates } = await evenings.get({ id });
+  const both = [{ id }, { id: otherDates.at(-1).id }];
+  for (const date of both) await evenings.setSkipped({ ...date, skipped: true });
+  await evenings.changePlan({ ...plan, id: seriesId, firstDate: '2027-01-18', style: 'toss' });
+  for (const date of both) await evenings.setSkipped({ ...date, skipped: false });
+  expect(await Promise.all(both.map((date) => evenings.get(date)))).toMatchObject([
+    { style: 'americano' },
+    { style: 'toss' },
+  ]);
+});
+
 test('an evening that began early goes on when its series is ended', async () => {
   const club = await world.club();
   const admin = await club.member({ admin: true });

@@ -16,7 +16,7 @@ export const selectEvenings = ({ db }: ClubScope) =>
     .select(['game.startsAt', 'game.endsAt', 'game.places', 'game.courts', 'game.courtIds'])
     .select(['game.lowestLevel', 'game.highestLevel', 'seriesDate', 'series.state as seriesState'])
     .select(['style', 'pointsTotal', 'roundMinutes', 'evening.category', 'singles'])
-    .select(['screenToken', 'closedAt'])
+    .select(['screenToken', 'closedAt', 'game.paused'])
     .select([
       sql<boolean>`game.status <> 'open'`.as('isOff'),
       seatsThatAre('in').as('signedUp'),

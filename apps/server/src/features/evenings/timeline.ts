@@ -112,12 +112,15 @@ export const eveningKind: SeriesKind = {
     const ids = dates.map(({ id }) => id);
     const earlier = db.selectFrom('evening').select('gameId').where('seriesId', '=', series.id);
     const firstId = (await earlier.limit(1).executeTakeFirst()) ? null : ids[0];
-    // A date that is brought back starts afresh.
-    await sql`delete from evening where game_id = any (${ids}::uuid[])`.execute(db);
+    // A date that is brought back starts afresh, with the way of playing that it had.
+    await db.deleteFrom('attendance').where('gameId', 'in', ids).execute();
+    await db.deleteFrom('eveningRound').where('gameId', 'in', ids).execute();
     await sql`
       insert into evening (game_id, announce_to, series_id, ${PLAN})
       select id, case when id = ${firstId} then 'club' else 'followers' end, series_id, ${PLAN}
-      from unnest(${ids}::uuid[]) id, evening_plan where series_id = ${series.id}`.execute(db);
+      from unnest(${ids}::uuid[]) id, evening_plan where series_id = ${series.id}
+      on conflict (club_id, game_id) do update
+        set announce_to = excluded.announce_to, reminded_for = null, closed_at = null`.execute(db);
     for (const date of dates) queueSteps(scope, date, date.id === firstId ? +now : undefined);
   },
 

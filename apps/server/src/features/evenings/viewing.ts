@@ -145,7 +145,7 @@ export async function viewEvening(scope: MemberScope, id: string): Promise<Eveni
     link: `${services.settings.publicUrl}/evening/${evening.id}`,
     screenPath: runsNight ? screenPathOf(evening, language) : null,
     otherDates: otherDates
-      .filter(({ seriesDate }) => seriesDate !== null)
+      .filter(({ seriesDate, paused }) => seriesDate !== null && !paused)
       .map((date) => describe(scope, date)),
   };
 }

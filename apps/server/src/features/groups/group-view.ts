@@ -108,6 +108,7 @@ const datesOf = (scope: MemberScope, groups: GroupRow[]) =>
   selectDates(scope, GROUP)
     .where(sql<boolean>`series_id = any (${idsOf(groups)}::uuid[])`)
     .where('seriesDate', 'is not', null)
+    .where('paused', '=', false)
     .where('endsAt', '>', scope.now)
     .orderBy('startsAt');
 

@@ -89,6 +89,7 @@ export const groupKind: SeriesKind = {
     // What somebody said for one day says nothing about another.
     if (wallTime(zone, date.startsAt).date !== wallTime(zone, before.startsAt).date)
       await db.deleteFrom('groupAnswer').where('gameId', '=', date.id).execute();
+    if (isOff(date)) return;
     await db.deleteFrom('gameSeat').where('gameId', '=', date.id).execute();
     await startAsking(scope, group, [date]);
   },

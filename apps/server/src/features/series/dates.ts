@@ -40,6 +40,17 @@ async function callOff(scope: ClubScope, kind: SeriesKind, series: Series, date:
   await kind.off?.(scope, series, date);
 }
 
+/** The date is off until its series resumes. Nobody is told. */
+export async function pauseDate(
+  scope: ClubScope,
+  kind: SeriesKind,
+  series: Series,
+  date: SeriesDate,
+) {
+  await callOff(scope, kind, series, date);
+  await scope.db.updateTable('game').set({ paused: true }).where('id', '=', date.id).execute();
+}
+
 /** The date is off, and its day is free for the series to make again. Nobody is told. */
 export async function takeOut(
   scope: ClubScope,
@@ -79,22 +90,41 @@ export async function skipDate(
   if (date.status === 'open') tellOfDate(scope, date, 'skipped');
 }
 
-/** It comes back with empty seats, since people may have made other plans. */
+/** It comes back with empty seats, since people may have made other plans. Nobody is told. */
+export async function reopenDate(scope: ClubScope, kind: SeriesKind, series: Series, id: string) {
+  const { db } = scope;
+  await db.deleteFrom('gameSeat').where('gameId', '=', id).execute();
+  await db
+    .updateTable('game')
+    .set({ status: 'open', paused: false })
+    .where('id', '=', id)
+    .execute();
+  const date = await readDate(scope, kind, id);
+  await blockCourts(scope, kind, series, date);
+  await kind.made?.(scope, series, [date]);
+}
+
+async function requireNoOverlap(
+  scope: ClubScope,
+  series: Series,
+  { id, startsAt, endsAt }: Pick<SeriesDate, 'id' | 'startsAt' | 'endsAt'>,
+) {
+  const others = (await datesToCome(scope, series)).filter((other) => other.id !== id);
+  if (others.some((other) => !isOff(other) && other.startsAt < endsAt && other.endsAt > startsAt))
+    throw new Refusal('date_overlaps');
+}
+
 export async function restoreDate(
   scope: ClubScope,
   kind: SeriesKind,
   series: Series,
   skipped: SeriesDate,
 ): Promise<void> {
-  const { id } = skipped;
   if (!isOff(skipped)) return;
   if (series.state !== 'running' || !canBeRestored(skipped, scope.now))
     throw new Refusal('date_closed');
-  await scope.db.deleteFrom('gameSeat').where('gameId', '=', id).execute();
-  await scope.db.updateTable('game').set({ status: 'open' }).where('id', '=', id).execute();
-  const date = await readDate(scope, kind, id);
-  await blockCourts(scope, kind, series, date);
-  await kind.made?.(scope, series, [date]);
+  await requireNoOverlap(scope, series, skipped);
+  await reopenDate(scope, kind, series, skipped.id);
   tellOfDate(scope, skipped, 'restored');
 }
 
@@ -111,9 +141,7 @@ export async function moveDate(
   const startsAt = requireSlot(scope, to.date, to.time, length / MINUTE);
   const endsAt = new Date(+startsAt + length);
   if (+startsAt === +date.startsAt) return;
-  const others = (await datesToCome(scope, series)).filter((other) => other.id !== date.id);
-  if (others.some((other) => !isOff(other) && other.startsAt < endsAt && other.endsAt > startsAt))
-    throw new Refusal('date_overlaps');
+  await requireNoOverlap(scope, series, { id: date.id, startsAt, endsAt });
   // A court that was booked for the usual time is not booked for this one.
   const courtIds = kind.blocksCourts ? date.courtIds : [];
   const moved = await changeDate(scope, kind, series, date, { startsAt, endsAt, courtIds });

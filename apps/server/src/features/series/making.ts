@@ -8,7 +8,14 @@ import { type ClubScope, inClub, inSystem } from '../../platform/database/scopes
 import { defineRecurringJob } from '../../platform/jobs/job';
 import { isClockAhead } from '../../platform/trusted-time';
 import { setEntry } from '../courts/manual-bookings';
-import { type Series, type SeriesDate, type SeriesKind, readSeries, selectDates } from './series';
+import {
+  type Series,
+  type SeriesDate,
+  type SeriesKind,
+  isOff,
+  readSeries,
+  selectDates,
+} from './series';
 
 /** The columns of the series' date on this day. It keeps its time on the club's clock. */
 export function dateOn({ zone }: ClubScope, series: Series, day: ClubDate) {
@@ -18,20 +25,20 @@ export function dateOn({ zone }: ClubScope, series: Series, day: ClubDate) {
   return { ...times, places, courts, courtIds, lowestLevel, highestLevel, rated };
 }
 
-/** Books a date's courts under the series' name, in place of what it had booked. */
+/** Books a date's courts under the series' name, in place of what it had booked, unless it is off. */
 export async function blockCourts(
   scope: ClubScope,
   kind: SeriesKind,
   { name }: Series,
-  { id, courtIds, startsAt, endsAt }: SeriesDate,
+  { id, status, courtIds, startsAt, endsAt }: SeriesDate,
 ): Promise<void> {
-  if (!kind.blocksCourts) return;
+  if (!kind.blocksCourts || isOff({ status })) return;
   const { date, minutes } = wallTime(scope.zone, startsAt);
   const [from, to] = [clockTime(minutes), clockTime(minutes + (+endsAt - +startsAt) / MINUTE)];
   await setEntry(scope, id, { courtIds, date, from, to, weeks: 1, note: name });
 }
 
-/** Makes those of the coming dates that do not exist yet. */
+/** Makes those of the coming dates that do not exist yet. During a pause they are made paused. */
 export async function makeDates(scope: ClubScope, kind: SeriesKind, id: string): Promise<void> {
   const { db, now, zone } = scope;
   const series = await readSeries(scope, kind, id);
@@ -40,9 +47,12 @@ export async function makeDates(scope: ClubScope, kind: SeriesKind, id: string):
   const rows = comingDates(series, wallTime(zone, now).date)
     .map((day) => ({ id: randomUUID(), seriesDate: day, ...dateOn(scope, series, day) }))
     .filter(({ startsAt }) => startsAt > now);
-  if (series.state !== 'running' || rows.length === 0) return;
+  if (series.state === 'ended' || rows.length === 0) return;
 
+  const paused = series.state === 'paused';
   const shared = {
+    paused,
+    status: paused ? ('cancelled' as const) : ('open' as const),
     seriesId: id,
     seriesKind: kind.name,
     sport,

@@ -10,7 +10,7 @@ import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { openThread, setThreadSubject } from '../chat/threads';
 import { requireFormat } from '../matches/offers';
-import { changeDate, requireSlot, takeOut } from './dates';
+import { changeDate, pauseDate, reopenDate, requireSlot, takeOut } from './dates';
 import { blockCourts, dateOn, makeDates } from './making';
 import { tellOfSeries } from './notices';
 import {
@@ -133,16 +133,12 @@ export async function changeSeries(
       await takeOut(scope, kind, series, date);
       if (!isOff(date)) upset.push(date);
     } else if (day < since) {
-      if (!isOff(date)) await blockCourts(scope, kind, series, date);
+      await blockCourts(scope, kind, series, date);
     } else {
       // A date before the earlier plan began still has the time of the plan before that.
       const columns = replan(scope, kind, series, date, newTime || day < before.firstDate);
-      if (isOff(date))
-        await scope.db.updateTable('game').set(columns).where('id', '=', date.id).execute();
-      else {
-        await changeDate(scope, kind, series, date, columns);
-        if (!sameTime(columns, date)) upset.push(date);
-      }
+      await changeDate(scope, kind, series, date, columns);
+      if (!isOff(date) && !sameTime(columns, date)) upset.push(date);
     }
   }
   await makeDates(scope, kind, id);
@@ -150,7 +146,7 @@ export async function changeSeries(
   if (upset.length > 0) await tellOfSeries(scope, series, 'changed', upset, startsAt);
 }
 
-/** Pausing and ending take the coming dates out. A date that was skipped stays skipped after a pause. */
+/** Resuming brings back the dates that the pause called off. A date that was skipped stays skipped. */
 export async function setSeriesState(
   scope: ClubScope,
   kind: SeriesKind,
@@ -160,8 +156,12 @@ export async function setSeriesState(
   if (state === series.state) return;
   if (series.state === 'ended') throw new Refusal('date_closed');
   await scope.db.updateTable('series').set({ state }).where('id', '=', series.id).execute();
-  const dates = (await datesToChange(scope, kind, series)).filter((date) => !isOff(date));
-  for (const date of dates) await takeOut(scope, kind, series, date);
+  const dates = (await datesToChange(scope, kind, series)).filter((date) =>
+    state === 'running' ? date.paused : !isOff(date),
+  );
+  for (const date of dates)
+    if (state === 'running') await reopenDate(scope, kind, series, date.id);
+    else await (state === 'paused' ? pauseDate : takeOut)(scope, kind, series, date);
   await makeDates(scope, kind, series.id);
   await tellOfSeries(scope, series, state, dates);
 }

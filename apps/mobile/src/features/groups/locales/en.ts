@@ -108,7 +108,7 @@ export const en = {
   pause: {
     label: 'Pause the group',
     title: 'Pause the group?',
-    message: 'The coming dates are off, and their answers are lost. Turns are kept.',
+    message: 'The coming dates are off until you resume. Answers and turns are kept.',
   },
   end: {
     label: 'End the group',

@@ -112,7 +112,8 @@ export const nl: typeof en = {
   pause: {
     label: 'Groep pauzeren',
     title: 'De groep pauzeren?',
-    message: 'De komende data vervallen, met hun antwoorden. De beurten blijven bewaard.',
+    message:
+      'De komende data vervallen tot je de groep hervat. Antwoorden en beurten blijven bewaard.',
   },
   end: {
     label: 'Groep opheffen',
