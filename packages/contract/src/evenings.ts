@@ -21,6 +21,7 @@ export const eveningsRefusals = {
   evening_over: 409,
   evening_not_for_you: 409,
   evening_full: 409,
+  consent_needed: 409,
 } as const;
 
 const between = (min: number, max: number) => type('number.integer').atLeast(min).atMost(max);

@@ -55,10 +55,12 @@ async function givePlace(scope: MemberScope, evening: VisibleEvening, memberId: 
   const date = await readDate(scope, eveningKind, evening.id);
   const had = stateOf(date, memberId);
   if (had === 'in') return;
+  // Only an admin may know who is a junior.
+  if (await meetsNobody(scope, memberId))
+    throw new Refusal(scope.isAdmin ? 'consent_needed' : 'player_unavailable');
   const isKnown = had || scope.isAdmin || (await withinReach(scope, [memberId])).length > 0;
   if (
     !isKnown ||
-    (await meetsNobody(scope, memberId)) ||
     !(await canPlayTogether(scope, evening.sport, [memberId]))
   )
     throw new Refusal('player_unavailable');

@@ -136,7 +136,8 @@ test('it says why somebody cannot sign up, and an organiser can overrule its ter
   }
   await refused(busy.api.evenings.join({ id }), 'you_are_busy');
   await refused(man.api.evenings.join({ id, memberId: beginner.id }), 'organisers_only');
-  for (const { id: memberId } of [busy, junior, padeller])
+  await refused(admin.api.evenings.join({ id, memberId: junior.id }), 'consent_needed');
+  for (const { id: memberId } of [busy, padeller])
     await refused(admin.api.evenings.join({ id, memberId }), 'player_unavailable');
   await admin.api.evenings.join({ id, memberId: beginner.id });
   expect(await beginner.api.evenings.get({ id })).toMatchObject({ mine: 'signedUp', barred: null });

@@ -169,6 +169,7 @@ export const en = {
   refusals: {
     evening_over: 'This evening is over',
     evening_not_for_you: 'You cannot sign up for this evening',
+    consent_needed: "This member can't be drawn yet. A junior first needs a guardian's consent.",
     evening_full: 'All places are taken. An organiser can still add you.',
     evening_not_open: 'This can be done from an hour before the start',
     too_many_players: 'An evening has {{limit}} players at most',
