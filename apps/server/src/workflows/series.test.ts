@@ -2,6 +2,7 @@
 import { expect, test } from 'vitest';
 import { addCourt } from '../features/courts/testing';
 import { checkIn, drawNext, planEvening } from '../features/evenings/testing';
+import { hostGame } from '../features/games/testing';
 import { having, ids, tuesdayGroup } from '../features/groups/scene-testing';
 import { TUESDAYS } from '../features/groups/testing';
 import { makeJunior } from '../features/members/reach-testing';
@@ -116,6 +117,46 @@ test('a skipped evening comes back with the way of playing that holds on its day
     { style: 'americano' },
     { style: 'toss' },
   ]);
+});
+
+test('a regular is taken by their group again as soon as another seat stops clashing', async () => {
+  const { club, organiser, clubmate, first } = await tuesdayGroup(world, 1);
+  const { games, groups, evenings } = organiser.api;
+  const admin = await club.member({ admin: true });
+  const start = '2027-01-12T20:00:00+01:00';
+  const takenBy = () =>
+    club.act(({ db }) =>
+      db
+        .selectFrom('occupation')
+        .select('planId as id')
+        .where('memberId', '=', organiser.id)
+        .where('startsAt', '<=', new Date(start))
+        .execute(),
+    );
+  const joinGame = async () => {
+    const id = await hostGame(clubmate, start);
+    await games.join({ id });
+    return id;
+  };
+  const joinEvening = async () => {
+    const id = await planEvening(admin, { firstDate: '2027-01-12' });
+    await evenings.join({ id });
+    return id;
+  };
+  const ways = [
+    [joinGame, (id) => games.leave({ id }).then(() => clubmate.api.games.cancel({ id }))],
+    [joinGame, (id) => clubmate.api.games.cancel({ id })],
+    [joinEvening, (id) => evenings.leave({ id })],
+    [joinEvening, (id) => admin.api.evenings.setSkipped({ id, skipped: true })],
+  ];
+  for (const [takeSeat, loseSeat] of ways) {
+    await groups.answer({ ...first, answer: 'out' });
+    const id = await takeSeat();
+    await club.act(({ db }) => db.deleteFrom('groupAnswer').execute());
+    expect(await takenBy()).toEqual([{ id }]);
+    await loseSeat(id);
+    expect(await takenBy()).toEqual([first]);
+  }
 });
 
 test('an evening that began early goes on when its series is ended', async () => {

@@ -59,10 +59,7 @@ async function givePlace(scope: MemberScope, evening: VisibleEvening, memberId: 
   if (await meetsNobody(scope, memberId))
     throw new Refusal(scope.isAdmin ? 'consent_needed' : 'player_unavailable');
   const isKnown = had || scope.isAdmin || (await withinReach(scope, [memberId])).length > 0;
-  if (
-    !isKnown ||
-    !(await canPlayTogether(scope, evening.sport, [memberId]))
-  )
+  if (!isKnown || !(await canPlayTogether(scope, evening.sport, [memberId])))
     throw new Refusal('player_unavailable');
   if ((await occupiedAmong(scope, [memberId], seatIn(date))).length > 0)
     throw new Refusal('player_unavailable');

@@ -11,6 +11,7 @@ import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { requireOpen } from '../../platform/may-do';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
 import { openThread, setThreadSubject } from '../chat/threads';
+import { raiseSeatsFreed } from '../matches/life/events';
 import { occupiedAmong } from '../matches/occupied';
 import { requireFormat, requireStarts } from '../matches/offers';
 import { limitRate } from '../members/rate-limits';
@@ -162,6 +163,7 @@ export async function editGame(scope: MemberScope, edits: GameEdits): Promise<vo
   }
   await settleSeats(scope, id);
   await reviewGameAt(scope, id, now);
+  await raiseSeatsFreed(scope, idsOf(players));
 }
 
 /** Invitations had no limit while nobody else could take their seats, so their time starts now. */

@@ -3,6 +3,7 @@ import type { NamedPlayer } from '@clubmatch/contract/games';
 import { isRepeat } from '../../platform/client-ids';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
+import { raiseSeatsFreed } from '../matches/life/events';
 import { dropOut } from '../matches/life/lineup';
 import { occupiedAmong } from '../matches/occupied';
 import { mayName } from '../members/clubmates';
@@ -81,6 +82,7 @@ export async function removePlayer(scope: MemberScope, id: string, memberId: str
   await giveUpSeats(scope, game, [memberId], 'removed');
   tell(scope, game, state === 'asking' ? 'notLetIn' : 'removed', [memberId]);
   await settleSeats(scope, id);
+  if (state === 'in') await raiseSeatsFreed(scope, [memberId]);
   await reviewGameAt(scope, id, scope.now);
 }
 

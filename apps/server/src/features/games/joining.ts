@@ -2,7 +2,7 @@ import type { NamedPlayer } from '@clubmatch/contract/games';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { requireOpen } from '../../platform/may-do';
 import { notFound } from '../../platform/refusal';
-import { loadMatch } from '../matches/life/events';
+import { loadMatch, raiseSeatsFreed } from '../matches/life/events';
 import { dropOut } from '../matches/life/lineup';
 import { readMatchFor } from '../matches/own-matches';
 import { gameRefusals, readVisibleGame } from './actions';
@@ -57,6 +57,7 @@ export async function removeFromGame(
   tell(scope, before, why, others);
   const game = await settleSeats(scope, before.id);
   if (game.status === 'open') await reviewGameAt(scope, game.id, scope.now);
+  if (state === 'in') await raiseSeatsFreed(scope, [memberId]);
 }
 
 /** A substitute who is named is invited first, so that the seat is never free for anybody else. */

@@ -1,7 +1,7 @@
 /** The single steps by which seats change hands. `settleSeats` takes them in order. */
 import type { ClubScope } from '../../platform/database/scopes';
 import { joinThread, leaveThread } from '../chat/membership';
-import type { ActingScope } from '../matches/life/events';
+import { type ActingScope, raiseSeatsFreed } from '../matches/life/events';
 import { substitute } from '../matches/life/lineup';
 import { callOffMatch } from '../matches/life/schedule';
 import { occupiedAmong } from '../matches/occupied';
@@ -161,4 +161,5 @@ export async function endGame(scope: ClubScope, game: GameRow, status: 'lapsed' 
     involved.map(({ person }) => person.id),
   );
   await endRequests(scope, game);
+  await raiseSeatsFreed(scope, idsOf(seatingOf(game, scope.now).players));
 }

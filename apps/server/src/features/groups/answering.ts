@@ -7,7 +7,7 @@ import { settleSeats } from '../games/seating';
 import { endGame } from '../games/seats';
 import { moveDate, restoreDate, skipDate } from '../series/dates';
 import { isOff, requireOrganiser } from '../series/series';
-import { applyAnswers, ofDates } from './answers';
+import { applyAnswers, ofDates, ofMembers } from './answers';
 import { leaveCourts, playersOn } from './courts';
 import { type DateFacts, answerOf, courtOf, dateRefusals, readOwnDate } from './date-view';
 import { groupKind } from './kind';
@@ -39,6 +39,8 @@ export async function answerDate(scope: MemberScope, id: string, answer: 'in' | 
   if (facts.date.status === 'open') await applyAnswers(scope, ofDates([{ id }]));
   else if (answer === 'out') await leaveCourts(scope, facts.courts, memberId);
   else if (!holds) await waitForCourts(scope, facts);
+  // They may be in by default in another group at this time.
+  if (answer === 'out') await applyAnswers(scope, ofMembers([memberId]));
 }
 
 /** Any player of the short court decides for all of them. A substitute stays welcome. */

@@ -34,6 +34,8 @@ export const groups: MatchSubscriber = {
 
   moved: answerAgain,
 
+  seatsFreed: (scope, memberIds) => applyAnswers(scope, ofMembers(memberIds)),
+
   async calledOff(scope, event) {
     const { match } = event;
     if (match.endsAt <= scope.now) return;

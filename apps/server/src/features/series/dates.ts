@@ -5,7 +5,9 @@ import { instantAt } from '@clubmatch/domain/zone';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
 import { setEntry } from '../courts/manual-bookings';
+import { idsOf, seatingOf } from '../games/game';
 import { settleSeats } from '../games/seating';
+import { raiseSeatsFreed } from '../matches/life/events';
 import { blockCourts, type dateOn } from './making';
 import { tellOfDate } from './notices';
 import {
@@ -38,6 +40,7 @@ async function callOff(scope: ClubScope, kind: SeriesKind, series: Series, date:
   await scope.db.updateTable('game').set({ status: 'cancelled' }).where('id', '=', id).execute();
   if (kind.blocksCourts) await setEntry(scope, id, null);
   await kind.off?.(scope, series, date);
+  await raiseSeatsFreed(scope, idsOf(seatingOf(date, scope.now).players));
 }
 
 /** The date is off until its series resumes. Nobody is told. */
@@ -75,6 +78,8 @@ export async function changeDate(
   await blockCourts(scope, kind, series, date);
   await kind.changed?.(scope, series, date, before);
   await settleSeats(scope, date.id);
+  if (+date.startsAt !== +before.startsAt || +date.endsAt !== +before.endsAt)
+    await raiseSeatsFreed(scope, idsOf(seatingOf(before, scope.now).players));
   return date;
 }
 

@@ -3,6 +3,7 @@ import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
 import { seatIn, seatingOf, setSeats, stateOf, takesPlayers } from '../games/game';
 import { settleGamesAround, settleSeats } from '../games/seating';
+import { raiseSeatsFreed } from '../matches/life/events';
 import { occupiedAmong } from '../matches/occupied';
 import type { SeriesDate } from './series';
 
@@ -23,4 +24,5 @@ export async function takePlace(scope: ClubScope, date: SeriesDate, memberId: st
 export async function givePlaceUp(scope: ClubScope, date: { id: string }, memberId: string) {
   await setSeats(scope, date.id, [memberId], 'out');
   await settleSeats(scope, date.id);
+  await raiseSeatsFreed(scope, [memberId]);
 }

@@ -171,7 +171,8 @@ export const nl: typeof en = {
   refusals: {
     evening_over: 'Deze avond is afgelopen',
     evening_not_for_you: 'Voor deze avond kun je je niet opgeven',
-    consent_needed: 'Dit lid kan nog niet worden ingedeeld. Een jeugdlid heeft eerst toestemming van een ouder nodig.',
+    consent_needed:
+      'Dit lid kan nog niet worden ingedeeld. Een jeugdlid heeft eerst toestemming van een ouder nodig.',
     evening_full: 'Alle plekken zijn bezet. Een organisator kan je wel toevoegen.',
     evening_not_open: 'Dit kan vanaf een uur voor de start',
     too_many_players: 'Een avond heeft hoogstens {{limit}} spelers',

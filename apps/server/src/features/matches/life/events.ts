@@ -60,8 +60,13 @@ interface Details {
 
 export type MatchEvent<Type extends keyof Details> = Details[Type] & { match: MatchState };
 
-export type MatchSubscriber = {
+type MatchListener = {
   [Type in keyof Details]?: (scope: ActingScope, event: MatchEvent<Type>) => unknown;
+};
+
+export type MatchSubscriber = MatchListener & {
+  /** These members' time may have come free, because they lost a seat in a game that is no match. */
+  seatsFreed?: (scope: ClubScope, memberIds: string[]) => unknown;
 };
 
 const subscribers = new WeakMap<Services, MatchSubscriber[]>();
@@ -71,6 +76,17 @@ export function subscribeToMatches(services: Services, list: MatchSubscriber[]):
   subscribers.set(services, list);
 }
 
+function subscribersIn({ services }: ClubScope): MatchSubscriber[] {
+  const list = subscribers.get(services);
+  if (!list) throw new Error('This process has not called subscribeToMatches.');
+  return list;
+}
+
+export async function raiseSeatsFreed(scope: ClubScope, memberIds: string[]): Promise<void> {
+  if (memberIds.length === 0) return;
+  for (const subscriber of subscribersIn(scope)) await subscriber.seatsFreed?.(scope, memberIds);
+}
+
 /** A subscriber that throws rolls the change back. */
 export async function raise<Type extends keyof Details>(
   scope: ActingScope,
@@ -78,8 +94,7 @@ export async function raise<Type extends keyof Details>(
   matchId: string,
   details: Details[Type],
 ): Promise<void> {
-  const list = subscribers.get(scope.services);
-  if (!list) throw new Error('This process has not called subscribeToMatches.');
   const event = { ...details, match: await loadMatch(scope, matchId) };
+  const list: MatchListener[] = subscribersIn(scope);
   for (const subscriber of list) await subscriber[type]?.(scope, event);
 }
