@@ -10,6 +10,7 @@ const FORMULA = /^'*[=+\-@\t\r\n]/;
 const SPELLING = {
   nl: {
     titles: ['Bondsnummer', 'Naam', 'E-mail', 'Geboortedatum', 'Actief'],
+    lastDay: 'Einddatum',
     gender: 'Geslacht',
     tennisSingles: 'Speelsterkte tennis enkel',
     tennisDoubles: 'Speelsterkte tennis dubbel',
@@ -25,6 +26,7 @@ const SPELLING = {
   },
   en: {
     titles: ['Federation number', 'Name', 'Email', 'Birth date', 'Active'],
+    lastDay: 'End date',
     gender: 'Gender',
     tennisSingles: 'Tennis singles rating',
     tennisDoubles: 'Tennis doubles rating',
@@ -45,16 +47,16 @@ export async function exportMembers(scope: ClubScope, language: Language): Promi
   const spelling = SPELLING[language];
   const entries = await loadEntries(scope);
   const rated = LIST_RATINGS.filter((field) => entries.some(({ ratings }) => ratings[field]));
-  const hasGenders = entries.some(({ gender }) => gender);
-  const extras = hasGenders ? (['gender', ...rated] as const) : rated;
+  const known = (['lastDay', 'gender'] as const).filter((field) => entries.some((entry) => entry[field]));
+  const extras = [...known, ...rated];
   const fields = [...spelling.titles, ...extras.map((field) => spelling[field])];
-  const data = entries.map(({ number, name, email, birthDate, active, gender, ratings }) => [
+  const data = entries.map(({ number, name, email, birthDate, active, lastDay, gender, ratings }) => [
     number,
     name,
     email,
     birthDate,
     active ? spelling.yes : spelling.no,
-    ...(hasGenders ? [gender && spelling[gender]] : []),
+    ...known.map((field) => (field === 'lastDay' ? lastDay : gender && spelling[gender])),
     ...rated.map((field) => ratings[field]?.toString().replace('.', spelling.decimalSign)),
   ]);
   // Every value is quoted, so that a spreadsheet that expects the other separator splits none.

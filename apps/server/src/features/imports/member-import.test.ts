@@ -98,11 +98,12 @@ test.each(['nl', 'en'] as const)(
     );
     await imports.importMembers(upload(['number\tname\tdob\tactive', ...rows].join('\n')));
     await imports.importMembers(
-      upload('number;name;gender;padel rating\n01234561;@SUM(A1);V;6,25'),
+      upload('number;name;gender;padel rating;end date\n01234561;@SUM(A1);V;6,25;2040-03-04'),
     );
 
     const { csv } = await imports.exportMembers({ language });
     expect(csv).toContain(`"'=1+1"`);
+    expect(csv).toContain('"2040-03-04"');
     expect(csv).toMatch(/"[VF]"."6.25"/);
     expect(csv).not.toMatch(/"[=+\-@]/);
     expect(await imports.previewMembers(upload(csv))).toMatchObject({
