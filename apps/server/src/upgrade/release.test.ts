@@ -8,6 +8,7 @@ import { openMailbox } from '../platform/mail/testing';
 import { createTestDatabase } from '../testing/database';
 import { apiAt } from '../testing/scenario';
 import { movableClock, startTestServer } from '../testing/test-server';
+import { letPass } from '../workflows/testing';
 import { fixture, readFixture, unexplainedDifferences } from './release.testing';
 
 const { now, members, secrets, sentBefore, calendar } = readFixture('seen.json.gz');
@@ -90,8 +91,7 @@ describe.each(Object.keys(ways))('%s', (way) => {
         db.selectFrom('job').select(['id', 'kind']).where('recurring', '=', false).execute(),
       );
     const before = (await waiting()).map(({ id }) => id);
-    server.clock.set('2027-02-01T09:00:00+01:00');
-    await server.jobs.runDue();
+    await letPass(server, Date.parse('2027-02-01T09:00:00+01:00') - +server.clock.now());
     expect((await waiting()).filter(({ id }) => before.includes(id))).toEqual([]);
     expect((await as('sanne').results.get({ id: match.id })).status).toBe('confirmed');
   });

@@ -29,3 +29,13 @@ test('a clock that is years ahead for a moment confirms no result, and ends or m
   await letPass(world, 4 * DAY);
   expect((await statuses()).matches).toEqual([{ status: 'confirmed' }]);
 });
+
+test('a clock that is a month ahead confirms no result', async () => {
+  const club = await world.club();
+  await reportedMatch(await club.member(), await club.member());
+  await letPass(world, 0);
+  world.clock.advance(30 * DAY);
+  await world.jobs.runDue();
+  const matches = await club.act(({ db }) => db.selectFrom('match').select('status').execute());
+  expect(matches).toEqual([{ status: 'awaiting_confirmation' }]);
+});

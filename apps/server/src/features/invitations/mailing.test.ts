@@ -185,3 +185,11 @@ test('sending keeps to the limit, shows refusals, and can be stopped', async () 
   await admin.api.members.edit({ federationNo: numbers[0], ...corrected });
   expect(await api.mailing()).toMatchObject({ waiting: 0, undelivered: 0, toInvite: 2 });
 });
+
+test('invitations that were queued while the clock was ahead go out when it is back', async () => {
+  const { api } = await clubWith({ email: 'early@example.org' });
+  world.clock.advance(400 * DAY);
+  await api.send(DRAFT);
+  world.clock.advance(-400 * DAY);
+  expect(await mailsOfNextRun()).toMatchObject([{ to: 'early@example.org' }]);
+});

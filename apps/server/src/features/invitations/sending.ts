@@ -1,6 +1,6 @@
 /** Mails the club's invitations that are waiting: a few each minute, and each address at most once. */
 import type { InvitationForm } from '@clubmatch/contract/invitations';
-import { HOUR, MINUTE } from '@clubmatch/domain/dates';
+import { DAY, HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
 import { type ClubScope, type Scope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineJob, defineRecurringJob } from '../../platform/jobs/job';
@@ -16,6 +16,9 @@ const MOST_TRIES = 12;
 const MOST_FAILURES = 3;
 
 const retryDelay = (tries: number) => Math.min(2 ** tries * 2 * MINUTE, 6 * HOUR);
+
+/** No try is put off for a day, so a later time was set while the clock was ahead. */
+const isDue = (now: Date) => sql<boolean>`(due_at <= ${now} or due_at > ${new Date(+now + DAY)})`;
 
 interface Address {
   clubId: string;
@@ -35,7 +38,7 @@ async function dueAddresses({ db, now, services }: Scope): Promise<Address[]> {
     .selectFrom('clubInvitation')
     .select(['clubId', 'address'])
     .where('state', '=', sql.lit('waiting'))
-    .where('dueAt', '<=', now)
+    .where(isDue(now))
     .orderBy('dueAt')
     .orderBy('federationNo')
     .limit(Math.max(0, Math.min(Math.ceil(perHour / 60), perHour - tried)))
@@ -50,7 +53,7 @@ async function takeLetter(scope: ClubScope, address: Buffer) {
     .set({ tries: sql`tries + 1`, triedAt: now, dueAt: new Date(+now + retryDelay(1)) })
     .where('address', '=', address)
     .where('state', '=', 'waiting')
-    .where('dueAt', '<=', now)
+    .where(isDue(now))
     .returning(['federationNo', 'isReminder', 'tries'])
     .execute();
   if (taken.length === 0) return undefined;

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { type ClubScope, type Scope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineJob, defineRecurringJob } from '../../platform/jobs/job';
 import { confirmOverdue, dropResult } from '../matches/life/outcome';
-import { isClockAhead, trustedNow } from '../../platform/trusted-time';
+import { trustedNow } from '../../platform/trusted-time';
 import { tellOfDeadline } from './notices';
 import { readResult } from './read';
 
@@ -15,7 +15,10 @@ const autoConfirm = defineRecurringJob('confirm-results', MINUTE, async (service
   const clubs = await inSystem(services, ({ db, now }) =>
     db.selectFrom('result').select('clubId').distinct().where('confirmsAt', '<=', now).execute(),
   );
-  if (clubs.length === 0 || (await isClockAhead(services))) return;
+  if (clubs.length === 0) return;
+  // The trusted time stands still after a jump of the clock, and nothing is confirmed until it moves.
+  const now = services.now();
+  if ((await trustedNow(services)) < now) return;
   for (const { clubId } of clubs) {
     let confirmed;
     do confirmed = await inClub(services, clubId, 'write', (scope) => confirmOverdue(scope, BATCH));

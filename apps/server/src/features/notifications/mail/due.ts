@@ -5,7 +5,7 @@ import type { Scope } from '../../../platform/database/scopes';
 import { noticeTypeNamed } from '../notice-types';
 import { savePreference } from './preferences';
 import { type MemberKey, readRecipients } from './recipients';
-import { mayMail, ofLastDay } from './timing';
+import { isDue, latestMailTime, mayMail, ofLastDay } from './timing';
 
 export interface MailOrder extends MemberKey {
   noticeIds: string[];
@@ -16,7 +16,7 @@ export const membersWithDueMail = ({ db, now }: Scope) =>
   db
     .selectFrom('notice')
     .select(['clubId', sql<string[]>`array_agg(distinct member_id)`.as('memberIds')])
-    .where('mailAt', '<=', now)
+    .where((row) => row('mailAt', '<=', now).or('mailAt', '>', latestMailTime(now)))
     .groupBy('clubId')
     .execute();
 
@@ -58,7 +58,7 @@ export async function takeDueMail(scope: Scope, clubId: string, memberIds: strin
     );
     const holdsCancellation = wanted.some((notice) => endsPlanSoon(notice, now));
     if (
-      wanted.some(({ mailAt }) => mailAt <= now) &&
+      wanted.some(({ mailAt }) => isDue(mailAt, now)) &&
       mayMail(recentMails, now, holdsCancellation)
     ) {
       const times = JSON.stringify([...ofLastDay(recentMails, now), +now]);
@@ -66,7 +66,7 @@ export async function takeDueMail(scope: Scope, clubId: string, memberIds: strin
       orders.push({ clubId, memberId, noticeIds: wanted.map(({ id }) => id) });
       decided.push(...wanted);
     }
-    decided.push(...waiting.filter((notice) => notice.mailAt <= now && !wanted.includes(notice)));
+    decided.push(...waiting.filter((notice) => isDue(notice.mailAt, now) && !wanted.includes(notice)));
   }
   await db
     .updateTable('notice')

@@ -31,10 +31,18 @@ export function mailTime(occasion: Occasion, now: Date, zone: string): Date {
   return new Date(next ?? instantAt(zone, addDays(date, 1), MORNING_BUNDLE));
 }
 
-export const ofLastDay = (mails: number[], now: Date) => mails.filter((at) => at > +now - DAY);
+/** No mail waits this long, so a later time was set while the clock was ahead. */
+export const latestMailTime = (now: Date) => new Date(+now + DAY);
+
+export const isDue = (mailAt: Date, now: Date) => mailAt <= now || mailAt > latestMailTime(now);
+
+/** It leaves out what a clock that was ahead has put in the future. Servers' clocks differ a little. */
+export const ofLastDay = (mails: number[], now: Date) =>
+  mails.filter((at) => at > +now - DAY && at < +now + LEAST_GAP);
 
 /** Whether a member who was mailed at these times may get another mail now. */
 export function mayMail(mails: number[], now: Date, holdsCancellation: boolean): boolean {
   const most = holdsCancellation ? MOST_A_DAY_WITH_CANCELLATIONS : MOST_A_DAY;
-  return ofLastDay(mails, now).length < most && mails.every((at) => at <= +now - LEAST_GAP);
+  const recent = ofLastDay(mails, now);
+  return recent.length < most && recent.every((at) => at <= +now - LEAST_GAP);
 }
