@@ -9,7 +9,7 @@ import { sendMail } from '../../platform/mail/mailer';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { defineThrottle } from '../../platform/throttle';
-import { takeOverIfUnconfirmed } from './mailbox-owner';
+import { accountAt, handToMailboxOwner } from './mailbox-owner';
 import { signInMail } from './mails';
 import type { MailOrder } from './password-reset';
 import { type Grant, type Visitor, newToken, openSession } from './sessions';
@@ -18,12 +18,9 @@ import { hashCode, newCode } from './short-codes';
 const guesses = defineThrottle('sign-in code guesses', { tries: 10, per: 15 * MINUTE });
 
 /** Undefined if no account has this address. */
-export async function makeSignInSecrets({ db, now, services }: Scope, email: string) {
-  const account = await db
-    .selectFrom('account')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
+export async function makeSignInSecrets(scope: Scope, email: string) {
+  const { db, now, services } = scope;
+  const account = await accountAt(scope, email);
   if (!account) return undefined;
   const [token, code] = [newToken(), newCode()];
   await db
@@ -35,7 +32,8 @@ export async function makeSignInSecrets({ db, now, services }: Scope, email: str
       expiresAt: new Date(now.getTime() + SIGN_IN_MAIL_LIFETIME),
     })
     .execute();
-  return { code, link: `${services.settings.publicUrl}/sign-in-link?token=${token}` };
+  const link = `${services.settings.publicUrl}/sign-in-link?token=${token}`;
+  return { code, link, shutsOthersOut: !account.isOwners };
 }
 
 /** As for a reset link, the job makes the secrets and looks the account up. */
@@ -62,14 +60,15 @@ export async function signInByMail(
         ? mails.where('codeHash', '=', hashCode(email, code ?? ''))
         : mails.where('tokenHash', '=', digest(token ?? ''))
     ).executeTakeFirstOrThrow(() => new Refusal(email ? 'wrong_claim_code' : 'reset_link_expired'));
-    await takeOverIfUnconfirmed(scope, accountId);
     // A new address voids these mails, so this one reached the address that the account has now.
-    const account = await db
-      .updateTable('account')
-      .set((row) => ({ provedEmail: row.ref('email') }))
+    const reached = await db
+      .selectFrom('account')
+      .select('email')
       .where('id', '=', accountId)
-      .returning(['id', 'passwordHash'])
+      .forUpdate()
       .executeTakeFirstOrThrow();
+    const account = await handToMailboxOwner(scope, reached.email);
+    if (!account) throw new Refusal('reset_link_expired');
     if (email) await guesses.forget(scope, email);
     return openSession(scope, account, visitor);
   });

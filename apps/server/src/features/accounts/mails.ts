@@ -35,18 +35,32 @@ export const claimCodeMail = (
     },
   });
 
-export const signInMail = (language: Language, { code, link }: { code: string; link: string }) =>
+const OTHERS_SHUT_OUT = {
+  en: 'This is your first sign-in by e-mail. So that only you have access, it signs out other devices and removes any password. Your profile and matches stay, and you can choose a password under Account.',
+  nl: 'Je logt voor het eerst in via e-mail. Zodat alleen jij toegang hebt, worden andere apparaten uitgelogd en vervalt een eventueel wachtwoord. Je profiel en wedstrijden blijven, en onder Account kun je een wachtwoord kiezen.',
+};
+
+export const signInMail = (
+  language: Language,
+  { code, link, shutsOthersOut }: { code: string; link: string; shutsOthersOut: boolean },
+) =>
   oneCard(language, {
     en: {
       title: 'Sign in to Clubmatch',
-      paragraphs: ['Enter this code in Clubmatch, or use the link to sign in on this device.'],
+      paragraphs: [
+        'Enter this code in Clubmatch, or use the link to sign in on this device.',
+        ...(shutsOthersOut ? [OTHERS_SHUT_OUT.en] : []),
+      ],
       code,
       button: { label: 'Sign in', url: link },
       note: `It works once, for ${SIGN_IN_MINUTES} minutes. Give the code to nobody. Didn't ask for it? Then do nothing.`,
     },
     nl: {
       title: 'Inloggen bij Clubmatch',
-      paragraphs: ['Vul deze code in Clubmatch in, of log met de link in op dit apparaat.'],
+      paragraphs: [
+        'Vul deze code in Clubmatch in, of log met de link in op dit apparaat.',
+        ...(shutsOthersOut ? [OTHERS_SHUT_OUT.nl] : []),
+      ],
       code,
       button: { label: 'Inloggen', url: link },
       note: `Dit werkt één keer, ${SIGN_IN_MINUTES} minuten lang. Geef de code aan niemand. Niet om gevraagd? Dan hoef je niets te doen.`,

@@ -1,7 +1,10 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { inSystem } from '../../platform/database/scopes';
 import { openMailbox } from '../../platform/mail/testing';
+import { apiAt } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
-import { linksIn } from '../notifications/mail/testing';
+import { linksIn, listAddress, press } from '../notifications/mail/testing';
+import { makeResetLink, resetPassword } from './password-reset';
 import { PASSWORD, putOnList, registerAs, registerInvited, signInAs } from './testing';
 
 const mailbox = await openMailbox();
@@ -106,3 +109,50 @@ test('whoever only typed an address loses the account when its reader adds a mem
   await expect(stranger.api.accounts.get()).rejects.toEqual(refusedAs('signed_out'));
   await expect(signInAs(world, email)).rejects.toEqual(refusedAs('wrong_credentials'));
 });
+
+async function signInByMail(email: string) {
+  await world.stranger.accounts.requestSignInMail({ email, language: 'en' });
+  const { text } = await lastMail();
+  const proof = { email, code: CODE.exec(text)[0], device: 'phone' };
+  const { accessToken } = await world.stranger.accounts.signInByMail(proof);
+  return { api: apiAt(world.url, async () => accessToken), warned: text.includes('signs out') };
+}
+
+test.each([
+  ['with a confirmed member', PASSWORD],
+  ['whose confirmation link its reader pressed', undefined],
+])('the first sign-in by mail shuts others out of an account %s', async (_, password) => {
+  const club = await world.club();
+  const email = `${club.id}@example.org`;
+  const first = await registerInvited(world, club, await putOnList(club), { email, password });
+  if (!password) await press(world, linksIn(await lastMail(), 'prove-address')[0], /./);
+  const { id } = await first.api.members.me();
+
+  const { api, warned } = await signInByMail(email);
+  expect(warned).toBe(true);
+  expect(await api.members.me()).toMatchObject({ id, confirmed: true });
+  await expect(first.api.accounts.get()).rejects.toEqual(refusedAs('signed_out'));
+  await expect(signInAs(world, email)).rejects.toEqual(refusedAs('wrong_credentials'));
+
+  await api.accounts.changePassword({ password: await codeFor(email), newPassword: PASSWORD });
+  expect(await signInByMail(email)).toMatchObject({ warned: false });
+  expect(await api.accounts.get()).toMatchObject({ hasPassword: true });
+});
+
+test.each(['is on the list', 'had its password reset'])(
+  'an address that %s keeps its password and sign-ins',
+  async (how) => {
+    const club = await world.club();
+    const email = `${club.id}@example.org`;
+    const federationNo = await putOnList(club);
+    await registerInvited(world, club, federationNo, { email });
+    if (how === 'is on the list') await listAddress(club, { federationNo, email });
+    else {
+      const link = await inSystem(world.services, (scope) => makeResetLink(scope, email));
+      await resetPassword(world.services, link.split('token=')[1], PASSWORD);
+    }
+    const phone = await signInAs(world, email);
+    expect(await signInByMail(email)).toMatchObject({ warned: false });
+    expect(await phone.api.accounts.get()).toMatchObject({ hasPassword: true });
+  },
+);

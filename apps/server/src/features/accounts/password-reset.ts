@@ -8,6 +8,7 @@ import { canMail, sendMail } from '../../platform/mail/mailer';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { defineThrottle } from '../../platform/throttle';
+import { markProved } from './mailbox-owner';
 import { resetMail } from './mails';
 import { failuresOfAccount, hashPassword } from './passwords';
 import { newToken } from './sessions';
@@ -94,6 +95,7 @@ export async function resetPassword(services: Services, token: string, password:
     await ownerOf(scope, token);
     await voidMailedLinks(scope, accountId);
     await db.deleteFrom('session').where('accountId', '=', accountId).execute();
+    await markProved(scope, accountId, account.email);
     await failuresOfAccount.forget(scope, account.email);
     return account;
   });

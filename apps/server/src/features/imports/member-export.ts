@@ -47,18 +47,22 @@ export async function exportMembers(scope: ClubScope, language: Language): Promi
   const spelling = SPELLING[language];
   const entries = await loadEntries(scope);
   const rated = LIST_RATINGS.filter((field) => entries.some(({ ratings }) => ratings[field]));
-  const known = (['lastDay', 'gender'] as const).filter((field) => entries.some((entry) => entry[field]));
+  const known = (['lastDay', 'gender'] as const).filter((field) =>
+    entries.some((entry) => entry[field]),
+  );
   const extras = [...known, ...rated];
   const fields = [...spelling.titles, ...extras.map((field) => spelling[field])];
-  const data = entries.map(({ number, name, email, birthDate, active, lastDay, gender, ratings }) => [
-    number,
-    name,
-    email,
-    birthDate,
-    active ? spelling.yes : spelling.no,
-    ...known.map((field) => (field === 'lastDay' ? lastDay : gender && spelling[gender])),
-    ...rated.map((field) => ratings[field]?.toString().replace('.', spelling.decimalSign)),
-  ]);
+  const data = entries.map(
+    ({ number, name, email, birthDate, active, lastDay, gender, ratings }) => [
+      number,
+      name,
+      email,
+      birthDate,
+      active ? spelling.yes : spelling.no,
+      ...known.map((field) => (field === 'lastDay' ? lastDay : gender && spelling[gender])),
+      ...rated.map((field) => ratings[field]?.toString().replace('.', spelling.decimalSign)),
+    ],
+  );
   // Every value is quoted, so that a spreadsheet that expects the other separator splits none.
   const options = { delimiter: spelling.delimiter, escapeFormulae: FORMULA, quotes: true };
   // Without the byte order mark Excel does not take the file for UTF-8.

@@ -11,10 +11,13 @@ import {
   openPage,
   press,
 } from '../../features/notifications/mail/testing';
+import { savePreference } from '../../features/notifications/mail/preferences';
 import { MOST_A_DAY } from '../../features/notifications/mail/timing';
 import { defineNotice, notify } from '../../features/notifications/notices';
 import { givePhones } from '../../features/notifications/testing';
+import { inSystem } from '../../platform/database/scopes';
 import { openMailbox } from '../../platform/mail/testing';
+import { apiAt } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 
 const mailbox = await openMailbox();
@@ -93,8 +96,9 @@ test('signing in by mail proves the address too', async () => {
   const { daan } = await pair({ listed: false });
   await world.stranger.accounts.requestSignInMail({ email: daan.email, language: 'en' });
   const [, token] = /token=(\S+)/.exec((await mailsTo(daan))[0].text);
-  await world.stranger.accounts.signInByMail({ token, device: 'phone' });
-  expect(await daan.api.notifications.mail()).toMatchObject({ to: 'own' });
+  const { accessToken } = await world.stranger.accounts.signInByMail({ token, device: 'phone' });
+  const api = apiAt(world.url, async () => accessToken);
+  expect(await api.notifications.mail()).toMatchObject({ to: 'own' });
 });
 
 test('what was seen or answered in the app is not mailed', async () => {
@@ -210,4 +214,23 @@ test('a mail to an address that a household shares says whom it is for', async (
   expect(await subjectsFor(daan)).toEqual([
     'New challenge: Sanne de Vries challenges you. · for Daan Bakker',
   ]);
+});
+
+test('what was mailed or timed while the clock was ahead holds up no mail when it is back', async () => {
+  const { club, sanne, daan } = await pair();
+  await challenge(sanne, daan, [inDays(5)]);
+  const ahead = +world.clock.now() + 400 * DAY;
+  await inSystem(world.services, async (scope) => {
+    await scope.db
+      .updateTable('notice')
+      .set({ mailAt: new Date(ahead) })
+      .where('memberId', '=', daan.id)
+      .execute();
+    await savePreference(
+      scope,
+      { clubId: club.id, memberId: daan.id },
+      { recentMails: `[${ahead}]` },
+    );
+  });
+  expect(await mailsTo(daan)).toHaveLength(1);
 });

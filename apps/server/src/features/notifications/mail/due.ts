@@ -66,7 +66,9 @@ export async function takeDueMail(scope: Scope, clubId: string, memberIds: strin
       orders.push({ clubId, memberId, noticeIds: wanted.map(({ id }) => id) });
       decided.push(...wanted);
     }
-    decided.push(...waiting.filter((notice) => isDue(notice.mailAt, now) && !wanted.includes(notice)));
+    decided.push(
+      ...waiting.filter((notice) => isDue(notice.mailAt, now) && !wanted.includes(notice)),
+    );
   }
   await db
     .updateTable('notice')

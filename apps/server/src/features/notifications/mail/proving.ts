@@ -72,8 +72,9 @@ export const mountProving = (app: FastifyInstance, services: Services) =>
       await inSystem(services, async (scope) => {
         await scope.db
           .updateTable('account')
-          .set({ provedEmail: recipient.ownAddress })
+          .set({ provedEmail: recipient.ownAddress, provedByLinkOnly: true })
           .where('id', '=', recipient.accountId)
+          .where('provedEmail', 'is distinct from', recipient.ownAddress)
           .execute();
         await savePreference(scope, recipient, { refusedAddress: null, provedAt: scope.now });
       });
