@@ -9,6 +9,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { defineThrottle } from '../../platform/throttle';
 import { markProved } from './mailbox-owner';
+import { accountAt } from './mailbox-owner';
 import { resetMail } from './mails';
 import { failuresOfAccount, hashPassword } from './passwords';
 import { newToken } from './sessions';
@@ -22,12 +23,9 @@ export interface MailOrder {
 }
 
 /** Undefined if no account has this address. */
-export async function makeResetLink({ db, now, services }: Scope, email: string) {
-  const account = await db
-    .selectFrom('account')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
+export async function makeResetLink(scope: Scope, email: string) {
+  const { db, now, services } = scope;
+  const account = await accountAt(scope, email);
   if (!account) return undefined;
   const token = newToken();
   const expiresAt = new Date(now.getTime() + RESET_LINK_LIFETIME);
