@@ -52,7 +52,10 @@ const modules = new Map(
 );
 
 /** What `require.context('../app')` would give the router, with a stand-in for each later screen. */
-export const routeModules = Object.assign((file: string) => modules.get(file) ?? first(file), {
-  ...first,
-  keys: () => routeFiles,
-}) as typeof first;
+export const routeModules = Object.assign(
+  (file: string): unknown => modules.get(file) ?? first(file),
+  {
+    ...first,
+    keys: () => routeFiles,
+  },
+) as typeof first;

@@ -83,11 +83,7 @@ export async function rehearse(offer: Offer, stage: Stage): Promise<void> {
     .act(async (scope) => {
       const onBehalf: Transact = (_mode, work) => work(scope);
       const context = { services: scope.services, onBehalf } as RequestContext;
-      await expectToSucceed(
-        offer,
-        createRouterClient(router, { context }) as unknown as Api,
-        stage,
-      );
+      await expectToSucceed(offer, createRouterClient(router, { context }), stage);
       throw rolledBack;
     })
     .catch((error: unknown) => {

@@ -21,7 +21,6 @@ import { useClosePost, useReply } from './queries';
 type CardProps = { post: Post; title: string; trailing?: ReactNode; children: ReactNode };
 
 function PostCard({ post, title, trailing, children }: CardProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const levels = useLevelNames();
   const days = post.weekdays.map(format.weekdayShort).join(', ');

@@ -113,7 +113,7 @@ const datesOf = (scope: MemberScope, groups: GroupRow[]) =>
     .orderBy('startsAt');
 
 export async function viewGroup(scope: MemberScope, id: string, key?: string): Promise<Group> {
-  const { memberId, now, services } = scope;
+  const { now, services } = scope;
   const group = await readVisibleGroup(scope, id, key);
   const summary = summaryOf(scope, group, key);
   const hasJoined = summary.mine?.state === 'joined';

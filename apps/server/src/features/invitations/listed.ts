@@ -36,8 +36,8 @@ export const readSetting = ({ db }: ClubScope) =>
     .selectFrom('club')
     .leftJoin('invitationSetting as setting', 'setting.clubId', 'club.id')
     .select(['club.name as clubName', 'membersMayInvite'])
-    .select(({ fn, val }) => [
-      fn.coalesce('language', val('nl' as const)).as('language'),
-      fn.coalesce('note', val('')).as('note'),
+    .select((eb) => [
+      eb.fn.coalesce('language', eb.val('nl' as const)).as('language'),
+      eb.fn.coalesce('note', eb.val('')).as('note'),
     ])
     .executeTakeFirstOrThrow();

@@ -58,9 +58,10 @@ export const invitationsRoutes = {
         .selectFrom('club')
         .select('name as clubName')
         .where('affiliated', '=', true)
-        .where(({ exists, selectFrom }) =>
-          exists(
-            selectFrom('game')
+        .where((eb) =>
+          eb.exists(
+            eb
+              .selectFrom('game')
               .select('game.id')
               .whereRef('game.clubId', '=', 'club.id')
               .where('game.id', '=', input.id),

@@ -51,7 +51,7 @@ export function claimJob({ db, now }: Scope, kinds: string[]) {
     .select('id')
     .where('runAt', '<=', now)
     .where('kind', '=', sql<string>`any(${kinds})`)
-    .where(({ not }) => not(isDueByJump(now)))
+    .where((eb) => eb.not(isDueByJump(now)))
     .orderBy('runAt')
     .orderBy('id')
     .limit(1)
