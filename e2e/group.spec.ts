@@ -111,6 +111,8 @@ test('journey: group of six over three weeks, with a holiday and a substitute, a
   await passTo('22T19:30');
   await fleur.api.groups.answer({ id: dates[2].id, answer: 'out' });
   await brams.goto('/agenda');
+  // The Agenda that the device saved comes first, and it shows an earlier date.
+  await expect(button(brams, /Tue 26 Jan/)).toBeVisible();
   await tap(brams, "I can't make it");
   await expect.poll(() => those(2, 'out')).toEqual([bram, fleur]);
   await passTo('24T19:30');

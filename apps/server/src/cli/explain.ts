@@ -22,7 +22,11 @@ const REFUSALS: Partial<Record<RefusalCode, (values: Values) => string>> = {
 
 export function explain(error: unknown): string {
   if (error instanceof Refusal) {
-    const { values = {} } = error.data;
+    const { values = {}, fields = {} } = error.data;
+    const faults = Object.entries(fields).map(
+      ([field, problem]) => `The ${field} ${faultOf(problem, 'valid')}.`,
+    );
+    if (faults.length > 0) return faults.join('\n');
     return REFUSALS[error.code]?.(values) ?? `The server refused this (${error.message}).`;
   }
   // A host name with several addresses fails once for each, under an empty message.

@@ -40,7 +40,7 @@ test('an operation gives the same answers by itself and through a running server
 
   expect(await noteInterest(zwolle)).toEqual([assen, zwolle]);
   expect(ranOn).toBe(services);
-  await expect(noteInterest({ city: '' })).rejects.toThrow('invalid input; city: required');
+  await expect(noteInterest({ city: '' })).rejects.toThrow('The city must not be empty.');
   expect(statSync(join(DATA_DIR, 'operator')).mode & 0o777).toBe(0o700);
 });
 
