@@ -2,6 +2,7 @@ import { DAY, MINUTE } from '@clubmatch/domain/dates';
 import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
 import { setUpWorld } from '../../testing/world';
+import { letPass } from '../../workflows/testing';
 import { addCourt } from '../courts/testing';
 import { dropOut } from '../matches/life/lineup';
 import { moveMatch } from '../matches/life/schedule';
@@ -159,6 +160,7 @@ describe('a reminder', () => {
   });
 
   test('for a morning match comes the evening before, also when the clocks go back', async () => {
+    await letPass(world, Date.parse('2027-10-29') - +world.clock.now());
     const { sanne } = await scene('2027-10-31T10:45:00+01:00');
     const pushes = await givePhones(world, sanne);
     await at('2027-10-30T19:55:00+02:00');
