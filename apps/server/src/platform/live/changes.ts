@@ -6,7 +6,8 @@ import { groupsReading } from '@clubmatch/contract/staleness';
 /** From the triggers that `announce_changes` makes. Without `memberIds` it is for the whole club. */
 export type Announcement = Change & { memberIds?: string[] };
 
-const SPREAD = { msPerApp: 20, leastMs: 500, mostMs: 30_000 };
+/** An app's reloads cost the embedded database about 20 ms, so they take a quarter of its time at most. */
+const SPREAD = { msPerApp: 80, leastMs: 500, mostMs: 60_000 };
 
 /** The more apps hear the same news, the longer they take to ask, so that nobody waits behind them. */
 export const spreadFor = (openApps: number) =>
