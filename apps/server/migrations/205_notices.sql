@@ -16,6 +16,8 @@ create table notice (
   details jsonb not null,
   created_at timestamptz not null,
   read_at timestamptz,
+  -- When it is due to be mailed. Null once that has been decided, and on a server without mail.
+  mail_at timestamptz,
   primary key (club_id, id),
   foreign key (club_id, member_id) references member,
   foreign key (club_id, actor_id) references member,
@@ -24,6 +26,7 @@ create table notice (
 create index notice_of_member on notice (club_id, member_id, seq);
 create index notice_unread on notice (club_id, member_id) where read_at is null;
 create index notice_about on notice (club_id, subject_id);
+create index notice_to_mail on notice (club_id, member_id, mail_at) where mail_at is not null;
 call protect_club_table('notice');
 
 -- For telling of what expired unanswered.

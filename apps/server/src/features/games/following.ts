@@ -40,7 +40,7 @@ async function openForSubstitute(scope: ClubScope, match: MatchState, hostId: st
       hostId,
       matchId: match.id,
       status: null,
-      tendAt: scope.now,
+      reviewAt: scope.now,
     })
     .execute();
   await setSeats(scope, id, players, 'matched');

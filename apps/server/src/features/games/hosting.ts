@@ -25,7 +25,7 @@ import { endGame, endWaitingList } from './seats';
 
 const CONSTRAINTS = { game_pkey: 'invalid_input', levels_in_order: 'levels_out_of_order' } as const;
 
-type GameToInsert = Omit<Insertable<DB['game']>, 'threadId' | 'tendAt'> & { startsAt: Date };
+type GameToInsert = Omit<Insertable<DB['game']>, 'threadId' | 'reviewAt'> & { startsAt: Date };
 
 /** The game and its chat, with these players seated. It checks nothing and tells nobody. */
 export async function insertGame(scope: ClubScope, game: GameToInsert, playerIds: string[]) {
@@ -36,7 +36,7 @@ export async function insertGame(scope: ClubScope, game: GameToInsert, playerIds
   });
   await scope.db
     .insertInto('game')
-    .values({ ...game, threadId, tendAt: scope.now })
+    .values({ ...game, threadId, reviewAt: scope.now })
     .execute()
     .catch(refuseOn(CONSTRAINTS));
   await setSeats(scope, id, playerIds, 'in');

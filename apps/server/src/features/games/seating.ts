@@ -99,9 +99,8 @@ export async function settleGamesAround(
   for (const { id } of clashing) await settleSeats(scope, id);
 }
 
-/** `tendAt` is when the game is next reviewed. The column and the job's kind are stored under that name. */
-const isDue = ({ status, tendAt }: GameRow, now: Date) =>
-  (status === 'open' || status === 'full') && tendAt <= now;
+const isDue = ({ status, reviewAt }: GameRow, now: Date) =>
+  (status === 'open' || status === 'full') && reviewAt <= now;
 
 /** When the next few are told, an invitation runs out, or the game stops taking players. */
 function nextReview(game: GameRow, now: Date): number {
@@ -113,7 +112,7 @@ function nextReview(game: GameRow, now: Date): number {
 
 /** Asks the next few, and ends the game or its waiting list when the time is up. */
 export const reviewGame = defineJob<{ clubId: string; gameId: string }>(
-  'tend game',
+  'review game',
   async (services, { clubId, gameId }) => {
     // The snapshot of who is free must not be read inside a write.
     const fitting = await inClub(services, clubId, 'read', async (scope) => {
@@ -144,6 +143,6 @@ export const reviewGame = defineJob<{ clubId: string; gameId: string }>(
 
 /** Jobs that were queued for the game before find nothing to do. */
 export async function reviewGameAt(scope: ClubScope, gameId: string, time: Date): Promise<void> {
-  await scope.db.updateTable('game').set({ tendAt: time }).where('id', '=', gameId).execute();
+  await scope.db.updateTable('game').set({ reviewAt: time }).where('id', '=', gameId).execute();
   reviewGame.enqueue(scope, { clubId: scope.clubId, gameId }, time);
 }

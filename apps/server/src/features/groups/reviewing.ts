@@ -71,7 +71,7 @@ export const reviewGroupDate = defineJob<{ clubId: string; dateId: string }>(
   (services, { clubId, dateId }) =>
     inClub(services, clubId, 'write', async (scope) => {
       const date = await readDate(scope, GROUP, dateId);
-      if (isOff(date) || date.tendAt > scope.now) return;
+      if (isOff(date) || date.reviewAt > scope.now) return;
       const review = date.status === 'open' ? reviewOpenDate : reviewCourts;
       await review(scope, await readGroup(scope, date.seriesId), date);
     }),
@@ -79,6 +79,6 @@ export const reviewGroupDate = defineJob<{ clubId: string; dateId: string }>(
 
 /** Jobs that were queued for the date before find nothing to do. */
 export async function reviewDateAt(scope: ClubScope, dateId: string, time: Date): Promise<void> {
-  await scope.db.updateTable('game').set({ tendAt: time }).where('id', '=', dateId).execute();
+  await scope.db.updateTable('game').set({ reviewAt: time }).where('id', '=', dateId).execute();
   reviewGroupDate.enqueue(scope, { clubId: scope.clubId, dateId }, time);
 }

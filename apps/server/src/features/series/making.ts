@@ -58,7 +58,7 @@ export async function makeDates(scope: ClubScope, kind: SeriesKind, id: string):
     sport,
     format,
     hostId,
-    tendAt: now,
+    reviewAt: now,
     openToClub: false,
   };
   const made = await db

@@ -13,8 +13,8 @@ export type RoomNews =
 type Happening =
   | ({ type: 'changed' } & Announcement)
   | { type: 'room'; news: RoomNews; memberIds: string[] }
-  // From the triggers in 045_live.sql: this sign-in, or anybody in the club, may have lost access.
-  | { type: 'doubt'; sessionId?: string };
+  // From the recheck_access triggers: this sign-in, or anybody in the club, may have lost access.
+  | { type: 'recheckAccess'; sessionId?: string };
 
 export type LiveEvent = Happening & { clubId: string };
 

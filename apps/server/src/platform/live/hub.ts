@@ -78,7 +78,7 @@ export async function openHub(services: Services, rooms: Rooms) {
   }
 
   async function handle(club: Club, event: Exclude<LiveEvent, { type: 'changed' }>) {
-    if (event.type === 'doubt') {
+    if (event.type === 'recheckAccess') {
       const { sessionId } = event;
       return readmit(listenersIn(club).filter((one) => !sessionId || one.sessionId === sessionId));
     }
@@ -95,7 +95,7 @@ export async function openHub(services: Services, rooms: Rooms) {
 
   function onEvent(payload: string) {
     const event = JSON.parse(payload) as LiveEvent;
-    if (event.type === 'doubt') accessChanges += 1;
+    if (event.type === 'recheckAccess') accessChanges += 1;
     const club = clubs.get(event.clubId);
     if (!club) return;
     if (event.type === 'changed') return gather(club, event);

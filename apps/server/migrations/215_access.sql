@@ -71,3 +71,26 @@ begin
   blocked_ids := blocked_with(member_id);
   return next;
 end $$;
+
+-- Whatever may end somebody's access makes every server process check its open sockets again.
+alter function doubt_session rename to recheck_session_access;
+alter function doubt_club rename to recheck_club_access;
+alter trigger doubt on session rename to recheck_access;
+alter trigger doubt on list_entry rename to recheck_access;
+alter trigger doubt on member rename to recheck_access;
+alter trigger doubt on club rename to recheck_access;
+
+create or replace function recheck_session_access() returns trigger language plpgsql as $$
+begin
+  perform pg_notify('clubmatch_live',
+    json_build_object('type', 'recheckAccess', 'clubId', old.club_id, 'sessionId', old.id)::text);
+  return null;
+end $$;
+
+-- Its argument names the column with the club's id. Postgres sends equal payloads once per transaction.
+create or replace function recheck_club_access() returns trigger language plpgsql as $$
+begin
+  perform pg_notify('clubmatch_live',
+    json_build_object('type', 'recheckAccess', 'clubId', to_jsonb(old) -> tg_argv[0])::text);
+  return null;
+end $$;

@@ -1,9 +1,21 @@
--- When a notice is due to be mailed. Null once that has been decided, and on a server without mail.
-alter table notice add mail_at timestamptz;
-create index notice_to_mail on notice (club_id, member_id, mail_at) where mail_at is not null;
+-- Signing in by mail, and mailing notices.
 
--- The address is proved for as long as this equals it.
-alter table account add proved_email text;
+alter table account
+  -- The address is proved for as long as this equals it.
+  add proved_email text,
+  -- A confirmation link shows that an address is read, but not that its reader chose the account's
+  -- password or holds its sign-ins.
+  add proved_by_link_only boolean not null default false;
+
+-- One mail to sign in with. Its link and its code are two ways to use it, and each is a hash.
+create table sign_in_mail (
+  token_hash bytea primary key,
+  code_hash bytea not null,
+  account_id uuid not null references account on delete cascade,
+  expires_at timestamptz not null
+);
+create index sign_in_mail_by_account on sign_in_mail (account_id);
+call protect_system_table('sign_in_mail');
 
 create table mail_preference (
   club_id uuid not null default current_club(),
@@ -39,11 +51,3 @@ create table mail_link (
 );
 create index mail_link_of_member on mail_link (club_id, member_id);
 call protect_club_table('mail_link');
-
--- Mailing a notice changes nothing in an inbox, and a chat's messages are in none.
-call announce_changes('notice', 'notices', 'array[member_id]',
-  columns => 'club_id, id, member_id, type, read_at', only_if => $$type <> 'chat.message'$$);
-call announce_changes('mail_preference', 'profile', 'array[member_id]',
-  columns => 'club_id, member_id, choices, stopped, refused_address, proved_at');
-call announce_changes('list_entry', 'profile', 'holders_of_number(club_id, federation_no)',
-  columns => 'club_id, federation_no, email');

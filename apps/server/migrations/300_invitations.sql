@@ -9,8 +9,6 @@ create table invitation_setting (
   note text not null default ''
 );
 call protect_club_table('invitation_setting');
-call announce_changes('invitation_setting', 'club', columns => 'club_id, members_may_invite');
-call announce_changes('invitation_setting', 'admin', 'admins_of(club_id)');
 
 -- The club's invitation to one entry, and later its one reminder. Entries that wait with the same
 -- address get one mail together.
@@ -32,8 +30,6 @@ create table club_invitation (
 create index club_invitation_due on club_invitation (due_at, federation_no) where state = 'waiting';
 create index club_invitation_by_address on club_invitation (club_id, address);
 call protect_club_table('club_invitation');
-call announce_changes('club_invitation', 'admin', 'admins_of(club_id)',
-  columns => 'club_id, federation_no, address, is_reminder, state');
 
 -- The hash of an address whose reader said "never again". It outlives the entries that have it.
 create table invitation_stop (
@@ -42,7 +38,6 @@ create table invitation_stop (
   primary key (club_id, address)
 );
 call protect_club_table('invitation_stop');
-call announce_changes('invitation_stop', 'admin', 'admins_of(club_id)');
 
 -- A member invites a listed clubmate to a game, or to a challenge that is sent once they say yes.
 create table play_invite (
@@ -67,7 +62,6 @@ create table play_invite (
 create index play_invite_of_member on play_invite (club_id, member_id);
 create index play_invite_to_entry on play_invite (club_id, federation_no);
 call protect_club_table('play_invite');
-call announce_changes('play_invite', 'plans', 'array[member_id]');
 
 -- A link in a mail to somebody who has not registered. Only the hash of its token is kept.
 create table personal_link (

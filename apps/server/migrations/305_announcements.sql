@@ -11,7 +11,6 @@ create table announcement (
   primary key (club_id, id)
 );
 call protect_club_table('announcement');
-call announce_changes('announcement', 'announcements');
 
 alter domain notice_kind drop constraint notice_kind_check;
 alter domain notice_kind add constraint notice_kind_check check (value in (

@@ -109,35 +109,6 @@ create table evening_kudos (
 create index evening_kudos_by_member on evening_kudos (club_id, member_id);
 call protect_club_table('evening_kudos');
 
--- Those who must see a change to the night at once. The rest of the club follows a little later.
-create function following_evening(club uuid, night uuid) returns uuid[] language plpgsql stable as $$
-begin
-  return seated_in(club, night) || admins_of(club)
-    || array(select member_id from evening_organiser where club_id = club);
-end $$;
-call announce_changes('evening_organiser', 'everything', 'array[member_id]');
-call announce_changes('evening_organiser', 'admin', 'admins_of(club_id)');
-call announce_changes('evening_plan', 'evenings', about => 'array[series_id]');
-call announce_changes('evening', 'evenings',
-  columns => 'club_id, game_id, style, points_total, round_minutes, category, singles, closed_at');
-call announce_changes('evening', 'plans', 'following_evening(club_id, game_id)',
-  columns => 'club_id, game_id, style, points_total, round_minutes, category, singles, closed_at');
-call announce_changes('evening', 'admin', 'admins_of(club_id)', only_if => 'closed_at is not null');
-call announce_changes('attendance', 'plans', 'following_evening(club_id, game_id)');
-call announce_changes('attendance', 'evenings', about => 'array[game_id]');
-call announce_changes('evening_round', 'plans', 'following_evening(club_id, game_id)');
-call announce_changes('evening_round', 'evenings', about => 'array[game_id]');
-call announce_changes('pairing', 'plans', 'following_evening(club_id, game_id)');
-call announce_changes('pairing', 'evenings', about => 'array[id]');
-call announce_changes('evening_kudos', 'evenings', about => 'array[game_id]');
-call announce_changes('series', 'evenings', only_if => $$kind = 'evening'$$);
-call announce_changes('game', 'evenings', only_if => $$series_kind = 'evening'$$);
-call announce_changes('game_seat', 'evenings', about => 'array[game_id]', only_if => $$(select true
-  from evening where (evening.club_id, evening.game_id) = (game_seat.club_id, game_seat.game_id))$$);
-
--- The evenings that have moved this level. They move no rating, so they are not in the ledger.
-alter table rating add evenings_played integer not null default 0;
-
 -- One step for each player, over all that they played. `courts` is a list of {a, b, gamesA, gamesB}.
 -- Each court counts by its games, and it is one statement, so every step starts from the levels as
 -- they were before the evening.
@@ -174,22 +145,4 @@ begin
                     team_size, gap.gap, gap.variance, won, games - won) stepped)
   from gap join total using (player, ranking)
   where (holder_id, sport, rating.ranking::text) = (player, played_sport, gap.ranking);
-end $$;
-
--- A level that an evening has moved no longer follows the self-rated one.
-create or replace function start_member_ratings() returns trigger language plpgsql as $$
-begin
-  insert into rating (club_id, sport, ranking, member_id, rating, level, level_variance)
-  select club_id, sport, ranking, member_id, starting_rating(starting_level(self_level, known)),
-    starting_level(self_level, known), starting_level_variance(known)
-  from changed, lateral (values
-    ('singles', coalesce(singles_rating, doubles_rating)),
-    ('doubles', coalesce(doubles_rating, singles_rating))) start (ranking, known)
-  where sport <> 'padel' or ranking <> 'singles'
-  on conflict (club_id, holder_id, sport, ranking) do update
-    set rating = excluded.rating, level = excluded.level, level_variance = excluded.level_variance
-    where rating.matches_played = 0 and rating.evenings_played = 0;
-  perform start_duo_ratings(club_id, array_agg(duo_id))
-  from changed join duo_member using (club_id, member_id, sport) group by club_id;
-  return null;
 end $$;

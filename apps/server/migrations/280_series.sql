@@ -63,34 +63,5 @@ alter table game
   add foreign key (club_id, series_id) references series,
   add foreign key (club_id, date_id) references game,
   add constraint one_game_a_date unique (club_id, series_id, series_date),
-  add constraint date_is_whole check (num_nulls(series_id, series_kind, places, courts) in (0, 4)),
-  drop constraint match_takes_over,
-  add constraint match_takes_over check (
-    num_nulls(starts_at, ends_at, status) = case when match_id is null then 0 else 3 end
-    and (thread_id is null) = (match_id is not null or series_id is not null));
+  add constraint date_is_whole check (num_nulls(series_id, series_kind, places, courts) in (0, 4));
 create index game_by_date on game (club_id, date_id) where date_id is not null;
-
-create or replace view game_now with (security_invoker) as
-select club_id, id, sport, format, lowest_level, highest_level, host_id, opened_by, note, tend_at,
-       match_id, starts_at, ends_at, thread_id, status, open_to_club, rated, category, short_notice,
-       series_id, series_kind, series_date, places, courts, court_ids, date_id, plays_short, paused
-from game where match_id is null
-union all
-select game.club_id, game.id, game.sport, game.format, lowest_level, highest_level, host_id, opened_by,
-       note, tend_at, match_id, match.starts_at, match.ends_at, match.thread_id,
-       case
-         when match.status in ('cancelled', 'not_played') then 'cancelled'
-         when match.status = 'scheduled' and exists (
-           select from match_player player
-           where (player.club_id, player.match_id) = (match.club_id, match.id) and dropped_out) then 'open'
-         else 'full'
-       end::game_status,
-       open_to_club, match.rated, category, false,
-       series_id, series_kind, series_date, places, courts, court_ids, date_id, plays_short, paused
-from game join match on (match.club_id, match.id) = (game.club_id, game.match_id);
-
-call announce_changes('series', 'games', about => 'array[sport]',
-  columns => 'club_id, id, name, sport, state, first_date, last_date, every_weeks, start_minute,
-    minutes, courts, court_ids, places, lowest_level, highest_level, rated');
-call announce_changes('series_organiser', 'games',
-  about => 'array(select sport from series where (series.club_id, id) = (series_organiser.club_id, series_id))');

@@ -151,22 +151,6 @@ begin
         drawn = head_to_head.drawn + excluded.drawn;
 end $$;
 
--- An added match was played without being arranged, and is entered with its score.
-alter domain match_origin drop constraint match_origin_check;
-alter domain match_origin add constraint match_origin_check
-  check (value in ('challenge', 'game', 'added'));
-create index match_added_unsettled on match (created_at)
-  where origin = 'added' and status in ('awaiting_confirmation', 'disputed');
-
--- Its time is one player's rough memory, so it may overlap other matches.
-alter table match_player add time_is_rough boolean not null default false,
-  drop constraint one_match_at_a_time;
-alter table match_player add constraint one_match_at_a_time exclude using gist (
-  club_id with =, member_id with =, tstzrange(starts_at, ends_at) with &&
-) where (occupied and not time_is_rough);
-
 -- The member stays out of the Ranking and the Feed. Their rating and level move as anybody's do.
 alter table member add off_ranking boolean not null default false;
 create index member_off_ranking on member (club_id, id) where off_ranking;
-call announce_changes('member', 'ratings', columns => 'club_id, id, off_ranking', only_if => 'off_ranking');
-call announce_changes('member', 'results', columns => 'club_id, id, off_ranking', only_if => 'off_ranking');

@@ -7,4 +7,3 @@ create table attention_told (
   primary key (club_id, kind)
 );
 call protect_club_table('attention_told');
-call announce_changes('attention_told', 'admin', 'admins_of(club_id)', columns => 'club_id, kind, count');

@@ -28,3 +28,6 @@ end $$;
 
 -- A server that has run knows when that was, should the clock be wrong at the upgrade.
 insert into trusted_time (trusted_at) select min(run_at) from job where recurring having count(*) > 0;
+
+-- What the clock said when the job got its time. It tells which jobs a wrong clock has misplaced.
+alter table job add queued_at timestamptz;
