@@ -43,6 +43,8 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
     return Math.abs(ahead) > 300 ? date(iso) : day(iso);
   }
 
+  const dayAndTime = (iso: string) => `${relativeDay(iso)} ${time(iso)}`;
+
   function range(start: string, end: string | number): string {
     if (typeof end === 'string') return `${time(start)}–${time(end)}`;
     return `${time(start)}–${clockTime((minutesOf(time(start)) + end) % MINUTES_A_DAY)}`;
@@ -71,8 +73,12 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
     /** 18:42, or yesterday 18:42, from a club time or this device's milliseconds */
     recent(when: string | number) {
       const iso = typeof when === 'number' ? clubTime(when) : when;
-      return dateOf(iso) === today() ? time(iso) : `${relativeDay(iso)} ${time(iso)}`;
+      return dateOf(iso) === today() ? time(iso) : dayAndTime(iso);
     },
+    /** today 18:42, or yesterday 18:42 */
+    dayAndTime,
+    /** 18:42 if that is today, and otherwise the day alone */
+    timeOrDay: (iso: string) => (dateOf(iso) === today() ? time(iso) : relativeDay(iso)),
     /** Monday, for day 0 */
     weekday: (index: number) => capitalize(weekday(index)),
     /** Mon, for day 0 */
@@ -87,7 +93,7 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
     /** +12, −0.4 */
     signed: (value: number, digits = 0) => (value > 0 ? '+' : '') + number(value || 0, digits),
     /** Tennis singles */
-    game: (sport: Sport, format: Format): string =>
+    discipline: (sport: Sport, format: Format): string =>
       t(`game.${format}`, { sport: t(`sport.${sport}`) }),
     /** Sanne de Vries, or Former member */
     name,

@@ -47,6 +47,21 @@ export function Switch(props: Props) {
   return <ListRow role="switch" {...asRow(props)} trailing={track} />;
 }
 
+type SavingProps = Omit<Props, 'onChange'> & {
+  show: (on: boolean) => void;
+  /** Resolves with whether it worked. */
+  save: (on: boolean) => Promise<boolean>;
+};
+
+/** A setting that is saved at a tap. The change shows at once, and is taken back if saving fails. */
+export function SavingSwitch({ show, save, ...props }: SavingProps) {
+  async function change(on: boolean) {
+    show(on);
+    if (!(await save(on))) show(!on);
+  }
+  return <Switch {...props} onChange={change} />;
+}
+
 const styles = StyleSheet.create({
   track: { width: 48, padding: 3, borderRadius: radius.pill },
   thumb: { width: 22, height: 22, borderRadius: radius.pill },

@@ -11,7 +11,7 @@ import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { BookingPlaceSheet } from '../courts/booking-place-sheet';
-import { ByNameChoice } from '../invitations/mailing-screen';
+import { ByNameChoice } from '../invitations/by-name-choice';
 import { useMailing } from '../invitations/queries';
 
 /** The way from a club's first admin to members who play. It goes once every step is done. */

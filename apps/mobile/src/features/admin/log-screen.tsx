@@ -18,7 +18,7 @@ export function LogScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useAdminLog();
-  const when = ({ at }: Line) => capitalize(`${format.relativeDay(at)} ${format.time(at)}`);
+  const when = ({ at }: Line) => capitalize(format.dayAndTime(at));
   const who = ({ admin }: Line) => (admin ? format.name(admin) : t('admin.log.operator'));
   const what = ({ action }: Line) => t(`admin.actions.${action}`);
   const summaryOf = useImportSummary();

@@ -43,20 +43,20 @@ export function useAgendaParts() {
     calledOff: calledOff.map((match) => <MatchCard key={match.id} match={match} linked />),
   };
   const coming: { start: string; card: ReactElement }[] = [];
-  const turn = (mine: boolean) => (mine ? parts.incoming : parts.outgoing);
+  const partFor = (needsAnswer: boolean) => (needsAnswer ? parts.incoming : parts.outgoing);
 
   for (const challenge of challenges.map((saved) => asOf(saved, now))) {
     if (challenge.status !== 'pending') continue;
     const open = () => router.push(`/challenge/${challenge.id}`);
-    turn(challenge.ourTurn).push(
+    partFor(challenge.ourTurn).push(
       <ChallengeCard key={challenge.id} challenge={challenge} onOpen={open} />,
     );
   }
-  // A group's date shows its own court.
-  for (const game of games.filter(({ id }) => !groups.courtIds.includes(id)))
-    turn(game.mine === 'invited').push(<GameCard key={game.id} game={game} linked />);
+  // The game that is a court of a group's date is shown on that date's card.
+  for (const game of games.filter(({ id }) => !groups.courtGameIds.includes(id)))
+    partFor(game.mine === 'invited').push(<GameCard key={game.id} game={game} linked />);
   for (const invite of duoInvites)
-    turn(invite.incoming).push(<InviteCard key={invite.id} invite={invite} />);
+    partFor(invite.incoming).push(<InviteCard key={invite.id} invite={invite} />);
   for (const match of matches) {
     if (match.proposal?.ours === false)
       parts.incoming.push(<MoveProposal key={match.id} match={match} />);
@@ -79,19 +79,19 @@ export function useAgendaParts() {
     parts.outgoing.push(<ResultCard key={result.match.id} result={result} />);
 
   for (const addition of additions)
-    turn(Boolean(addition.refusal)).push(<UnsentAddition key={addition.id} unsent={addition} />);
+    partFor(Boolean(addition.refusal)).push(<UnsentAddition key={addition.id} unsent={addition} />);
 
   // A score is usually refused because its match was settled meanwhile, and then has no card.
-  const carded = [...matches, ...calledOff, ...results.toAnswer.map(({ match }) => match)];
+  const shownMatches = [...matches, ...calledOff, ...results.toAnswer.map(({ match }) => match)];
   for (const report of unsent) {
-    if (report.refusal && !carded.some(({ id }) => id === report.input.id))
+    if (report.refusal && !shownMatches.some(({ id }) => id === report.input.id))
       parts.incoming.push(<RefusedReport key={report.id} unsent={report} />);
   }
 
   if (courtScores.some(({ refusal }) => refusal))
     parts.incoming.push(<RefusedScores key="evenings" />);
 
-  // "Nothing planned" needs the word of both.
+  // The screen may only say "Nothing planned" once the open results have loaded too.
   const known = results.data ?? partNames.some((name) => parts[name].length > 0);
   const whole = {
     data: known ? query.data : undefined,

@@ -13,7 +13,7 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { CourtBadge, UnknownCourts, describeFreeCourts } from '../courts/court-badge';
-import { useGameName } from '../plans/game-name';
+import { useDisciplineLine } from '../plans/discipline-line';
 import { useTeamName } from '../plans/team-name';
 import { openCompose } from './open-compose';
 import { useAccept, useClose } from './queries';
@@ -30,7 +30,7 @@ export function ChallengeCard({ challenge: saved, onOpen }: Props) {
   const challenge = asOf(saved, useNow());
   const { status, incoming, opponents, note, theirMoments } = challenge;
   const name = useTeamName()(opponents);
-  const gameName = useGameName();
+  const disciplineLine = useDisciplineLine();
   const pending = status === 'pending';
   const asks = pending && (incoming ? 'challengesYou' : theirMoments.length > 0 && 'suggests');
   return (
@@ -45,7 +45,7 @@ export function ChallengeCard({ challenge: saved, onOpen }: Props) {
             ? t(`challenges.${asks}`, { name, count: opponents.length })
             : format.list(opponents.map(format.name))
         }
-        subtitle={gameName(challenge)}
+        subtitle={disciplineLine(challenge)}
         onPress={onOpen}
       />
       {note ? <Text>{`“${note}”`}</Text> : null}

@@ -26,7 +26,7 @@ export function ChallengeScreen() {
           good: current.status === 'accepted',
         }
       }
-      footer={current && current.status !== 'pending' && <WayOn challenge={current} />}
+      footer={current && current.status !== 'pending' && <NextButton challenge={current} />}
     >
       {(challenge) => (
         <>
@@ -38,7 +38,7 @@ export function ChallengeScreen() {
   );
 }
 
-function WayOn({
+function NextButton({
   challenge: { matchId, status, sport, format, opponentId },
 }: {
   challenge: Challenge;

@@ -1,4 +1,4 @@
-import { MAX_NOTE } from '@clubmatch/domain/challenges';
+import { durations } from '@clubmatch/domain/moments';
 import { router, useLocalSearchParams } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
@@ -9,14 +9,13 @@ import { useLeaveGuard } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
-import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
-import { JustForFun } from '../plans/just-for-fun';
+import { DurationChoice, JustForFun, NoteField } from '../plans/fields';
 import { useNewPlan } from '../plans/new-plan';
 import { useTeamName } from '../plans/team-name';
 import { askPermissionOnce } from '../notifications/permission';
 import { Stakes } from '../ratings/stakes';
-import { DurationChoice, MomentChoice } from './moment-choice';
+import { MomentChoice } from './moment-choice';
 import type { ComposeParams } from './open-compose';
 import { usePicks } from './picks';
 import { useCounter, usePendingWith, useSendChallenge, useSharedMoments } from './queries';
@@ -103,18 +102,10 @@ export function ComposeScreen() {
                 other={players}
               />
             )}
-            <DurationChoice value={picks.minutes} onChange={picks.setMinutes} />
+            <DurationChoice among={durations} value={picks.minutes} onChange={picks.setMinutes} />
             <MomentChoice sport={sport} picks={picks} />
             {!answering && <JustForFun rated={rated} onChange={setRated} />}
-            {!answering && (
-              <TextField
-                multiline
-                label={t('challenges.note')}
-                maxLength={MAX_NOTE}
-                value={note}
-                onChangeText={setNote}
-              />
-            )}
+            {!answering && <NoteField value={note} onChange={setNote} />}
           </>
         )}
       </Loaded>

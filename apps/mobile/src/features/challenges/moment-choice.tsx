@@ -1,5 +1,4 @@
 import { MAX_MOMENTS, bestStart } from '@clubmatch/domain/challenges';
-import { type Duration, durations } from '@clubmatch/domain/moments';
 import type { Sport } from '@clubmatch/domain/sports';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
@@ -10,7 +9,6 @@ import { RowGroup } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
-import { Segmented } from '@/ui/segmented';
 import { Select } from '@/ui/select';
 import { toast } from '@/ui/toast';
 import { Checkbox } from '@/ui/toggles';
@@ -18,13 +16,6 @@ import { CourtBadge, UnknownCourts } from '../courts/court-badge';
 import { useStartAt } from '../plans/queries';
 import { StartSheet } from '../plans/start-fields';
 import type { usePicks } from './picks';
-
-export function DurationChoice(props: { value: Duration; onChange: (minutes: Duration) => void }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const options = durations.map((value) => ({ value, label: format.minutes(value) }));
-  return <Segmented label={t('challenges.duration')} options={options} {...props} />;
-}
 
 type Props = { sport: Sport; picks: ReturnType<typeof usePicks> };
 

@@ -60,8 +60,7 @@ function ConversationCard({ conversation }: { conversation: Conversation }) {
   const format = useFormat();
   const words = useConversationWords();
   const { id, about, others, last, unread } = conversation;
-  const when = (iso: string) =>
-    iso.startsWith(format.today()) ? format.time(iso) : format.relativeDay(iso);
+
   return (
     <Card onPress={() => openChat(id)}>
       <Row gap="md">
@@ -71,7 +70,7 @@ function ConversationCard({ conversation }: { conversation: Conversation }) {
             <Text variant="heading" numberOfLines={1} grow>
               {words.names(conversation)}
             </Text>
-            {last && <Text variant="caption">{when(last.sentAt)}</Text>}
+            {last && <Text variant="caption">{format.timeOrDay(last.sentAt)}</Text>}
           </Row>
           <Text variant="caption">
             {about.sport && `${t(`sport.${about.sport}`)} · `}

@@ -1,7 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
-import { Switch } from '@/ui/toggles';
+import { SavingSwitch } from '@/ui/toggles';
 import { openChat } from './chat-button';
 import { useDirectMessages, useOpenDirect, useSwitchDirect } from './queries';
 
@@ -26,18 +26,14 @@ export function DirectMessagesSwitch() {
   const setting = useDirectMessages();
   const save = useSwitchDirect();
 
-  async function change(on: boolean) {
-    setting.patch(() => ({ on }));
-    if (!(await save.attempt({ on }))) setting.patch(() => ({ on: !on }));
-  }
-
   return (
-    <Switch
+    <SavingSwitch
       label={t('chat.direct.label')}
       hint={t('chat.direct.hint')}
       value={setting.data?.on ?? true}
       disabled={!setting.data || save.blocked}
-      onChange={change}
+      show={(on) => setting.patch(() => ({ on }))}
+      save={(on) => save.attempt({ on })}
     />
   );
 }

@@ -10,6 +10,7 @@ import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Text } from '@/ui/text';
 import { openEvening, useSignUp } from './sign-up';
+import { isOn } from './stages';
 import { useEveningLine } from './words';
 
 function OwnState({ evening: { mine } }: { evening: Evening }) {
@@ -25,7 +26,7 @@ export function EveningCard({ evening, linked }: { evening: Evening; linked?: bo
   const format = useFormat();
   const line = useEveningLine(evening);
   const signUp = useSignUp(evening);
-  const { id, name, status, signedUp, places, waiting, mine, round, barred } = evening;
+  const { id, name, signedUp, places, waiting, mine, round, barred } = evening;
   const runsIt = evening.actions.includes('runNight') && !mine;
   const turnout = [
     t('evenings.turnout', { signedUp, places: Math.max(places, signedUp) }),
@@ -39,7 +40,7 @@ export function EveningCard({ evening, linked }: { evening: Evening; linked?: bo
         subtitle={linked ? `${format.span(evening)}\n${line}` : line}
         onPress={linked ? () => openEvening(id) : undefined}
       />
-      {(status === 'coming' || status === 'open') && (
+      {isOn(evening) && (
         <>
           <Row wrap>
             {round > 0 && <Badge tone="accent" label={t('evenings.round', { number: round })} />}

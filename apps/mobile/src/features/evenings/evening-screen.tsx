@@ -18,6 +18,7 @@ import { Players } from './players';
 import { useDraw, useEvening } from './queries';
 import { Rounds } from './rounds';
 import { ScoreSheet } from './score-sheet';
+import { isOn, isThere } from './stages';
 import { Standings } from './standings';
 import { RefusedScores } from './unsent-scores';
 
@@ -49,8 +50,8 @@ function Evening({ evening }: { evening: EveningPage }) {
   const latest = rounds.at(-1);
   const scoring = rounds.flatMap(({ pairings }) => pairings).find((each) => each.id === scoringId);
   const own = evening.players.find(({ person }) => person.id === me.id);
-  const isOn = status === 'coming' || status === 'open';
-  const isPlaying = status === 'open' && latest && (mine === 'present' || mine === 'resting');
+
+  const isPlaying = status === 'open' && latest && isThere(mine);
   const onScore = (pairing: Pairing) => setScoringId(pairing.id);
 
   const parts = ['rounds', ...(style === 'toss' ? [] : ['standings' as const]), 'players'] as const;
@@ -80,7 +81,7 @@ function Evening({ evening }: { evening: EveningPage }) {
       )}
       {part === 'standings' && <Standings evening={evening} />}
       {part === 'players' && <Players evening={evening} />}
-      {isOn && own && <PlayerChoices evening={evening} player={own} whose="own" />}
+      {isOn(evening) && own && <PlayerChoices evening={evening} player={own} whose="own" />}
       <About evening={evening} />
       {scoring?.mayScore && (
         <ScoreSheet evening={evening} pairing={scoring} onClose={() => setScoringId(undefined)} />

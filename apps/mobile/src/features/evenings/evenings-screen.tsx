@@ -57,21 +57,3 @@ export function EveningsScreen() {
     </Screen>
   );
 }
-
-/** In Profile, for an organiser who is no admin. */
-export function OrganiserRow() {
-  const { t } = useTranslation();
-  const { isAdmin } = useMe();
-  const mayPlan = useEvenings().data?.mayPlan;
-  if (isAdmin || !mayPlan) return null;
-  return (
-    <RowGroup>
-      <ListRow
-        icon={CalendarDays}
-        title={t('evenings.listTitle')}
-        subtitle={t('evenings.youOrganise')}
-        onPress={() => router.push('/evenings')}
-      />
-    </RowGroup>
-  );
-}

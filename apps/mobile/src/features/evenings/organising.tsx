@@ -49,15 +49,15 @@ export function Organising({ evening }: { evening: EveningPage }) {
     const words = { title: t('evenings.closeTitle'), message, confirmLabel: t('evenings.close') };
     if (await confirm(words)) await close.attempt({ id });
   }
-  const asks = (title: string, confirmLabel: string, message?: string) =>
+  const confirmEnding = (title: string, confirmLabel: string, message?: string) =>
     confirm({ title, message, confirmLabel, cancelLabel: t('matches.keep'), danger: true });
   async function skip() {
-    if (await asks(t('evenings.skipTitle'), t('evenings.skip')))
+    if (await confirmEnding(t('evenings.skipTitle'), t('evenings.skip')))
       await setSkipped.attempt({ id, skipped: true });
   }
   async function stop(state: 'paused' | 'ended') {
     const [title, label] = [t(`evenings.series.${state}Title`), t(`evenings.series.${state}`)];
-    if (await asks(title, label, t('evenings.series.hint')))
+    if (await confirmEnding(title, label, t('evenings.series.hint')))
       await setState.attempt({ id: seriesId, state });
   }
   const resume = () =>

@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { isThere } from './stages';
 import { useScoreOf } from './unsent-scores';
 import { useNames } from './words';
 
@@ -36,7 +37,7 @@ export function OwnCourt({ evening, round, onScore }: Props) {
   const me = useMe();
   const names = useNames(evening);
   const pairing = round.pairings.find((each) => playersIn(each).includes(me.id));
-  if (!pairing && evening.mine !== 'present' && evening.mine !== 'resting') return null;
+  if (!pairing && !isThere(evening.mine)) return null;
   const without = round.sittingOut.includes(me.id) ? 'youSitOut' : 'youPlayNext';
   return (
     <Card brand testID="own-court">

@@ -15,9 +15,8 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Sheet } from '@/ui/sheet';
 import { Switch } from '@/ui/toggles';
 import { useAttend, useLeave, useStayTogether } from './queries';
+import { isThere } from './stages';
 import { useNames } from './words';
-
-export const isThere = ({ state }: EveningPlayer) => state === 'present' || state === 'resting';
 
 type Props = { evening: EveningPage; player: EveningPlayer };
 
@@ -39,7 +38,7 @@ export function PlayerChoices({ evening, player, whose }: Props & { whose: 'own'
   const [pairing, setPairing] = useState(false);
   const { person, state, partnerId, asksForId } = player;
   const who = { id: evening.id, memberId: person.id };
-  const others = evening.players.filter((other) => other !== player && isThere(other));
+  const others = evening.players.filter((other) => other !== player && isThere(other.state));
   const asker = others.find((other) => other.asksForId === person.id)?.person;
   const disabled = attend.blocked;
 
@@ -53,7 +52,7 @@ export function PlayerChoices({ evening, player, whose }: Props & { whose: 'own'
   }
 
   if (state === 'left') return null;
-  if (!isThere(player))
+  if (!isThere(player.state))
     return (
       <RowGroup>
         <ListRow

@@ -15,8 +15,9 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { ClubmatePicker } from '../clubmates/clubmate-picker';
-import { PlayerSheet, isThere } from './player-choices';
+import { PlayerSheet } from './player-choices';
 import { useAddGuest, useAttend, useJoin } from './queries';
+import { isThere } from './stages';
 import { useNames } from './words';
 
 const LISTS = ['signedUp', 'present', 'waiting', 'left'] as const;
@@ -28,7 +29,7 @@ export function Players({ evening }: { evening: EveningPage }) {
   const { players, actions, status } = evening;
   const chosen = players.find(({ person }) => person.id === chosenId);
   const manages = actions.includes('addPlayer');
-  const listOf = (player: EveningPlayer) => (isThere(player) ? 'present' : player.state);
+  const listOf = (player: EveningPlayer) => (isThere(player.state) ? 'present' : player.state);
 
   return (
     <>
@@ -78,7 +79,7 @@ function PlayerRow({ evening, player, onManage }: RowProps) {
   const names = useNames(evening);
   const attend = useAttend();
   const { person, state, partnerId } = player;
-  const mayCheckIn = onManage && evening.status === 'open' && !isThere(player);
+  const mayCheckIn = onManage && evening.status === 'open' && !isThere(player.state);
   const notes = [
     ...(person.guest ? [t('evenings.guest')] : []),
     ...(state === 'resting' ? [t('evenings.restsNext')] : []),
@@ -121,7 +122,9 @@ function AddPlayers({ evening, onClose }: { evening: EveningPage; onClose: () =>
     <ClubmatePicker
       title={t(isOpen ? 'evenings.addWalkIn' : 'evenings.signUpSomebody')}
       sport={sport}
-      without={players.filter(isOpen ? isThere : () => true).map(({ person }) => person.id)}
+      without={players
+        .filter(({ state }) => !isOpen || isThere(state))
+        .map(({ person }) => person.id)}
       onChoose={(person) =>
         isOpen
           ? attend.attempt({ id, memberId: person.id, attendance: 'present' }, added(person))

@@ -21,6 +21,7 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useDraw, useRestartClock, useSwap } from './queries';
+import { isThere } from './stages';
 import { useNames } from './words';
 
 type Props = { evening: EveningPage; round: Round };
@@ -87,7 +88,7 @@ function SwapSheet({ evening, round, onClose }: Props & { onClose: () => void })
   const [oneId, otherId] = chosen;
   const playing = round.pairings.flatMap(playersIn);
   const atTheSide = evening.players.flatMap(({ person: { id }, state }) =>
-    (state === 'present' || state === 'resting') && !playing.includes(id) ? id : [],
+    isThere(state) && !playing.includes(id) ? id : [],
   );
   const groups = [
     ...round.pairings

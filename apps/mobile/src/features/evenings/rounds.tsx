@@ -12,6 +12,7 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { TimeLeft } from './own-court';
 import { RoundTools } from './round-tools';
+import { isThere } from './stages';
 import { useScoreOf } from './unsent-scores';
 import { useNames } from './words';
 
@@ -24,7 +25,7 @@ export function Rounds({ evening, latest, onScore }: Props & { latest: Round }) 
   const [number, choose] = useState(latest.number);
   const { rounds, status, mine } = evening;
   const round = rounds.find((each) => each.number === number) ?? latest;
-  const isOn = round === latest && status === 'open';
+  const isBeingPlayed = round === latest && status === 'open';
   return (
     <>
       <ChipChoice
@@ -36,7 +37,7 @@ export function Rounds({ evening, latest, onScore }: Props & { latest: Round }) 
         value={round.number}
         onChange={choose}
       />
-      {isOn && mine !== 'present' && mine !== 'resting' && (
+      {isBeingPlayed && !isThere(mine) && (
         <Row>
           <TimeLeft round={round} />
         </Row>
@@ -49,7 +50,7 @@ export function Rounds({ evening, latest, onScore }: Props & { latest: Round }) 
           {t('evenings.sittingOut', { names: names.team(round.sittingOut) })}
         </Text>
       )}
-      {isOn && <RoundTools evening={evening} round={round} />}
+      {isBeingPlayed && <RoundTools evening={evening} round={round} />}
     </>
   );
 }

@@ -33,7 +33,7 @@ export function ScoreSheet({ evening, pairing, onClose }: Props) {
   const score = typed.a && typed.b ? { a: Number(typed.a), b: Number(typed.b) } : null;
   const unit = isScoredInGames(evening.sport, evening.style) ? 'inGames' : 'inPoints';
 
-  /** To a total, one team's points give the other's. */
+  /** When a round is played to a total, typing one team's points fills in the other's. */
   function type(side: Side, text: string) {
     const digits = text.replace(/\D/g, '');
     const rest = total !== null && digits && Number(digits) <= total && total - Number(digits);
@@ -54,7 +54,8 @@ export function ScoreSheet({ evening, pairing, onClose }: Props) {
   }
 
   // Somebody else on the court may enter it while this sheet is open.
-  const overtaken = known && (known.a !== replaces?.a || known.b !== replaces.b) && !enter.busy;
+  const enteredMeanwhile =
+    known && (known.a !== replaces?.a || known.b !== replaces.b) && !enter.busy;
   const say = (each: CourtScore) => `${each[first]}–${each[otherSide(first)]}`;
   return (
     <Sheet
@@ -62,18 +63,18 @@ export function ScoreSheet({ evening, pairing, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          {overtaken && (
+          {enteredMeanwhile && (
             <Banner
               message={t('evenings.enteredMeanwhile', { score: say(known) })}
               action={{ label: t('evenings.replaceScore'), onPress: () => setReplaces(known) }}
             />
           )}
-          {failure && !overtaken && <Banner tone="danger" message={failure} />}
+          {failure && !enteredMeanwhile && <Banner tone="danger" message={failure} />}
           <OfflineNote action={enter} />
           <Button
             label={score ? t('evenings.saveScore', { score: say(score) }) : t('app.save')}
             busy={enter.busy}
-            disabled={!score || Boolean(overtaken)}
+            disabled={!score || Boolean(enteredMeanwhile)}
             onPress={() => save(score)}
           />
         </>
@@ -91,7 +92,7 @@ export function ScoreSheet({ evening, pairing, onClose }: Props) {
             label={names.team(pairing[side])}
             value={typed[side]}
             onChangeText={(text) => type(side, text)}
-            onSubmitEditing={() => score && !overtaken && save(score)}
+            onSubmitEditing={() => score && !enteredMeanwhile && save(score)}
           />
         ))}
       </FieldRow>

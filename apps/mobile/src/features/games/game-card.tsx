@@ -1,19 +1,16 @@
 import type { Game } from '@clubmatch/contract/games';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
 import { CourtBadge } from '../courts/court-badge';
-import { useGameName } from '../plans/game-name';
+import { useDisciplineLine } from '../plans/discipline-line';
+import { EmptySeat } from './empty-seat';
 import { JoinButtons } from './join-buttons';
 import { useLevelRange } from './level-range';
 
@@ -24,7 +21,7 @@ export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
   const format = useFormat();
   const levels = useLevelRange(game);
   const about = [
-    useGameName()(game),
+    useDisciplineLine()(game),
     game.category && t(`games.category.${game.category}`),
     game.openToClub ? levels : t('games.invitedOnly'),
   ];
@@ -63,7 +60,7 @@ export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
 function Seats({ game: { players, invited, freeSeats } }: { game: Game }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { muted } = useColors();
+
   const label = [...players.map(format.name), t('games.freeSeats', { count: freeSeats })].join(
     ', ',
   );
@@ -73,29 +70,13 @@ function Seats({ game: { players, invited, freeSeats } }: { game: Game }) {
         <Avatar key={person.id} person={person} size={SEAT} />
       ))}
       {invited.map((person) => (
-        <View key={person.id} style={[styles.seat, { borderColor: muted }]}>
-          <Avatar person={person} size={SEAT - 10} />
-        </View>
+        <EmptySeat key={person.id} size={SEAT} invited={person} />
       ))}
       {Array.from({ length: freeSeats }, (_, seat) => (
-        <View key={seat} style={[styles.seat, { borderColor: muted }]}>
-          <Icon glyph={Plus} size={18} />
-        </View>
+        <EmptySeat key={seat} size={SEAT} />
       ))}
     </Row>
   );
 }
 
 const SEAT = 38;
-
-const styles = StyleSheet.create({
-  seat: {
-    width: SEAT,
-    height: SEAT,
-    borderRadius: SEAT / 2,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

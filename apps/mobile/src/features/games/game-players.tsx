@@ -1,10 +1,8 @@
 import type { Person } from '@clubmatch/contract/fields';
-import type { Game, NamedPlayer } from '@clubmatch/contract/games';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { Game } from '@clubmatch/contract/games';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClientId } from '@/client/client-id';
+import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -16,7 +14,7 @@ import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { ClubmatePicker } from '../clubmates/clubmate-picker';
+import { PickPlayerRow } from '../clubmates/pick-player-row';
 import { isOn } from './game-card';
 import { useInvite, useRemovePlayer } from './queries';
 
@@ -95,34 +93,14 @@ function PlayerRow({ game, person, side }: { game: Game; person: Person; side?: 
 function InviteRow({ game: { id, sport, players, invited, scheduled } }: { game: Game }) {
   const { t } = useTranslation();
   const invite = useInvite();
-  const { id: invitationId, renew } = useClientId();
-  const [choosing, setChoosing] = useState(false);
-  const title = t(scheduled ? 'matches.nameSubstitute' : 'games.invite');
-
-  async function name(player: NamedPlayer) {
-    setChoosing(false);
-    await invite.attempt({ id, invitationId, player });
-    renew();
-  }
   return (
-    <>
-      <ListRow
-        icon={UserPlus}
-        title={title}
-        disabled={invite.blocked || invite.busy}
-        onPress={() => setChoosing(true)}
-      />
-      {choosing && (
-        <ClubmatePicker
-          title={title}
-          sport={sport}
-          without={[...players, ...invited].map((person) => person.id)}
-          onChoose={(person) => name({ memberId: person.id })}
-          onGuest={(guest) => name({ guest })}
-          onClose={() => setChoosing(false)}
-        />
-      )}
-    </>
+    <PickPlayerRow
+      title={t(scheduled ? 'matches.nameSubstitute' : 'games.invite')}
+      sport={sport}
+      without={[...players, ...invited]}
+      disabled={invite.blocked || invite.busy}
+      onPick={(player) => invite.attempt({ id, invitationId: newId(), player })}
+    />
   );
 }
 

@@ -14,6 +14,7 @@ import { SportPicker, useSport } from '@/ui/sport-picker';
 import { Switch } from '@/ui/toggles';
 import { useClubmate } from '../clubmates/queries';
 import { askPermissionOnce } from '../notifications/permission';
+import { FormatChoice } from '../plans/fields';
 import { useNewPlan } from '../plans/new-plan';
 import { type Lineup, lineupFor, memberIdsIn, namedIn, sidesIn } from './lineup';
 import { useCreateGame, useGames } from './queries';
@@ -104,14 +105,7 @@ export function NewGameScreen() {
       }
     >
       <SportPicker options={sports} value={sport} onChange={setSport} />
-      {formatsOf(sport).length > 1 && (
-        <Segmented
-          label={t('games.form.format')}
-          options={formatsOf(sport).map((value) => ({ value, label: t(`games.form.${value}`) }))}
-          value={format}
-          onChange={setFormat}
-        />
-      )}
+      <FormatChoice sport={sport} value={format} onChange={setFormat} />
       <Field label={t('games.players')} hint={hasNamed ? undefined : t('games.form.tapASeat')}>
         <SeatFields sport={sport} format={format} value={lineup} onChange={setSeats} />
       </Field>

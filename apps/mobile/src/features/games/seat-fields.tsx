@@ -1,7 +1,6 @@
 import type { Person } from '@clubmatch/contract/fields';
 import type { Format, Sport } from '@clubmatch/domain/sports';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Plus from 'lucide-react-native/icons/plus';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState } from 'react';
@@ -12,14 +11,14 @@ import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Card, RowGroup } from '@/ui/card';
-import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Press } from '@/ui/press';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { radius, useColors } from '@/ui/theme';
+import { radius } from '@/ui/theme';
 import { ClubmatePicker } from '../clubmates/clubmate-picker';
+import { EmptySeat } from './empty-seat';
 import {
   type Lineup,
   type Occupant,
@@ -154,16 +153,10 @@ export function SeatFields({ sport, format, value: lineup, onChange }: Props) {
 
 function Seat({ person, label }: { person: Person | undefined; label: string }) {
   const { t } = useTranslation();
-  const { muted } = useColors();
+
   return (
     <Column gap="xs" align="center">
-      {person ? (
-        <Avatar person={person} size={FACE} />
-      ) : (
-        <View style={[styles.empty, { borderColor: muted }]}>
-          <Icon glyph={Plus} size={20} />
-        </View>
-      )}
+      {person ? <Avatar person={person} size={FACE} /> : <EmptySeat size={FACE} />}
       <Text variant="tag" color={person ? 'text' : 'muted'} center>
         {label}
       </Text>
@@ -183,13 +176,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   versus: { paddingTop: 15 },
-  empty: {
-    width: FACE,
-    height: FACE,
-    borderRadius: FACE / 2,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

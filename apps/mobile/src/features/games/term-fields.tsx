@@ -1,9 +1,6 @@
-import { MAX_NOTE } from '@clubmatch/domain/challenges';
 import type { LevelRange } from '@clubmatch/domain/games';
 import type { Category } from '@clubmatch/domain/genders';
-import { useTranslation } from 'react-i18next';
-import { TextField } from '@/ui/text-field';
-import { JustForFun } from '../plans/just-for-fun';
+import { JustForFun, NoteField } from '../plans/fields';
 import { CategoryChoice } from './category-choice';
 import { LevelFields } from './level-fields';
 
@@ -19,7 +16,6 @@ type Props = {
 
 /** What a new game and an edited one share, besides their time. */
 export function TermFields({ value, onChange, openToClub, hasGuest }: Props) {
-  const { t } = useTranslation();
   return (
     <>
       {openToClub && (
@@ -36,13 +32,7 @@ export function TermFields({ value, onChange, openToClub, hasGuest }: Props) {
         hasGuest={hasGuest}
         onChange={(rated) => onChange({ rated })}
       />
-      <TextField
-        multiline
-        label={t('challenges.note')}
-        maxLength={MAX_NOTE}
-        value={value.note}
-        onChangeText={(note) => onChange({ note })}
-      />
+      <NoteField value={value.note} onChange={(note) => onChange({ note })} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useFormat } from '@/i18n/format';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
-import { Segmented } from '@/ui/segmented';
+import { DurationChoice } from '../plans/fields';
 import { useStarts } from '../plans/queries';
 import { StartFields, useStartChoice } from '../plans/start-fields';
 import { useTogether } from './queries';
@@ -76,12 +76,7 @@ export function TimeFields({ time }: { time: ReturnType<typeof useGameTime> }) {
       )}
       {rightNow && <Row>{shortcut(rightNow, t('games.form.rightNow'))}</Row>}
       <StartFields choice={choice} />
-      <Segmented
-        label={t('challenges.duration')}
-        options={gameDurations.map((value) => ({ value, label: format.minutes(value) }))}
-        value={time.minutes}
-        onChange={time.setMinutes}
-      />
+      <DurationChoice among={gameDurations} value={time.minutes} onChange={time.setMinutes} />
     </>
   );
 }

@@ -17,7 +17,7 @@ export function GroupsButton() {
 
 type Entry = { part: 'incoming' | 'coming' | 'outgoing'; start?: string; card: ReactElement };
 
-/** Invitations, and each group's next date. A date that the member plays stands there as its match. */
+/** Invitations, and each group's next date. Once a date has a match for the member, that shows instead. */
 export function useGroupsInAgenda() {
   const query = useGroups();
   const now = useNow();
@@ -40,8 +40,8 @@ export function useGroupsInAgenda() {
     const isComing = isUnanswered || mine === 'in' || mine === 'sittingOut' || hasNoMatch;
     return isComing ? { part: 'coming', start, card } : [];
   });
-  const courtIds = (query.data?.items ?? []).flatMap(({ next }) =>
+  const courtGameIds = (query.data?.items ?? []).flatMap(({ next }) =>
     next?.mine === 'playing' ? next.courts.map(({ gameId }) => gameId) : [],
   );
-  return { entries, courtIds, refresh: query.refresh };
+  return { entries, courtGameIds, refresh: query.refresh };
 }

@@ -125,7 +125,6 @@ function MemberSheet({
   const [role, setRole] = useState(member.role);
   const [organiser, setOrganiser] = useState(member.organiser);
 
-  // A sheet cannot present a dialog or a toast, so it closes first.
   function save() {
     onClose();
     return setMember.attempt({ id, memberId, role, organiser });

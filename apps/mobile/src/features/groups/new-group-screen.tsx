@@ -19,11 +19,11 @@ import { FormSubmit } from '@/ui/form-sheet';
 import { Row } from '@/ui/layout';
 import { useLeaveGuard } from '@/ui/leave-guard';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { Loaded } from '@/ui/states';
 import { ClubmatePicker } from '../clubmates/clubmate-picker';
 import { askPermissionOnce } from '../notifications/permission';
+import { FormatChoice } from '../plans/fields';
 import { SCHEDULE_REFUSALS } from '../series/schedule-fields';
 import { DefaultChoice } from './joining';
 import { NameField, RuleFields, SlotFields, usePlanForm } from './plan-fields';
@@ -55,7 +55,7 @@ function NewGroupForm({ match }: { match: Match | undefined }) {
   const create = useCreateGroup();
   const { id, send } = useClientId();
   const sports = useSport();
-  const [game, setGame] = useState({
+  const [discipline, setDiscipline] = useState({
     sport: match?.sport ?? sports.value,
     format: match?.format ?? 'doubles',
   });
@@ -85,7 +85,7 @@ function NewGroupForm({ match }: { match: Match | undefined }) {
   useLeaveGuard(isDirty || (!match && people.regular.length > 0));
 
   function choose(sport: Sport, format: Format) {
-    setGame({ sport, format: formatsOf(sport).includes(format) ? format : 'doubles' });
+    setDiscipline({ sport, format: formatsOf(sport).includes(format) ? format : 'doubles' });
     change({ courts: 1, courtIds: [] });
   }
   const idsOf = (role: GroupRole) => people[role].map((person) => person.id);
@@ -93,7 +93,7 @@ function NewGroupForm({ match }: { match: Match | undefined }) {
     void askPermissionOnce();
     const group = {
       ...plan,
-      ...game,
+      ...discipline,
       inByDefault,
       regularIds: idsOf('regular'),
       reserveIds: idsOf('reserve'),
@@ -118,26 +118,20 @@ function NewGroupForm({ match }: { match: Match | undefined }) {
       <NameField {...fields} />
       <SportPicker
         options={sports.options}
-        value={game.sport}
-        onChange={(sport) => choose(sport, game.format)}
+        value={discipline.sport}
+        onChange={(sport) => choose(sport, discipline.format)}
       />
-      {formatsOf(game.sport).length > 1 && (
-        <Segmented
-          label={t('games.form.format')}
-          options={formatsOf(game.sport).map((value) => ({
-            value,
-            label: t(`games.form.${value}`),
-          }))}
-          value={game.format}
-          onChange={(format) => choose(game.sport, format)}
-        />
-      )}
-      <SlotFields {...fields} {...game} />
+      <FormatChoice
+        sport={discipline.sport}
+        value={discipline.format}
+        onChange={(format) => choose(discipline.sport, format)}
+      />
+      <SlotFields {...fields} {...discipline} />
       {groupRoles.map((role) => (
         <PeopleField
           key={role}
           role={role}
-          sport={game.sport}
+          sport={discipline.sport}
           taken={groupRoles.flatMap(idsOf)}
           value={people[role]}
           onChange={(chosen) => setPeople({ ...people, [role]: chosen })}

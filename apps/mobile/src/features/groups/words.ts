@@ -14,5 +14,6 @@ export function useTurnWords() {
 export function useGroupLine() {
   const format = useFormat();
   const rhythm = useRhythm();
-  return (group: GroupSummary) => `${format.game(group.sport, group.format)} · ${rhythm(group)}`;
+  return (group: GroupSummary) =>
+    `${format.discipline(group.sport, group.format)} · ${rhythm(group)}`;
 }

@@ -73,7 +73,7 @@ export function PastImportScreen() {
                 prominent
                 title={summaryOf(past)}
                 subtitle={[
-                  capitalize(`${format.relativeDay(past.at)} ${format.time(past.at)}`),
+                  capitalize(format.dayAndTime(past.at)),
                   past.admin ? format.name(past.admin) : t('admin.log.operator'),
                 ].join(' · ')}
               />

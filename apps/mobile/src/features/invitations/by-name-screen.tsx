@@ -1,5 +1,5 @@
-import { MAX_MOMENTS, MAX_NOTE } from '@clubmatch/domain/challenges';
-import type { Duration } from '@clubmatch/domain/moments';
+import { MAX_MOMENTS } from '@clubmatch/domain/challenges';
+import { type Duration, durations } from '@clubmatch/domain/moments';
 import { type Sport, formatsOf } from '@clubmatch/domain/sports';
 import { useLocalSearchParams } from 'expo-router';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -20,10 +20,9 @@ import { Section } from '@/ui/section';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 import { Checkbox } from '@/ui/toggles';
-import { DurationChoice } from '../challenges/moment-choice';
+import { DurationChoice, NoteField } from '../plans/fields';
 import { StartSheet } from '../plans/start-fields';
 import { ListedNameField } from './name-field';
 import { useInviteOptions, useInviteToChallenge, useInviteToGame } from './queries';
@@ -122,6 +121,7 @@ function ChallengeFields({ sport, draft, onChange }: FieldsProps) {
   return (
     <>
       <DurationChoice
+        among={durations}
         value={minutes}
         onChange={(value) => onChange({ ...draft, minutes: value })}
       />
@@ -144,13 +144,7 @@ function ChallengeFields({ sport, draft, onChange }: FieldsProps) {
           )}
         </RowGroup>
       </Section>
-      <TextField
-        multiline
-        label={t('challenges.note')}
-        maxLength={MAX_NOTE}
-        value={note}
-        onChangeText={(value) => onChange({ ...draft, note: value })}
-      />
+      <NoteField value={note} onChange={(value) => onChange({ ...draft, note: value })} />
       {adding && (
         <StartSheet
           title={addLabel}

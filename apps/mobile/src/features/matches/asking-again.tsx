@@ -4,6 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { unshownFailures } from '@/client/action';
 import { useClientId } from '@/client/client-id';
 import { Button } from '@/ui/button';
 import { toast } from '@/ui/toast';
@@ -14,13 +15,21 @@ import { useRepeat } from './queries';
 function useAskAgain(matchId: string) {
   const { t } = useTranslation();
   const repeat = useRepeat();
-  const { id, renew } = useClientId();
-  const ask = (start?: string) =>
-    repeat.attempt({ id, matchId, ...(start && { start }) }, ({ made }) => {
+  const { id, renew, send } = useClientId();
+
+  /** Resolves with whether it worked. A failure becomes a toast. */
+  async function ask(start?: string) {
+    try {
+      const { made } = await send(() => repeat.run({ id, matchId, ...(start && { start }) }));
       toast(t(made === 'game' ? 'games.invitesSent' : 'challenges.sent'));
       router.push(`/${made}/${id}`);
       renew();
-    });
+      return true;
+    } catch (error) {
+      unshownFailures.emit(error);
+      return false;
+    }
+  }
   return { ...repeat, ask };
 }
 

@@ -3,22 +3,20 @@ import type { Match } from '@clubmatch/contract/matches';
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/client/club-clock';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
-import { ClubmatePicker } from '../clubmates/clubmate-picker';
+import { PickPlayerRow } from '../clubmates/pick-player-row';
 import { useMay } from '../plans/use-may';
 import { MoveRow } from './moving';
 import { useCallOff, useDropOut } from './queries';
 
-/** The ways out of a scheduled match, the mildest first. */
-export function WaysOut({ match }: { match: Match }) {
+/** Moving a scheduled match, finding a substitute and calling it off, in that order. */
+export function MatchActions({ match }: { match: Match }) {
   const { t } = useTranslation();
   const [now, start] = [useNow(), Date.parse(match.start)];
   const may = useMay(match);
@@ -83,11 +81,8 @@ export function WaysOut({ match }: { match: Match }) {
 function NameSubstitute({ match: { id, sport, sides } }: { match: Match }) {
   const { t } = useTranslation();
   const dropOut = useDropOut();
-  const [choosing, setChoosing] = useState(false);
-  const title = t('matches.nameSubstitute');
 
-  async function handOver(name: string | null, substitute: NamedPlayer) {
-    setChoosing(false);
+  async function handOver(substitute: NamedPlayer, name: string | null) {
     const words = {
       title: t('matches.handOverTitle', { name }),
       message: t(substitute.guest ? 'clubmates.guestUnrated' : 'matches.handOverMessage'),
@@ -96,23 +91,12 @@ function NameSubstitute({ match: { id, sport, sides } }: { match: Match }) {
       await dropOut.attempt({ id, substitute });
   }
   return (
-    <>
-      <ListRow
-        icon={UserPlus}
-        title={title}
-        disabled={dropOut.blocked}
-        onPress={() => setChoosing(true)}
-      />
-      {choosing && (
-        <ClubmatePicker
-          title={title}
-          sport={sport}
-          without={[...sides.a, ...sides.b].map((player) => player.id)}
-          onChoose={(person) => handOver(person.name, { memberId: person.id })}
-          onGuest={(guest) => handOver(guest.name, { guest })}
-          onClose={() => setChoosing(false)}
-        />
-      )}
-    </>
+    <PickPlayerRow
+      title={t('matches.nameSubstitute')}
+      sport={sport}
+      without={[...sides.a, ...sides.b]}
+      disabled={dropOut.blocked}
+      onPick={handOver}
+    />
   );
 }

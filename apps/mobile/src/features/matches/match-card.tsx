@@ -16,7 +16,7 @@ import { Text } from '@/ui/text';
 import { useIsNarrow } from '@/ui/theme';
 import { ChatButton } from '../chat/chat-button';
 import { MatchCourtStatus } from '../courts/court-badge';
-import { useGameName } from '../plans/game-name';
+import { useDisciplineLine } from '../plans/discipline-line';
 import { useMay } from '../plans/use-may';
 import { ReportScoreButton } from '../results/score-buttons';
 import { NewTimeButton } from './asking-again';
@@ -32,7 +32,7 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
   const all = [...ours, ...theirs];
   const against = t('matches.against', { ours: nameOf(ours, all), theirs: nameOf(theirs, all) });
   const toCome = Date.parse(match.start) > useNow();
-  const game = useGameName()(match);
+  const discipline = useDisciplineLine()(match);
   const near = Math.abs(daysBetween(format.today(), match.start.slice(0, 10))) <= 1;
   const day = near ? capitalize(format.relativeDay(match.start)) : format.dayMonth(match.start);
   const narrow = useIsNarrow();
@@ -43,14 +43,14 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
         <Column grow>
           <ListRow
             prominent
-            aria-label={`${format.span(match)}, ${game}, ${against}`}
+            aria-label={`${format.span(match)}, ${discipline}, ${against}`}
             leading={!narrow && <DateLeaf date={match.start.slice(0, 10)} />}
             title={
               narrow && !near
                 ? format.span(match)
                 : `${day} · ${format.range(match.start, match.minutes)}`
             }
-            subtitle={`${game} · ${against}`}
+            subtitle={`${discipline} · ${against}`}
             trailing={null}
             onPress={linked ? () => router.push(`/match/${match.id}`) : undefined}
           />

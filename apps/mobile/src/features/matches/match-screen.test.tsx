@@ -62,6 +62,7 @@ test('a drop-out whose seat is taken at once says so', async () => {
 
 test('a match that was called off offers a new time, and a result only in passing', async () => {
   const repeat = jest.fn(() => ({ made: 'challenge' }));
+  repeat.mockImplementationOnce(() => refuse('id_already_used'));
   const start = january(7, '19:00');
   const actions = ['report', 'offerNewTime'];
   await open(aMatch({ start: january(6, '10:00'), status: 'not_played', actions }), {
@@ -75,4 +76,10 @@ test('a match that was called off offers a new time, and a result only in passin
   await waitFor(() =>
     expect(repeat).toHaveBeenCalledWith(expect.objectContaining({ matchId: 'match', start })),
   );
+
+  // An earlier try with another time did arrive, so this one needs a new id.
+  await tap('Suggest this time');
+  await waitFor(() => expect(repeat).toHaveBeenCalledTimes(2));
+  const [[first], [second]] = repeat.mock.calls;
+  expect(second.id).not.toBe(first.id);
 });

@@ -23,7 +23,7 @@ import { useCourts } from '../courts/queries';
 import { MatchResult } from '../results/match-result';
 import { useMay } from '../plans/use-may';
 import { RepeatButton } from './asking-again';
-import { WaysOut } from './match-actions';
+import { MatchActions } from './match-actions';
 import { MatchCard, NextStep } from './match-card';
 import { MoveProposal } from './moving';
 import { useChoosePartner, useMatch, useRecordCourt } from './queries';
@@ -102,7 +102,7 @@ function Details({ match }: { match: Match }) {
           onPress={() => router.navigate(`/group/${match.groupId}`)}
         />
       )}
-      <WaysOut match={match} />
+      <MatchActions match={match} />
     </>
   );
 }

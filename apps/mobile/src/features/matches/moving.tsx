@@ -33,7 +33,8 @@ export function MoveProposal({ match }: { match: Match }) {
     <Card>
       <Row wrap justify="space-between">
         <Text variant="caption">
-          {format.game(match.sport, match.format)} · {nameOf(match.sides[otherSide(match.mySide)])}
+          {format.discipline(match.sport, match.format)} ·{' '}
+          {nameOf(match.sides[otherSide(match.mySide)])}
         </Text>
         <CourtAt sport={match.sport} start={start} minutes={match.minutes} matchId={id} />
       </Row>

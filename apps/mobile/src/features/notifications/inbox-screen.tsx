@@ -77,9 +77,7 @@ function NoticeCard({ notice, isNew }: { notice: Notice; isNew: boolean }) {
           {title}
         </Text>
         {isNew && <Badge tone="accent" label={t('notifications.inbox.new')} />}
-        <Text variant="caption">
-          {at.startsWith(format.today()) ? format.time(at) : format.relativeDay(at)}
-        </Text>
+        <Text variant="caption">{format.timeOrDay(at)}</Text>
       </Row>
       <Text color={isNew ? 'text' : 'muted'}>{body}</Text>
     </Card>

@@ -22,11 +22,11 @@ export function NotificationBanner() {
       />
     );
   if (permission !== 'denied' && permission !== 'installFirst') return null;
-  return <Unreachable />;
+  return <PushIsOff />;
 }
 
-/** Without pushes, mail is enough not to miss a challenge. */
-function Unreachable() {
+/** Warns that pushes are off, unless the member hears of challenges by mail. */
+function PushIsOff() {
   const { t } = useTranslation();
   const { data: mail } = useMailSettings();
   if (!mail || (getsMail(mail) && mail.kinds.includes('challenges'))) return null;

@@ -13,7 +13,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { Switch } from '@/ui/toggles';
+import { SavingSwitch } from '@/ui/toggles';
 import { MailCard, getsMail } from './mail-card';
 import { askPermission, usePermission } from './permission';
 import { registrationFailed } from './push-link';
@@ -78,7 +78,6 @@ const including = (kinds: NoticeKind[], kind: NoticeKind, isIn: boolean) => [
 
 type SwitchesProps = {
   isOn: (kind: NoticeKind) => boolean;
-  /** Shows a change before it is saved, and takes it back if saving fails. */
   show: (kind: NoticeKind, on: boolean) => void;
   save: ReturnType<typeof useSwitchKind>;
   hints?: boolean;
@@ -87,20 +86,18 @@ type SwitchesProps = {
 
 function KindSwitches({ isOn, show, save, hints, wording = (label) => label }: SwitchesProps) {
   const { t } = useTranslation();
-  async function change(kind: NoticeKind, on: boolean) {
-    show(kind, on);
-    if (!(await save.attempt({ kind, on }))) show(kind, !on);
-  }
+
   return (
     <RowGroup>
       {noticeKinds.map((kind) => (
-        <Switch
+        <SavingSwitch
           key={kind}
           label={wording(t(`notifications.kinds.${kind}`))}
           hint={hints ? t(`notifications.hints.${kind}`) : undefined}
           value={isOn(kind)}
           disabled={save.blocked}
-          onChange={(on) => change(kind, on)}
+          show={(on) => show(kind, on)}
+          save={(on) => save.attempt({ kind, on })}
         />
       ))}
     </RowGroup>

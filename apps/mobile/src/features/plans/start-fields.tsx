@@ -90,8 +90,8 @@ type SheetProps = Wanted & {
   onClose: () => void;
 };
 
-export function StartSheet({ title, confirmLabel, busy, onPick, onClose, ...game }: SheetProps) {
-  const choice = useStartChoice(game);
+export function StartSheet({ title, confirmLabel, busy, onPick, onClose, ...wanted }: SheetProps) {
+  const choice = useStartChoice(wanted);
   const start = choice.chosen?.start;
   return (
     <Sheet

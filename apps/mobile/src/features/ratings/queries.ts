@@ -11,4 +11,4 @@ export const usePlace = (sport: Sport, ranking: Ranking) =>
 
 export const useStandings = (id: string) => useQuery('ratings.standings', { id });
 
-export const useStakes = (game: Input<'ratings.stakes'>) => useQuery('ratings.stakes', game);
+export const useStakes = (which: Input<'ratings.stakes'>) => useQuery('ratings.stakes', which);

@@ -12,17 +12,17 @@ import { useStakes } from './queries';
 
 type Props = Input<'ratings.stakes'> & { own: Person[]; other: Person[] };
 
-/** What a win and a loss would do. Until that is known it names the game, so nothing jumps. */
-export function Stakes({ own, other, ...game }: Props) {
+/** What a win and a loss would do. Until that is known it names the sport, so nothing jumps. */
+export function Stakes({ own, other, ...which }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const stakes = useStakes(game).data;
+  const stakes = useStakes(which).data;
   const stacked = useIsNarrow() || other.length > 1;
   const outlook = (
     <Text variant="heading" center>
       {stakes
         ? t(`ratings.outlook.${outlookOf(stakes.winChance)}`)
-        : format.game(game.sport, game.format)}
+        : format.discipline(which.sport, which.format)}
     </Text>
   );
   const change = (

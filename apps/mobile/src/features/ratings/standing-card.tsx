@@ -23,7 +23,7 @@ export function StandingCard({ standing, memberId }: { standing: Standing; membe
           sport: t(`sport.${sport}`),
           name: partner && format.name(partner),
         })
-      : format.game(sport, ranking);
+      : format.discipline(sport, ranking);
 
   return (
     <Card gap="sm" onPress={partner && (() => router.push(`/member/${partner.id}`))}>

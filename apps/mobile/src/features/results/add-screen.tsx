@@ -11,10 +11,10 @@ import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { Segmented } from '@/ui/segmented';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { FormatChoice } from '../plans/fields';
 import { AddPlayers, type Seated, seatsOf } from './add-players';
 import { WhenFields, useWhen } from './add-when';
 import { useAddResult, usePlayersOf, useUnsentAdditions } from './queries';
@@ -35,7 +35,7 @@ function AddForm({ unsent }: { unsent: QueuedWrite<'results.add'> | undefined })
   const { t } = useTranslation();
   const me = useMe();
   const words = useResultWords();
-  const { game } = useFormat();
+  const { discipline } = useFormat();
   const adding = useAddResult();
   const earlier = unsent?.input;
   const when = useWhen(earlier);
@@ -44,8 +44,7 @@ function AddForm({ unsent }: { unsent: QueuedWrite<'results.add'> | undefined })
   const [wanted, setFormat] = useState<Format>(
     earlier?.teams.a.length === 2 ? 'doubles' : 'singles',
   );
-  const formats = formatsOf(sport);
-  const format = formats.includes(wanted) ? wanted : 'doubles';
+  const format = formatsOf(sport).includes(wanted) ? wanted : 'doubles';
   const {
     a: [, partner],
     b: [opponent, secondOpponent],
@@ -100,7 +99,7 @@ function AddForm({ unsent }: { unsent: QueuedWrite<'results.add'> | undefined })
         <>
           <Row>
             <Text variant="label" grow>
-              {game(sport, format)}
+              {discipline(sport, format)}
             </Text>
             <Button
               variant="plain"
@@ -114,14 +113,7 @@ function AddForm({ unsent }: { unsent: QueuedWrite<'results.add'> | undefined })
         <>
           <Text color="muted">{t('results.add.intro')}</Text>
           <SportPicker options={usual.options} value={sport} onChange={setSport} />
-          {formats.length > 1 && (
-            <Segmented
-              label={t('results.add.format')}
-              options={formats.map((value) => ({ value, label: t(`ratings.ranking.${value}`) }))}
-              value={format}
-              onChange={setFormat}
-            />
-          )}
+          <FormatChoice sport={sport} value={format} onChange={setFormat} />
           <AddPlayers sport={sport} seats={seats} seated={seated} onChange={setChosen} />
           {isComplete && (
             <Button label={t('results.add.toScore')} onPress={() => setChanging(false)} />

@@ -37,28 +37,28 @@ function readingsOf(rules: Rules, keys: number[], cell: number): number[][] {
   return [...(mayJoin ? startingWith(10 * first + second, 2) : []), ...startingWith(first, 1)];
 }
 
-/** A set that cannot be weighs more than one that is still being typed. */
-function doubtAbout({ format, ending }: Rules, cells: Cells): number {
-  let doubt = 0;
+/** How unlikely these cells are: 2 for each impossible set, and 1 for a set that is half typed. */
+function penaltyFor({ format, ending }: Rules, cells: Cells): number {
+  let penalty = 0;
   for (let cell = 0; cell < cells.length; cell += 2) {
     const [own, other] = cells.slice(cell, cell + 2);
     if (own === undefined || other === undefined) {
-      if (own !== other) doubt += 1;
+      if (own !== other) penalty += 1;
     } else if (!canEndSet(format, cell >> 1, [own, other])) {
       const isLast = cells[cell + 2] === undefined;
       const wasUnderWay = Math.max(own, other) <= Math.max(...POINTS_TO_WIN);
-      if (!(ending !== 'finished' && isLast && wasUnderWay)) doubt += 2;
+      if (!(ending !== 'finished' && isLast && wasUnderWay)) penalty += 2;
     }
   }
-  return doubt;
+  return penalty;
 }
 
 /** The counts that the keys most likely stand for. Of equally likely ones, the lowest come first. */
 export function likeliestReadings(rules: Rules, { keys, from, over }: Typing): number[][] {
   const readings = readingsOf(rules, keys, from);
-  const doubts = readings.map((counts) => doubtAbout(rules, overwritten(over, from, counts)));
-  const least = Math.min(...doubts);
+  const penalties = readings.map((counts) => penaltyFor(rules, overwritten(over, from, counts)));
+  const least = Math.min(...penalties);
   return readings
-    .filter((_, index) => doubts[index] === least)
+    .filter((_, index) => penalties[index] === least)
     .sort((one, other) => Math.max(...one) - Math.max(...other));
 }

@@ -7,8 +7,7 @@ export function MatchHeading({ match }: { match: PlayedMatch }) {
   const format = useFormat();
   return (
     <Text variant="caption">
-      {format.game(match.sport, match.format)} · {format.relativeDay(match.start)}{' '}
-      {format.time(match.start)}
+      {format.discipline(match.sport, match.format)} · {format.dayAndTime(match.start)}
     </Text>
   );
 }

@@ -17,6 +17,7 @@ import { asPlayed, needsAnswer } from './viewpoint';
  */
 export function useResult(id: string) {
   const query = useQuery('results.get', { id });
+  // An input of null holds these two queries back, once the result itself is known.
   const standIn = query.data || isFinal(query.error) ? null : undefined;
   const open = useQuery('results.open', standIn).data?.items.find(({ match }) => match.id === id);
   const { matches = [], calledOff = [] } = useQuery('agenda.get', standIn).data ?? {};

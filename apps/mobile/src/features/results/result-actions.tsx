@@ -112,7 +112,7 @@ function TheirVersion({ result, report, onDispute }: VersionProps & { onDispute:
       toast(words.afterSending(reply)),
     );
 
-  async function giveIn() {
+  async function acceptTheirs() {
     const message = t('results.acceptHint', { score: words.outcome(match, report.score) });
     if (await confirm({ title: t('results.accept'), message, confirmLabel: label })) await agree();
   }
@@ -136,7 +136,7 @@ function TheirVersion({ result, report, onDispute }: VersionProps & { onDispute:
           label={label}
           busy={confirming.busy}
           disabled={confirming.blocked}
-          onPress={awaitsAnswer ? agree : giveIn}
+          onPress={awaitsAnswer ? agree : acceptTheirs}
         />
       </ButtonRow>
     </>

@@ -56,7 +56,7 @@ function withTyping(draft: Draft, typing: Typing): Draft | null {
 export function enter(draft: Draft, count: number): Draft {
   const { active, typing } = draft;
   const over = draft.isEarlier ? [] : draft.cells;
-  // More than a set can hold, where a match tiebreak would stand, can only be one.
+  // In the deciding set, a count that is too high for games must be of a match tiebreak.
   const tiebreak =
     draft.format === 'sets' &&
     count > scoreLimits.games &&

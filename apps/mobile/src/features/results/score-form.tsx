@@ -78,7 +78,7 @@ export function ScoreForm(props: Props) {
   const hint =
     draft.ending === 'finished' ? props.consequence : t(`results.endingHint.${draft.ending}`);
 
-  const isMeant = (unusual: Score, why: 'digits' | 'points' | 'sets') =>
+  const confirmUnusual = (unusual: Score, why: 'digits' | 'points' | 'sets') =>
     confirm({
       title: t('results.unusual.title', { score: scoreLine(unusual, ownSide) }),
       message: t(`results.unusual.${why}`),
@@ -89,8 +89,8 @@ export function ScoreForm(props: Props) {
   async function send() {
     if (!score || refusal) return setFailure(problem);
     const counted = score.format === 'points' ? 'points' : 'sets';
-    const doubt = looksUnfinished(score) ? counted : hasSets && draft.isAmbiguous && 'digits';
-    if (doubt && !(await isMeant(score, doubt))) return;
+    const whyAsk = looksUnfinished(score) ? counted : hasSets && draft.isAmbiguous && 'digits';
+    if (whyAsk && !(await confirmUnusual(score, whyAsk))) return;
     await props.onSend(score).catch((error: unknown) => setFailure(describeFailure(error)));
   }
 

@@ -44,6 +44,6 @@ export function needsAnswer(result: Result, memberId: string): boolean {
   return stage === 'toAnswer';
 }
 
-/** A queued score that was refused for its teams: who won it cannot be told from today's. */
+/** A queued score that was refused because the teams have changed. Its sides may be other people now. */
 export const isForOtherTeams = ({ refusal }: QueuedWrite<'results.report'>) =>
   refusal?.code === 'result_teams_changed';

@@ -16,7 +16,7 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useBlocks, useUnblock } from './queries';
-import { ReportFields, useReporting } from './report-form';
+import { ReportFields, useReporting } from './conduct-report-form';
 
 export function BlockedScreen() {
   const { t } = useTranslation();

@@ -20,7 +20,7 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { copy } from '../clubs/copy';
 import { useBlock } from './queries';
-import { ReportFields, useReporting, type Subject } from './report-form';
+import { ReportFields, useReporting, type Subject } from './conduct-report-form';
 
 type Props = {
   people: Person[];
@@ -44,7 +44,7 @@ export function SafetyButton(props: Props) {
   );
 }
 
-/** The menu turns into the report form within one sheet: iOS opens no modal while another closes. */
+/** Copying, reporting and blocking. Choosing Report turns the same sheet into the report form. */
 export function SafetyMenu({ people, hint, ...props }: Props & { onClose: () => void }) {
   const { subject, onClose, onBlocked } = props;
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
-import { Switch } from '@/ui/toggles';
+import { SavingSwitch } from '@/ui/toggles';
 import { useHide, useSetOffRanking, useVisibility } from './queries';
 
 /** The part of Profile about who can find the member. `children` are more switches. */
@@ -19,34 +19,24 @@ export function SafetySection({ children }: { children?: ReactNode }) {
   const stayOut = useSetOffRanking();
   const consent = visibility.data?.consent;
 
-  async function setHidden(hidden: boolean) {
-    visibility.patch((known) => ({ ...known, hidden }));
-    if (!(await hide.attempt({ hidden })))
-      visibility.patch((known) => ({ ...known, hidden: !hidden }));
-  }
-
-  async function setOffRanking(offRanking: boolean) {
-    visibility.patch((known) => ({ ...known, offRanking }));
-    if (!(await stayOut.attempt({ offRanking })))
-      visibility.patch((known) => ({ ...known, offRanking: !offRanking }));
-  }
-
   return (
     <Section title={t('safety.title')}>
       <RowGroup>
-        <Switch
+        <SavingSwitch
           label={t('safety.hide.label')}
           hint={t('safety.hide.hint')}
           value={visibility.data?.hidden ?? false}
           disabled={!visibility.data || hide.blocked}
-          onChange={setHidden}
+          show={(hidden) => visibility.patch((known) => ({ ...known, hidden }))}
+          save={(hidden) => hide.attempt({ hidden })}
         />
-        <Switch
+        <SavingSwitch
           label={t('safety.offRanking.label')}
           hint={t('safety.offRanking.hint')}
           value={visibility.data?.offRanking ?? false}
           disabled={!visibility.data || stayOut.blocked}
-          onChange={setOffRanking}
+          show={(offRanking) => visibility.patch((known) => ({ ...known, offRanking }))}
+          save={(offRanking) => stayOut.attempt({ offRanking })}
         />
         {children}
         {consent && (

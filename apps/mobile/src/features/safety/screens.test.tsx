@@ -9,7 +9,7 @@ import { needsConsent } from './awaiting-consent';
 import { BlockedScreen } from './blocked-screen';
 import { HouseRulesScreen } from './house-rules-screen';
 import { PrivacyScreen } from './privacy-screen';
-import { ReportsScreen } from './reports-screen';
+import { ConductReportsScreen } from './conduct-reports-screen';
 import { SafetyButton } from './safety-menu';
 import { SafetySection } from './safety-section';
 
@@ -95,7 +95,7 @@ test('an admin closes a report with what they ticked', async () => {
   const about = { kind: 'message', reason: 'offensive', note: '', quote: '<b>Loser</b>' };
   const report = { id: 'r', at: tom.club.now, reporter: tom, reported: daan, entry, ...about };
   const settle = jest.fn();
-  await renderScreen(<ReportsScreen />, {
+  await renderScreen(<ConductReportsScreen />, {
     api: { 'safety.reports': () => ({ items: [report], total: 1 }), 'safety.settleReport': settle },
   });
   expect(await screen.findByText('<b>Loser</b>')).toBeOnTheScreen();

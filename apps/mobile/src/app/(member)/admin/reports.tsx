@@ -1,1 +1,1 @@
-export { ReportsScreen as default } from '@/features/safety/reports-screen';
+export { ConductReportsScreen as default } from '@/features/safety/conduct-reports-screen';

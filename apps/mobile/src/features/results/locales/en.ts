@@ -39,7 +39,6 @@ export const en = {
   add: {
     title: 'Add a result',
     intro: 'Played without arranging it here? Say who played, and then enter the score.',
-    format: 'Singles or doubles',
     seat: { partner: 'Your partner', opponent: 'Opponent', secondOpponent: 'Second opponent' },
     choose: 'Choose a clubmate',
     clubmate: 'Clubmate',

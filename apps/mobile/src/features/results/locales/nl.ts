@@ -41,7 +41,6 @@ export const nl: typeof en = {
   add: {
     title: 'Uitslag toevoegen',
     intro: 'Gespeeld zonder het hier af te spreken? Kies de spelers en vul daarna de stand in.',
-    format: 'Enkel of dubbel',
     seat: {
       partner: 'Je partner',
       opponent: 'Tegenstander',

@@ -22,7 +22,7 @@ import { Checkbox } from '@/ui/toggles';
 import { useReports, useSettleReport } from './queries';
 import { Quote } from './quote';
 
-export function ReportsScreen() {
+export function ConductReportsScreen() {
   const { t } = useTranslation();
   const query = useReports();
   const count = query.data?.total ?? 0;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 
 /** Padel doubles, or Padel doubles · Just for fun */
-export function useGameName() {
+export function useDisciplineLine() {
   const { t } = useTranslation();
-  const { game } = useFormat();
+  const { discipline } = useFormat();
   return ({ sport, format, rated }: { sport: Sport; format: Format; rated: boolean }) =>
-    rated ? game(sport, format) : `${game(sport, format)} · ${t('plans.forFun')}`;
+    rated ? discipline(sport, format) : `${discipline(sport, format)} · ${t('plans.forFun')}`;
 }

@@ -15,7 +15,7 @@ import { Quote } from './quote';
 
 export type Subject = { kind: 'message' | 'post'; id: string; body: string };
 
-/** One report, which the admins get once however often it is sent. */
+/** The form of one conduct report. The admins get it once, however often it is sent. */
 export function useReporting(subject: Subject | undefined) {
   const { send } = useClientId();
   const [alsoBlock, setAlsoBlock] = useState(false);
