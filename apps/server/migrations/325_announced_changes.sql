@@ -12,18 +12,26 @@ call announce_changes('import_run', 'admin', 'admins_of(club_id)');
 
 -- Members.
 call announce_changes('list_entry', 'admin', 'admins_of(club_id)');
+-- Nobody holds a number that is being added or removed, so only its updates concern members.
 call announce_changes('list_entry', 'everything', 'holders_of_number(club_id, federation_no)',
-  columns => 'club_id, federation_no, is_admin, birth_date');
+  columns => 'club_id, federation_no, is_admin, birth_date',
+  events => '{update}');
 call announce_changes('list_entry', 'reach',
   columns => 'club_id, federation_no, active, suspended, birth_date',
-  only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0');
+  only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0',
+  events => '{update}');
 call announce_changes('list_entry', 'people', about => 'holders_of_number(club_id, federation_no)',
   columns => 'club_id, federation_no, active, suspended, birth_date',
-  only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0');
+  only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0',
+  events => '{update}');
 call announce_changes('list_entry', 'games', columns => 'club_id, federation_no, birth_date',
-  only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0');
+  only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0',
+  events => '{update}');
+call announce_changes('list_entry', 'results', columns => 'club_id, federation_no, birth_date',
+  only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0', events => '{update}');
 call announce_changes('list_entry', 'profile', 'holders_of_number(club_id, federation_no)',
-  columns => 'club_id, federation_no, email');
+  columns => 'club_id, federation_no, email',
+  events => '{update}');
 call announce_changes('member', 'profile', 'array[id]');
 call announce_changes('member', 'admin', 'admins_of(club_id)',
   columns => 'club_id, id, display_name, consent, claimed_with_code, confirmed, ended_at');
@@ -38,7 +46,8 @@ call announce_changes('member', 'everything', 'with_chat_partners(club_id, array
   columns => 'club_id, id, consent, confirmed, ended_at');
 call announce_changes('member', 'games', columns => 'club_id, id, consent', only_if => 'consent is not null');
 call announce_changes('member', 'ratings', columns => 'club_id, id, off_ranking', only_if => 'off_ranking');
-call announce_changes('member', 'results', columns => 'club_id, id, off_ranking', only_if => 'off_ranking');
+call announce_changes('member', 'results',
+  columns => 'club_id, id, off_ranking, consent, confirmed, ended_at', events => '{update}');
 call announce_changes('sport_profile', 'profile', 'array[member_id]');
 call announce_changes('sport_profile', 'freeTime', about => 'array[sport]');
 call announce_changes('sport_profile', 'fellowPlayers', 'unsettled_with(club_id, member_id)',
@@ -198,6 +207,11 @@ call announce_changes('result', 'admin', 'admins_of(club_id)', only_if => 'dispu
 call announce_changes('result', 'results', only_if => 'confirmed_at is not null');
 call announce_changes('kudos', 'results', about => 'array[match_id]');
 call announce_changes('rating', 'ratings', about => 'array[sport, holder_id::text]');
+-- A group that looks for a regular takes its range from the levels of its active members.
+call announce_changes('rating', 'games', about => 'array[sport]',
+  columns => 'club_id, holder_id, sport, level, listed_as', events => '{update}',
+  only_if => $$exists (select from group_member mate join standing_group using (club_id, series_id)
+    where (mate.club_id, mate.member_id) = (rating.club_id, holder_id) and seeks_regular)$$);
 call announce_changes('rating', 'profile', 'members_behind(club_id, holder_id)',
   columns => 'club_id, holder_id, sport, ranking, rating, level, matches_played');
 

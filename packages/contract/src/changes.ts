@@ -19,13 +19,13 @@ export const things = [
   'courtList',
   /** How many courts are free, about a date or a sport. */
   'courts',
-  /** Games and their seats, about a sport. */
+  /** Games and their seats, and groups that look for a regular, about a sport. */
   'games',
   /** Club evenings, with their players and rounds, about a date or a court. */
   'evenings',
   /** The partner board, about a sport. */
   'posts',
-  /** Confirmed results, and kudos about a match. */
+  /** Confirmed results and who may see them, and kudos about a match. */
   'results',
   /** Ratings and levels, about a sport and their holder. */
   'ratings',

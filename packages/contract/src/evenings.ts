@@ -171,7 +171,7 @@ export const evenings = {
   ).input(ById.merge({ follows: 'boolean' })),
 
   played: memberRoute('GET', '/played-evenings', 'Evenings that have been played, newest first')
-    .meta(madeFrom('evenings', 'reach', 'ratings'))
+    .meta(madeFrom('evenings', 'results'))
     .input(Paging)
     .output(type({ items: PlayedEvening.array(), next: NextCursor })),
   setKudos: memberRoute('PUT', '/evenings/{id}/kudos', 'Give a pat on the back, or take it back')

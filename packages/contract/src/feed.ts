@@ -27,7 +27,7 @@ export type FeedEntry = typeof FeedEntry.infer;
 
 export const feed = {
   list: memberRoute('GET', '/feed', 'Confirmed matches of the club or one member, newest first')
-    .meta(madeFrom('results', 'reach'))
+    .meta(madeFrom('results'))
     .input(Paging.merge({ 'memberId?': Id }))
     .output(type({ items: FeedEntry.array(), next: NextCursor })),
 

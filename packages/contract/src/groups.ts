@@ -156,7 +156,6 @@ export type Group = typeof Group.infer;
 
 const WithKey = ById.merge({ 'key?': Id });
 const OfMember = ById.merge({ memberId: Id });
-const ofGroup = madeFrom('groups', 'games', 'ratings', 'reach', 'profile', 'courtList');
 
 export const groups = {
   list: memberRoute(
@@ -171,11 +170,11 @@ export const groups = {
     '/groups-seeking',
     "Groups that look for a regular, at the member's level and usual times",
   )
-    .meta(ofGroup)
+    .meta(madeFrom('groups', 'games', 'profile', 'courtList'))
     .input(Paging.merge({ sport: Sport, format: Format }))
     .output(type({ items: GroupSummary.array(), next: NextCursor })),
   get: memberRoute('GET', '/groups/{id}', 'One group; `key` is that of its link')
-    .meta(ofGroup)
+    .meta(madeFrom('groups', 'games', 'ratings', 'reach', 'profile', 'courtList'))
     .input(WithKey)
     .output(Group),
   results: memberRoute('GET', '/groups/{id}/results', 'Its confirmed results, the latest first')

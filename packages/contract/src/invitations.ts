@@ -49,7 +49,7 @@ export type ListedChallenge = typeof ListedChallenge.infer;
 
 export const invitations = {
   options: memberRoute('GET', '/invitations/options', 'How the member can bring clubmates in')
-    .meta(madeFrom('club', 'reach'))
+    .meta(madeFrom('club'))
     .output(
       type({
         byName: 'boolean',
