@@ -35,3 +35,6 @@ export const FINGERPRINT_HEADER = 'clubmatch-contract';
 
 /** The header in which a phone app names its version, such as 1.2.0. */
 export const APP_VERSION_HEADER = 'clubmatch-app';
+
+/** Marks a read that nobody is waiting for, which the server answers after the others. */
+export const BACKGROUND_HEADER = 'clubmatch-background';

@@ -1,13 +1,14 @@
 import { isRefusal, refusalOf, Unreachable } from './failure';
 import { finishSignOut } from './leaving';
+import type { Urgency } from './reloader';
 import { accessOf, type Input, type InputArgs, type Output, type Route } from './routes';
 import { accessToken, endSession, memberIdOf, session } from './session';
 import { finishSwitchBack } from './switch-back';
 import { send } from './transport';
 
-/** Calls a route as the signed-in member. Screens use the hooks that are built on it. */
-export async function call<R extends Route>(route: R, ...args: InputArgs<R>): Promise<Output<R>> {
-  const input = args[0] as Input<R>;
+/** For a route that is only known while the app runs, and for a request in the background. */
+export async function callAny(route: Route, given: unknown, ...urgency: [Urgency?]): Promise<unknown> {
+  const input = given as Input<Route>;
   if (accessOf(route) === 'anyone') {
     // A new sign-in would replace the token that is needed to end the previous one.
     await finishSignOut();
@@ -19,7 +20,7 @@ export async function call<R extends Route>(route: R, ...args: InputArgs<R>): Pr
   const sendWith = async (token: string) => {
     await finishSwitchBack(token);
     if (!stillHere()) throw new Unreachable('Another member signed in');
-    return send(route, input, token);
+    return send(route, input, token, ...urgency);
   };
   try {
     const token = await accessToken();
@@ -35,6 +36,6 @@ export async function call<R extends Route>(route: R, ...args: InputArgs<R>): Pr
   }
 }
 
-/** For a route that is only known while the app runs, such as one read back from the outbox. */
-export const callAny = (route: Route, input: unknown): Promise<unknown> =>
-  call(route, ...([input] as InputArgs<Route>));
+/** Calls a route as the signed-in member. Screens use the hooks that are built on it. */
+export const call = <R extends Route>(route: R, ...[input]: InputArgs<R>) =>
+  callAny(route, input) as Promise<Output<R>>;

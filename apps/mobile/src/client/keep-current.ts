@@ -6,7 +6,7 @@ import { onEveryHalfHour } from './club-clock';
 import { online } from './connection';
 import { finishSignOut } from './leaving';
 import { inForeground, live } from './live';
-import { reloadMe } from './me';
+import { reloadMe, reloadMeAs } from './me';
 import { lookForNewerVersion } from './newer-version';
 import { outbox } from './outbox';
 import { OUTBOX_PREFIX } from './outbox-queue';
@@ -84,7 +84,7 @@ export function keepCurrent() {
       input: undefined,
       reply: () => session.get(),
       isShown: inForeground.get,
-      load: reloadMe,
+      load: reloadMeAs,
     }),
     session.subscribe((next) => {
       if (memberIdOf(next) === member) return;

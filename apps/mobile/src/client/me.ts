@@ -1,8 +1,9 @@
 import type { Me } from '@clubmatch/contract/members';
 import { fingerprint } from '@clubmatch/contract/outline';
 import { storage } from '@/platform/storage';
-import { call } from './api';
+import { callAny } from './api';
 import { forgetSaved, restoreSaved } from './cache';
+import type { Urgency } from './reloader';
 import { memberIdOf, session, SESSION_KEY, type SignedIn } from './session';
 
 export async function enter(me: Me, clockSkew = Date.parse(me.club.now) - Date.now()) {
@@ -23,11 +24,13 @@ const timeless = (me: Me) =>
 
 let latest = 0;
 
-export async function reloadMe() {
+export const reloadMe = () => reloadMeAs('foreground');
+
+export async function reloadMeAs(urgency: Urgency) {
   const member = memberIdOf(session.get());
   if (!member) return;
   const mine = ++latest;
-  const me = await call('members.me');
+  const me = (await callAny('members.me', undefined, urgency)) as Me;
   const known = session.get();
   if (mine !== latest || known.status !== 'signedIn' || known.me.id !== member) return;
   // A new session draws every screen again, which the passing of time alone does not call for.

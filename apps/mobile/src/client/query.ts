@@ -8,6 +8,7 @@ import { isFinal, isUnreachable } from './failure';
 import { useShownOnScreen } from './last-updated';
 import { inForeground } from './live';
 import { reloader } from './reload';
+import type { Reader, Urgency } from './reloader';
 import type { Input, Output, Route } from './routes';
 import { memberIdOf, useSession } from './session';
 
@@ -28,25 +29,25 @@ type Args<In> = undefined extends In ? [(In | null)?, Options?] : [In | null, Op
 
 type Page = { items: unknown[]; next: string | null };
 
-const fetchPage = async ([, route, input]: QueryKey, cursor: string) =>
-  (await callAny(route, { ...(input as object), cursor })) as Page;
+const fetchPage = async ([, route, input]: QueryKey, cursor: string, urgency?: Urgency) =>
+  (await callAny(route, { ...(input as object), cursor }, urgency)) as Page;
 
 /** The requests under way. SWR knows too, but asking it draws a screen twice more for each one. */
 const underWay = new Set<{ id: string }>();
 const isLoading = (key: QueryKey) => [...underWay].some(({ id }) => id === JSON.stringify(key));
 
 /** Fetches as many pages as were shown, so that a list keeps its length when it is refreshed. */
-export async function fetchReplies(key: QueryKey) {
+export async function fetchReplies(key: QueryKey, urgency?: Urgency) {
   const [, route, input, paged] = key;
   const askedAt = Date.now();
   const request = { id: JSON.stringify(key) };
   underWay.add(request);
   try {
-    const replies = [await callAny(route, input)];
+    const replies = [await callAny(route, input, urgency)];
     while (paged && replies.length < (recall(key)?.length ?? 1)) {
       const { next } = replies.at(-1) as Page;
       if (!next) break;
-      replies.push(await fetchPage(key, next));
+      replies.push(await fetchPage(key, next, urgency));
     }
     remember(key, replies, askedAt);
     return replies;
@@ -58,8 +59,13 @@ export async function fetchReplies(key: QueryKey) {
   }
 }
 
+/** SWR gives its fetcher nothing but the key, so the reloader marks the keys that nobody waits for. */
+const dueInBackground = new Set<string>();
+const fetchForSwr = (key: QueryKey) =>
+  fetchReplies(key, dueInBackground.delete(JSON.stringify(key)) ? 'background' : 'foreground');
+
 /** Loads a query again when it has gone stale and its screen is in front. */
-function useReloading(key: QueryKey | null, replies: unknown, load: () => Promise<unknown>) {
+function useReloading(key: QueryKey | null, replies: unknown, load: Reader['load']) {
   // Not useIsFocused, with which every move to another screen would draw the one behind it again.
   const screen = use(NavigationContext);
   const latest = useRef({ key, replies, load, screen });
@@ -77,7 +83,7 @@ function useReloading(key: QueryKey | null, replies: unknown, load: () => Promis
       input,
       reply: () => (isLoading(watched) ? undefined : (recall(watched) ?? latest.current.replies)),
       isShown: () => (latest.current.screen?.isFocused() ?? true) && inForeground.get(),
-      load: () => latest.current.load(),
+      load: (urgency) => latest.current.load(urgency),
     });
   }, [id]);
   useEffect(() => screen?.addListener('focus', () => reloader.loadWhatCameIntoView()), [screen]);
@@ -86,7 +92,7 @@ function useReloading(key: QueryKey | null, replies: unknown, load: () => Promis
 function useReplies(route: Route, paged: boolean, input: unknown, options?: Options) {
   const member = memberIdOf(useSession());
   const key: QueryKey | null = input === null ? null : [member, route, input ?? undefined, paged];
-  const { data, error, mutate } = useSWR<unknown[], unknown>(key, fetchReplies, {
+  const { data, error, mutate } = useSWR<unknown[], unknown>(key, fetchForSwr, {
     fallbackData: key ? recall(key) : undefined,
     keepPreviousData: options?.keepPrevious,
     dedupingInterval: 0,
@@ -95,7 +101,10 @@ function useReplies(route: Route, paged: boolean, input: unknown, options?: Opti
     revalidateOnReconnect: false,
     shouldRetryOnError: (failure) => !isFinal(failure) && !isUnreachable(failure),
   });
-  useReloading(key, data, () => mutate());
+  useReloading(key, data, (urgency) => {
+    if (urgency === 'background') dueInBackground.add(JSON.stringify(key));
+    return mutate();
+  });
   const change = (next: (replies: unknown[]) => unknown[], revalidate: boolean) =>
     mutate(
       (current = data) => {

@@ -58,6 +58,30 @@ test("a member's own news does not wait behind the club's", async () => {
   expect(loads(agenda)).toEqual([1]);
 });
 
+test("the club's news is loaded one request at a time, and own news overtakes it", async () => {
+  const reloader = createReloader(() => 0);
+  const [feed, ranking, agenda] = ['feed.list', 'ratings.ranking', 'agenda.get'].map((route) =>
+    reading(reloader, route),
+  );
+  const answers = [];
+  feed.load.mockImplementation(() => new Promise((answer) => answers.push(answer)));
+  for (let second = 0; second < 5; second++) {
+    reloader.hear(changed('everything', 500));
+    await pass(1000);
+  }
+  expect(loads(feed, ranking, agenda)).toEqual([1, 0, 0]);
+
+  reloader.hear(changed('plans', 0));
+  await pass(50);
+  answers[0]();
+  await pass(0);
+  expect([feed, ranking, agenda].map(({ load }) => load.mock.calls.flat())).toEqual([
+    ['background', 'background'],
+    ['background'],
+    ['foreground'],
+  ]);
+});
+
 test('news about a sport leaves the other sports alone', async () => {
   const reloader = createReloader(() => 0);
   const searches = ['tennis', 'padel'].map((sport) =>

@@ -8,11 +8,14 @@ const AT_ONCE_MS = 50;
 
 const EVERYTHING: Change[] = [{ thing: 'everything' }];
 
+/** Nobody is waiting for a request in the background, so the server answers it after the others. */
+export type Urgency = 'foreground' | 'background';
+
 /** One screen's use of a reply. Screens that ask the same share one request. */
 export interface Reader extends Omit<HeldReply, 'reply'> {
   reply: () => unknown;
   isShown: () => boolean;
-  load: () => Promise<unknown>;
+  load: (urgency: Urgency) => Promise<unknown>;
 }
 
 interface Query {
@@ -24,6 +27,7 @@ interface Query {
 
 interface Moment {
   at: number;
+  urgency: Urgency;
   timer: ReturnType<typeof setTimeout>;
 }
 
@@ -32,6 +36,7 @@ export function createReloader(random: () => number = Math.random) {
   /** Over how long the server last asked this club's apps to spread their requests. */
   let clubSpreadMs = 0;
   let sharedTurnAt = -Infinity;
+  let latestInBackground = Promise.resolve();
 
   const shownReader = ({ readers }: Query) => [...readers].find((reader) => reader.isShown());
 
@@ -41,12 +46,29 @@ export function createReloader(random: () => number = Math.random) {
   }
 
   /** What is not on screen stays stale until it is shown. */
-  async function reloadIfShown(query: Query) {
+  async function reloadIfShown(query: Query, urgency: Urgency = 'foreground') {
     cancel(query);
     const reader = shownReader(query);
     if (!query.stale || !reader) return;
     query.stale = false;
-    await reader.load().catch(() => undefined);
+    await reader.load(urgency).catch(() => undefined);
+  }
+
+  /** One request at a time, so that a busy server gets fewer and its queue stays short. */
+  function reloadInBackground(query: Query) {
+    const { moment } = query;
+    latestInBackground = latestInBackground.then(async () => {
+      if (query.moment === moment) await reloadIfShown(query, 'background');
+    });
+  }
+
+  function reloadAt(query: Query, at: number, urgency: Urgency) {
+    const { moment } = query;
+    const isMoreUrgent = urgency === 'foreground' && moment?.urgency === 'background';
+    if (moment && moment.at <= at && !isMoreUrgent) return;
+    cancel(query);
+    const reload = urgency === 'background' ? reloadInBackground : reloadIfShown;
+    query.moment = { at, urgency, timer: setTimeout(() => void reload(query), at - Date.now()) };
   }
 
   /** For news that the whole club hears: a random moment, and at most one in each `withinMs`. */
@@ -65,10 +87,8 @@ export function createReloader(random: () => number = Math.random) {
       if (!held.some((reply) => isStale(reply, changes))) continue;
       query.stale = true;
       if (!shownReader(query)) continue;
-      const at = withinMs > 0 ? sharedTurn(now, withinMs) : now + AT_ONCE_MS;
-      if (query.moment && query.moment.at <= at) continue;
-      cancel(query);
-      query.moment = { at, timer: setTimeout(() => void reloadIfShown(query), at - now) };
+      if (withinMs > 0) reloadAt(query, sharedTurn(now, withinMs), 'background');
+      else reloadAt(query, now + AT_ONCE_MS, 'foreground');
     }
   }
 
@@ -111,7 +131,7 @@ export function createReloader(random: () => number = Math.random) {
     /** After the member's own write. It resolves when what is on screen is current. */
     async reloadNow() {
       for (const query of queries.values()) query.stale = true;
-      await Promise.all([...queries.values()].map(reloadIfShown));
+      await Promise.all([...queries.values()].map((query) => reloadIfShown(query)));
     },
   };
 }

@@ -63,7 +63,7 @@ export function createSaver(member: string, wanted: () => Wanted[]) {
 
   async function refresh(key: QueryKey) {
     if (isStopped || !online.get()) return;
-    await fetchReplies(key).catch((error: unknown) => {
+    await fetchReplies(key, 'background').catch((error: unknown) => {
       if (!isUnreachable(error)) failedAt.set(idOf(key), Date.now());
     });
     await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));

@@ -1,8 +1,9 @@
-import { APP_VERSION_HEADER, FINGERPRINT_HEADER, routes } from '@clubmatch/contract/outline';
+import { APP_VERSION_HEADER, BACKGROUND_HEADER, FINGERPRINT_HEADER, routes } from '@clubmatch/contract/outline';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { versions } from '@/platform/versions';
 import { appIsTooOld, online } from './connection';
 import { isRefusal, Unreachable } from './failure';
+import type { Urgency } from './reloader';
 import type { Input, Output, Route } from './routes';
 import { serverUrl } from './server-address';
 import { usableReply } from './usable-reply';
@@ -29,12 +30,13 @@ const fetchWhole = (request: Request) =>
   });
 
 /** The answer fills in `madeUnder`, the fingerprint of the server's contract. */
-type Exchange = { token?: string; madeUnder?: string | null };
+type Exchange = { token?: string; urgency?: Urgency; madeUnder?: string | null };
 
 const link = new OpenAPILink<Exchange>(routes, {
   url: () => serverUrl('/api'),
   headers: ({ context }) => ({
     ...(context.token && { authorization: `Bearer ${context.token}` }),
+    ...(context.urgency === 'background' && { [BACKGROUND_HEADER]: '1' }),
     ...(versions.installed && { [APP_VERSION_HEADER]: versions.installed }),
   }),
   async fetch(request, _init, { context }) {
@@ -52,11 +54,11 @@ const link = new OpenAPILink<Exchange>(routes, {
 const timeoutOf = (route: Route) => (/^imports\.|photo/i.test(route) ? FILE_TIMEOUT : TIMEOUT);
 
 /** One request, checked against the contract. Features use `call`, which adds the token. */
-export async function send<R extends Route>(route: R, input: Input<R>, token?: string) {
+export async function send<R extends Route>(route: R, input: Input<R>, token?: string, urgency?: Urgency) {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), timeoutOf(route));
   try {
-    const context: Exchange = { token };
+    const context: Exchange = { token, urgency };
     const reply = await link.call(route.split('.'), input, { signal: abort.signal, context });
     appIsTooOld.set(false);
     return (await usableReply(route, reply, context.madeUnder)) as Output<R>;

@@ -1,6 +1,7 @@
 /** The three ways to implement a route of the contract. */
 import { contract } from '@clubmatch/contract';
 import { NAMES_THE_BLOCKED, OPEN_TO_UNCONFIRMED } from '@clubmatch/contract/access';
+import { BACKGROUND_HEADER } from '@clubmatch/contract/outline';
 import type { RouteMeta } from '@clubmatch/contract/route';
 import { implement } from '@orpc/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -9,6 +10,7 @@ import { type Reader, maskBlocked } from '../mask-blocked';
 import { Refusal, notFound } from '../refusal';
 import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
+import { inBackground } from './background';
 import { declaredOutputOnly } from './declared-output';
 
 export type Transact = <T>(mode: Mode, work: (scope: MemberScope) => Promise<T>) => Promise<T>;
@@ -34,14 +36,17 @@ function transactor(
   if (onBehalf) throw new Refusal('admins_only');
   const evenUnconfirmed = OPEN_TO_UNCONFIRMED.includes(path.join('.'));
   return (mode, work) => {
-    if (!request.sessionId) throw new Refusal('signed_out');
+    const { sessionId } = request;
+    if (!sessionId) throw new Refusal('signed_out');
     const ifAllowed = (scope: MemberScope) => {
       // Whoever gave up while this waited for the database reads no reply. A write is still made.
       if (request.method === 'GET' && request.socket.destroyed) throw notFound();
       if (meta.access === 'admin' && !scope.isAdmin) throw new Refusal('admins_only');
       return work(scope);
     };
-    return inSession(services, request.sessionId, mode, ifAllowed, { evenUnconfirmed });
+    const run = () => inSession(services, sessionId, mode, ifAllowed, { evenUnconfirmed });
+    const mayWait = request.method === 'GET' && BACKGROUND_HEADER in request.headers;
+    return mayWait ? inBackground(services, run) : run();
   };
 }
 

@@ -6,10 +6,10 @@ import { groupsReading } from '@clubmatch/contract/staleness';
 /** From the triggers that `announce_changes` makes. Without `memberIds` it is for the whole club. */
 export type Announcement = Change & { memberIds?: string[] };
 
-/** An app's reloads cost the embedded database about 20 ms, so they take a quarter of its time at most. */
-const SPREAD = { msPerApp: 80, leastMs: 500, mostMs: 60_000 };
+/** About what an app's reloads after one write cost the embedded database. */
+const SPREAD = { msPerApp: 10, leastMs: 500, mostMs: 60_000 };
 
-/** The more apps hear the same news, the longer they take to ask, so that nobody waits behind them. */
+/** The more apps hear the same news, the longer they take to ask, so that their queue stays short. */
 export const spreadFor = (openApps: number) =>
   Math.min(Math.max(openApps * SPREAD.msPerApp, SPREAD.leastMs), SPREAD.mostMs);
 
