@@ -32,13 +32,21 @@ function firstLineup(layout: Layout, costs: Costs, random: () => number): number
  * it, or too few who may meet.
  */
 export function drawRound(request: DrawRequest): Round {
+  const steps = drawInSteps(request);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** The same search with a pause every few milliseconds, in which a server can do other work. */
+export function* drawInSteps(request: DrawRequest): Generator<void, Round> {
   const { players, singles = false, seed } = request;
   const generator = xoroshiro128plus(seed);
   const random = () => uniformFloat32(generator);
   const costs = costsFor(request);
 
   for (const layout of layoutsFor(players.length, request.courts, singles)) {
-    const lineup = anneal(firstLineup(layout, costs, random), layout, costs, random);
+    const lineup = yield* anneal(firstLineup(layout, costs, random), layout, costs, random);
     const courts = courtsIn(layout);
     if (courts.some((court) => costs.ofCourt(court, lineup) >= SHARING_A_COURT_WHEN_APART))
       continue;

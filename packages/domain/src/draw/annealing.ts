@@ -4,12 +4,14 @@ import { type Layout, courtsIn, seatsIn } from './layout';
 
 // A count of swaps bounds the search, and no clock, so a seed gives the same round on any machine.
 const swapsFor = (players: number) => Math.min(40_000, 2_000 * players);
+const SWAPS_A_STEP = 2_000;
 const TEAM_SWAP_SHARE = 0.2;
 // At first a swap that repeats a partner is sometimes taken. At the end, hardly any worse one is.
 const FIRST_HEAT = 20;
 const LAST_HEAT = 0.03;
 
-export function anneal(start: number[], layout: Layout, costs: Costs, random: () => number) {
+/** Pauses after every so many swaps, and ends with the best lineup that it saw. */
+export function* anneal(start: number[], layout: Layout, costs: Costs, random: () => number) {
   const lineup = [...start];
   const courts = courtsIn(layout);
   const courtSeats = seatsIn(layout);
@@ -33,6 +35,7 @@ export function anneal(start: number[], layout: Layout, costs: Costs, random: ()
   const cooling = (LAST_HEAT / FIRST_HEAT) ** (1 / swaps);
 
   for (let tried = 0, heat = FIRST_HEAT; tried < swaps; tried++, heat *= cooling) {
+    if (tried % SWAPS_A_STEP === 0) yield;
     const one = Math.floor(random() * courtSeats);
     const other = Math.floor(random() * lineup.length);
     const twoPlaces = courtOf[one] !== courtOf[other];

@@ -1,8 +1,9 @@
 /** Drawing a round, and changing the one that is on. */
 import { randomInt } from 'node:crypto';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { MINUTE } from '@clubmatch/domain/dates';
-import { type DrawRequest, type Round, drawRound } from '@clubmatch/domain/draw';
+import { type DrawRequest, type Round, drawInSteps } from '@clubmatch/domain/draw';
 import { tallyScores } from '@clubmatch/domain/evenings';
 import { playersIn } from '@clubmatch/domain/teams';
 import { sql } from 'kysely';
@@ -98,6 +99,14 @@ async function saveRound(
     .execute();
 }
 
+async function searchRound(request: DrawRequest): Promise<Round> {
+  const steps = drawInSteps(request);
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    await letOthersIn();
+  }
+}
+
 /**
  * The search runs between two transactions, so it holds neither the club's lock nor the embedded
  * database. Only if the evening changed meanwhile does it run again, inside the second.
@@ -106,14 +115,14 @@ export async function drawNextRound(transact: Transact, wanted: Wanted): Promise
   const seed = randomInt(2 ** 31);
   const before = await transact('read', (scope) => prepare(scope, wanted));
   if (!before) return;
-  const early = drawRound({ ...before.request, seed });
+  const early = await searchRound({ ...before.request, seed });
 
   await transact('write', async (scope) => {
     const prepared = await prepare(scope, wanted);
     if (!prepared) return;
     const { evening, courts, request, resting } = prepared;
     const stands = isDeepStrictEqual(request, before.request);
-    const { matches, sittingOut } = stands ? early : drawRound({ ...request, seed });
+    const { matches, sittingOut } = stands ? early : await searchRound({ ...request, seed });
     if (matches.length === 0) throw new Refusal('too_few_players');
     const round = { matches, sittingOut: [...sittingOut, ...resting] };
     await saveRound(scope, evening, wanted.number, round, courts);
