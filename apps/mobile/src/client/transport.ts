@@ -1,4 +1,9 @@
-import { APP_VERSION_HEADER, BACKGROUND_HEADER, FINGERPRINT_HEADER, routes } from '@clubmatch/contract/outline';
+import {
+  APP_VERSION_HEADER,
+  BACKGROUND_HEADER,
+  FINGERPRINT_HEADER,
+  routes,
+} from '@clubmatch/contract/outline';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { versions } from '@/platform/versions';
 import { appIsTooOld, online } from './connection';
@@ -54,7 +59,12 @@ const link = new OpenAPILink<Exchange>(routes, {
 const timeoutOf = (route: Route) => (/^imports\.|photo/i.test(route) ? FILE_TIMEOUT : TIMEOUT);
 
 /** One request, checked against the contract. Features use `call`, which adds the token. */
-export async function send<R extends Route>(route: R, input: Input<R>, token?: string, urgency?: Urgency) {
+export async function send<R extends Route>(
+  route: R,
+  input: Input<R>,
+  token?: string,
+  urgency?: Urgency,
+) {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), timeoutOf(route));
   try {

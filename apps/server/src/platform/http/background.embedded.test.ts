@@ -9,7 +9,10 @@ test('a request overtakes the reads in the background, which are all answered', 
   const authorization = `Bearer ${await member.token()}`;
   const answered = [];
   const ask = async (name, headers) => {
-    const reply = await world.http.inject({ url: '/api/agenda', headers: { authorization, ...headers } });
+    const reply = await world.http.inject({
+      url: '/api/agenda',
+      headers: { authorization, ...headers },
+    });
     answered.push([name, reply.statusCode]);
   };
 
