@@ -1,7 +1,7 @@
 import { handOverCode } from '../apps/server/src/features/accounts/claim-codes';
 import { putOnList } from '../apps/server/src/features/accounts/testing';
 import { expectAccessible } from './support/accessibility';
-import { becomeMember, field, tap } from './support/controls';
+import { becomeMember, chooseFile, field, tap } from './support/controls';
 import { expect, test } from './support/test';
 
 const MEMBERS = 'apps/server/src/features/imports/fixtures/members/dutch-excel.csv';
@@ -9,12 +9,6 @@ const BOOKINGS = [
   'Baan;Datum;Van;Tot',
   ...Array.from({ length: 16 }, (_, day) => `Centre Court;${4 + day}-1-2027;18:45;22:15`),
 ].join('\r\n');
-
-async function chooseFile(page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Choose a file');
-  await (await chooser).setFiles(file);
-}
 
 test('journey: admin, from the claim code to a member who finds a game', async ({ club, open }) => {
   const number = await putOnList(club, { fullName: 'Marijke Smit', isAdmin: true });

@@ -1,11 +1,10 @@
 import { addCourt } from '../apps/server/src/features/courts/testing';
 import { expectAccessible } from './support/accessibility';
-import { button, tap } from './support/controls';
+import { button, shown, tap } from './support/controls';
 import { expect, test } from './support/test';
 
 const PHONE = { viewport: { width: 390, height: 844 } };
 const sports = { tennis: 3, padel: 3 };
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 test('journey: clubmate, from a search by name to a favourite, a message and a duo invite', async ({
   club,

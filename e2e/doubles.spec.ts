@@ -2,6 +2,7 @@ import { addCourt, markBookingsUpToDate } from '../apps/server/src/features/cour
 import { formDuo } from '../apps/server/src/features/duos/testing';
 import { playMatch } from '../apps/server/src/features/matches/testing';
 import { expectAccessible } from './support/accessibility';
+import { button, choose } from './support/controls';
 import { expect, test } from './support/test';
 
 const sport = 'padel';
@@ -14,8 +15,6 @@ const score = {
   ],
   awardedTo: null,
 };
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 /** Everybody is free on Tuesday from 19:00 to 21:00, and one padel court is. */
 async function padelClub(club, names: string[], sports = { padel: 3 }) {

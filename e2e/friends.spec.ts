@@ -1,12 +1,10 @@
 import { addCourt, markBookingsUpToDate } from '../apps/server/src/features/courts/testing';
 import { hostGame } from '../apps/server/src/features/games/testing';
 import { expectAccessible } from './support/accessibility';
-import { button, field, tap, tapAndConfirm } from './support/controls';
+import { button, choose, field, sheet, tap, tapAndConfirm } from './support/controls';
 import { expect, test } from './support/test';
 
 const sport = 'padel';
-const sheet = (page) => page.getByRole('dialog');
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 /** Members with these levels, who are all free on Tuesday from 20:00. */
 async function padelClub(club, levels: Record<string, number>) {

@@ -2,12 +2,10 @@ import { addCourt, markBookingsUpToDate } from '../apps/server/src/features/cour
 import { formGroup, goOnHoliday } from '../apps/server/src/features/groups/testing';
 import { report, score } from '../apps/server/src/features/results/testing';
 import { expectAccessible } from './support/accessibility';
-import { button, field, tap, tapAndConfirm } from './support/controls';
+import { button, choose, field, sheet, tap, tapAndConfirm } from './support/controls';
 import { expect, test } from './support/test';
 
 const sport = 'padel';
-const sheet = (page) => page.getByRole('dialog');
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 /** They are all free on Tuesday evenings. */
 async function padelClub(club, ...names: string[]) {

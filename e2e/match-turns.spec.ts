@@ -1,9 +1,9 @@
 import { matchOfFour } from '../apps/server/src/features/games/scene-testing';
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/controls';
 import { expect, test } from './support/test';
 
 const DUTCH = { locale: 'nl-NL' };
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const dialogButton = (page, name) => button(page, name).last();
 
 const membersOf = (club, names: string[]) =>

@@ -1,9 +1,7 @@
 import { say, threadBetween } from '../apps/server/src/features/chat/testing';
 import { givePassword } from '../apps/server/src/testing/passwords';
+import { savedPage, tap } from './support/controls';
 import { PASSWORD, expect, test } from './support/test';
-
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const savedPage = (page) => page.evaluate(async () => (await caches.match('/'))?.text());
 
 async function signIn(page, { email }) {
   await tap(page, 'Sign in');

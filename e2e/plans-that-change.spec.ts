@@ -6,11 +6,11 @@ import {
 } from '../apps/server/src/features/courts/testing';
 import { formDuo } from '../apps/server/src/features/duos/testing';
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/controls';
 import { expect, test } from './support/test';
 
 const DUTCH = { locale: 'nl-NL' };
 const tuesday = (time: string) => `2027-01-05T${time}:00+01:00`;
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 const membersOf = (club, names: string[]) =>
   Promise.all(names.map((name) => club.member({ name, language: 'nl' })));

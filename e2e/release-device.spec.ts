@@ -1,13 +1,11 @@
 import { openBackupFile } from '../apps/server/src/platform/backup/backup-file';
 import { restore } from '../apps/server/src/platform/backup/restore';
-import { serveWebApp } from '../apps/server/src/platform/http/web-app';
-import { WEB_APP_FOLDER } from '../apps/server/src/platform/installation';
 import { createTestDatabase } from '../apps/server/src/testing/database';
 import { apiAt } from '../apps/server/src/testing/scenario';
-import { movableClock, startTestServer } from '../apps/server/src/testing/test-server';
+import { movableClock } from '../apps/server/src/testing/test-server';
 import { fixture, readFixture } from '../apps/server/src/upgrade/release.testing';
 import { field } from './support/controls';
-import { expect, test } from './support/test';
+import { expect, serveDuring, test } from './support/test';
 
 const { now, cookie, stored } = readFixture('device.json.gz');
 const { members } = readFixture('seen.json.gz');
@@ -22,14 +20,7 @@ test.use({
   async server({}, use) {
     const { connection } = await createTestDatabase({ empty: true });
     await restore(connection, await openBackupFile(fixture('club.backup.gz')));
-    const server = await startTestServer(connection, {
-      clock: movableClock(now),
-      prepare: ({ http }) => serveWebApp(http, WEB_APP_FOLDER),
-    });
-    server.services.settings.publicUrl = server.url;
-    await use(server);
-    server.http.server.closeAllConnections();
-    await server.stop();
+    await serveDuring(use, connection, { clock: movableClock(now) });
   },
 });
 

@@ -4,10 +4,8 @@ import {
   playedMatch,
   reportedMatch,
 } from '../apps/server/src/features/results/testing';
+import { button, openTab } from './support/controls';
 import { expect, test } from './support/test';
-
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function reportScore(page, ...counts: number[]) {
   await button(page, 'Report result').click();

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
 import { putOnList } from '../apps/server/src/features/accounts/testing';
 import { arrangeMatch } from '../apps/server/src/features/challenges/testing';
 import { deactivate, say, threadBetween } from '../apps/server/src/features/chat/testing';
@@ -8,14 +7,20 @@ import { confirmedMatch } from '../apps/server/src/features/results/testing';
 import { givePassword } from '../apps/server/src/testing/passwords';
 import type { TestMember } from '../apps/server/src/testing/scenario';
 import { expectAccessible } from './support/accessibility';
-import { button, field, register, setUpProfile, tap, tapAndConfirm } from './support/controls';
+import {
+  button,
+  field,
+  openTab,
+  register,
+  setUpProfile,
+  shown,
+  tap,
+  tapAndConfirm,
+} from './support/controls';
 import { expect, PASSWORD, test } from './support/test';
 
 const MARKUP_NAME = `Daan <b>"O'Neil"</b> {{name}} $t(app.back)`;
 const MARKUP_MESSAGE = `<img src=x onerror="console.error('ran')"> &amp; <i>see you</i>`;
-
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function freeOnTuesday(...members: TestMember[]) {
   const blocks = [{ weekday: 1, from: '18:00', to: '22:00' }];

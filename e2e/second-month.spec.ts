@@ -4,17 +4,17 @@ import { startBookingSystem, upload } from '../apps/server/src/features/imports/
 import { loadMatch } from '../apps/server/src/features/matches/life/events';
 import { scheduleMatch } from '../apps/server/src/features/matches/life/schedule';
 import { expectAccessible } from './support/accessibility';
-import { button, tap } from './support/controls';
+import { button, chooseFile, tap } from './support/controls';
 import { expect, test } from './support/test';
 
 test.use({ settings: { FEED_ALLOWED_ADDRESSES: '127.0.0.1' } });
 
-async function chooseFile(page, lines: string[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Choose a file');
-  const buffer = Buffer.from(lines.join('\r\n'));
-  await (await chooser).setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer });
-}
+const chooseCsv = (page, lines: string[]) =>
+  chooseFile(page, {
+    name: 'export.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
 
 const lessonsIn = (month: number) => [
   'Baan;Datum;Van;Tot',
@@ -46,7 +46,7 @@ test('journey: second month, with a wrong list undone and a feed that fails', as
   const dialog = page.getByRole('dialog');
 
   await test.step('a new list corrects a name, and keeps a newcomer with a mistyped address', async () => {
-    await chooseFile(page, [
+    await chooseCsv(page, [
       'Bondsnummer;Naam;E-mail;Geboortejaar;Woonplaats',
       `${noa.federationNo};Bos, Noa;;1990;Ede`,
       '12345678;Kowalski, Łukasz;lukasz@;2015;Ede',
@@ -64,7 +64,7 @@ test('journey: second month, with a wrong list undone and a feed that fails', as
 
   await test.step("another club's list says what it will end, and is undone", async () => {
     await page.goto('/admin/import/members');
-    await chooseFile(page, ['Bondsnummer;Naam', '87654321;Somebody Else']);
+    await chooseCsv(page, ['Bondsnummer;Naam', '87654321;Somebody Else']);
     await page.getByRole('checkbox', { name: /Deactivate these members/ }).click();
     await tap(page, 'Import members');
     await expect(dialog.getByRole('heading', { name: '3 people lose access' })).toBeVisible();
@@ -90,7 +90,7 @@ test('journey: second month, with a wrong list undone and a feed that fails', as
   await test.step("February's bookings leave January's", async () => {
     await page.goto('/admin/import/bookings');
     await expect(button(page, /See or undo the latest import/)).toBeVisible();
-    await chooseFile(page, lessonsIn(2));
+    await chooseCsv(page, lessonsIn(2));
     await tap(page, 'Import 3 bookings');
     await expect(page.getByText('3 bookings imported')).toBeVisible();
     for (const date of ['2027-01-21', '2027-02-21']) {

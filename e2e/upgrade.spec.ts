@@ -1,10 +1,9 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { serveWebApp } from '../apps/server/src/platform/http/web-app';
 import { WEB_APP_FOLDER } from '../apps/server/src/platform/installation';
 import { createTestDatabase } from '../apps/server/src/testing/database';
-import { startTestServer } from '../apps/server/src/testing/test-server';
-import { expect, test as base } from './support/test';
+import { savedPage } from './support/controls';
+import { test as base, expect, serveDuring } from './support/test';
 
 const FIRST_WORKER = new URL('fixtures/service-worker-0.1.0.js', import.meta.url);
 
@@ -14,17 +13,9 @@ const test = base.extend({
   async server({ folder }, use) {
     fs.mkdirSync(join(folder, '_expo/static'), { recursive: true });
     const { connection } = await createTestDatabase();
-    const server = await startTestServer(connection, {
-      prepare: ({ http }) => serveWebApp(http, folder),
-    });
-    server.services.settings.publicUrl = server.url;
-    await use(server);
-    server.http.server.closeAllConnections();
-    await server.stop();
+    await serveDuring(use, connection, { webFolder: folder });
   },
 });
-
-const savedPage = (page) => page.evaluate(async () => (await caches.match('/'))?.text());
 
 for (const worker of ['stays', 'is replaced']) {
   test(`a browser with the first release's service worker, which ${worker}, opens any screen in any language offline`, async ({

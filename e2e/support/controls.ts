@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 import { PASSWORD } from './test';
 
 type Name = string | RegExp;
@@ -9,6 +9,26 @@ export const button = (within: Page | Locator, name: Name) =>
 export const field = (page: Page, name: Name) => page.getByRole('textbox', { name, exact: true });
 
 export const tap = (within: Page | Locator, name: Name) => button(within, name).click();
+
+export const choose = (page: Page, name: Name) =>
+  page.getByRole('radio', { name, exact: true }).click();
+
+export const openTab = (page: Page, name: Name) => page.getByRole('tab', { name }).click();
+
+export const sheet = (page: Page) => page.getByRole('dialog');
+
+/** Screens that are further back stay in the page, hidden, and may hold the same text. */
+export const shown = (page: Page, text: Name) => page.getByText(text).filter({ visible: true });
+
+export async function chooseFile(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Choose a file');
+  await (await chooser).setFiles(file);
+}
+
+/** The page that the service worker has saved for starting offline. */
+export const savedPage = (page: Page) =>
+  page.evaluate(async () => (await caches.match('/'))?.text());
 
 /** Presses a button, and then the one of the same name in the question that follows. */
 export async function tapAndConfirm(page: Page, name: Name, answer = name) {

@@ -5,6 +5,7 @@ import {
   expect,
   type Page,
 } from '@playwright/test';
+import type { Connection } from '../../apps/server/src/platform/database/connection';
 import { serveWebApp } from '../../apps/server/src/platform/http/web-app';
 import { WEB_APP_FOLDER } from '../../apps/server/src/platform/installation';
 import { createTestDatabase } from '../../apps/server/src/testing/database';
@@ -40,20 +41,31 @@ async function pageAt(context: BrowserContext, path = '/'): Promise<Page> {
   return page;
 }
 
+type ServerOptions = NonNullable<Parameters<typeof startTestServer>[1]> & { webFolder?: string };
+
+/** The body of a `server` fixture: serves the API and the web app for as long as `use` takes. */
+export async function serveDuring(
+  use: (server: TestServer) => Promise<void>,
+  connection: Connection,
+  { webFolder = WEB_APP_FOLDER, ...options }: ServerOptions,
+): Promise<void> {
+  const server = await startTestServer(connection, {
+    ...options,
+    prepare: ({ http }) => serveWebApp(http, webFolder),
+  });
+  server.services.settings.publicUrl = server.url;
+  await use(server);
+  server.http.server.closeAllConnections();
+  await server.stop();
+}
+
 export const test = base.extend<Fixtures>({
   // Playwright reads a fixture's needs from this pattern, so it has to be there.
   settings: ({}, use) => use({}),
 
   async server({ settings }, use) {
     const { connection } = await createTestDatabase();
-    const server = await startTestServer(connection, {
-      env: settings,
-      prepare: ({ http }) => serveWebApp(http, WEB_APP_FOLDER),
-    });
-    server.services.settings.publicUrl = server.url;
-    await use(server);
-    server.http.server.closeAllConnections();
-    await server.stop();
+    await serveDuring(use, connection, { env: settings });
   },
 
   baseURL: ({ server }, use) => use(server.url),
