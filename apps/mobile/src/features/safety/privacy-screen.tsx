@@ -24,6 +24,7 @@ const stored = [
   'signIns',
   'reports',
   'log',
+  'bookings',
   'interest',
   'backups',
 ] as const;

@@ -37,12 +37,12 @@ export const privacy = {
   stored: {
     list: {
       title: "The club's member list",
-      text: 'Your name and federation number, and your e-mail address, date of birth, end date, gender and KNLTB ratings if the club entered them. A suspension, and blocks against you, go with this entry.',
+      text: 'Your name and federation number, and your e-mail address, date of birth, end date, gender and KNLTB ratings if the club entered them. Whether you are active, an admin or suspended, and blocks against you, go with this entry.',
       kept: "The club's own record. It stays when you delete your account, except for the gender and the ratings.",
     },
     account: {
       title: 'Your account',
-      text: 'Your e-mail address, a hash of your password and of any link or code e-mailed to you, whether you confirmed the address, which member you used last, and when you registered and accepted the house rules. Everybody who shares an account can open all of its members.',
+      text: 'Your e-mail address, a hash of your password, of your calendar link and of any link or code that you were given, how your address and number were confirmed, which member you used last, and when you registered and accepted the house rules. Everybody who shares an account can open all of its members.',
       kept: 'Until you delete it, or {{accountWithoutClub}} days after your last club has released your number, or left your registration unconfirmed.',
     },
     profile: {
@@ -52,12 +52,12 @@ export const privacy = {
     },
     play: {
       title: 'What you played',
-      text: 'Challenges, games and their waiting lists, duos, matches, who booked their court, scores and ratings, and the names and levels of guests whom you bring.',
+      text: 'Challenges, games and their waiting lists, duos, matches, who booked their court, scores and ratings, your notes and reasons for a dispute, and the names and levels of guests whom you bring.',
       kept: 'These are your opponents\' history too, so they stay. After deletion they read "Former member", without your notes or your guests\' names.',
     },
     groups: {
       title: 'Your groups',
-      text: 'Which groups you are in, your role, and your answer for each date. The others in a group see that answer, also when it is a holiday or another match, and how often you played and sat out.',
+      text: 'Which groups you started or are in, your role, and your answer for each date. The others in a group see that answer, also when it is a holiday or another match, and how often you played and sat out.',
       kept: 'Your role until you leave the group, and your answers until your account is deleted. The name of a group stays with the group.',
     },
     evenings: {
@@ -72,12 +72,12 @@ export const privacy = {
     },
     notices: {
       title: 'Your inbox and e-mails',
-      text: 'What you were told and when you read it, the club’s announcements, a hash of each link that was e-mailed to you, when your last e-mails went out, and whether your address refused one. E-mails hold no tracking.',
+      text: 'What you were told and when you read it, the club’s announcements, a hash of each link that was e-mailed to you and the address that it went to, e-mails that wait to be sent, when your last e-mails went out, and whether your address refused one. E-mails hold no tracking.',
       kept: '{{notices}} days, or until your account is deleted. An announcement goes {{notices}} days after its last day in the Feed.',
     },
     invitations: {
       title: 'Invitations by e-mail',
-      text: "Whether the club's invitation reached you, which clubmate invited you to play and for when, and a hash of each link. If your club allows it, an adult member who types your name sees that you are on the list, and never your address.",
+      text: "Whether the club's invitation reached you, which clubmate invited you to play, for when and with what note, and a hash of each link. If your club allows it, an adult member who types your name sees that you are on the list, and never your address.",
       kept: 'Links and invitations to play: {{notices}} days. The club\'s invitation: as long as you are on the list. If you say "never again", a hash of your address stays, so that it keeps working.',
     },
     fingerprints: {
@@ -87,7 +87,7 @@ export const privacy = {
     },
     signIns: {
       title: 'Your sign-ins',
-      text: 'The kind of browser, when it was used, and its address for notifications. To limit guessing, tries are counted under a hash of the network address or e-mail address.',
+      text: 'The kind of browser, when it was used, a hash of the key that keeps it signed in, and its address for notifications. To limit guessing, tries are counted under a hash of the network address or e-mail address.',
       kept: 'Until you sign out, or {{signIn}} days after the last use. Expired counts are cleared daily.',
     },
     reports: {
@@ -99,6 +99,11 @@ export const privacy = {
       title: 'The admin log',
       text: 'What admins changed, with the name and number concerned. For an import, also what it changed in your entry on the list; that goes when you delete your account.',
       kept: '{{adminLog}} days.',
+    },
+    bookings: {
+      title: "The club's bookings",
+      text: 'Which court is booked when, and the note that an admin types with it. The names in a booking file or feed are not stored with them.',
+      kept: "The club's own record, until an admin removes it.",
     },
     interest: {
       title: 'Requests for a new club',
@@ -127,11 +132,11 @@ export const privacy = {
     },
     services: {
       title: 'Other services',
-      text: "If you allow notifications, their text passes through Expo and Apple or Google, or encrypted through your browser's push service. E-mail passes through a mail provider. If you subscribe a calendar, its provider sees your matches.",
+      text: "If you allow notifications, their text passes through Expo and Apple or Google, or encrypted through your browser's push service. E-mail passes through a mail provider. If you subscribe a calendar, its provider sees your matches and club evenings.",
     },
     device: {
       title: 'This device',
-      text: 'The app keeps what you last saw, your plans and your latest messages, so that it works offline. Signing out clears that.',
+      text: 'So that it works offline, the app keeps your sign-in and profile, every tab, your plans and latest chats, and what you have typed or not yet sent. Signing out clears all that. The language and sport that you chose stay, and so do files that you downloaded.',
     },
   },
   rights: 'You decide',

@@ -42,12 +42,12 @@ export const privacy: typeof en.privacy = {
   stored: {
     list: {
       title: 'De ledenlijst van de club',
-      text: 'Je naam en bondsnummer, en je e-mailadres, geboortedatum, einddatum, geslacht en speelsterktes als de club die heeft ingevuld. Een schorsing en blokkades tegen jou horen bij deze vermelding.',
+      text: 'Je naam en bondsnummer, en je e-mailadres, geboortedatum, einddatum, geslacht en speelsterktes als de club die heeft ingevuld. Of je actief, beheerder of geschorst bent, en blokkades tegen jou, horen bij deze vermelding.',
       kept: 'De eigen administratie van de club. Die blijft als je je account verwijdert, behalve het geslacht en de speelsterktes.',
     },
     account: {
       title: 'Je account',
-      text: 'Je e-mailadres, een hash van je wachtwoord en van gemailde links en codes, of je het adres hebt bevestigd, welk lid je het laatst gebruikte, en wanneer je je aanmeldde en de huisregels accepteerde. Wie een account deelt, kan bij alle leden ervan.',
+      text: 'Je e-mailadres, een hash van je wachtwoord, van je agendalink en van links en codes die je kreeg, hoe je adres en nummer zijn bevestigd, welk lid je het laatst gebruikte, en wanneer je je aanmeldde en de huisregels accepteerde. Wie een account deelt, kan bij alle leden ervan.',
       kept: 'Tot je het verwijdert, of {{accountWithoutClub}} dagen nadat je laatste club je nummer heeft vrijgegeven of je aanmelding niet heeft bevestigd.',
     },
     profile: {
@@ -57,12 +57,12 @@ export const privacy: typeof en.privacy = {
     },
     play: {
       title: 'Wat je speelde',
-      text: 'Uitdagingen, potjes met hun wachtlijst, duo’s, wedstrijden, wie de baan reserveerde, uitslagen en ratings, en de namen en niveaus van gasten die je meeneemt.',
+      text: 'Uitdagingen, potjes met hun wachtlijst, duo’s, wedstrijden, wie de baan reserveerde, uitslagen en ratings, je opmerkingen en redenen om te betwisten, en de namen en niveaus van gasten die je meeneemt.',
       kept: 'Dit is ook de geschiedenis van je tegenstanders, dus het blijft. Na verwijdering staat er "Oud-lid", zonder je opmerkingen en de namen van je gasten.',
     },
     groups: {
       title: 'Je groepen',
-      text: 'In welke groepen je zit, je rol, en je antwoord per datum. De anderen in een groep zien dat antwoord, ook als het een vakantie of een andere wedstrijd is, en hoe vaak je speelde en oversloeg.',
+      text: 'Welke groepen je begon en in welke je zit, je rol, en je antwoord per datum. De anderen in een groep zien dat antwoord, ook als het een vakantie of een andere wedstrijd is, en hoe vaak je speelde en oversloeg.',
       kept: 'Je rol tot je de groep verlaat, en je antwoorden tot je account is verwijderd. De naam van een groep blijft bij de groep.',
     },
     evenings: {
@@ -77,12 +77,12 @@ export const privacy: typeof en.privacy = {
     },
     notices: {
       title: 'Je inbox en mails',
-      text: 'Wat je te horen kreeg en wanneer je het las, de mededelingen van de club, een hash van elke link die je is gemaild, wanneer je laatste mails zijn verstuurd en of je adres er een weigerde. Mails bevatten geen trackers.',
+      text: 'Wat je te horen kreeg en wanneer je het las, de mededelingen van de club, een hash van elke link die je is gemaild en het adres waar die heen ging, mails die nog weg moeten, wanneer je laatste mails zijn verstuurd en of je adres er een weigerde. Mails bevatten geen trackers.',
       kept: '{{notices}} dagen, of tot je account is verwijderd. Een mededeling verdwijnt {{notices}} dagen na de laatste dag in de Feed.',
     },
     invitations: {
       title: 'Uitnodigingen per mail',
-      text: 'Of de uitnodiging van de club je heeft bereikt, welke clubgenoot je heeft gevraagd om te spelen en wanneer, en een hash van elke link. Als je club dat toestaat, ziet een volwassen lid dat je naam typt dat je op de lijst staat, en nooit je adres.',
+      text: 'Of de uitnodiging van de club je heeft bereikt, welke clubgenoot je heeft gevraagd om te spelen, wanneer en met welk bericht, en een hash van elke link. Als je club dat toestaat, ziet een volwassen lid dat je naam typt dat je op de lijst staat, en nooit je adres.',
       kept: 'Links en uitnodigingen om te spelen: {{notices}} dagen. De uitnodiging van de club: zolang je op de lijst staat. Zeg je "nooit meer", dan blijft een hash van je adres bewaard, zodat dat blijft gelden.',
     },
     fingerprints: {
@@ -92,7 +92,7 @@ export const privacy: typeof en.privacy = {
     },
     signIns: {
       title: 'Waar je bent ingelogd',
-      text: 'Het soort browser, wanneer die is gebruikt, en het adres voor meldingen. Om raden tegen te gaan worden pogingen geteld onder een hash van het netwerkadres of e-mailadres.',
+      text: 'Het soort browser, wanneer die is gebruikt, een hash van de sleutel die je ingelogd houdt, en het adres voor meldingen. Om raden tegen te gaan worden pogingen geteld onder een hash van het netwerkadres of e-mailadres.',
       kept: 'Tot je uitlogt, of {{signIn}} dagen na het laatste gebruik. Verlopen tellingen worden dagelijks gewist.',
     },
     reports: {
@@ -104,6 +104,11 @@ export const privacy: typeof en.privacy = {
       title: 'Het logboek',
       text: 'Wat beheerders wijzigden, met de naam en het nummer waar het om gaat. Bij een import ook wat die aan je vermelding op de lijst veranderde; dat verdwijnt als je je account verwijdert.',
       kept: '{{adminLog}} dagen.',
+    },
+    bookings: {
+      title: 'De reserveringen van de club',
+      text: 'Welke baan wanneer is gereserveerd, en de opmerking die een beheerder erbij typt. De namen uit een bestand of koppeling worden er niet bij bewaard.',
+      kept: 'De eigen administratie van de club, tot een beheerder ze verwijdert.',
     },
     interest: {
       title: 'Aanvragen voor een nieuwe club',
@@ -132,11 +137,11 @@ export const privacy: typeof en.privacy = {
     },
     services: {
       title: 'Andere diensten',
-      text: 'Als je meldingen toestaat, gaat de tekst via Expo en Apple of Google, of versleuteld via de pushdienst van je browser. E-mail gaat via een mailprovider. Koppel je een agenda, dan ziet de aanbieder daarvan je wedstrijden.',
+      text: 'Als je meldingen toestaat, gaat de tekst via Expo en Apple of Google, of versleuteld via de pushdienst van je browser. E-mail gaat via een mailprovider. Koppel je een agenda, dan ziet de aanbieder daarvan je wedstrijden en clubavonden.',
     },
     device: {
       title: 'Dit apparaat',
-      text: 'De app bewaart wat je het laatst zag, je afspraken en je laatste berichten, zodat hij offline werkt. Uitloggen wist dat.',
+      text: 'Om offline te werken bewaart de app dat je bent ingelogd, je profiel, elk tabblad, je afspraken en laatste chats, en wat je hebt getypt of nog niet hebt verstuurd. Uitloggen wist dat allemaal. De taal en sport die je koos blijven staan, en ook bestanden die je hebt gedownload.',
     },
   },
   rights: 'Jij beslist',
