@@ -1,4 +1,4 @@
-// The servers and the database that a season is played on, and the ways in which they fail.
+// The servers, the database and the mail server that a season is played on, and the ways in which they fail.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -13,6 +13,7 @@ import { createPostgresDatabase, startPostgres } from '../apps/server/src/testin
 import { TEST_START } from '../apps/server/src/testing/test-server';
 import { bundleServer } from '../scripts/build';
 import type { Logbook } from './logbook';
+import { openPostOffice } from './post-office';
 
 export type Kind = 'postgres' | 'embedded';
 export type Installation = Awaited<ReturnType<typeof install>>;
@@ -58,11 +59,13 @@ export async function install(kind: Kind, logbook: Logbook) {
   const bundle = resolve(`apps/server/dist/soak-${kind}`);
   await bundleServer('soak/timed-server.ts', bundle);
   const postgres = kind === 'postgres' ? await startPostgres({ durable: true }) : undefined;
+  const post = await openPostOffice();
   const env = {
     DATA_DIR: mkdtempSync(join(tmpdir(), 'clubmatch-soak-')),
     DATABASE_URL: postgres && (await createPostgresDatabase(postgres.url, { empty: true })),
     PORT: '0',
     PUSH: 'record',
+    SMTP_URL: post.url,
     TRUSTED_PROXIES: '127.0.0.1',
   };
   let time = Date.parse(TEST_START);
@@ -81,6 +84,7 @@ export async function install(kind: Kind, logbook: Logbook) {
   const stopServers = () => Promise.all(servers.splice(0).map((each) => each.stop('SIGKILL')));
 
   return {
+    post,
     now: () => time,
     urls: () => servers.map(({ url }) => url),
     startServers: () => restart('SIGKILL', everyPlace),
@@ -110,6 +114,7 @@ export async function install(kind: Kind, logbook: Logbook) {
     async remove() {
       await stopServers();
       await postgres?.stop();
+      await post.close();
       rmSync(env.DATA_DIR, { recursive: true });
     },
   };

@@ -16,7 +16,10 @@ export type Member = Club['members'][number];
 
 const numberOf = (place: number) => String(10_000_000 + place);
 
-/** The first member is the admin, and the list has room for a newcomer a day. Starts the servers on the way. */
+/**
+ * The first member is the admin, every third gets mail instead of pushes, and the list has room for
+ * a newcomer a day. Starts the servers on the way.
+ */
 export async function joinClub(
   site: Installation,
   logbook: Logbook,
@@ -67,10 +70,12 @@ export async function joinClub(
       to: '22:00',
     }));
     for (const sport of sports) await api.availability.saveWeek({ sport, blocks });
-    await api.notifications.registerDevice({
-      device: { via: 'expo', token: `ExpoPushToken[member-${place}]` },
-    });
-    return { ...phone, random, account, federationNo, id: (await api.members.me()).id };
+    const readsMail = place % 3 === 2;
+    const device = { via: 'expo', token: `ExpoPushToken[member-${place}]` } as const;
+    if (readsMail) await api.notifications.switchMail({ kind: 'announcements', on: true });
+    else await api.notifications.registerDevice({ device });
+    const { id } = await api.members.me();
+    return { ...phone, random, account, federationNo, id, readsMail };
   }
 
   const admin = await register(0);
@@ -84,6 +89,11 @@ export async function joinClub(
   }
   await admin.api.courts.vouch();
   const members = [admin, ...(await Promise.all(places.map(register)))];
+  // Mail goes to an address once the club's list vouches for it.
+  for (const { federationNo, account } of members.filter(({ readsMail }) => readsMail)) {
+    const entry = { federationNo, fullName: 'Member', email: account.email, birthDate: '' };
+    await admin.api.members.edit(entry);
+  }
   let nextPlace = size;
   return { members, welcome: () => register(nextPlace++) };
 }

@@ -23,6 +23,7 @@ const whole = (answer: unknown) => answer;
  * give again. The rest says how things stand, and other members may have changed that meanwhile.
  */
 const WITH_CLIENT_ID: Record<string, (answer: never) => unknown> = {
+  'announcements.post': whole,
   'availability.changeWeek': whole,
   'availability.saveException': whole,
   'challenges.send': whole,

@@ -12,11 +12,12 @@ test('a short season loses and doubles nothing while its servers fail', async ()
     actsADay: 8,
     mishaps: kind === 'postgres' ? 2 : 1,
   };
-  const { breaches, answered, promises } = await playSeason(plan);
+  const { breaches, answered, promises, counts } = await playSeason(plan);
 
   expect([...breaches]).toEqual([]);
   expect([...answered.keys()]).toEqual(
     expect.arrayContaining(['challenges.accept', 'chat.send', 'results.report', 'groups.join']),
   );
+  expect(counts.mails).toBeGreaterThan(0);
   expect(promises.size).toBeGreaterThan(40);
 }, 240_000);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { challenge } from './arranging';
+import { announce } from './by-mail';
 import { runEvening } from './evenings';
 import { type Act, dateIn, words } from './turn';
 
@@ -60,4 +61,4 @@ const seeOffNewcomer: Act = async (turn) => {
 };
 
 /** Each of these, every day. */
-export const adminActs = [runEvening, bookCourts, rule, keepOrder, seeOffNewcomer];
+export const adminActs = [announce, runEvening, bookCourts, rule, keepOrder, seeOffNewcomer];

@@ -3,11 +3,13 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, DAY, HOUR } from '@clubmatch/domain/dates';
 import { DEFAULT_ZONE, wallTime } from '@clubmatch/domain/zone';
+import type { Installation } from '../installation';
 import type { Club, Member } from '../joining';
 import { PRIVATE, type Logbook } from '../logbook';
 
 export interface Turn extends Member {
   club: Club;
+  site: Installation;
   logbook: Logbook;
   now: number;
 }

@@ -51,9 +51,10 @@ async function read(response: Response) {
   };
 }
 
-export const openPage = async ({ url }: TestServer, path: string) => read(await fetch(url + path));
+export const openPage = async ({ url }: { url: string }, path: string) =>
+  read(await fetch(url + path));
 
-export const submit = async ({ url }: TestServer, path: string, choice: string) =>
+export const submit = async ({ url }: { url: string }, path: string, choice: string) =>
   read(await fetch(url + path, { method: 'POST', body: new URLSearchParams({ choice }) }));
 
 /** Opens a page, and presses the button with this label. */
