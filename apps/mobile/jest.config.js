@@ -20,7 +20,7 @@ const project = (platform) => {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/src'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/src/jitless.ts', '<rootDir>/src/testing/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
