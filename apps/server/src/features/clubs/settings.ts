@@ -23,9 +23,7 @@ export async function saveSettings(scope: ClubScope, form: ClubSettings): Promis
   );
   if (changed.length === 0) return;
 
-  // Field by field, since input may hold more than the contract declares.
-  const { name, city, zone, contactEmail, bookingUrl } = form;
-  await scope.db.updateTable('club').set({ name, city, zone, contactEmail, bookingUrl }).execute();
+  await scope.db.updateTable('club').set(form).execute();
   const movesClock = changed.includes('zone');
   // Weekly times are on the club's clock, so another zone changes who and what is free.
   if (movesClock) await sql`update club_version set version = version + 1`.execute(scope.db);

@@ -1,5 +1,7 @@
 import { MINUTE } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
+import { challenge } from '../../features/challenges/testing';
+import { hostGame } from '../../features/games/testing';
 import { apiAt } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { inSystem } from '../database/scopes';
@@ -31,6 +33,23 @@ test('a missing, altered, expired or revoked token lets nobody in', async () => 
     db.deleteFrom('session').where('id', '=', sanne.sessionId).execute(),
   );
   await expect(sanne.api.members.me()).rejects.toMatchObject(signedOut);
+});
+
+test('a field that a route does not declare has no effect', async () => {
+  const club = await world.club();
+  const sports = { tennis: 3, padel: 3 };
+  const [sanne, daan] = [await club.member({ sports }), await club.member({ sports })];
+  const start = '2027-01-12T19:30:00+01:00';
+
+  await challenge(sanne, daan, [start]);
+  expect((await sanne.api.notifications.inbox({ memberId: daan.id })).items).toEqual([]);
+
+  const id = await hostGame(sanne, start);
+  await sanne.api.games.edit({ id, note: 'Bring balls', openToClub: false });
+  expect(await sanne.api.games.get({ id })).toMatchObject({
+    note: 'Bring balls',
+    openToClub: true,
+  });
 });
 
 test('an inactive member is refused at the next request', async () => {

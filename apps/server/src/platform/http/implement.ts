@@ -11,6 +11,7 @@ import { Refusal, notFound } from '../refusal';
 import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
 import { inBackground } from './background';
+import { declaredInputOnly } from './declared-input';
 import { declaredOutputOnly } from './declared-output';
 
 export type Transact = <T>(mode: Mode, work: (scope: MemberScope) => Promise<T>) => Promise<T>;
@@ -25,7 +26,9 @@ export interface RequestContext {
 }
 
 /** For a public route. The handler opens the scopes that it needs. */
-export const forAnyone = implement(declaredOutputOnly(contract)).$context<RequestContext>();
+export const forAnyone = implement(
+  declaredInputOnly(declaredOutputOnly(contract)),
+).$context<RequestContext>();
 
 function transactor(
   { services, request, onBehalf }: RequestContext,
