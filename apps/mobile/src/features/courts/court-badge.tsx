@@ -39,15 +39,15 @@ export function UnknownCourts({ times }: { times: { freeCourts: number | null }[
   );
 }
 
-/** Holds for all the hours of a window, or says for which of them. */
+/** The free courts of a window or, if there is none for some of its hours, when there is one. */
 export function WindowBadge({ window: { freeCourts, freeFrom, freeUntil } }: { window: Window }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const free = describeFreeCourts(t, freeCourts);
   const badge = (label: string) => <Badge label={label} tone="good" />;
-  if (freeFrom && freeUntil) return badge(`${free} ${format.range(freeFrom, freeUntil)}`);
-  if (freeFrom) return badge(t('courts.freeFrom', { free, time: format.time(freeFrom) }));
-  if (freeUntil) return badge(t('courts.freeUntil', { free, time: format.time(freeUntil) }));
+  if (freeFrom && freeUntil)
+    return badge(t('courts.freeBetween', { hours: format.range(freeFrom, freeUntil) }));
+  if (freeFrom) return badge(t('courts.freeFrom', { time: format.time(freeFrom) }));
+  if (freeUntil) return badge(t('courts.freeUntil', { time: format.time(freeUntil) }));
   return <CourtBadge inList free={freeCourts} />;
 }
 

@@ -46,10 +46,12 @@ export function CandidateCard({ candidate, challenged, onPress, children }: Prop
       </Row>
       {windows.map((window) => (
         <Row key={window.start} wrap style={{ rowGap: 2 }}>
-          <Text variant="label" style={!narrow && { minWidth: 84 }}>
+          <Text variant="label" style={!narrow && { minWidth: 76 }}>
             {format.day(window.start)}
           </Text>
-          <Text style={{ flexGrow: 1 }}>{format.range(window.start, window.end)}</Text>
+          <Text variant="label" weight="regular" style={{ flexGrow: 1 }}>
+            {format.range(window.start, window.end)}
+          </Text>
           <WindowBadge window={window} />
         </Row>
       ))}

@@ -7,13 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { UnknownCourts } from '../courts/court-badge';
+import { ComingEvenings } from '../evenings/coming-evenings';
+import { OpenGames } from '../games/open-games';
+import { OtherLevels } from '../games/other-levels';
 import { useGames } from '../games/queries';
+import { SeekingGroups } from '../groups/group-card';
 import { NearlyEmptyClub } from '../invitations/nearly-empty-club';
 import { Duos } from './duos';
 import { Fours } from './fours';
 import { useFours, useSearch } from './queries';
 import type { Search } from './search';
-import { ToJoin } from './to-join';
 
 /** Every way to a game of doubles, the quickest first. */
 export function Doubles({ search }: { search: Search }) {
@@ -29,7 +32,8 @@ export function Doubles({ search }: { search: Search }) {
   return (
     <>
       <UnknownCourts times={[...games, ...(fours.data?.items ?? []), ...windows]} />
-      <ToJoin sport={sport} format={format} />
+      <OpenGames sport={sport} format={format} />
+      <ComingEvenings sport={sport} />
       <Fours
         search={search}
         query={fours}
@@ -38,6 +42,8 @@ export function Doubles({ search }: { search: Search }) {
         category={category}
         onCategory={setCategory}
       />
+      <SeekingGroups sport={sport} format={format} />
+      <OtherLevels sport={sport} format={format} />
       <Duos search={search} query={duos} explained={fours.data?.items.length === 0} />
       <RowGroup>
         <ListRow

@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Section } from '@/ui/section';
 import { UnknownCourts } from '../courts/court-badge';
+import { ComingEvenings } from '../evenings/coming-evenings';
+import { OpenGames } from '../games/open-games';
+import { OtherLevels } from '../games/other-levels';
 import { useGames } from '../games/queries';
-import { InviteByNameChip, NearlyEmptyClub } from '../invitations/nearly-empty-club';
+import { SeekingGroups } from '../groups/group-card';
+import { InviteByNameRow, NearlyEmptyClub } from '../invitations/nearly-empty-club';
 import { NobodyFound } from './nobody-found';
 import { OpponentCard } from './opponent-card';
 import { useSearch } from './queries';
 import type { Search } from './search';
-import { ToJoin } from './to-join';
+
+/** How many clubmates come before the other ways to a game. The list is too long to put those last. */
+const BEST = 3;
 
 export function Singles({ search }: { search: Search }) {
   const { t } = useTranslation();
@@ -18,6 +24,14 @@ export function Singles({ search }: { search: Search }) {
   const games = useGames(sport, format).items ?? [];
   const windows = query.items?.flatMap((candidate) => candidate.windows) ?? [];
   const total = query.data?.total ?? 0;
+  const otherWays = (
+    <>
+      <ComingEvenings sport={sport} />
+      <SeekingGroups sport={sport} format={format} />
+      <OtherLevels sport={sport} format={format} />
+      <InviteByNameRow />
+    </>
+  );
 
   return (
     <List
@@ -27,19 +41,24 @@ export function Singles({ search }: { search: Search }) {
       header={
         <>
           <UnknownCourts times={[...games, ...windows]} />
-          <ToJoin sport={sport} format={format} />
+          <OpenGames sport={sport} format={format} />
           <NearlyEmptyClub />
-          {total > 0 ? (
-            <Section title={t('find.total', { count: total })} aside={<InviteByNameChip />} />
-          ) : (
-            <Row>
-              <InviteByNameChip />
-            </Row>
-          )}
+          {total > 0 && <Section title={t('find.total', { count: total })} />}
         </>
       }
-      renderItem={(candidate) => <OpponentCard search={search} candidate={candidate} />}
-      empty={<NobodyFound search={search} wanted="opponents" found={query.data} />}
+      renderItem={(candidate, index) => (
+        <Column>
+          {index === BEST && <Section title={t('find.moreClubmates')} />}
+          <OpponentCard search={search} candidate={candidate} />
+          {index === Math.min(BEST, query.items?.length ?? 0) - 1 && otherWays}
+        </Column>
+      )}
+      empty={
+        <Column>
+          <NobodyFound search={search} wanted="opponents" found={query.data} />
+          {otherWays}
+        </Column>
+      }
     />
   );
 }

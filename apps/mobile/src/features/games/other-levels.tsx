@@ -1,7 +1,11 @@
 import type { Format, Sport } from '@clubmatch/domain/sports';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/ui/button';
+import { RowGroup } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { ShowMore } from '@/ui/show-more';
 import { Loaded } from '@/ui/states';
@@ -17,7 +21,16 @@ export function OtherLevels({ sport, format }: Props) {
   const hasAny = useGames(sport, format).data?.hasOtherLevels;
   if (!hasAny) return null;
   if (shown) return <Listed sport={sport} format={format} />;
-  return <Button variant="plain" label={t('games.otherLevels')} onPress={() => show(true)} />;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={ArrowUpDown}
+        title={t('games.otherLevels')}
+        trailing={<Icon glyph={ChevronDown} />}
+        onPress={() => show(true)}
+      />
+    </RowGroup>
+  );
 }
 
 function Listed({ sport, format }: Props) {

@@ -4,8 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
+import { Card, RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { share } from '../clubs/share';
 import { useInviteOptions } from './queries';
@@ -37,14 +36,16 @@ export function NearlyEmptyClub() {
 }
 
 /** Leads to a challenge for somebody who has not joined, in a club that allows it. */
-export function InviteByNameChip() {
+export function InviteByNameRow() {
   const { t } = useTranslation();
   if (!useInviteOptions().data?.byName) return null;
   return (
-    <Chip
-      icon={MailPlus}
-      label={t('invitations.byName.title')}
-      onPress={() => router.push('/invite')}
-    />
+    <RowGroup>
+      <ListRow
+        icon={MailPlus}
+        title={t('invitations.byName.title')}
+        onPress={() => router.push('/invite')}
+      />
+    </RowGroup>
   );
 }

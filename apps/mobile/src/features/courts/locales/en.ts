@@ -4,8 +4,9 @@ export const en = {
   noneFree: 'No court free',
   unknown: 'Court status unknown',
   partlyUnknown: 'Court status unknown for times without a label',
-  freeFrom: '{{free}} from {{time}}',
-  freeUntil: '{{free}} until {{time}}',
+  freeFrom: 'Court from {{time}}',
+  freeUntil: 'Court until {{time}}',
+  freeBetween: 'Court {{hours}}',
   notReserved: 'Not booked yet',
   booked: '{{court}} booked',
   admin: {

@@ -6,8 +6,9 @@ export const nl: typeof en = {
   noneFree: 'Geen baan vrij',
   unknown: 'Baanstatus onbekend',
   partlyUnknown: 'Baanstatus onbekend bij tijden zonder label',
-  freeFrom: '{{free}} vanaf {{time}}',
-  freeUntil: '{{free}} tot {{time}}',
+  freeFrom: 'Baan vanaf {{time}}',
+  freeUntil: 'Baan tot {{time}}',
+  freeBetween: 'Baan {{hours}}',
   notReserved: 'Nog niet gereserveerd',
   booked: '{{court}} gereserveerd',
   admin: {

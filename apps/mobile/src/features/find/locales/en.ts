@@ -11,6 +11,7 @@ export const en = {
   },
   total_one: '{{count}} clubmate is free when you are',
   total_other: '{{count}} clubmates are free when you are',
+  moreClubmates: 'More clubmates',
   levelGap: {
     muchWeaker: 'Much weaker',
     weaker: 'Weaker',

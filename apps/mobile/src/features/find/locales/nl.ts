@@ -13,6 +13,7 @@ export const nl: typeof en = {
   },
   total_one: '{{count}} clubgenoot kan wanneer jij kunt',
   total_other: '{{count}} clubgenoten kunnen wanneer jij kunt',
+  moreClubmates: 'Meer clubgenoten',
   levelGap: {
     muchWeaker: 'Veel minder sterk',
     weaker: 'Minder sterk',
