@@ -25,10 +25,10 @@ globalThis.WebSocket = class {
 
 const MATCH = `/match/${tom.id}`;
 
-async function start({ signedIn = true, link = '/' } = {}) {
+async function start({ signedIn = true, link = '/', me = tom } = {}) {
   jest.mocked(send).mockRejectedValue(new Unreachable());
   session.set({ status: 'starting' });
-  if (signedIn) await AsyncStorage.setItem(SESSION_KEY, JSON.stringify({ me: tom, clockSkew: 0 }));
+  if (signedIn) await AsyncStorage.setItem(SESSION_KEY, JSON.stringify({ me, clockSkew: 0 }));
   const app = renderRouter('src/app', { initialUrl: link });
   return (path: string) => waitFor(() => expect(app.getPathname()).toBe(path));
 }
@@ -86,6 +86,42 @@ test('going back asks before it throws away what was typed', async () => {
   await arrivesAt('/interest');
   fireEvent.press(await screen.findByRole('button', { name: i18n.t('app.leave') }));
   await arrivesAt('/welcome');
+});
+
+describe('the Back button', () => {
+  const pressBack = async () =>
+    fireEvent.press(await screen.findByRole('button', { name: i18n.t('app.back') }));
+
+  test('climbs from a screen that a link opened to each of its parents', async () => {
+    const me = { ...tom, isAdmin: true };
+    const arrivesAt = await start({ me, link: '/admin/members/12345678' });
+    for (const parent of ['/admin/members', '/admin', '/profile']) {
+      await pressBack();
+      await arrivesAt(parent);
+    }
+  });
+
+  test('leads to where the member came from, if anywhere', async () => {
+    const arrivesAt = await start({ link: '/ranking' });
+    await arrivesAt('/ranking');
+    await act(async () => router.push(MATCH));
+    await pressBack();
+    await arrivesAt('/ranking');
+  });
+
+  test('asks before it leaves a form that a link opened', async () => {
+    const arrivesAt = await start({ signedIn: false, link: '/interest' });
+    fireEvent.changeText(await screen.findByLabelText(/mail/i), 'tom@example.org');
+    await pressBack();
+    fireEvent.press(await screen.findByRole('button', { name: i18n.t('app.leave') }));
+    await arrivesAt('/welcome');
+  });
+
+  test('leads to the start from a page that has no parent', async () => {
+    const arrivesAt = await start({ link: '/house-rules' });
+    await pressBack();
+    await arrivesAt('/find');
+  });
 });
 
 describe('a link that the phone hands to the running app', () => {

@@ -5,12 +5,13 @@ import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Count } from '@/ui/badge';
+import { scaleToFit } from '@/ui/fit';
 import { Icon } from '@/ui/icon';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
-import { radius, space, useColors, useIsWide } from '@/ui/theme';
+import { radius, space, useColors, useIsWide, useTextScale } from '@/ui/theme';
 
 const tabs = [
   { name: 'find', icon: Search },
@@ -19,6 +20,9 @@ const tabs = [
   { name: 'feed', icon: Activity },
   { name: 'profile', icon: User },
 ] as const;
+
+const LABEL_SIZE = 11;
+const MAX_LABEL_SCALE = 1.3;
 
 type Badges = Partial<Record<(typeof tabs)[number]['name'], number>>;
 
@@ -41,6 +45,9 @@ function TabBar({ state, navigation, insets, badges }: BottomTabBarProps & { bad
   const { t } = useTranslation();
   const colors = useColors();
   const rail = useIsWide();
+  const labels = tabs.map(({ name }) => t(`tabs.${name}`)).join(' ');
+  const room = useWindowDimensions().width / tabs.length;
+  const scale = scaleToFit(labels, LABEL_SIZE, room, Math.min(useTextScale(), MAX_LABEL_SCALE));
   const edges = rail
     ? [styles.rail, { paddingTop: insets.top + space.lg, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }];
@@ -73,8 +80,8 @@ function TabBar({ state, navigation, insets, badges }: BottomTabBarProps & { bad
             <Text
               variant="tag"
               color={selected ? 'primary' : 'muted'}
-              maxFontSizeMultiplier={1.3}
-              style={styles.label}
+              allowFontScaling={false}
+              style={{ fontSize: LABEL_SIZE * scale }}
             >
               {label}
             </Text>
@@ -102,6 +109,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  count: { position: 'absolute', top: -5, left: 31 },
-  label: { fontSize: 11 },
+  count: { position: 'absolute', top: -5, left: '57%' },
 });

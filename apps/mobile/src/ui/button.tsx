@@ -1,11 +1,20 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Count } from './badge';
+import { lineWidth } from './fit';
 import { Icon, type Glyph } from './icon';
 import { Row, useShare } from './layout';
 import { Press, type PressProps } from './press';
 import { Text } from './text';
-import { radius, space, touchTarget, useColors, type ColorName } from './theme';
+import {
+  radius,
+  space,
+  touchTarget,
+  typography,
+  useColors,
+  useTextScale,
+  type ColorName,
+} from './theme';
 
 const looks = {
   primary: { fill: 'primary', edge: 'primary', text: 'onPrimary' },
@@ -30,6 +39,14 @@ function useLook(variant: keyof typeof looks) {
   return { text, surface: surface && [surface, styles.edge], spinner: colors[text] };
 }
 
+/** An equal share of its row, or more where the label needs that to stay on one line. */
+function useShareFor(label: string, icon?: Glyph) {
+  const words = lineWidth(label, typography.body.fontSize * useTextScale());
+  const needed = words + 2 * space.lg + (icon ? space.xl : 0);
+  const insideCard = useWindowDimensions().width - 4 * space.lg;
+  return { ...useShare(), minWidth: Math.min(needed, insideCard) };
+}
+
 export function Button({
   label,
   variant = 'primary',
@@ -41,7 +58,7 @@ export function Button({
   ...rest
 }: Props & { grow?: boolean }) {
   const { text, surface, spinner } = useLook(variant);
-  const share = useShare();
+  const share = useShareFor(label, icon);
   return (
     <Press
       aria-label={label}

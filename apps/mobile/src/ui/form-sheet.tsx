@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useUnloadWarning } from '@/platform/browser-exits';
 import { Button } from './button';
 import { FormFailure } from './form';
 import { leaveForm } from './leave-guard';
@@ -36,6 +37,7 @@ export function FormSheet<In extends FieldValues, Out>({
   ...submit
 }: SubmitProps<In, Out> & { title: string; onClose: () => void; children: ReactNode }) {
   const { isDirty } = useFormState({ control: submit.form.control });
+  useUnloadWarning(isDirty);
   return (
     <Sheet
       title={title}

@@ -1,6 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
 import { i18n } from '@/i18n/language';
+import { useBrowserBack, useUnloadWarning } from '@/platform/browser-exits';
 import { confirm } from './confirm';
 
 /** Leaves a form, after a question if that would throw away what was typed. */
@@ -15,7 +17,11 @@ export function leaveForm(unsaved: boolean, leave: () => void) {
   }).then((sure) => sure && leave());
 }
 
-/** Asks before Back throws away what was typed. Moving on after a save is not held up. */
+let unsavedOnScreen = 0;
+
+export const hasUnsavedForm = () => unsavedOnScreen > 0;
+
+/** Asks before any Back or a reload throws away what was typed. Moving on after a save is not held up. */
 export function useLeaveGuard(unsaved: boolean) {
   const navigation = useNavigation();
   usePreventRemove(unsaved, ({ data: { action } }) =>
@@ -23,4 +29,12 @@ export function useLeaveGuard(unsaved: boolean) {
       navigation.dispatch(action),
     ),
   );
+  const onScreen = useIsFocused() && unsaved;
+  useBrowserBack(onScreen, (goOn) => leaveForm(true, goOn));
+  useUnloadWarning(unsaved);
+  useEffect(() => {
+    if (!onScreen) return;
+    unsavedOnScreen++;
+    return () => void unsavedOnScreen--;
+  }, [onScreen]);
 }

@@ -1,4 +1,4 @@
-import { router, useIsFocused, type Href } from 'expo-router';
+import { useIsFocused, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,21 +12,22 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { page } from '@/platform/page';
+import { pressBack, useParentScreen } from './back';
 import { IconButton } from './button';
 import { FormScroll } from './form-scroll';
 import { Column, Row } from './layout';
 import { NewVersionBanner } from './new-version-banner';
 import { OfflineBanner } from './offline-banner';
 import { usePullToRefresh } from './pull-to-refresh';
-import { Text } from './text';
-import { FIXED_TEXT_SCALE, space, useColors } from './theme';
+import { space, useColors } from './theme';
+import { Title } from './title';
 
 type Props = {
   title: string;
   overline?: string;
   /** One of the five tabs: a large title and no way back. */
   tab?: boolean;
-  /** Where Back leads when the screen was opened from a link; false for no Back. */
+  /** Its parent, where Back leads when a link or a reload opened the screen; false for no Back. */
   back?: Href | false;
   /** Beside the title. */
   action?: ReactNode;
@@ -54,6 +55,7 @@ export function Screen(props: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
+  useParentScreen(props.back || '/');
   const focused = useIsFocused();
   useEffect(() => {
     if (focused) page.setTitle(`${title} · Clubmatch`);
@@ -106,39 +108,30 @@ export function Screen(props: Props) {
   );
 }
 
-export function goBack(fallback: Href = '/') {
-  if (router.canGoBack()) router.back();
-  else router.replace(fallback);
-}
+/** What the Back button takes of the title bar, having moved into the gutter. */
+const BACK_WIDTH = 36;
 
 function TitleBar({ title, overline, tab, back, action }: Props) {
   const { t } = useTranslation();
+  const hasBack = !tab && back !== false;
   return (
     <Row gap="xs" style={styles.titleBar}>
-      {!tab && back !== false && (
+      {hasBack && (
         <IconButton
           icon={ChevronLeft}
           label={t('app.back')}
-          onPress={() => goBack(back)}
+          onPress={pressBack}
           style={styles.back}
         />
       )}
-      <View style={styles.fill}>
-        {overline ? (
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
-            {overline}
-          </Text>
-        ) : null}
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={tab ? 'display' : 'title'}
-          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
-        >
-          {title}
-        </Text>
-      </View>
-      {action}
+      <Title
+        text={title}
+        level={1}
+        variant={tab ? 'display' : 'title'}
+        overline={overline}
+        inset={2 * space.lg + (hasBack ? BACK_WIDTH : 0)}
+        action={action}
+      />
     </Row>
   );
 }

@@ -8,8 +8,8 @@ import { FormScroll } from './form-scroll';
 import { Column, Row } from './layout';
 import { ModalSurface } from './modal-surface';
 import { Overlays } from './overlays';
-import { Text } from './text';
-import { FIXED_TEXT_SCALE, space } from './theme';
+import { space, touchTarget } from './theme';
+import { Title } from './title';
 
 type Props = {
   title: string;
@@ -28,15 +28,7 @@ export function Sheet({ title, open = true, onClose, footer, children }: Props) 
   return (
     <ModalSurface label={title} onClose={onClose}>
       <Row style={styles.head}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="title"
-          grow
-          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
-        >
-          {title}
-        </Text>
+        <Title text={title} level={2} inset={space.lg + 2 * space.sm + touchTarget} />
         <IconButton icon={X} label={t('app.close')} onPress={onClose} />
       </Row>
       <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>

@@ -6,12 +6,12 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { isRefusal, isUnreachable } from '@/client/failure';
 import type { Query } from '@/client/query';
 import { describeFailure } from '@/i18n/failures';
+import { goBack } from './back';
 import type { Action } from './banner';
 import { Button } from './button';
 import { Card } from './card';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
-import { goBack } from './screen';
 import { Text } from './text';
 import { radius, space, useColors } from './theme';
 
@@ -65,7 +65,7 @@ export function EmptyState({ icon, title, message, action }: EmptyProps) {
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
   const action = isRefusal(error, 'not_found')
-    ? { label: t('app.goBack'), onPress: () => goBack() }
+    ? { label: t('app.goBack'), onPress: goBack }
     : { label: t('app.retry'), onPress: onRetry };
   return isUnreachable(error) ? (
     <EmptyState

@@ -8,12 +8,13 @@ import { call } from '@/client/api';
 import { refusalError, refusalOf } from '@/client/failure';
 import { useSession } from '@/client/session';
 import { signOut } from '@/client/sign-in';
+import { goBack } from '@/ui/back';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { Passage } from '../safety/passage';
@@ -65,7 +66,7 @@ export function PublicDeletionScreen() {
     setDeleted(true);
   }
   if (deleted) {
-    const action = { label: t('app.done'), onPress: () => goBack('/welcome') };
+    const action = { label: t('app.done'), onPress: goBack };
     return (
       <Screen title={t('accounts.deletion.title')} back="/welcome">
         <EmptyState icon={Check} title={t('accounts.deletion.done')} action={action} />

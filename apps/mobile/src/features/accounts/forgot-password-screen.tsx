@@ -4,9 +4,10 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
+import { goBack } from '@/ui/back';
 import { Button } from '@/ui/button';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
-import { Screen, goBack } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useRequestReset, useResetOptions } from './queries';
@@ -25,7 +26,7 @@ export function ForgotPasswordScreen() {
   });
 
   const frame = { title: t('accounts.forgot.title'), back: '/sign-in' };
-  const action = { label: t('accounts.forgot.back'), onPress: () => goBack('/sign-in') };
+  const action = { label: t('accounts.forgot.back'), onPress: goBack };
   if (options.data?.canMail === false) {
     return (
       <Screen {...frame}>

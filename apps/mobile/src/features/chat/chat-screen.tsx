@@ -3,7 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isFinal } from '@/client/failure';
-import { goBack, Screen } from '@/ui/screen';
+import { goBack } from '@/ui/back';
+import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SafetyButton, SafetyMenu } from '../safety/safety-menu';
 import { Composer } from './composer';
@@ -29,7 +30,7 @@ function ThreadScreen({ id }: { id: string }) {
   const [chosen, choose] = useState<Message>();
   const sender = others.find((other) => other.id === chosen?.senderId);
   // A block hides a thread, unless it is the lasting chat of a group or an evening.
-  const leave = () => conversation?.about.title === undefined && goBack('/chats');
+  const leave = () => conversation?.about.title === undefined && goBack();
 
   return (
     <Screen

@@ -6,10 +6,11 @@ import { useStandings } from '@/features/ratings/queries';
 import { SafetyButton } from '@/features/safety/safety-menu';
 import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
+import { goBack } from '@/ui/back';
 import { ButtonRow } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row, useShare } from '@/ui/layout';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { MessageButton } from '../chat/direct';
@@ -36,11 +37,7 @@ export function MemberScreen() {
       action={
         record.data &&
         id !== me.id && (
-          <SafetyButton
-            onTheirPage
-            people={[record.data.member]}
-            onBlocked={() => goBack('/ranking')}
-          />
+          <SafetyButton onTheirPage people={[record.data.member]} onBlocked={goBack} />
         )
       }
       onRefresh={reloadShown}

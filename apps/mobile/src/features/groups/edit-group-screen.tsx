@@ -5,10 +5,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
+import { goBack } from '@/ui/back';
 import { withEdits } from '@/ui/form-edits';
 import { FormSubmit } from '@/ui/form-sheet';
 import { useLeaveGuard } from '@/ui/leave-guard';
-import { Screen, goBack } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { SCHEDULE_REFUSALS } from '../series/schedule-fields';
@@ -47,7 +48,7 @@ function EditForm({ group }: { group: Group }) {
 
   const submit = form.submit(async (typed) => {
     await change.run({ ...withEdits(latest, opened, typed), id });
-    goBack(`/group/${id}`);
+    goBack();
   }, SCHEDULE_REFUSALS);
 
   return (

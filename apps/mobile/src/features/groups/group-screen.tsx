@@ -7,11 +7,12 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
+import { goBack } from '@/ui/back';
 import { Banner } from '@/ui/banner';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
-import { Screen, goBack } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -109,7 +110,7 @@ function Actions({ group: { id, state, actions } }: { group: Group }) {
   const pause = async () => (await sure('pause')) && setState.attempt({ id, state: 'paused' });
   const end = async () => (await sure('end')) && setState.attempt({ id, state: 'ended' });
   const leave = async () =>
-    (await sure('leave')) && remove.attempt({ id, memberId: me.id }, () => goBack('/groups'));
+    (await sure('leave')) && remove.attempt({ id, memberId: me.id }, goBack);
   const disabled = setState.blocked;
 
   return (

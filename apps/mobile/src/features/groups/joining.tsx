@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
 import { useFormat } from '@/i18n/format';
+import { goBack } from '@/ui/back';
 import { Button, ButtonRow } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
 import { OfflineNote } from '@/ui/offline-banner';
-import { goBack } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { useLevelRange } from '../games/level-range';
@@ -79,7 +79,7 @@ export function JoinCard({ group, linkKey }: { group: Group; linkKey: string | u
               mine.state === 'invited' ? 'groups.joining.decline' : 'groups.joining.withdraw',
             )}
             disabled={remove.blocked}
-            onPress={() => remove.attempt({ id, memberId: me.id }, () => goBack('/groups'))}
+            onPress={() => remove.attempt({ id, memberId: me.id }, goBack)}
           />
         )}
         {way && (

@@ -5,6 +5,7 @@ import { BOOKING_FIELDS, FILE_LIMITS } from '@clubmatch/domain/imports';
 import { useTranslation } from 'react-i18next';
 import type { Input } from '@/client/routes';
 import { useFormat } from '@/i18n/format';
+import { goBack } from '@/ui/back';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -12,7 +13,6 @@ import { Chip } from '@/ui/chip';
 import { DateField } from '@/ui/date-fields';
 import { Row } from '@/ui/layout';
 import { OfflineNote } from '@/ui/offline-banner';
-import { goBack } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
@@ -28,8 +28,6 @@ import { useUpload } from './upload';
 
 type Choices = Input<'imports.previewBookings'>;
 
-const BACK = '/admin/bookings';
-
 export function BookingImportScreen() {
   const { t } = useTranslation();
   const upload = useUpload<Choices, BookingImport>(previewBookings);
@@ -39,7 +37,7 @@ export function BookingImportScreen() {
 
   function done({ bookings }: BookingImport) {
     toast(t('imports.bookings.done', { count: bookings.count }));
-    goBack(BACK);
+    goBack();
   }
   const footer = input && report && !report.refusal && (
     <>
@@ -56,7 +54,7 @@ export function BookingImportScreen() {
   return (
     <ImportFrame
       kind="bookings"
-      back={BACK}
+      back="/admin/bookings"
       upload={upload}
       footer={input ? footer : <RemoveSource source="bookings" />}
     >

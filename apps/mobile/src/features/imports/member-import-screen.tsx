@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Input } from '@/client/routes';
 import { useFormat } from '@/i18n/format';
+import { goBack } from '@/ui/back';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { OfflineNote } from '@/ui/offline-banner';
-import { goBack } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
@@ -21,8 +21,6 @@ import { previewMembers, useImportMembers, useLastPreview } from './queries';
 import { ShortList } from './short-list';
 import { Tally } from './tally';
 import { useUpload } from './upload';
-
-const BACK = '/admin/members';
 
 const hasColumn = ({ layout }: MemberImport, ...fields: MemberField[]) =>
   layout?.columns.some(({ field }) => fields.some((each) => each === field));
@@ -45,7 +43,7 @@ export function MemberImportScreen() {
       const all = changed.count + (deactivateAbsent ? absent.count : 0);
       setLosses(undefined);
       toast(t('imports.members.done', { added: added.count, changed: all }));
-      goBack(BACK);
+      goBack();
     });
 
   // The preview on screen can be minutes old, and members make plans meanwhile.
@@ -72,7 +70,7 @@ export function MemberImportScreen() {
   );
 
   return (
-    <ImportFrame kind="members" back={BACK} upload={upload} footer={footer}>
+    <ImportFrame kind="members" back="/admin/members" upload={upload} footer={footer}>
       {(shown) => (
         <>
           {!shown.refusal && (

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/back';
 import { ProfileFormScreen } from './profile-form';
-
-const backToProfile = () => goBack('/profile');
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
@@ -11,7 +9,7 @@ export function EditProfileScreen() {
       title={t('members.editProfile')}
       back="/profile"
       submitLabel={t('app.save')}
-      onSaved={backToProfile}
+      onSaved={goBack}
     />
   );
 }

@@ -9,12 +9,12 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
+import { goBack } from '@/ui/back';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import type { Glyph } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
-import { goBack } from '@/ui/screen';
 import { useSetSuspended } from '../safety/queries';
 import { useRelease, useRemoveEntry, useSetActive, useSetAdmin } from './queries';
 
@@ -84,9 +84,7 @@ export function EntryActions({ entry }: { entry: Entry }) {
         {claim
           ? claim.confirmed &&
             row('release', Unlink, () => release.attempt({ id: claim.person.id }))
-          : row('remove', Trash2, () =>
-              remove.attempt({ federationNo }, () => goBack('/admin/members')),
-            )}
+          : row('remove', Trash2, () => remove.attempt({ federationNo }, goBack))}
       </RowGroup>
       <OfflineNote action={setActive} />
     </>

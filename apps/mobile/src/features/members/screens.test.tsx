@@ -49,7 +49,7 @@ test('a rated sport offers no level, and a dropped one comes back at its own', a
   fireEvent.press(await screen.findByRole('checkbox', { name: /Pickleball/ }));
   fireEvent.press(screen.getByRole('radio', { name: 'Improver' }));
   await press('Save');
-  await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(router.dismissTo.mock.calls).toEqual([['/profile']]));
   expect(save.mock.calls[0][0].sports).toMatchObject([
     { sport: 'tennis', selfLevel: 3 },
     { sport: 'padel', selfLevel: 2 },
