@@ -24,7 +24,7 @@ test('the first download stays small', () => {
     .map((path) => statSync(join(WEB_APP_FOLDER, `${path}.br`)).size)
     .reduce((sum, size) => sum + size);
 
-  expect(bytes, 'See "The first download" in docs/architecture.md').toBeLessThan(340_000);
+  expect(bytes, 'See "The first download" in docs/app.md').toBeLessThan(340_000);
 });
 
 test('a visitor reads what the app is for, in their language, before it has arrived', async ({
