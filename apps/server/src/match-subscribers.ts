@@ -1,10 +1,10 @@
 import { reminders } from './features/calendar/reminders';
 import { calendars } from './features/calendar/revisions';
-import { games } from './features/games/following';
-import { groups } from './features/groups/following';
-import { courtHolds, threads } from './features/matches/consequences';
+import { games } from './features/games/match-subscriber';
+import { groups } from './features/groups/other-plans';
 import type { MatchSubscriber } from './features/matches/life/events';
 import { matchNotices } from './features/matches/notices';
+import { courtHolds, threads } from './features/matches/subscribers';
 import { resultNotices } from './features/results/notices';
 
 /**

@@ -6,8 +6,6 @@ import { Game } from './games';
 import { Match } from './matches';
 import { madeFrom, memberRoute } from './route';
 
-export const agendaRefusals = {} as const;
-
 export const agenda = {
   get: memberRoute('GET', '/agenda', 'What is pending, and matches without a result')
     .meta(madeFrom('plans', 'fellowPlayers', 'courts', 'evenings'))

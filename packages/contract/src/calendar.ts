@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { ById, ClubTime } from './fields';
-import { madeFrom, memberRoute } from './route';
+import { madeFrom, memberRoute, unlocked } from './route';
 
 const CalendarEvent = type({
   title: 'string',
@@ -18,12 +18,9 @@ export const calendar = {
     .meta(madeFrom('profile'))
     .output(type({ since: ClubTime.or('null') })),
   renew: memberRoute('POST', '/calendar', 'Make a calendar link, and end the previous one')
-    .meta({ access: 'member', unlocked: true })
+    .meta(unlocked)
     .output(type({ url: 'string' })),
-  revoke: memberRoute('DELETE', '/calendar', 'End the calendar link').meta({
-    access: 'member',
-    unlocked: true,
-  }),
+  revoke: memberRoute('DELETE', '/calendar', 'End the calendar link').meta(unlocked),
   event: memberRoute('GET', '/matches/{id}/calendar', 'One match, to add to a calendar')
     .meta(madeFrom('plans', 'club', 'courtList'))
     .input(ById)

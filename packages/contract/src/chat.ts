@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH, subjectKinds } from '@clubmatch/domain/chat';
 import { type } from 'arktype';
 import { ById, ClubTime, Id, NextCursor, Paging, Person, Sport, queryNumber, text } from './fields';
-import { madeFrom, memberRoute } from './route';
+import { madeFrom, memberRoute, unlocked } from './route';
 
 export const chatRefusals = { direct_messages_off: 409 } as const;
 
@@ -81,10 +81,10 @@ export const chat = {
     type({ on: 'boolean' }),
   ),
   send: memberRoute('POST', '/threads/{threadId}/messages', 'Send; the same id is one message')
-    .meta({ access: 'member', unlocked: true })
+    .meta(unlocked)
     .input(NewMessage)
     .output(Message),
   markRead: memberRoute('PUT', '/threads/{id}/read', 'Say how far you have read')
-    .meta({ access: 'member', unlocked: true })
+    .meta(unlocked)
     .input(ById.merge({ seq: type('number.integer >= 0').atMost(MAX_SEQ) })),
 };

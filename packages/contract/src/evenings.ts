@@ -1,21 +1,11 @@
 /** Club evenings: planning them, and signing up. `rounds.ts` has the night itself. */
 import { MAX_EVENING_COURTS, MAX_PLAYERS, MAX_SCORE, playStyles } from '@clubmatch/domain/evenings';
 import { type } from 'arktype';
-import {
-  ById,
-  ClockTime,
-  ClubDate,
-  ClubTime,
-  Id,
-  NextCursor,
-  Paging,
-  Person,
-  Sport,
-} from './fields';
+import { ById, ClubTime, Id, Kudos, Level, NextCursor, Paging, Person, Sport } from './fields';
 import { Category } from './games';
 import { Round } from './rounds';
-import { adminRoute, madeFrom, memberRoute } from './route';
-import { SeriesPlan } from './series';
+import { adminRoute, madeFrom, memberRoute, unlocked } from './route';
+import { NewStart, SeriesPlan, SeriesState } from './series';
 
 export const eveningsRefusals = {
   evening_over: 409,
@@ -25,9 +15,8 @@ export const eveningsRefusals = {
 } as const;
 
 const between = (min: number, max: number) => type('number.integer').atLeast(min).atMost(max);
-const Level = type('1 <= number <= 5');
+
 const PlayStyle = type.enumerated(...playStyles);
-const SeriesState = type("'running' | 'paused' | 'ended'");
 
 const Courts = type({
   courtIds: Id.array().atMostLength(MAX_EVENING_COURTS),
@@ -127,8 +116,6 @@ const EveningPage = Evening.merge({
 });
 export type EveningPage = typeof EveningPage.infer;
 
-const Kudos = type({ count: 'number', given: 'boolean' });
-
 const PlayedEvening = Heading.merge({
   closedAt: ClubTime,
   players: 'number',
@@ -175,7 +162,7 @@ export const evenings = {
     .input(Paging)
     .output(type({ items: PlayedEvening.array(), next: NextCursor })),
   setKudos: memberRoute('PUT', '/evenings/{id}/kudos', 'Give a pat on the back, or take it back')
-    .meta({ access: 'member', unlocked: true })
+    .meta(unlocked)
     .input(ById.merge({ given: 'boolean' }))
     .output(Kudos),
 
@@ -193,9 +180,7 @@ export const evenings = {
   setSkipped: memberRoute('PUT', '/evenings/{id}/skipped', 'Skip one date, or restore it').input(
     ById.merge({ skipped: 'boolean' }),
   ),
-  move: memberRoute('POST', '/evenings/{id}/move', 'Move one date').input(
-    ById.merge({ date: ClubDate, time: ClockTime }),
-  ),
+  move: memberRoute('POST', '/evenings/{id}/move', 'Move one date').input(ById.merge(NewStart)),
   setCourts: memberRoute('PUT', '/evenings/{id}/courts', 'Play one date on other courts').input(
     Courts.merge(ById),
   ),

@@ -1,13 +1,11 @@
 import { tiers } from '@clubmatch/domain/tiers';
 import { type } from 'arktype';
-import { ById, Id, NextCursor, Paging, Sport } from './fields';
+import { ById, Id, Kudos, NextCursor, Paging, Sport } from './fields';
 import { Ranking } from './ratings';
 import { PlayedMatch, Score } from './results';
-import { madeFrom, memberRoute } from './route';
+import { madeFrom, memberRoute, unlocked } from './route';
 
 export const feedRefusals = { kudos_own_match: 403 } as const;
-
-const Kudos = type({ count: 'number', given: 'boolean' });
 
 export const FeedEntry = type({
   match: PlayedMatch,
@@ -32,7 +30,7 @@ export const feed = {
     .output(type({ items: FeedEntry.array(), next: NextCursor })),
 
   setKudos: memberRoute('PUT', '/matches/{id}/kudos', 'Give a pat on the back, or take it back')
-    .meta({ access: 'member', unlocked: true })
+    .meta(unlocked)
     .input(ById.merge({ given: 'boolean' }))
     .output(Kudos),
 

@@ -12,6 +12,8 @@ export const ById = type({ id: Id });
 export const Sport = type.enumerated(...sports);
 export const Format = type.enumerated(...formats);
 export const Side = type.enumerated(...sides);
+export const Level = type('1 <= number <= 5');
+export const Kudos = type({ count: 'number', given: 'boolean' });
 export const Language = type.enumerated(...languages);
 
 // Postgres stores neither a NUL nor half of a surrogate pair.

@@ -9,6 +9,7 @@ import {
   FreeCourts,
   Id,
   Instant,
+  Level,
   NextCursor,
   Paging,
   Person,
@@ -98,8 +99,6 @@ export const Game = type({
   actions: GameAction.array(),
 });
 export type Game = typeof Game.infer;
-
-const Level = type('1 <= number <= 5');
 
 /** Either a clubmate or a guest. The host plays on side a. */
 const NamedPlayer = type({ 'memberId?': Id, 'guest?': Guest, 'side?': Side });

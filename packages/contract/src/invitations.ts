@@ -3,7 +3,7 @@ import { MAX_INVITATION_NOTE, NAME_SEARCH } from '@clubmatch/domain/invitations'
 import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { type } from 'arktype';
 import { ById, ClubTime, Id, Language, Moment, NextCursor, Paging, Sport, text } from './fields';
-import { adminRoute, madeFrom, memberRoute, publicRoute } from './route';
+import { adminRoute, madeFrom, memberRoute, publicRoute, unlocked } from './route';
 
 export const invitationsRefusals = {
   own_address_unproved: 409,
@@ -60,7 +60,7 @@ export const invitations = {
       }),
     ),
   search: memberRoute('POST', '/invitations/search', 'Find a listed adult who has not joined')
-    .meta({ access: 'member', unlocked: true })
+    .meta(unlocked)
     .input(NameSearch)
     .output(type({ names: 'string[]', tooMany: 'boolean' })),
   toGame: memberRoute(

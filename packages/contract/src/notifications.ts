@@ -1,9 +1,7 @@
 import { MOST_MARKED_READ, noticeKinds } from '@clubmatch/domain/notices';
 import { type } from 'arktype';
 import { ClubTime, Id, Language, NextCursor, Paging } from './fields';
-import { madeFrom, memberRoute } from './route';
-
-export const notificationsRefusals = {} as const;
+import { madeFrom, memberRoute, unlocked } from './route';
 
 const NoticeKind = type.enumerated(...noticeKinds);
 
@@ -73,25 +71,25 @@ export const notifications = {
     '/notices/read',
     'Mark notices as seen, so that they are not mailed',
   )
-    .meta({ access: 'member', unlocked: true })
+    .meta(unlocked)
     .input(type({ ids: Id.array().atMostLength(MOST_MARKED_READ) })),
   settings: memberRoute('GET', '/notifications', 'Which kinds are not pushed')
     .meta(madeFrom('profile'))
     .output(type({ muted: NoticeKind.array() })),
   switchKind: memberRoute('PUT', '/notifications/{kind}', 'Switch the pushes of one kind on or off')
-    .meta({ access: 'member', unlocked: true })
+    .meta(unlocked)
     .input(type({ kind: NoticeKind, on: 'boolean' })),
   mail: memberRoute('GET', '/mail', 'Where notices are mailed, and which kinds')
     .meta(madeFrom('profile'))
     .output(MailSettings),
   switchMail: memberRoute('PUT', '/mail/{kind}', 'Switch the mails of one kind on or off')
-    .meta({ access: 'member', unlocked: true })
+    .meta(unlocked)
     .input(type({ kind: NoticeKind, on: 'boolean' })),
   proveAddress: memberRoute(
     'POST',
     '/mail/proof',
     "Mail a link that proves the account's address",
-  ).meta({ access: 'member', unlocked: true }),
+  ).meta(unlocked),
   pushService: memberRoute('GET', '/push', 'What a device needs to subscribe')
     .meta(madeFrom())
     .output(

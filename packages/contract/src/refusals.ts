@@ -1,5 +1,4 @@
 import { accountsRefusals } from './accounts';
-import { agendaRefusals } from './agenda';
 import { availabilityRefusals } from './availability';
 import { challengesRefusals } from './challenges';
 import { chatRefusals } from './chat';
@@ -10,7 +9,6 @@ import { findRefusals } from './find';
 import { importsRefusals } from './imports';
 import { matchesRefusals } from './matches';
 import { membersRefusals } from './members';
-import { notificationsRefusals } from './notifications';
 import { ratingsRefusals } from './ratings';
 import { resultsRefusals } from './results';
 import { safetyRefusals } from './safety';
@@ -42,7 +40,7 @@ export const refusals = {
   ...clubsRefusals,
   ...membersRefusals,
   ...accountsRefusals,
-  ...notificationsRefusals,
+
   ...chatRefusals,
   ...courtsRefusals,
   ...availabilityRefusals,
@@ -59,7 +57,7 @@ export const refusals = {
   ...groupsRefusals,
   ...eveningsRefusals,
   ...roundsRefusals,
-  ...agendaRefusals,
+
   ...feedRefusals,
   ...safetyRefusals,
   ...invitationsRefusals,

@@ -15,6 +15,9 @@ export interface RouteMeta {
 /** Every GET route declares this: `.meta(madeFrom('plans', 'courts'))`. */
 export const madeFrom = (...sources: Thing[]) => ({ madeFrom: sources }) as RouteMeta;
 
+/** `.meta(unlocked)`, as `RouteMeta` describes it. */
+export const unlocked = { unlocked: true } as RouteMeta;
+
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 const routeFor =

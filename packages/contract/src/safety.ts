@@ -63,7 +63,6 @@ export const safety = {
   reports: adminRoute('GET', '/admin/reports', 'Open reports, oldest first')
     .meta(madeFrom('admin'))
     .input(Paging)
-    .meta(madeFrom('admin'))
     .output(type({ items: ConductReport.array(), next: NextCursor, total: 'number' })),
   settleReport: adminRoute(
     'POST',

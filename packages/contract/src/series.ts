@@ -25,5 +25,7 @@ export const SeriesPlan = type({
 });
 export type SeriesPlan = typeof SeriesPlan.infer;
 
+export const SeriesState = type("'running' | 'paused' | 'ended'");
+
 /** Where one date is moved to. */
 export const NewStart = type({ date: ClubDate, time: ClockTime });

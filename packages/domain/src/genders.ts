@@ -15,6 +15,10 @@ export function isFor(category: Category | null | undefined, gender: Known): boo
     : gender === (category === 'ladies' ? 'female' : 'male');
 }
 
+/** Why a game of this category is not for somebody, or false if it is. */
+export const categoryRefusal = (category: Category | null | undefined, gender: Known) =>
+  !isFor(category, gender) && (gender ? 'other_category' : 'gender_needed');
+
 /** In a mixed game, each gender has half of the seats. Somebody without one counts for neither. */
 export const hasRoomInMixed = (gender: Known, seated: readonly Known[], seats: number) =>
   !gender || seated.filter((other) => other === gender).length < seats / 2;

@@ -56,7 +56,7 @@ export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** Problems with one value, after which the rest of the row is still read. */
-const ROW_NOTICES = [
+const ROW_WARNINGS = [
   'number_padded',
   'email_invalid',
   'birth_date_invalid',
@@ -66,9 +66,9 @@ const ROW_NOTICES = [
   'rating_invalid',
 ] as const;
 
-/** Problems with one row. All but the notices leave the row out. */
+/** Problems with one row. All but the warnings leave the row out. */
 export const ROW_PROBLEMS = [
-  ...ROW_NOTICES,
+  ...ROW_WARNINGS,
   'number_missing',
   'number_invalid',
   'number_rounded',
@@ -152,4 +152,4 @@ export interface FileChoices<Field extends string> {
 }
 
 export const leavesRowOut = (problem: { code: RowProblemCode }) =>
-  !ROW_NOTICES.some((code) => code === problem.code);
+  !ROW_WARNINGS.some((code) => code === problem.code);

@@ -19,6 +19,7 @@ import { openMailbox } from '../platform/mail/testing';
 import { startExpoStandIn } from '../platform/push/testing';
 import { evening, fullLife } from '../testing/full-life';
 import { givePassword } from '../testing/passwords';
+import { refused } from '../testing/refused';
 import { setUpWorld } from '../testing/world';
 import { BELONGINGS } from './belongings';
 import { deleteAccountOf, letPass } from './testing';
@@ -29,7 +30,6 @@ const world = setUpWorld(() => ({
   env: { PUSH: 'send', EXPO_PUSH_URL: expo.url, SMTP_URL: mailbox.url },
 }));
 
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 const holding = (text) => tablesHolding(world.services, text);
 
 async function givePhone({ id, api }) {

@@ -1,6 +1,6 @@
 /** A holiday in Availability answers for a member in their groups. */
 import { removeException, saveException } from '../features/availability/exceptions';
-import { followHolidays } from '../features/groups/following';
+import { followHolidays } from '../features/groups/other-plans';
 import { forMember } from '../platform/http/implement';
 
 const route = forMember.availability;

@@ -10,11 +10,11 @@ import { makeJunior } from '../features/members/reach-testing';
 import { givePhones } from '../features/notifications/testing';
 import { report, reportedMatch, score } from '../features/results/testing';
 import { evening, fullLife } from '../testing/full-life';
+import { refused } from '../testing/refused';
 import { setUpWorld } from '../testing/world';
 import { letPass } from './testing';
 
 const world = setUpWorld();
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 const statusOf = async (member, id) => (await member.api.matches.get({ id })).status;
 
 /** The first of them is an admin. */

@@ -1,14 +1,13 @@
 import { DAY } from '@clubmatch/domain/dates';
 import { UNCONFIRMED_DAYS } from '@clubmatch/domain/joining';
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { letPass } from '../../workflows/testing';
 import { givePhones } from '../notifications/testing';
 import { putOnList, registerAs, registerInvited, signInAs } from './testing';
 
 const world = setUpWorld();
-const refused = (attempt, code, values?) =>
-  expect(attempt).rejects.toMatchObject({ code, ...(values && { data: { values } }) });
 const secretOf = async ({ api }) =>
   new URL((await api.clubs.invitation()).url).searchParams.get('invite');
 

@@ -3,6 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { inSystem } from '../../platform/database/scopes';
 import { listenAs } from '../../platform/live/testing';
 import { openMailbox } from '../../platform/mail/testing';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { makeResetLink } from './password-reset';
 import { PASSWORD as password, putOnList, registerInvited, signInAs } from './testing';
@@ -10,7 +11,6 @@ import { PASSWORD as password, putOnList, registerInvited, signInAs } from './te
 const mailbox = await openMailbox();
 afterAll(() => mailbox.close());
 const world = setUpWorld(() => ({ env: { SMTP_URL: mailbox.url } }));
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 async function onTwoPhones() {
   const club = await world.club();

@@ -2,6 +2,7 @@ import { SIGN_IN_MAIL_LIFETIME } from '@clubmatch/domain/joining';
 import { afterAll, expect, test } from 'vitest';
 import { openMailbox } from '../../platform/mail/testing';
 import { givePassword } from '../../testing/passwords';
+import { refused } from '../../testing/refused';
 import { apiAt } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { tablesHolding } from './testing';
@@ -9,7 +10,6 @@ import { tablesHolding } from './testing';
 const mailbox = await openMailbox();
 afterAll(() => mailbox.close());
 const world = setUpWorld(() => ({ env: { SMTP_URL: mailbox.url } }));
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 const newMember = async () => (await world.club()).member();
 
 async function mailTo(email) {

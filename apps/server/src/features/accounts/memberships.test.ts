@@ -1,6 +1,7 @@
 import { closeCodes } from '@clubmatch/contract/live';
 import { expect, test } from 'vitest';
 import { listenAs } from '../../platform/live/testing';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import {
   PASSWORD as password,
@@ -12,7 +13,6 @@ import {
 } from './testing';
 
 const world = setUpWorld();
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 /** Robin has registered at Alpha, and is on Bravo's list too. */
 async function onTwoLists(atBravo = {}) {

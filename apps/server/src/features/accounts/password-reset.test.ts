@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { openMailbox } from '../../platform/mail/testing';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { tablesHolding } from './testing';
 
@@ -15,7 +16,6 @@ const password = 'mijn caf\u00e9 wachtwoord';
 const aMember = async () => (await world.club()).member();
 const ask = (email) => world.stranger.accounts.requestReset({ email, language: 'en' });
 const reset = (token) => world.stranger.accounts.resetPassword({ token, password });
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 async function tokenMailedTo(email) {
   await ask(email);

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { openMailbox } from '../../platform/mail/testing';
+import { refused } from '../../testing/refused';
 import { nextFederationNo } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { setAffiliated } from '../clubs/affiliation';
@@ -19,7 +20,6 @@ beforeEach(() => void (world.services.settings.smtpUrl = mailbox.url));
 
 const verify = (federationNo, more = {}) =>
   world.stranger.accounts.verifyMember({ federationNo, ...more });
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 const register = async (federationNo, more = {}) =>
   (await registerAs(world, federationNo, more)).api.members.me();

@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
 import { givePassword } from '../../testing/passwords';
+import { refused } from '../../testing/refused';
 import { apiAt } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { tablesHolding } from './testing';
@@ -19,7 +20,6 @@ async function memberWithPassword() {
 
 const as = ({ accessToken }) => apiAt(world.url, async () => accessToken);
 const refresh = ({ refreshToken }) => world.stranger.accounts.refresh({ refreshToken });
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 test('a member signs in whatever the letter case, and no token is stored', async () => {
   const { sanne, signIn } = await memberWithPassword();

@@ -1,8 +1,8 @@
-import { MINUTE } from '@clubmatch/domain/dates';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { forMember } from '../../platform/http/implement';
 import { notFound } from '../../platform/refusal';
+import { toMoment } from '../../platform/times';
 import { eventsOf, writeCalendar } from './events';
 import { renewLink } from './subscription';
 
@@ -29,8 +29,7 @@ export const calendarRoutes = {
     if (!event) throw notFound();
     return {
       ...event,
-      start: toClubIso(scope.zone, event.startsAt),
-      minutes: (+event.endsAt - +event.startsAt) / MINUTE,
+      ...toMoment(scope.zone, event),
       file: writeCalendar([event], scope.now),
     };
   }),

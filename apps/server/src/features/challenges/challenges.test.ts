@@ -1,5 +1,6 @@
 import { HOUR } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { addBooking, addCourt, markBookingsUpToDate } from '../courts/testing';
 import { givePhones } from '../notifications/testing';
@@ -7,7 +8,6 @@ import { arrangeMatch, challenge } from './testing';
 
 const world = setUpWorld();
 const tuesday = (time: string) => `2027-01-05T${time}:00+01:00`;
-const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
 
 async function clubWith(memberCount: number, ...courtNames: string[]) {
   const club = await world.club();

@@ -6,7 +6,7 @@ import type { ClubScope } from '../../platform/database/scopes';
 import { numberIn, pageOf } from '../../platform/paging';
 import { personIn } from './people';
 
-const PAGE = 50;
+const PAGE_SIZE = 50;
 
 /**
  * Part of every admin's write. In a scope with no member, it is the operator who acts. `details`
@@ -62,14 +62,14 @@ export async function readAdminLog(scope: ClubScope, cursor: string | undefined)
     )
     .where('id', '<', numberIn(cursor) ?? Number.MAX_SAFE_INTEGER)
     .orderBy('id', 'desc')
-    .limit(PAGE + 1)
+    .limit(PAGE_SIZE + 1)
     .$narrowType<{ action: AdminAction }>()
     .execute();
   const named = await namerOf(
     scope,
     rows.map(({ details }) => details),
   );
-  const page = pageOf(rows, PAGE, (last) => [last.id]);
+  const page = pageOf(rows, PAGE_SIZE, (last) => [last.id]);
   const items = page.items.map(({ createdAt, ...row }) => ({
     ...row,
     details: named(row.details),

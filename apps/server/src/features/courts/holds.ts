@@ -7,15 +7,11 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { type RawBuilder, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';
+import { toSpan, toTimes } from '../../platform/times';
 import { maybeOwnBooking, remindToCancel, tellOfLostCourts } from './notices';
 import { loadCourtPlan } from './plan';
 
 const LONGEST_MATCH = Math.max(...durations) * MINUTE;
-
-const spanOfRow = (row: { startsAt: Date; endsAt: Date }) => ({
-  start: +row.startsAt,
-  end: +row.endsAt,
-});
 
 async function settleIn(scope: ClubScope, period: Span): Promise<void> {
   const around = { start: period.start - LONGEST_MATCH, end: period.end + LONGEST_MATCH };
@@ -55,7 +51,7 @@ export async function holdCourt(
   match: { id: string; sport: Sport; span: Span },
 ): Promise<void> {
   const { id: matchId, sport, span } = match;
-  const times = { startsAt: new Date(span.start), endsAt: new Date(span.end) };
+  const times = toTimes(span);
   await scope.db
     .insertInto('courtHold')
     .values({ matchId, sport, ...times })
@@ -72,7 +68,7 @@ export async function releaseCourt(scope: ClubScope, matchId: string): Promise<v
     .executeTakeFirst();
   if (!released) return;
   if (released.booked && released.startsAt > scope.now) await remindToCancel(scope, released);
-  await settleIn(scope, spanOfRow(released));
+  await settleIn(scope, toSpan(released));
 }
 
 /** Records the court that a match's players booked at the club, or with null that they booked none. */
@@ -87,7 +83,7 @@ export async function recordBookedCourt(
     .select(['sport', 'startsAt', 'endsAt', 'courtId', 'booked'])
     .where('matchId', '=', matchId)
     .executeTakeFirstOrThrow(notFound);
-  const span = spanOfRow(hold);
+  const span = toSpan(hold);
 
   if (courtId) {
     const plan = await loadCourtPlan(scope, span);

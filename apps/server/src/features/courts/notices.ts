@@ -2,7 +2,7 @@ import type { MatchCourt } from '@clubmatch/contract/courts';
 import { type Selectable, sql } from 'kysely';
 import type { DB } from '../../platform/database/schema.generated';
 import type { ClubScope } from '../../platform/database/scopes';
-import { defineNotice, notify } from '../notifications/notices';
+import { defineNotice, notify, withoutActor } from '../notifications/notices';
 
 const courtLost = defineNotice('court.lost', {
   kind: 'matches',
@@ -89,8 +89,8 @@ export async function remindToCancel(scope: ClubScope, hold: Selectable<DB['cour
     .where(sql<boolean>`not exists (select from court_setting where not booked_elsewhere)`)
     .executeTakeFirst();
   if (!found) return;
-  // Without an actor, so that it also reaches a booker who made the change themselves.
-  notify({ ...scope, memberId: undefined }, cancelBooking, {
+  // It also reaches a booker who made the change themselves.
+  notify(withoutActor(scope), cancelBooking, {
     to: found.to,
     start,
     values: { court: found.name },

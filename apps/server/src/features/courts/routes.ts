@@ -2,15 +2,15 @@ import type { BookingForm } from '@clubmatch/contract/courts';
 import { clockTime } from '@clubmatch/domain/dates';
 import { wallTime } from '@clubmatch/domain/zone';
 import { isRepeat } from '../../platform/client-ids';
-import { forMember } from '../../platform/http/implement';
 import type { ClubScope } from '../../platform/database/scopes';
+import { forMember } from '../../platform/http/implement';
 import { Refusal } from '../../platform/refusal';
 import { logAdminAction } from '../clubs/admin-log';
 import { saveBookingPlace } from './booking-place';
-import { vouchForBookings } from './bookings';
 import { listCourts, nameCourts, removeCourt, saveCourt } from './courts';
 import { readCourtDay } from './day';
 import { editBooking, removeBooking, setEntry } from './manual-bookings';
+import { vouchForBookings } from './vouching';
 
 const route = forMember.courts;
 

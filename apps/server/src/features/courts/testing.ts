@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { CourtForm } from '@clubmatch/contract/courts';
 import { DEFAULT_OPENING_HOURS } from '@clubmatch/domain/court-limits';
 import type { TestClub } from '../../testing/scenario';
-import { vouchForBookings } from './bookings';
-import { settleHolds } from './holds';
 import { saveCourt } from './courts';
+import { settleHolds } from './holds';
+import { vouchForBookings } from './vouching';
 
 /** A tennis court that is open from 07:00 to 23:00, unless the options say otherwise. */
 export async function addCourt(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { block } from '../members/reach-testing';
 import { givePhones } from '../notifications/testing';
@@ -9,7 +10,6 @@ import { formDuo } from './testing';
 const world = setUpWorld();
 const sport = 'padel';
 const tuesday = (time: string) => `2027-01-05T${time}:00+01:00`;
-const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
 const score = {
   format: 'sets',
   ending: 'finished',

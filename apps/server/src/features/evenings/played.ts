@@ -1,7 +1,6 @@
 /** Evenings that have been played, as the Feed shows them. */
 import type { PlayedEvening } from '@clubmatch/contract/evenings';
 import type { Person } from '@clubmatch/contract/fields';
-import { MINUTE } from '@clubmatch/domain/dates';
 import { tallyScores, withPlaces } from '@clubmatch/domain/evenings';
 import { playersIn } from '@clubmatch/domain/teams';
 import { toClubIso } from '@clubmatch/domain/zone';
@@ -9,6 +8,7 @@ import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { pageOf, pastTime } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
+import { toMoment } from '../../platform/times';
 import { personIn } from '../clubs/people';
 import { mayMeet } from '../members/reach';
 import { isOnRanking } from '../ratings/off-ranking';
@@ -51,8 +51,7 @@ export async function playedEvenings(scope: MemberScope, cursor?: string) {
     where ${mayMeet(scope, 'best.id')} and ${isOnRanking('best.id')}`.execute(scope.db);
   const items = played.map(({ evening, best, players }): PlayedEvening => ({
     ...evening,
-    start: toClubIso(scope.zone, +evening.startsAt),
-    minutes: (+evening.endsAt - +evening.startsAt) / MINUTE,
+    ...toMoment(scope.zone, evening),
     closedAt: toClubIso(scope.zone, Number(evening.closedAt)),
     players,
     rounds: evening.rounds.length,

@@ -4,7 +4,7 @@ import { tierChange } from '@clubmatch/domain/tiers';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { pageOf, pastTime } from '../../platform/paging';
-import { playersOfMatch, scoreOfReport, toPlayedMatch } from '../results/read';
+import { confirmedScore, playersOfMatch, toPlayedMatch } from '../results/read';
 import { kudosOf } from './kudos';
 import { maySeeMatch } from './reach';
 
@@ -54,9 +54,7 @@ export async function readFeed(scope: MemberScope, which: Which) {
     .select(['match.id', 'sport', 'format', 'rated', 'page.startsAt'])
     .select([
       playersOfMatch.as('players'),
-      sql<FeedEntry['score']>`(
-        select ${scoreOfReport} from result join score_report report using (match_id)
-        where match_id = match.id and report.id = result.report_id)`.as('score'),
+      confirmedScore.as('score'),
       ratingChanges.as('changes'),
       kudosOf(scope.memberId).as('kudos'),
     ])

@@ -10,7 +10,7 @@ import {
   bestFour,
   imbalanceOf,
 } from '@clubmatch/domain/fours';
-import { type Category, isFor } from '@clubmatch/domain/genders';
+import { type Category, categoryRefusal, isFor } from '@clubmatch/domain/genders';
 import { SLOT_MINUTES, firstSlot, startsOfRun } from '@clubmatch/domain/slots';
 import { wallTime } from '@clubmatch/domain/zone';
 import { Refusal } from '../../platform/refusal';
@@ -36,8 +36,9 @@ const playerOf = (contender: Contender, starts: number): Player => ({
 });
 
 /**
- * Adults without blocks who have the same level, and in a mixed game the same gender, can stand in for each other, so three of them for
- * each start are all that the best game can need. That bounds the search in a club of any size.
+ * Adults without blocks who have the same level, and in a mixed game the same gender, can stand in
+ * for each other. So three of them for each start are all that the best game can need, which
+ * bounds the search in a club of any size.
  */
 function shortlist(
   { blocks }: Snapshot,
@@ -68,8 +69,8 @@ function fixedPlayers(
   own: Contender,
   { partnerId, category }: Omit<FourWish, 'sport'>,
 ) {
-  if (!isFor(category, own.gender))
-    throw new Refusal(own.gender ? 'other_category' : 'gender_needed');
+  const refusal = categoryRefusal(category, own.gender);
+  if (refusal) throw new Refusal(refusal);
   if (!partnerId) return [own];
   const partner = snapshot.pools.doubles.get(partnerId);
   const mayPair = (other: Contender) =>

@@ -25,7 +25,7 @@ export interface Player {
   gender: Gender | null;
   circles: number;
   duoId: string | null;
-  standings: Record<'singles' | 'doubles' | 'duo', Strength | null>;
+  strengths: Record<'singles' | 'doubles' | 'duo', Strength | null>;
   /** Their usual week, Monday first. */
   week: number[];
   /** For each day from today. */
@@ -121,14 +121,14 @@ export async function readPlayers(
   ] of facts.players) {
     const week = days ?? NO_WEEK;
     const free = weekdays.map((weekday) => week[weekday] ?? 0);
-    const standings = { singles, doubles, duo };
+    const strengths = { singles, doubles, duo };
     players.set(id, {
       person: { id, name, photoId },
       hidden,
       gender,
       circles,
       duoId,
-      standings,
+      strengths,
       week,
       free,
       absences: [],

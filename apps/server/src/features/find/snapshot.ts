@@ -42,7 +42,7 @@ function replace(
     if (player) players.set(id, player);
     else players.delete(id);
     for (const ranking of ['singles', 'doubles'] as const) {
-      const strength = player?.standings[ranking];
+      const strength = player?.strengths[ranking];
       pools[ranking].put(id, strength && contenderOf(id, strength, player));
     }
   }
@@ -53,7 +53,7 @@ function replace(
       .sort()
       .flatMap((id) => players.get(id) ?? [])
       .filter((player) => player.duoId === duoId);
-    const strength = one?.standings.duo;
+    const strength = one?.strengths.duo;
     pools.duo.put(duoId, strength && other && contenderOf(duoId, strength, one, other));
   }
 }

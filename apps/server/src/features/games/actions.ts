@@ -1,7 +1,7 @@
 /** What a member sees of a game, and may do with it. Replies list the open actions, and routes require them. */
 import type { GameAction } from '@clubmatch/contract/games';
 import { MAX_WAITING, inRange } from '@clubmatch/domain/games';
-import { type Gender, isFor } from '@clubmatch/domain/genders';
+import { type Gender, categoryRefusal } from '@clubmatch/domain/genders';
 import { type InferResult, sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { type Refusals, requireOpen } from '../../platform/may-do';
@@ -76,9 +76,10 @@ export function misfitOf(game: VisibleGame, memberId: string) {
   if (game.ownLevel === null) return 'sport_not_played';
   if (state === 'removed') return 'invitation_needed';
   if (state && state !== 'asking') return false;
-  if (!isFor(game.category, game.ownGender))
-    return game.ownGender ? 'other_category' : 'gender_needed';
-  return !inRange(game.ownLevel, game) && 'level_outside_range';
+  return (
+    categoryRefusal(game.category, game.ownGender) ||
+    (!inRange(game.ownLevel, game) && 'level_outside_range')
+  );
 }
 
 /** Whom the member could take out. A member leaves a match only by their own word, and singles has no substitutes. */
@@ -105,18 +106,18 @@ export function gameRefusals(
 
   const closed = !takesPlayers(game, now) && 'game_closed';
   const busy = game.busy && 'you_are_busy';
-  const unwelcome =
+  const cannotTakePart =
     closed || ((state === 'in' || state === 'waiting') && 'game_closed') || misfit || busy;
   const notHost = game.hostId !== memberId && 'not_found';
   // A match has no host to speak of: any of its players can look for a substitute.
-  const noSay = (game.matchId ? state !== 'in' && 'not_found' : notHost) || closed;
+  const cannotAct = (game.matchId ? state !== 'in' && 'not_found' : notHost) || closed;
   const notOwn = notHost || closed || (!!(game.matchId ?? game.dateId) && 'game_closed');
   const hasPlace = state === 'waiting' || state === 'asking' || (state === 'in' && !game.matchId);
 
   return {
-    join: unwelcome || (!hasSeatToTake && 'game_full'),
+    join: cannotTakePart || (!hasSeatToTake && 'game_full'),
     wait:
-      unwelcome ||
+      cannotTakePart ||
       (hasSeatToTake && 'game_closed') ||
       (waiting.length >= MAX_WAITING && 'waiting_list_full'),
     ask:
@@ -128,9 +129,9 @@ export function gameRefusals(
     decline: closed || (!isInvited && 'not_found'),
     // A player of a match drops out of the match instead.
     leave: closed || (!hasPlace && 'game_closed'),
-    invite: noSay || (freeSeats <= 0 && 'game_full'),
-    remove: noSay || (removableIn(game, memberId).length === 0 && 'not_found'),
-    openUp: noSay || (game.openToClub && 'game_closed'),
+    invite: cannotAct || (freeSeats <= 0 && 'game_full'),
+    remove: cannotAct || (removableIn(game, memberId).length === 0 && 'not_found'),
+    openUp: cannotAct || (game.openToClub && 'game_closed'),
     edit: notOwn,
     cancel: notOwn,
   };

@@ -1,11 +1,12 @@
 /** An open game tells clubmates who fit, a few at a time. */
-import { DAY, MINUTE } from '@clubmatch/domain/dates';
+import { DAY } from '@clubmatch/domain/dates';
 import { TOLD_AT_A_TIME, TOLD_A_WEEK, inRange } from '@clubmatch/domain/games';
 import { isFor } from '@clubmatch/domain/genders';
 import { slotsTouching } from '@clubmatch/domain/slots';
 import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
+import { minutesIn } from '../../platform/times';
 import { snapshotOf, visibleTo } from '../find/snapshot';
 import { type GameRow, hasRoomFor, seatingOf, setSeats, stateOf } from './game';
 import { tell } from './notices';
@@ -29,10 +30,7 @@ export async function bestFitting(scope: ClubScope, game: GameRow): Promise<stri
 
   const from = wallTime(scope.zone, game.startsAt);
   const day = snapshot.dates.indexOf(from.date);
-  const slots = slotsTouching(
-    from.minutes,
-    from.minutes + (+game.endsAt - +game.startsAt) / MINUTE,
-  );
+  const slots = slotsTouching(from.minutes, from.minutes + minutesIn(game));
   const visible = visibleTo(snapshot, seated.concat(pool.get(game.hostId) ?? []));
   return pool.list
     .filter(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { THURSDAY, ids, matchOfFour, padelClub } from './scene-testing';
 import { hostGame } from './testing';
@@ -9,7 +10,6 @@ const world = setUpWorld();
 const sport = 'padel';
 const doubles = { sport, format: 'doubles' } as const;
 const IN_THREE_WEEKS = '2027-01-28T19:00:00+01:00';
-const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
 const clubOf = (...levels: number[]) => padelClub(world, levels);
 const named = (member, side?) => ({ memberId: member.id, ...(side && { side }) });
 const isRated = async ({ api }, id: string) => (await api.matches.get({ id })).rated;

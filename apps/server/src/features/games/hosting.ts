@@ -1,21 +1,21 @@
 /** Opening a game, changing it, and calling it off. */
 import type { GameEdits, NewGame } from '@clubmatch/contract/games';
 import { givesNotice } from '@clubmatch/domain/challenges';
-import { MINUTE } from '@clubmatch/domain/dates';
 import { MAX_HOSTED, seatsIn } from '@clubmatch/domain/games';
-import { type Category, isFor } from '@clubmatch/domain/genders';
+import { type Category, categoryRefusal } from '@clubmatch/domain/genders';
 import { spanOf } from '@clubmatch/domain/moments';
 import { type Insertable, sql } from 'kysely';
 import type { DB } from '../../platform/database/schema.generated';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { requireOpen } from '../../platform/may-do';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
+import { minutesIn } from '../../platform/times';
 import { openThread, setThreadSubject } from '../chat/threads';
 import { raiseSeatsFreed } from '../matches/life/events';
 import { occupiedAmong } from '../matches/occupied';
 import { requireFormat, requireStarts } from '../matches/offers';
-import { limitRate } from '../members/rate-limits';
 import { canPlayTogether } from '../members/playing';
+import { limitRate } from '../members/rate-limits';
 import { gameRefusals, readGameFor, readVisibleGame } from './actions';
 import { idsOf, membersAmong, readGame, seatIn, seatingOf, setSeats } from './game';
 import { invitePlayers } from './inviting';
@@ -61,7 +61,8 @@ async function requireOwnCategory({ db, memberId }: MemberScope, category?: Cate
     .select('gender')
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
-  if (!isFor(category, gender)) throw new Refusal(gender ? 'other_category' : 'gender_needed');
+  const refusal = categoryRefusal(category, gender);
+  if (refusal) throw new Refusal(refusal);
 }
 
 async function requireRoomToHost({ db, now, memberId }: MemberScope) {
@@ -128,7 +129,7 @@ export async function editGame(scope: MemberScope, edits: GameEdits): Promise<vo
   const others = [...players, ...invited].filter((person) => person.id !== memberId);
   const moment = {
     start: start ?? game.startsAt.toISOString(),
-    minutes: minutes ?? (+game.endsAt - +game.startsAt) / MINUTE,
+    minutes: minutes ?? minutesIn(game),
   };
   const span = spanOf(moment);
   const moves = span.start !== +game.startsAt || span.end !== +game.endsAt;

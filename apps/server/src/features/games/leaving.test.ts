@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { block } from '../members/reach-testing';
 import { THURSDAY, ids, matchOfFour, padelClub } from './scene-testing';
 import { hostGame } from './testing';
 
 const world = setUpWorld();
-const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
 const clubOf = (size: number) => padelClub(world, Array(size).fill(3));
 
 test('hosting passes to whoever has been in longest, and the note stays its writer’s', async () => {

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { arrangeMatch } from '../challenges/testing';
 import { THURSDAY, ids, matchOfFour, padelClub } from './scene-testing';
 import { hostGame } from './testing';
 
 const world = setUpWorld();
-const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
 const FRIDAY = '2027-01-08T19:00:00+01:00';
 const clubOf = (size: number) => padelClub(world, Array(size).fill(3));
 

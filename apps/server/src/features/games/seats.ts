@@ -1,16 +1,14 @@
 /** The single steps by which seats change hands. `settleSeats` takes them in order. */
 import type { ClubScope } from '../../platform/database/scopes';
 import { joinThread, leaveThread } from '../chat/membership';
-import { type ActingScope, raiseSeatsFreed } from '../matches/life/events';
+import { raiseSeatsFreed } from '../matches/life/events';
 import { substitute } from '../matches/life/lineup';
 import { callOffMatch } from '../matches/life/schedule';
 import { occupiedAmong } from '../matches/occupied';
 import { canPlayTogether } from '../members/playing';
+import { withoutActor } from '../notifications/notices';
 import { type GameRow, hasRoomFor, idsOf, readGame, seatIn, seatingOf, setSeats } from './game';
 import { tell } from './notices';
-
-/** For a side effect that the acting member did not ask for, and so hears of like anybody else. */
-export const byItself = (scope: ActingScope): ActingScope => ({ ...scope, memberId: undefined });
 
 export async function takeSeat(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
   await setSeats(scope, game.id, [memberId], game.matchId ? 'matched' : 'in');
@@ -61,8 +59,8 @@ export async function unseatOccupied(scope: ClubScope, game: GameRow): Promise<G
   if (occupied.length === 0) return game;
   await giveUpSeats(scope, game, occupied);
   // Whoever sits out in a group waits for each of its courts, and need not hear of the others.
-  const upset = game.dateId ? occupied.filter((id) => seated.includes(id)) : occupied;
-  tell(byItself(scope), game, 'unseated', upset);
+  const affected = game.dateId ? occupied.filter((id) => seated.includes(id)) : occupied;
+  tell(withoutActor(scope), game, 'unseated', affected);
   if (!game.seriesId && idsOf([...players, ...invited]).some((id) => occupied.includes(id)))
     tell(
       scope,
@@ -78,7 +76,7 @@ export async function dropOccupiedRequests(scope: ClubScope, game: GameRow): Pro
   const asking = idsOf(seatingOf(game, scope.now).asking);
   const occupied = await occupiedAmong(scope, asking, seatIn(game));
   await forgetRequests(scope, game.id, occupied);
-  tell(byItself(scope), game, 'notLetIn', occupied);
+  tell(withoutActor(scope), game, 'notLetIn', occupied);
   return occupied.length > 0 ? readGame(scope, game.id) : game;
 }
 

@@ -1,6 +1,5 @@
 /** What a member sees of a group's date, and may do with it. */
 import type { DateAction, GroupDate } from '@clubmatch/contract/groups';
-import { MINUTE } from '@clubmatch/domain/dates';
 import { seatsIn } from '@clubmatch/domain/games';
 import { byTurn } from '@clubmatch/domain/group-places';
 import type { GroupAnswer } from '@clubmatch/domain/groups';
@@ -9,6 +8,7 @@ import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { type Refusals, openActions } from '../../platform/may-do';
+import { toMoment } from '../../platform/times';
 import { closesAt, stateOf, takesPlayers } from '../games/game';
 import { canBeChanged, canBeRestored } from '../series/dates';
 import { type SeriesDate, isOff, readDate } from '../series/series';
@@ -123,8 +123,7 @@ export function describeDate(scope: MemberScope, facts: DateFacts, nameOf: Namin
   const people = new Set([...answers.map((row) => row.memberId), ...playersOf([facts], now)]);
   return {
     id: date.id,
-    start: toClubIso(zone, date.startsAt),
-    minutes: (+date.endsAt - +date.startsAt) / MINUTE,
+    ...toMoment(zone, date),
     deadline: toClubIso(zone, deadline),
     status: isAllOff(facts) ? 'off' : date.status === 'open' ? 'open' : 'placed',
     places: date.places,

@@ -66,7 +66,7 @@ async function headStartOf(scope: MemberScope, group: GroupRow, id: string): Pro
 }
 
 /** Makes somebody a joined member in this role, or changes what holds for one. */
-export async function admit(
+export async function saveJoinedMember(
   scope: MemberScope,
   group: GroupRow,
   memberId: string,
@@ -115,11 +115,11 @@ export async function joinGroup(
   const { memberId } = scope;
   const group = await readVisibleGroup(scope, id, key);
   const { state, role = 'regular' } = memberOf(group, memberId) ?? {};
-  if (state === 'joined') return admit(scope, group, memberId, { role, inByDefault });
+  if (state === 'joined') return saveJoinedMember(scope, group, memberId, { role, inByDefault });
   const refusals = groupRefusals(scope, group, key);
   if (state !== 'asking') await requireRoomForGroup(scope);
   if (refusals.join === 'group_full') throw new Refusal('group_full');
-  if (!refusals.join) return admit(scope, group, memberId, { role, inByDefault });
+  if (!refusals.join) return saveJoinedMember(scope, group, memberId, { role, inByDefault });
 
   if (!state) {
     requireOpen(refusals, 'ask');
@@ -152,7 +152,7 @@ export async function setMember(
     (other) => other !== member && group.organiserIds.includes(other.id),
   );
   if (!organiser && others.length === 0) throw new Refusal('last_organiser');
-  await admit(scope, group, memberId, { role, inByDefault: member.inByDefault });
+  await saveJoinedMember(scope, group, memberId, { role, inByDefault: member.inByDefault });
   await setOrganiser(scope, id, memberId, organiser);
   if (organiser && !group.organiserIds.includes(memberId))
     tellOfGroup(scope, group, 'organising', [memberId]);

@@ -11,7 +11,12 @@ import { makeDates } from '../series/making';
 import { type Plan, changeSeries, startSeries } from '../series/planning';
 import { readGroup } from './group';
 import { groupKind } from './kind';
-import { admit, inviteToGroup, readGroupToOrganise, requireRoomForGroup } from './membership';
+import {
+  inviteToGroup,
+  readGroupToOrganise,
+  requireRoomForGroup,
+  saveJoinedMember,
+} from './membership';
 
 /** A group has no level range of its own: it asks clubmates around the levels of its regulars. */
 function seriesPlanOf(plan: GroupPlan, format: Format): Plan {
@@ -38,7 +43,10 @@ export async function startGroup(scope: MemberScope, input: NewGroup): Promise<v
     .insertInto('standingGroup')
     .values({ seriesId: id, ...settingsOf(input) })
     .execute();
-  await admit(scope, await readGroup(scope, id), memberId, { role: 'regular', inByDefault });
+  await saveJoinedMember(scope, await readGroup(scope, id), memberId, {
+    role: 'regular',
+    inByDefault,
+  });
   await inviteToGroup(scope, await readGroup(scope, id), input.regularIds, 'regular');
   await inviteToGroup(scope, await readGroup(scope, id), input.reserveIds, 'reserve');
   await makeDates(scope, groupKind, id);

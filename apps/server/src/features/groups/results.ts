@@ -1,11 +1,10 @@
-import type { Score } from '@clubmatch/contract/results';
 import { type Teams, playersIn } from '@clubmatch/domain/teams';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { pageOf, pastTime } from '../../platform/paging';
 import { isOnRanking } from '../ratings/off-ranking';
-import { scoreOfReport } from '../results/read';
+import { confirmedScore } from '../results/read';
 import { teamsOfMatch } from './courts';
 import { namesFor, readOwnGroup } from './group';
 
@@ -18,12 +17,7 @@ export async function resultsOfGroup(scope: MemberScope, id: string, cursor?: st
     .innerJoin('game as court', 'court.dateId', 'date.id')
     .innerJoin('match', 'match.id', 'court.matchId')
     .select(['match.id', 'match.startsAt'])
-    .select([
-      teamsOfMatch('match.id').$castTo<Teams>().as('teams'),
-      sql<typeof Score.infer>`(
-        select ${scoreOfReport} from result join score_report report using (match_id)
-        where match_id = match.id and report.id = result.report_id)`.as('score'),
-    ])
+    .select([teamsOfMatch('match.id').$castTo<Teams>().as('teams'), confirmedScore.as('score')])
     .where('date.seriesId', '=', id)
     .where('match.status', '=', 'confirmed')
     // A match of somebody who stays out of the Ranking and the Feed shows only to its players.

@@ -10,7 +10,7 @@ import { Refusal } from '../../platform/refusal';
 import { logAdminAction } from '../clubs/admin-log';
 import { entryAddress, hasNotJoined, isAdult, readSetting, saidNeverAgain } from './listed';
 
-const PAGE = 50;
+const PAGE_SIZE = 50;
 
 /** Whoever has not joined, with the invitation that went to the address that they have now. */
 const notJoined = sql`(select * from list_entry entry where ${hasNotJoined}) entry left join club_invitation invitation
@@ -72,8 +72,8 @@ export async function listUndelivered({ db }: ClubScope, cursor: string | undefi
     select entry.federation_no, full_name, search_name, email, state as why
     from ${notJoined}
     where ${isUndelivered} and ${pastName(cursor, sql`search_name, entry.federation_no`)}
-    order by search_name, entry.federation_no limit ${PAGE + 1}`.execute(db);
-  return pageOf(rows, PAGE, (last) => [last.searchName, last.federationNo]);
+    order by search_name, entry.federation_no limit ${PAGE_SIZE + 1}`.execute(db);
+  return pageOf(rows, PAGE_SIZE, (last) => [last.searchName, last.federationNo]);
 }
 
 /** A mail with a link to localhost would be of no use to anybody. */

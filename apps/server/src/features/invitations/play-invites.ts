@@ -107,7 +107,7 @@ async function invite(scope: MemberScope, { name, moments = [], ...plan }: Invit
 }
 
 /** No seat is kept for them, since they may never read the mail. */
-export async function inviteToGame(
+export async function inviteListedToGame(
   scope: MemberScope,
   input: { id: string; name: string; gameId: string },
 ): Promise<void> {
@@ -117,7 +117,7 @@ export async function inviteToGame(
   await invite(scope, { ...input, sport, expiresAt: startsAt });
 }
 
-export async function inviteToChallenge(scope: MemberScope, input: ListedChallenge) {
+export async function inviteListedToChallenge(scope: MemberScope, input: ListedChallenge) {
   const { sport } = input;
   const moments = inOrder(input.moments);
   const starts = startsOf(moments);

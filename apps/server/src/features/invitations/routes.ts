@@ -19,8 +19,8 @@ import {
 } from './mailing';
 import { invitationWords } from './mails';
 import {
-  inviteToChallenge,
-  inviteToGame,
+  inviteListedToChallenge,
+  inviteListedToGame,
   listSent,
   mayInviteByName,
   searchListed,
@@ -44,10 +44,10 @@ export const invitationsRoutes = {
   }),
   search: route.search.handler(({ context, input }) => searchListed(context.scope, input.name)),
   toGame: route.toGame.handler(async ({ context: { scope }, input }) => {
-    if (!(await isRepeat(scope, input.id, input))) await inviteToGame(scope, input);
+    if (!(await isRepeat(scope, input.id, input))) await inviteListedToGame(scope, input);
   }),
   toChallenge: route.toChallenge.handler(async ({ context: { scope }, input }) => {
-    if (!(await isRepeat(scope, input.id, input))) await inviteToChallenge(scope, input);
+    if (!(await isRepeat(scope, input.id, input))) await inviteListedToChallenge(scope, input);
   }),
   sent: route.sent.handler(async ({ context }) => ({ items: await listSent(context.scope) })),
   withdraw: route.withdraw.handler(({ context, input }) => withdrawInvite(context.scope, input.id)),

@@ -29,18 +29,19 @@ export function matchRefusals(
   const droppedOut = match.droppedOut.includes(memberId);
   const calledOff = status === 'cancelled' || status === 'not_played';
 
-  const noSay = (status !== 'scheduled' || droppedOut) && 'match_closed';
-  const cannotMove = noSay || (match.keptApart && 'match_closed');
-  const noProposal = noSay || ((!proposal || Date.parse(proposal.start) <= now) && 'proposal_gone');
+  const cannotAct = (status !== 'scheduled' || droppedOut) && 'match_closed';
+  const cannotMove = cannotAct || (match.keptApart && 'match_closed');
+  const noProposal =
+    cannotAct || ((!proposal || Date.parse(proposal.start) <= now) && 'proposal_gone');
   const cannotAskAgain =
     ((match.keptApart || !match.allPlaySport) && 'opponent_unavailable') ||
     (match.challenged && 'already_challenged');
 
   return {
-    cancel: noSay || (!givesNotice(start, now) && 'too_late_to_cancel'),
-    callOff: noSay || (givesNotice(start, now) && 'match_closed'),
+    cancel: cannotAct || (!givesNotice(start, now) && 'too_late_to_cancel'),
+    callOff: cannotAct || (givesNotice(start, now) && 'match_closed'),
     dropOut:
-      noSay ||
+      cannotAct ||
       (match.format === 'singles' && 'not_found') ||
       (now >= lapsesAt(start) && 'too_late_to_cancel'),
     proposeMove: cannotMove,
@@ -50,8 +51,8 @@ export function matchRefusals(
       (proposal?.ours && 'not_found') ||
       cannotMove ||
       (occupiedAt.proposal && 'player_busy'),
-    choosePartner: noSay || (!match.looseTeams && 'teams_fixed'),
-    recordCourt: noSay || (now >= end && 'match_closed'),
+    choosePartner: cannotAct || (!match.looseTeams && 'teams_fixed'),
+    recordCourt: cannotAct || (now >= end && 'match_closed'),
     report:
       (now < start && 'result_too_early') ||
       (status !== 'scheduled' && status !== 'not_played' && 'result_settled') ||

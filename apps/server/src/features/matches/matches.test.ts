@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { arrangeMatch } from '../challenges/testing';
 import { formDuo } from '../duos/testing';
 import { THURSDAY, ids, matchOfFour, padelClub } from '../games/scene-testing';
 
 const world = setUpWorld();
-const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
 const FRIDAY = '2027-01-08T19:00:00+01:00';
 
 test('a suggested move ends with the teams that it was put to', async () => {

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { nextFederationNo } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { putOnList } from '../accounts/testing';
 import { saveEntries } from './list';
 
 const world = setUpWorld();
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 async function clubWithAdmin() {
   const club = await world.club();

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 
 const world = setUpWorld();
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 const level = (sport, selfLevel) => ({ sport, selfLevel });
 
 test('a level can be changed until the first rated result, also after dropping the sport', async () => {

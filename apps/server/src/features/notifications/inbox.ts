@@ -6,7 +6,7 @@ import { numberIn, pageOf } from '../../platform/paging';
 import { type NoticeType, noticeTypeNamed, noticeTypesWhere } from './notice-types';
 import { type NoticeRow, type WordedNotice, selectNotices, wordNotices } from './wording';
 
-const PAGE = 40;
+const PAGE_SIZE = 40;
 
 const ownOfType = ({ memberId }: MemberScope, holds: (type: NoticeType) => unknown) =>
   sql<boolean>`notice.member_id = ${memberId} and type = any (${noticeTypesWhere(holds)})`;
@@ -39,9 +39,9 @@ export async function readInbox(scope: MemberScope, cursor: string | undefined) 
     .where(ownOfType(scope, isInInbox))
     .where('seq', '<', numberIn(cursor) ?? Number.MAX_SAFE_INTEGER)
     .orderBy('seq', 'desc')
-    .limit(PAGE + 1)
+    .limit(PAGE_SIZE + 1)
     .execute();
-  const { items, next } = pageOf(rows, PAGE, (last) => [last.seq]);
+  const { items, next } = pageOf(rows, PAGE_SIZE, (last) => [last.seq]);
   return { items: await repliesFor(scope, items), next };
 }
 

@@ -31,6 +31,9 @@ const store = defineBatch<object>((db, rows) =>
   ),
 );
 
+/** For a side effect that the acting member did not ask for, and so hears of like anybody else. */
+export const withoutActor = (scope: ClubScope) => ({ ...scope, memberId: undefined });
+
 /** Leaves these members a notice, as part of the transaction. The actor gets none. */
 export function notify<Values, Found>(
   scope: ClubScope & { memberId?: string },

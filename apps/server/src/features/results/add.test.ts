@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@clubmatch/domain/dates';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import type { TestClub, TestMember } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { letPass } from '../../workflows/testing';
@@ -17,8 +18,6 @@ beforeEach(async () => {
   bram = await club.member({ name: 'Bram' });
 });
 
-const refused = (call: Promise<unknown>, code: string) =>
-  expect(call).rejects.toMatchObject({ code });
 const openOf = async ({ api }: TestMember) => (await api.results.open()).items;
 
 /** The first team's counts come first. */

@@ -1,11 +1,10 @@
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import type { TestMember } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { confirmedMatch, ratingOf, report, reportedMatch, score } from './testing';
 
 const world = setUpWorld();
-const refused = (call: Promise<unknown>, code: string) =>
-  expect(call).rejects.toMatchObject({ code });
 
 async function disputed(anna: TestMember, bram: TestMember) {
   const annas = await reportedMatch(anna, bram);

@@ -26,8 +26,13 @@ export const playersOfMatch = sql<(PlayedMatch['players'][number] & { duoId: str
   where player.match_id = match.id)`;
 
 /** The score in the row of `report` in a select. */
-export const scoreOfReport = sql<Score>`json_build_object(
+const scoreOfReport = sql<Score>`json_build_object(
   'format', report.format, 'ending', report.ending, 'sets', report.sets, 'awardedTo', report.awarded_to)`;
+
+/** For a confirmed row of `match` in a select. */
+export const confirmedScore = sql<Score>`(
+  select ${scoreOfReport} from result join score_report report using (match_id)
+  where match_id = match.id and report.id = result.report_id)`;
 
 type StoredReport = Omit<Report, 'teams' | 'actions'> & { partnerId: string | null };
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@clubmatch/domain/dates';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import type { TestClub, TestMember } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { givePhones } from '../notifications/testing';
@@ -17,8 +18,6 @@ beforeEach(async () => {
 
 const ratings = async () => [(await ratingOf(anna)).rating, (await ratingOf(bram)).rating];
 const statusOf = async (id: string) => (await anna.api.results.get({ id })).status;
-const refused = (call: Promise<unknown>, code: string) =>
-  expect(call).rejects.toMatchObject({ code });
 
 async function hoursPass(hours: number) {
   world.clock.advance(hours * HOUR);

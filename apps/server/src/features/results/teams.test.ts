@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@clubmatch/domain/dates';
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { formDuo } from '../duos/testing';
 import { THURSDAY, ids, matchOfFour, padelClub } from '../games/scene-testing';
@@ -9,7 +10,6 @@ import { playMatch } from '../matches/testing';
 import { ratingOf, score } from './testing';
 
 const world = setUpWorld();
-const refused = (attempt, code: string) => expect(attempt).rejects.toMatchObject({ code });
 const AFTERWARDS = '2027-01-07T21:00:00+01:00';
 
 /** The first two beat the last two. */

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { say, threadBetween } from '../chat/testing';
 import { savePhoto } from '../members/photos';
@@ -6,7 +7,6 @@ import { givePhones } from '../notifications/testing';
 import { reportOf } from './testing';
 
 const world = setUpWorld();
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 async function scene() {
   const club = await world.club();

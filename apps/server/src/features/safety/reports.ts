@@ -10,7 +10,7 @@ import { personIn } from '../clubs/people';
 import { defineNotice, notify } from '../notifications/notices';
 import { clubmate } from './blocks';
 
-const PAGE = 50;
+const PAGE_SIZE = 50;
 
 /** It names nobody, since it shows on a locked screen. */
 const newReport = defineNotice('report.filed', {
@@ -75,9 +75,7 @@ export async function countReports(scope: MemberScope): Promise<number> {
 }
 
 export async function listReports(scope: MemberScope, cursor: string | undefined) {
-  const { total } = await reportsFor(scope)
-    .select(({ fn }) => fn.countAll<number>().as('total'))
-    .executeTakeFirstOrThrow();
+  const total = await countReports(scope);
   const rows = await reportsFor(scope)
     .select(['ticket', 'kind', 'reason', 'note', 'quote', 'report.createdAt'])
     .select(['entry.federationNo', 'fullName', 'suspended', 'isAdmin'])
@@ -85,10 +83,10 @@ export async function listReports(scope: MemberScope, cursor: string | undefined
     .where(pastTime(cursor, sql`report.created_at, ticket`, '>'))
     .orderBy('report.createdAt')
     .orderBy('ticket')
-    .limit(PAGE + 1)
+    .limit(PAGE_SIZE + 1)
     .$narrowType<Pick<ConductReport, 'kind' | 'reason'>>()
     .execute();
-  const page = pageOf(rows, PAGE, (last) => [last.createdAt, last.ticket]);
+  const page = pageOf(rows, PAGE_SIZE, (last) => [last.createdAt, last.ticket]);
   const items = page.items.map((row): ConductReport => ({
     ...row,
     id: row.ticket,

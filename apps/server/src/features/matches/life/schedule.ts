@@ -5,6 +5,7 @@ import { type Teams, playersIn } from '@clubmatch/domain/teams';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../../platform/database/scopes';
 import { refuseOn } from '../../../platform/refusal';
+import { toTimes } from '../../../platform/times';
 import { includesGuest } from '../../members/guests';
 import { markDuos } from './duos';
 import { type ActingScope, raise } from './events';
@@ -27,7 +28,7 @@ export async function scheduleMatch(
   { sport, span, teams, origin: { kind: origin, ...source }, threadId, rated = true }: NewMatch,
 ): Promise<string> {
   const { db, now } = scope;
-  const times = { startsAt: new Date(span.start), endsAt: new Date(span.end) };
+  const times = toTimes(span);
   const format = teams.a.length === 1 ? 'singles' : 'doubles';
   const counts = rated && sql<boolean>`not ${includesGuest(playersIn(teams))}`;
   const { id } = await db

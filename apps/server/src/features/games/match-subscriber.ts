@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { rangeAround } from '@clubmatch/domain/games';
 import type { ClubScope } from '../../platform/database/scopes';
 import { type MatchState, type MatchSubscriber, playingIn } from '../matches/life/events';
+import { withoutActor } from '../notifications/notices';
 import { idsOf, levelsOf, seatingOf, selectGames, setSeats } from './game';
 import { tell } from './notices';
 import { reviewGameAt, settleGamesAround, settleSeats } from './seating';
-import { byItself, endWaitingList } from './seats';
+import { endWaitingList } from './seats';
 
 const gameOf = (scope: ClubScope, match: MatchState) =>
   selectGames(scope).where('matchId', '=', match.id).executeTakeFirst();
@@ -74,7 +75,7 @@ export const games: MatchSubscriber = {
 
   async droppedOut(scope, { match, memberId }) {
     const id = await gameForSubstitute(scope, match, memberId);
-    const game = await settleSeats(byItself(scope), id);
+    const game = await settleSeats(withoutActor(scope), id);
     if (game.status !== 'open') return;
     await reviewGameAt(scope, id, scope.now);
     const { players, freeSeats } = seatingOf(game, scope.now);

@@ -1,11 +1,12 @@
 /** What a match means for its court and its chat. Those features know nothing of matches' lives. */
+import { toSpan } from '../../platform/times';
 import { joinThread, leaveThread } from '../chat/membership';
 import { setThreadSubject } from '../chat/threads';
 import { holdCourt, releaseCourt } from '../courts/holds';
 import type { ActingScope, MatchState, MatchSubscriber } from './life/events';
 
 const hold = (scope: ActingScope, { id, sport, startsAt, endsAt }: MatchState) =>
-  holdCourt(scope, { id, sport, span: { start: +startsAt, end: +endsAt } });
+  holdCourt(scope, { id, sport, span: toSpan({ startsAt, endsAt }) });
 
 export const courtHolds: MatchSubscriber = {
   scheduled: (scope, { match }) => hold(scope, match),
