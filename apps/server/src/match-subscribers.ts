@@ -8,8 +8,9 @@ import { courtHolds, threads } from './features/matches/subscribers';
 import { resultNotices } from './features/results/notices';
 
 /**
- * Everything that follows from a change to a match, in the order in which it runs. Games come
- * late, because seating a substitute changes the match again. Groups then ask for the seats that are left.
+ * Everything that follows from a change to a match, in the order in which it runs. Games come late,
+ * because seating a substitute changes the match again. Groups then ask for the seats that are
+ * left.
  */
 export const matchSubscribers: MatchSubscriber[] = [
   courtHolds,

@@ -82,6 +82,9 @@ export type Person = typeof Person.infer;
 /** How many courts are free, or null when the club's bookings are missing or stale. */
 export const FreeCourts = type('number | null');
 
-/** Every paged route takes `cursor` and answers with `items` and the `next` cursor, which is null at the end. */
+/**
+ * Every paged route takes `cursor` and answers with `items` and the `next` cursor, which is null at
+ * the end.
+ */
 export const Paging = type({ 'cursor?': text(1000) });
 export const NextCursor = type('string | null');

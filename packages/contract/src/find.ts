@@ -141,7 +141,10 @@ export const find = {
         minutes: Minutes,
         /** Also the starts from right now, for a game with named players. */
         'notice?': "'none'",
-        /** A match that needs another time. Its own court counts as free, and all its players must be. */
+        /**
+         * A match that needs another time. Its own court counts as free, and all its players must
+         * be.
+         */
         'matchId?': Id,
         /** A game that needs another time. The member's seat in it does not count. */
         'gameId?': Id,

@@ -48,7 +48,10 @@ export const Match = type({
   /** False if it is just for fun, or has a guest. */
   rated: 'boolean',
   mySide: Side,
-  /** Four who did not come as two duos in a challenge, and can choose their partners until the result is in. */
+  /**
+   * Four who did not come as two duos in a challenge, and can choose their partners until the
+   * result is in.
+   */
   looseTeams: 'boolean',
   /** The players for whom a substitute is being sought, through the game. */
   droppedOut: 'string[]',

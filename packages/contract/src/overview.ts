@@ -9,7 +9,10 @@ const Overview = type({
   registered: 'number',
   /** Oldest first, up to this week. `registered` is the total at the end of the week. */
   weeks: type({ monday: ClubDate, registered: 'number', matches: 'number' }).array(),
-  /** In those weeks: the club evenings and the groups that played, and how many different members did. */
+  /**
+   * In those weeks: the club evenings and the groups that played, and how many different members
+   * did.
+   */
   evenings: 'number',
   groups: 'number',
   players: 'number',

@@ -13,7 +13,10 @@ export const TOLD_A_WEEK = 4;
 /** A game that still lacks a player at this time is off. Until then, a player can drop out. */
 export const lapsesAt = (start: number) => start - 30 * MINUTE;
 
-/** In a game that is open to the club, an invitation keeps a seat for half of the time that is left, and a day at most. */
+/**
+ * In a game that is open to the club, an invitation keeps a seat for half of the time that is left,
+ * and a day at most.
+ */
 export const keptUntil = (invited: number, closes: number) =>
   invited + Math.min((closes - invited) / 2, 24 * HOUR);
 

@@ -13,7 +13,10 @@ export const START_STEP_MINUTES = 15;
 /** Nothing is offered, and no match is simply cancelled, this close to its start. */
 export const NOTICE = 2 * HOUR;
 
-/** A game that starts right now takes the last quarter hour, which passes while its form is filled in. */
+/**
+ * A game that starts right now takes the last quarter hour, which passes while its form is filled
+ * in.
+ */
 export const RIGHT_NOW_GRACE = 30 * MINUTE;
 
 /** A half-open stretch of time, in milliseconds since the epoch. */

@@ -172,7 +172,10 @@ export const ACTS: Record<string, [weight: number, act: Act]> = {
   timePasses: [4, timePasses],
 };
 
-/** How often an offered action is drawn, if not once. Most plans must come about before they can go wrong. */
+/**
+ * How often an offered action is drawn, if not once. Most plans must come about before they can go
+ * wrong.
+ */
 export const EAGERNESS: Record<string, number> = {
   'challenge.accept': 8,
   'game.join': 16,

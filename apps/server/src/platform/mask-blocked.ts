@@ -13,7 +13,8 @@ const isPerson = (value: object): value is Person =>
 
 /**
  * A copy in which every blocked person, however deep, has a neutral name and no photo. A match that
- * two members played stays in both their histories, and must not carry what one calls himself.
+ * two members played stays in both their histories, so without this one of them could reach the
+ * other by changing their name or photo.
  */
 export function maskBlocked<T>(value: T, reader: Reader): T {
   const { blockedIds, language } = reader;

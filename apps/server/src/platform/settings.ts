@@ -93,7 +93,10 @@ export function readSettings(environment: Record<string, string | undefined>) {
     /** The phone apps that may open this server's links. */
     iosApp: given.IOS_APP,
     androidApp: androidName ? { name: androidName, fingerprints } : undefined,
-    /** An older phone app is told to update. Raise the default with a change that such apps cannot follow. */
+    /**
+     * An older phone app is told to update. Raise the default with a change that such apps cannot
+     * follow.
+     */
     oldestApp: given.OLDEST_APP ?? '0.1.0',
     logLevel: given.LOG_LEVEL ?? 'info',
   };

@@ -1,4 +1,7 @@
-/** What a careless or unkind client puts in a field. No value is an address that a route could go to. */
+/**
+ * What a careless or unkind client puts in a field. No value is an address that a route could go
+ * to.
+ */
 import fc from 'fast-check';
 
 /** Postgres cannot store these, so each field gets all of them. */

@@ -9,7 +9,10 @@ import {
 
 export type World = TestServer & { databaseUrl?: string };
 
-/** One server and database for a test file. Each test makes its own club and starts at the same time. */
+/**
+ * One server and database for a test file. Each test makes its own club and starts at the same
+ * time.
+ */
 export function setUpWorld(options: () => TestServerOptions = () => ({})): World {
   const world = {} as World;
   beforeAll(async () => {

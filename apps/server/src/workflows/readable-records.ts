@@ -1,4 +1,7 @@
-/** Turns a member's stored rows into what they can read: names for ids, and the club's clock for times. */
+/**
+ * Turns a member's stored rows into what they can read: names for ids, and the club's clock for
+ * times.
+ */
 import { Id } from '@clubmatch/contract/fields';
 import { clockTime } from '@clubmatch/domain/dates';
 import { NEUTRAL_NAME } from '@clubmatch/domain/names';

@@ -31,7 +31,10 @@ function strengthsOf({ players, standings }: DrawRequest): number[] {
   return players.map((_, player) => -order.indexOf(player));
 }
 
-/** A singles player is their own partner, so playing singles twice costs what a repeated partner does. */
+/**
+ * A singles player is their own partner, so playing singles twice costs what a repeated partner
+ * does.
+ */
 export function costsFor(request: DrawRequest) {
   const { players, earlier, together = [], apart = [], mixed, standings } = request;
   const size = players.length;

@@ -41,7 +41,10 @@ export const openPersonalLink = ({ db, now }: Scope, purpose: Purpose, token: st
 
 export type PersonalLink = Awaited<ReturnType<typeof openPersonalLink>>;
 
-/** A link holds while the entry has the address that it was mailed to, and nobody has registered since. */
+/**
+ * A link holds while the entry has the address that it was mailed to, and nobody has registered
+ * since.
+ */
 export const confirmsEntry = (
   link: PersonalLink,
   entry: { federationNo: string; email: string | null },

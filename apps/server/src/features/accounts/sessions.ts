@@ -11,7 +11,10 @@ import { type Credentials, authenticate } from './passwords';
 
 /** A sign-in that goes unused for this long ends. */
 export const IDLE_LIFETIME = KEPT_DAYS.signIn * DAY;
-/** An old refresh token stays good this long, for a request that was under way when another tab renewed it. */
+/**
+ * An old refresh token stays good this long, for a request that was under way when another tab
+ * renewed it.
+ */
 const GRACE = 2 * MINUTE;
 const TOKENS_KEPT = 50;
 
@@ -68,7 +71,10 @@ async function whyNoMembership(scope: Scope, accountId: string): Promise<Refusal
   return last ? inactiveMembership(scope, last) : new Refusal('membership_inactive');
 }
 
-/** Signs an account in as the member that it used last, unless its password was reset since it was checked. */
+/**
+ * Signs an account in as the member that it used last, unless its password was reset since it was
+ * checked.
+ */
 export async function openSession(
   scope: Scope,
   account: { id: string; passwordHash: string },

@@ -15,7 +15,10 @@ const missesFrom = defineThrottle('unknown numbers from', { tries: 300, per: HOU
 
 export type Listing = Awaited<ReturnType<typeof listingsOf>>[number];
 
-/** The affiliated clubs on whose list a number is active and not suspended, or only the inviting one. */
+/**
+ * The affiliated clubs on whose list a number is active and not suspended, or only the inviting
+ * one.
+ */
 export async function listingsOf({ db, now, services }: Scope, claim: Claim) {
   const { federationNo, clubId, invitation } = claim;
   const rows = await db

@@ -20,7 +20,10 @@ import { threadBetween } from './testing';
 
 const world = setUpWorld();
 
-/** Passes bytes to whichever server is up. It cuts connections, and drops replies to stored messages. */
+/**
+ * Passes bytes to whichever server is up. It cuts connections, and drops replies to stored
+ * messages.
+ */
 async function startBadNetwork(random) {
   const open = new Set<Socket>();
   const network = { url: '', port: 0, cuts: 0, lostReplies: 0 };
@@ -85,7 +88,10 @@ async function openApp(url, member, threadId, disk = new Map()) {
   return { thread, disk, close, seen: () => thread.state.get().messages ?? [] };
 }
 
-/** The app's own backoff does the retrying, a thousand times as fast. Longer timeouts stay as they are. */
+/**
+ * The app's own backoff does the retrying, a thousand times as fast. Longer timeouts stay as they
+ * are.
+ */
 function hurryRetries() {
   const hurried = (work, delay = 0, ...rest) => {
     const isBackoff = !Number.isInteger(delay);

@@ -1,4 +1,7 @@
-/** The type grows with the screen and shrinks with the number of courts, so that nobody has to scroll. */
+/**
+ * The type grows with the screen and shrinks with the number of courts, so that nobody has to
+ * scroll.
+ */
 export const CLUBHOUSE_STYLE = `
 html{font-size:max(16px,min(1.9vw,3.3vh))}
 html:has(.courts>:nth-child(4)){font-size:max(16px,min(1.5vw,2.6vh))}

@@ -61,7 +61,10 @@ function shortest(name: string, others: string[]): string {
   return short === name && surname ? `${first} ${[...surname].slice(0, 2).join('')}.` : short;
 }
 
-/** Anybody in the clubhouse can read along, so a junior whom not everybody may meet has initials only. */
+/**
+ * Anybody in the clubhouse can read along, so a junior whom not everybody may meet has initials
+ * only.
+ */
 async function shortNames({ db, zone, now }: ClubScope, ids: string[], language: Language) {
   const { rows } = await sql<{ id: string; name: string; isPublic: boolean }>`
     select id, display_name as name,

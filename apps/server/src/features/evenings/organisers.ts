@@ -1,4 +1,7 @@
-/** Admins, and the members whom they name, plan and run every evening, so they can stand in for each other. */
+/**
+ * Admins, and the members whom they name, plan and run every evening, so they can stand in for each
+ * other.
+ */
 import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound } from '../../platform/refusal';

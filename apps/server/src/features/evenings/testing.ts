@@ -6,7 +6,10 @@ import type { Api } from '../../testing/scenario';
 
 type Caller = { api: Api };
 
-/** A tennis Americano to 24 points on three courts, once, on the evening of the day that tests start on. */
+/**
+ * A tennis Americano to 24 points on three courts, once, on the evening of the day that tests start
+ * on.
+ */
 export const anEveningPlan = (changes: Partial<EveningPlan & { sport: Sport }> = {}) => ({
   id: randomUUID() as string,
   name: 'Monday Americano',

@@ -1,4 +1,7 @@
-/** What a member sees of a game, and may do with it. Replies list the open actions, and routes require them. */
+/**
+ * What a member sees of a game, and may do with it. Replies list the open actions, and routes
+ * require them.
+ */
 import type { GameAction } from '@clubmatch/contract/games';
 import { MAX_WAITING, inRange } from '@clubmatch/domain/games';
 import { type Gender, categoryRefusal } from '@clubmatch/domain/genders';
@@ -82,7 +85,10 @@ export function misfitOf(game: VisibleGame, memberId: string) {
   );
 }
 
-/** Whom the member could take out. A member leaves a match only by their own word, and singles has no substitutes. */
+/**
+ * Whom the member could take out. A member leaves a match only by their own word, and singles has
+ * no substitutes.
+ */
 export const removableIn = (game: VisibleGame, memberId: string) =>
   game.seats.flatMap(({ person: { id, guest }, state }) => {
     const canLeave = !game.matchId || (guest && game.format === 'doubles');
@@ -109,7 +115,7 @@ export function gameRefusals(
   const cannotTakePart =
     closed || ((state === 'in' || state === 'waiting') && 'game_closed') || misfit || busy;
   const notHost = game.hostId !== memberId && 'not_found';
-  // A match has no host to speak of: any of its players can look for a substitute.
+  // Once it is a match, any of its players can look for a substitute.
   const cannotAct = (game.matchId ? state !== 'in' && 'not_found' : notHost) || closed;
   const notOwn = notHost || closed || (!!(game.matchId ?? game.dateId) && 'game_closed');
   const hasPlace = state === 'waiting' || state === 'asking' || (state === 'in' && !game.matchId);

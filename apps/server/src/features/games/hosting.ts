@@ -120,7 +120,10 @@ export async function openGame(scope: MemberScope, input: NewGame): Promise<void
   await settleSeats(scope, id);
 }
 
-/** The other players agreed to a time and to whether it counts, so a change to either asks them again. */
+/**
+ * The other players agreed to a time and to whether it counts, so a change to either asks them
+ * again.
+ */
 export async function editGame(scope: MemberScope, edits: GameEdits): Promise<void> {
   const { db, now, memberId } = scope;
   const { id, start, minutes, partnerId, ...terms } = edits;

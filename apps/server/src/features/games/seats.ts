@@ -36,7 +36,7 @@ export async function giveUpSeats(
   for (const memberId of memberIds) await leaveThread(scope, game.threadId, memberId);
 }
 
-/** Otherwise the game stays hidden from those who may not meet somebody who never answered. */
+/** An invitation that ran out would keep hiding the game from those who may not meet its invitee. */
 export async function endLapsedInvitations(scope: ClubScope, game: GameRow): Promise<GameRow> {
   const kept = idsOf(seatingOf(game, scope.now).invited);
   const lapsed = game.seats.flatMap(({ person: { id }, state }) =>
@@ -48,7 +48,10 @@ export async function endLapsedInvitations(scope: ClubScope, game: GameRow): Pro
   return readGame(scope, game.id);
 }
 
-/** A seat gives way to a match. An invitation and a place on the waiting list also give way to a seat. */
+/**
+ * A seat gives way to a match. An invitation and a place on the waiting list also give way to a
+ * seat.
+ */
 export async function unseatOccupied(scope: ClubScope, game: GameRow): Promise<GameRow> {
   const { players, invited, waiting } = seatingOf(game, scope.now);
   const seated = game.matchId ? [] : idsOf(players);
@@ -119,7 +122,7 @@ export async function passOnHosting(scope: ClubScope, game: GameRow, players: st
   if (!game.matchId) tell(scope, game, 'hosting', [hostId]);
 }
 
-/** Leaves no trace, because whoever has had a part in a game may join it at any level. */
+/** It deletes their rows, because a row in almost any state lets a member join at any level. */
 export async function forgetRequests({ db }: ClubScope, gameId: string, memberIds: string[]) {
   if (memberIds.length === 0) return;
   await db

@@ -15,7 +15,10 @@ async function oneOfTwoDuos({ db }: ClubScope, { sport }: GameRow, memberIds: st
   return duos.length === 2 ? duos[0]?.pair : undefined;
 }
 
-/** The teams that were named come first, then mixed teams in a mixed game, two duos, and the most even. */
+/**
+ * The teams that were named come first, then mixed teams in a mixed game, two duos, and the most
+ * even.
+ */
 export async function teamsFor(scope: ClubScope, game: GameRow, players: string[]): Promise<Teams> {
   if (game.format === 'singles') return { a: players.slice(0, 1), b: players.slice(1) };
   const duo = await oneOfTwoDuos(scope, game, players);

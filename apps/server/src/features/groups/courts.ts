@@ -1,4 +1,7 @@
-/** Once a date's places are given, each of its courts is an ordinary game, and a match when it is full. */
+/**
+ * Once a date's places are given, each of its courts is an ordinary game, and a match when it is
+ * full.
+ */
 import type { Teams } from '@clubmatch/domain/teams';
 import { type InferResult, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';

@@ -19,7 +19,10 @@ export interface GroupMember {
   level: number;
 }
 
-/** For a row of `group_member`. Somebody who is suspended or off the list keeps it, for their return. */
+/**
+ * For a row of `group_member`. Somebody who is suspended or off the list keeps it, for their
+ * return.
+ */
 export const isActive = sql<boolean>`(select true from active_member where id = group_member.member_id)`;
 
 export const selectGroups = (scope: ClubScope) =>

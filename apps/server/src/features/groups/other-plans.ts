@@ -1,4 +1,7 @@
-/** What other plans mean for a group: its courts' matches, its regulars' other matches, and holidays. */
+/**
+ * What other plans mean for a group: its courts' matches, its regulars' other matches, and
+ * holidays.
+ */
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';

@@ -20,7 +20,10 @@ export const TUESDAYS: GroupPlan = {
   seeksRegular: false,
 };
 
-/** A padel group that the first regular starts and all the others join, in by default. Answers with its id. */
+/**
+ * A padel group that the first regular starts and all the others join, in by default. Answers with
+ * its id.
+ */
 export async function formGroup(
   [organiser, ...regulars]: Signed[],
   { reserves = [], ...options }: Partial<NewGroup> & { reserves?: Signed[] } = {},

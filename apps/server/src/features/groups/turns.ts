@@ -1,4 +1,4 @@
-/** Who has played and who has sat out. Nothing is counted apart: it all follows from the seats. */
+/** Who has played and who has sat out. No count is stored: it all follows from the seats. */
 import type { Round } from '@clubmatch/domain/draw';
 import type { Regular } from '@clubmatch/domain/group-places';
 import type { Teams } from '@clubmatch/domain/teams';

@@ -22,7 +22,10 @@ interface Choices {
 export const importRange = (club: { zone: string; now: Date }) =>
   rangeAhead(club, FILE_LIMITS.daysAhead);
 
-/** What a file would do. It covers the courts of the sports it mentions, from its first date to its last. */
+/**
+ * What a file would do. It covers the courts of the sports it mentions, from its first date to its
+ * last.
+ */
 export async function planBookingImport(
   scope: ClubScope,
   reading: BookingReading,

@@ -1,4 +1,4 @@
-/** What a match means for its court and its chat. Those features know nothing of matches' lives. */
+/** What a match means for its court and its chat. Neither of those features imports matches. */
 import { toSpan } from '../../platform/times';
 import { joinThread, leaveThread } from '../chat/membership';
 import { setThreadSubject } from '../chat/threads';

@@ -1,4 +1,7 @@
-/** People without an account whom a member brings along. The `guests` migration says how they are stored. */
+/**
+ * People without an account whom a member brings along. The `guests` migration says how they are
+ * stored.
+ */
 import type { Guest } from '@clubmatch/contract/members';
 import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';

@@ -12,7 +12,10 @@ type Named = Pick<EntryForm, 'federationNo' | 'fullName'>;
 /** An entry in the log of admin actions. */
 export const nameAndNumber = ({ fullName, federationNo }: Named) => `${fullName} (${federationNo})`;
 
-/** Refuses a change that leaves nobody who can run the club. An admin who has yet to register cannot. */
+/**
+ * Refuses a change that leaves nobody who can run the club. An admin who has yet to register
+ * cannot.
+ */
 async function keepingAnAdmin<T>(scope: ClubScope, change: () => Promise<T>): Promise<T> {
   const hasOne = async () => (await readAdminIds(scope)).length > 0;
   const hadOne = await hasOne();

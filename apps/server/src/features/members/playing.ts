@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { canMeet } from './reach';
 
-/** Whether these are different members who all play the sport and may all meet. */
+/** Whether these members, none of them named twice, all play the sport and may all meet. */
 export async function canPlayTogether(scope: ClubScope, sport: Sport, memberIds: string[]) {
   const playing = await scope.db
     .selectFrom('sportProfile')

@@ -63,7 +63,10 @@ export async function canMeet(scope: ClubScope, ids: string[]): Promise<boolean>
   return rows[0]?.can ?? true;
 }
 
-/** The pairs among these members who may not meet: the `apart` of a draw. Each member is looked up once. */
+/**
+ * The pairs among these members who may not meet: the `apart` of a draw. Each member is looked up
+ * once.
+ */
 export async function pairsApart(scope: ClubScope, memberIds: string[]) {
   const { rows } = await sql<{ one: string; other: string }>`
     with player as materialized (

@@ -1,4 +1,7 @@
-/** What a player may do with a reported score. Replies list the open actions, and routes require them. */
+/**
+ * What a player may do with a reported score. Replies list the open actions, and routes require
+ * them.
+ */
 import type { Report, ReportAction, Result } from '@clubmatch/contract/results';
 import { playersIn } from '@clubmatch/domain/teams';
 import { Refusal } from '../../platform/refusal';
@@ -30,7 +33,7 @@ export function reportRefusals(
     // Whoever reported first cannot overwrite the grounds on which their score was disputed.
     dispute: confirm || (!report.stands && 'result_changed'),
     correct,
-    // Or withdrawing and reporting again would be a way round the dispute.
+    // Withdrawing a disputed score and reporting it again would get round the dispute.
     withdraw: correct || (report.isRejected && 'result_changed'),
     agreeNotPlayed: correct || (!report.isRejected && 'result_changed'),
   };

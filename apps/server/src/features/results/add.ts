@@ -28,7 +28,10 @@ interface Adding extends Version {
   replaces?: string;
 }
 
-/** Two players remember the time differently. Equal scores leave more room for that than different ones. */
+/**
+ * Two players remember the time differently. Equal scores leave more room for that than different
+ * ones.
+ */
 const SAME_SCORE_WITHIN = 12 * HOUR;
 const OTHER_SCORE_WITHIN = 3 * HOUR;
 

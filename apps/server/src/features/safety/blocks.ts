@@ -17,7 +17,10 @@ export const clubmate = (scope: MemberScope, id: string) =>
 const latestHolder = sql<{ id: string }>`(
   select id from member where federation_no = blocked_no and confirmed order by ended_at desc limit 1)`;
 
-/** With the names as they were then. A block gives no view of a junior that their guardian has not allowed. */
+/**
+ * With the names as they were then. A block gives no view of a junior that their guardian has not
+ * allowed.
+ */
 export async function listBlocks(scope: MemberScope) {
   const holders = await scope.db
     .selectFrom('block')

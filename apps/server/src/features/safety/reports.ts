@@ -106,7 +106,10 @@ export async function closeReport(scope: MemberScope, ticket: string) {
   return report;
 }
 
-/** Of a member, what goes is what they chose themselves: the photo, and a name other than the list's. */
+/**
+ * Of a member, what goes is what they chose themselves: the photo, and a name other than the
+ * list's.
+ */
 export async function removeReported(
   scope: ClubScope,
   { kind, subjectId, reportedId, fullName }: Awaited<ReturnType<typeof closeReport>>,

@@ -1,4 +1,7 @@
-/** The backups that the server takes by itself, in DATA_DIR/backups. Other files there are left alone. */
+/**
+ * The backups that the server takes by itself, in DATA_DIR/backups. Other files there are left
+ * alone.
+ */
 import { existsSync, readdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY } from '@clubmatch/domain/dates';

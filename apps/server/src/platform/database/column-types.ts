@@ -30,7 +30,10 @@ export function createColumnTypes() {
   return {
     getTypeParser: (oid: number) => parsers.get(oid) ?? stockParser(oid),
 
-    /** Arrays of our own text domains and enums have a different id in every database, so `pg` cannot know them. */
+    /**
+     * Arrays of our own text domains and enums have a different id in every database, so `pg`
+     * cannot know them.
+     */
     async learn(pool: ClientPool): Promise<void> {
       const { rows } = await withClient(pool, (client) =>
         client.query<{ typarray: number }>(

@@ -25,6 +25,9 @@ const send = defineBatch<string>((db, events) =>
 const publish = (scope: ClubScope, happening: Happening) =>
   send(scope, JSON.stringify({ ...happening, clubId: scope.clubId }));
 
-/** Reaches those of `memberIds` who have joined the room: whoever has since lost their place hears nothing. */
+/**
+ * Reaches those of `memberIds` who have joined the room: whoever has since lost their place hears
+ * nothing.
+ */
 export const tellRoom = (scope: ClubScope, memberIds: string[], news: RoomNews) =>
   publish(scope, { type: 'room', news, memberIds });

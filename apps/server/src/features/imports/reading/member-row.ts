@@ -74,7 +74,10 @@ function birthOf(cell: Cells<MemberField>, { order, today }: ListHabits, notice:
   return childsYearIn(cell('birthDate'), today);
 }
 
-/** The last day, or true for a plain yes. Undefined without one, and null for one that is unreadable. */
+/**
+ * The last day, or true for a plain yes. Undefined without one, and null for one that is
+ * unreadable.
+ */
 function endOf(text: string, { order, today }: ListHabits, notice: Notice) {
   // A column called "Opgezegd" holds dates in one club, and yes or no in another.
   const answer = readYesOrNo(text);

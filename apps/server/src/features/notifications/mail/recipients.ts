@@ -65,7 +65,10 @@ function destinationOf(row: Row): { to: MailSettings['to']; address?: string } {
   return { to: address === ownAddress ? 'own' : 'listed', address };
 }
 
-/** Unless the member chose, mail stands in for push: for those without a device, and for the same kinds. */
+/**
+ * Unless the member chose, mail stands in for push: for those without a device, and for the same
+ * kinds.
+ */
 const kindsOf = ({ choices, stopped, hasDevice, mutedPushes }: Row) =>
   noticeKinds.filter(
     (kind) => choices[kind] ?? (!stopped && !hasDevice && !mutedPushes.includes(kind)),
