@@ -16,12 +16,13 @@
       :root {
         color-scheme: light dark;
         --focus: #0f4a36;
-        background: #f5f5ef;
+        --page: #f5f5ef;
+        background: var(--page);
       }
       @media (prefers-color-scheme: dark) {
         :root {
           --focus: #d8f35a;
-          background: #0d1512;
+          --page: #0d1512;
         }
       }
       html,
@@ -38,6 +39,8 @@
       :focus-visible {
         outline: 2px solid var(--focus);
         outline-offset: 1px;
+        /* On a dark green card the outline is green on green, and this is what shows. */
+        box-shadow: 0 0 0 5px var(--page);
       }
     </style>
   </head>

@@ -10,7 +10,7 @@ export function DateTimeInput({ mode, value, onChange, min, max, ...field }: Dat
   // The browser orders day and month by its own language, which need not be the member's.
   const spelledOut = mode === 'date' && value && isDate(value) ? format.day(value) : undefined;
   return (
-    <Field {...field} aside={spelledOut}>
+    <Field {...field} hint={[spelledOut, field.hint].filter(Boolean).join(' · ')}>
       <input
         type={mode}
         aria-label={field.label}

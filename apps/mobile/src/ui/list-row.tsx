@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Press, type PressProps } from './press';
 import { Text } from './text';
-import { space, touchTarget, useTextScale } from './theme';
+import { space, touchTarget, useIsCramped, useTextScale } from './theme';
 
 export type ListRowProps = Omit<PressProps, 'children'> & {
   title: string;
@@ -23,6 +23,7 @@ export function ListRow(props: ListRowProps) {
   const color = danger ? 'danger' : 'text';
   // What trails moves to a line of its own before the words get narrower than this.
   const flexBasis = 84 * useTextScale();
+  const chevron = !useIsCramped() && <Icon glyph={ChevronRight} />;
   const content = (
     <>
       {icon ? <Icon glyph={icon} color={color} /> : leading}
@@ -32,7 +33,7 @@ export function ListRow(props: ListRowProps) {
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </View>
-      {trailing === undefined && rest.onPress ? <Icon glyph={ChevronRight} /> : trailing}
+      {trailing === undefined && rest.onPress ? chevron : trailing}
     </>
   );
   if (rest.onPress) {

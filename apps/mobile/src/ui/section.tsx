@@ -18,7 +18,7 @@ export function Section({ title, aside, children }: Props) {
             {aside}
           </Text>
         ) : (
-          aside
+          aside && <Row style={{ marginVertical: -space.md }}>{aside}</Row>
         )}
       </Row>
       {children}

@@ -89,5 +89,5 @@ export function FieldButton(props: FieldProps & { shown: string; onPress: () => 
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  button: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.sm + 2 },
 });

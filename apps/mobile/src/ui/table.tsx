@@ -1,11 +1,13 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './card';
+import { Icon } from './icon';
 import { Column, Divider, Row } from './layout';
 import { List, type ListProps } from './list';
 import { Press } from './press';
 import { Text } from './text';
-import { space, useColors, useIsWide } from './theme';
+import { space, useColors, useIsCramped, useIsWide } from './theme';
 
 type TableColumn<Item> = {
   title: string;
@@ -25,10 +27,16 @@ type Props<Item> = Omit<ListProps<Item>, 'renderItem' | 'gap'> & {
 export function Table<Item>({ columns, renderCompact, onPress, header, ...list }: Props<Item>) {
   const colors = useColors();
   const wide = useIsWide();
+  const cramped = useIsCramped();
   if (!wide) {
     const card = (item: Item) => (
       <Card onPress={onPress && (() => onPress(item))} style={styles.compact}>
-        {renderCompact(item)}
+        <Row>
+          <Column grow gap="sm">
+            {renderCompact(item)}
+          </Column>
+          {onPress && !cramped && <Icon glyph={ChevronRight} />}
+        </Row>
       </Card>
     );
     return <List {...list} header={header} gap="sm" renderItem={card} />;

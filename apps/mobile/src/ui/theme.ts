@@ -124,5 +124,8 @@ export const useTextScale = () => Math.min(useWindowDimensions().fontScale, MAX_
 /** True on a small phone or with large text, where things stack that otherwise share a line. */
 export const useIsNarrow = (than = 350) => useWindowDimensions().width / useTextScale() < than;
 
+/** True at about 200%, of text or of a browser's zoom, where a line has room for words alone. */
+export const useIsCramped = () => useIsNarrow(260);
+
 /** True on a laptop or tablet, where tabs become a rail and admin lists become tables. */
 export const useIsWide = () => useWindowDimensions().width >= 840;

@@ -8,6 +8,9 @@ import { FIXED_TEXT_SCALE, typography, useTextScale } from './theme';
 /** A word that needs smaller type than this may break. */
 const SMALLEST_SCALE = 0.5;
 
+/** A narrower window is a zoomed one, where a title is held back as it is under large text. */
+const WIDTH_AT_FULL_SIZE = 280;
+
 type Props = {
   text: string;
   level: 1 | 2;
@@ -22,8 +25,9 @@ type Props = {
 /** The heading of a screen or a sheet. It gets smaller rather than break a word. */
 export function Title({ text, level, variant = 'title', overline, inset, action }: Props) {
   const { fontSize, lineHeight } = typography[variant];
-  const room = useWindowDimensions().width - inset;
-  const wanted = Math.min(useTextScale(), FIXED_TEXT_SCALE);
+  const { width } = useWindowDimensions();
+  const room = width - inset;
+  const wanted = Math.min(useTextScale(), FIXED_TEXT_SCALE, width / WIDTH_AT_FULL_SIZE);
   const scale = Math.max(SMALLEST_SCALE, scaleToFit(text, fontSize, room, wanted));
   const size = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (

@@ -2,9 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Card } from '@/ui/card';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
+import { Title } from '@/ui/title';
+
+/** The screen's gutters, and the card's. */
+const INSET = 2 * (space.lg + space.xl);
 
 export function Hero() {
   const { t } = useTranslation();
@@ -14,9 +18,9 @@ export function Hero() {
         <Court />
       </View>
       <Column gap="sm" style={styles.words}>
-        <Text variant="display" maxFontSizeMultiplier={1.4}>
-          {t('accounts.welcome.promise')}
-        </Text>
+        <Row>
+          <Title text={t('accounts.welcome.promise')} level={2} variant="display" inset={INSET} />
+        </Row>
         <Text color="muted">{t('accounts.welcome.explanation')}</Text>
       </Column>
     </Card>

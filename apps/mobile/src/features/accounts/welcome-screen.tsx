@@ -5,8 +5,7 @@ import { useStore } from '@/client/store';
 import { describeRefusal } from '@/i18n/failures';
 import { setLanguage } from '@/i18n/language';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { Button, ButtonRow } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { LanguageChoice } from '../members/language-choice';
 import { PageLinks } from '../safety/page-links';
@@ -30,7 +29,7 @@ export function WelcomeScreen() {
       action={<LanguageChoice onChange={setLanguage} />}
       footer={
         <>
-          <Row>
+          <ButtonRow>
             <Button
               grow
               variant="secondary"
@@ -42,7 +41,7 @@ export function WelcomeScreen() {
               label={t('accounts.register.title')}
               onPress={() => router.push('/register')}
             />
-          </Row>
+          </ButtonRow>
           <Button
             variant="plain"
             label={t('clubs.interest.title')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/format';
 import { Text } from '@/ui/text';
-import { space, useColors } from '@/ui/theme';
+import { space, useColors, useIsCramped } from '@/ui/theme';
 import { SLOT_HEIGHT, painted, useStroke } from './stroke';
 
 const SHADES = [1, 2, 3];
@@ -25,6 +25,7 @@ type Props = {
 export function WeekGrid({ week, shade, onChange, onPainting }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const cramped = useIsCramped();
   const colors = useColors();
   const { stroke, surface, handlers } = useStroke(
     (done) => onChange(painted(week, done)),
@@ -45,7 +46,7 @@ export function WeekGrid({ week, shade, onChange, onPainting }: Props) {
               maxFontSizeMultiplier={1.2}
               style={styles.day}
             >
-              {format.weekdayShort(day)}
+              {format.weekdayShort(day).slice(0, cramped ? 1 : undefined)}
             </Text>
           ))}
         </View>

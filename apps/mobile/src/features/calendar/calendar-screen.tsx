@@ -40,7 +40,7 @@ export function CalendarScreen() {
 
   return (
     <Screen title={t('calendar.title')} back="/profile">
-      <Text>{t('calendar.intro')}</Text>
+      <Text color="muted">{t('calendar.intro')}</Text>
       <Loaded query={query}>
         {({ since }) => (
           <>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Banner } from '@/ui/banner';
 import { RowGroup } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, useShare } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Select } from '@/ui/select';
@@ -23,6 +23,7 @@ type Props = { sport: Sport; picks: ReturnType<typeof usePicks> };
 export function MomentChoice({ sport, picks }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const share = useShare();
   const [adding, setAdding] = useState(false);
   const { windows, minutes, starts, setStarts } = picks;
   const without = (start: string) => starts.filter((other) => other !== start);
@@ -47,8 +48,8 @@ export function MomentChoice({ sport, picks }: Props) {
           const { start } = shown;
           const courtsAt = new Map(window.map((each) => [each.start, each.freeCourts]));
           return (
-            <Row key={window[0]?.start}>
-              <Column grow>
+            <Row wrap key={window[0]?.start}>
+              <Column style={share}>
                 <Checkbox
                   label={format.day(start)}
                   hint={format.range(start, minutes)}

@@ -11,6 +11,7 @@ import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { useIsCramped } from '@/ui/theme';
 import { openChat } from './chat-button';
 import { Huddle } from './huddle';
 import { useConversation, useConversations, useThreadsWithUnsent } from './queries';
@@ -59,12 +60,13 @@ function ConversationCard({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useConversationWords();
+  const cramped = useIsCramped();
   const { id, about, others, last, unread } = conversation;
 
   return (
     <Card onPress={() => openChat(id)}>
       <Row gap="md">
-        <Huddle people={others} />
+        {!cramped && <Huddle people={others} />}
         <Column gap="none" grow>
           <Row>
             <Text variant="heading" numberOfLines={1} grow>

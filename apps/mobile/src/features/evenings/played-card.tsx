@@ -26,7 +26,7 @@ export function PlayedCard({ evening, kudos }: { evening: PlayedEvening; kudos: 
       />
       {best.map(({ person, place }) => (
         <Row key={person.id} accessible>
-          <Text variant="label" color="muted">
+          <Text variant="label" color="muted" style={{ minWidth: space.md }}>
             {place}
           </Text>
           <Avatar person={person} size={32} />

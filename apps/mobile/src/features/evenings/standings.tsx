@@ -7,6 +7,7 @@ import { Avatar } from '@/ui/avatar';
 import { RowGroup } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useIsCramped } from '@/ui/theme';
 import { useNames } from './words';
 
 export function Standings({ evening }: { evening: EveningPage }) {
@@ -14,6 +15,7 @@ export function Standings({ evening }: { evening: EveningPage }) {
   const format = useFormat();
   const me = useMe();
   const names = useNames(evening);
+  const cramped = useIsCramped();
   const { standings } = evening;
   if (standings.length === 0) return <Text color="muted">{t('evenings.noScores')}</Text>;
   return (
@@ -24,7 +26,7 @@ export function Standings({ evening }: { evening: EveningPage }) {
             <Text variant="label" color="muted" style={styles.place}>
               {place ?? '–'}
             </Text>
-            <Avatar person={names.person(id)} size={34} />
+            {!cramped && <Avatar person={names.person(id)} size={34} />}
             <Column grow gap="none">
               <Text variant="label" weight={id === me.id ? 'extrabold' : undefined}>
                 {format.name(names.person(id))}

@@ -73,12 +73,12 @@ export function MemberScreen() {
                     ))}
                   </Column>
                 </Row>
+                {page && (
+                  <Row>
+                    <FavouriteButton id={id} favourite={page.favourite} />
+                  </Row>
+                )}
               </Card>
-            )}
-            {page && (
-              <Row>
-                <FavouriteButton id={id} favourite={page.favourite} />
-              </Row>
             )}
             <PlayerRecord memberId={id} />
           </>

@@ -5,9 +5,10 @@ import { useFormat } from '@/i18n/format';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
+import { Column, Row, useShare } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/theme';
 import { CourtBadge } from '../courts/court-badge';
 import { useDisciplineLine } from '../plans/discipline-line';
 import { EmptySeat } from './empty-seat';
@@ -19,20 +20,34 @@ export const isOn = ({ status }: Game) => status === 'open' || status === 'full'
 export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const share = useShare();
+  const scale = useTextScale();
   const levels = useLevelRange(game);
   const about = [
     useDisciplineLine()(game),
     game.category && t(`games.category.${game.category}`),
     game.openToClub ? levels : t('games.invitedOnly'),
   ];
+  // In a list, the usual case is one short button, which fits beside the seats.
+  const compact = linked && isOn(game) && !game.mine && game.actions.includes('join');
+  const state = game.scheduled ? (
+    game.freeSeats > 0 && <Badge tone="accent" label={t('matches.needsSubstitute')} />
+  ) : (
+    <CourtBadge inList={linked} free={game.freeCourts} />
+  );
   return (
     <Card>
-      <ListRow
-        prominent
-        title={format.span(game)}
-        subtitle={about.filter(Boolean).join(' · ')}
-        onPress={linked ? () => router.push(`/game/${game.id}`) : undefined}
-      />
+      <Row wrap>
+        <ListRow
+          prominent
+          title={format.span(game)}
+          subtitle={about.filter(Boolean).join(' · ')}
+          trailing={compact ? null : undefined}
+          onPress={linked ? () => router.push(`/game/${game.id}`) : undefined}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: 190 * scale }}
+        />
+        {compact && state}
+      </Row>
       {game.mine === 'invited' && (
         <Text>{t('games.invitesYou', { name: format.name(game.host) })}</Text>
       )}
@@ -43,14 +58,17 @@ export function GameCard({ game, linked }: { game: Game; linked?: boolean }) {
       {game.note ? <Text>{`“${game.note}”`}</Text> : null}
       {isOn(game) && (
         <>
-          <Row wrap gap="xs" justify="space-between">
+          <Row wrap gap="md" justify="space-between">
             <Seats game={game} />
-            {!game.scheduled && <CourtBadge inList={linked} free={game.freeCourts} />}
-            {game.scheduled && game.freeSeats > 0 && (
-              <Badge tone="accent" label={t('matches.needsSubstitute')} />
+            {compact ? (
+              <Column gap="sm" style={share}>
+                <JoinButtons game={game} />
+              </Column>
+            ) : (
+              state
             )}
           </Row>
-          <JoinButtons game={game} />
+          {!compact && <JoinButtons game={game} />}
         </>
       )}
     </Card>
@@ -65,7 +83,7 @@ function Seats({ game: { players, invited, freeSeats } }: { game: Game }) {
     ', ',
   );
   return (
-    <Row gap="xs" accessible role="img" aria-label={label}>
+    <Row wrap gap="xs" accessible role="img" aria-label={label} style={{ flexShrink: 1 }}>
       {players.map((person) => (
         <Avatar key={person.id} person={person} size={SEAT} />
       ))}

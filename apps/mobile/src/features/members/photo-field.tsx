@@ -27,7 +27,7 @@ export function PhotoField() {
   }
 
   return (
-    <Row gap="md">
+    <Row wrap gap="md">
       <Avatar person={me} size={72} />
       <Button
         grow

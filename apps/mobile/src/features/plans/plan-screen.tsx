@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Query } from '@/client/query';
 import { Badge } from '@/ui/badge';
-import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
-import { useIsNarrow } from '@/ui/theme';
 
 type Props<Plan> = {
   title: string;
@@ -16,17 +14,9 @@ type Props<Plan> = {
 
 /** One thing from the Agenda on a screen of its own: a challenge, an open game or a match. */
 export function PlanScreen<Plan>({ title, query, status, footer, children }: Props<Plan>) {
-  const narrow = useIsNarrow();
   const badge = status && <Badge tone={status.good ? 'good' : 'neutral'} label={status.label} />;
   return (
-    <Screen
-      title={title}
-      back="/agenda"
-      onRefresh={query.refresh}
-      action={!narrow && badge}
-      footer={footer}
-    >
-      {narrow && badge && <Row>{badge}</Row>}
+    <Screen title={title} back="/agenda" onRefresh={query.refresh} action={badge} footer={footer}>
       <Loaded query={query}>{children}</Loaded>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useIsCramped } from '@/ui/theme';
 import { RatingGraph } from './rating-graph';
 import { TierProgress } from './tier-progress';
 
@@ -15,10 +16,11 @@ export function PlaceCard({ place, onShow }: { place: Place; onShow?: () => void
   const { t } = useTranslation();
   const format = useFormat();
   const { position, of, rating, ranking } = place;
+  const cramped = useIsCramped();
   const who = ranking === 'duo' ? t('ratings.yourDuo') : t('app.you');
   return (
     <Card brand testID="own-place">
-      <Row gap="lg">
+      <Row wrap={cramped} gap="lg">
         <Column gap="none" style={{ flexShrink: 1 }}>
           <Text variant="caption">
             {who} · {position ? t('ratings.position', { position, of }) : t('ratings.noResultYet')}

@@ -40,7 +40,7 @@ export function Stakes({ own, other, ...which }: Props) {
   );
   return (
     <Card brand>
-      <Row justify="center" gap="md">
+      <Row wrap={stacked} justify="center" gap="md">
         <FaceLinks players={own} />
         {stacked ? (
           <Text variant="caption" maxFontSizeMultiplier={1}>

@@ -8,7 +8,7 @@ import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
-import { FIXED_TEXT_SCALE, radius, useColors, useIsNarrow } from '@/ui/theme';
+import { FIXED_TEXT_SCALE, radius, useColors, useIsCramped, useIsNarrow } from '@/ui/theme';
 import type { Draft } from './score-draft';
 import { playersOn } from './viewpoint';
 import { useResultWords } from './words';
@@ -26,6 +26,9 @@ export function ScoreCells({ match, ownSide, draft, faultySet, onPick }: Props) 
   const colors = useColors();
   const words = useResultWords();
   const narrow = useIsNarrow();
+  // The names then stand above their cells, which share the whole width.
+  const cramped = useIsCramped();
+  const width = cramped ? { flex: 1 } : { width: CELL };
   const { format } = draft;
   const titles = Array.from({ length: maxSets(format) }, (_, set) =>
     isMatchTiebreak(format, set)
@@ -46,6 +49,7 @@ export function ScoreCells({ match, ownSide, draft, faultySet, onPick }: Props) 
         onPress={() => onPick(cell)}
         style={[
           styles.cell,
+          width,
           { borderColor: colors.outline },
           active && {
             borderWidth: 3,
@@ -66,14 +70,26 @@ export function ScoreCells({ match, ownSide, draft, faultySet, onPick }: Props) 
     <Card>
       <Row aria-hidden gap="xs" justify="flex-end">
         {titles.map((title) => (
-          <Text key={title} variant="caption" center maxFontSizeMultiplier={1} style={styles.title}>
+          <Text
+            key={title}
+            variant="caption"
+            center
+            maxFontSizeMultiplier={1}
+            style={[styles.title, width]}
+          >
             {title}
           </Text>
         ))}
       </Row>
       {[ownSide, otherSide(ownSide)].map((side) => (
-        <Row key={side} gap="xs" role="radiogroup" aria-label={words.team(match, side)}>
-          <Row grow>
+        <Row
+          wrap={cramped}
+          key={side}
+          gap="xs"
+          role="radiogroup"
+          aria-label={words.team(match, side)}
+        >
+          <Row style={cramped ? { width: '100%' } : { flex: 1 }}>
             {!narrow && <Faces players={playersOn(match, side)} size={32} />}
             <Text variant="label" grow maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
               {words.team(match, side)}
@@ -89,9 +105,8 @@ export function ScoreCells({ match, ownSide, draft, faultySet, onPick }: Props) 
 const CELL = 52;
 
 const styles = StyleSheet.create({
-  title: { width: CELL, fontSize: 12 },
+  title: { fontSize: 12 },
   cell: {
-    width: CELL,
     height: CELL,
     borderWidth: 1,
     borderRadius: radius.button,

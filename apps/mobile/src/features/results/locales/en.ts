@@ -146,7 +146,7 @@ export const en = {
     noneHint: 'When players disagree on a result, both versions appear here.',
     corrected: 'The score has been corrected since, and the other side has not answered yet.',
     uphold: 'Uphold',
-    upholdOf: "Uphold {{name}}'s score: {{score}}",
+    upholdOf: "Uphold {{name}}'s score:\n{{score}}",
     upholdHint: 'This score becomes the result, and the players are told.',
     void: 'Void',
     voidTitle: 'Void this result?',

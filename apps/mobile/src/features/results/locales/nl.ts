@@ -152,7 +152,7 @@ export const nl: typeof en = {
     noneHint: 'Zijn spelers het oneens over een uitslag, dan zie je hier beide versies.',
     corrected: 'De uitslag is daarna verbeterd; de tegenpartij heeft nog niet gereageerd.',
     uphold: 'Toekennen',
-    upholdOf: 'Uitslag van {{name}} toekennen: {{score}}',
+    upholdOf: 'Uitslag van {{name}} toekennen:\n{{score}}',
     upholdHint: 'Dit wordt de uitslag, en de spelers krijgen bericht.',
     void: 'Schrappen',
     voidTitle: 'Deze uitslag schrappen?',
