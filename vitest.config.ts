@@ -3,7 +3,12 @@ import { defineConfig } from 'vitest/config';
 const SERVER = 'apps/server/src';
 
 // Test files share their worker's modules, so the server and Postgres's WebAssembly load once.
-const shared = { isolate: false, testTimeout: 120_000, hookTimeout: 120_000 };
+const shared = {
+  isolate: false,
+  setupFiles: `${SERVER}/platform/jitless.ts`,
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+};
 
 function onDatabase(name: string, exclude: string) {
   return {

@@ -23,3 +23,17 @@ test('undeclared keys go at every depth', () => {
 test('a reply that is not what the contract says does not leave', () => {
   expect(validate(replyWith({ name: { first: 'Sanne' } }))).toHaveProperty('issues');
 });
+
+test('of a union, only the keys of the branch that fits leave', () => {
+  const Verdict = type.or(
+    { status: "'open' | 'closed'" },
+    { status: "'taken'", by: Named },
+    { status: "'several'", names: 'string[]' },
+  );
+  const check = stripping(Verdict)['~standard'].validate;
+  const known = { by: { name: 'Sanne', email: 's@example.org' }, names: ['Sanne'] };
+  expect(check({ ...known, status: 'open' })).toStrictEqual({ value: { status: 'open' } });
+  expect(check({ ...known, status: 'taken' })).toStrictEqual({
+    value: { status: 'taken', by: { name: 'Sanne' } },
+  });
+});
