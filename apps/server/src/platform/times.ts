@@ -24,3 +24,6 @@ export const toMoment = (zone: string, times: Times) => ({
 
 export const sameTimes = (one: Times, other: Times) =>
   +one.startsAt === +other.startsAt && +one.endsAt === +other.endsAt;
+
+export const timesOverlap = (one: Times, other: Times) =>
+  one.startsAt < other.endsAt && other.startsAt < one.endsAt;

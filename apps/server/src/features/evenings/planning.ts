@@ -6,7 +6,7 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { wallTime } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
-import { changeDate } from '../series/dates';
+import { changeDates } from '../series/dates';
 import { dateOn, makeDates } from '../series/making';
 import { changeSeries, startSeries } from '../series/planning';
 import { readDate, readSeries } from '../series/series';
@@ -101,5 +101,6 @@ export async function setCourts(scope: MemberScope, id: string, given: Courts): 
   const courts = countCourts(given);
   if ((await courtsAmong(scope, sport, courts.courtIds)).length < courts.courtIds.length)
     throw notFound();
-  await changeDate(...(await dateToOrganise(scope, id)), courts);
+  const [, , series, before] = await dateToOrganise(scope, id);
+  await changeDates(scope, eveningKind, series, [{ before, columns: courts }]);
 }

@@ -7,9 +7,10 @@ import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { type ClubScope, inClub } from '../../platform/database/scopes';
 import { defineJob } from '../../platform/jobs/job';
+import { sameTimes } from '../../platform/times';
 import { isOccupied } from '../matches/occupied';
 import { dateMaker } from '../series/making';
-import type { SeriesDate, SeriesKind } from '../series/series';
+import { type SeriesDate, type SeriesKind, among } from '../series/series';
 import { suitsGender } from './actions';
 import { type EveningRow, readEvening } from './evening';
 import { readPlayers } from './night';
@@ -92,6 +93,10 @@ function queueSteps(scope: ClubScope, { id, startsAt, endsAt }: SeriesDate, firs
 
 const PLAN = sql.raw('style, points_total, round_minutes, category, singles');
 
+/** For a row, `dated`, that belongs to a date. */
+const notYetDrawn = (dates: SeriesDate[]) => sql`${among(dates, 'gameId')}
+  and not exists (select from evening_round where game_id = dated.game_id)`;
+
 export const eveningKind: SeriesKind = {
   name: 'evening',
   blocksCourts: true,
@@ -124,22 +129,18 @@ export const eveningKind: SeriesKind = {
     for (const date of dates) queueSteps(scope, date, date.id === firstId ? +now : undefined);
   },
 
-  async changed(scope, series, date, before) {
+  async changed(scope, series, changes) {
     const { db } = scope;
     // A date from before the plan's first keeps the way of playing that it had.
-    if (date.seriesDate && date.seriesDate >= series.firstDate)
-      await sql`
-      update evening set (${PLAN}) = (select ${PLAN} from evening_plan where series_id = evening.series_id)
-      where game_id = ${date.id} and not exists (select from evening_round where game_id = ${date.id})`.execute(
-        db,
-      );
-    if (+date.startsAt === +before.startsAt && +date.endsAt === +before.endsAt) return;
-    await sql`
-      delete from attendance
-      where game_id = ${date.id} and not exists (select from evening_round where game_id = ${date.id})`.execute(
-      db,
+    const planned = changes.flatMap(({ date }) =>
+      date.seriesDate && date.seriesDate >= series.firstDate ? date : [],
     );
-    queueSteps(scope, date);
+    await sql`
+      update evening dated set (${PLAN}) = (select ${PLAN} from evening_plan where series_id = dated.series_id)
+      where ${notYetDrawn(planned)}`.execute(db);
+    const moved = changes.flatMap(({ date, before }) => (sameTimes(date, before) ? [] : date));
+    await sql`delete from attendance dated where ${notYetDrawn(moved)}`.execute(db);
+    for (const date of moved) queueSteps(scope, date);
   },
 };
 

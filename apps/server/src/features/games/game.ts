@@ -7,7 +7,7 @@ import { type InferResult, type Selectable, sql } from 'kysely';
 import type { DB } from '../../platform/database/schema.generated';
 import type { ClubScope } from '../../platform/database/scopes';
 import { notFound } from '../../platform/refusal';
-import { personIn } from '../clubs/people';
+import { asPerson } from '../clubs/people';
 
 type StoredState = DB['gameSeat']['state'];
 type State = Exclude<StoredState, 'matched'>;
@@ -41,10 +41,10 @@ export const selectGames = ({ db }: ClubScope) =>
     .select(
       sql<Seat[]>`to_json(array(
         select json_build_object(
-          'person', ${personIn('seat.memberId')}, 'state', ${seatState}, 'side', side, 'since', since,
+          'person', ${asPerson}, 'state', ${seatState}, 'side', side, 'since', since,
           'gender', gender, 'guestOf', guest_of)
         from game_seat seat,
-          lateral (select gender, guest_of from member where id = seat.member_id limit 1) seated
+          lateral (select * from member where id = seat.member_id limit 1) person
         where game_id = game.id order by turn))`.as('seats'),
     );
 
@@ -100,17 +100,31 @@ export const takesPlayers = (game: GameRow, now: Date) =>
 export const seatIn = ({ id, matchId, startsAt, endsAt }: GameRow) =>
   ({ kind: 'seat', planId: matchId ?? id, startsAt, endsAt }) as const;
 
-export async function setSeats(
-  { db, now }: ClubScope,
+export const setSeats = (
+  scope: ClubScope,
   gameId: string,
   memberIds: string[],
   state: StoredState,
   side: Side | null = null,
+) =>
+  setSeatsInGames(
+    scope,
+    memberIds.map((memberId) => ({ gameId, memberId })),
+    state,
+    side,
+  );
+
+export async function setSeatsInGames(
+  { db, now }: ClubScope,
+  seats: { gameId: string; memberId: string }[],
+  state: StoredState,
+  side: Side | null = null,
 ): Promise<void> {
-  if (memberIds.length === 0) return;
+  if (seats.length === 0) return;
   await sql`
     insert into game_seat (game_id, member_id, state, side, since, told_at)
-    select ${gameId}, unnest(${memberIds}::uuid[]), ${state}, ${side}, ${now}, ${state === 'told' ? now : null}
+    select seat.*, ${state}, ${side}, ${now}, ${state === 'told' ? now : null}
+    from json_to_recordset(${JSON.stringify(seats)}) as seat ("gameId" uuid, "memberId" uuid)
     on conflict (club_id, game_id, member_id)
       do update set state = excluded.state, since = excluded.since, turn = excluded.turn,
         side = coalesce(excluded.side, game_seat.side)`.execute(db);

@@ -7,6 +7,7 @@ import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { type ClubScope, inClub } from '../../platform/database/scopes';
 import { defineJob } from '../../platform/jobs/job';
+import { type Times, timesOverlap } from '../../platform/times';
 import { scheduleMatch } from '../matches/life/schedule';
 import { bestFitting, tellNextFew } from './calling';
 import {
@@ -78,24 +79,29 @@ async function makeMatch(scope: ClubScope, game: GameRow, players: string[]): Pr
   tell(scope, game, 'full', players, matchId);
 }
 
-/** These members have just become occupied by this game or match, so they leave others at its time. */
+type Plan = Times & { id: string };
+
+/** These members have just become occupied by games or matches, so they leave others at those times. */
 export async function settleGamesAround(
   scope: ClubScope,
-  plan: { id: string; startsAt: Date; endsAt: Date },
+  occupying: Plan | Plan[],
   memberIds: string[],
 ): Promise<void> {
-  const clashing = await selectGames(scope)
+  const plans = [occupying].flat();
+  if (plans.length === 0) return;
+  const theirs = await selectGames(scope)
     .clearSelect()
-    .select('id')
+    .select(['id', 'startsAt', 'endsAt'])
     .where(
       sql<boolean>`id = any (array(
         select game_id from game_seat
         where member_id = any (${memberIds}::uuid[]) and state in ('in', 'invited', 'waiting', 'asking')))`,
     )
-    .where('id', '<>', plan.id)
-    .where('startsAt', '<', plan.endsAt)
-    .where('endsAt', '>', plan.startsAt)
+    .where('endsAt', '>', new Date(Math.min(...plans.map(({ startsAt }) => +startsAt))))
     .execute();
+  const clashing = theirs.filter((game) =>
+    plans.some((plan) => plan.id !== game.id && timesOverlap(plan, game)),
+  );
   for (const { id } of clashing) await settleSeats(scope, id);
 }
 

@@ -2,9 +2,10 @@
 import type { GroupAnswer } from '@clubmatch/domain/groups';
 import { type Expression, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { setSeats } from '../games/game';
+import { timesOverlap } from '../../platform/times';
+import { setSeatsInGames } from '../games/game';
 import { settleGamesAround } from '../games/seating';
-import { isOccupied, occupiedAmong } from '../matches/occupied';
+import { isOccupied } from '../matches/occupied';
 import { isActive } from './group';
 
 export interface AnswerRow {
@@ -65,18 +66,19 @@ export async function applyAnswers(scope: ClubScope, which: Expression<boolean>)
     scope,
     sql`${which} and date.status = 'open' and date.ends_at > ${scope.now}`,
   );
-  const changes = rows.filter(({ answer, seated }) => (answer === 'in') !== seated);
-  for (const { dateId: id, startsAt, endsAt } of new Map(
-    changes.map((row) => [row.dateId, row]),
-  ).values()) {
-    const those = (seated: boolean) =>
-      changes.flatMap((row) => (row.dateId === id && row.seated === seated ? row.memberId : []));
-    await setSeats(scope, id, those(true), 'out');
-    // An earlier date in this loop may be another group's, at the same time.
-    const wish = { kind: 'seat', planId: id, startsAt, endsAt } as const;
-    const occupied = await occupiedAmong(scope, those(false), wish);
-    const coming = those(false).filter((memberId) => !occupied.includes(memberId));
-    await setSeats(scope, id, coming, 'in');
-    if (coming.length > 0) await settleGamesAround(scope, { id, startsAt, endsAt }, coming);
-  }
+  const leaving = rows.filter(({ answer, seated }) => seated && answer !== 'in');
+  const coming: AnswerRow[] = [];
+  for (const row of rows.filter(({ answer, seated }) => !seated && answer === 'in'))
+    // Two of a member's groups may play at the same time. The first one gets them.
+    if (!coming.some((taken) => taken.memberId === row.memberId && timesOverlap(taken, row)))
+      coming.push(row);
+
+  const seatOf = ({ dateId, memberId }: AnswerRow) => ({ gameId: dateId, memberId });
+  await setSeatsInGames(scope, leaving.map(seatOf), 'out');
+  await setSeatsInGames(scope, coming.map(seatOf), 'in');
+  await settleGamesAround(
+    scope,
+    coming.map((row) => ({ ...row, id: row.dateId })),
+    coming.map(({ memberId }) => memberId),
+  );
 }

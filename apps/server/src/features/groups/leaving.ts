@@ -3,7 +3,7 @@ import type { Sport } from '@clubmatch/domain/sports';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { leaveThread } from '../chat/membership';
-import { setSeats, stateOf } from '../games/game';
+import { setSeatsInGames, stateOf } from '../games/game';
 import { canMeet, shareCircle } from '../members/reach';
 import { setSeriesState } from '../series/planning';
 import { datesToCome, setOrganiser } from '../series/series';
@@ -25,9 +25,10 @@ export async function fitInCircles(scope: ClubScope, group: GroupRow, memberIds:
 
 /** For somebody who is no regular any more. A court that they have is not touched. */
 export async function leaveOpenDates(scope: ClubScope, group: GroupRow, memberId: string) {
-  for (const date of await datesToCome(scope, group))
-    if (date.status === 'open' && stateOf(date, memberId) === 'in')
-      await setSeats(scope, date.id, [memberId], 'out');
+  const seats = (await datesToCome(scope, group))
+    .filter((date) => date.status === 'open' && stateOf(date, memberId) === 'in')
+    .map(({ id }) => ({ gameId: id, memberId }));
+  await setSeatsInGames(scope, seats, 'out');
 }
 
 async function leaveAllDates(scope: ClubScope, group: GroupRow, memberId: string) {

@@ -1,11 +1,12 @@
 /** A date runs itself: it asks who is in, gives the places, fills its courts, and warns if it cannot. */
 import { asksAt, warnsAt } from '@clubmatch/domain/groups';
 import { wallTime } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
 import { type ClubScope, inClub } from '../../platform/database/scopes';
 import { defineJob } from '../../platform/jobs/job';
 import { setSeats, stateOf } from '../games/game';
 import { callOffMatch } from '../matches/life/schedule';
-import { type SeriesDate, isOff, readDate } from '../series/series';
+import { type SeriesDate, among, isOff, readDate } from '../series/series';
 import { applyAnswers, ofDates, readAnswers } from './answers';
 import { isShort, playersOn, readCourts } from './courts';
 import { askForSubstitutes } from './filling';
@@ -77,8 +78,15 @@ export const reviewGroupDate = defineJob<{ clubId: string; dateId: string }>(
     }),
 );
 
-/** Jobs that were queued for the date before find nothing to do. */
-export async function reviewDateAt(scope: ClubScope, dateId: string, time: Date): Promise<void> {
-  await scope.db.updateTable('game').set({ reviewAt: time }).where('id', '=', dateId).execute();
-  reviewGroupDate.enqueue(scope, { clubId: scope.clubId, dateId }, time);
+/** Jobs that were queued for these dates before find nothing to do. */
+export async function reviewDatesAt(scope: ClubScope, reviews: { id: string; time: Date }[]) {
+  await sql`
+    update game set review_at = time
+    from json_to_recordset(${JSON.stringify(reviews)}) as review (id uuid, time timestamptz)
+    where game.id = review.id and ${among(reviews, 'game.id')}`.execute(scope.db);
+  for (const { id, time } of reviews)
+    reviewGroupDate.enqueue(scope, { clubId: scope.clubId, dateId: id }, time);
 }
+
+const reviewDateAt = (scope: ClubScope, id: string, time: Date) =>
+  reviewDatesAt(scope, [{ id, time }]);

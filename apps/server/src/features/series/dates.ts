@@ -1,22 +1,25 @@
-/** What happens to one date of a series. */
+/** What happens to the dates of a series. Many are changed with as few queries as one. */
 import { type ClubDate, DAY, MINUTE, minutesOf } from '@clubmatch/domain/dates';
 import { LATEST_FIRST_DATE } from '@clubmatch/domain/series';
 import { instantAt } from '@clubmatch/domain/zone';
+import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
+import { sameTimes, timesOverlap } from '../../platform/times';
 import { setEntry } from '../courts/manual-bookings';
 import { idsOf, seatingOf } from '../games/game';
 import { settleSeats } from '../games/seating';
 import { raiseSeatsFreed } from '../matches/life/events';
-import { blockCourts, type dateOn } from './making';
+import { DATE_COLUMNS, blockCourts, type dateOn, givenDates } from './making';
 import { tellOfDate } from './notices';
 import {
   type Series,
   type SeriesDate,
   type SeriesKind,
+  among,
   datesToCome,
   isOff,
-  readDate,
+  readDates,
 } from './series';
 
 /** Answers with the start, which must lie within the coming year. */
@@ -34,53 +37,77 @@ export const canBeChanged = (date: SeriesDate, now: Date) => !isOff(date) && dat
 export const canBeRestored = (date: SeriesDate, now: Date) =>
   isOff(date) && date.seriesDate !== null && date.startsAt > now;
 
-async function callOff(scope: ClubScope, kind: SeriesKind, series: Series, date: SeriesDate) {
-  if (isOff(date)) return;
-  const { id } = date;
-  await scope.db.updateTable('game').set({ status: 'cancelled' }).where('id', '=', id).execute();
-  if (kind.blocksCourts) await setEntry(scope, id, null);
-  await kind.off?.(scope, series, date);
-  await raiseSeatsFreed(scope, idsOf(seatingOf(date, scope.now).players));
+const update = ({ db }: ClubScope, dates: SeriesDate[]) =>
+  db.updateTable('game').where(among(dates));
+
+const freeSeatsIn = (scope: ClubScope, dates: SeriesDate[]) =>
+  raiseSeatsFreed(scope, [
+    ...new Set(dates.flatMap((date) => idsOf(seatingOf(date, scope.now).players))),
+  ]);
+
+export const emptySeats = ({ db }: ClubScope, dates: SeriesDate[]) =>
+  db.deleteFrom('gameSeat').where(among(dates, 'gameId')).execute();
+
+async function callOff(scope: ClubScope, kind: SeriesKind, series: Series, all: SeriesDate[]) {
+  const dates = all.filter((date) => !isOff(date));
+  if (dates.length === 0) return;
+  await update(scope, dates).set({ status: 'cancelled' }).execute();
+  if (kind.blocksCourts) for (const { id } of dates) await setEntry(scope, id, null);
+  await kind.off?.(scope, series, dates);
+  await freeSeatsIn(scope, dates);
 }
 
-/** The date is off until its series resumes. Nobody is told. */
-export async function pauseDate(
+/** The dates are off until their series resumes. Nobody is told. */
+export async function pauseDates(
   scope: ClubScope,
   kind: SeriesKind,
   series: Series,
-  date: SeriesDate,
+  dates: SeriesDate[],
 ) {
-  await callOff(scope, kind, series, date);
-  await scope.db.updateTable('game').set({ paused: true }).where('id', '=', date.id).execute();
+  await callOff(scope, kind, series, dates);
+  await update(scope, dates).set({ paused: true }).execute();
 }
 
-/** The date is off, and its day is free for the series to make again. Nobody is told. */
-export async function takeOut(
+/** The dates are off, and their days are free for the series to make again. Nobody is told. */
+export async function takeOutDates(
   scope: ClubScope,
   kind: SeriesKind,
   series: Series,
-  date: SeriesDate,
+  dates: SeriesDate[],
 ) {
-  await callOff(scope, kind, series, date);
-  await scope.db.updateTable('game').set({ seriesDate: null }).where('id', '=', date.id).execute();
+  if (dates.length === 0) return;
+  await callOff(scope, kind, series, dates);
+  await update(scope, dates).set({ seriesDate: null }).execute();
 }
 
-/** Whoever has another match at the new time makes way, and the waiting list moves up. Nobody is told. */
-export async function changeDate(
+export interface DateEdit {
+  before: SeriesDate;
+  columns: Partial<ReturnType<typeof dateOn>>;
+}
+
+/** Whoever has another match at a new time makes way, and the waiting lists move up. Nobody is told. */
+export async function changeDates(
   scope: ClubScope,
   kind: SeriesKind,
   series: Series,
-  before: SeriesDate,
-  columns: Partial<ReturnType<typeof dateOn>>,
-): Promise<SeriesDate> {
-  await scope.db.updateTable('game').set(columns).where('id', '=', before.id).execute();
-  const date = await readDate(scope, kind, before.id);
-  await blockCourts(scope, kind, series, date);
-  await kind.changed?.(scope, series, date, before);
-  await settleSeats(scope, date.id);
-  if (+date.startsAt !== +before.startsAt || +date.endsAt !== +before.endsAt)
-    await raiseSeatsFreed(scope, idsOf(seatingOf(before, scope.now).players));
-  return date;
+  edits: DateEdit[],
+): Promise<void> {
+  const changes = edits.map(({ before, columns }) => ({ before, date: { ...before, ...columns } }));
+  const dates = changes.map(({ date }) => date);
+  await sql`
+    update game set (${DATE_COLUMNS}) = ("startsAt", "endsAt", given.places, given.courts, "courtIds",
+                                         "lowestLevel", "highestLevel", given.rated)
+    from ${givenDates(dates)} where game.id = given.id and ${among(dates, 'game.id')}`.execute(
+    scope.db,
+  );
+  for (const date of dates) await blockCourts(scope, kind, series, date);
+  await kind.changed?.(scope, series, changes);
+  for (const { date, before } of changes)
+    if (!sameTimes(date, before) || date.places !== before.places) await settleSeats(scope, date.id);
+  await freeSeatsIn(
+    scope,
+    changes.flatMap(({ date, before }) => (sameTimes(date, before) ? [] : before)),
+  );
 }
 
 export async function skipDate(
@@ -91,22 +118,23 @@ export async function skipDate(
 ) {
   if (isOff(date)) return;
   if (!canBeChanged(date, scope.now)) throw new Refusal('date_closed');
-  await callOff(scope, kind, series, date);
+  await callOff(scope, kind, series, [date]);
   if (date.status === 'open') tellOfDate(scope, date, 'skipped');
 }
 
-/** It comes back with empty seats, since people may have made other plans. Nobody is told. */
-export async function reopenDate(scope: ClubScope, kind: SeriesKind, series: Series, id: string) {
-  const { db } = scope;
-  await db.deleteFrom('gameSeat').where('gameId', '=', id).execute();
-  await db
-    .updateTable('game')
-    .set({ status: 'open', paused: false })
-    .where('id', '=', id)
-    .execute();
-  const date = await readDate(scope, kind, id);
-  await blockCourts(scope, kind, series, date);
-  await kind.made?.(scope, series, [date]);
+/** They come back with empty seats, since people may have made other plans. Nobody is told. */
+export async function reopenDates(
+  scope: ClubScope,
+  kind: SeriesKind,
+  series: Series,
+  off: SeriesDate[],
+) {
+  if (off.length === 0) return;
+  await emptySeats(scope, off);
+  await update(scope, off).set({ status: 'open', paused: false }).execute();
+  const dates = await readDates(scope, kind, off);
+  for (const date of dates) await blockCourts(scope, kind, series, date);
+  await kind.made?.(scope, series, dates);
 }
 
 async function requireNoOverlap(
@@ -115,7 +143,7 @@ async function requireNoOverlap(
   { id, startsAt, endsAt }: Pick<SeriesDate, 'id' | 'startsAt' | 'endsAt'>,
 ) {
   const others = (await datesToCome(scope, series)).filter((other) => other.id !== id);
-  if (others.some((other) => !isOff(other) && other.startsAt < endsAt && other.endsAt > startsAt))
+  if (others.some((other) => !isOff(other) && timesOverlap(other, { startsAt, endsAt })))
     throw new Refusal('date_overlaps');
 }
 
@@ -129,7 +157,7 @@ export async function restoreDate(
   if (series.state !== 'running' || !canBeRestored(skipped, scope.now))
     throw new Refusal('date_closed');
   await requireNoOverlap(scope, series, skipped);
-  await reopenDate(scope, kind, series, skipped.id);
+  await reopenDates(scope, kind, series, [skipped]);
   tellOfDate(scope, skipped, 'restored');
 }
 
@@ -149,6 +177,7 @@ export async function moveDate(
   await requireNoOverlap(scope, series, { id: date.id, startsAt, endsAt });
   // A court that was booked for the usual time is not booked for this one.
   const courtIds = kind.blocksCourts ? date.courtIds : [];
-  const moved = await changeDate(scope, kind, series, date, { startsAt, endsAt, courtIds });
-  if (date.status === 'open') tellOfDate(scope, moved, 'moved');
+  const columns = { startsAt, endsAt, courtIds };
+  await changeDates(scope, kind, series, [{ before: date, columns }]);
+  if (date.status === 'open') tellOfDate(scope, { ...date, ...columns }, 'moved');
 }

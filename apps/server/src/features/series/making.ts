@@ -13,8 +13,8 @@ import {
   type SeriesDate,
   type SeriesKind,
   isOff,
+  readDates,
   readSeries,
-  selectDates,
 } from './series';
 
 /** The columns of the series' date on this day. It keeps its time on the club's clock. */
@@ -24,6 +24,16 @@ export function dateOn({ zone }: ClubScope, series: Series, day: ClubDate) {
   const times = { startsAt: new Date(start), endsAt: new Date(start + series.minutes * MINUTE) };
   return { ...times, places, courts, courtIds, lowestLevel, highestLevel, rated };
 }
+
+export type PlannedDate = ReturnType<typeof dateOn> & Pick<SeriesDate, 'id' | 'seriesDate'>;
+
+export const DATE_COLUMNS = sql`starts_at, ends_at, places, courts, court_ids, lowest_level, highest_level, rated`;
+
+/** These dates as the table `given`: their id, their day, and then the `DATE_COLUMNS`. */
+export const givenDates = (dates: PlannedDate[]) =>
+  sql`json_to_recordset(${JSON.stringify(dates)}) as given (
+    id uuid, "seriesDate" date, "startsAt" timestamptz, "endsAt" timestamptz, places integer, courts integer,
+    "courtIds" uuid[], "lowestLevel" float8, "highestLevel" float8, rated boolean)`;
 
 /** Books a date's courts under the series' name, in place of what it had booked, unless it is off. */
 export async function blockCourts(
@@ -50,28 +60,16 @@ export async function makeDates(scope: ClubScope, kind: SeriesKind, id: string):
   if (series.state === 'ended' || rows.length === 0) return;
 
   const paused = series.state === 'paused';
-  const shared = {
-    paused,
-    status: paused ? ('cancelled' as const) : ('open' as const),
-    seriesId: id,
-    seriesKind: kind.name,
-    sport,
-    format,
-    hostId,
-    reviewAt: now,
-    openToClub: false,
-  };
-  const made = await db
-    .insertInto('game')
-    .values(rows.map((row) => ({ ...row, ...shared })))
-    .onConflict((conflict) => conflict.constraint('one_game_a_date').doNothing())
-    .returning('id')
-    .execute();
+  const status = paused ? 'cancelled' : 'open';
+  // The rows are one value, so that the statement is the same for any number of dates.
+  const { rows: made } = await sql<{ id: string }>`
+    insert into game (id, series_date, ${DATE_COLUMNS}, series_id, series_kind, sport, format, host_id,
+                      paused, status, review_at, open_to_club)
+    select given.*, ${id}, ${kind.name}, ${sport}, ${format}, ${hostId}, ${paused}, ${status}, ${now}, false
+    from ${givenDates(rows)}
+    on conflict on constraint one_game_a_date do nothing returning id`.execute(db);
   if (made.length === 0) return;
-  const dates = await selectDates(scope, kind)
-    .where(sql<boolean>`id = any (${made.map((date) => date.id)}::uuid[])`)
-    .orderBy('startsAt')
-    .execute();
+  const dates = await readDates(scope, kind, made);
   for (const date of dates) await blockCourts(scope, kind, series, date);
   await kind.made?.(scope, series, dates);
 }

@@ -8,9 +8,17 @@ import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
+import { sameTimes } from '../../platform/times';
 import { openThread, setThreadSubject } from '../chat/threads';
 import { requireFormat } from '../matches/offers';
-import { changeDate, pauseDate, reopenDate, requireSlot, takeOut } from './dates';
+import {
+  type DateEdit,
+  changeDates,
+  pauseDates,
+  reopenDates,
+  requireSlot,
+  takeOutDates,
+} from './dates';
 import { blockCourts, dateOn, makeDates } from './making';
 import { tellOfSeries } from './notices';
 import {
@@ -81,11 +89,6 @@ async function datesToChange(scope: ClubScope, kind: SeriesKind, series: Series)
   return (await datesToCome(scope, series)).filter(({ id }) => !begun.includes(id));
 }
 
-type Times = Pick<SeriesDate, 'startsAt' | 'endsAt'>;
-
-const sameTime = (one: Times, other: Times) =>
-  +one.startsAt === +other.startsAt && +one.endsAt === +other.endsAt;
-
 /** A date's columns under the series' plan. Unless the time is new, a date that was moved stays so. */
 function replan(
   scope: ClubScope,
@@ -95,7 +98,7 @@ function replan(
   newTime: boolean,
 ) {
   const planned = dateOn(scope, series, date.seriesDate as ClubDate);
-  if (newTime || sameTime(planned, date)) return planned;
+  if (newTime || sameTimes(planned, date)) return planned;
   const courtIds = kind.blocksCourts ? planned.courtIds : [];
   return { ...planned, startsAt: date.startsAt, endsAt: date.endsAt, courtIds };
 }
@@ -127,20 +130,24 @@ export async function changeSeries(
   const since = from < plan.firstDate ? from : plan.firstDate;
 
   const upset = [];
+  const dropped = [];
+  const edits: DateEdit[] = [];
   for (const date of await datesToChange(scope, kind, series)) {
     const day = date.seriesDate as ClubDate;
     if (day >= since && !fallsOn(series, day)) {
-      await takeOut(scope, kind, series, date);
+      dropped.push(date);
       if (!isOff(date)) upset.push(date);
     } else if (day < since) {
       await blockCourts(scope, kind, series, date);
     } else {
       // A date before the earlier plan began still has the time of the plan before that.
       const columns = replan(scope, kind, series, date, newTime || day < before.firstDate);
-      await changeDate(scope, kind, series, date, columns);
-      if (!isOff(date) && !sameTime(columns, date)) upset.push(date);
+      edits.push({ before: date, columns });
+      if (!isOff(date) && !sameTimes(columns, date)) upset.push(date);
     }
   }
+  await takeOutDates(scope, kind, series, dropped);
+  await changeDates(scope, kind, series, edits);
   await makeDates(scope, kind, id);
   const { startsAt } = dateOn(scope, series, series.firstDate);
   if (upset.length > 0) await tellOfSeries(scope, series, 'changed', upset, startsAt);
@@ -159,9 +166,8 @@ export async function setSeriesState(
   const dates = (await datesToChange(scope, kind, series)).filter((date) =>
     state === 'running' ? date.paused : !isOff(date),
   );
-  for (const date of dates)
-    if (state === 'running') await reopenDate(scope, kind, series, date.id);
-    else await (state === 'paused' ? pauseDate : takeOut)(scope, kind, series, date);
+  const apply = { running: reopenDates, paused: pauseDates, ended: takeOutDates }[state];
+  await apply(scope, kind, series, dates);
   await makeDates(scope, kind, series.id);
   await tellOfSeries(scope, series, state, dates);
 }

@@ -27,6 +27,11 @@ export type SeriesDate = GameRow & {
   courtIds: string[];
 };
 
+export interface DateChange {
+  date: SeriesDate;
+  before: SeriesDate;
+}
+
 /** What one kind of series does by itself. Each step is part of the transaction that causes it. */
 export interface SeriesKind {
   name: Series['kind'];
@@ -36,10 +41,10 @@ export interface SeriesKind {
   begun?(scope: ClubScope, series: Series): Promise<string[]>;
   /** These dates are new or were brought back, and nobody has a seat in them yet. */
   made?(scope: ClubScope, series: Series, dates: SeriesDate[]): Promise<void>;
-  /** A date has another time or other courts. Its seats are as they were. */
-  changed?(scope: ClubScope, series: Series, date: SeriesDate, before: SeriesDate): Promise<void>;
-  /** A date was skipped, or is no longer part of the series. It is given as it was. */
-  off?(scope: ClubScope, series: Series, date: SeriesDate): Promise<void>;
+  /** These dates may have another time or other courts. Their seats are as they were. */
+  changed?(scope: ClubScope, series: Series, changes: DateChange[]): Promise<void>;
+  /** These dates were skipped, or are no longer part of the series. They are given as they were. */
+  off?(scope: ClubScope, series: Series, dates: SeriesDate[]): Promise<void>;
 }
 
 export const readSeries = (
@@ -68,6 +73,18 @@ export const readDate = (
   id: string,
 ): Promise<SeriesDate> =>
   selectDates(scope, kind).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+/** Whether a column holds the id of one of these games. */
+export const among = (games: { id: string }[], column = 'id') =>
+  sql<boolean>`${sql.ref(column)} = any (${games.map(({ id }) => id)}::uuid[])`;
+
+/** These dates as they stand now, the soonest first. */
+export const readDates = (
+  scope: ClubScope,
+  kind: Pick<SeriesKind, 'name'>,
+  dates: { id: string }[],
+): Promise<SeriesDate[]> =>
+  selectDates(scope, kind).where(among(dates)).orderBy('startsAt').execute();
 
 /** Those that have not begun, skipped ones included, the soonest first. */
 export const datesToCome = (scope: ClubScope, series: Series): Promise<SeriesDate[]> =>
