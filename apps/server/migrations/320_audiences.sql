@@ -115,10 +115,10 @@ end $$;
 
 -- The members of the group to which a date, or one of its courts, belongs.
 create function group_behind(club uuid, asking uuid) returns uuid[] language plpgsql stable as $$
+declare
+  own_date uuid := coalesce((select date_id from game where club_id = club and id = asking), asking);
 begin
-  return members_of_group(club, (
-    select series_id from game where club_id = club and id = coalesce(
-      (select date_id from game where club_id = club and id = asking), asking)));
+  return members_of_group(club, (select series_id from game where club_id = club and id = own_date));
 end $$;
 
 create function group_behind_match(club uuid, played uuid) returns uuid[] language plpgsql stable as $$

@@ -75,7 +75,7 @@ export async function endImpossibleGames(
   const games = await selectGames(scope)
     .where('endsAt', '>', scope.now)
     .where(
-      sql<boolean>`(select true from game_seat where game_id = game.id and member_id = ${memberId})`,
+      sql<boolean>`id = any (array(select game_id from game_seat where member_id = ${memberId}))`,
     )
     .execute();
   for (const game of games.filter((each) => takesPlayers(each, scope.now))) {

@@ -106,9 +106,9 @@ async function readByEitherId(scope: MemberScope, id: string) {
   const isNext = sql`(game.status = 'open' and ${notEnded(scope)})`;
   return visibleEvenings(scope)
     .where(
-      sql<boolean>`game.id = coalesce((
+      sql<boolean>`game.id = (select coalesce((
         select game_id from evening join game on game.id = game_id where evening.series_id = ${id}
-        order by ${isNext} desc, abs(extract(epoch from game.starts_at - ${scope.now})) limit 1), ${id})`,
+        order by ${isNext} desc, abs(extract(epoch from game.starts_at - ${scope.now})) limit 1), ${id}))`,
     )
     .executeTakeFirstOrThrow(notFound);
 }

@@ -78,8 +78,16 @@ export async function viewGame(scope: MemberScope, id: string): Promise<Game> {
   return game as Game;
 }
 
-const toCome = ({ now }: ClubScope) =>
-  sql<boolean>`starts_at > ${new Date(+now - LONGEST_GAME)} and status in ('open', 'full')`;
+const earliestStart = ({ now }: ClubScope) => new Date(+now - LONGEST_GAME);
+
+const toCome = (scope: ClubScope) =>
+  sql<boolean>`starts_at > ${earliestStart(scope)} and status in ('open', 'full')`;
+
+/** A game that is a match has no start of its own, so `toCome` alone would read all that were ever played. */
+const foundByStart = (scope: ClubScope) => sql<boolean>`game.id = any (array(
+  select id from game where starts_at > ${earliestStart(scope)} and series_id is null
+  union all
+  select (select id from game where match_id = match.id) from match where starts_at > ${earliestStart(scope)}))`;
 
 /** A game that is a match already stands in its players' Agenda as that match, and a group shows who sits out. */
 const isStillAGame = ({ now, memberId }: MemberScope, game: VisibleGame) =>
@@ -91,6 +99,7 @@ type Which = { sport: Sport; format: Format; levels?: 'own' | 'other'; cursor?: 
 
 const gamesToCome = (scope: MemberScope, { sport, format }: Which) =>
   visibleGames(scope)
+    .where(foundByStart(scope))
     .where(toCome(scope))
     .where('sport', '=', sport)
     .where('format', '=', format)

@@ -24,12 +24,14 @@ export function isOccupied(
     planId = null,
   }: Wish<Expression<unknown> | string, Expression<unknown> | Date>,
 ): RawBuilder<boolean> {
-  // No plan lasts a day. Saying so keeps the search away from the member's history.
+  // No plan lasts a day. Saying so keeps the search away from history and from later weeks.
+  // "offset 0" keeps the planner from reading all the club's plans before it picks this member's.
   return sql`exists (
     select from occupation taken
     where taken.member_id = ${memberId} and ${OBSTACLES[kind]} and plan_id is distinct from ${planId}
       and taken.starts_at > ${startsAt}::timestamptz - interval '1 day'
-      and taken.starts_at < ${endsAt} and taken.ends_at > ${startsAt})`;
+      and taken.ends_at < ${endsAt}::timestamptz + interval '1 day'
+      and taken.starts_at < ${endsAt} and taken.ends_at > ${startsAt} offset 0)`;
 }
 
 export async function occupiedAmong(

@@ -14,15 +14,16 @@ async function countPlay({ db, now }: ClubScope, since: Date) {
     with held as (
       select game_id from evening_round join game on game.id = game_id
       where number = 1 and starts_at >= ${since}
-    ), played as (
-      select id from match
-      where starts_at between ${since} and ${now} and status not in ('cancelled', 'not_played', 'void')
     )
     select (select count(*) from held) as evenings,
-      (select count(distinct date.series_id) from game date
-       join game court on court.date_id = date.id join played on played.id = court.match_id) as groups,
+      (select count(distinct series_id) from game date
+       where starts_at >= ${since} and series_id is not null and exists (
+         select from game court join match on match.id = court.match_id
+         where court.date_id = date.id and match.starts_at between ${since} and ${now}
+           and match.status not in ('cancelled', 'not_played', 'void') offset 0)) as groups,
       (select count(*) from (
-        select member_id from match_player where match_id = any (array(select id from played)) and not dropped_out
+        select member_id from match_player
+        where occupied and ends_at > ${since} and starts_at between ${since} and ${now}
         union select member_id from attendance join held using (game_id)) player
        where member_id not in (select id from member where guest_of is not null)) as players`.execute(
     db,
@@ -30,50 +31,58 @@ async function countPlay({ db, now }: ClubScope, since: Date) {
   return rows[0] as (typeof rows)[number];
 }
 
+/** Week 0 is everything before the first of the `starts`. */
+const weekOf = (column: string, starts: Date[]) =>
+  sql<number>`width_bucket(${sql.ref(column)}, ${starts}::timestamptz[])`.as('week');
+
+const count = sql<number>`count(*)`.as('count');
+const sum = (rows: { count: number }[]) => rows.reduce((total, row) => total + row.count, 0);
+
 async function readOverview(scope: ClubScope): Promise<Overview> {
   const { db, zone, now } = scope;
   const today = wallTime(zone, now).date;
-  const mondayOf = (week: number) => addDays(today, 7 * (week + 1 - WEEKS) - weekdayOf(today));
+  const mondayOf = (week: number) => addDays(today, 7 * (week - WEEKS) - weekdayOf(today));
   const startOf = (week: number) => new Date(instantAt(zone, mondayOf(week), 0));
+  const numbers = Array.from({ length: WEEKS }, (_, index) => index + 1);
+  const starts = [...numbers, WEEKS + 1].map(startOf);
 
-  const { listed } = await db
+  const listed = await db
     .selectFrom('listEntry')
-    .select(({ fn }) => fn.countAll<number>().as('listed'))
+    .select(count)
     .where('active', '=', true)
-    .executeTakeFirstOrThrow();
+    .execute();
   const members = await db
     .selectFrom('member')
-    .select('createdAt')
+    .select([weekOf('createdAt', starts), count])
     .where(isRegistered.$castTo<boolean>())
+    .groupBy('week')
     .execute();
-  const starts = await db
-    .selectFrom('match')
-    .select(['startsAt', ({ fn }) => fn.countAll<number>().as('matches')])
-    .where('startsAt', '>=', startOf(0))
-    .where('startsAt', '<', startOf(WEEKS))
-    .where('status', 'not in', ['cancelled', 'not_played', 'void'])
-    .groupBy('startsAt')
-    .execute();
+  const { rows: matches } = await sql<{
+    week: number | null;
+    weekday: number;
+    hour: number;
+    count: number;
+  }>`
+    select week, weekday, hour, count(*) from (
+      select ${weekOf('startsAt', starts)}, date_part('isodow', wall) - 1 as weekday, date_part('hour', wall) as hour
+      from (select starts_at, timezone(${zone}, starts_at) as wall from match
+            where starts_at >= ${startOf(1)} and starts_at < ${startOf(WEEKS + 1)}
+              and status not in ('cancelled', 'not_played', 'void') offset 0) match) played
+    group by grouping sets ((week), (weekday, hour))`.execute(db);
 
-  const weeks = Array.from({ length: WEEKS }, (_, week) => {
-    const [from, until] = [startOf(week), startOf(week + 1)];
-    return {
-      monday: mondayOf(week),
-      registered: members.filter(({ createdAt }) => createdAt < until).length,
-      matches: starts
-        .filter(({ startsAt }) => from <= startsAt && startsAt < until)
-        .reduce((sum, { matches }) => sum + matches, 0),
-    };
-  });
-  const hours = new Map<string, Overview['hours'][number]>();
-  for (const { startsAt, matches } of starts) {
-    const { date, minutes } = wallTime(zone, startsAt);
-    const [weekday, hour] = [weekdayOf(date), Math.floor(minutes / 60)];
-    const key = `${weekday} ${hour}`;
-    hours.set(key, { weekday, hour, matches: matches + (hours.get(key)?.matches ?? 0) });
-  }
-  const play = await countPlay(scope, startOf(0));
-  return { listed, registered: members.length, ...play, weeks, hours: [...hours.values()] };
+  return {
+    listed: sum(listed),
+    registered: sum(members),
+    ...(await countPlay(scope, startOf(1))),
+    weeks: numbers.map((number) => ({
+      monday: mondayOf(number),
+      registered: sum(members.filter(({ week }) => week <= number)),
+      matches: sum(matches.filter(({ week }) => week === number)),
+    })),
+    hours: matches.flatMap(({ week, weekday, hour, count }) =>
+      week === null ? { weekday, hour, matches: count } : [],
+    ),
+  };
 }
 
 export const overviewRoutes = {
