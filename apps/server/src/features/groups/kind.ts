@@ -109,7 +109,8 @@ export const groupKind: SeriesKind = {
 
     const toAskAgain = [];
     for (const { date, before } of changes)
-      if (!sameTimes(date, before) && (await followMove(scope, date, before))) toAskAgain.push(date);
+      if (!sameTimes(date, before) && (await followMove(scope, date, before)))
+        toAskAgain.push(date);
     if (toAskAgain.length === 0) return;
     await emptySeats(scope, toAskAgain);
     await startAsking(scope, group, toAskAgain);

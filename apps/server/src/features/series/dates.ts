@@ -103,7 +103,8 @@ export async function changeDates(
   for (const date of dates) await blockCourts(scope, kind, series, date);
   await kind.changed?.(scope, series, changes);
   for (const { date, before } of changes)
-    if (!sameTimes(date, before) || date.places !== before.places) await settleSeats(scope, date.id);
+    if (!sameTimes(date, before) || date.places !== before.places)
+      await settleSeats(scope, date.id);
   await freeSeatsIn(
     scope,
     changes.flatMap(({ date, before }) => (sameTimes(date, before) ? [] : before)),
