@@ -20,6 +20,7 @@ export const accountsRefusals = {
   wrong_invitation: 403,
   only_member: 409,
   password_needed: 400,
+  admin_needs_password: 403,
 } as const;
 
 /** A browser keeps its refresh token in an HttpOnly cookie; a phone gets it in the reply. */
@@ -41,6 +42,7 @@ export const OptionalPassword = type('string').pipe((typed): string | ArkErrors 
 const CurrentPassword = Password.atLeastLength(1);
 
 export const SignInForm = type({ email: Email, password: CurrentPassword });
+export const OwnerForm = SignInForm.pick('password');
 export const ChangePasswordForm = type({ password: CurrentPassword, newPassword: NewPassword });
 const NewAccount = type({
   email: Email,

@@ -1,6 +1,6 @@
 /** The part of the `accounts` routes that is about an account's clubs and its household. */
 import { type } from 'arktype';
-import { NewPassword, OwnAddressForm, Proof } from './accounts';
+import { NewPassword, OwnAddressForm, OwnerForm, Proof } from './accounts';
 import { ById, FederationNo, Id, Language } from './fields';
 import { madeFrom, memberRoute } from './route';
 
@@ -49,8 +49,8 @@ export const memberships = {
   switchClub: memberRoute(
     'PUT',
     '/account/club',
-    'Move this sign-in to another club, or to another member of the account',
-  ).input(ByClub.merge({ 'memberId?': Id })),
+    'Move this sign-in to another club, or to another member of the account. An admin takes the password',
+  ).input(ByClub.merge(OwnerForm.partial()).merge({ 'memberId?': Id })),
   leaveClub: memberRoute(
     'DELETE',
     '/account/clubs/{clubId}',
@@ -60,8 +60,8 @@ export const memberships = {
   removeMember: memberRoute(
     'DELETE',
     '/account/members/{id}',
-    'End and erase a member of the account, other than the one in use',
-  ).input(ById),
+    'End and erase a member of the account, other than the one in use. An admin takes the password',
+  ).input(ById.merge(OwnerForm.partial())),
   moveMember: memberRoute(
     'POST',
     '/account/members/{id}/account',

@@ -8,6 +8,7 @@ import { beginSignOut, finishSignOut, isLeaving } from './leaving';
 import { live } from './live';
 import { enter } from './me';
 import { outbox } from './outbox';
+import type { Input } from './routes';
 import {
   accessToken,
   endSession,
@@ -52,7 +53,7 @@ export async function resumeSession() {
 }
 
 /** Moves this sign-in to another member of the account. The outbox must have nothing left to send. */
-export async function switchMember(wanted: { clubId: string; memberId: string }) {
+export async function switchMember(wanted: Input<'accounts.switchClub'>) {
   const before = session.get();
   if (before.status !== 'signedIn') return;
   live.stop();

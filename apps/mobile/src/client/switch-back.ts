@@ -4,6 +4,9 @@
  */
 import type { Me } from '@clubmatch/contract/members';
 import { storage } from '@/platform/storage';
+import { isRefusal, Unreachable } from './failure';
+import { beginSignOut } from './leaving';
+import { endSession } from './session';
 import { send } from './transport';
 
 const KEY = 'switch-back';
@@ -26,9 +29,15 @@ export async function forgetSwitchBack() {
   await storage.remove(KEY);
 }
 
-/** It throws while the server cannot be reached. */
+/** It throws while the server cannot be reached. The way back to an admin is to sign in again. */
 export async function finishSwitchBack(token: string) {
   if (!wanted) return;
-  await send('accounts.switchClub', wanted, token);
+  await send('accounts.switchClub', wanted, token).catch(async (error: unknown) => {
+    if (!isRefusal(error, 'admin_needs_password')) throw error;
+    await beginSignOut();
+    await endSession('signed_out');
+    // Not as a refusal, which would make the outbox give up on what it was sending.
+    throw new Unreachable('The sign-in is with another member');
+  });
   await forgetSwitchBack();
 }

@@ -1,4 +1,5 @@
 /** The account's routes that reach into every feature. */
+import { actOnMember } from '../features/accounts/credentials';
 import { otherMembership } from '../features/accounts/memberships';
 import { authenticate } from '../features/accounts/passwords';
 import { inSystem } from '../platform/database/scopes';
@@ -19,9 +20,9 @@ export const accountRoutes = {
     ),
   ),
   removeMember: forSlowWork.accounts.removeMember.handler(
-    ({ context: { services, caller }, input }) =>
-      inSystem(services, async (scope) =>
-        eraseMemberships(scope, await otherMembership(scope, caller, input)),
+    ({ context: { caller, request }, input: { id, password } }) =>
+      actOnMember(caller, networkOf(request), { memberId: id, password }, async (scope) =>
+        eraseMemberships(scope, await otherMembership(scope, caller, { id })),
       ),
   ),
 

@@ -6,6 +6,8 @@ import { Unreachable } from '@/client/failure';
 import { live } from '@/client/live';
 import { enqueue } from '@/client/outbox';
 import { session } from '@/client/session';
+import { switchMember } from '@/client/sign-in';
+import { forgetSwitchBack } from '@/client/switch-back';
 import { saveFile } from '@/platform/files';
 import { refuse, renderScreen, tom } from '@/testing/render-screen';
 import { tap } from '@/testing/tap';
@@ -161,6 +163,45 @@ describe('a second club', () => {
     await screen.findByText('You are now Tom at De Lob');
     expect(session.get().me.id).toBe('tom at De Lob');
     expect(recall(key)).toBeUndefined();
+  });
+
+  test('asks for the password if the other is an admin', async () => {
+    let me = tom;
+    const switchClub = ({ password }) => {
+      if (password !== 'right') return refuse(password ? 'wrong_password' : 'admin_needs_password');
+      me = { ...tom, id: 'tom at De Lob' };
+    };
+    await renderScreen(<ClubsScreen />, {
+      api: {
+        ...account,
+        ...atLob('member'),
+        'members.me': () => me,
+        'accounts.switchClub': switchClub,
+      },
+    });
+    await tap('Switch: De Lob');
+    await screen.findByText('This is an admin');
+    await type('Password of the shared account', 'wrong');
+    await tap('Continue');
+    await screen.findByText('This is not your current password or code');
+    await type('Password of the shared account', 'right');
+    await tap('Continue');
+    await screen.findByText('You are now Tom at De Lob');
+  });
+
+  test('writes nothing as a housemate when an admin cannot switch back', async () => {
+    jest.spyOn(live, 'start').mockImplementation(() => {});
+    const hide = jest.fn();
+    const switchClub = ({ memberId }) =>
+      memberId === tom.id ? refuse('admin_needs_password') : Promise.reject(new Unreachable());
+    await renderScreen(<></>, { api: { 'accounts.switchClub': switchClub, 'safety.hide': hide } });
+    await act(async () => {
+      await expect(switchMember({ clubId: 'lob', memberId: 'child' })).rejects.toThrow();
+      await expect(call('safety.hide', { hidden: true })).rejects.toThrow(Unreachable);
+    });
+    expect(hide).not.toHaveBeenCalled();
+    expect(session.get()).toMatchObject({ status: 'signedOut' });
+    await forgetSwitchBack();
   });
 
   test('waits for what the first has yet to be sent', async () => {

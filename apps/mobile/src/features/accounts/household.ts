@@ -1,11 +1,11 @@
 import type { AccountMember } from '@clubmatch/contract/memberships';
-import { unshownFailures, useBusy } from '@/client/action';
 import { useIsOnline } from '@/client/connection';
 import { outbox } from '@/client/outbox';
 import { switchMember } from '@/client/sign-in';
 import { useStore } from '@/client/store';
 import { i18n } from '@/i18n/language';
 import { toast } from '@/ui/toast';
+import { useAdminPassword } from './admin-password';
 import { speakMembersLanguage } from './queries';
 
 export const isHousehold = (members: AccountMember[]) =>
@@ -20,19 +20,15 @@ export const labelAmong = (members: AccountMember[], member: AccountMember) =>
 
 export function useSwitch() {
   const isOnline = useIsOnline();
-  const { busy, during } = useBusy();
+  const { attempt, busy, sheet } = useAdminPassword();
   const hasUnsent = useStore(outbox.entries).some(({ refusal }) => !refusal);
 
-  /** Resolves with whether it worked. A failure becomes a toast. */
-  async function run({ clubId, id, name, clubName }: AccountMember) {
-    try {
-      await during(() => switchMember({ clubId, memberId: id }).then(speakMembersLanguage));
-    } catch (error) {
-      unshownFailures.emit(error);
-      return false;
-    }
-    if (name) toast(i18n.t('accounts.clubs.switched', { name, club: clubName }));
-    return true;
-  }
-  return { run, busy, hasUnsent, blocked: hasUnsent || !isOnline };
+  const run = ({ clubId, id, name, clubName }: AccountMember, onDone?: () => void) =>
+    attempt(async (shown) => {
+      await switchMember({ clubId, memberId: id, ...shown });
+      await speakMembersLanguage();
+      if (name) toast(i18n.t('accounts.clubs.switched', { name, club: clubName }));
+      onDone?.();
+    });
+  return { run, sheet, busy, hasUnsent, blocked: hasUnsent || !isOnline };
 }

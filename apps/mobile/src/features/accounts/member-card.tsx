@@ -11,6 +11,7 @@ import { confirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { useAdminPassword } from './admin-password';
 import { isHousehold, labelAmong, useSwitch } from './household';
 import { OwnAddressSheet } from './household-sheets';
 import { useRemoveMember } from './queries';
@@ -51,7 +52,7 @@ export function MemberCard({ member, members }: Props) {
                 {...named(t('accounts.clubs.switch'))}
                 busy={switching.busy}
                 disabled={switching.blocked}
-                onPress={async () => (await switching.run(member)) && router.dismissTo('/find')}
+                onPress={() => switching.run(member, () => router.dismissTo('/find'))}
               />
             )}
           </Row>
@@ -64,6 +65,7 @@ export function MemberCard({ member, members }: Props) {
           />
         )}
       </Card>
+      {switching.sheet}
       {moving && <OwnAddressSheet member={member} onClose={() => setMoving(false)} />}
     </>
   );
@@ -72,6 +74,7 @@ export function MemberCard({ member, members }: Props) {
 function RemoveButton({ member, members }: Props) {
   const { t } = useTranslation();
   const remove = useRemoveMember();
+  const { attempt, sheet } = useAdminPassword();
   const name = labelAmong(members, member);
   const act = isHousehold(members) ? 'accounts.household.remove' : 'accounts.clubs.leave';
   const label = t(`${act}.label`);
@@ -82,14 +85,20 @@ function RemoveButton({ member, members }: Props) {
     danger: true,
   };
   return (
-    <Button
-      grow
-      variant="secondary"
-      label={label}
-      aria-label={`${label}: ${name}`}
-      busy={remove.busy}
-      disabled={remove.blocked}
-      onPress={async () => (await confirm(question)) && remove.attempt({ id: member.id })}
-    />
+    <>
+      {' '}
+      <Button
+        grow
+        variant="secondary"
+        label={label}
+        aria-label={`${label}: ${name}`}
+        busy={remove.busy}
+        disabled={remove.blocked}
+        onPress={async () =>
+          (await confirm(question)) && attempt((shown) => remove.run({ id: member.id, ...shown }))
+        }
+      />
+      {sheet}
+    </>
   );
 }

@@ -20,12 +20,16 @@ export function WayOut() {
   if (!other)
     return <IconButton icon={LogOut} label={t('members.signOut')} onPress={signOut.run} />;
   return (
-    <Chip
-      icon={Undo2}
-      label={t('accounts.household.back')}
-      aria-label={t('accounts.household.backTo', { name: labelAmong(members, other) })}
-      disabled={switching.busy || switching.blocked}
-      onPress={() => switching.run(other)}
-    />
+    <>
+      {' '}
+      <Chip
+        icon={Undo2}
+        label={t('accounts.household.back')}
+        aria-label={t('accounts.household.backTo', { name: labelAmong(members, other) })}
+        disabled={switching.busy || switching.blocked}
+        onPress={() => switching.run(other)}
+      />
+      {switching.sheet}
+    </>
   );
 }

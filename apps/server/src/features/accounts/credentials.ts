@@ -10,7 +10,8 @@ import { defineThrottle } from '../../platform/throttle';
 import { HOUR } from '@clubmatch/domain/dates';
 import { emailChangedMail } from './mails';
 import { voidMailedLinks } from './password-reset';
-import { NO_PASSWORD, authenticate, hashPassword } from './passwords';
+import { NO_PASSWORD, authenticate, hashPassword, useUpCode } from './passwords';
+import { refuseOtherAdmin } from './shared-admins';
 import { endOtherSignIns } from './sign-ins';
 
 export type Caller = Omit<MemberScope, 'db'>;
@@ -36,6 +37,21 @@ export async function confirmPassword(
   const account = await authenticate(services, from, { email, password }, { orMailedCode: true });
   if (!account) throw new Refusal('wrong_password');
   return { ...account, email };
+}
+
+/** For work that opens or erases one of the account's members, who may be an admin. */
+export async function actOnMember(
+  caller: Caller,
+  from: string,
+  { memberId, password }: { memberId?: string; password?: string },
+  work: (scope: Scope) => Promise<void>,
+): Promise<void> {
+  const shown = password && { ...(await confirmPassword(caller, from, password)), password };
+  await inSystem(caller.services, async (scope) => {
+    if (shown) await useUpCode(scope, shown);
+    else if (memberId) await refuseOtherAdmin(scope, caller, memberId);
+    await work(scope);
+  });
 }
 
 /** Refuses if a reset has replaced the password since it was checked. */
@@ -74,11 +90,13 @@ export const mailEmailChanged = defineJob<{ accountId: string; to: string; langu
 );
 
 /** An address that was mistyped gets no code. Without a password, the sign-in is all there is to show. */
-async function withNothingToShow({ services, accountId }: Caller) {
+async function withNothingToShow(caller: Caller) {
+  const { services, accountId } = caller;
   const { email, hasPassword, emailProved } = await inSystem(services, (scope) =>
     readAccount(scope, accountId),
   );
   if (hasPassword || emailProved) throw new Refusal('wrong_password');
+  await inSystem(services, (scope) => refuseOtherAdmin(scope, caller));
   return { id: accountId, passwordHash: NO_PASSWORD, email };
 }
 

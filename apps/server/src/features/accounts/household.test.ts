@@ -51,6 +51,36 @@ test('a sign-in opens the member who was used last, and a refused switch changes
   expect(await bram.api.members.me()).toMatchObject({ name: 'Anna' });
 });
 
+test('only the password opens or deletes an admin of the household, also by way of another club', async () => {
+  const { club, anna, bram } = await couple();
+  const { federationNo } = await anna.api.accounts.clubs();
+  const other = await world.club();
+  await putOnList(other, { federationNo });
+  await anna.api.accounts.joinClub({ clubId: other.id, language: 'en' });
+  const admin = await club.member({ admin: true });
+  await admin.api.members.setAdmin({ federationNo, isAdmin: true });
+
+  const { accounts } = bram.api;
+  const annas = (await accounts.clubs()).members.filter((one) => one.federationNo === federationNo);
+  expect(annas).toHaveLength(2);
+  for (const { clubId, id } of annas) {
+    await refused(accounts.switchClub({ clubId, memberId: id }), 'admin_needs_password');
+    await refused(accounts.removeMember({ id }), 'admin_needs_password');
+  }
+  const toAnna = { clubId: club.id, memberId: anna.id };
+  await refused(accounts.switchClub({ ...toAnna, password: 'a guess' }), 'wrong_password');
+  await refused(bram.api.members.list({}), 'admins_only');
+
+  await accounts.switchClub({ ...toAnna, password: PASSWORD });
+  await accounts.switchClub({ clubId: other.id });
+  await accounts.switchClub(toAnna);
+  expect(await bram.api.members.me()).toMatchObject({ name: 'Anna', isAdmin: true });
+  await accounts.switchClub({ clubId: club.id, memberId: bram.id });
+  await refused(accounts.switchClub(toAnna), 'admin_needs_password');
+  await accounts.removeMember({ id: anna.id, password: PASSWORD });
+  await refused(anna.api.members.me(), 'signed_out');
+});
+
 test('one phone hears for both, names whom it is for, and shows who has something waiting', async () => {
   const { club, anna, bram } = await couple();
   const phone = 'ExponentPushToken[anna]';

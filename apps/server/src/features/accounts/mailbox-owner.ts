@@ -14,7 +14,8 @@ export async function markProved({ db }: Scope, accountId: string, provedEmail: 
 
 /**
  * The account with this address. Its password and sign-ins may be a stranger's, unless it was opened
- * from the mailbox before, or a club lists the address for one of its confirmed members.
+ * from the mailbox before, or a club lists the address for a member of it who showed a claim code.
+ * The club's invitation and an admin's word confirm a number, but say nothing of who reads its mail.
  */
 export const accountAt = ({ db }: Scope, email: string) =>
   db
@@ -23,7 +24,7 @@ export const accountAt = ({ db }: Scope, email: string) =>
     .select(
       sql<boolean>`(proved_email is not distinct from email and not proved_by_link_only) or exists (
         select from member join list_entry entry using (club_id, federation_no)
-        where account_id = account.id and confirmed and ended_at is null
+        where account_id = account.id and claimed_with_code and ended_at is null
           and lower(entry.email) = account.email)`.as('isOwners'),
     )
     .where('email', '=', email)

@@ -4,6 +4,7 @@ import { openMailbox } from '../../platform/mail/testing';
 import { apiAt } from '../../testing/scenario';
 import { setUpWorld } from '../../testing/world';
 import { linksIn, listAddress, press } from '../notifications/mail/testing';
+import { handOverCode } from './claim-codes';
 import { makeResetLink, resetPassword } from './password-reset';
 import { PASSWORD, putOnList, registerAs, registerInvited, signInAs } from './testing';
 
@@ -139,13 +140,45 @@ test.each([
   expect(await api.accounts.get()).toMatchObject({ hasPassword: true });
 });
 
+test('a stranger who came by the club’s link is shut out, also if the list has the address', async () => {
+  const club = await world.club();
+  const [email, federationNo] = [`${club.id}@example.org`, await putOnList(club)];
+  const stranger = await registerInvited(world, club, federationNo, { email });
+  await listAddress(club, { federationNo, email });
+  expect(await signInByMail(email)).toMatchObject({ warned: true });
+  await expect(stranger.api.accounts.get()).rejects.toEqual(refusedAs('signed_out'));
+  await expect(signInAs(world, email)).rejects.toEqual(refusedAs('wrong_credentials'));
+});
+
+test('a housemate cannot reach an admin by giving the account an address of their own', async () => {
+  const club = await world.club();
+  const email = `${club.id}@example.org`;
+  const federationNo = await putOnList(club, { isAdmin: true });
+  const { code } = await club.act((scope) => handOverCode(scope, federationNo));
+  const { api } = await registerAs(world, federationNo, { email, code, password: undefined });
+  const [clubId, language] = [club.id, 'en'];
+  await api.accounts.joinClub({ clubId, language, federationNo: await putOnList(club) });
+  const { members } = await api.accounts.clubs();
+  const [admin, housemate] = members.map(({ id }) => ({ clubId, memberId: id }));
+  await api.accounts.switchClub(housemate);
+  await expect(api.accounts.changeEmail({ email: 'child@example.org', language })).rejects.toEqual(
+    refusedAs('admin_needs_password'),
+  );
+
+  const withCode = { ...admin, password: await codeFor(email) };
+  await api.accounts.switchClub(withCode);
+  await api.accounts.switchClub(housemate);
+  await expect(api.accounts.switchClub(withCode)).rejects.toEqual(refusedAs('wrong_password'));
+});
+
 test.each(['is on the list', 'had its password reset'])(
   'an address that %s keeps its password and sign-ins',
   async (how) => {
     const club = await world.club();
     const email = `${club.id}@example.org`;
     const federationNo = await putOnList(club);
-    await registerInvited(world, club, federationNo, { email });
+    const { code } = await club.act((scope) => handOverCode(scope, federationNo));
+    await registerAs(world, federationNo, { email, code });
     if (how === 'is on the list') await listAddress(club, { federationNo, email });
     else {
       const link = await inSystem(world.services, (scope) => makeResetLink(scope, email));

@@ -11,7 +11,7 @@ import { canMail } from '../../platform/mail/mailer';
 import { handOverCode } from './claim-codes';
 import { requestClaimCode } from './claim-mail';
 import { confirmByAdmin } from './claims';
-import { changeEmail, changePassword, readAccount } from './credentials';
+import { actOnMember, changeEmail, changePassword, readAccount } from './credentials';
 import { mailSignIn, signInByMail } from './mail-sign-in';
 import { confirmSelf, joinClub, listClubs, switchMember } from './memberships';
 import { moveToOwnAccount } from './own-account';
@@ -118,8 +118,8 @@ export const accountsRoutes = {
   joinClub: own.joinClub.handler(({ context: { caller, request }, input }) =>
     joinClub(caller, networkOf(request), input),
   ),
-  switchClub: own.switchClub.handler(({ context: { services, caller }, input }) =>
-    inSystem(services, (scope) => switchMember(scope, caller, input)),
+  switchClub: own.switchClub.handler(({ context: { caller, request }, input }) =>
+    actOnMember(caller, networkOf(request), input, (scope) => switchMember(scope, caller, input)),
   ),
   moveMember: own.moveMember.handler(({ context: { caller, request }, input }) =>
     moveToOwnAccount(caller, networkOf(request), input),

@@ -83,6 +83,12 @@ export const en = {
     moveIntro:
       '{{name}} gets an account of their own and keeps everything. This account can no longer open their profile.',
     sharedPassword: 'Password of the shared account',
+    admin: {
+      title: 'This is an admin',
+      intro:
+        "An admin can see and change all of the club's members. So first show that this account is yours.",
+      submit: 'Continue',
+    },
     moved: '{{name}} now signs in with {{email}}',
     remove: {
       label: 'Delete',
@@ -189,6 +195,7 @@ export const en = {
       'This address has an account. Enter its password to add this number to it, for instance for your partner or child.',
     cannot_mail: 'No e-mail can be sent for this. Ask your club for help.',
     wrong_password: 'This is not your current password or code',
+    admin_needs_password: 'A club admin uses this account, so this takes its password or a code',
     password_needed: 'Choose a password: this server cannot e-mail you a code',
     email_in_use: 'Another account has this address',
     club_in_use: 'Switch to another member or club first',

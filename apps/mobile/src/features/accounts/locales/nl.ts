@@ -85,6 +85,12 @@ export const nl: typeof en = {
     moveIntro:
       '{{name}} krijgt een eigen account en houdt alles. Met dit account kun je dat profiel daarna niet meer openen.',
     sharedPassword: 'Wachtwoord van het gedeelde account',
+    admin: {
+      title: 'Dit is een beheerder',
+      intro:
+        'Een beheerder kan alle leden van de club zien en wijzigen. Laat daarom eerst zien dat dit account van jou is.',
+      submit: 'Doorgaan',
+    },
     moved: '{{name}} logt nu in met {{email}}',
     remove: {
       label: 'Verwijderen',
@@ -193,6 +199,8 @@ export const nl: typeof en = {
       'Dit adres heeft al een account. Vul het wachtwoord ervan in om dit nummer toe te voegen, bijvoorbeeld voor je partner of kind.',
     cannot_mail: 'Hiervoor kan geen e-mail worden verstuurd. Vraag je club om hulp.',
     wrong_password: 'Dit is niet je huidige wachtwoord of code',
+    admin_needs_password:
+      'Een clubbeheerder gebruikt dit account, dus hiervoor is het wachtwoord of een code nodig',
     password_needed: 'Kies een wachtwoord: deze server kan je geen code mailen',
     email_in_use: 'Een ander account heeft dit adres al',
     club_in_use: 'Wissel eerst naar een ander lid of een andere club',
