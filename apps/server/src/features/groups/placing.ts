@@ -5,16 +5,24 @@ import { rangeAround } from '@clubmatch/domain/games';
 import { givePlaces } from '@clubmatch/domain/group-places';
 import { sides } from '@clubmatch/domain/sports';
 import { playersIn } from '@clubmatch/domain/teams';
+import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { idsOf, seatingOf, setSeats } from '../games/game';
 import { insertGame } from '../games/hosting';
 import { settleSeats } from '../games/seating';
-import { pairsApart } from '../members/reach';
 import { type SeriesDate, readDate } from '../series/series';
 import { applyAnswers, ofDates } from './answers';
 import { GROUP, type GroupRow, joinedIn } from './group';
 import { tellOfGroupDate } from './notices';
 import { earlierRounds, readTurns } from './turns';
+
+/** Each as the one who blocks, and the other. Members of a group have no other reason to stay apart. */
+async function blocksAmong({ db }: ClubScope, ids: string[]) {
+  const { rows } = await sql<{ blockerId: string; id: string }>`
+    select blocker_id, id from block join member on federation_no = blocked_no
+    where blocker_id = any (${ids}::uuid[]) and id = any (${ids}::uuid[])`.execute(db);
+  return rows.map(({ blockerId, id }): [string, string] => [blockerId, id]);
+}
 
 async function draw(scope: ClubScope, group: GroupRow, date: SeriesDate) {
   const inIds = idsOf(seatingOf(date, scope.now).players);
@@ -25,7 +33,7 @@ async function draw(scope: ClubScope, group: GroupRow, date: SeriesDate) {
       .map(turnsOf),
     format: date.format,
     courts: date.courts,
-    apart: await pairsApart(scope, inIds),
+    apart: await blocksAmong(scope, inIds),
     earlier: await earlierRounds(scope, group, date.startsAt),
     seed: Math.floor(+date.startsAt / 1000),
   });
@@ -39,11 +47,12 @@ export async function placeDate(scope: ClubScope, group: GroupRow, id: string): 
   const { db, now } = scope;
   await applyAnswers(scope, ofDates([{ id }]));
   const date = await readDate(scope, GROUP, id);
-  const { courts, sittingOut } = await draw(scope, group, date);
+  const { courts, sittingOut, makingWay } = await draw(scope, group, date);
   const status = courts.length > 0 && date.endsAt > now ? 'full' : 'lapsed';
   await db.updateTable('game').set({ status }).where('id', '=', id).execute();
   if (status === 'lapsed') return;
   await setSeats(scope, id, sittingOut, 'waiting');
+  await setSeats(scope, id, makingWay, 'out');
 
   const { sport, format, startsAt, endsAt, rated } = date;
   const range = rangeAround(...joinedIn(group, 'regular').map(({ level }) => level));
@@ -65,4 +74,5 @@ export async function placeDate(scope: ClubScope, group: GroupRow, id: string): 
   }
   for (const courtId of waitsFor) await setSeats(scope, courtId, sittingOut, 'waiting');
   tellOfGroupDate(scope, date, 'sittingOut', sittingOut);
+  tellOfGroupDate(scope, date, 'makingWay', makingWay);
 }
