@@ -10,16 +10,13 @@ import { readMemberUpload } from '../features/imports/uploads';
 import { saveEntries } from '../features/members/list';
 import type { ClubScope } from '../platform/database/scopes';
 import { forSlowWork } from '../platform/http/implement';
-import { foreseeLosses, type Plan, toListEntry } from './list-losses';
-import { settleDeparture } from './member-leaves';
+import { endImpossiblePlans } from './end-plans';
+import { foreseeLosses, toListEntry } from './list-losses';
+import { placesTakenBy } from './restore-places';
+import type { Ended } from './restore-plans';
 
 interface Options {
   deactivateAbsent?: boolean;
-}
-
-/** What an import ended, kept for its Undo. */
-export interface Ended {
-  plans: Plan[];
 }
 
 export async function previewMembers(
@@ -32,9 +29,14 @@ export async function previewMembers(
   return { report: { ...report, ...losses } satisfies MemberImport, changes, ending };
 }
 
-export async function applyChanges(scope: ClubScope, changes: EntryChange[]): Promise<void> {
+/** Posts stay, since closing one erases its text. The board leaves out whoever is shut out. */
+export async function applyChanges(scope: ClubScope, changes: EntryChange[]) {
   const entries = changes.map(({ after }) => toListEntry(after));
-  await settleDeparture(scope, await saveEntries(scope, entries));
+  const memberIds = await saveEntries(scope, entries);
+  const places = await placesTakenBy(scope, memberIds, async () => {
+    for (const memberId of memberIds) await endImpossiblePlans(scope, memberId);
+  });
+  return { memberIds, places };
 }
 
 export async function importMembers(
@@ -45,8 +47,7 @@ export async function importMembers(
   refuseUnread(reading);
   const { report, changes, ending } = await previewMembers(scope, reading, options);
   if (changes.length === 0) return report;
-  const undo: Ended = { plans: ending };
-  await applyChanges(scope, changes);
+  const undo: Ended = { plans: ending, ...(await applyChanges(scope, changes)) };
   const [added, removed] = [report.added.count, changes.filter(deactivates).length];
   const summary = { added, removed, changed: changes.length - added - removed };
   await recordChanges(

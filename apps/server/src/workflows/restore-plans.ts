@@ -1,27 +1,22 @@
-/** Bringing back the matches and duos that a wrong import ended. */
+/** Bringing back the plans that a wrong import ended. */
 import { sql } from 'kysely';
 import { formDuo } from '../features/duos/invites';
-import { loadMatch, playingIn } from '../features/matches/life/events';
-import { reinstateMatch } from '../features/matches/life/schedule';
-import { occupiedAmong } from '../features/matches/occupied';
 import { canPlayTogether } from '../features/members/playing';
-import { defineNotice, notify } from '../features/notifications/notices';
+import { notify } from '../features/notifications/notices';
 import type { ClubScope } from '../platform/database/scopes';
 import type { Plan } from './list-losses';
+import { challengeIsBack, duoIsBack } from './restore-notices';
+import { type Places, restoreMatch, restorePlaces } from './restore-places';
 
-const duoIsBack = defineNotice('duo.restored', {
-  kind: 'duos',
-  opens: () => '/profile',
-  nl: () => ['Jullie zijn weer een duo', 'Het duo was opgeheven door een fout in de ledenlijst.'],
-  en: () => ['You are a duo again', "A mistake in the club's member list had dissolved it."],
-});
+/** What an import ended, kept for its Undo. */
+export interface Ended {
+  /** Those whom it shut out. */
+  memberIds: string[];
+  plans: Plan[];
+  places: Places;
+}
 
-/**
- * Only what all its players had agreed to comes back. A challenge or a game was still open, and a
- * match of three was still looking for a substitute.
- */
-export const canComeBack = ({ now }: ClubScope, { kind, start, playerIds }: Plan) =>
-  kind === 'duo' || (kind === 'match' && (start ?? 0) > +now && playerIds.length % 2 === 0);
+export const canComeBack = ({ now }: ClubScope, { start }: Plan) => start === null || start > +now;
 
 async function restoreDuo(scope: ClubScope, { sport, playerIds }: Plan): Promise<boolean> {
   const [one, other] = playerIds;
@@ -30,32 +25,50 @@ async function restoreDuo(scope: ClubScope, { sport, playerIds }: Plan): Promise
     .select('duoId')
     .where(sql<boolean>`member_id = any (${playerIds}::uuid[]) and sport = ${sport}`)
     .executeTakeFirst();
-  if (taken || !one || !other) return false;
+  if (taken || !one || !other || !(await canPlayTogether(scope, sport, playerIds))) return false;
   await formDuo(scope, sport, one, other);
   notify(scope, duoIsBack, { to: playerIds });
   return true;
 }
 
-async function restoreMatch(scope: ClubScope, { id, playerIds }: Plan): Promise<boolean> {
-  const match = await loadMatch(scope, id);
-  const isWhole = playingIn(match).length === match.players.length;
-  const wish = { kind: 'seat', startsAt: match.startsAt, endsAt: match.endsAt } as const;
-  const occupied = await occupiedAmong(scope, playerIds, wish);
-  if (match.status !== 'cancelled' || !isWhole || occupied.length > 0) return false;
-  await reinstateMatch(scope, id);
-  return true;
+async function restoreChallenge(scope: ClubScope, { id, sport, playerIds }: Plan) {
+  if (!(await canPlayTogether(scope, sport, playerIds))) return false;
+  const reopened = await scope.db
+    .updateTable('challenge')
+    .set({ status: 'pending' })
+    .where('id', '=', id)
+    .where('status', '=', 'withdrawn')
+    .where('expiresAt', '>', scope.now)
+    .where(
+      sql<boolean>`(ranking <> 'duo'
+        or 4 = (select count(*) from duo_member where duo_id in (challenger_id, recipient_id)))`,
+    )
+    .returning('id')
+    .executeTakeFirst();
+  if (reopened)
+    notify(scope, challengeIsBack, { to: playerIds, subject: { kind: 'challenge', id } });
+  return reopened !== undefined;
 }
 
-/** Answers with the plans that stay off. Duos come first, so that their matches are theirs again. */
-export async function restorePlans(scope: ClubScope, plans: Plan[]): Promise<Plan[]> {
-  const lost: Plan[] = [];
-  for (const plan of plans.toSorted((a, b) => (a.start ?? 0) - (b.start ?? 0))) {
-    const restore = plan.kind === 'duo' ? restoreDuo : restoreMatch;
-    const isBack =
-      canComeBack(scope, plan) &&
-      (await canPlayTogether(scope, plan.sport, plan.playerIds)) &&
-      (await restore(scope, plan));
-    if (!isBack) lost.push(plan);
+/** Answers with the plans that stay off. Duos come first, so that their other plans are theirs again. */
+export async function restorePlans(scope: ClubScope, ended: Ended): Promise<Plan[]> {
+  const { plans, memberIds, places } = ended;
+  const back = new Set<Plan>();
+  async function restore(kinds: Plan['kind'][], isBack: (plan: Plan) => Promise<boolean>) {
+    for (const plan of plans)
+      if (kinds.includes(plan.kind) && canComeBack(scope, plan) && (await isBack(plan)))
+        back.add(plan);
   }
-  return lost;
+
+  await restore(['duo'], (plan) => restoreDuo(scope, plan));
+  await restore(['match'], ({ id }) => restoreMatch(scope, id));
+  await restore(['challenge'], (plan) => restoreChallenge(scope, plan));
+  const lostSeats = await restorePlaces(scope, memberIds, places);
+  await restore(
+    ['game', 'group', 'evening'],
+    async ({ id, sport, playerIds }) =>
+      !lostSeats.some(({ planId, memberId }) => planId === id && playerIds.includes(memberId)) &&
+      canPlayTogether(scope, sport, playerIds),
+  );
+  return plans.filter((plan) => !back.has(plan));
 }

@@ -10,8 +10,8 @@ import type { ClubScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
 import { Refusal } from '../platform/refusal';
 import { foreseeLosses, namePlans } from './list-losses';
-import { applyChanges, type Ended } from './member-import';
-import { canComeBack, restorePlans } from './restore-plans';
+import { applyChanges } from './member-import';
+import { type Ended, canComeBack, restorePlans } from './restore-plans';
 
 export async function describeImport(scope: ClubScope, id: string): Promise<ImportDetails> {
   const { undo, ...run } = await readImport(scope, id);
@@ -33,11 +33,11 @@ export async function describeImport(scope: ClubScope, id: string): Promise<Impo
   return { ...details, memberUndo };
 }
 
-async function undoMemberImport(scope: ClubScope, id: string, { plans }: Ended) {
+async function undoMemberImport(scope: ClubScope, id: string, ended: Ended) {
   const { changes, removals } = await planMemberUndo(scope, await readChanges(scope, id));
   await removeEntries(scope, removals);
   await applyChanges(scope, changes);
-  return restorePlans(scope, plans);
+  return restorePlans(scope, ended);
 }
 
 export async function undoImport(scope: ClubScope, id: string): Promise<UndoOutcome> {
