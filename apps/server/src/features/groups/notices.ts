@@ -26,6 +26,7 @@ const aboutDates = {
   }),
   makingWay: defineNotice<object, Named>('group.makingWay', {
     ...named,
+    endsPlan: true,
     nl: ({ name, when }) => [
       'Je bent afgemeld',
       `Bij ${name} zou je op ${when} op de baan staan met iemand die je hebt geblokkeerd. De groep ziet alleen dat je niet meedoet.`,

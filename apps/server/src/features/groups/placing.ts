@@ -10,18 +10,22 @@ import type { ClubScope } from '../../platform/database/scopes';
 import { idsOf, seatingOf, setSeats } from '../games/game';
 import { insertGame } from '../games/hosting';
 import { settleSeats } from '../games/seating';
+import { pairsApart } from '../members/reach';
 import { type SeriesDate, readDate } from '../series/series';
 import { applyAnswers, ofDates } from './answers';
 import { GROUP, type GroupRow, joinedIn } from './group';
 import { tellOfGroupDate } from './notices';
 import { earlierRounds, readTurns } from './turns';
 
-/** Each as the one who blocks, and the other. Members of a group have no other reason to stay apart. */
-async function blocksAmong({ db }: ClubScope, ids: string[]) {
+/** The pairs who may not meet, each with the one who blocks first. */
+async function apartAmong(scope: ClubScope, ids: string[]) {
   const { rows } = await sql<{ blockerId: string; id: string }>`
     select blocker_id, id from block join member on federation_no = blocked_no
-    where blocker_id = any (${ids}::uuid[]) and id = any (${ids}::uuid[])`.execute(db);
-  return rows.map(({ blockerId, id }): [string, string] => [blockerId, id]);
+    where blocker_id = any (${ids}::uuid[]) and id = any (${ids}::uuid[])`.execute(scope.db);
+  const blocks = rows.map(({ blockerId, id }): [string, string] => [blockerId, id]);
+  const isBlock = (pair: string[]) =>
+    blocks.some((block) => block.every((id) => pair.includes(id)));
+  return [...blocks, ...(await pairsApart(scope, ids)).filter((pair) => !isBlock(pair))];
 }
 
 async function draw(scope: ClubScope, group: GroupRow, date: SeriesDate) {
@@ -33,7 +37,7 @@ async function draw(scope: ClubScope, group: GroupRow, date: SeriesDate) {
       .map(turnsOf),
     format: date.format,
     courts: date.courts,
-    apart: await blocksAmong(scope, inIds),
+    apart: await apartAmong(scope, inIds),
     earlier: await earlierRounds(scope, group, date.startsAt),
     seed: Math.floor(+date.startsAt / 1000),
   });
