@@ -20,6 +20,7 @@ import { cleanUp } from './workflows/clean-up';
 import { comeOfAge } from './workflows/coming-of-age';
 import { applyEndDates } from './workflows/end-dates';
 import { eraseStragglers } from './workflows/erasure';
+import { repairPlans } from './workflows/repair-plans';
 import { makeGroupDates } from './features/groups/kind';
 import { reviewGroupDate } from './features/groups/reviewing';
 import { reviewGame } from './features/games/seating';
@@ -35,6 +36,7 @@ export const jobs: Job[] = [
   eraseStragglers,
   comeOfAge,
   applyEndDates,
+  repairPlans,
   checkAttention,
   ...inLane('push', pushNotices, checkReceipts),
   pushMessage,

@@ -8,6 +8,7 @@ import { openMailbox } from '../platform/mail/testing';
 import { createTestDatabase } from '../testing/database';
 import { apiAt } from '../testing/scenario';
 import { movableClock, startTestServer } from '../testing/test-server';
+import { repairPlans } from '../workflows/repair-plans';
 import { letPass } from '../workflows/testing';
 import { fixture, readFixture, unexplainedDifferences } from './release.testing';
 
@@ -40,6 +41,13 @@ describe.each(Object.keys(ways))('%s', (way) => {
 
   test('shows every member what they saw', async () => {
     expect(await unexplainedDifferences(server, members)).toEqual([]);
+  });
+
+  test('queues the repair of plans that were left half alive', async () => {
+    const jobs = await inSystem(server.services, ({ db }) =>
+      db.selectFrom('job').select('kind').where('runAt', '<=', server.clock.now()).execute(),
+    );
+    expect(jobs).toContainEqual({ kind: repairPlans.kind });
   });
 
   test('keeps calendar subscriptions, with the same events', async () => {
