@@ -36,6 +36,8 @@ create table evening (
   announce_to evening_audience,
   reminded_for timestamptz,
   closed_at timestamptz,
+  -- What closing did to each level, in the columns of `rating_change`, so that it can be taken back.
+  level_steps jsonb,
   primary key (club_id, game_id),
   foreign key (club_id, game_id) references game on delete cascade
 );
@@ -112,7 +114,7 @@ call protect_club_table('evening_kudos');
 -- One step for each player, over all that they played. `courts` is a list of {a, b, gamesA, gamesB}.
 -- Each court counts by its games, and it is one statement, so every step starts from the levels as
 -- they were before the evening.
-create function move_levels_after_evening(played_sport sport, courts jsonb) returns void
+create function move_levels_after_evening(night uuid, played_sport sport, courts jsonb) returns void
 language plpgsql as $$
 begin
   with court as (
@@ -138,11 +140,31 @@ begin
     from share join total using (player, ranking)
     join rating on (holder_id, sport, rating.ranking::text) = (other, played_sport, share.ranking)
     group by 1, 2
+  ), moved as (
+    update rating set evenings_played = rating.evenings_played + 1, (level, level_variance) = (
+      select stepped.level, stepped.level_variance
+      from level_step(rating.level, rating.level_variance, rating.matches_played + rating.evenings_played,
+                      team_size, gap.gap, gap.variance, won, games - won) stepped)
+    from gap join total using (player, ranking)
+    join rating earlier on (earlier.holder_id, earlier.sport, earlier.ranking::text) = (player, played_sport, gap.ranking)
+    where (rating.holder_id, rating.sport, rating.ranking) = (earlier.holder_id, earlier.sport, earlier.ranking)
+    returning rating.holder_id, rating.sport, rating.ranking,
+      earlier.level as level_before, rating.level as level_after,
+      earlier.level_variance as variance_before, rating.level_variance as variance_after
   )
-  update rating set evenings_played = evenings_played + 1, (level, level_variance) = (
-    select stepped.level, stepped.level_variance
-    from level_step(rating.level, rating.level_variance, matches_played + evenings_played,
-                    team_size, gap.gap, gap.variance, won, games - won) stepped)
-  from gap join total using (player, ranking)
-  where (holder_id, sport, rating.ranking::text) = (player, played_sport, gap.ranking);
+  update evening set level_steps = (select jsonb_agg(moved) from moved) where game_id = night;
+end $$;
+
+-- As `unrate_match` does for a match: what has moved the levels since then stands.
+create function take_back_evening(night uuid) returns void language plpgsql as $$
+begin
+  update rating
+  set evenings_played = evenings_played - 1,
+      level = greatest(1, least(5, level_before + (level - level_after))),
+      level_variance = least(
+        starting_level_variance(), variance_before * (level_variance / variance_after))
+  from evening, jsonb_populate_recordset(null::rating_change, level_steps) step
+  where game_id = night
+    and (rating.holder_id, rating.sport, rating.ranking) = (step.holder_id, step.sport, step.ranking);
+  update evening set level_steps = null where game_id = night;
 end $$;

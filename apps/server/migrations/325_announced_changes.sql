@@ -197,7 +197,9 @@ call announce_changes('attendance', 'evenings', about => 'array[game_id]');
 call announce_changes('evening_round', 'plans', 'following_evening(club_id, game_id)');
 call announce_changes('evening_round', 'evenings', about => 'array[game_id]');
 call announce_changes('pairing', 'plans', 'following_evening(club_id, game_id)');
-call announce_changes('pairing', 'evenings', about => 'array[id]');
+-- The Feed shows the winners of a closed evening, and names none of its courts.
+call announce_changes('pairing', 'evenings', about => $$array[id] || array(select game_id from evening
+  where (evening.club_id, evening.game_id) = (pairing.club_id, pairing.game_id) and closed_at is not null)$$);
 call announce_changes('evening_kudos', 'evenings', about => 'array[game_id]');
 
 -- Results.

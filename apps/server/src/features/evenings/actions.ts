@@ -128,10 +128,11 @@ export async function readForAction(scope: MemberScope, id: string, action: Even
   return evening;
 }
 
-/** Any player on a court enters its score, until an organiser has had the last word. */
+/** Any player on a court enters its score, until an organiser has had the last word or the evening closes. */
 export function scoreRefusal(scope: MemberScope, evening: VisibleEvening, pairing: StoredPairing) {
-  if (statusOf(evening, scope.now) !== 'open') return 'evening_over';
-  if (evening.organises) return false;
+  const status = statusOf(evening, scope.now);
+  if (evening.organises && status !== 'cancelled') return false;
+  if (status !== 'open') return 'evening_over';
   if (!playersIn(pairing).includes(scope.memberId)) return 'organisers_only';
   return pairing.setByOrganiser && 'score_set_by_organiser';
 }

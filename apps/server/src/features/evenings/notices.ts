@@ -8,6 +8,7 @@ import type { EveningRow } from './evening';
 export const eveningNotices = {
   signUp: defineNotice<object, { name: string }>('evening.signUp', {
     kind: 'games',
+    toMany: true,
     lookUp: seriesName,
     nl: ({ name, when }) => [name, `Doe je mee op ${when}?`],
     en: ({ name, when }) => [name, `Will you play on ${when}?`],
@@ -23,6 +24,15 @@ export const eveningNotices = {
     lookUp: seriesName,
     nl: ({ name, actor, when }) => [name, `${actor} heeft je opgegeven voor ${when}.`],
     en: ({ name, actor, when }) => [name, `${actor} signed you up for ${when}.`],
+  }),
+  corrected: defineNotice<object, { name: string }>('evening.corrected', {
+    kind: 'results',
+    lookUp: seriesName,
+    nl: ({ name, actor, when }) => [
+      name,
+      `${actor} heeft een score van jou van ${when} verbeterd.`,
+    ],
+    en: ({ name, actor, when }) => [name, `${actor} corrected a score of yours from ${when}.`],
   }),
   removed: defineNotice<object, { name: string }>('evening.removed', {
     kind: 'matches',

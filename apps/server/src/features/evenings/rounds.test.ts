@@ -197,11 +197,37 @@ describe('closing', () => {
     expect(after[winner].level).toBeCloseTo(3.29, 2);
     expect(after[loser].level).toBeCloseTo(2.71, 2);
     expect(after[winner]).toMatchObject({ rating: 1000, matchesPlayed: 0, eveningsPlayed: 1 });
-    await refused(enterScore(admin, id, { ...pairing, score: { a: 16, b: 8 } }, 1), 'evening_over');
+    const scored = { ...pairing, score: { a: 16, b: 8 } };
+    await refused(enterScore(byId(loser), id, scored, 1), 'evening_over');
 
     const { api, name } = byId(winner);
     await api.members.saveProfile({ name, sports: [{ sport: 'tennis', selfLevel: 3 }] });
     expect((await ratings())[winner].level).toBe(after[winner].level);
+  });
+
+  test('lets an organiser correct or void a score afterwards, which moves the levels anew', async () => {
+    const { admin, id, byId, ratings } = await night(4);
+    const [pairing] = (await drawNext(admin, id)).pairings;
+    const before = await ratings();
+    await enterScore(admin, id, pairing, 8);
+    await admin.api.rounds.close({ id });
+    world.clock.advance(48 * HOUR);
+
+    await enterScore(admin, id, { ...pairing, score: { a: 8, b: 16 } }, 16);
+    const winner = byId(pairing.a[0]);
+    expect((await ratings())[winner.id]).toMatchObject({
+      level: expect.closeTo(3.29, 2),
+      eveningsPlayed: 1,
+    });
+    const { standings, rounds } = await winner.api.evenings.get({ id });
+    expect(standings).toContainEqual(expect.objectContaining({ id: winner.id, place: 1 }));
+    expect(rounds[0].pairings[0].mayScore).toBe(false);
+    const [notice] = (await winner.api.notifications.inbox({})).items;
+    expect(notice.body).toContain('corrected a score of yours');
+
+    const voiding = { pairingId: pairing.id, score: null, replaces: { a: 16, b: 8 } };
+    await admin.api.rounds.score({ id, entryId: randomUUID(), ...voiding });
+    expect(await ratings()).toEqual(before);
   });
 
   test('moves a level more for more play, by itself if nobody closes', async () => {

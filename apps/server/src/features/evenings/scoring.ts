@@ -9,6 +9,7 @@ import { Refusal, notFound } from '../../platform/refusal';
 import { readVisibleEvening, scoreRefusal } from './actions';
 import type { EveningRow } from './evening';
 import { pairingsIn, readNight } from './night';
+import { tell } from './notices';
 
 export async function enterScore(scope: MemberScope, entry: ScoreEntry): Promise<void> {
   const { id, pairingId, score, replaces } = entry;
@@ -38,20 +39,26 @@ export async function enterScore(scope: MemberScope, entry: ScoreEntry): Promise
     .where('gameId', '=', id)
     .where('id', '=', pairingId)
     .execute();
+  if (!evening.closedAt || isDeepStrictEqual(pairing.score, score)) return;
+  await sql`select take_back_evening(${id})`.execute(scope.db);
+  await moveLevels(scope, evening);
+  tell(scope, evening, 'corrected', playersIn(pairing));
 }
 
 /** Closing again changes nothing, so the levels move once. */
-export async function closeEvening(scope: ClubScope, { id, sport, style }: EveningRow) {
+export async function closeEvening(scope: ClubScope, evening: EveningRow) {
   const { db, now } = scope;
   const closed = await db
     .updateTable('evening')
     .set({ closedAt: now })
-    .where('gameId', '=', id)
+    .where('gameId', '=', evening.id)
     .where('closedAt', 'is', null)
     .returning('gameId')
     .executeTakeFirst();
-  if (!closed) return;
+  if (closed) await moveLevels(scope, evening);
+}
 
+async function moveLevels(scope: ClubScope, { id, sport, style }: EveningRow): Promise<void> {
   const { rounds, players } = await readNight(scope, id);
   const guests = players.flatMap(({ person }) => (person.guest ? person.id : []));
   const courts = pairingsIn(rounds).flatMap(({ a, b, score }) => {
@@ -59,5 +66,7 @@ export async function closeEvening(scope: ClubScope, { id, sport, style }: Eveni
     const games = asGames(score, sport, style);
     return { a, b, gamesA: games.a, gamesB: games.b };
   });
-  await sql`select move_levels_after_evening(${sport}, ${JSON.stringify(courts)})`.execute(db);
+  await sql`select move_levels_after_evening(${id}, ${sport}, ${JSON.stringify(courts)})`.execute(
+    scope.db,
+  );
 }

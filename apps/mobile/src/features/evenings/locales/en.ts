@@ -102,7 +102,7 @@ export const en = {
   copyScreenLink: 'Copy the link to the screen',
   close: 'Finish the evening',
   closeTitle: 'Finish the evening?',
-  closeHint: 'The scores then count towards levels, and can no longer be changed.',
+  closeHint: 'The scores then count towards levels, and only an organiser can still correct one.',
   closeUnscored_one: 'One court has no score, and will not count.',
   closeUnscored_other: '{{count}} courts have no score, and will not count.',
 

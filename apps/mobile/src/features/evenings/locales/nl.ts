@@ -104,7 +104,8 @@ export const nl: typeof en = {
   copyScreenLink: 'Link naar het scherm kopiëren',
   close: 'Avond afsluiten',
   closeTitle: 'De avond afsluiten?',
-  closeHint: 'De scores tellen dan mee voor de niveaus en zijn niet meer te wijzigen.',
+  closeHint:
+    'De scores tellen dan mee voor de niveaus. Alleen een organisator kan er nog een verbeteren.',
   closeUnscored_one: 'Eén baan heeft geen score en telt niet mee.',
   closeUnscored_other: '{{count}} banen hebben geen score en tellen niet mee.',
 
