@@ -112,7 +112,12 @@ function keepingReserve(pool: ClientPool, isFull: () => boolean): ClientPool {
 export async function openEmbeddedFolder(dataDir: string): Promise<Connection> {
   const lock = lockFolder(dataDir);
   try {
-    const isFull = () => freeBytes(dataDir) < RESERVE;
+    let holds = 0;
+    const isFull = () => holds > 0 || freeBytes(dataDir) < RESERVE;
+    function stayingFull<T>(work: () => Promise<T>): Promise<T> {
+      holds += 1;
+      return work().finally(() => (holds -= 1));
+    }
     let isDamaged = false;
     const connection = await connectEmbedded(await start(dataDir), (error) => {
       isDamaged ||= isDamage(error);
@@ -129,7 +134,7 @@ export async function openEmbeddedFolder(dataDir: string): Promise<Connection> {
     return {
       ...connection,
       pool,
-      folder: { isFull, isDamaged: () => isDamaged },
+      folder: { isFull, stayingFull, isDamaged: () => isDamaged },
       close() {
         clearInterval(upkeep);
         return (closed ??= connection.close().finally(() => lock.unlock()));

@@ -21,6 +21,8 @@ export interface Connection {
   folder?: {
     /** So nearly that it takes no writes. */
     isFull(): boolean;
+    /** Takes no writes until the work is done, also if there is room again before that. */
+    stayingFull<T>(work: () => Promise<T>): Promise<T>;
     /** Whether a query has met a bad page or a missing file. */
     isDamaged(): boolean;
   };

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { seededRandom } from '../../testing/seeded-random';
 import { type Connection, openConnection } from './connection';
 import { withClient } from './pool';
@@ -60,6 +60,24 @@ test('a snapshot is the database at its moment, whatever is written between its 
   const sorted = (rows) => rows.map((row) => JSON.stringify(row)).sort();
   expect(sorted(read)).toEqual(sorted(before));
   expect(await query('select tgname from pg_trigger where not tgisinternal')).toEqual([]);
+});
+
+test('on a full disk others read between its slices, and write once it is done', async () => {
+  vi.spyOn(connection.folder, 'isFull').mockReturnValueOnce(true);
+  const before = await query('select id::text from team order by ctid');
+  const read = [];
+  await withSnapshot(connection, {
+    atTheMoment: async () => undefined,
+    async read({ rowsOf }) {
+      for await (const rows of rowsOf('team', ['id'], 8)) {
+        read.push(...rows);
+        expect(await query('select 1')).toEqual([[1]]);
+        await expect(query('delete from team')).rejects.toThrow();
+      }
+    },
+  });
+  expect(read).toEqual(before);
+  await query('update team set name = null where id = 1');
 });
 
 test('upkeep vacuums the tables that have changed much, and leaves the others alone', async () => {

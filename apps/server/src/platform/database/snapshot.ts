@@ -26,6 +26,15 @@ const TABLES = `pg_class where relkind = 'r' and relnamespace = current_schema()
 
 const inSlice = ({ from, to }: Slice) => `ctid >= '(${from},0)' and ctid < '(${to},0)'`;
 
+const selectSlice = (columns: string, slice: Slice) =>
+  `select ${columns} from ${id(slice.table)} where ${inSlice(slice)}`;
+
+/** Waits behind the requests that have come in. */
+async function inOwnTurn(pool: ClientPool, text: string) {
+  await letOthersIn();
+  return withClient(pool, (client) => client.query<Row>({ text, rowMode: 'array' }));
+}
+
 /** Notes how long each table is now. `fetch` selects these columns from one slice of it. */
 async function slicing(
   client: PoolClient,
@@ -49,10 +58,9 @@ function inOneTransaction<Known, T>(connection: Connection, reader: Reader<Known
   const begin = 'begin isolation level repeatable read read only';
   return inTransaction(connection.pool, begin, async (client) => {
     const known = await reader.atTheMoment(client);
-    const rowsOf = await slicing(client, (columns, slice) => {
-      const text = `select ${columns} from ${id(slice.table)} where ${inSlice(slice)}`;
-      return client.query<Row>({ text, rowMode: 'array' });
-    });
+    const rowsOf = await slicing(client, (columns, slice) =>
+      client.query<Row>({ text: selectSlice(columns, slice), rowMode: 'array' }),
+    );
     // The first release forced row-level security on the owner, and is backed up before its upgrade.
     await client.query(`set local role ${id(connection.systemRole())}`);
     return reader.read({ known, rowsOf });
@@ -99,17 +107,16 @@ async function inTurns<Known, T>({ pool }: Connection, reader: Reader<Known, T>)
         'select pg_current_xact_id()::xid as xid',
       );
       const isOlder = (column: string) => `age(${column}) > age('${rows[0]?.xid}'::xid)`;
-      const rowsOf = await slicing(client, async (columns, slice) => {
+      const rowsOf = await slicing(client, (columns, slice) => {
         const text = `
-          select ${columns} from ${id(slice.table)} where ${inSlice(slice)} and ${isOlder('xmin')}
+          ${selectSlice(columns, slice)} and ${isOlder('xmin')}
           union all
           select ${columns} from (
             select was.* from snapshot.replaced as kept, unnest(array[kept.content::public.${id(slice.table)}]) as was
             where kept.name = ${pg.escapeLiteral(slice.table)} and ${isOlder('kept.made_by')}
               and kept.page >= ${slice.from} and kept.page < ${slice.to}
           ) as earlier`;
-        await letOthersIn();
-        return withClient(pool, (turn) => turn.query<Row>({ text, rowMode: 'array' }));
+        return inOwnTurn(pool, text);
       });
       return { known, rowsOf };
     });
@@ -119,17 +126,28 @@ async function inTurns<Known, T>({ pool }: Connection, reader: Reader<Known, T>)
   }
 }
 
+/** On a full disk there is no room to keep replaced rows, and no need: nothing can be written. */
+async function inTurnsUnchanged<Known, T>({ pool }: Connection, reader: Reader<Known, T>) {
+  const snapshot = await inTransaction(pool, 'begin', async (client) => ({
+    known: await reader.atTheMoment(client),
+    rowsOf: await slicing(client, (columns, slice) => inOwnTurn(pool, selectSlice(columns, slice))),
+  }));
+  return reader.read(snapshot);
+}
+
 const latest = new WeakMap<Connection, Promise<unknown>>();
 
-/** One at a time. While its disk is full the embedded database has no room to keep replaced rows. */
+/** One at a time. */
 export function withSnapshot<Known, T>(
   connection: Connection,
   reader: Reader<Known, T>,
 ): Promise<T> {
-  const take = () =>
-    connection.folder?.isFull() === false
-      ? inTurns(connection, reader)
-      : inOneTransaction(connection, reader);
+  const { folder } = connection;
+  function take(): Promise<T> {
+    if (!folder) return inOneTransaction(connection, reader);
+    if (!folder.isFull()) return inTurns(connection, reader);
+    return folder.stayingFull(() => inTurnsUnchanged(connection, reader));
+  }
   const result = (latest.get(connection) ?? Promise.resolve()).then(take, take);
   latest.set(connection, result);
   return result;
