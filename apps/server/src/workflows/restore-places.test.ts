@@ -43,9 +43,15 @@ test.each(MISTAKES)('a group whose members were all made %s comes back whole', a
   await passTo('10T19:30');
   const seen = async () => {
     const { members, dates, threadId, actions } = await organiser.api.groups.get({ id });
-    const { participants } = await organiser.api.chat.thread({ id: threadId });
+    const inChat = await club.act(({ db }) =>
+      db
+        .selectFrom('participant')
+        .select('memberId as id')
+        .where('threadId', '=', threadId)
+        .execute(),
+    );
     const people = members.map(({ organiser: _promoted, ...member }) => member);
-    return { people, dates, actions, participants: participants && ids(participants) };
+    return { people, dates, actions, inChat: ids(inChat) };
   };
   const before = await seen();
   expect(having(await date(), 'playing')).toHaveLength(4);

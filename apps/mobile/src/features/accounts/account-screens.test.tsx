@@ -166,6 +166,7 @@ describe('a second club', () => {
   });
 
   test('asks for the password if the other is an admin', async () => {
+    jest.spyOn(live, 'start').mockImplementation(() => {});
     let me = tom;
     const switchClub = ({ password }) => {
       if (password !== 'right') return refuse(password ? 'wrong_password' : 'admin_needs_password');

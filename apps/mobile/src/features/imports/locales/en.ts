@@ -123,10 +123,9 @@ export const en = {
     editsStay: 'What you have corrected by hand since then stays.',
     back: 'Plans that come back',
     backHint:
-      'Their players are told. A plan stays off if one of them has another match or duo by now.',
+      'Their players are told, and are back in their groups. A plan stays off if one of them has another match or duo by now, and whoever has stepped in keeps the place.',
     lost: "Plans that don't come back",
-    lostHint:
-      'Members can make these again themselves. The same goes for posts on the partner board.',
+    lostHint: 'Members can make these again themselves.',
     notBack: "Plans that didn't come back",
     bookings:
       'The bookings that this file added are removed, and those that it removed come back. Bookings entered by hand and those from the feed stay.',

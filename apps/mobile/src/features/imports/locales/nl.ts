@@ -126,9 +126,9 @@ export const nl: typeof en = {
     editsStay: 'Wat je sindsdien met de hand hebt verbeterd, blijft staan.',
     back: 'Afspraken die terugkomen',
     backHint:
-      'De spelers krijgen bericht. Heeft iemand intussen een andere wedstrijd of een ander duo, dan komt die afspraak niet terug.',
+      'De spelers krijgen bericht en zitten weer in hun groepen. Heeft iemand intussen een andere wedstrijd of een ander duo, dan komt die afspraak niet terug. Een invaller houdt de plek.',
     lost: 'Afspraken die niet terugkomen',
-    lostHint: 'Die kunnen leden zelf opnieuw maken, net als een oproep op het partnerbord.',
+    lostHint: 'Die kunnen leden zelf opnieuw maken.',
     notBack: 'Afspraken die niet zijn teruggekomen',
     bookings:
       'De reserveringen die dit bestand toevoegde verdwijnen, en die het verwijderde komen terug. Handmatige reserveringen en die van de koppeling blijven staan.',
