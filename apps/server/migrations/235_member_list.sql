@@ -5,7 +5,9 @@ alter table list_entry
   -- The federation's speelsterkte or rating, under keys such as "tennisSingles".
   add ratings jsonb not null default '{}',
   -- The last day of a membership, from an imported end date that was still to come.
-  add last_day date;
+  add last_day date,
+  -- The hash of the address, if the mail server refused it for a claim code.
+  add refused_claim_address bytea;
 alter table member add gender gender;
 alter table sport_profile
   add singles_rating double precision check (singles_rating >= 1 and singles_rating < 10),

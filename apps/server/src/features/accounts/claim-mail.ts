@@ -2,8 +2,9 @@ import type { Claim } from '@clubmatch/contract/accounts';
 import { HOUR } from '@clubmatch/domain/dates';
 import type { Language } from '@clubmatch/domain/languages';
 import { inClub, inSystem } from '../../platform/database/scopes';
+import { digest } from '../../platform/digest';
 import { defineJob } from '../../platform/jobs/job';
-import { sendMail } from '../../platform/mail/mailer';
+import { MailRefused, sendMail } from '../../platform/mail/mailer';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { defineThrottle } from '../../platform/throttle';
@@ -25,7 +26,27 @@ export const mailClaimCode = defineJob<Order & { clubId: string }>(
       const { code } = await issueCode(scope, order.federationNo, listing.mailTo);
       return { to: listing.mailTo, code, clubName: listing.clubName };
     });
-    if (letter) await sendMail(services, letter.to, claimCodeMail(order.language, letter));
+    if (!letter) return;
+    const refusedClaimAddress = await sendMail(
+      services,
+      letter.to,
+      claimCodeMail(order.language, letter),
+    ).then(
+      () => null,
+      (error: unknown) => {
+        if (!(error instanceof MailRefused && error.isAboutRecipient)) throw error;
+        return digest(letter.to.toLowerCase());
+      },
+    );
+    // Admins see it under Needs attention, since the member is waiting for a code that never comes.
+    await inClub(services, order.clubId, 'write', ({ db }) =>
+      db
+        .updateTable('listEntry')
+        .set({ refusedClaimAddress })
+        .where('federationNo', '=', order.federationNo)
+        .where('refusedClaimAddress', 'is distinct from', refusedClaimAddress)
+        .execute(),
+    );
   },
 );
 

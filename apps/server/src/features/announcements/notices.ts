@@ -5,6 +5,7 @@ import { defineNotice } from '../notifications/notices';
 export const announced = defineNotice<{ sport: Sport | null }, { text: string }>('club.announced', {
   kind: 'announcements',
   cannotWait: true,
+  toMany: true,
   opens: () => '/feed',
   lookUp: bySubject(({ db }, ids) =>
     db.selectFrom('announcement').select(['id', 'text']).where('id', 'in', ids).execute(),

@@ -7,6 +7,7 @@ import { defineJob, defineRecurringJob } from '../../platform/jobs/job';
 import { MailRefused, MailUnanswered, canMail, sendMail } from '../../platform/mail/mailer';
 import type { Services } from '../../platform/services';
 import { issuePersonalLink } from '../accounts/personal-links';
+import { bulkMailsLeft } from '../notifications/mail/hourly-limit';
 import { type MemberKey, findRecipient } from '../notifications/mail/recipients';
 import { entryAddress, readSetting, selectInvitable } from './listed';
 import { clubInvitationMail } from './mails';
@@ -25,15 +26,9 @@ interface Address {
   address: Buffer;
 }
 
-/** All clubs share the limit, since they share the mail provider. */
-async function dueAddresses({ db, now, services }: Scope): Promise<Address[]> {
-  const perHour = services.settings.invitationsPerHour;
-  const { tried } = await db
-    .selectFrom('clubInvitation')
-    .select(sql<number>`count(distinct (club_id, address))`.as('tried'))
-    .where('triedAt', '>', new Date(+now - HOUR))
-    .where('triedAt', '<=', now)
-    .executeTakeFirstOrThrow();
+async function dueAddresses(scope: Scope): Promise<Address[]> {
+  const { db, now, services } = scope;
+  const perMinute = Math.ceil(services.settings.invitationsPerHour / 60);
   return db
     .selectFrom('clubInvitation')
     .select(['clubId', 'address'])
@@ -41,7 +36,7 @@ async function dueAddresses({ db, now, services }: Scope): Promise<Address[]> {
     .where(isDue(now))
     .orderBy('dueAt')
     .orderBy('federationNo')
-    .limit(Math.max(0, Math.min(Math.ceil(perHour / 60), perHour - tried)))
+    .limit(Math.min(perMinute, await bulkMailsLeft(scope)))
     .execute();
 }
 

@@ -24,6 +24,7 @@ const filtersOn = (today: string) => ({
   // Refusals are kept by the address's hash, so one ends when the address is corrected.
   mail_refused: sql<boolean>`active and sha256(convert_to(lower(entry.email), 'utf8')) in (
     select refused_address from mail_preference
+    union all select refused_claim_address from list_entry
     union all select address from club_invitation where state = 'refused')`,
   admins: sql<boolean>`is_admin`,
   inactive: sql<boolean>`not active`,

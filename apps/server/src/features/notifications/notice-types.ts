@@ -35,6 +35,8 @@ interface Declaration<Values, Found> extends Record<Language, Wording<Values & F
   endsPlan?: true;
   /** It is mailed within minutes, whatever it is about. */
   cannotWait?: true;
+  /** It goes to much of the club at once, so its mails keep to the hourly limit. */
+  toMany?: true;
   /** It is never mailed, because it is out of date within minutes. */
   pushOnly?: true;
   /** For what has a list of its own in the app, such as a chat's messages. */

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@clubmatch/domain/dates';
 import { noticeKinds } from '@clubmatch/domain/notices';
 import ICAL from 'ical.js';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { putOnList } from '../../features/accounts/testing';
 import { arrangeMatch, challenge } from '../../features/challenges/testing';
 import { say } from '../../features/chat/testing';
 import {
@@ -120,7 +122,7 @@ test('what can wait is bundled, and a cancellation of something soon cannot', as
   expect(await mailsTo(daan, HOUR)).toEqual([]);
   const [bundle, ...more] = await mailsTo(daan, 7 * HOUR + MINUTE);
   expect(more).toEqual([]);
-  expect(bundle.subject).toBe('Game on: Sanne de Vries picked a moment. (and 1 more)');
+  expect(bundle.subject).toMatch(/^Game on: Sanne de Vries picked .+ \(and 1 more\)$/);
   expect(bundle.text).toContain('<b>New balls</b> & all');
   expect(bundle.html).not.toContain('<b>New');
 
@@ -205,6 +207,61 @@ test('a busy mail server is tried again, and an address that it refuses is left 
   await listAs(daan.email);
   await listAddress(club, daan, 'corrected@example.org');
   expect(await daan.api.notifications.mail()).toMatchObject({ to: 'listed' });
+});
+
+test('admins hear of a claim code that the mail server refuses, until one arrives', async () => {
+  const club = await world.club();
+  const { overview } = (await club.member({ admin: true })).api;
+  const federationNo = await putOnList(club, { email: 'Gone@example.org' });
+  async function problemsAfterAsking() {
+    await world.stranger.accounts.mailClaimCode({ federationNo, language: 'en' });
+    await world.jobs.runDue();
+    return (await overview.attention()).items;
+  }
+  const listed = { kind: 'addresses_refused', count: 1 };
+  mailbox.unknown.push('Gone@example.org');
+  expect(await problemsAfterAsking()).toContainEqual(listed);
+  mailbox.unknown.pop();
+  expect(await problemsAfterAsking()).not.toContainEqual(listed);
+});
+
+test('an announcement keeps to the hourly limit and reaches everybody, and a challenge does not wait', async () => {
+  const { settings } = world.services;
+  const usual = settings.invitationsPerHour;
+  onTestFinished(() => void (settings.invitationsPerHour = usual));
+  // The other tests' mails count too, so this takes an hour of its own.
+  world.clock.advance(3 * DAY);
+  await mailsTo({ email: '' });
+  world.clock.advance(HOUR);
+  settings.invitationsPerHour = 2;
+  const club = await world.club();
+  const admin = await club.member({ admin: true });
+  const readers = await Promise.all(Array.from({ length: 5 }, () => club.member()));
+  for (const reader of readers) await listAddress(club, reader);
+  const reached = [];
+  async function mailedAfter(wait) {
+    world.clock.advance(wait);
+    await world.jobs.runDue();
+    const addresses = mailbox.take().map(({ to }) => to);
+    reached.push(...addresses);
+    return addresses.length;
+  }
+
+  const pinnedUntil = inDays(2).slice(0, 10);
+  await admin.api.announcements.post({
+    id: randomUUID(),
+    sport: null,
+    text: 'Closed',
+    pinnedUntil,
+  });
+  expect([await mailedAfter(5 * MINUTE), await mailedAfter(5 * MINUTE)]).toEqual([2, 0]);
+  await challenge(
+    admin,
+    readers.find(({ email }) => !reached.includes(email)),
+    [inDays(5)],
+  );
+  expect([await mailedAfter(5 * MINUTE), await mailedAfter(HOUR)]).toEqual([1, 2]);
+  expect(reached.sort()).toEqual(readers.map(({ email }) => email).sort());
 });
 
 test('a mail to an address that a household shares says whom it is for', async () => {

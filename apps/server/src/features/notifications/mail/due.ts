@@ -3,6 +3,7 @@ import { isSoon } from '@clubmatch/domain/notices';
 import { sql } from 'kysely';
 import type { Scope } from '../../../platform/database/scopes';
 import { noticeTypeNamed } from '../notice-types';
+import { bulkMailsLeft } from './hourly-limit';
 import { savePreference } from './preferences';
 import { type MemberKey, readRecipients } from './recipients';
 import { isDue, latestMailTime, mayMail, ofLastDay } from './timing';
@@ -37,7 +38,8 @@ const endsPlanSoon = ({ type, startsAt }: Waiting, now: Date) =>
 
 /**
  * In a system scope. A mail takes along all that was waiting for a later bundle. What is due but
- * read or unwanted is dropped, and what would be one mail too many goes on waiting.
+ * read or unwanted is dropped, and what would be one mail too many, for the member or for this hour,
+ * goes on waiting.
  */
 export async function takeDueMail(scope: Scope, clubId: string, memberIds: string[]) {
   const { db, now } = scope;
@@ -48,6 +50,7 @@ export async function takeDueMail(scope: Scope, clubId: string, memberIds: strin
   for (const notice of await waitingNotices(scope, clubId, memberIds))
     byMember.get(notice.memberId)?.push(notice);
 
+  let left = await bulkMailsLeft(scope);
   const orders: MailOrder[] = [];
   const decided: Waiting[] = [];
   for (const [memberId, waiting] of byMember) {
@@ -57,10 +60,10 @@ export async function takeDueMail(scope: Scope, clubId: string, memberIds: strin
         address && !readAt && kinds.some((kind) => kind === noticeTypeNamed(type)?.kind),
     );
     const holdsCancellation = wanted.some((notice) => endsPlanSoon(notice, now));
-    if (
-      wanted.some(({ mailAt }) => isDue(mailAt, now)) &&
-      mayMail(recentMails, now, holdsCancellation)
-    ) {
+    const goesNow = ({ type, mailAt }: Waiting) =>
+      isDue(mailAt, now) && (left > 0 || !noticeTypeNamed(type)?.toMany);
+    if (wanted.some(goesNow) && mayMail(recentMails, now, holdsCancellation)) {
+      left -= 1;
       const times = JSON.stringify([...ofLastDay(recentMails, now), +now]);
       await savePreference(scope, { clubId, memberId }, { recentMails: times });
       orders.push({ clubId, memberId, noticeIds: wanted.map(({ id }) => id) });
