@@ -11,7 +11,7 @@ export const firstOf = <Item>(items: Item[]) => ({
   items: items.slice(0, LISTED),
 });
 
-/** Rows that are left out come first, so that notices never crowd them off the list. */
+/** Rows that are left out come first, so that warnings never crowd them off the list. */
 export function summariseProblems(problems: RowProblem[]): FileFindings['problems'] {
   const leftOut = problems.filter(leavesRowOut);
   const { count, items } = firstOf([...leftOut, ...problems.filter((each) => !leavesRowOut(each))]);

@@ -53,12 +53,12 @@ export interface ListHabits {
 }
 
 /** A value that cannot be read is reported and passed over, and the rest of the row is kept. */
-type Notice = (code: RowProblemCode, value: string) => void;
+type Warn = (code: RowProblemCode, value: string) => void;
 
 /** How far ahead a two-digit year in an end date can lie. */
 const END_YEARS_AHEAD = 30;
 
-function birthOf(cell: Cells<MemberField>, { order, today }: ListHabits, notice: Notice) {
+function birthOf(cell: Cells<MemberField>, { order, today }: ListHabits, warn: Warn) {
   const readers = [
     ['birthDate', (text: string) => readBirthDate(text, order, today)],
     ['birthYear', (text: string) => readBirthYear(text, order, today)],
@@ -69,7 +69,7 @@ function birthOf(cell: Cells<MemberField>, { order, today }: ListHabits, notice:
     if (isNotFilledIn(text) || isPlaceholderDate(text)) continue;
     const range = read(text);
     if (range) return range;
-    notice('birth_date_invalid', text);
+    warn('birth_date_invalid', text);
   }
   return childsYearIn(cell('birthDate'), today);
 }
@@ -78,29 +78,29 @@ function birthOf(cell: Cells<MemberField>, { order, today }: ListHabits, notice:
  * The last day, or true for a plain yes. Undefined without one, and null for one that is
  * unreadable.
  */
-function endOf(text: string, { order, today }: ListHabits, notice: Notice) {
+function endOf(text: string, { order, today }: ListHabits, warn: Warn) {
   // A column called "Opgezegd" holds dates in one club, and yes or no in another.
   const answer = readYesOrNo(text);
   if (answer !== undefined) return answer || undefined;
   if (isNotFilledIn(text) || isPlaceholderDate(text)) return undefined;
   const latestYear = Number(today.slice(0, 4)) + END_YEARS_AHEAD;
   const range = readDateRange(text, { order, latestYear });
-  if (!range) notice('end_date_invalid', text);
+  if (!range) warn('end_date_invalid', text);
   return range ? range.last : null;
 }
 
 function membershipOf(
   cell: Cells<MemberField>,
   habits: ListHabits,
-  notice: Notice,
+  warn: Warn,
 ): Pick<MemberDetails, 'active' | 'lastDay'> {
   const status = isNotFilledIn(cell('status')) && cell('status') !== '0' ? '' : cell('status');
   const said = [cell('active'), status].filter(Boolean).map((text) => {
     const membership = readMembership(text);
-    if (!membership) notice('active_invalid', text);
+    if (!membership) warn('active_invalid', text);
     return membership;
   });
-  const end = endOf(cell('endDate'), habits, notice);
+  const end = endOf(cell('endDate'), habits, warn);
   if (end === true || said.includes('ended') || (habits.ticked && !cell('active')))
     return { active: false };
   if (end) return end < habits.today ? { active: false } : { lastDay: end };
@@ -108,21 +108,17 @@ function membershipOf(
   return end === null || (said.length > 0 && !said.includes('active')) ? { active: null } : {};
 }
 
-export function detailsOf(
-  cell: Cells<MemberField>,
-  habits: ListHabits,
-  notice: Notice,
-): MemberDetails {
+export function detailsOf(cell: Cells<MemberField>, habits: ListHabits, warn: Warn): MemberDetails {
   function read<Value>(field: MemberField, code: RowProblemCode, reader: (text: string) => Value) {
     if (isNotFilledIn(cell(field))) return undefined;
     const value = reader(cell(field));
-    if (value === undefined) notice(code, cell(field));
+    if (value === undefined) warn(code, cell(field));
     return value;
   }
 
   const email = read('email', 'email_invalid', readEmail);
-  const born = birthOf(cell, habits, notice);
-  const membership = membershipOf(cell, habits, notice);
+  const born = birthOf(cell, habits, warn);
+  const membership = membershipOf(cell, habits, warn);
   const gender = read('gender', 'gender_invalid', (text) => readGender(text, habits.boysAndGirls));
 
   const ratings: ListRatings = {};
