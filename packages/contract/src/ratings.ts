@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { rankings } from '@clubmatch/domain/ratings';
 import { type } from 'arktype';
 import { ById, Format, Id, NextCursor, Paging, Person, Sport, text } from './fields';
@@ -42,7 +43,7 @@ export type Place = typeof Place.infer;
 export const ratings = {
   ranking: memberRoute('GET', '/rankings/{sport}/{ranking}', 'A ranking, from the top')
     .meta(madeFrom('ratings', 'reach'))
-    .input(WhichRanking.merge(Paging).merge({ 'search?': text(80, 0) }))
+    .input(WhichRanking.merge(Paging).merge({ 'search?': text(MAX_NAME_LENGTH, 0) }))
     .output(type({ items: RankingRow.array(), next: NextCursor })),
 
   place: memberRoute('GET', '/rankings/{sport}/{ranking}/place', 'Where I or my duo stand')

@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { REASON_LENGTH } from '@clubmatch/domain/results';
 import { endings, scoreFormats } from '@clubmatch/domain/scores';
 import { type } from 'arktype';
@@ -172,7 +173,7 @@ export const results = {
 
   confirmed: adminRoute('GET', '/admin/results', 'Confirmed results, newest first')
     .meta(madeFrom('results', 'admin'))
-    .input(Paging.merge({ 'search?': text(80, 0) }))
+    .input(Paging.merge({ 'search?': text(MAX_NAME_LENGTH, 0) }))
     .output(ResultsToRule),
 
   uphold: adminRoute(

@@ -19,7 +19,7 @@ import { describeFailure, describeProblem } from '@/i18n/failures';
 import { Banner } from './banner';
 import { TextField, type TextFieldProps } from './text-field';
 
-type Schema<In, Out> = { inferIn: In; infer: Out } & ((data: unknown) => unknown);
+export type Schema<In, Out> = { inferIn: In; infer: Out } & ((data: unknown) => unknown);
 
 /** A form that checks its values with the schema that the server uses. */
 export function useSchemaForm<In extends FieldValues, Out>(

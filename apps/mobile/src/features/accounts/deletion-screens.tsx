@@ -14,8 +14,9 @@ import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
+import { PendingScreen } from '@/ui/pending-screen';
 import { Screen } from '@/ui/screen';
-import { EmptyState, Loaded } from '@/ui/states';
+import { EmptyState } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { Passage } from '../safety/passage';
 import { DownloadRow } from './download-row';
@@ -29,11 +30,7 @@ export function OwnDeletionScreen() {
   const query = useAccount();
   const leave = () => signOut().then(() => toast(t('accounts.deletion.done')));
   if (!query.data) {
-    return (
-      <Screen title={t('accounts.deletion.title')} back="/profile">
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
-    );
+    return <PendingScreen title={t('accounts.deletion.title')} back="/profile" query={query} />;
   }
   return (
     <DeletionForm email={query.data.email} hasPassword={query.data.hasPassword} onDeleted={leave}>

@@ -12,6 +12,7 @@ import { withEdits } from '@/ui/form-edits';
 import { useLeaveGuard } from '@/ui/leave-guard';
 import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
+import { PendingScreen } from '@/ui/pending-screen';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Loaded } from '@/ui/states';
@@ -25,11 +26,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const query = useSettings();
   if (query.data) return <SettingsForm settings={query.data} />;
-  return (
-    <Screen title={t('clubs.settings.title')} back="/admin">
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t('clubs.settings.title')} back="/admin" query={query} />;
 }
 
 type Settings = Output<'clubs.settings'>;
@@ -105,7 +102,7 @@ function Admins() {
                 key={entry.federationNo}
                 leading={<Avatar person={personOf(entry)} size={36} />}
                 title={entry.fullName}
-                subtitle={entry.claim ? undefined : t('members.standing.unregistered')}
+                subtitle={entry.claim ? undefined : t('members.status.unregistered')}
                 onPress={() => openEntry(entry)}
               />
             ))}

@@ -7,10 +7,8 @@ import {
   pointTotals,
   roundLengths,
 } from '@clubmatch/domain/evenings';
-import { type Category, categories } from '@clubmatch/domain/genders';
 import { MAX_SERIES_NAME } from '@clubmatch/domain/series';
 import type { Sport } from '@clubmatch/domain/sports';
-import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { Field, FieldRow } from '@/ui/field';
@@ -18,14 +16,16 @@ import { Segmented } from '@/ui/segmented';
 import { Select } from '@/ui/select';
 import { TextField } from '@/ui/text-field';
 import { Switch } from '@/ui/toggles';
+import { CategorySelect } from '../games/category-choice';
 import { LevelFields } from '../games/level-fields';
+import type { PlanForm } from '../series/plan-form';
 import { ScheduleFields } from '../series/schedule-fields';
 import { CourtsField } from './courts-field';
 
 const steps = (from: number, to: number, step: number) =>
   Array.from({ length: Math.floor((to - from) / step) + 1 }, (_, index) => from + index * step);
 
-const USUAL: Record<PlayStyle, Pick<EveningPlan, 'pointsTotal' | 'roundMinutes'>> = {
+export const USUAL_SCORING: Record<PlayStyle, Pick<EveningPlan, 'pointsTotal' | 'roundMinutes'>> = {
   toss: { pointsTotal: null, roundMinutes: 30 },
   americano: { pointsTotal: 24, roundMinutes: 15 },
   mexicano: { pointsTotal: 24, roundMinutes: 15 },
@@ -34,19 +34,13 @@ const USUAL: Record<PlayStyle, Pick<EveningPlan, 'pointsTotal' | 'roundMinutes'>
 /** Four to a court, and a few more who take turns to sit out. */
 export const placesFor = (courts: number) => Math.min(MAX_PLAYERS, 4 * (courts + 1));
 
-type Props = {
-  sport: Sport;
-  value: EveningPlan;
-  onChange: (changes: Partial<EveningPlan>) => void;
-  errors: FieldErrors<EveningPlan>;
-  changing?: boolean;
-};
+type Props = PlanForm<EveningPlan> & { sport: Sport; changing?: boolean };
 
-export function PlanFields({ sport, value, onChange, errors, changing }: Props) {
+export function PlanFields({ sport, plan, change, errors, changing }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { style, places, courts } = value;
-  const from = minutesOf(value.time);
+  const { style, places, courts } = plan;
+  const from = minutesOf(plan.time);
   const lengths = steps(30, Math.min(12 * 60, DAY / MINUTE - from), 15);
   const numbered = (numbers: readonly number[], label = (each: number) => String(each)) =>
     numbers.map((each) => ({ value: each, label: label(each) }));
@@ -56,23 +50,23 @@ export function PlanFields({ sport, value, onChange, errors, changing }: Props) 
         label={t('evenings.name')}
         placeholder={t('evenings.nameExample')}
         maxLength={MAX_SERIES_NAME}
-        value={value.name}
+        value={plan.name}
         error={errors.name?.message}
-        onChangeText={(name) => onChange({ name })}
+        onChangeText={(name) => change({ name })}
       />
-      <ScheduleFields once changing={changing} value={value} errors={errors} onChange={onChange} />
+      <ScheduleFields once changing={changing} value={plan} errors={errors} onChange={change} />
       <Select
         dense
         label={t('evenings.until')}
         options={numbered(lengths, (minutes) => clockTime(from + minutes))}
-        value={value.minutes}
-        onChange={(minutes) => onChange({ minutes })}
+        value={plan.minutes}
+        onChange={(minutes) => change({ minutes })}
       />
       <CourtsField
         sport={sport}
-        value={value}
+        value={plan}
         onChange={(next) =>
-          onChange({
+          change({
             ...next,
             ...(places === placesFor(courts) && { places: placesFor(next.courts) }),
           })
@@ -84,7 +78,7 @@ export function PlanFields({ sport, value, onChange, errors, changing }: Props) 
         hint={t('evenings.placesHint')}
         options={numbered(steps(4, MAX_PLAYERS, 1))}
         value={places}
-        onChange={(count) => onChange({ places: count })}
+        onChange={(count) => change({ places: count })}
       />
       <Field label={t('evenings.style')} hint={t(`evenings.styleHints.${style}`)}>
         <Segmented
@@ -92,7 +86,10 @@ export function PlanFields({ sport, value, onChange, errors, changing }: Props) 
           options={playStyles.map((each) => ({ value: each, label: t(`evenings.styles.${each}`) }))}
           value={style}
           onChange={(next) =>
-            onChange({ style: next, ...((next === 'toss') !== (style === 'toss') && USUAL[next]) })
+            change({
+              style: next,
+              ...((next === 'toss') !== (style === 'toss') && USUAL_SCORING[next]),
+            })
           }
         />
       </Field>
@@ -102,8 +99,8 @@ export function PlanFields({ sport, value, onChange, errors, changing }: Props) 
             grow
             label={t('evenings.pointsTotal')}
             options={[...numbered(pointTotals), { value: 0, label: t('evenings.noTotal') }]}
-            value={value.pointsTotal ?? 0}
-            onChange={(total) => onChange({ pointsTotal: total || null })}
+            value={plan.pointsTotal ?? 0}
+            onChange={(total) => change({ pointsTotal: total || null })}
           />
         )}
         <Select
@@ -113,28 +110,23 @@ export function PlanFields({ sport, value, onChange, errors, changing }: Props) 
             ...numbered(roundLengths, format.minutes),
             { value: 0, label: t('evenings.noClock') },
           ]}
-          value={value.roundMinutes ?? 0}
-          onChange={(minutes) => onChange({ roundMinutes: minutes || null })}
+          value={plan.roundMinutes ?? 0}
+          onChange={(minutes) => change({ roundMinutes: minutes || null })}
         />
       </FieldRow>
       {sport !== 'padel' && (
         <Switch
           label={t('evenings.singles')}
           hint={t('evenings.singlesHint')}
-          value={value.singles}
-          onChange={(singles) => onChange({ singles })}
+          value={plan.singles}
+          onChange={(singles) => change({ singles })}
         />
       )}
-      <Select<Category | 'anybody'>
-        label={t('games.category.label')}
-        options={(['anybody', ...categories] as const).map((each) => ({
-          value: each,
-          label: t(`games.category.${each}`),
-        }))}
-        value={value.category ?? 'anybody'}
-        onChange={(chosen) => onChange({ category: chosen === 'anybody' ? null : chosen })}
+      <CategorySelect
+        value={plan.category}
+        onChange={(category) => change({ category: category ?? null })}
       />
-      <LevelFields value={value} onChange={onChange} />
+      <LevelFields value={plan} onChange={change} />
     </>
   );
 }

@@ -2,35 +2,36 @@ import { type EveningPage, EveningPlan } from '@clubmatch/contract/evenings';
 import { addDays } from '@clubmatch/domain/dates';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useClientId } from '@/client/client-id';
 import { useFormat } from '@/i18n/format';
-import { useSchemaForm } from '@/ui/form';
 import { FormSubmit } from '@/ui/form-sheet';
 import { useLeaveGuard } from '@/ui/leave-guard';
 import { Screen } from '@/ui/screen';
 import { SportPicker, useSport } from '@/ui/sport-picker';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { usePlanForm } from '../series/plan-form';
 import { SCHEDULE_REFUSALS } from '../series/schedule-fields';
-import { PlanFields, placesFor } from './plan-fields';
+import { placesFor, PlanFields, USUAL_SCORING } from './plan-fields';
 import { useChangePlan, useEvening, usePlan } from './queries';
 
-function usePlanForm(start: EveningPlan) {
-  const form = useSchemaForm(EveningPlan, start);
-  const { errors, isDirty, isSubmitted } = useFormState({ control: form.control });
-  const value = useWatch({ control: form.control }) as EveningPlan;
-  useLeaveGuard(isDirty);
-  function onChange(changes: Partial<EveningPlan>) {
-    for (const name of Object.keys(changes) as (keyof EveningPlan)[])
-      form.setValue(name, changes[name] ?? null, {
-        shouldDirty: true,
-        shouldValidate: isSubmitted,
-      });
-  }
-  return { form, fields: { value, errors, onChange } };
-}
+const USUAL_PLAN: Omit<EveningPlan, 'firstDate'> = {
+  name: '',
+  lastDate: null,
+  everyWeeks: 1,
+  time: '19:30',
+  minutes: 150,
+  courtIds: [],
+  courts: 3,
+  places: placesFor(3),
+  style: 'toss',
+  ...USUAL_SCORING.toss,
+  singles: true,
+  category: null,
+  lowestLevel: 1,
+  highestLevel: 5,
+};
 
 export function NewEveningScreen() {
   const { t } = useTranslation();
@@ -39,12 +40,9 @@ export function NewEveningScreen() {
   const clientId = useClientId();
   const { options, value: usual } = useSport('all');
   const [sport, setSport] = useState(usual);
-  const { form, fields } = usePlanForm({
-    ...{ name: '', firstDate: addDays(today, 7), lastDate: null, everyWeeks: 1, time: '19:30' },
-    ...{ minutes: 150, courtIds: [], courts: 3, places: placesFor(3) },
-    ...{ style: 'toss', pointsTotal: null, roundMinutes: 30, singles: true },
-    ...{ category: null, lowestLevel: 1, highestLevel: 5 },
-  });
+  const fields = usePlanForm(EveningPlan, { ...USUAL_PLAN, firstDate: addDays(today, 7) });
+  const { form } = fields;
+  useLeaveGuard(fields.isDirty);
   const submit = form.submit(async (values) => {
     await clientId.send((id) => plan.run({ ...values, id, sport }));
     router.replace(`/evening/${clientId.id}`);
@@ -68,7 +66,7 @@ export function NewEveningScreen() {
         value={sport}
         onChange={(next) => {
           setSport(next);
-          fields.onChange({ courtIds: [] });
+          fields.change({ courtIds: [] });
         }}
       />
       <PlanFields sport={sport} {...fields} />
@@ -105,10 +103,13 @@ function EditForm({
 }) {
   const { t } = useTranslation();
   const change = useChangePlan();
-  const { form, fields } = usePlanForm(plan);
+  const fields = usePlanForm(EveningPlan, plan);
+  const { form } = fields;
+  useLeaveGuard(fields.isDirty);
+
   // The date from which this screen was opened may be no part of the series any more.
   const submit = form.submit(async (values) => {
-    await change.run({ ...values, id: seriesId });
+    await change.run({ ...fields.merged(values), id: seriesId });
     router.dismissTo('/evenings');
   }, SCHEDULE_REFUSALS);
   return (

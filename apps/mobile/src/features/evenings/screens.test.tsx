@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { reloadShown } from '@/client/reload';
 import { refuse, renderScreen, setOnline, tom } from '@/testing/render-screen';
 import { tap } from '@/testing/tap';
 import { EveningScreen } from './evening-screen';
+import { EditEveningScreen } from './plan-screens';
 
 const present = (id, name) => ({
   person: { id, name, photoId: null },
@@ -80,4 +82,28 @@ test('somebody who cannot sign up reads why, and gets no button', async () => {
   await open(anEvening({ ...coming, mine: null, barred: 'level' }));
   expect(await screen.findByText(/Your level is outside its range/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Sign up' })).toBeNull();
+});
+
+test('saving a plan keeps what another organiser changed while the form was open', async () => {
+  const change = jest.fn();
+  let plan = {
+    ...{ name: 'Toss', firstDate: '2027-01-13', lastDate: null, everyWeeks: 1, time: '19:30' },
+    ...{ minutes: 150, courtIds: [], courts: 3, places: 16, style: 'toss', pointsTotal: null },
+    ...{ roundMinutes: 30, singles: true, category: null, lowestLevel: 1, highestLevel: 5 },
+  };
+  await renderScreen(<EditEveningScreen />, {
+    params: { id: 'evening' },
+    api: {
+      'evenings.get': () => anEvening({ plan }),
+      'courts.list': () => ({ items: [] }),
+      'evenings.changePlan': change,
+    },
+  });
+  fireEvent.changeText(await screen.findByDisplayValue('Toss'), 'Friday toss');
+  plan = { ...plan, places: 24 };
+  await act(reloadShown);
+  await tap('Save');
+  await waitFor(() =>
+    expect(change).toHaveBeenCalledWith({ ...plan, name: 'Friday toss', id: 'series' }),
+  );
 });

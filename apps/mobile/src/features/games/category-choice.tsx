@@ -9,16 +9,24 @@ type Props = {
   chip?: boolean;
 };
 
-/** Ladies, men or mixed. Somebody who has given no gender is told that it takes one. */
-export function CategoryChoice({ value, onChange, chip }: Props) {
+/** The categories that the member can play in. One who has given no gender is told that it takes one. */
+export function CategoryChoice(props: Props) {
   const { t } = useTranslation();
   const gender = useLevels().data?.gender;
   const offered = categories.filter((category) => !gender || isFor(category, gender));
+  const error = props.value && gender === null ? t('games.refusals.gender_needed') : undefined;
+  return <CategorySelect {...props} offered={offered} error={error} />;
+}
+
+type SelectProps = Props & { offered?: readonly Category[]; error?: string };
+
+/** Anybody, ladies, men or mixed. */
+export function CategorySelect({ value, onChange, offered = categories, ...select }: SelectProps) {
+  const { t } = useTranslation();
   return (
     <Select<Category | 'anybody'>
-      chip={chip}
+      {...select}
       label={t('games.category.label')}
-      error={value && gender === null ? t('games.refusals.gender_needed') : undefined}
       options={(['anybody', ...offered] as const).map((each) => ({
         value: each,
         label: t(`games.category.${each}`),

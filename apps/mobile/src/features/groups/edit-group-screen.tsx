@@ -1,30 +1,25 @@
-import type { Group, GroupPlan } from '@clubmatch/contract/groups';
+import { type Group, GroupPlan } from '@clubmatch/contract/groups';
 import { addDays } from '@clubmatch/domain/dates';
 import { comingDates } from '@clubmatch/domain/series';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { goBack } from '@/ui/back';
-import { withEdits } from '@/ui/form-edits';
 import { FormSubmit } from '@/ui/form-sheet';
 import { useLeaveGuard } from '@/ui/leave-guard';
+import { PendingScreen } from '@/ui/pending-screen';
 import { Screen } from '@/ui/screen';
-import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { usePlanForm } from '../series/plan-form';
 import { SCHEDULE_REFUSALS } from '../series/schedule-fields';
-import { NameField, RuleFields, SlotFields, usePlanForm } from './plan-fields';
+import { NameField, RuleFields, SlotFields } from './plan-fields';
 import { useChangeGroup, useGroup } from './queries';
 
 export function EditGroupScreen() {
   const { t } = useTranslation();
   const query = useGroup(useLocalSearchParams<{ id: string }>().id);
   if (query.data) return <EditForm group={query.data} />;
-  return (
-    <Screen title={t('groups.change')} back="/groups">
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t('groups.change')} back="/groups" query={query} />;
 }
 
 /** The group's plan as it stands, from its first date after today. */
@@ -40,14 +35,12 @@ function EditForm({ group }: { group: Group }) {
   const { t } = useTranslation();
   const { id, sport, format } = group;
   const change = useChangeGroup();
-  const latest = planOf(group, useFormat().today());
-  const [opened] = useState(latest);
-  const fields = usePlanForm(opened);
-  const { form, isDirty } = fields;
+  const fields = usePlanForm(GroupPlan, planOf(group, useFormat().today()));
+  const { form, isDirty, merged } = fields;
   useLeaveGuard(isDirty && !form.busy);
 
   const submit = form.submit(async (typed) => {
-    await change.run({ ...withEdits(latest, opened, typed), id });
+    await change.run({ ...merged(typed), id });
     goBack();
   }, SCHEDULE_REFUSALS);
 

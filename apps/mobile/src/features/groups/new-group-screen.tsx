@@ -1,4 +1,5 @@
 import type { Person } from '@clubmatch/contract/fields';
+import { GroupPlan } from '@clubmatch/contract/groups';
 import type { Match } from '@clubmatch/contract/matches';
 import { addDays, daysBetween } from '@clubmatch/domain/dates';
 import { type GroupRole, groupRoles } from '@clubmatch/domain/groups';
@@ -18,15 +19,16 @@ import { Field } from '@/ui/field';
 import { FormSubmit } from '@/ui/form-sheet';
 import { Row } from '@/ui/layout';
 import { useLeaveGuard } from '@/ui/leave-guard';
+import { PendingScreen } from '@/ui/pending-screen';
 import { Screen } from '@/ui/screen';
 import { SportPicker, useSport } from '@/ui/sport-picker';
-import { Loaded } from '@/ui/states';
 import { ClubmatePicker } from '../clubmates/clubmate-picker';
 import { askPermissionOnce } from '../notifications/permission';
 import { FormatChoice } from '../plans/fields';
+import { usePlanForm } from '../series/plan-form';
 import { SCHEDULE_REFUSALS } from '../series/schedule-fields';
 import { DefaultChoice } from './joining';
-import { NameField, RuleFields, SlotFields, usePlanForm } from './plan-fields';
+import { NameField, RuleFields, SlotFields } from './plan-fields';
 import { useCreateGroup, useMatchToRepeat } from './queries';
 
 /** With `match` in its link, the form starts from that match's players, sport and slot. */
@@ -35,11 +37,7 @@ export function NewGroupScreen() {
   const { match } = useLocalSearchParams<{ match?: string }>();
   const query = useMatchToRepeat(match);
   if (!match || query.data) return <NewGroupForm match={query.data} />;
-  return (
-    <Screen title={t('groups.start')} back="/groups">
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t('groups.start')} back="/groups" query={query} />;
 }
 
 /** The match's weekday, in the first week that is still to come. */
@@ -67,7 +65,7 @@ function NewGroupForm({ match }: { match: Match | undefined }) {
     ),
     reserve: [],
   });
-  const fields = usePlanForm({
+  const fields = usePlanForm(GroupPlan, {
     name: '',
     firstDate: firstDateAfter(words.today(), match?.start),
     lastDate: null,

@@ -3,34 +3,19 @@ import { deadlineDays, mostCourtsFor } from '@clubmatch/domain/groups';
 import { durations } from '@clubmatch/domain/moments';
 import { MAX_SERIES_NAME } from '@clubmatch/domain/series';
 import type { Format, Sport } from '@clubmatch/domain/sports';
-import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
 import { RowGroup } from '@/ui/card';
-import { Chip } from '@/ui/chip';
-import { Field, FieldRow } from '@/ui/field';
-import { FormText, useSchemaForm } from '@/ui/form';
-import { Row } from '@/ui/layout';
+import { FieldRow } from '@/ui/field';
+import { FormText } from '@/ui/form';
 import { Select } from '@/ui/select';
 import { Switch } from '@/ui/toggles';
+import { CourtChoice } from '../courts/court-choice';
 import { useCourts } from '../courts/queries';
+import type { PlanForm } from '../series/plan-form';
 import { ScheduleFields } from '../series/schedule-fields';
 
-export function usePlanForm(start: GroupPlan) {
-  const form = useSchemaForm(GroupPlan, start);
-  const plan = useWatch({ control: form.control }) as GroupPlan;
-  const { errors, isDirty, isSubmitted } = useFormState({ control: form.control });
-  function change(changes: Partial<Record<keyof GroupPlan, unknown>>) {
-    for (const [name, value] of Object.entries(changes))
-      form.setValue(name as keyof GroupPlan, value as never, {
-        shouldDirty: true,
-        shouldValidate: isSubmitted,
-      });
-  }
-  return { form, plan, change, errors, isDirty };
-}
-
-type Props = ReturnType<typeof usePlanForm>;
+type Props = PlanForm<GroupPlan>;
 
 export function NameField({ form }: Props) {
   const { t } = useTranslation();
@@ -53,16 +38,17 @@ export function SlotFields(props: Props & { sport: Sport; format: Format; changi
   const clubCourts = useCourts().data?.items.filter((court) => court.sport === sport) ?? [];
   const most = mostCourtsFor(props.format);
 
-  /** Choosing one court more than the group has lets go of the one that was chosen first. */
-  const toggle = (id: string) =>
-    change({
-      courtIds: plan.courtIds.includes(id)
-        ? plan.courtIds.filter((other) => other !== id)
-        : [...plan.courtIds, id].slice(-plan.courts),
-    });
+  // Choosing one court more than the group has lets go of the one that was chosen first.
+  const chooseCourts = (ids: string[]) => change({ courtIds: ids.slice(-plan.courts) });
   return (
     <>
-      <ScheduleFields value={plan} onChange={change} errors={errors} changing={changing} />
+      <ScheduleFields
+        value={plan}
+        // Without `once`, these fields never take the repetition away.
+        onChange={(changes) => change(changes as Partial<GroupPlan>)}
+        errors={errors}
+        changing={changing}
+      />
       <FieldRow>
         <Select
           grow
@@ -85,21 +71,13 @@ export function SlotFields(props: Props & { sport: Sport; format: Format; changi
         )}
       </FieldRow>
       {clubCourts.length > 0 && (
-        <Field
+        <CourtChoice
           label={t('groups.form.fixedCourt', { count: plan.courts })}
           hint={t('groups.form.fixedCourtHint')}
-        >
-          <Row wrap gap="xs">
-            {clubCourts.map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                selected={plan.courtIds.includes(id)}
-                onPress={() => toggle(id)}
-              />
-            ))}
-          </Row>
-        </Field>
+          courts={clubCourts}
+          value={plan.courtIds}
+          onChange={chooseCourts}
+        />
       )}
     </>
   );

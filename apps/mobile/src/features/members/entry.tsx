@@ -35,8 +35,8 @@ export function EntryBadges({ entry }: { entry: Entry }) {
   const status = statusOf(entry);
   return (
     <Row wrap gap="xs" style={{ flexShrink: 1 }}>
-      <Badge tone={tones[status]} label={t(`members.standing.${status}`)} />
-      {entry.isAdmin && <Badge tone="accent" label={t('members.standing.admin')} />}
+      <Badge tone={tones[status]} label={t(`members.status.${status}`)} />
+      {entry.isAdmin && <Badge tone="accent" label={t('members.status.admin')} />}
     </Row>
   );
 }

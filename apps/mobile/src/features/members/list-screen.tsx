@@ -75,7 +75,7 @@ export function MemberListScreen() {
           { title: t('members.federationNo'), flex: 1.5, cell: ({ federationNo }) => federationNo },
           { title: t('accounts.email'), flex: 3, cell: ({ email }) => email },
           {
-            title: t('members.list.standing'),
+            title: t('members.list.status'),
             flex: 3,
             cell: (entry) => <EntryBadges entry={entry} />,
           },

@@ -8,8 +8,8 @@ import { Field } from '@/ui/field';
 import { FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { FormSubmit } from '@/ui/form-sheet';
 import { useLeaveGuard } from '@/ui/leave-guard';
+import { PendingScreen } from '@/ui/pending-screen';
 import { Screen } from '@/ui/screen';
-import { Loaded } from '@/ui/states';
 import { useConfirmGivingUp } from './giving-up';
 import { PhotoField } from './photo-field';
 import { editedProfile, type Profile } from './profile-edits';
@@ -25,11 +25,7 @@ type Props = Pick<ComponentProps<typeof Screen>, 'title' | 'overline' | 'back' |
 export function ProfileFormScreen(props: Props) {
   const query = useLevels();
   if (query.data) return <Form {...props} levels={query.data} />;
-  return (
-    <Screen {...props}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen {...props} query={query} />;
 }
 
 function Form({ levels, submitLabel, onSaved, ...frame }: Props & { levels: SavedLevels }) {

@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { type Ranking, rankingsOf } from '@clubmatch/domain/ratings';
 import type { Sport } from '@clubmatch/domain/sports';
 import { router } from 'expo-router';
@@ -75,7 +76,7 @@ export function RankingScreen() {
           {search !== null && (
             <SearchField
               autoFocus
-              maxLength={80}
+              maxLength={MAX_NAME_LENGTH}
               label={t('ratings.search')}
               value={search}
               onChangeText={setSearch}

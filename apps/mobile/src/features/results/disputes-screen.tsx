@@ -1,4 +1,5 @@
 import type { Report, Result } from '@clubmatch/contract/results';
+import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { scoreLine, winnerOf } from '@clubmatch/domain/scores';
 import Handshake from 'lucide-react-native/icons/handshake';
 import { useState } from 'react';
@@ -40,7 +41,7 @@ export function DisputesScreen() {
           />
           {list === 'confirmed' && (
             <SearchField
-              maxLength={80}
+              maxLength={MAX_NAME_LENGTH}
               label={t('results.admin.search')}
               value={search}
               onChangeText={setSearch}

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/ui/screen';
-import { Loaded } from '@/ui/states';
+import { PendingScreen } from '@/ui/pending-screen';
 import { useResult } from './queries';
 import { ReportForm } from './report-form';
 
@@ -10,9 +9,5 @@ export function ReportScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const result = useResult(id);
   if (result.data) return <ReportForm result={result.data} />;
-  return (
-    <Screen title={t('results.report')} back="/agenda">
-      <Loaded query={result}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t('results.report')} back="/agenda" query={result} />;
 }

@@ -67,7 +67,7 @@ function ReportCard({ report }: { report: ConductReport }) {
       />
       <Row wrap gap="xs">
         <Badge tone="caution" label={t(`safety.reasons.${reason}`)} />
-        {entry.suspended && <Badge tone="danger" label={t('members.standing.suspended')} />}
+        {entry.suspended && <Badge tone="danger" label={t('members.status.suspended')} />}
         {reported.name === null && <Badge label={t('app.formerMember')} />}
       </Row>
       <Quote source={t(`safety.queue.quoted.${kind}`)} text={quote} />

@@ -70,7 +70,7 @@ export const en = {
     denied: "Allow access to your photos in your phone's settings",
     unavailable: 'The photo could not be opened. You can do without.',
   },
-  standing: {
+  status: {
     suspended: 'Suspended',
     without_consent: 'Junior without consent',
     registered: 'Registered',
@@ -96,7 +96,7 @@ export const en = {
     added: '{{name}} is on the list',
     search: 'Search name or number',
     show: 'Show',
-    standing: 'Status',
+    status: 'Status',
     nobody: 'Nobody found',
     showAll: 'Show everyone',
     import: 'Import',

@@ -72,7 +72,7 @@ export const nl: typeof en = {
     denied: 'Geef in de instellingen van je telefoon toegang tot je foto’s',
     unavailable: 'De foto kon niet worden geopend. Het kan ook zonder.',
   },
-  standing: {
+  status: {
     suspended: 'Geschorst',
     without_consent: 'Junior zonder toestemming',
     registered: 'Aangemeld',
@@ -98,7 +98,7 @@ export const nl: typeof en = {
     added: '{{name}} staat op de lijst',
     search: 'Zoek op naam of nummer',
     show: 'Toon',
-    standing: 'Status',
+    status: 'Status',
     nobody: 'Niemand gevonden',
     showAll: 'Toon iedereen',
     import: 'Importeren',
