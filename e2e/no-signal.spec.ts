@@ -89,8 +89,11 @@ test('journey: no signal, after a look at the Agenda alone', async ({ club, open
     await tap(phone, 'Send');
     await phone.goto('/chats');
     await showsSaved(phone.getByText('Waiting to send: On my way'));
+    // What she read has lost its badge, though the server does not know yet.
+    await expect(phone.getByRole('img', { name: /unread/ })).toHaveCount(0);
     await browser.setOffline(false);
     await expect(phone.getByText('You: On my way')).toBeVisible();
+    expect((await sanne.api.chat.unread()).items).toEqual([]);
   });
 });
 

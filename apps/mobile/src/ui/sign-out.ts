@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useBusy } from '@/client/action';
-import { outbox } from '@/client/outbox';
+import { isReadMark, outbox } from '@/client/outbox';
 import { signOut } from '@/client/sign-in';
 import { confirm } from './confirm';
 
@@ -9,7 +9,7 @@ export function useSignOut() {
   const { t } = useTranslation();
   const { busy, during } = useBusy();
   async function run() {
-    const count = outbox.entries.get().length;
+    const count = outbox.entries.get().filter((entry) => !isReadMark(entry)).length;
     const sure =
       count === 0 ||
       (await confirm({

@@ -19,9 +19,24 @@ const SAVED_MESSAGES = 50;
 
 export const TransportContext = createContext(createSocketTransport({ live, outbox, call }));
 
-export const useConversations = () => usePagedQuery('chat.conversations', {});
+/** A thread whose read mark waits for signal has been read, whatever the server last said. */
+function useQueuedReads() {
+  const marks = useQueued('chat.markRead');
+  return <Thread extends { unread: number }>(id: string, thread: Thread) =>
+    marks.some(({ input }) => input.id === id) ? { ...thread, unread: 0 } : thread;
+}
 
-export const useConversation = (id: string) => useQuery('chat.thread', { id });
+export function useConversations() {
+  const query = usePagedQuery('chat.conversations', {});
+  const withReads = useQueuedReads();
+  return { ...query, items: query.items?.map((one) => withReads(one.id, one)) };
+}
+
+export function useConversation(id: string) {
+  const query = useQuery('chat.thread', { id });
+  const withReads = useQueuedReads();
+  return { ...query, data: query.data && withReads(id, query.data) };
+}
 
 export const useOpenDirect = () => useAction('chat.openDirect');
 export const useDirectMessages = () => useQuery('chat.direct');
@@ -30,9 +45,10 @@ export const useSwitchDirect = () => useAction('chat.switchDirect');
 /** In one thread, or in all. */
 export function useUnread(threadId?: string) {
   const threads = useQuery('chat.unread').data?.items ?? [];
+  const withReads = useQueuedReads();
   return threads
     .filter((thread) => !threadId || thread.threadId === threadId)
-    .reduce((total, { unread }) => total + unread, 0);
+    .reduce((total, thread) => total + withReads(thread.threadId, thread).unread, 0);
 }
 
 /** Messages that wait in the outbox, or were refused. */

@@ -15,7 +15,7 @@ type Client = {
 /** A message can be erased, or its sender can get out of reach. */
 const revisesMessages = ({ thing }: Change) => thing === 'threads' || thing === 'everything';
 
-/** News comes over the WebSocket. Messages leave through the outbox, which outlasts any socket. */
+/** News comes over the WebSocket. Messages and read marks leave through the outbox, which outlasts it. */
 export function createSocketTransport({ live, outbox, call }: Client): ChatTransport {
   /** Two screens on the stack can show one thread. */
   const visits = new Map<string, number>();
@@ -52,6 +52,12 @@ export function createSocketTransport({ live, outbox, call }: Client): ChatTrans
     page: (id, cursor) => call('chat.messages', { id, ...cursor }),
     send: (input) => outbox.add({ id: input.id, route: 'chat.send', input }),
     typing: (threadId) => void live.send({ type: 'typing', room: roomOf(threadId) }),
-    markRead: (id, seq) => call('chat.markRead', { id, seq }),
+    async markRead(id, seq) {
+      const prefix = `read-${id}-`;
+      await outbox.add({ id: `${prefix}${seq}`, route: 'chat.markRead', input: { id, seq } });
+      // The newest mark covers the earlier ones.
+      const marks = outbox.entries.get().filter((entry) => entry.id.startsWith(prefix));
+      await Promise.all(marks.slice(0, -1).map((entry) => outbox.discard(entry.id)));
+    },
   };
 }

@@ -117,6 +117,15 @@ it('marks messages read only while they are in front of the member', async () =>
   expect(thread.state.get().reads).toEqual({ tom: 2 });
 });
 
+it('marks what was saved as read, also while the server cannot be reached', async () => {
+  const { thread, line } = setUp(savedPage);
+  line.failure = new Unreachable();
+  thread.open();
+  thread.watch(true);
+  await settle();
+  expect(thread.state.get().reads).toEqual({ tom: 1 });
+});
+
 it('shows typing until the message comes, or a pause', async () => {
   const { thread, sanne, say } = setUp();
   thread.open();

@@ -44,7 +44,7 @@ export function createThread({ transport, threadId, memberId, saved }: Options) 
   }
 
   function sendReadMark() {
-    const upTo = cursor ?? 0;
+    const upTo = cursor ?? saved?.lastSeq ?? 0;
     const known = Math.max(reported, state.get().reads[memberId] ?? 0);
     const isUnread = ({ seq, senderId }: Message) =>
       seq > known && seq <= upTo && senderId !== memberId;

@@ -20,5 +20,6 @@ export interface ChatTransport {
   /** Resolves once the message cannot be lost. It comes back as an event when it is stored. */
   send(message: NewMessage): Promise<void>;
   typing(threadId: string): void;
+  /** Like a message, the mark waits on the device until it can be sent. */
   markRead(threadId: string, seq: number): Promise<unknown>;
 }
