@@ -1,6 +1,5 @@
-import { DAY, HOUR, MINUTE, addDays } from './dates';
+import { DAY, HOUR, MINUTE } from './dates';
 import { NOTICE, START_STEP_MINUTES } from './moments';
-import { instantAt, wallTime } from './zone';
 
 /** How far Find looks. */
 export const MAX_DAYS_AHEAD = 14;
@@ -27,15 +26,6 @@ export const givesNotice = (start: number, now: number) => start - now >= NOTICE
 /** The whole last day counts, also when the clocks go back before it. */
 export const nearEnough = (start: number, now: number) =>
   start < now + (PLAN_DAYS_AHEAD + 1) * DAY + HOUR;
-
-/** The same weekday and time on the club's clock, in the first later week that can be arranged. */
-export function weekLater(zone: string, start: number, now: number): number {
-  const { date, minutes } = wallTime(zone, start);
-  for (let weeks = Math.max(1, Math.floor((now - start) / (7 * DAY))); ; weeks++) {
-    const next = instantAt(zone, addDays(date, 7 * weeks), minutes);
-    if (givesNotice(next, now)) return next;
-  }
-}
 
 interface Start {
   start: string;

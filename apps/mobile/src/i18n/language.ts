@@ -1,9 +1,10 @@
 import './plural-rules';
 import { languages, type Language } from '@clubmatch/domain/languages';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { initReactI18next } from 'react-i18next';
 import { unshownFailures } from '@/client/action';
 import { Unreachable } from '@/client/failure';
+import { createStore, useStore } from '@/client/store';
 import { deviceLanguages } from '@/platform/languages';
 import { page } from '@/platform/page';
 import { storage } from '@/platform/storage';
@@ -15,20 +16,25 @@ const asLanguage = (code: string | null) => languages.find((language) => languag
 
 export const i18n = createInstance();
 
-i18n.on('languageChanged', (code) => page.setLanguage(code));
+const current = createStore<Language>(deviceLanguages().map(asLanguage).find(Boolean) ?? 'en');
+
+i18n.on('languageChanged', (code) => {
+  current.set(asLanguage(code) ?? 'en');
+  page.setLanguage(code);
+});
 
 void i18n.use(initReactI18next).init({
-  lng: deviceLanguages().map(asLanguage).find(Boolean) ?? 'en',
+  lng: current.get(),
   resources: { en: { translation: bundledWords.en }, nl: { translation: bundledWords.nl } },
   initAsync: false,
   // React shows every string as text.
   interpolation: { escapeValue: false },
 });
 
-export const useLanguage = (): Language => asLanguage(useTranslation().i18n.language) ?? 'en';
+export const useLanguage = () => useStore(current);
 
 /** Resolves when every word of the current language is there. */
-export const loadWords = () => addOtherWords(i18n, asLanguage(i18n.language) ?? 'en');
+export const loadWords = () => addOtherWords(i18n, current.get());
 
 export async function setLanguage(language: Language) {
   const spoken = addOtherWords(i18n, language).then(

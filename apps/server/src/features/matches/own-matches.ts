@@ -1,6 +1,7 @@
 import type { Person } from '@clubmatch/contract/fields';
 import type { Match, MatchAction } from '@clubmatch/contract/matches';
-import { AGENDA_DAYS_BACK, weekLater } from '@clubmatch/domain/challenges';
+import { AGENDA_DAYS_BACK } from '@clubmatch/domain/challenges';
+import { weekLater } from '@clubmatch/domain/week-later';
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
 import type { Side, Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
