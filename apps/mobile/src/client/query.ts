@@ -6,7 +6,7 @@ import { recall, remember, savedAt, type QueryKey } from './cache';
 import { useIsOnline } from './connection';
 import { isFinal, isUnreachable } from './failure';
 import { useShownOnScreen } from './last-updated';
-import { inForeground } from './live';
+import { inForeground, live } from './live';
 import { reloader } from './reload';
 import type { Reader, Urgency } from './reloader';
 import type { Input, Output, Route } from './routes';
@@ -96,6 +96,8 @@ function useReplies(route: Route, paged: boolean, input: unknown, options?: Opti
     fallbackData: key ? recall(key) : undefined,
     keepPreviousData: options?.keepPrevious,
     dedupingInterval: 0,
+    // A row or a screen that opens needs no request for a reply that is being kept current.
+    revalidateIfStale: !(live.ready.get() && reloader.isCurrent({ route, input: key?.[2] })),
     // The socket and the connection watch say when to fetch again.
     revalidateOnFocus: false,
     revalidateOnReconnect: false,

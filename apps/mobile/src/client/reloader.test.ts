@@ -82,6 +82,21 @@ test("the club's news is loaded one request at a time, and own news overtakes it
   ]);
 });
 
+test('a reply counts as current while it has a reader, until news outdates it', async () => {
+  const reloader = createReloader(() => 0);
+  const isCurrent = () => reloader.isCurrent({ route: 'agenda.get', input: undefined });
+  const agenda = reading(reloader, 'agenda.get', { shown: false });
+  expect(isCurrent()).toBe(true);
+  reloader.hear(changed('plans', 0));
+  await pass(1000);
+  expect(isCurrent()).toBe(false);
+  agenda.shown = true;
+  reloader.loadWhatCameIntoView();
+  expect(isCurrent()).toBe(true);
+  agenda.stop();
+  expect(isCurrent()).toBe(false);
+});
+
 test('news about a sport leaves the other sports alone', async () => {
   const reloader = createReloader(() => 0);
   const searches = ['tennis', 'padel'].map((sport) =>

@@ -31,6 +31,10 @@ interface Moment {
   timer: ReturnType<typeof setTimeout>;
 }
 
+type Question = Pick<Reader, 'route' | 'input'>;
+
+const idOf = ({ route, input }: Question) => JSON.stringify([route, input]);
+
 export function createReloader(random: () => number = Math.random) {
   const queries = new Map<string, Query>();
   /** Over how long the server last asked this club's apps to spread their requests. */
@@ -100,7 +104,7 @@ export function createReloader(random: () => number = Math.random) {
 
     /** Keeps a reader's reply current until the returned function is called. */
     watch(reader: Reader) {
-      const id = JSON.stringify([reader.route, reader.input]);
+      const id = idOf(reader);
       const query = queries.get(id) ?? { readers: new Set(), stale: false };
       queries.set(id, query);
       query.readers.add(reader);
@@ -111,6 +115,9 @@ export function createReloader(random: () => number = Math.random) {
         queries.delete(id);
       };
     },
+
+    /** Whether a reader is keeping this reply current, and no news has outdated it. */
+    isCurrent: (question: Question) => queries.get(idOf(question))?.stale === false,
 
     hear(frame: ServerFrame) {
       if (frame.type === 'changed') {
