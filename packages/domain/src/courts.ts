@@ -16,11 +16,6 @@ export interface Court {
   linkedIds: string[];
 }
 
-interface NamedCourt {
-  name: string;
-  sport: Sport;
-}
-
 /** A source vouched for a court's bookings at `notedAt`, or had a row for it that was unreadable. */
 export interface Coverage extends Span {
   courtId: string;
@@ -180,13 +175,6 @@ export function longestFreePart(
     }
   }
   return best;
-}
-
-/** A court's name, with its sport where a court of another sport has the same name. */
-export function courtLabel(court: NamedCourt, courts: NamedCourt[]): string {
-  const isNamesake = ({ name, sport }: NamedCourt) =>
-    sport !== court.sport && name.toLowerCase() === court.name.toLowerCase();
-  return courts.some(isNamesake) ? `${court.name} (${court.sport})` : court.name;
 }
 
 /** When any court of the sport is open, or null if the club has entered none. */

@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Count } from '@/ui/badge';
@@ -56,41 +57,59 @@ function TabBar({ state, navigation, insets, badges }: BottomTabBarProps & { bad
       role="tablist"
       style={[edges, { backgroundColor: colors.card, borderColor: colors.line }]}
     >
-      {tabs.map(({ name, icon }) => {
-        const selected = state.routes[state.index]?.name === name;
-        const label = t(`tabs.${name}`);
-        const waiting = badges[name] ?? 0;
-        return (
-          <Press
-            key={name}
-            role="tab"
-            aria-selected={selected}
-            aria-label={waiting > 0 ? `${label}, ${waiting}` : label}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, !rail && { flex: 1 }]}
-          >
-            <View
-              style={[styles.pill, { backgroundColor: selected ? colors.accent : colors.card }]}
-            >
-              <Icon glyph={icon} size={22} color={selected ? 'onAccent' : 'muted'} />
-              <View style={styles.count}>
-                <Count value={waiting} />
-              </View>
-            </View>
-            <Text
-              variant="tag"
-              color={selected ? 'primary' : 'muted'}
-              allowFontScaling={false}
-              style={{ fontSize: LABEL_SIZE * scale }}
-            >
-              {label}
-            </Text>
-          </Press>
-        );
-      })}
+      {tabs.map((tab) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          selected={state.routes[state.index]?.name === tab.name}
+          waiting={badges[tab.name] ?? 0}
+          labelSize={LABEL_SIZE * scale}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
+
+type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & {
+  tab: (typeof tabs)[number];
+  selected: boolean;
+  waiting: number;
+  labelSize: number;
+};
+
+/** The navigator draws the bar twice for each switch, which changes only two of its buttons. */
+const TabButton = memo(function TabButton(props: TabButtonProps) {
+  const { tab, selected, waiting, labelSize, navigation } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const rail = useIsWide();
+  const label = t(`tabs.${tab.name}`);
+  return (
+    <Press
+      role="tab"
+      aria-selected={selected}
+      aria-label={waiting > 0 ? `${label}, ${waiting}` : label}
+      onPress={() => navigation.navigate(tab.name)}
+      style={[styles.tab, !rail && { flex: 1 }]}
+    >
+      <View style={[styles.pill, { backgroundColor: selected ? colors.accent : colors.card }]}>
+        <Icon glyph={tab.icon} size={22} color={selected ? 'onAccent' : 'muted'} />
+        <View style={styles.count}>
+          <Count value={waiting} />
+        </View>
+      </View>
+      <Text
+        variant="tag"
+        color={selected ? 'primary' : 'muted'}
+        allowFontScaling={false}
+        style={{ fontSize: labelSize }}
+      >
+        {label}
+      </Text>
+    </Press>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },

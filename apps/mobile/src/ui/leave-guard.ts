@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { i18n } from '@/i18n/language';
 import { useBrowserBack, useUnloadWarning } from '@/platform/browser-exits';
+import { usePreventRemove } from '@/platform/prevent-remove';
 import { confirm } from './confirm';
 
 /** Leaves a form, after a question if that would throw away what was typed. */

@@ -1,6 +1,6 @@
 import type { BookingImport } from '@clubmatch/contract/imports';
 import { BOOKING_FIELDS, type BookingField } from '@clubmatch/domain/imports';
-import { courtLabel } from '@clubmatch/domain/courts';
+import { courtLabel } from '@clubmatch/domain/court-labels';
 import { Command, InvalidArgumentError, Option } from '@commander-js/extra-typings';
 import { listCourts } from '../features/courts/courts';
 import { importBookings, planBookingImport } from '../features/imports/booking-import';

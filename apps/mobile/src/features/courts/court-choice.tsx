@@ -1,5 +1,5 @@
 import type { Court } from '@clubmatch/contract/courts';
-import { courtLabel } from '@clubmatch/domain/courts';
+import { courtLabel } from '@clubmatch/domain/court-labels';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';

@@ -1,5 +1,5 @@
 import type { CourtDay, DayBooking } from '@clubmatch/contract/courts';
-import { courtLabel } from '@clubmatch/domain/courts';
+import { courtLabel } from '@clubmatch/domain/court-labels';
 import { clockTime, minutesOf } from '@clubmatch/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { BookingImport } from '@clubmatch/contract/imports';
-import { courtLabel } from '@clubmatch/domain/courts';
+import { courtLabel } from '@clubmatch/domain/court-labels';
 import { addDays } from '@clubmatch/domain/dates';
 import { BOOKING_FIELDS, FILE_LIMITS } from '@clubmatch/domain/imports';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import type { BookingChanges } from '@clubmatch/contract/import-files';
-import { courtLabel } from '@clubmatch/domain/courts';
+import { courtLabel } from '@clubmatch/domain/court-labels';
 import { useFormat } from '@/i18n/format';
 import { ListRow } from '@/ui/list-row';
 import { ShortList } from './short-list';

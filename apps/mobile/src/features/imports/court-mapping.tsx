@@ -1,5 +1,5 @@
 import type { BookingFeed, CourtName, Mapping } from '@clubmatch/contract/imports';
-import { courtLabel } from '@clubmatch/domain/courts';
+import { courtLabel } from '@clubmatch/domain/court-labels';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';

@@ -1,6 +1,6 @@
 import type { Court, CourtForm } from '@clubmatch/contract/courts';
 import { MAX_COURTS } from '@clubmatch/domain/court-limits';
-import { courtLabel } from '@clubmatch/domain/courts';
+import { courtLabel } from '@clubmatch/domain/court-labels';
 import { clockTime, minutesOf } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
