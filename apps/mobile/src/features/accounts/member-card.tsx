@@ -86,7 +86,6 @@ function RemoveButton({ member, members }: Props) {
   };
   return (
     <>
-      {' '}
       <Button
         grow
         variant="secondary"

@@ -21,7 +21,6 @@ export function WayOut() {
     return <IconButton icon={LogOut} label={t('members.signOut')} onPress={signOut.run} />;
   return (
     <>
-      {' '}
       <Chip
         icon={Undo2}
         label={t('accounts.household.back')}
