@@ -4,6 +4,8 @@ import { type ClubDate, DAY, HOUR, MINUTE } from './dates';
 export const PASSWORD_LENGTH = { min: 8, max: 256 } as const;
 export const MAX_NAME_LENGTH = 100;
 export const selfLevels = [1, 2, 3, 4, 5] as const;
+/** For a member who has not chosen one. */
+export const AVERAGE_LEVEL = 3;
 
 export const PHOTO = { side: 256, maxBytes: 4 * 1024 * 1024, maxPixels: 50_000_000 } as const;
 

@@ -1,6 +1,6 @@
 import type { Fact } from '../../platform/pages/layout';
 import type { AnswerPage, Choice } from '../notifications/mail/answer-page';
-import { wayOutOf } from '../results/answer-page';
+import { courtOf, wayOutOf } from '../results/answer-page';
 
 const WORDS = {
   nl: {
@@ -55,7 +55,7 @@ export const challengePage: AnswerPage = async (reader, id) => {
     const match = await api.matches.get({ id: matchId });
     const isOff = match.status === 'cancelled' || match.status === 'not_played';
     const state = isOff ? words.matchOff : words.accepted;
-    const facts = [say.when(match), against];
+    const facts = [say.when(match), against, ...courtOf(reader, match)];
     return {
       ...closed,
       isOff,

@@ -21,8 +21,8 @@ export const challengeNotices = {
   }),
   accepted: defineNotice('challenge.accepted', {
     kind: 'challenges',
-    nl: ({ actor }) => ['Jullie spelen', `${actor} heeft een moment gekozen.`],
-    en: ({ actor }) => ['Game on', `${actor} picked a moment.`],
+    nl: ({ actor, when }) => ['Jullie spelen', `${actor} heeft ${when} gekozen.`],
+    en: ({ actor, when }) => ['Game on', `${actor} picked ${when}.`],
   }),
   declined: defineNotice('challenge.declined', {
     kind: 'challenges',

@@ -143,7 +143,7 @@ test('it says why somebody cannot sign up, and an organiser can overrule its ter
   expect(await beginner.api.evenings.get({ id })).toMatchObject({ mine: 'signedUp', barred: null });
 });
 
-test('a member signs up, and off again, from the mail that announces it', async () => {
+test('a member signs up, and checks in, from the mail that announces it', async () => {
   const { club, admin, members } = await scene(1);
   const [tom] = members;
   await listAddress(club, tom);
@@ -155,6 +155,10 @@ test('a member signs up, and off again, from the mail that announces it', async 
   expect((await press(world, link, "I'm in")).text).toContain('You are in.');
   expect((await tom.api.evenings.get({ id })).mine).toBe('signedUp');
   expect((await press(world, link, /can't make it/)).text).toContain('Give up your place?');
+
+  world.clock.set('2027-01-04T19:15:00+01:00');
+  expect((await press(world, link, "I'm here")).text).toContain('You are checked in.');
+  expect((await tom.api.evenings.get({ id })).mine).toBe('present');
 });
 
 test('all whom it suits hear of a new series, and only its followers of later dates', async () => {

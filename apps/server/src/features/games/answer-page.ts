@@ -2,7 +2,7 @@ import type { Game } from '@clubmatch/contract/games';
 import { spanOf } from '@clubmatch/domain/moments';
 import type { Fact } from '../../platform/pages/layout';
 import type { AnswerPage, Choice } from '../notifications/mail/answer-page';
-import { wayOutOf } from '../results/answer-page';
+import { courtOf, wayOutOf } from '../results/answer-page';
 
 const WORDS = {
   nl: {
@@ -58,7 +58,7 @@ function stateOf(game: Game, words: (typeof WORDS)['en']): string {
   if (isOff(game)) return words.off;
   if (game.mine === 'waiting') return words.waiting(game.waitingPlace ?? 1);
   if (game.mine) return words[game.mine];
-  return game.freeSeats === 0 ? words.full : `${words.out} ${words.free(game.freeSeats)}`;
+  return game.freeSeats === 0 ? words.full : words.free(game.freeSeats);
 }
 
 export const gamePage: AnswerPage = async (reader, id) => {
@@ -77,8 +77,8 @@ export const gamePage: AnswerPage = async (reader, id) => {
   const offered: Choice[] = [
     { key: 'join', label: words.join, act: () => api.games.join({ id }) },
     { key: 'wait', label: words.wait, act: () => api.games.join({ id, orWait: true }) },
-    { key: 'decline', label: words.decline, look: 'secondary', act: leave },
-    { key: 'leave', ...leaving, act: leave },
+    { key: 'decline', label: words.decline, look: 'secondary', done: words.out, act: leave },
+    { key: 'leave', ...leaving, done: words.out, act: leave },
   ];
   const choices = offered.filter(({ key }) => game.actions.some((action) => action === key));
   const asking = game.actions.includes('invite') ? game.asking : [];
@@ -98,7 +98,11 @@ export const gamePage: AnswerPage = async (reader, id) => {
       },
     );
   }
-  if (matchId) choices.push(...wayOutOf(reader, await api.matches.get({ id: matchId })));
+  if (matchId) {
+    const match = await api.matches.get({ id: matchId });
+    facts.push(...courtOf(reader, match));
+    choices.push(...wayOutOf(reader, match));
+  }
 
   return {
     title: say.game(game),

@@ -9,14 +9,16 @@ const WORDS = {
     in: 'Ik doe mee',
     out: 'Ik kan niet',
     askOut: 'Je plek afstaan? Die gaat dan naar iemand anders.',
-    playShort: 'We spelen toch',
-    cancelCourt: 'Zeg het af',
+    playShort: 'We spelen ook zonder invaller',
+    cancelCourt: 'Voor iedereen afzeggen',
     askCancel: 'Voor iedereen op deze baan afzeggen?',
     whoIsIn: 'Doen mee',
     whoPlays: 'Spelen',
+    court: 'Baan',
     deadline: 'Indeling',
     off: 'Deze keer gaat het niet door.',
-    short: 'Er is nog geen invaller.',
+    short:
+      'We zoeken nog een invaller. Zonder invaller gaat het niet door, tenzij jullie toch spelen.',
     playsShort: 'Jullie spelen, ook zonder invaller.',
     answers: {
       unanswered: 'Je hebt nog niet geantwoord.',
@@ -29,6 +31,7 @@ const WORDS = {
     } satisfies Record<GroupAnswer, string>,
     rhythm: 'Wanneer',
     every: (weeks: number) => (weeks === 1 ? 'Elke week op' : 'Om de week op'),
+    next: 'Eerstvolgende keer',
     members: 'Met',
     joinIn: 'Ik doe mee, tenzij ik afzeg',
     joinAsk: 'Ik doe mee, maar vraag het me elke keer',
@@ -41,14 +44,15 @@ const WORDS = {
     in: "I'm in",
     out: "I can't make it",
     askOut: 'Give up your place? It then goes to somebody else.',
-    playShort: 'We play anyway',
-    cancelCourt: 'Call it off',
+    playShort: 'We play even without a substitute',
+    cancelCourt: 'Call it off for everybody',
     askCancel: 'Call it off for everybody on this court?',
     whoIsIn: 'In',
     whoPlays: 'Playing',
+    court: 'Court',
     deadline: 'Places are given',
     off: 'It is off this time.',
-    short: 'There is no substitute yet.',
+    short: 'We are still looking for a substitute. Without one it is off, unless you play anyway.',
     playsShort: 'You are playing, even without a substitute.',
     answers: {
       unanswered: 'You have not answered yet.',
@@ -61,6 +65,7 @@ const WORDS = {
     },
     rhythm: 'When',
     every: (weeks: number) => (weeks === 1 ? 'Every week on' : 'Every other week on'),
+    next: 'Next time',
     members: 'With',
     joinIn: "Join: I'm in unless I say so",
     joinAsk: 'Join, but ask me each time',
@@ -82,6 +87,7 @@ export const groupDatePage: AnswerPage = async ({ api, memberId, language, say }
   const facts: Fact[] = [say.when(date)];
   if (coming.length > 0 && status !== 'off')
     facts.push([status === 'open' ? words.whoIsIn : words.whoPlays, say.names(coming)]);
+  if (court?.name) facts.push([words.court, court.name]);
   if (status === 'open') facts.push([words.deadline, say.moment(date.deadline)]);
 
   const answer = (key: 'in' | 'out') => ({
@@ -143,14 +149,16 @@ export const groupPage: AnswerPage = async ({ api, memberId, language, say }, id
     act: () => api.groups.remove({ id, memberId }),
   };
   const rhythm = `${words.every(group.everyWeeks)} ${weekdayName(language, group.weekday)}, ${group.time}`;
+  const facts: Fact[] = [[words.rhythm, rhythm]];
+  const next = group.dates.find(({ status }) => status !== 'off');
+  if (next) facts.push([words.next, say.span(next)]);
+  const others = group.members.filter((one) => one.state === 'joined' && one.id !== memberId);
+  if (others.length > 0) facts.push([words.members, say.names(others)]);
 
   return {
     title: `${group.name} · ${say.game(group)}`,
     state: group.mine?.state === 'joined' ? words.joined : undefined,
-    facts: [
-      [words.rhythm, rhythm],
-      [words.members, say.names(group.members.filter(({ state }) => state === 'joined'))],
-    ],
+    facts,
     choices: isInvited ? [...joining, decline] : [],
     awaitsAnswer: isInvited,
     people: [],

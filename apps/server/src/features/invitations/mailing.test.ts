@@ -112,6 +112,17 @@ test('joining is one page, which keeps what was chosen and ends signed in', asyn
   expect((await openPage(world, link)).markup).not.toContain('sign-in-link');
 });
 
+test('nobody is asked for a level that the list already gives', async () => {
+  const ratings = JSON.stringify({ tennisSingles: 6.4, tennisDoubles: 7 });
+  const { api } = await clubWith({ email: 'rated@example.org', ratings });
+  await api.send(DRAFT);
+  const [link] = linksIn((await mailsOfNextRun())[0], 'join');
+  const { text, markup } = await openPage(world, link);
+  expect(text).toMatch(/I play tennis \(KNLTB rating 6\/7\) Padel level/);
+  expect(text).not.toContain('Tennis level');
+  expect(markup).toMatch(/name="tennis"\s+value="3"\s+checked/);
+});
+
 test('somebody who only typed the address does not get the member who joins by it', async () => {
   const email = 'typed@example.org';
   const { club, link } = await invited(email);

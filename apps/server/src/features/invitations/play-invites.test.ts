@@ -79,7 +79,7 @@ test('yes to a challenge registers the clubmate and makes the match', async () =
   expect((await openPage(world, link)).markup).not.toContain('<i>Hi');
 
   const page = await joinAt(world, link, { choice: FRIDAY, tennis: '' });
-  expect(page.markup).toContain('Choose your level in tennis');
+  expect(page.markup).toContain('This invitation is for tennis');
   expect((await joinAt(world, link, { choice: FRIDAY })).markup).toContain('Game on.');
   expect((await sanne.api.agenda.get()).matches).toMatchObject([{ start: FRIDAY }]);
   expect((await openPage(world, link)).text).toContain('Game on.');

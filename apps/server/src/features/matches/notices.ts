@@ -19,8 +19,8 @@ const notices = {
   moveProposed: defineNotice('match.moveProposed', {
     kind: 'matches',
     needsAnswer: true,
-    nl: ({ when }) => ['Wedstrijd verzetten?', `Voorstel: speel op ${when}.`],
-    en: ({ when }) => ['Move the match?', `The suggestion is to play on ${when}.`],
+    nl: ({ actor, when }) => ['Wedstrijd verzetten?', `${actor} stelt ${when} voor.`],
+    en: ({ actor, when }) => ['Move the match?', `${actor} suggests ${when}.`],
   }),
   moved: defineNotice('match.moved', {
     kind: 'matches',
@@ -39,8 +39,8 @@ const notices = {
   }),
   substitute: defineNotice('match.substitute', {
     kind: 'matches',
-    nl: ({ when }) => ['Invaller gevonden', `Er speelt een invaller mee op ${when}.`],
-    en: ({ when }) => ['Substitute found', `A substitute plays on ${when}.`],
+    nl: ({ actor, when }) => ['Invaller gevonden', `${actor} valt in op ${when}.`],
+    en: ({ actor, when }) => ['Substitute found', `${actor} steps in on ${when}.`],
   }),
   returned: defineNotice('match.returned', {
     kind: 'matches',
@@ -51,8 +51,8 @@ const notices = {
     kind: 'matches',
     // The match is closed to whoever was replaced.
     opens: () => '/agenda',
-    nl: ({ when }) => ['Invaller gevonden', `Iemand neemt je plek op ${when} over.`],
-    en: ({ when }) => ['Substitute found', `Somebody takes your seat on ${when}.`],
+    nl: ({ actor, when }) => ['Invaller gevonden', `${actor} neemt je plek op ${when} over.`],
+    en: ({ actor, when }) => ['Substitute found', `${actor} takes your seat on ${when}.`],
   }),
 };
 
@@ -60,8 +60,9 @@ const tell = (
   scope: ActingScope,
   match: MatchState,
   notice: keyof typeof notices,
-  { to = playingIn(match), start = match.startsAt } = {},
-) => notify(scope, notices[notice], { to, start, subject: { kind: 'match', id: match.id } });
+  { to = playingIn(match), start = match.startsAt, actorId = scope.memberId } = {},
+) =>
+  notify(scope, notices[notice], { to, start, actorId, subject: { kind: 'match', id: match.id } });
 
 /** Whoever dropped out may still take their place back, so they hear of a move or a cancellation. */
 const everybodyIn = ({ players }: MatchState) => ({ to: players.map(({ id }) => id) });
@@ -79,7 +80,7 @@ export const matchNotices: MatchSubscriber = {
     // Otherwise the Agenda would go on saying that the match is off.
     await scope.db
       .deleteFrom('notice')
-      .where('memberId', 'in', playingIn(match))
+      .where('memberId', 'in', everybodyIn(match).to)
       .where('type', '=', notices.off.name)
       .where('subjectId', '=', match.id)
       .execute();
@@ -87,8 +88,13 @@ export const matchNotices: MatchSubscriber = {
   },
   teamsChanged: (scope, { match }) => tell(scope, match, 'teamsChanged'),
   substituted(scope, { match, memberId, leaverId }) {
-    const others = playingIn(match).filter((id) => id !== memberId);
-    tell(scope, match, memberId === leaverId ? 'returned' : 'substitute', { to: others });
-    if (memberId !== leaverId) tell(scope, match, 'replaced', { to: [leaverId] });
+    // The notices name the substitute, and skip whoever arranged it.
+    const tellOf = (notice: keyof typeof notices, ids: string[]) =>
+      tell(scope, match, notice, {
+        to: ids.filter((id) => id !== scope.memberId),
+        actorId: memberId,
+      });
+    tellOf(memberId === leaverId ? 'returned' : 'substitute', playingIn(match));
+    if (memberId !== leaverId) tellOf('replaced', [leaverId]);
   },
 };

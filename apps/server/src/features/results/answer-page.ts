@@ -51,6 +51,15 @@ export function wayOutOf({ api, language }: Reader, { id, actions }: Match): Cho
   return [];
 }
 
+/** For any page that shows a match. Its reader may never open the app, and Clubmatch books no court. */
+export function courtOf({ language }: Reader, { status, court, actions }: Match): Fact[] {
+  const words = pageWords[language];
+  const hasBegun = actions.includes('report');
+  if (status !== 'scheduled' || hasBegun) return [];
+  if (court.state === 'booked') return [[words.court, court.name ?? '']];
+  return [[words.court, court.state === 'none' ? words.noneFree : words.notBooked]];
+}
+
 /** With the reader's own counts first, by the teams that the report names. */
 function sayScore({ language, memberId }: Reader, { score, teams }: Report) {
   const { endings, won, lost, draw } = pageWords[language];
@@ -60,7 +69,8 @@ function sayScore({ language, memberId }: Reader, { score, teams }: Report) {
   return [scoreLine(score, side), endings[score.ending], outcome].filter(Boolean).join(', ');
 }
 
-function scoreChoices(reader: Reader, id: string, report: Report): Choice[] {
+/** Once the result is disputed, all that is left to choose is to give in. */
+function scoreChoices(reader: Reader, { id, status }: Match, report: Report): Choice[] {
   const { api, language } = reader;
   const words = pageWords[language];
   const reportId = report.id;
@@ -69,9 +79,10 @@ function scoreChoices(reader: Reader, id: string, report: Report): Choice[] {
     choices.push({
       key: `confirm ${reportId}`,
       label: words.confirm(sayScore(reader, report)),
+      look: status === 'disputed' ? 'secondary' : undefined,
       act: () => api.results.confirm({ id, reportId }),
     });
-  if (report.actions.includes('dispute'))
+  if (report.actions.includes('dispute') && status !== 'disputed')
     choices.push({
       key: `dispute ${reportId}`,
       label: words.dispute,
@@ -86,7 +97,7 @@ export const matchPage: AnswerPage = async (reader, id) => {
   const { api, language, say, memberId } = reader;
   const words = pageWords[language];
   const match = await api.matches.get({ id });
-  const { status, sides, mySide, court, proposal } = match;
+  const { status, sides, mySide, proposal } = match;
   const { report, counterReport, confirmsAt, added } = await api.results.get({ id });
   const droppedOut = match.droppedOut.includes(memberId);
 
@@ -95,25 +106,22 @@ export const matchPage: AnswerPage = async (reader, id) => {
   if (proposal) facts.push([words.suggested, say.moment(proposal.start)]);
   if (partners.length > 0) facts.push([words.partner, say.names(partners)]);
   facts.push([words.against, say.names(sides[otherSide(mySide)])]);
-  if (status === 'scheduled' && court.state !== 'unknown')
-    facts.push([
-      words.court,
-      court.state === 'booked' ? (court.name ?? '') : words.courts[court.state],
-    ]);
+  facts.push(...courtOf(reader, match));
   if (report) facts.push([words.score, sayScore(reader, report)]);
   if (counterReport) facts.push([words.otherScore, sayScore(reader, counterReport)]);
 
   const reports = [report, counterReport].filter((one) => one !== null);
-  const toConfirm = reports.flatMap((one) => scoreChoices(reader, id, one));
+  const toConfirm = reports.flatMap((one) => scoreChoices(reader, match, one));
   const lastDay = spanOf(match).end + AFTERWARDS + (added ? ADDED_LAPSES_AFTER + DAY : 0);
+  const askedToMove = proposal?.ours === false;
+  const state = askedToMove ? words.askedToMove : words.states[status];
   return {
     title: say.game(match),
-    state: droppedOut && status === 'scheduled' ? words.droppedOut : words.states[status],
+    state: droppedOut && status === 'scheduled' ? words.droppedOut : state,
     isOff: droppedOut || ['cancelled', 'not_played', 'void'].includes(status),
     facts,
     choices: [...toConfirm, ...moveChoices(reader, match), ...wayOutOf(reader, match)],
-    awaitsAnswer:
-      proposal?.ours === false || (status === 'awaiting_confirmation' && toConfirm.length > 0),
+    awaitsAnswer: askedToMove || (status === 'awaiting_confirmation' && toConfirm.length > 0),
     people: [...sides.a, ...sides.b],
     until: Math.max(lastDay, confirmsAt ? Date.parse(confirmsAt) + DAY : 0),
     matchId: !added && (status === 'scheduled' || status === 'cancelled') ? id : null,

@@ -45,14 +45,15 @@ test('a moment is accepted from the mail, once, and the page then shows the matc
 
   const [first, second] = Object.values(buttons);
   const accepted = await submit(world, link, second);
-  expect(accepted.text).toContain('Game on.');
+  expect(accepted.text).toMatch(/Game on\..*19:00–20:30.*Not booked yet/);
+  expect((await daan.api.notifications.unread({})).items).toEqual([]);
   expect(accepted.buttons).toEqual({ "I can't make it": 'cancel' });
   expect((await submit(world, link, first)).text).toContain('Something changed');
   const { matchId } = await sanne.api.challenges.get({ id });
   const { start } = await sanne.api.matches.get({ id: matchId });
   expect(Date.parse(start)).toBe(Date.parse(inDays(4)));
   expect((await sanne.api.notifications.inbox({})).items).toMatchObject([
-    { body: 'Daan picked a moment.' },
+    { body: expect.stringMatching(/^Daan picked \w+ \d+ \w+, 19:00\.$/) },
   ]);
   expect((await openPage(world, `${link}/clubmatch.ics`)).markup).toContain(`UID:${matchId}`);
 });
@@ -92,7 +93,7 @@ test('in and out of a game, whose page says when it has filled up', async () => 
   expect((await press(world, link, "I'm in")).text).toContain('You are in.');
   const question = await press(world, link, 'after all');
   expect(await daan.api.games.get({ id })).toMatchObject({ mine: 'in' });
-  await submit(world, link, question.buttons.Yes);
+  expect((await submit(world, link, question.buttons.Yes)).text).toContain('You are not playing.');
   expect(await daan.api.games.get({ id })).toMatchObject({ mine: null });
 
   for (let seat = 0; seat < 3; seat++) await (await club.member()).api.games.join({ id });
@@ -107,7 +108,11 @@ test('a suggested move is agreed to from the mail', async () => {
   const { sanne, daan } = await pair();
   const id = await arrangeMatch(sanne, daan, inDays(3));
   await sanne.api.matches.proposeMove({ id, start: inDays(5) });
-  await press(world, await linkFor(daan), 'Move to');
+  const mail = await mailTo(daan);
+  expect(mail.subject).toMatch(/^Move the match\? Sanne suggests/);
+  const [link] = linksIn(mail, 'answer');
+  expect((await openPage(world, link)).text).toContain('Shall we move this match?');
+  expect((await press(world, link, 'Move to')).text).toContain('The match is on.');
   expect(Date.parse((await sanne.api.matches.get({ id })).start)).toBe(Date.parse(inDays(5)));
 });
 
@@ -123,6 +128,16 @@ test('a page confirms only the score that it showed', async () => {
   const done = await submit(world, link, stale.buttons['Confirm 0–6 0–6']);
   expect(done.text).toContain('The result is confirmed.');
   expect(await sanne.api.results.get({ id })).toMatchObject({ status: 'confirmed' });
+});
+
+test('after a dispute, the page only offers to give in', async () => {
+  const { sanne, daan } = await pair();
+  await report(sanne, await playedMatch(sanne, daan), score('6-2 6-2'));
+  const link = await linkFor(daan);
+  const question = await press(world, link, 'That is not right');
+  const { text, buttons } = await submit(world, link, question.buttons.Yes);
+  expect(text).toContain('The result is disputed.');
+  expect(Object.keys(buttons)).toEqual(['Confirm 2–6 2–6']);
 });
 
 test('an added draw is confirmed from its mail', async () => {

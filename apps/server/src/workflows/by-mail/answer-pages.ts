@@ -1,4 +1,5 @@
 /** The page behind a mail's button. Opening it changes nothing; its buttons run the app's own routes. */
+import { MOST_MARKED_READ } from '@clubmatch/domain/notices';
 import type { FastifyInstance } from 'fastify';
 import { mountNeverAgain } from '../../features/invitations/never-again';
 import type { Choice, View } from '../../features/notifications/mail/answer-page';
@@ -63,6 +64,14 @@ function questionPage(opened: Opened, choice: Choice): Page {
   return { ...pageOf(opened, view), body };
 }
 
+/** Whoever answers has seen how the subject stands, so its notices are no longer new in the app. */
+async function markSeen(services: Services, { recipient, subject }: Opened): Promise<void> {
+  const { notifications } = readerFor(services, recipient).api;
+  const { items } = await notifications.unread({});
+  const ids = items.filter(({ subjectId }) => subjectId === subject.id).map(({ id }) => id);
+  if (ids.length > 0) await notifications.markRead({ ids: ids.slice(0, MOST_MARKED_READ) });
+}
+
 /** Only what the page offers at this moment can be chosen, so a link answers nothing but its subject. */
 async function answer(services: Services, opened: Opened, key: string): Promise<Page> {
   const { recipient, subject, view } = opened;
@@ -70,6 +79,7 @@ async function answer(services: Services, opened: Opened, key: string): Promise<
   const choice = view.choices.find((offered) => [offered.key, sure(offered)].includes(key));
   if (!choice) return pageOf(opened, view, words.changed);
   if (choice.ask && key !== sure(choice)) return questionPage(opened, choice);
+  await markSeen(services, opened);
   const warning = await choice.act().then(
     () => undefined,
     (error: unknown) => {
@@ -78,8 +88,10 @@ async function answer(services: Services, opened: Opened, key: string): Promise<
     },
   );
   const after = await viewOf(services, recipient, subject);
-  const state = warning ? undefined : (choice.done ?? words.saved);
-  return pageOf(opened, after ?? { ...view, state, facts: [], choices: [] }, warning);
+  const done = warning ? undefined : choice.done;
+  if (after) return pageOf(opened, { ...after, state: done ?? after.state }, warning);
+  const state = warning ? undefined : (done ?? words.saved);
+  return pageOf(opened, { ...view, state, facts: [], choices: [] }, warning);
 }
 
 /** Every page that a mail links to. */

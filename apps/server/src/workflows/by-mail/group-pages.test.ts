@@ -41,17 +41,15 @@ test('a regular joins, says in, and chooses to play short, all from mails', asyn
   const { text, markup } = await openPage(world, invitation);
   expect(text).toContain('Every week on Tuesday, 19:30');
   expect(markup).not.toContain('<b>Tuesday');
-  expect((await press(world, invitation, 'ask me each time')).text).toContain(
-    'You are in this group.',
+  expect((await press(world, invitation, 'ask me each time')).text).toMatch(
+    /You are in this group\..*Next time Tue 12 Jan, 19:30–21:00 With Sanne Open/,
   );
 
   const question = await linkAt('08T19:30', 'Are you in?');
   expect((await press(world, question, "I'm in")).text).toContain('You are in.');
   await linkAt('10T19:30', 'not complete yet');
   const warning = await linkAt('12T15:30', 'play anyway');
-  expect((await press(world, warning, 'We play anyway')).text).toContain(
-    'even without a substitute',
-  );
+  expect((await press(world, warning, 'We play even')).text).toContain('even without a substitute');
   expect((await sanne.api.groups.list()).items[0].next.courts).toMatchObject([
     { playsShort: true },
   ]);

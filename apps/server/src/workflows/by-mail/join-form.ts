@@ -1,12 +1,13 @@
 /** The one screen on which somebody joins from a mail: sports, levels and the house rules. */
 import type { ProfileForm } from '@clubmatch/contract/members';
-import { selfLevels } from '@clubmatch/domain/joining';
+import { AVERAGE_LEVEL, selfLevels } from '@clubmatch/domain/joining';
+import { listRatingOf } from '@clubmatch/domain/known-levels';
 import type { Language } from '@clubmatch/domain/languages';
-import { type Sport, sports } from '@clubmatch/domain/sports';
+import { type Sport, formatsOf, sports } from '@clubmatch/domain/sports';
+import { nameOfSport } from '../../features/notifications/mail/phrases';
 import { html } from '../../platform/pages/html';
+import type { Opened } from './join-link';
 import { joinWords } from './join-words';
-
-const nameOf = (sport: Sport) => sport.charAt(0).toUpperCase() + sport.slice(1);
 
 /** `needed` is the sport that the reader is invited to. */
 export function readJoinForm(language: Language, form: URLSearchParams, needed?: Sport) {
@@ -16,7 +17,7 @@ export function readJoinForm(language: Language, form: URLSearchParams, needed?:
     return selfLevel ? { sport, selfLevel } : [];
   });
   if (needed && !chosen.some(({ sport }) => sport === needed))
-    return { problem: words.needsLevel(nameOf(needed)) };
+    return { problem: words.needsLevel(nameOfSport(needed)) };
   if (chosen.length === 0) return { problem: words.needsSport };
   return form.has('rules') ? { sports: chosen } : { problem: words.needsRules };
 }
@@ -25,13 +26,13 @@ export function readJoinForm(language: Language, form: URLSearchParams, needed?:
 export function joinFields(
   language: Language,
   form: URLSearchParams,
-  withCourts: Sport[],
+  { sports: withCourts, ratings }: Opened,
   needed?: Sport,
 ) {
   const words = joinWords[language];
   const levelOf = (sport: Sport) =>
     html`<div>
-      <label for="${sport}">${words.level(nameOf(sport))}</label>
+      <label for="${sport}">${words.level(nameOfSport(sport))}</label>
       <select id="${sport}" name="${sport}" ${sport === needed && 'required'}>
         <option value="">${sport === needed ? words.chooseLevel : words.notPlayed}</option>
         ${selfLevels.map(
@@ -42,9 +43,20 @@ export function joinFields(
         )}
       </select>
     </div>`;
+  /** A rating on the club's list sets the level, so all that is left to ask is whether they play. */
+  function fieldOf(sport: Sport) {
+    const known = formatsOf(sport).flatMap((format) => ratings[listRatingOf(sport, format)] ?? []);
+    if (known.length === 0) return levelOf(sport);
+    const rating = [...new Set(known.map(Math.floor))].join('/');
+    const isTicked = form.size === 0 || form.has(sport);
+    return html`<label class="tick">
+      <input type="checkbox" name="${sport}" value="${AVERAGE_LEVEL}" ${isTicked && 'checked'} />
+      ${words.playsAt(nameOfSport(sport), rating)}
+    </label>`;
+  }
   const offered = sports.filter((sport) => withCourts.length === 0 || withCourts.includes(sport));
   const inOrder = [...new Set([needed ?? [], offered].flat())];
-  return html`<div class="card">${inOrder.map(levelOf)}</div>
+  return html`<div class="card">${inOrder.map(fieldOf)}</div>
     <div class="card">
       <label class="tick">
         <input type="checkbox" name="rules" required ${form.has('rules') && 'checked'} />

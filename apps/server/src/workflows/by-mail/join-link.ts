@@ -1,3 +1,5 @@
+import type { ListRatings } from '@clubmatch/domain/known-levels';
+import { sql } from 'kysely';
 import { confirmsEntry, openPersonalLink } from '../../features/accounts/personal-links';
 import { readSetting, selectListed } from '../../features/invitations/listed';
 import { readPlayInvite } from '../../features/invitations/play-invite-view';
@@ -15,6 +17,7 @@ export async function openJoinLink(services: Services, token: string) {
   const member = memberId ? await findRecipient(services, { clubId, memberId }) : undefined;
   return inClub(services, clubId, 'read', async (scope) => {
     const listed = await selectListed(scope)
+      .select(sql<ListRatings>`entry.ratings`.as('ratings'))
       .where('entry.federationNo', '=', federationNo)
       .executeTakeFirst();
     const reader = member?.address
@@ -31,7 +34,8 @@ export async function openJoinLink(services: Services, token: string) {
     const { clubName } = await readSetting(scope);
     const courts = await scope.db.selectFrom('court').select('sport').distinct().execute();
     const sports = courts.map(({ sport }) => sport);
-    return { ...reader, sports, token, link, member, invite, clubName, zone: scope.zone };
+    const ratings = listed?.ratings ?? {};
+    return { ...reader, sports, ratings, token, link, member, invite, clubName, zone: scope.zone };
   });
 }
 

@@ -22,7 +22,7 @@ export function joinedPage(
   const intoApp = member?.sharesAccount ? appPath(member, '/find') : '/sign-in-by-mail';
   const body = html`${warning && banner('caution', warning)}
     <p>${words.joinedText}</p>
-    ${linkButton(words.open, signInLink ?? intoApp, 'primary')}
+    ${linkButton(words.open, signInLink ? `${signInLink}&first=1` : intoApp, 'primary')}
     ${member && html`<p class="muted">${words.signInWith(member.ownAddress)}</p>`}`;
   const overline = mailWords[language].forMember(name, clubName);
   return { language, overline, title: words.joined, body };
@@ -65,7 +65,7 @@ export function formPage(
       ${
         !member &&
         html`<p>${invite ? words.newHere : words.intro}</p>
-          ${joinFields(language, form, opened.sports, asked?.sport)}`
+          ${joinFields(language, form, opened, asked?.sport)}`
       }
       ${yes ?? button('join', words.join)}
       ${asked?.status === 'open' && button('decline', words.no, 'secondary')}

@@ -7,6 +7,8 @@ const en = {
   notPlayed: "I don't play this",
   chooseLevel: 'Choose your level',
   level: (sport: string) => `${sport} level`,
+  playsAt: (sport: string, rating: string) =>
+    `I play ${sport.toLowerCase()} (KNLTB rating ${rating})`,
   levels: [
     'Beginner',
     'Improver (KNLTB 9 or 8)',
@@ -22,8 +24,9 @@ const en = {
   yesAt: (moment: string) => `Yes, on ${moment}`,
   no: "I can't make it",
   otherLanguage: 'Nederlands',
-  needsSport: 'Choose a level for at least one sport.',
-  needsLevel: (sport: string) => `Choose your level in ${sport.toLowerCase()}.`,
+  needsSport: 'Choose at least one sport.',
+  needsLevel: (sport: string) =>
+    `This invitation is for ${sport.toLowerCase()}, so choose that sport too.`,
   needsRules: 'Accept the house rules to join.',
   declined: (name: string) => `${name} knows that you can't make it.`,
   full: 'This game is full now. You can still join Clubmatch, for the next one.',
@@ -43,6 +46,7 @@ const nl: typeof en = {
   notPlayed: 'Speel ik niet',
   chooseLevel: 'Kies je niveau',
   level: (sport) => `Niveau ${sport.toLowerCase()}`,
+  playsAt: (sport, rating) => `Ik speel ${sport.toLowerCase()} (speelsterkte ${rating})`,
   levels: [
     'Beginner',
     'Licht gevorderd (KNLTB 9 of 8)',
@@ -58,8 +62,8 @@ const nl: typeof en = {
   yesAt: (moment) => `Ja, op ${moment}`,
   no: 'Ik kan niet',
   otherLanguage: 'English',
-  needsSport: 'Kies bij minstens één sport een niveau.',
-  needsLevel: (sport) => `Kies je niveau voor ${sport.toLowerCase()}.`,
+  needsSport: 'Kies minstens één sport.',
+  needsLevel: (sport) => `Deze uitnodiging is voor ${sport.toLowerCase()}, dus kies die sport ook.`,
   needsRules: 'Ga akkoord met de huisregels om mee te doen.',
   declined: (name) => `${name} weet dat je niet kunt.`,
   full: 'Dit potje is nu vol. Je kunt je wel aanmelden, voor het volgende.',

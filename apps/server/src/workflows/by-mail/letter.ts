@@ -17,6 +17,7 @@ import { hasAnswerPage, readerFor, viewOf } from './views';
 
 const MOST_CARDS = 12;
 const MOST_LINES = 5;
+const LONGEST_HEADLINE = 100;
 
 type Addressee = Recipient & { address: string };
 
@@ -57,6 +58,14 @@ async function topicsOf(services: Services, to: Addressee, notices: WordedNotice
 
 const sentence = ({ title, body }: WordedNotice) =>
   `${title}${/[.?!]$/.test(title) ? '' : ':'} ${body}`;
+
+/** A subject line that is too long loses its last sentences, before it is cut short. */
+function headlineOf(notice: WordedNotice): string {
+  const whole = sentence(notice);
+  const lastEnd = whole.lastIndexOf('. ', LONGEST_HEADLINE - 1);
+  const isCut = whole.length > LONGEST_HEADLINE && lastEnd > LONGEST_HEADLINE / 2;
+  return isCut ? whole.slice(0, lastEnd + 1) : shorten(whole, LONGEST_HEADLINE);
+}
 
 async function cardOf(services: Services, to: Addressee, topic: Topic): Promise<LetterCard> {
   const { notices, latest, subject, view } = topic;
@@ -113,7 +122,7 @@ export async function composeLetter(
     });
 
   const [firstName] = name.split(' ');
-  const headline = shorten(sentence(first.latest), 100);
+  const headline = headlineOf(first.latest);
   const more = topics.length > 1 ? words.andMore(topics.length - 1) : '';
   const whose = (await sharesAddress(services, to)) ? ` · ${words.forName(name)}` : '';
   const mail = writeMail({

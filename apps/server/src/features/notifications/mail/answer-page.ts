@@ -22,7 +22,7 @@ export interface Choice {
   act: () => Promise<unknown>;
   /** For what cannot be undone: the page first asks this. */
   ask?: string;
-  /** Shown afterwards, if the subject itself is gone by then. */
+  /** Shown afterwards, in the place of the subject's state. */
   done?: string;
 }
 

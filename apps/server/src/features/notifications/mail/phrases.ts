@@ -1,7 +1,9 @@
 /** The words that answer pages share. */
 import type { Person } from '@clubmatch/contract/fields';
 import type { Language } from '@clubmatch/domain/languages';
+import { spanOf } from '@clubmatch/domain/moments';
 import type { Format, Sport } from '@clubmatch/domain/sports';
+import { toClubIso } from '@clubmatch/domain/zone';
 import type { Fact } from '../../../platform/pages/layout';
 import { sayMoment } from '../moment-words';
 
@@ -10,12 +12,16 @@ const WORDS = {
   en: { when: 'When', formerMember: 'Former member', singles: 'singles', doubles: 'doubles' },
 };
 
+/** The sports have the same names in both languages. */
+export const nameOfSport = (sport: Sport) => sport.charAt(0).toUpperCase() + sport.slice(1);
+
 export function phrasesIn(language: Language, zone: string) {
   const words = WORDS[language];
   const list = new Intl.ListFormat(language === 'en' ? 'en-GB' : language);
   const moment = (start: string) => sayMoment(language, { start: new Date(start), zone });
-  const span = ({ start, minutes }: { start: string; minutes: number }) =>
-    `${moment(start)} · ${minutes} min`;
+  /** "Tue 12 Jan, 19:00–20:30" */
+  const span = (plan: { start: string; minutes: number }) =>
+    `${moment(plan.start)}–${toClubIso(zone, new Date(spanOf(plan).end)).slice(11, 16)}`;
   return {
     moment,
     span,
@@ -24,7 +30,7 @@ export function phrasesIn(language: Language, zone: string) {
       list.format(people.map(({ name }) => name ?? words.formerMember)),
     /** "Tennis singles" */
     game: ({ sport, format }: { sport: Sport; format: Format }) =>
-      `${sport.charAt(0).toUpperCase()}${sport.slice(1)} ${words[format]}`,
+      `${nameOfSport(sport)} ${words[format]}`,
   };
 }
 
