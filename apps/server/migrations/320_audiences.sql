@@ -14,20 +14,20 @@ begin
   return array(select id from member where club_id = club and federation_no = number);
 end $$;
 
-create function players_of(club uuid, played uuid) returns uuid[] language plpgsql stable as $$
+create function players_of(club uuid, of_match uuid) returns uuid[] language plpgsql stable as $$
 begin
-  return array(select member_id from match_player where club_id = club and match_id = played);
+  return array(select member_id from match_player where club_id = club and match_id = of_match);
 end $$;
 
-create function seated_in(club uuid, asking uuid) returns uuid[] language plpgsql stable as $$
+create function seated_in(club uuid, of_game uuid) returns uuid[] language plpgsql stable as $$
 begin
   return array(select member_id from game_seat
-    where club_id = club and game_id = asking and state not in ('told', 'out'));
+    where club_id = club and game_id = of_game and state not in ('told', 'out'));
 end $$;
 
-create function participants_of(club uuid, chat uuid) returns uuid[] language plpgsql stable as $$
+create function participants_of(club uuid, of_thread uuid) returns uuid[] language plpgsql stable as $$
 begin
-  return array(select member_id from participant where club_id = club and thread_id = chat);
+  return array(select member_id from participant where club_id = club and thread_id = of_thread);
 end $$;
 
 -- These members, and whoever shares a chat with one of them.
@@ -53,10 +53,10 @@ begin
 end $$;
 
 -- The sports that are played on a court's ground.
-create function sports_on(club uuid, ground uuid) returns text[] language plpgsql stable as $$
+create function sports_on(club uuid, of_court uuid) returns text[] language plpgsql stable as $$
 begin
   return array(select sport::text from court where club_id = club and id = any (
-    ground || array(select linked_id from court_link where club_id = club and court_id = ground)));
+    of_court || array(select linked_id from court_link where club_id = club and court_id = of_court)));
 end $$;
 
 -- The club's dates that a span touches.
@@ -71,9 +71,9 @@ begin
 end $$;
 
 -- A game that has become a match changes with that match.
-create function sport_of_game_for(club uuid, played uuid) returns text[] language plpgsql stable as $$
+create function sport_of_game_for(club uuid, of_match uuid) returns text[] language plpgsql stable as $$
 begin
-  return array(select sport::text from game where club_id = club and match_id = played);
+  return array(select sport::text from game where club_id = club and match_id = of_match);
 end $$;
 
 -- Whether a challenge can be accepted, or a match moved, reported or asked for again, depends on
@@ -108,35 +108,35 @@ begin
       and (together is null or players_of(club, match_id) && together));
 end $$;
 
-create function members_of_group(club uuid, standing uuid) returns uuid[] language plpgsql stable as $$
+create function members_of_group(club uuid, of_group uuid) returns uuid[] language plpgsql stable as $$
 begin
-  return array(select member_id from group_member where club_id = club and series_id = standing);
+  return array(select member_id from group_member where club_id = club and series_id = of_group);
 end $$;
 
 -- The members of the group to which a date, or one of its courts, belongs.
-create function group_behind(club uuid, asking uuid) returns uuid[] language plpgsql stable as $$
+create function group_behind(club uuid, of_game uuid) returns uuid[] language plpgsql stable as $$
 declare
-  own_date uuid := coalesce((select date_id from game where club_id = club and id = asking), asking);
+  own_date uuid := coalesce((select date_id from game where club_id = club and id = of_game), of_game);
 begin
   return members_of_group(club, (select series_id from game where club_id = club and id = own_date));
 end $$;
 
-create function group_behind_match(club uuid, played uuid) returns uuid[] language plpgsql stable as $$
+create function group_behind_match(club uuid, of_match uuid) returns uuid[] language plpgsql stable as $$
 begin
   return coalesce((select group_behind(club, date_id) from game
-    where club_id = club and match_id = played and date_id is not null), '{}');
+    where club_id = club and match_id = of_match and date_id is not null), '{}');
 end $$;
 
 -- Everybody in any of this member's groups. A holiday or another plan changes the answer that they see.
-create function group_mates(club uuid, regular uuid) returns uuid[] language plpgsql stable as $$
+create function group_mates(club uuid, of_member uuid) returns uuid[] language plpgsql stable as $$
 begin
   return array(select unnest(members_of_group(club, series_id)) from group_member
-    where club_id = club and member_id = regular);
+    where club_id = club and member_id = of_member);
 end $$;
 
 -- Those who must see a change to the night at once. The rest of the club follows a little later.
-create function following_evening(club uuid, night uuid) returns uuid[] language plpgsql stable as $$
+create function following_evening(club uuid, of_evening uuid) returns uuid[] language plpgsql stable as $$
 begin
-  return seated_in(club, night) || admins_of(club)
+  return seated_in(club, of_evening) || admins_of(club)
     || array(select member_id from evening_organiser where club_id = club);
 end $$;

@@ -4,9 +4,11 @@ import { mailSignIn } from './features/accounts/mail-sign-in';
 import { mailResetLink } from './features/accounts/password-reset';
 import { tidyAccounts } from './features/accounts/tidy';
 import { remindOfMatch } from './features/calendar/reminders';
-import { tellOfExpiries } from './features/challenges/expiry';
 import { pushMessage } from './features/chat/message-push';
 import { eveningJobs } from './features/evenings/timeline';
+import { reviewGame } from './features/games/seating';
+import { makeGroupDates } from './features/groups/kind';
+import { reviewGroupDate } from './features/groups/reviewing';
 import { syncDueFeeds } from './features/imports/feed-sync';
 import { mailPlayInvite } from './features/invitations/play-invite-mail';
 import { mailTestInvitation, sendInvitations } from './features/invitations/sending';
@@ -14,16 +16,14 @@ import { checkReceipts, pushNotices } from './features/notifications/delivery';
 import { mailProofLink } from './features/notifications/mail/proving';
 import { resultsJobs } from './features/results/jobs';
 import { type Job, inLane } from './platform/jobs/job';
-import { mailNotices, queueDueMail } from './workflows/by-mail/jobs';
 import { checkAttention } from './workflows/attention';
+import { mailNotices, queueDueMail } from './workflows/by-mail/jobs';
 import { cleanUp } from './workflows/clean-up';
 import { comeOfAge } from './workflows/coming-of-age';
 import { applyEndDates } from './workflows/end-dates';
 import { eraseStragglers } from './workflows/erasure';
+import { tellOfExpiries } from './workflows/expiries';
 import { repairPlans } from './workflows/repair-plans';
-import { makeGroupDates } from './features/groups/kind';
-import { reviewGroupDate } from './features/groups/reviewing';
-import { reviewGame } from './features/games/seating';
 
 /** Every kind of job that a server runs. */
 export const jobs: Job[] = [

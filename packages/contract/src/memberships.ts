@@ -4,7 +4,10 @@ import { NewPassword, OwnAddressForm, OwnerForm, Proof } from './accounts';
 import { ById, FederationNo, Id, Language } from './fields';
 import { madeFrom, memberRoute } from './route';
 
-/** A club of the account (`current`, `member` or `inactive`), or another that has its number on the list. */
+/**
+ * A club of the account (`current`, `member` or `inactive`), or another that has its number on the
+ * list.
+ */
 const Membership = type({
   clubId: 'string',
   clubName: 'string',

@@ -14,10 +14,10 @@ export const pointTotals = [11, 15, 16, 21, 24, 32] as const;
 export const roundLengths = [8, 10, 12, 15, 20, 25, 30, 35, 40, 45, 60] as const;
 
 /** Players can check in, and the first round can be drawn, from this time on. */
-export const opensAt = (start: number) => start - HOUR;
+export const eveningOpensAt = (start: number) => start - HOUR;
 
 /** An evening that nobody closed closes by itself. Scores that waited for a signal are in by then. */
-export const closesAt = (end: number) => end + 6 * HOUR;
+export const eveningClosesAt = (end: number) => end + 6 * HOUR;
 
 export interface Scoring {
   style: PlayStyle;

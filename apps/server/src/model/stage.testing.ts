@@ -3,10 +3,10 @@ import { HOUR, MINUTE, addDays } from '@clubmatch/domain/dates';
 import { givesNotice } from '@clubmatch/domain/challenges';
 import { overlaps, spanOf } from '@clubmatch/domain/moments';
 import { instantAt, toClubIso, wallTime } from '@clubmatch/domain/zone';
-import { tellOfExpiries } from '../features/challenges/expiry';
 import { addCourt, markBookingsUpToDate } from '../features/courts/testing';
 import { seededRandom } from '../testing/seeded-random';
 import type { TestServer } from '../testing/test-server';
+import { tellOfExpiries } from '../workflows/expiries';
 import { type Phone, openPhone } from './phone.testing';
 import { plansOf } from './plans.testing';
 

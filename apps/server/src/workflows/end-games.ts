@@ -15,7 +15,7 @@ import {
 import { removeFromGame } from '../features/games/joining';
 import { tell } from '../features/games/notices';
 import { endGame, endLapsedInvitations } from '../features/games/seats';
-import { canMeet, canPlay, shareCircle } from '../features/members/reach';
+import { canMeet, isInAnyCircle } from '../features/members/reach';
 import { givePlaceUp } from '../features/series/places';
 import type { ClubScope } from '../platform/database/scopes';
 
@@ -26,7 +26,10 @@ async function withdrawFrom(scope: ClubScope, game: GameRow, memberId: string): 
   else await removeFromGame(scope, game, memberId);
 }
 
-/** The member makes way for those who have a seat, and whoever has none yet makes way for the member. */
+/**
+ * The member makes way for those who have a seat, and whoever has none yet makes way for the
+ * member.
+ */
 async function makeWay(scope: ClubScope, game: GameRow, memberId: string): Promise<void> {
   const seating = seatingOf(game, scope.now);
   const [players, invited] = [idsOf(seating.players), idsOf(seating.invited)];
@@ -42,7 +45,10 @@ async function makeWay(scope: ClubScope, game: GameRow, memberId: string): Promi
   } else await withdrawFrom(scope, game, memberId);
 }
 
-/** A player who dropped out is still in the match's chat, which would hide it from those who cannot meet them. */
+/**
+ * A player who dropped out is still in the match's chat, which would hide it from those who cannot
+ * meet them.
+ */
 async function removeLeaversFromChat(scope: ClubScope, game: GameRow): Promise<void> {
   if (!game.matchId || !game.threadId) return;
   const { players } = seatingOf(game, scope.now);
@@ -53,12 +59,8 @@ async function removeLeaversFromChat(scope: ClubScope, game: GameRow): Promise<v
 }
 
 /** False for somebody who is no active member, and for a junior without consent. */
-async function canMeetAnybody(scope: ClubScope, memberId: string): Promise<boolean> {
-  const { rows } = await sql`
-    select from (values (${memberId}::uuid)) own (id)
-    where ${canPlay('own.id')} and ${shareCircle(scope, 'own.id', 'own.id')}`.execute(scope.db);
-  return rows.length > 0;
-}
+const canMeetAnybody = async (scope: ClubScope, memberId: string) =>
+  (await canMeet(scope, [memberId])) && isInAnyCircle(scope, memberId);
 
 async function losePlace(scope: ClubScope, date: GameRow, memberId: string): Promise<void> {
   const state = stateOf(date, memberId);

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { membershipsOf } from '../features/accounts/memberships';
 import { resetMailsFor } from '../features/accounts/password-reset';
 import { forgetChangesOf } from '../features/imports/member-history';
-import { endMembership } from '../features/members/list';
+import { endMembership, isFormerMember } from '../features/members/list';
 import { clearGenderAndRatings } from '../features/members/saving';
 import { forgetActs } from '../features/notifications/forgetting';
 import { type ClubScope, type Scope, inClub, visitClub } from '../platform/database/scopes';
@@ -43,7 +43,7 @@ async function eraseInClub(scope: ClubScope, held: Held): Promise<void> {
   const { db } = scope;
   const { memberId, federationNo } = held;
   // Read again under the club's lock: an admin may have released the number meanwhile.
-  if (await endable(scope, memberId)) {
+  if (!(await isFormerMember(scope, memberId))) {
     if (held.confirmed) await stepDown(scope, held);
     // First, so that nothing that tells the others can carry the name.
     await endMembership(scope, memberId);
@@ -67,14 +67,6 @@ async function eraseInClub(scope: ClubScope, held: Held): Promise<void> {
     .where('details', 'like', `% (${federationNo})`)
     .execute();
 }
-
-const endable = ({ db }: ClubScope, memberId: string) =>
-  db
-    .selectFrom('member')
-    .select('id')
-    .where('id', '=', memberId)
-    .where('endedAt', 'is', null)
-    .executeTakeFirst();
 
 /** A message does not wait for the club's lock, so one may have been under way. */
 export const eraseStragglers = defineJob<Pick<Held, 'clubId' | 'memberId'>>(

@@ -1,4 +1,7 @@
-/** The places in groups, games and evenings that an import took, and giving them back after its Undo. */
+/**
+ * The places in groups, games and evenings that an import took, and giving them back after its
+ * Undo.
+ */
 import { MAX_PLAYERS } from '@clubmatch/domain/evenings';
 import { type Selectable, sql } from 'kysely';
 import { joinThread } from '../features/chat/membership';
@@ -82,7 +85,10 @@ async function seatsAround({ db, now }: ClubScope, memberIds: string[]): Promise
   return rows;
 }
 
-/** Does `work`, and answers with the places that it took from these members and their fellow players. */
+/**
+ * Does `work`, and answers with the places that it took from these members and their fellow
+ * players.
+ */
 export async function placesTakenBy(
   scope: ClubScope,
   memberIds: string[],

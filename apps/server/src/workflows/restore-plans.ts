@@ -50,7 +50,10 @@ async function restoreChallenge(scope: ClubScope, { id, sport, playerIds }: Plan
   return reopened !== undefined;
 }
 
-/** Answers with the plans that stay off. Duos come first, so that their other plans are theirs again. */
+/**
+ * Answers with the plans that stay off. Duos come first, so that their other plans are theirs
+ * again.
+ */
 export async function restorePlans(scope: ClubScope, ended: Ended): Promise<Plan[]> {
   const { plans, memberIds, places } = ended;
   const back = new Set<Plan>();

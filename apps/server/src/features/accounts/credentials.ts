@@ -89,7 +89,10 @@ export const mailEmailChanged = defineJob<{ accountId: string; to: string; langu
   (services: Services, { to, language }) => sendMail(services, to, emailChangedMail(language)),
 );
 
-/** An address that was mistyped gets no code. Without a password, the sign-in is all there is to show. */
+/**
+ * An address that was mistyped gets no code. Without a password, the sign-in is all there is to
+ * show.
+ */
 async function withNothingToShow(caller: Caller) {
   const { services, accountId } = caller;
   const { email, hasPassword, emailProved } = await inSystem(services, (scope) =>

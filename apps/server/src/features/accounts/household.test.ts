@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { evening } from '../../testing/full-life';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { challenge } from '../challenges/testing';
 import { pushesAt } from '../notifications/testing';
 import { PASSWORD, putOnList, registerAs, registerInvited, signInAs } from './testing';
 
 const world = setUpWorld();
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 const sports = [{ sport: 'tennis', selfLevel: 3 }];
 
 /** Anna and then Bram registered with one address, each on their own phone. */

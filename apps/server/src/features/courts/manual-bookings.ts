@@ -35,7 +35,7 @@ function spansOf({ zone }: ClubScope, form: BookingForm, skipped: ClubDate[] = [
  * Makes an entry block its courts as the form says, in place of what it blocked. With null for a
  * form, it blocks nothing from then on. Matches on those courts move, if they can.
  */
-export async function setEntry(
+export async function setManualBooking(
   scope: ClubScope,
   entryId: string,
   form: BookingForm | null,
@@ -105,7 +105,7 @@ export async function editBooking(
     .filter((week) => !weeks.has(week))
     .map((week) => addDays(form.date, 7 * week));
   const entryId = randomUUID();
-  await setEntry(scope, entryId, form, { skipped });
+  await setManualBooking(scope, entryId, form, { skipped });
   // The booking keeps its id, so that a request which is repeated has one effect.
   await sql`
     update court_booking set id = ${id}

@@ -9,7 +9,7 @@ import { logAdminAction } from '../clubs/admin-log';
 import { saveBookingPlace } from './booking-place';
 import { listCourts, nameCourts, removeCourt, saveCourt } from './courts';
 import { readCourtDay } from './day';
-import { editBooking, removeBooking, setEntry } from './manual-bookings';
+import { editBooking, removeBooking, setManualBooking } from './manual-bookings';
 import { vouchForBookings } from './vouching';
 
 const route = forMember.courts;
@@ -35,7 +35,7 @@ export const courtsRoutes = {
 
   book: route.book.handler(async ({ context: { scope }, input }) => {
     if (await isRepeat(scope, input.id, input)) return;
-    await setEntry(scope, input.id, input);
+    await setManualBooking(scope, input.id, input);
     await logAdminAction(scope, 'booking_added', await describe(scope, input));
   }),
 

@@ -1,6 +1,6 @@
 /** What a member may do with an evening. Replies list the open actions, and routes require them. */
 import type { Evening, EveningAction } from '@clubmatch/contract/evenings';
-import { MAX_ROUNDS, closesAt, opensAt } from '@clubmatch/domain/evenings';
+import { MAX_ROUNDS, eveningClosesAt, eveningOpensAt } from '@clubmatch/domain/evenings';
 import { MAX_WAITING, inRange } from '@clubmatch/domain/games';
 import { type Gender, isFor } from '@clubmatch/domain/genders';
 import { playersIn } from '@clubmatch/domain/teams';
@@ -45,8 +45,8 @@ export const readVisibleEvening = (scope: MemberScope, id: string) =>
 
 export function statusOf(evening: EveningRow, now: Date): Evening['status'] {
   if (evening.isOff) return 'cancelled';
-  if (evening.closedAt || +now >= closesAt(+evening.endsAt)) return 'closed';
-  return +now >= opensAt(+evening.startsAt) ? 'open' : 'coming';
+  if (evening.closedAt || +now >= eveningClosesAt(+evening.endsAt)) return 'closed';
+  return +now >= eveningOpensAt(+evening.startsAt) ? 'open' : 'coming';
 }
 
 /** A mixed evening is for everybody, since its teams are mixed only as far as numbers allow. */
@@ -76,7 +76,7 @@ export function eveningRefusals(
   const notOpen = over || (status === 'coming' && 'evening_not_open');
   const barred = barredFrom(evening);
   const isFull = signedUp >= places;
-  const unwelcome =
+  const cannotTakePart =
     over ||
     (now >= evening.endsAt && 'evening_over') ||
     (barred === 'busy' && 'you_are_busy') ||
@@ -93,16 +93,16 @@ export function eveningRefusals(
   const ready = night?.players.filter(({ state }) => state === 'present').length ?? 0;
 
   return {
-    join: unwelcome || (hasPlace && 'not_found') || (isFull && 'evening_full'),
+    join: cannotTakePart || (hasPlace && 'not_found') || (isFull && 'evening_full'),
     wait:
-      unwelcome ||
+      cannotTakePart ||
       ((hasPlace || !isFull) && 'not_found') ||
       (waiting >= MAX_WAITING && 'waiting_list_full'),
     leave: over || (!hasPlace && 'not_found'),
     checkIn:
       notOpen ||
       (isThere(mine) && 'not_found') ||
-      (mine !== 'signedUp' && (unwelcome || (isFull && 'evening_full'))),
+      (mine !== 'signedUp' && (cannotTakePart || (isFull && 'evening_full'))),
     follow: barred === 'consent' && 'evening_not_for_you',
 
     organise: notOrganiser,
@@ -128,7 +128,10 @@ export async function readForAction(scope: MemberScope, id: string, action: Even
   return evening;
 }
 
-/** Any player on a court enters its score, until an organiser has had the last word or the evening closes. */
+/**
+ * Any player on a court enters its score, until an organiser has had the last word or the evening
+ * closes.
+ */
 export function scoreRefusal(scope: MemberScope, evening: VisibleEvening, pairing: StoredPairing) {
   const status = statusOf(evening, scope.now);
   if (evening.organises && status !== 'cancelled') return false;

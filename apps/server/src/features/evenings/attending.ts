@@ -12,7 +12,7 @@ import { settleGamesAround } from '../games/seating';
 import { occupiedAmong } from '../matches/occupied';
 import { addGuest } from '../members/guests';
 import { canPlayTogether } from '../members/playing';
-import { canMeet, sharesCircle, withinReach } from '../members/reach';
+import { canMeet, isInAnyCircle, withinReach } from '../members/reach';
 import { givePlaceUp, takePlace } from '../series/places';
 import { readDate } from '../series/series';
 import {
@@ -23,7 +23,7 @@ import {
   statusOf,
 } from './actions';
 import { isThere, readPlayers } from './night';
-import { tell } from './notices';
+import { tellOfEvening } from './notices';
 import { eveningKind } from './timeline';
 
 /** Whoever takes part for the first time follows the series from then on. */
@@ -39,24 +39,13 @@ async function followIfNew(scope: MemberScope, evening: VisibleEvening, memberId
   if (!earlier) await joinThread(scope, evening.threadId, memberId);
 }
 
-/** A junior without consent could never be drawn. */
-async function meetsNobody(scope: MemberScope, memberId: string): Promise<boolean> {
-  const inCircle = await scope.db
-    .selectFrom('member')
-    .select('id')
-    .where('id', '=', memberId)
-    .where(sharesCircle({ ...scope, memberId }, 'member.id'))
-    .executeTakeFirst();
-  return !inCircle;
-}
-
 /** An organiser's word goes before the level range, the category and the number of places. */
 async function givePlace(scope: MemberScope, evening: VisibleEvening, memberId: string) {
   const date = await readDate(scope, eveningKind, evening.id);
   const had = stateOf(date, memberId);
   if (had === 'in') return;
-  // Only an admin may know who is a junior.
-  if (await meetsNobody(scope, memberId))
+  // A junior without consent could never be drawn. Only an admin may know who is a junior.
+  if (!(await isInAnyCircle(scope, memberId)))
     throw new Refusal(scope.isAdmin ? 'consent_needed' : 'player_unavailable');
   const isKnown = had || scope.isAdmin || (await withinReach(scope, [memberId])).length > 0;
   if (!isKnown || !(await canPlayTogether(scope, evening.sport, [memberId])))
@@ -68,7 +57,7 @@ async function givePlace(scope: MemberScope, evening: VisibleEvening, memberId: 
   await followIfNew(scope, evening, memberId);
   await setSeats(scope, evening.id, [memberId], 'in');
   await settleGamesAround(scope, date, [memberId]);
-  if (statusOf(evening, scope.now) === 'coming') tell(scope, evening, 'added', [memberId]);
+  if (statusOf(evening, scope.now) === 'coming') tellOfEvening(scope, evening, 'added', [memberId]);
 }
 
 async function takeOwnPlace(scope: MemberScope, evening: VisibleEvening) {
@@ -97,7 +86,7 @@ export async function leaveEvening(scope: MemberScope, id: string, memberId = sc
   const player = (await readPlayers(scope, id)).find(({ person }) => person.id === memberId);
   if (!player || player.state === 'left') return;
   await givePlaceUp(scope, evening, memberId);
-  if (!isThere(player.state)) tell(scope, evening, 'removed', [memberId]);
+  if (!isThere(player.state)) tellOfEvening(scope, evening, 'removed', [memberId]);
 }
 
 export async function setFollowing(scope: MemberScope, id: string, follows: boolean) {

@@ -1,6 +1,6 @@
 /** The round that is on, large, for a screen in the clubhouse and for the printer. */
 import { MINUTE } from '@clubmatch/domain/dates';
-import { closesAt, opensAt, tallyScores, withPlaces } from '@clubmatch/domain/evenings';
+import { eveningClosesAt, eveningOpensAt } from '@clubmatch/domain/evenings';
 import type { Language } from '@clubmatch/domain/languages';
 import { NEUTRAL_NAME } from '@clubmatch/domain/names';
 import { shortName } from '@clubmatch/domain/short-names';
@@ -15,7 +15,7 @@ import { notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { CLUBHOUSE_SCRIPT, CLUBHOUSE_STYLE } from './clubhouse-look';
 import { type EveningRow, readEvening } from './evening';
-import { type StoredRound, pairingsIn, readNight } from './night';
+import { type StoredRound, readNight, standingsOf } from './night';
 
 const WORDS = {
   nl: {
@@ -83,13 +83,14 @@ async function clubhousePage(scope: ClubScope, id: string, language: Language): 
   const now = +scope.now;
   const evening = await readEvening(scope, id);
   const { startsAt, endsAt, closedAt, style } = evening;
-  if (evening.isOff || now < opensAt(+startsAt) || now >= closesAt(+endsAt)) throw notFound();
+  if (evening.isOff || now < eveningOpensAt(+startsAt) || now >= eveningClosesAt(+endsAt))
+    throw notFound();
 
   const { rounds, players } = await readNight(scope, id);
   const ids = players.map(({ person }) => person.id);
   const nameOf = await shortNames(scope, ids, language);
   const round = closedAt ? undefined : rounds.at(-1);
-  const standings = style === 'toss' ? [] : withPlaces(tallyScores(pairingsIn(rounds)));
+  const standings = standingsOf(style, rounds);
   const figure = new Intl.NumberFormat(language, {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,

@@ -14,7 +14,7 @@ import { canMeet, canPlay, pairsApart } from '../members/reach';
 import { readForAction } from './actions';
 import { type EveningRow, courtsAmong } from './evening';
 import { type Night, isThere, pairingsIn, partnerOf, readNight } from './night';
-import { announceRound } from './notices';
+import { tellOfRound } from './notices';
 
 interface Wanted {
   id: string;
@@ -126,7 +126,7 @@ export async function drawNextRound(transact: Transact, wanted: Wanted): Promise
     if (matches.length === 0) throw new Refusal('too_few_players');
     const round = { matches, sittingOut: [...sittingOut, ...resting] };
     await saveRound(scope, evening, wanted.number, round, courts);
-    announceRound(scope, evening, wanted.number, [...matches.flatMap(playersIn), ...sittingOut]);
+    tellOfRound(scope, evening, wanted.number, [...matches.flatMap(playersIn), ...sittingOut]);
   });
 }
 
@@ -179,7 +179,7 @@ export async function swapPlayers(
     .where('gameId', '=', id)
     .where('id', '=', roundId)
     .execute();
-  announceRound(scope, evening, round.number, [...nowPlaying, ...benched]);
+  tellOfRound(scope, evening, round.number, [...nowPlaying, ...benched]);
 }
 
 export async function restartClock(scope: MemberScope, { id, roundId }: OfRound): Promise<void> {

@@ -1,7 +1,12 @@
 /** An evening's players and rounds, as they are stored. */
 import type { EveningPlayer } from '@clubmatch/contract/evenings';
 import type { Person } from '@clubmatch/contract/fields';
-import type { CourtScore } from '@clubmatch/domain/evenings';
+import {
+  type CourtScore,
+  type PlayStyle,
+  tallyScores,
+  withPlaces,
+} from '@clubmatch/domain/evenings';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { personIn } from '../clubs/people';
@@ -75,6 +80,10 @@ export const roundsOf = (eveningIdColumn: string) => sql<StoredRound[]>`to_json(
   from evening_round drawn where drawn.game_id = ${sql.ref(eveningIdColumn)} order by number))`;
 
 export const pairingsIn = (rounds: StoredRound[]) => rounds.flatMap(({ pairings }) => pairings);
+
+/** A toss has none. */
+export const standingsOf = (style: PlayStyle, rounds: StoredRound[]) =>
+  style === 'toss' ? [] : withPlaces(tallyScores(pairingsIn(rounds)));
 
 export async function readNight(scope: ClubScope, eveningId: string) {
   const { rounds } = await scope.db

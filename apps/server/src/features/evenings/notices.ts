@@ -43,7 +43,7 @@ export const eveningNotices = {
   }),
 };
 
-export const tell = (
+export const tellOfEvening = (
   scope: ActingScope,
   { id, startsAt }: EveningRow,
   notice: keyof typeof eveningNotices,
@@ -99,9 +99,5 @@ const roundDrawn = defineNotice<{ round: number }, Placed>('evening.round', {
   },
 });
 
-export const announceRound = (
-  scope: ActingScope,
-  { id }: EveningRow,
-  round: number,
-  to: string[],
-) => notify(scope, roundDrawn, { to, subject: { kind: 'evening', id }, values: { round } });
+export const tellOfRound = (scope: ActingScope, { id }: EveningRow, round: number, to: string[]) =>
+  notify(scope, roundDrawn, { to, subject: { kind: 'evening', id }, values: { round } });

@@ -16,7 +16,7 @@ export async function organisesEvenings(scope: MemberScope): Promise<boolean> {
   return row.may;
 }
 
-export async function requireOrganiser(scope: MemberScope): Promise<void> {
+export async function requireEveningOrganiser(scope: MemberScope): Promise<void> {
   if (!(await organisesEvenings(scope))) throw new Refusal('organisers_only');
 }
 
@@ -31,7 +31,7 @@ export async function listOrganisers({ db }: MemberScope) {
   return rows.map(({ person }) => person);
 }
 
-export async function setOrganiser(scope: MemberScope, memberId: string, wanted: boolean) {
+export async function setEveningOrganiser(scope: MemberScope, memberId: string, wanted: boolean) {
   const { db } = scope;
   await db
     .selectFrom(wanted ? 'activeMember' : 'member')

@@ -12,7 +12,7 @@ import { changeSeries, startSeries } from '../series/planning';
 import { readDate, readSeries } from '../series/series';
 import { readForAction } from './actions';
 import { type EveningRow, courtsAmong } from './evening';
-import { requireOrganiser } from './organisers';
+import { requireEveningOrganiser } from './organisers';
 import { eveningKind } from './timeline';
 
 function countCourts(given: Courts): Courts {
@@ -42,7 +42,7 @@ export async function planEvening(
   scope: MemberScope,
   plan: EveningPlan & { id: string; sport: Sport },
 ) {
-  await requireOrganiser(scope);
+  await requireEveningOrganiser(scope);
   await startSeries(scope, eveningKind, { ...forSeries(plan), format: 'doubles' });
   await savePlan(scope, plan.id, plan.sport, plan);
   await makeDates(scope, eveningKind, plan.id);
@@ -50,7 +50,7 @@ export async function planEvening(
 
 export async function seriesToOrganise(scope: MemberScope, id: string) {
   const series = await readSeries(scope, eveningKind, id);
-  await requireOrganiser(scope);
+  await requireEveningOrganiser(scope);
   return series;
 }
 

@@ -1,7 +1,6 @@
 /** Evenings that have been played, as the Feed shows them. */
 import type { PlayedEvening } from '@clubmatch/contract/evenings';
 import type { Person } from '@clubmatch/contract/fields';
-import { tallyScores, withPlaces } from '@clubmatch/domain/evenings';
 import { playersIn } from '@clubmatch/domain/teams';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
@@ -13,7 +12,7 @@ import { personIn } from '../clubs/people';
 import { mayMeet } from '../members/reach';
 import { isOnRanking } from '../ratings/off-ranking';
 import { selectEvenings } from './evening';
-import { pairingsIn, roundsOf } from './night';
+import { pairingsIn, roundsOf, standingsOf } from './night';
 
 const PAGE_SIZE = 5;
 const PLACES_NAMED = 3;
@@ -38,7 +37,7 @@ export async function playedEvenings(scope: MemberScope, cursor?: string) {
   const page = pageOf(rows, PAGE_SIZE, (last) => [last.closedAt ?? 0, last.id]);
   const played = page.items.map((evening) => {
     const pairings = pairingsIn(evening.rounds);
-    const standings = evening.style === 'toss' ? [] : withPlaces(tallyScores(pairings));
+    const standings = standingsOf(evening.style, evening.rounds);
     const best = standings.flatMap(({ id, place }) =>
       place !== null && place <= PLACES_NAMED ? { id, place } : [],
     );

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR } from '@clubmatch/domain/dates';
 import { playersIn } from '@clubmatch/domain/teams';
 import { describe, expect, test } from 'vitest';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { addCourt } from '../courts/testing';
 import { block, makeJunior } from '../members/reach-testing';
@@ -35,7 +36,6 @@ async function night(count, plan = {}) {
   return { club, admin, players, id, byId, view, ratings };
 }
 
-const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 const playing = (round) => round.pairings.flatMap(playersIn);
 const attend = ({ api, id: memberId }, id, attendance) =>
   api.rounds.attend({ id, memberId, attendance });

@@ -12,7 +12,7 @@ import {
   stayTogether,
 } from './attending';
 import { drawNextRound, restartClock, swapPlayers } from './drawing';
-import { listOrganisers, setOrganiser } from './organisers';
+import { listOrganisers, setEveningOrganiser } from './organisers';
 import { changePlan, dateToOrganise, planEvening, seriesToOrganise, setCourts } from './planning';
 import { playedEvenings, setKudos } from './played';
 import { closeEvening, enterScore } from './scoring';
@@ -65,7 +65,7 @@ export const eveningsRoutes = {
     items: await listOrganisers(context.scope),
   })),
   setOrganiser: evenings.setOrganiser.handler(({ context, input }) =>
-    setOrganiser(context.scope, input.id, input.organises),
+    setEveningOrganiser(context.scope, input.id, input.organises),
   ),
 };
 

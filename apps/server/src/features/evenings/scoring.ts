@@ -9,7 +9,7 @@ import { Refusal, notFound } from '../../platform/refusal';
 import { readVisibleEvening, scoreRefusal } from './actions';
 import type { EveningRow } from './evening';
 import { pairingsIn, readNight } from './night';
-import { tell } from './notices';
+import { tellOfEvening } from './notices';
 
 export async function enterScore(scope: MemberScope, entry: ScoreEntry): Promise<void> {
   const { id, pairingId, score, replaces } = entry;
@@ -42,7 +42,7 @@ export async function enterScore(scope: MemberScope, entry: ScoreEntry): Promise
   if (!evening.closedAt || isDeepStrictEqual(pairing.score, score)) return;
   await sql`select take_back_evening(${id})`.execute(scope.db);
   await moveLevels(scope, evening);
-  tell(scope, evening, 'corrected', playersIn(pairing));
+  tellOfEvening(scope, evening, 'corrected', playersIn(pairing));
 }
 
 /** Closing again changes nothing, so the levels move once. */

@@ -1,6 +1,6 @@
 /** What happens to an evening by itself: clubmates hear of it, players are reminded, and it closes. */
 import { DAY } from '@clubmatch/domain/dates';
-import { closesAt } from '@clubmatch/domain/evenings';
+import { eveningClosesAt } from '@clubmatch/domain/evenings';
 import { inRange } from '@clubmatch/domain/games';
 import { reminderTime } from '@clubmatch/domain/reminders';
 import { wallTime } from '@clubmatch/domain/zone';
@@ -14,13 +14,16 @@ import { type SeriesDate, type SeriesKind, among } from '../series/series';
 import { suitsGender } from './actions';
 import { type EveningRow, readEvening } from './evening';
 import { readPlayers } from './night';
-import { tell } from './notices';
+import { tellOfEvening } from './notices';
 import { closeEvening } from './scoring';
 
 /** Just under a week, so that a weekly evening is announced on the day after the one before. */
 const ANNOUNCED_AHEAD = 6 * DAY;
 
-/** A new series is news for all whom it suits. After that, only those who follow it hear of each date. */
+/**
+ * A new series is news for all whom it suits. After that, only those who follow it hear of each
+ * date.
+ */
 async function announce(scope: ClubScope, evening: EveningRow, to: 'club' | 'followers') {
   const { id, sport, threadId, startsAt, endsAt } = evening;
   const players = await scope.db
@@ -41,7 +44,7 @@ async function announce(scope: ClubScope, evening: EveningRow, to: 'club' | 'fol
   const suited = players.filter(
     ({ level, gender }) => inRange(level, evening) && suitsGender(evening, gender),
   );
-  tell(
+  tellOfEvening(
     scope,
     evening,
     'signUp',
@@ -52,7 +55,7 @@ async function announce(scope: ClubScope, evening: EveningRow, to: 'club' | 'fol
 async function remind(scope: ClubScope, evening: EveningRow): Promise<void> {
   const players = await readPlayers(scope, evening.id);
   const coming = players.flatMap(({ person, state }) => (state === 'signedUp' ? person.id : []));
-  tell(scope, evening, 'near', coming);
+  tellOfEvening(scope, evening, 'near', coming);
 }
 
 /** It looks at the evening as it stands, so a job for a time that it no longer has does nothing. */
@@ -64,7 +67,7 @@ const followEvening = defineJob<{ clubId: string; id: string }>(
       const evening = await readEvening(scope, id);
       const { startsAt, endsAt } = evening;
       if (evening.isOff) return;
-      if (+now >= closesAt(+endsAt)) return closeEvening(scope, evening);
+      if (+now >= eveningClosesAt(+endsAt)) return closeEvening(scope, evening);
       if (now >= startsAt) return;
 
       const { announceTo, remindedFor } = await db
@@ -87,7 +90,7 @@ const followEvening = defineJob<{ clubId: string; id: string }>(
 function queueSteps(scope: ClubScope, { id, startsAt, endsAt }: SeriesDate, first = Infinity) {
   const { clubId, zone } = scope;
   const announcing = Math.min(first, +startsAt - ANNOUNCED_AHEAD);
-  for (const time of [announcing, reminderTime(zone, startsAt), closesAt(+endsAt)])
+  for (const time of [announcing, reminderTime(zone, startsAt), eveningClosesAt(+endsAt)])
     followEvening.enqueue(scope, { clubId, id }, new Date(Math.max(time, +scope.now)));
 }
 

@@ -1,6 +1,5 @@
 import type { Evening, EveningPage } from '@clubmatch/contract/evenings';
-import { DAY, MINUTE } from '@clubmatch/domain/dates';
-import { tallyScores, withPlaces } from '@clubmatch/domain/evenings';
+import { DAY } from '@clubmatch/domain/dates';
 import { NEUTRAL_NAME } from '@clubmatch/domain/names';
 import type { Sport } from '@clubmatch/domain/sports';
 import { playersIn } from '@clubmatch/domain/teams';
@@ -9,6 +8,7 @@ import { sql } from 'kysely';
 import type { MemberScope } from '../../platform/database/scopes';
 import { openActions } from '../../platform/may-do';
 import { notFound } from '../../platform/refusal';
+import { toMoment } from '../../platform/times';
 import { withinReach } from '../members/reach';
 import { isOnRanking } from '../ratings/off-ranking';
 import {
@@ -21,14 +21,13 @@ import {
 } from './actions';
 import { screenPathOf } from './clubhouse';
 import { courtsAmong } from './evening';
-import { type Night, isThere, pairingsIn, partnerOf, readNight } from './night';
+import { type Night, isThere, pairingsIn, partnerOf, readNight, standingsOf } from './night';
 import { organisesEvenings } from './organisers';
 import { planFrom } from './planning';
 
 const describe = (scope: MemberScope, evening: VisibleEvening, night?: Night): Evening => ({
   ...evening,
-  start: toClubIso(scope.zone, +evening.startsAt),
-  minutes: (+evening.endsAt - +evening.startsAt) / MINUTE,
+  ...toMoment(scope.zone, evening),
   status: statusOf(evening, scope.now),
   barred: barredFrom(evening),
   actions: openActions(eveningRefusals(scope, evening, night)),
@@ -89,12 +88,9 @@ async function describeNight(scope: MemberScope, evening: VisibleEvening, night:
           mayScore: !scoreRefusal(scope, evening, pairing),
         })),
     })),
-    standings:
-      evening.style === 'toss'
-        ? []
-        : withPlaces(tallyScores(pairingsIn(night.rounds))).filter(
-            ({ id }) => isShown(id) && isPublished(id),
-          ),
+    standings: standingsOf(evening.style, night.rounds).filter(
+      ({ id }) => isShown(id) && isPublished(id),
+    ),
   };
 }
 
@@ -172,7 +168,10 @@ export async function listEvenings(scope: MemberScope, { sport }: { sport?: Spor
   return { items, mayPlan, paused: mayPlan ? await paused.execute() : [] };
 }
 
-/** For the Agenda: those in which the member has a place or waits for one, and tonight's for an organiser. */
+/**
+ * For the Agenda: those in which the member has a place or waits for one, and tonight's for an
+ * organiser.
+ */
 export async function ownEvenings(scope: MemberScope): Promise<Evening[]> {
   const { now } = scope;
   const rows = await visibleEvenings(scope)

@@ -3,11 +3,11 @@ import { countFreeCourts } from '@clubmatch/domain/courts';
 import { MINUTE } from '@clubmatch/domain/dates';
 import { gameDurations } from '@clubmatch/domain/moments';
 import type { Format, Side, Sport } from '@clubmatch/domain/sports';
-import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { openActions } from '../../platform/may-do';
 import { pageFrom } from '../../platform/paging';
+import { toMoment, toSpan } from '../../platform/times';
 import { loadCourtPlan } from '../courts/plan';
 import {
   type VisibleGame,
@@ -33,7 +33,7 @@ async function describe(scope: MemberScope, rows: VisibleGame[]): Promise<Game[]
   return rows.map((game) => {
     const { waiting, asking, ...seating } = seatingOf(game, now);
     const state = stateOf(game, memberId);
-    const span = { start: +game.startsAt, end: +game.endsAt };
+    const span = toSpan(game);
     const lapsed = game.status === 'open' && +now >= closesAt(game) && !game.playsShort;
     const invited = idsOf(seating.invited).includes(memberId);
     const refusals = gameRefusals(scope, game);
@@ -51,8 +51,7 @@ async function describe(scope: MemberScope, rows: VisibleGame[]): Promise<Game[]
       removable: refusals.remove ? [] : removableIn(game, memberId),
       rated: game.rated && !seated.some(({ guest }) => guest),
       note: game.shownNote,
-      start: toClubIso(zone, span.start),
-      minutes: (span.end - span.start) / MINUTE,
+      ...toMoment(zone, game),
       status: lapsed ? 'lapsed' : game.status,
       waiting: waiting.length,
       waitingPlace: idsOf(waiting).indexOf(memberId) + 1 || null,
@@ -83,13 +82,19 @@ const earliestStart = ({ now }: ClubScope) => new Date(+now - LONGEST_GAME);
 const toCome = (scope: ClubScope) =>
   sql<boolean>`starts_at > ${earliestStart(scope)} and status in ('open', 'full')`;
 
-/** A game that is a match has no start of its own, so `toCome` alone would read all that were ever played. */
+/**
+ * A game that is a match has no start of its own, so `toCome` alone would read all that were ever
+ * played.
+ */
 const foundByStart = (scope: ClubScope) => sql<boolean>`game.id = any (array(
   select id from game where starts_at > ${earliestStart(scope)} and series_id is null
   union all
   select (select id from game where match_id = match.id) from match where starts_at > ${earliestStart(scope)}))`;
 
-/** A game that is a match already stands in its players' Agenda as that match, and a group shows who sits out. */
+/**
+ * A game that is a match already stands in its players' Agenda as that match, and a group shows who
+ * sits out.
+ */
 const isStillAGame = ({ now, memberId }: MemberScope, game: VisibleGame) =>
   takesPlayers(game, now) &&
   !(game.matchId && stateOf(game, memberId) === 'in') &&

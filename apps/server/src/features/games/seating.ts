@@ -7,7 +7,7 @@ import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { type ClubScope, inClub } from '../../platform/database/scopes';
 import { defineJob } from '../../platform/jobs/job';
-import { type Times, timesOverlap } from '../../platform/times';
+import { type Times, timesOverlap, toSpan } from '../../platform/times';
 import { scheduleMatch } from '../matches/life/schedule';
 import { bestFitting, tellNextFew } from './calling';
 import {
@@ -70,7 +70,7 @@ export async function settleSeats(scope: ClubScope, gameId: string): Promise<Gam
 async function makeMatch(scope: ClubScope, game: GameRow, players: string[]): Promise<void> {
   const matchId = await scheduleMatch(scope, {
     sport: game.sport,
-    span: { start: +game.startsAt, end: +game.endsAt },
+    span: toSpan(game),
     teams: await teamsFor(scope, game, players),
     origin: { kind: 'game', gameId: game.id },
     threadId: game.threadId,

@@ -5,7 +5,7 @@ import { asksAt } from '@clubmatch/domain/groups';
 import { instantAt, wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
-import { sameTimes } from '../../platform/times';
+import { minutesIn, sameTimes } from '../../platform/times';
 import { seatIn } from '../games/game';
 import { endGame } from '../games/seats';
 import { moveMatch } from '../matches/life/schedule';
@@ -62,7 +62,7 @@ async function moveMatches(scope: ClubScope, date: SeriesDate): Promise<boolean>
   const courts = (await readCourts(scope, [date])).filter((court) => !isOff(court));
   const { startsAt, endsAt } = date;
   for (const court of courts) {
-    const sameLength = +court.endsAt - +court.startsAt === +endsAt - +startsAt;
+    const sameLength = minutesIn(court) === minutesIn(date);
     const wish = { ...seatIn(court), startsAt, endsAt };
     const occupied = await occupiedAmong(scope, playersOn(court, scope.now), wish);
     if (

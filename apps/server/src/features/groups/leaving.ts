@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { leaveThread } from '../chat/membership';
 import { setSeatsInGames, stateOf } from '../games/game';
-import { canMeet, shareCircle } from '../members/reach';
+import { isFormerMember } from '../members/list';
+import { canMeet, shareCircleWithEachOther } from '../members/reach';
 import { setSeriesState } from '../series/planning';
 import { datesToCome, setOrganiser } from '../series/series';
 import { leaveCourts, playersOn, readCourts } from './courts';
@@ -12,12 +13,15 @@ import { type GroupRow, groupsOf, joinedIn, memberOf, readGroup } from './group'
 import { groupKind } from './kind';
 import { tellOfGroup } from './notices';
 
-/** The rule for juniors holds among all of a group's members. A block does not: it only keeps two off one court. */
+/**
+ * The rule for juniors holds among all of a group's members. A block does not: it only keeps two
+ * off one court.
+ */
 export async function fitInCircles(scope: ClubScope, group: GroupRow, memberIds: string[]) {
   const joined = joinedIn(group).map(({ id }) => id);
   const { rows } = await sql`
     select from unnest(${memberIds}::uuid[]) one (id), unnest(${joined}::uuid[]) other (id)
-    where one.id <> other.id and not ${shareCircle(scope, 'one.id', 'other.id')} limit 1`.execute(
+    where one.id <> other.id and not ${shareCircleWithEachOther(scope, 'one.id', 'other.id')} limit 1`.execute(
     scope.db,
   );
   return rows.length === 0;
@@ -60,21 +64,13 @@ export async function removeMember(scope: ClubScope, group: GroupRow, memberId: 
     await setSeriesState(scope, groupKind, group, 'ended');
 }
 
-const hasEnded = ({ db }: ClubScope, memberId: string) =>
-  db
-    .selectFrom('member')
-    .select('id')
-    .where('id', '=', memberId)
-    .where('endedAt', 'is not', null)
-    .executeTakeFirst();
-
 /**
  * Comes before the member's other plans are ended, so that a court looks for a substitute instead
  * of being called off. After a block, the member makes way only on a court that the two share.
  */
 export async function leaveImpossibleGroups(scope: ClubScope, memberId: string, gaveUp: Sport[]) {
   for (const group of await groupsOf(scope, memberId)) {
-    if (await hasEnded(scope, memberId)) {
+    if (await isFormerMember(scope, memberId)) {
       await removeMember(scope, group, memberId);
     } else if (!(await canMeet(scope, [memberId]))) {
       await leaveAllDates(scope, group, memberId);

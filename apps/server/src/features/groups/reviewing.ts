@@ -1,4 +1,7 @@
-/** A date runs itself: it asks who is in, gives the places, fills its courts, and warns if it cannot. */
+/**
+ * A date runs itself: it asks who is in, gives the places, fills its courts, and warns if it
+ * cannot.
+ */
 import { asksAt, warnsAt } from '@clubmatch/domain/groups';
 import { wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';

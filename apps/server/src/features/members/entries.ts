@@ -10,7 +10,7 @@ import { canMail } from '../../platform/mail/mailer';
 import { pageOf, pastName } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
 
-const PAGE = 50;
+const PAGE_SIZE = 50;
 
 const filtersOn = (today: string) => ({
   without_consent: sql<boolean>`active and member.id is not null and consent is null
@@ -128,8 +128,11 @@ export async function searchEntries(
     .where(pastName(cursor, sql`search_name, entry.federation_no`))
     .orderBy('searchName')
     .orderBy('entry.federationNo')
-    .limit(sql.lit(PAGE + 1))
+    .limit(sql.lit(PAGE_SIZE + 1))
     .execute();
-  const { items, next } = pageOf(rows, PAGE, (last) => [last.searchName ?? '', last.federationNo]);
+  const { items, next } = pageOf(rows, PAGE_SIZE, (last) => [
+    last.searchName ?? '',
+    last.federationNo,
+  ]);
   return { items: items.map((row) => toEntry(scope, row)), next };
 }

@@ -97,6 +97,15 @@ export async function markSuspended(scope: ClubScope, federationNo: string, susp
   );
 }
 
+export async function isFormerMember({ db }: ClubScope, memberId: string): Promise<boolean> {
+  const member = await db
+    .selectFrom('member')
+    .select('endedAt')
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  return member.endedAt !== null;
+}
+
 /** Makes a former member, without a name or a photo. Answers with the number that is free again. */
 export async function endMembership({ db, now }: ClubScope, memberId: string): Promise<string> {
   const { federationNo } = await db

@@ -78,13 +78,23 @@ export async function pairsApart(scope: ClubScope, memberIds: string[]) {
   return rows.map(({ one, other }): [string, string] => [one, other]);
 }
 
-/** The half of the rule that is about juniors, for the list of whom a member has blocked. */
+/** The half of `mayMeet` that is about juniors, for where a block does not count. */
 export const sharesCircle = (scope: Viewpoint, memberIdColumn: string): RawBuilder<boolean> =>
   inOneCircle(scope, sql`${scope.memberId}::uuid`, sql.ref(memberIdColumn));
 
 /** The same for the members in two columns. */
-export const shareCircle = (scope: ClubScope, oneColumn: string, otherColumn: string) =>
-  inOneCircle(scope, sql.ref(oneColumn), sql.ref(otherColumn));
+export const shareCircleWithEachOther = (
+  scope: ClubScope,
+  oneColumn: string,
+  otherColumn: string,
+) => inOneCircle(scope, sql.ref(oneColumn), sql.ref(otherColumn));
+
+/** False for a junior without consent and for an unconfirmed member, who may meet nobody. */
+export async function isInAnyCircle(scope: ClubScope, memberId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select where ${circlesOf(scope, sql`${memberId}::uuid`)} <> 0`.execute(scope.db);
+  return rows.length > 0;
+}
 
 /** For each member, those whom a block keeps from them. */
 export type KeptApart = Map<string, Set<string>>;

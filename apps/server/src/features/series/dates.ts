@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal } from '../../platform/refusal';
 import { sameTimes, timesOverlap } from '../../platform/times';
-import { setEntry } from '../courts/manual-bookings';
+import { setManualBooking } from '../courts/manual-bookings';
 import { idsOf, seatingOf } from '../games/game';
 import { settleSeats } from '../games/seating';
 import { raiseSeatsFreed } from '../matches/life/events';
@@ -52,7 +52,7 @@ async function callOff(scope: ClubScope, kind: SeriesKind, series: Series, all: 
   const dates = all.filter((date) => !isOff(date));
   if (dates.length === 0) return;
   await update(scope, dates).set({ status: 'cancelled' }).execute();
-  if (kind.blocksCourts) for (const { id } of dates) await setEntry(scope, id, null);
+  if (kind.blocksCourts) for (const { id } of dates) await setManualBooking(scope, id, null);
   await kind.off?.(scope, series, dates);
   await freeSeatsIn(scope, dates);
 }

@@ -6,8 +6,9 @@ import { instantAt, wallTime } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
 import { type ClubScope, inClub, inSystem } from '../../platform/database/scopes';
 import { defineRecurringJob } from '../../platform/jobs/job';
+import { minutesIn } from '../../platform/times';
 import { isClockAhead } from '../../platform/trusted-time';
-import { setEntry } from '../courts/manual-bookings';
+import { setManualBooking } from '../courts/manual-bookings';
 import {
   type Series,
   type SeriesDate,
@@ -44,8 +45,8 @@ export async function blockCourts(
 ): Promise<void> {
   if (!kind.blocksCourts || isOff({ status })) return;
   const { date, minutes } = wallTime(scope.zone, startsAt);
-  const [from, to] = [clockTime(minutes), clockTime(minutes + (+endsAt - +startsAt) / MINUTE)];
-  await setEntry(scope, id, { courtIds, date, from, to, weeks: 1, note: name });
+  const [from, to] = [clockTime(minutes), clockTime(minutes + minutesIn({ startsAt, endsAt }))];
+  await setManualBooking(scope, id, { courtIds, date, from, to, weeks: 1, note: name });
 }
 
 /** Makes those of the coming dates that do not exist yet. During a pause they are made paused. */

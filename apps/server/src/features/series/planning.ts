@@ -129,28 +129,28 @@ export async function changeSeries(
   const newTime = series.startMinute !== before.startMinute || series.minutes !== before.minutes;
   const since = from < plan.firstDate ? from : plan.firstDate;
 
-  const upset = [];
+  const affected = [];
   const dropped = [];
   const edits: DateEdit[] = [];
   for (const date of await datesToChange(scope, kind, series)) {
     const day = date.seriesDate as ClubDate;
     if (day >= since && !fallsOn(series, day)) {
       dropped.push(date);
-      if (!isOff(date)) upset.push(date);
+      if (!isOff(date)) affected.push(date);
     } else if (day < since) {
       await blockCourts(scope, kind, series, date);
     } else {
       // A date before the earlier plan began still has the time of the plan before that.
       const columns = replan(scope, kind, series, date, newTime || day < before.firstDate);
       edits.push({ before: date, columns });
-      if (!isOff(date) && !sameTimes(columns, date)) upset.push(date);
+      if (!isOff(date) && !sameTimes(columns, date)) affected.push(date);
     }
   }
   await takeOutDates(scope, kind, series, dropped);
   await changeDates(scope, kind, series, edits);
   await makeDates(scope, kind, id);
   const { startsAt } = dateOn(scope, series, series.firstDate);
-  if (upset.length > 0) await tellOfSeries(scope, series, 'changed', upset, startsAt);
+  if (affected.length > 0) await tellOfSeries(scope, series, 'changed', affected, startsAt);
 }
 
 /** Resuming brings back the dates that the pause called off. A date that was skipped stays skipped. */

@@ -21,7 +21,8 @@ const START_PARAMS = [
   ...['-c', 'wal_sync_method=fsync'],
   // What one club reads often fits, and the system caches the rest.
   ...['-c', 'shared_buffers=48MB'],
-  // Only what ends the database is logged, with nothing before it, so that no row's text can pose as that.
+  // Only what ends the database is logged, with nothing before it, so that no row's text can pose
+  // as that.
   ...['-c', 'log_min_messages=fatal', '-c', 'log_line_prefix='],
 ];
 

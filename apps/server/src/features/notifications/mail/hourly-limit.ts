@@ -1,4 +1,7 @@
-/** Mail providers limit how much they take in an hour. All clubs share one provider, and so one limit. */
+/**
+ * Mail providers limit how much they take in an hour. All clubs share one provider, and so one
+ * limit.
+ */
 import { HOUR } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
 import type { Scope } from '../../../platform/database/scopes';

@@ -1,12 +1,12 @@
 import { DAY, MINUTE } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
-import { type Scope, inClub, inSystem } from '../../platform/database/scopes';
-import { defineRecurringJob } from '../../platform/jobs/job';
-import { duoNotices } from '../duos/notices';
-import type { NoticeType } from '../notifications/notice-types';
-import { notify } from '../notifications/notices';
-import { holdersIn } from '../ratings/standings';
-import { challengeNotices } from './notices';
+import { challengeNotices } from '../features/challenges/notices';
+import { duoNotices } from '../features/duos/notices';
+import type { NoticeType } from '../features/notifications/notice-types';
+import { notify } from '../features/notifications/notices';
+import { holdersIn } from '../features/ratings/standings';
+import { type Scope, inClub, inSystem } from '../platform/database/scopes';
+import { defineRecurringJob } from '../platform/jobs/job';
 
 /** Covers a server that was down for some days. What expired before that is no news. */
 const LOOK_BACK = 7 * DAY;
