@@ -35,6 +35,8 @@ create table evening (
   -- Who are still to hear that they can sign up.
   announce_to evening_audience,
   reminded_for timestamptz,
+  -- The SEQUENCE of its calendar event.
+  revision integer not null default 0,
   closed_at timestamptz,
   -- What closing did to each level, in the columns of `rating_change`, so that it can be taken back.
   level_steps jsonb,

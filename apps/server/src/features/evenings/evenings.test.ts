@@ -2,6 +2,7 @@
 import { DAY, HOUR } from '@clubmatch/domain/dates';
 import { afterAll, expect, test } from 'vitest';
 import { openMailbox } from '../../platform/mail/testing';
+import { refused } from '../../testing/refused';
 import { setUpWorld } from '../../testing/world';
 import { arrangeMatch } from '../challenges/testing';
 import { addCourt } from '../courts/testing';
@@ -22,7 +23,6 @@ async function scene(count = 2) {
   return { club, admin, members };
 }
 
-const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 const titlesOf = async ({ api }) => (await api.notifications.inbox({})).items.map((it) => it.title);
 
 test('a member plans only once an admin has made them an organiser, and need not play', async () => {
@@ -194,8 +194,10 @@ test('a place is in the calendar subscription, and stays there as cancelled when
   expect(await calendar()).not.toContain('Americano');
   await members[0].api.evenings.join({ id });
   expect(await calendar()).toMatch(/DTSTART:20270104T183000Z.*CONFIRMED.*Monday Americano/s);
+  await admin.api.evenings.move({ id, date: '2027-01-05', time: '19:30' });
+  expect(await calendar()).toMatch(/SEQUENCE:1.*DTSTART:20270105T183000Z/s);
   await admin.api.evenings.setSkipped({ id, skipped: true });
-  expect(await calendar()).toMatch(/CANCELLED.*Monday Americano/s);
+  expect(await calendar()).toMatch(/SEQUENCE:2.*CANCELLED.*Monday Americano/s);
 });
 
 test('planning twice under one id makes one series', async () => {

@@ -100,6 +100,11 @@ const PLAN = sql.raw('style, points_total, round_minutes, category, singles');
 const notYetDrawn = (dates: SeriesDate[]) => sql`${among(dates, 'gameId')}
   and not exists (select from evening_round where game_id = dated.game_id)`;
 
+/** A calendar ignores a changed event unless its SEQUENCE rises. */
+async function revise({ db }: ClubScope, dates: SeriesDate[]): Promise<void> {
+  await sql`update evening set revision = revision + 1 where ${among(dates, 'gameId')}`.execute(db);
+}
+
 export const eveningKind: SeriesKind = {
   name: 'evening',
   blocksCourts: true,
@@ -128,12 +133,19 @@ export const eveningKind: SeriesKind = {
       select id, case when id = ${firstId} then 'club' else 'followers' end, series_id, ${PLAN}
       from unnest(${ids}::uuid[]) id, evening_plan where series_id = ${series.id}
       on conflict (club_id, game_id) do update
-        set announce_to = excluded.announce_to, reminded_for = null, closed_at = null`.execute(db);
+        set announce_to = excluded.announce_to, reminded_for = null, closed_at = null,
+            revision = evening.revision + 1`.execute(db);
     for (const date of dates) queueSteps(scope, date, date.id === firstId ? +now : undefined);
   },
 
+  off: (scope, _series, dates) => revise(scope, dates),
+
   async changed(scope, series, changes) {
     const { db } = scope;
+    await revise(
+      scope,
+      changes.map(({ date }) => date),
+    );
     // A date from before the plan's first keeps the way of playing that it had.
     const planned = changes.flatMap(({ date }) =>
       date.seriesDate && date.seriesDate >= series.firstDate ? date : [],
