@@ -1,43 +1,43 @@
 import { accountsRoutes } from './features/accounts/routes';
 import { agendaRoutes } from './features/agenda/routes';
+import { announcementsRoutes } from './features/announcements/routes';
 import { availabilityRoutes } from './features/availability/routes';
 import { calendarRoutes } from './features/calendar/routes';
-import { overviewRoutes } from './features/overview/routes';
 import { challengesRoutes } from './features/challenges/routes';
 import { chatRoutes } from './features/chat/routes';
 import { clubsRoutes } from './features/clubs/routes';
 import { courtsRoutes } from './features/courts/routes';
+import { duosRoutes } from './features/duos/routes';
+import { eveningsRoutes, roundsRoutes } from './features/evenings/routes';
 import { feedRoutes } from './features/feed/routes';
 import { findRoutes } from './features/find/routes';
+import { gamesRoutes } from './features/games/routes';
+import { groupsRoutes } from './features/groups/routes';
 import { importsRoutes } from './features/imports/routes';
+import { invitationsRoutes } from './features/invitations/routes';
 import { matchesRoutes } from './features/matches/routes';
 import { membersRoutes } from './features/members/routes';
 import { notificationsRoutes } from './features/notifications/routes';
+import { overviewRoutes } from './features/overview/routes';
+import { partnersRoutes } from './features/partners/routes';
 import { ratingsRoutes } from './features/ratings/routes';
 import { resultsRoutes } from './features/results/routes';
 import { safetyRoutes } from './features/safety/routes';
-import { announcementsRoutes } from './features/announcements/routes';
-import { invitationsRoutes } from './features/invitations/routes';
 import { forAnyone } from './platform/http/implement';
 import { accountRoutes } from './workflows/account-routes';
-import { clubSettingsRoutes } from './workflows/club-settings';
 import { attentionRoutes } from './workflows/attention';
+import { clubSettingsRoutes } from './workflows/club-settings';
+import { departureRoutes } from './workflows/departures';
+import { dissolveDuoRoutes } from './workflows/dissolve-duo';
 import { giveUpSportRoutes } from './workflows/give-up-sport';
+import { holidayRoutes } from './workflows/holidays';
 import { keepingApartRoutes } from './workflows/keeping-apart';
 import { memberImportRoutes } from './workflows/member-import';
 import { undoImportRoutes } from './workflows/undo-import';
-import { memberLeavesRoutes } from './workflows/member-leaves';
-import { duosRoutes } from './features/duos/routes';
-import { partnersRoutes } from './features/partners/routes';
-import { groupsRoutes } from './features/groups/routes';
-import { holidayRoutes } from './workflows/holidays';
-import { gamesRoutes } from './features/games/routes';
-import { eveningsRoutes, roundsRoutes } from './features/evenings/routes';
-import { dissolveDuoRoutes } from './workflows/dissolve-duo';
 
 export const router = forAnyone.router({
   clubs: { ...clubsRoutes, ...clubSettingsRoutes },
-  members: { ...membersRoutes, ...memberLeavesRoutes, ...giveUpSportRoutes },
+  members: { ...membersRoutes, ...departureRoutes, ...giveUpSportRoutes },
   accounts: { ...accountsRoutes, ...accountRoutes },
   notifications: notificationsRoutes,
   chat: chatRoutes,

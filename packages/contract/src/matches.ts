@@ -35,6 +35,16 @@ const MatchAction = type.enumerated(
 );
 export type MatchAction = typeof MatchAction.infer;
 
+export const MatchStatus = type.enumerated(
+  'scheduled',
+  'cancelled',
+  'not_played',
+  'awaiting_confirmation',
+  'confirmed',
+  'disputed',
+  'void',
+);
+
 /** A match as one of its players sees it. */
 export const Match = type({
   id: 'string',
@@ -42,8 +52,7 @@ export const Match = type({
   format: Format,
   start: ClubTime,
   minutes: 'number',
-  status:
-    "'scheduled' | 'cancelled' | 'not_played' | 'awaiting_confirmation' | 'confirmed' | 'disputed' | 'void'",
+  status: MatchStatus,
   sides: { a: Person.array(), b: Person.array() },
   /** False if it is just for fun, or has a guest. */
   rated: 'boolean',

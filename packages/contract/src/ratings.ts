@@ -4,8 +4,6 @@ import { type } from 'arktype';
 import { ById, Format, Id, NextCursor, Paging, Person, Sport, text } from './fields';
 import { madeFrom, memberRoute } from './route';
 
-export const ratingsRefusals = {} as const;
-
 export const Ranking = type.enumerated(...rankings);
 const WhichRanking = type({ sport: Sport, ranking: Ranking });
 

@@ -9,7 +9,6 @@ import { findRefusals } from './find';
 import { importsRefusals } from './imports';
 import { matchesRefusals } from './matches';
 import { membersRefusals } from './members';
-import { ratingsRefusals } from './ratings';
 import { resultsRefusals } from './results';
 import { safetyRefusals } from './safety';
 import type { FieldProblem } from './problems';
@@ -40,11 +39,9 @@ export const refusals = {
   ...clubsRefusals,
   ...membersRefusals,
   ...accountsRefusals,
-
   ...chatRefusals,
   ...courtsRefusals,
   ...availabilityRefusals,
-  ...ratingsRefusals,
   ...matchesRefusals,
   ...importsRefusals,
   ...resultsRefusals,
@@ -57,7 +54,6 @@ export const refusals = {
   ...groupsRefusals,
   ...eveningsRefusals,
   ...roundsRefusals,
-
   ...feedRefusals,
   ...safetyRefusals,
   ...invitationsRefusals,

@@ -16,6 +16,7 @@ import {
   Sport,
   text,
 } from './fields';
+import { MatchStatus } from './matches';
 import { Ranking } from './ratings';
 import { adminRoute, madeFrom, memberRoute } from './route';
 
@@ -74,18 +75,13 @@ export type Report = typeof Report.infer;
 
 export const Result = type({
   match: PlayedMatch,
-  status: type.enumerated(
-    'scheduled',
-    'cancelled',
-    'not_played',
-    'awaiting_confirmation',
-    'confirmed',
-    'disputed',
-    'void',
-  ),
+  status: MatchStatus,
   /** False for a match that was played just for fun. */
   rated: 'boolean',
-  /** It was not arranged in the app, so only the other side can make it count: no deadline and no admin. */
+  /**
+   * It was not arranged in the app, so only the other side can make it count: no deadline and no
+   * admin.
+   */
   added: 'boolean',
   /** Whether a report may name other teams than the match has. */
   looseTeams: 'boolean',

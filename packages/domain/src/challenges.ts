@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from './dates';
-import { NOTICE, START_STEP_MINUTES } from './moments';
+import { LEAD_TIME, START_STEP_MINUTES } from './moments';
 
 /** How far Find looks. */
 export const MAX_DAYS_AHEAD = 14;
@@ -21,7 +21,7 @@ export const AGENDA_DAYS_BACK = 14;
 export const startsOnQuarter = (start: number) => start % (START_STEP_MINUTES * MINUTE) === 0;
 
 /** Whether there is still time to offer a moment, or to cancel its match. */
-export const givesNotice = (start: number, now: number) => start - now >= NOTICE;
+export const leavesLeadTime = (start: number, now: number) => start - now >= LEAD_TIME;
 
 /** The whole last day counts, also when the clocks go back before it. */
 export const nearEnough = (start: number, now: number) =>

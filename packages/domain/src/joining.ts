@@ -30,7 +30,10 @@ interface Claimable {
   email: string | null;
 }
 
-/** Where more is at stake or more can be checked, neither a number nor the club's invitation is enough. */
+/**
+ * Where more is at stake or more can be checked, neither a number nor the club's invitation is
+ * enough.
+ */
 export function needsClaimCode(entry: Claimable, today: ClubDate, canMail: boolean): boolean {
   return (
     entry.isAdmin ||

@@ -11,7 +11,7 @@ export type GameDuration = (typeof gameDurations)[number];
 export const START_STEP_MINUTES = 15;
 
 /** Nothing is offered, and no match is simply cancelled, this close to its start. */
-export const NOTICE = 2 * HOUR;
+export const LEAD_TIME = 2 * HOUR;
 
 /**
  * A game that starts right now takes the last quarter hour, which passes while its form is filled

@@ -4,10 +4,13 @@ import type { Language } from './languages';
 /** Stands for a member on the other side of a block. */
 export const NEUTRAL_NAME: Record<Language, string> = { nl: 'Clubgenoot', en: 'Clubmate' };
 
+export const FORMER_MEMBER: Record<Language, string> = { nl: 'Oud-lid', en: 'Former member' };
+
 /** What the product itself writes where a name would stand. */
 const LABELS = [
   ...Object.values(NEUTRAL_NAME),
-  ...['Clubmatch', 'Former member', 'Oud-lid', 'Message removed', 'Bericht verwijderd'],
+  ...Object.values(FORMER_MEMBER),
+  ...['Clubmatch', 'Message removed', 'Bericht verwijderd'],
   ...['Admin', 'Club admin', 'Beheerder', 'Clubbeheer', 'Operator'],
 ];
 /** These are also somebody's first name, so they are refused only as a whole name. */

@@ -1,7 +1,7 @@
 import { HOUR, addDays } from './dates';
 import { instantAt, wallTime } from './zone';
 
-/** An hour more than the notice that cancelling needs. */
+/** It leaves an hour in which the match can still be cancelled. */
 const AHEAD = 3 * HOUR;
 const MORNING = 8 * 60;
 const EVENING = 20 * 60;

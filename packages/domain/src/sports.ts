@@ -1,6 +1,9 @@
 export const sports = ['tennis', 'padel', 'pickleball'] as const;
 export type Sport = (typeof sports)[number];
 
+/** The same in Dutch and in English. */
+export const sportName = (sport: Sport) => sport.charAt(0).toUpperCase() + sport.slice(1);
+
 export const formats = ['singles', 'doubles'] as const;
 export type Format = (typeof formats)[number];
 

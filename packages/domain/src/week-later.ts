@@ -1,4 +1,4 @@
-import { givesNotice } from './challenges';
+import { leavesLeadTime } from './challenges';
 import { DAY, addDays } from './dates';
 import { instantAt, wallTime } from './zone';
 
@@ -7,6 +7,6 @@ export function weekLater(zone: string, start: number, now: number): number {
   const { date, minutes } = wallTime(zone, start);
   for (let weeks = Math.max(1, Math.floor((now - start) / (7 * DAY))); ; weeks++) {
     const next = instantAt(zone, addDays(date, 7 * weeks), minutes);
-    if (givesNotice(next, now)) return next;
+    if (leavesLeadTime(next, now)) return next;
   }
 }

@@ -1,6 +1,6 @@
 /** A small club with few courts and few likely times, so that plans keep running into each other. */
 import { HOUR, MINUTE, addDays } from '@clubmatch/domain/dates';
-import { givesNotice } from '@clubmatch/domain/challenges';
+import { leavesLeadTime } from '@clubmatch/domain/challenges';
 import { overlaps, spanOf } from '@clubmatch/domain/moments';
 import { instantAt, toClubIso, wallTime } from '@clubmatch/domain/zone';
 import { addCourt, markBookingsUpToDate } from '../features/courts/testing';
@@ -49,7 +49,7 @@ export async function setStage(world: TestServer, seed: string) {
       .flatMap((day) =>
         LIKELY_MINUTES.map((time) => instantAt(club.zone, addDays(date, day), time)),
       )
-      .filter((start) => givesNotice(start, +now));
+      .filter((start) => leavesLeadTime(start, +now));
   }
 
   /** Moves the clock in ever smaller hops, with the jobs that a running server would do. */

@@ -8,8 +8,8 @@ import { nameAndNumber, saveEntries } from '../features/members/list';
 import { type ClubScope, inClub, inSystem } from '../platform/database/scopes';
 import { defineRecurringJob } from '../platform/jobs/job';
 import { trustedNow } from '../platform/trusted-time';
+import { settleDeparture } from './departures';
 import { toListEntry } from './list-losses';
-import { settleDeparture } from './member-leaves';
 
 /** Like an import, an end date deactivates no admin. */
 async function deactivateLeavers(scope: ClubScope, now: Date): Promise<void> {

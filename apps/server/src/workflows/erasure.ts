@@ -11,7 +11,7 @@ import { type ClubScope, type Scope, inClub, visitClub } from '../platform/datab
 import { defineJob } from '../platform/jobs/job';
 import { Refusal } from '../platform/refusal';
 import { eraseBelongings } from './belongings';
-import { settleDeparture } from './member-leaves';
+import { settleDeparture } from './departures';
 
 const STRAGGLERS_AFTER = 5 * MINUTE;
 

@@ -1,15 +1,15 @@
 /** Blocks, consent and suspension, with what they undo in every feature. */
 import { logAdminAction } from '../features/clubs/admin-log';
-import { markSuspended, nameAndNumber } from '../features/members/list';
 import { readEntry } from '../features/members/entries';
+import { markSuspended, nameAndNumber } from '../features/members/list';
 import { addBlock } from '../features/safety/blocks';
 import { closeReport, removeReported } from '../features/safety/reports';
 import { recordConsent } from '../features/safety/visibility';
 import type { MemberScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
 import { Refusal } from '../platform/refusal';
+import { settleDeparture } from './departures';
 import { endImpossiblePlans } from './end-plans';
-import { settleDeparture } from './member-leaves';
 
 async function setSuspended(scope: MemberScope, federationNo: string, suspended: boolean) {
   const entry = await readEntry(scope, federationNo);

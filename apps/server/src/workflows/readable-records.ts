@@ -4,7 +4,7 @@
  */
 import { Id } from '@clubmatch/contract/fields';
 import { clockTime } from '@clubmatch/domain/dates';
-import { NEUTRAL_NAME } from '@clubmatch/domain/names';
+import { FORMER_MEMBER, NEUTRAL_NAME } from '@clubmatch/domain/names';
 import { blocksOf } from '@clubmatch/domain/slots';
 import { toClubIso } from '@clubmatch/domain/zone';
 import { sql } from 'kysely';
@@ -25,7 +25,7 @@ const isReference = ([column, value]: [string, unknown]) =>
 /** Whoever the member may not meet has a neutral name here too. Only their own matches have one. */
 async function namesOf(scope: ClubScope, memberId: string, ids: unknown[]) {
   const nameIn = (column: string) => sql`(
-    select case when display_name is null then 'Former member'
+    select case when display_name is null then ${FORMER_MEMBER.en}
       when ${mayMeet({ ...scope, memberId }, 'named.id')} then display_name else ${NEUTRAL_NAME.en} end
     from member named where named.id = ${sql.ref(column)})`;
   const team = (side: string) => sql`(

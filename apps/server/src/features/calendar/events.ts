@@ -1,4 +1,5 @@
-import type { Side } from '@clubmatch/domain/sports';
+import { FORMER_MEMBER } from '@clubmatch/domain/names';
+import { type Side, sportName } from '@clubmatch/domain/sports';
 import ICAL from 'ical.js';
 import { type Expression, sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
@@ -6,7 +7,9 @@ import { maskBlocked } from '../../platform/mask-blocked';
 import { courtOf } from '../courts/holds';
 import { selectEvenings } from '../evenings/evening';
 import { sidesOf } from '../matches/own-matches';
-import { words } from './words';
+
+/** A calendar app shows an event as the server worded it. */
+const WORDS = { nl: { and: ' en ', against: 'tegen' }, en: { and: ' and ', against: 'vs' } };
 
 /** A member's matches as events, in their language. `which` is a condition on the player, `me`. */
 export async function eventsOf(scope: ClubScope, memberId: string, which: Expression<boolean>) {
@@ -26,10 +29,10 @@ export async function eventsOf(scope: ClubScope, memberId: string, which: Expres
     .execute();
 
   return matches.map(({ id, sport, sides, court, status, ...match }) => {
-    const { and, against, formerMember } = words[match.language];
+    const { and, against } = WORDS[match.language];
     const team = (side: Side) =>
       maskBlocked(sides[side], match)
-        .map(({ name }) => name ?? formerMember)
+        .map(({ name }) => name ?? FORMER_MEMBER[match.language])
         .join(and);
     return {
       id,
@@ -37,7 +40,7 @@ export async function eventsOf(scope: ClubScope, memberId: string, which: Expres
       startsAt: match.startsAt,
       endsAt: match.endsAt,
       off: match.droppedOut || status === 'cancelled' || status === 'not_played',
-      title: `${sport.replace(/^./, (first) => first.toUpperCase())}: ${team('a')} ${against} ${team('b')}`,
+      title: `${sportName(sport)}: ${team('a')} ${against} ${team('b')}`,
       location: [court.state === 'booked' && court.name, match.club, match.city]
         .filter(Boolean)
         .join(', '),
@@ -56,6 +59,7 @@ export async function eveningsOf(
 ): Promise<Event[]> {
   const evenings = await selectEvenings(scope)
     .innerJoin('gameSeat as seat', 'seat.gameId', 'game.id')
+    .select('evening.revision')
     .select(sql<string>`(select name || ', ' || city from club)`.as('location'))
     .where('seat.memberId', '=', memberId)
     .where(
@@ -65,10 +69,10 @@ export async function eveningsOf(
     .where('game.startsAt', '>', since)
     .execute();
   const { publicUrl } = scope.services.settings;
-  return evenings.map(({ id, name: title, startsAt, endsAt, isOff: off, location }) => {
+  return evenings.map(({ id, revision, name: title, startsAt, endsAt, isOff: off, location }) => {
     return {
       id,
-      revision: 0,
+      revision,
       startsAt,
       endsAt,
       off,

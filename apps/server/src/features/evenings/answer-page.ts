@@ -1,6 +1,6 @@
 import { spanOf } from '@clubmatch/domain/moments';
+import { sportName } from '@clubmatch/domain/sports';
 import type { AnswerPage, Choice } from '../notifications/mail/answer-page';
-import { nameOfSport } from '../notifications/mail/phrases';
 import { isThere } from './night';
 
 const WORDS = {
@@ -67,7 +67,7 @@ export const eveningPage: AnswerPage = async ({ api, memberId, language, say }, 
       act: () => api.rounds.attend({ id, memberId, attendance: 'present' }),
     });
   return {
-    title: `${evening.name} · ${nameOfSport(evening.sport)}`,
+    title: `${evening.name} · ${sportName(evening.sport)}`,
     state: words[isOff ? status : own || outlook],
     isOff,
     facts: [

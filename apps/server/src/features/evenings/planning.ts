@@ -89,10 +89,9 @@ export async function changePlan(scope: MemberScope, plan: EveningPlan & { id: s
   await changeSeries(scope, eveningKind, series, forSeries(plan));
 }
 
-/** The arguments with which the series changes one of its dates. */
 export async function dateToOrganise(scope: MemberScope, id: string) {
   const date = await readDate(scope, eveningKind, id);
-  return [scope, eveningKind, await seriesToOrganise(scope, date.seriesId), date] as const;
+  return { series: await seriesToOrganise(scope, date.seriesId), date };
 }
 
 /** Also on the night, when a court is wet or comes free. The next round is drawn for these. */
@@ -101,6 +100,6 @@ export async function setCourts(scope: MemberScope, id: string, given: Courts): 
   const courts = countCourts(given);
   if ((await courtsAmong(scope, sport, courts.courtIds)).length < courts.courtIds.length)
     throw notFound();
-  const [, , series, before] = await dateToOrganise(scope, id);
+  const { series, date: before } = await dateToOrganise(scope, id);
   await changeDates(scope, eveningKind, series, [{ before, columns: courts }]);
 }

@@ -51,11 +51,13 @@ export const eveningsRoutes = {
     const { isOff } = await readForAction(scope, input.id, 'organise');
     if (isOff === input.skipped) return;
     await readForAction(scope, input.id, input.skipped ? 'skip' : 'restore');
-    await (input.skipped ? skipDate : restoreDate)(...(await dateToOrganise(scope, input.id)));
+    const { series, date } = await dateToOrganise(scope, input.id);
+    await (input.skipped ? skipDate : restoreDate)(scope, eveningKind, series, date);
   }),
   move: evenings.move.handler(async ({ context: { scope }, input }) => {
     await readForAction(scope, input.id, 'move');
-    await moveDate(...(await dateToOrganise(scope, input.id)), input);
+    const { series, date } = await dateToOrganise(scope, input.id);
+    await moveDate(scope, eveningKind, series, date, input);
   }),
   setCourts: evenings.setCourts.handler(({ context, input }) =>
     setCourts(context.scope, input.id, input),

@@ -1,6 +1,6 @@
 import { nearEnough } from '@clubmatch/domain/challenges';
 import { type ClubDate, MINUTE } from '@clubmatch/domain/dates';
-import { NOTICE, RIGHT_NOW_GRACE, START_STEP_MINUTES } from '@clubmatch/domain/moments';
+import { LEAD_TIME, RIGHT_NOW_GRACE, START_STEP_MINUTES } from '@clubmatch/domain/moments';
 import { SLOTS, runsOf, slotRange } from '@clubmatch/domain/slots';
 import type { Sport } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
@@ -38,8 +38,8 @@ export async function startsOn(
   const { now, zone } = scope;
   const { memberIds, current } = await playersFor(scope, matchId);
   const timetable = await readTimetable(scope, sport, [date], matchId);
-  // Without notice, the first start is the quarter hour that is under way.
-  const offeredAt = notice === 'none' ? new Date(+now - NOTICE - RIGHT_NOW_GRACE) : now;
+  // Without a lead time, the first start is the quarter hour that is under way.
+  const offeredAt = notice === 'none' ? new Date(+now - LEAD_TIME - RIGHT_NOW_GRACE) : now;
   const [open = 0] = timetable.playable([slotRange(0, SLOTS)], offeredAt);
   const starts = runsOf(open)
     .flatMap((run) => timetable.startsIn(timetable.spanOf(0, ...run), minutes, now))

@@ -1,6 +1,6 @@
 /** The coming days as slots, with what the courts of one sport have to say about them. */
 import type { Window } from '@clubmatch/contract/find';
-import { type Period, givesNotice } from '@clubmatch/domain/challenges';
+import { type Period, leavesLeadTime } from '@clubmatch/domain/challenges';
 import { countFreeCourts, longestFreePart, openSpans } from '@clubmatch/domain/courts';
 import { type ClubDate, DAY, MINUTE } from '@clubmatch/domain/dates';
 import { START_STEP_MINUTES, type Span, durations } from '@clubmatch/domain/moments';
@@ -72,7 +72,7 @@ export async function readTimetable(
       { days, skipDays = 0 }: Period = { days: dates.length },
     ) =>
       edges.slice(0, days).map((starts, day) => {
-        const first = starts.findIndex((start) => givesNotice(start, +now));
+        const first = starts.findIndex((start) => leavesLeadTime(start, +now));
         if (first < 0 || day < skipDays) return 0;
         return (free[day] ?? 0) & (open[day] ?? 0) & slotRange(first, SLOTS);
       }),

@@ -1,6 +1,6 @@
 /** Opening a game, changing it, and calling it off. */
 import type { GameEdits, NewGame } from '@clubmatch/contract/games';
-import { givesNotice } from '@clubmatch/domain/challenges';
+import { leavesLeadTime } from '@clubmatch/domain/challenges';
 import { MAX_HOSTED, seatsIn } from '@clubmatch/domain/games';
 import { type Category, categoryRefusal } from '@clubmatch/domain/genders';
 import { spanOf } from '@clubmatch/domain/moments';
@@ -43,14 +43,14 @@ export async function insertGame(scope: ClubScope, game: GameToInsert, playerIds
   await reviewGameAt(scope, id, scope.now);
 }
 
-/** With somebody named, a game can start right now. Clubmates who are not need notice. */
+/** With somebody named, a game can start right now. Otherwise clubmates need time to hear of it. */
 function timesOf({ now }: MemberScope, moment: { start: string; minutes: number }, named: boolean) {
   const { start, end } = spanOf(moment);
   requireStarts([start], now, { rightNow: named });
   return {
     startsAt: new Date(start),
     endsAt: new Date(end),
-    shortNotice: !givesNotice(start, +now),
+    shortNotice: !leavesLeadTime(start, +now),
   };
 }
 

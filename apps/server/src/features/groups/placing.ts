@@ -1,6 +1,6 @@
 /** At a date's deadline, its places go to those who are in. */
 import { randomUUID } from 'node:crypto';
-import { givesNotice } from '@clubmatch/domain/challenges';
+import { leavesLeadTime } from '@clubmatch/domain/challenges';
 import { rangeAround } from '@clubmatch/domain/games';
 import { givePlaces } from '@clubmatch/domain/group-places';
 import { sides } from '@clubmatch/domain/sports';
@@ -60,7 +60,7 @@ export async function placeDate(scope: ClubScope, group: GroupRow, id: string): 
 
   const { sport, format, startsAt, endsAt, rated } = date;
   const range = rangeAround(...joinedIn(group, 'regular').map(({ level }) => level));
-  const shortNotice = !givesNotice(+startsAt, +now);
+  const shortNotice = !leavesLeadTime(+startsAt, +now);
   const shared = { dateId: id, sport, format, startsAt, endsAt, rated, shortNotice, ...range };
   const waitsFor = [];
   for (const [index, teams] of courts.entries()) {

@@ -1,6 +1,6 @@
 /** An invite to play as it stands now, for its mail and for its page. */
 import type { Moment } from '@clubmatch/contract/fields';
-import { givesNotice } from '@clubmatch/domain/challenges';
+import { leavesLeadTime } from '@clubmatch/domain/challenges';
 import type { Language } from '@clubmatch/domain/languages';
 import { sql } from 'kysely';
 import { asMember } from '../../platform/database/as-member';
@@ -45,7 +45,7 @@ export async function readPlayInvite(scope: ClubScope, id: string) {
   }
   const taken = await takenMoments(scope, [[moments, [memberId]]]);
   const open = moments.filter(
-    (moment) => !taken.includes(moment) && givesNotice(Date.parse(moment.start), +now),
+    (moment) => !taken.includes(moment) && leavesLeadTime(Date.parse(moment.start), +now),
   );
   const isOff = open.length === 0;
   return { ...invite, format: 'singles' as const, moments: open, isOff, isFull: false };

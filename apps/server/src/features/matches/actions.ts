@@ -1,8 +1,8 @@
 /** What a player may do with a match. Replies list the open actions, and routes require them. */
 import type { Match, MatchAction } from '@clubmatch/contract/matches';
-import { givesNotice, nearEnough } from '@clubmatch/domain/challenges';
+import { leavesLeadTime, nearEnough } from '@clubmatch/domain/challenges';
 import { lapsesAt } from '@clubmatch/domain/games';
-import { NOTICE, spanOf } from '@clubmatch/domain/moments';
+import { LEAD_TIME, spanOf } from '@clubmatch/domain/moments';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { MemberScope } from '../../platform/database/scopes';
 import { type Refusals, openActions } from '../../platform/may-do';
@@ -38,8 +38,8 @@ export function matchRefusals(
     (match.challenged && 'already_challenged');
 
   return {
-    cancel: cannotAct || (!givesNotice(start, now) && 'too_late_to_cancel'),
-    callOff: cannotAct || (givesNotice(start, now) && 'match_closed'),
+    cancel: cannotAct || (!leavesLeadTime(start, now) && 'too_late_to_cancel'),
+    callOff: cannotAct || (leavesLeadTime(start, now) && 'match_closed'),
     dropOut:
       cannotAct ||
       (match.format === 'singles' && 'not_found') ||
@@ -72,7 +72,7 @@ export function actionsOverTime({ memberId, now, zone }: MemberScope, match: Mat
   const at = (time: number) => openActions(matchRefusals({ memberId, now: new Date(time) }, match));
   const { start, end } = spanOf(match);
   const suggested = match.proposal ? [Date.parse(match.proposal.start)] : [];
-  const turns = [start - NOTICE + 1000, lapsesAt(start), start, end, ...suggested];
+  const turns = [start - LEAD_TIME + 1000, lapsesAt(start), start, end, ...suggested];
   const laterActions = turns
     .filter((time) => time > +now && at(time).join() !== at(time - 1000).join())
     .sort((one, other) => one - other)

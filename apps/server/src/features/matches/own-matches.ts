@@ -9,6 +9,7 @@ import { type Expression, sql } from 'kysely';
 import type { ClubScope, MemberScope } from '../../platform/database/scopes';
 import { requireOpen } from '../../platform/may-do';
 import { notFound } from '../../platform/refusal';
+import { toMoment } from '../../platform/times';
 import { personIn } from '../clubs/people';
 import { courtOf } from '../courts/holds';
 import { canPlay, mayMeet, mayMeetEachOther } from '../members/reach';
@@ -132,8 +133,7 @@ async function ownMatches(scope: MemberScope, which: Expression<boolean>): Promi
       match.status === 'scheduled' && proposedStart && proposedStart > now && proposedByUs !== null
         ? { start: toClubIso(zone, proposedStart), ours: proposedByUs }
         : null,
-    start: toClubIso(zone, startsAt),
-    minutes: (+endsAt - +startsAt) / MINUTE,
+    ...toMoment(zone, { startsAt, endsAt }),
     nextWeek: weekLater(zone, +startsAt, +now),
     occupiedAt: { start: false, proposal: false, nextWeek: false },
   }));

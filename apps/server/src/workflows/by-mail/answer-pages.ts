@@ -1,4 +1,7 @@
-/** The page behind a mail's button. Opening it changes nothing; its buttons run the app's own routes. */
+/**
+ * The page behind a mail's button. Opening it changes nothing; its buttons run the app's own
+ * routes.
+ */
 import { MOST_MARKED_READ } from '@clubmatch/domain/notices';
 import type { FastifyInstance } from 'fastify';
 import { mountNeverAgain } from '../../features/invitations/never-again';
@@ -72,7 +75,10 @@ async function markSeen(services: Services, { recipient, subject }: Opened): Pro
   if (ids.length > 0) await notifications.markRead({ ids: ids.slice(0, MOST_MARKED_READ) });
 }
 
-/** Only what the page offers at this moment can be chosen, so a link answers nothing but its subject. */
+/**
+ * Only what the page offers at this moment can be chosen, so a link answers nothing but its
+ * subject.
+ */
 async function answer(services: Services, opened: Opened, key: string): Promise<Page> {
   const { recipient, subject, view } = opened;
   const words = mailWords[recipient.language];

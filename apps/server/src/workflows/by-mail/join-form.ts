@@ -3,8 +3,7 @@ import type { ProfileForm } from '@clubmatch/contract/members';
 import { AVERAGE_LEVEL, selfLevels } from '@clubmatch/domain/joining';
 import { listRatingOf } from '@clubmatch/domain/known-levels';
 import type { Language } from '@clubmatch/domain/languages';
-import { type Sport, formatsOf, sports } from '@clubmatch/domain/sports';
-import { nameOfSport } from '../../features/notifications/mail/phrases';
+import { type Sport, formatsOf, sportName, sports } from '@clubmatch/domain/sports';
 import { html } from '../../platform/pages/html';
 import type { Opened } from './join-link';
 import { joinWords } from './join-words';
@@ -17,7 +16,7 @@ export function readJoinForm(language: Language, form: URLSearchParams, needed?:
     return selfLevel ? { sport, selfLevel } : [];
   });
   if (needed && !chosen.some(({ sport }) => sport === needed))
-    return { problem: words.needsLevel(nameOfSport(needed)) };
+    return { problem: words.needsLevel(sportName(needed)) };
   if (chosen.length === 0) return { problem: words.needsSport };
   return form.has('rules') ? { sports: chosen } : { problem: words.needsRules };
 }
@@ -32,7 +31,7 @@ export function joinFields(
   const words = joinWords[language];
   const levelOf = (sport: Sport) =>
     html`<div>
-      <label for="${sport}">${words.level(nameOfSport(sport))}</label>
+      <label for="${sport}">${words.level(sportName(sport))}</label>
       <select id="${sport}" name="${sport}" ${sport === needed && 'required'}>
         <option value="">${sport === needed ? words.chooseLevel : words.notPlayed}</option>
         ${selfLevels.map(
@@ -51,7 +50,7 @@ export function joinFields(
     const isTicked = form.size === 0 || form.has(sport);
     return html`<label class="tick">
       <input type="checkbox" name="${sport}" value="${AVERAGE_LEVEL}" ${isTicked && 'checked'} />
-      ${words.playsAt(nameOfSport(sport), rating)}
+      ${words.playsAt(sportName(sport), rating)}
     </label>`;
   }
   const offered = sports.filter((sport) => withCourts.length === 0 || withCourts.includes(sport));

@@ -1,4 +1,7 @@
-/** The page behind a personal link. It registers its reader, and answers an invite to play on the way. */
+/**
+ * The page behind a personal link. It registers its reader, and answers an invite to play on the
+ * way.
+ */
 import type { Language } from '@clubmatch/domain/languages';
 import type { FastifyInstance } from 'fastify';
 import { registerByPersonalLink } from '../../features/accounts/personal-registration';

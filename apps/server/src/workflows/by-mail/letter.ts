@@ -29,7 +29,10 @@ interface Topic {
   view?: View;
 }
 
-/** The end of a plan comes first, and then what needs an answer. A question that is no longer open is left out. */
+/**
+ * The end of a plan comes first, and then what needs an answer. A question that is no longer open
+ * is left out.
+ */
 async function topicsOf(services: Services, to: Addressee, notices: WordedNotice[]) {
   const groups = new Map<string, WordedNotice[]>();
   for (const notice of notices) {

@@ -7,7 +7,10 @@ import type { Fact } from '../../../platform/pages/layout';
 import type { Phrases } from './phrases';
 
 export interface Reader {
-  /** The app's own routes, on behalf of the link's member. A page reads and acts through nothing else. */
+  /**
+   * The app's own routes, on behalf of the link's member. A page reads and acts through nothing
+   * else.
+   */
   api: ContractRouterClient<Contract>;
   memberId: string;
   language: Language;

@@ -2,18 +2,16 @@
 import type { Person } from '@clubmatch/contract/fields';
 import type { Language } from '@clubmatch/domain/languages';
 import { spanOf } from '@clubmatch/domain/moments';
-import type { Format, Sport } from '@clubmatch/domain/sports';
+import { FORMER_MEMBER } from '@clubmatch/domain/names';
+import { type Format, type Sport, sportName } from '@clubmatch/domain/sports';
 import { toClubIso } from '@clubmatch/domain/zone';
 import type { Fact } from '../../../platform/pages/layout';
 import { sayMoment } from '../moment-words';
 
 const WORDS = {
-  nl: { when: 'Wanneer', formerMember: 'Oud-lid', singles: 'enkel', doubles: 'dubbel' },
-  en: { when: 'When', formerMember: 'Former member', singles: 'singles', doubles: 'doubles' },
+  nl: { when: 'Wanneer', singles: 'enkel', doubles: 'dubbel' },
+  en: { when: 'When', singles: 'singles', doubles: 'doubles' },
 };
-
-/** The sports have the same names in both languages. */
-export const nameOfSport = (sport: Sport) => sport.charAt(0).toUpperCase() + sport.slice(1);
 
 export function phrasesIn(language: Language, zone: string) {
   const words = WORDS[language];
@@ -27,10 +25,10 @@ export function phrasesIn(language: Language, zone: string) {
     span,
     when: (plan: Parameters<typeof span>[0]): Fact => [words.when, span(plan)],
     names: (people: Pick<Person, 'name'>[]) =>
-      list.format(people.map(({ name }) => name ?? words.formerMember)),
+      list.format(people.map(({ name }) => name ?? FORMER_MEMBER[language])),
     /** "Tennis singles" */
     game: ({ sport, format }: { sport: Sport; format: Format }) =>
-      `${nameOfSport(sport)} ${words[format]}`,
+      `${sportName(sport)} ${words[format]}`,
   };
 }
 

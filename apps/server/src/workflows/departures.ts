@@ -1,8 +1,8 @@
 /** Every way of leaving a club settles what the member still had coming. */
 import { logAdminAction } from '../features/clubs/admin-log';
-import { closePosts } from '../features/partners/posts';
 import { readEntry } from '../features/members/entries';
 import { editEntry, nameAndNumber, releaseClaim, saveEntries } from '../features/members/list';
+import { closePosts } from '../features/partners/posts';
 import type { ClubScope } from '../platform/database/scopes';
 import { forMember } from '../platform/http/implement';
 import { endImpossiblePlans } from './end-plans';
@@ -17,7 +17,7 @@ export async function settleDeparture(scope: ClubScope, memberIds: string[]): Pr
   await closePosts(scope, memberIds);
 }
 
-export const memberLeavesRoutes = {
+export const departureRoutes = {
   edit: forMember.members.edit.handler(async ({ context: { scope }, input }) =>
     settleDeparture(scope, await editEntry(scope, input)),
   ),
