@@ -1,7 +1,14 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { pushesAt } from '../features/notifications/testing';
 import { openBackupFile } from '../platform/backup/backup-file';
 import { restore } from '../platform/backup/restore';
+import { openConnection } from '../platform/database/connection';
 import { migrate, readMigrations } from '../platform/database/migrate';
 import { inSystem } from '../platform/database/scopes';
 import { openMailbox } from '../platform/mail/testing';
@@ -14,22 +21,49 @@ import { fixture, readFixture, unexplainedDifferences } from './release.testing'
 
 const { now, members, secrets, sentBefore, calendar } = readFixture('seen.json.gz');
 
+const BACKUP = fixture('club.backup.gz');
+const { RELEASE_CHECKOUT } = process.env;
+const dataDir = join(tmpdir(), `clubmatch-release-${randomUUID()}`);
+afterAll(() => rmSync(dataDir, { recursive: true, force: true }));
+
+/** Each gives an upgraded database with the release's rows. */
 const ways = {
-  'a backup of the release': (connection, backup) => restore(connection, backup),
-  async 'a database of the release'(connection, backup) {
-    const migrations = readMigrations().filter(({ name }) => backup.migrations.includes(name));
-    await restore(connection, backup, { migrations });
+  async 'a backup of the release'() {
+    const { connection } = await createTestDatabase({ empty: true });
+    await restore(connection, await openBackupFile(BACKUP));
+    return connection;
+  },
+  async 'a database of the release'() {
+    const connection = await (RELEASE_CHECKOUT ? madeByTheRelease() : madeByItsMigrations());
     await migrate(connection);
+    return connection;
   },
 };
+
+async function madeByItsMigrations() {
+  const { connection } = await createTestDatabase({ empty: true });
+  const backup = await openBackupFile(BACKUP);
+  const migrations = readMigrations().filter(({ name }) => backup.migrations.includes(name));
+  await restore(connection, backup, { migrations });
+  return connection;
+}
+
+/** The release's own command fills a PostgreSQL database or, in the embedded suite, a folder. */
+async function madeByTheRelease() {
+  const { connection, databaseUrl } = await createTestDatabase({ empty: true });
+  await connection.close();
+  const command = join(RELEASE_CHECKOUT, 'apps/server/dist/cli/main.js');
+  const env = { DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
+  await promisify(execFile)(process.execPath, [command, 'restore', BACKUP], { env });
+  return openConnection({ databaseUrl, dataDir });
+}
 
 describe.each(Object.keys(ways))('%s', (way) => {
   let server, mailbox;
   const as = (name) => apiAt(server.url, () => server.tokens.sign(members[name].sessionId));
 
   beforeAll(async () => {
-    const { connection } = await createTestDatabase({ empty: true });
-    await ways[way](connection, await openBackupFile(fixture('club.backup.gz')));
+    const connection = await ways[way]();
     mailbox = await openMailbox();
     const env = { SMTP_URL: mailbox.url, PUBLIC_URL: 'https://club.example.org' };
     server = await startTestServer(connection, { clock: movableClock(now), env });
