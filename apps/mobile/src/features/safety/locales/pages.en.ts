@@ -37,7 +37,7 @@ export const privacy = {
   stored: {
     list: {
       title: "The club's member list",
-      text: 'Your name and federation number, and your e-mail address, date of birth, end date, gender and KNLTB ratings if the club entered them. Whether you are active, an admin or suspended, and blocks against you, go with this entry.',
+      text: 'Your name and federation number, and your e-mail address, date of birth, end date, gender and KNLTB ratings if the club entered them. Whether you are active, an admin or suspended, blocks against you, and a hash of an address that refused your claim code go with this entry.',
       kept: "The club's own record. It stays when you delete your account, except for the gender and the ratings.",
     },
     account: {

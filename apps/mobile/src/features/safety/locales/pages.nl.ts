@@ -42,7 +42,7 @@ export const privacy: typeof en.privacy = {
   stored: {
     list: {
       title: 'De ledenlijst van de club',
-      text: 'Je naam en bondsnummer, en je e-mailadres, geboortedatum, einddatum, geslacht en speelsterktes als de club die heeft ingevuld. Of je actief, beheerder of geschorst bent, en blokkades tegen jou, horen bij deze vermelding.',
+      text: 'Je naam en bondsnummer, en je e-mailadres, geboortedatum, einddatum, geslacht en speelsterktes als de club die heeft ingevuld. Of je actief, beheerder of geschorst bent, blokkades tegen jou en een hash van een adres dat je aanmeldcode weigerde horen bij deze vermelding.',
       kept: 'De eigen administratie van de club. Die blijft als je je account verwijdert, behalve het geslacht en de speelsterktes.',
     },
     account: {
