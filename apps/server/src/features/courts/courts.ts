@@ -1,7 +1,7 @@
 import type { Court, CourtForm } from '@clubmatch/contract/courts';
 import { MAX_COURTS } from '@clubmatch/domain/court-limits';
 import { courtLabel } from '@clubmatch/domain/court-labels';
-import { clockTime, minutesOf } from '@clubmatch/domain/dates';
+import { DAY, clockTime, minutesOf } from '@clubmatch/domain/dates';
 import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { Refusal, notFound, refuseOn } from '../../platform/refusal';
@@ -38,7 +38,9 @@ async function dropFromSeries({ db, now }: ClubScope, id: string): Promise<void>
     and sport is distinct from (select sport from court where court.id = ${id})`;
   const drop = sql`set court_ids = array_remove(court_ids, ${id}::uuid)`;
   await sql`update series ${drop} where ${isLost}`.execute(db);
-  await sql`update game ${drop} where ends_at > ${now} and ${isLost}`.execute(db);
+  // No date lasts a day. Saying so lets the search go by the index of starts.
+  await sql`update game ${drop}
+    where starts_at > ${new Date(+now - DAY)} and ends_at > ${now} and ${isLost}`.execute(db);
 }
 
 /** Adds the court with this id, or changes it. */
