@@ -56,4 +56,6 @@ test('Welcome needs none of the other screens, and one that did not arrive can b
   await page.unroute(REST);
   await retry.click();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
+  // arktype sets this as it starts, which a form puts off until it is sent.
+  expect(await page.evaluate(() => '$ark' in window)).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { entryFilters } from '@clubmatch/domain/entry-filters';
 import { genders } from '@clubmatch/domain/genders';
 import { MAX_NAME_LENGTH, PHOTO, selfLevels } from '@clubmatch/domain/joining';
 import {
@@ -151,19 +152,6 @@ export const Entry = type({
   }).or('null'),
 });
 export type Entry = typeof Entry.infer;
-
-export const entryFilters = [
-  'all',
-  'registered',
-  'unregistered',
-  'unconfirmed',
-  'without_code',
-  'mail_refused',
-  'without_consent',
-  'admins',
-  'inactive',
-  'suspended',
-] as const;
 
 const EntrySearch = Paging.merge({
   'search?': text(MAX_NAME_LENGTH, 0),

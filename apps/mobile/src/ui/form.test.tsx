@@ -8,7 +8,7 @@ import { Screen } from './screen';
 
 function Example() {
   const signIn = useAction('accounts.signIn');
-  const form = useSchemaForm(SignInForm, { email: '', password: '' });
+  const form = useSchemaForm(() => SignInForm, { email: '', password: '' });
   const submit = form.submit((values) => signIn.run({ ...values, device: 'phone' }), {
     wrong_credentials: 'password',
   });

@@ -19,7 +19,11 @@ import { describeFailure, describeProblem } from '@/i18n/failures';
 import { Banner } from './banner';
 import { TextField, type TextFieldProps } from './text-field';
 
-export type Schema<In, Out> = { inferIn: In; infer: Out } & ((data: unknown) => unknown);
+/**
+ * Gives a schema when the form is first checked. Building the first one takes a slow phone a second
+ * or more, which a screen that only holds a form must not wait for.
+ */
+export type Schema<In, Out> = () => { inferIn: In; infer: Out } & ((data: unknown) => unknown);
 
 /** A form that checks its values with the schema that the server uses. */
 export function useSchemaForm<In extends FieldValues, Out>(
@@ -29,7 +33,7 @@ export function useSchemaForm<In extends FieldValues, Out>(
   const form = useForm<In, unknown, Out>({
     defaultValues,
     resolver(values) {
-      const result = schema(values);
+      const result = schema()(values);
       if (!(result instanceof type.errors)) return { values: result as Out, errors: {} };
       const errors = {};
       for (const [path, problem] of Object.entries(fieldProblems(result))) {

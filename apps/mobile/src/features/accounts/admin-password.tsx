@@ -17,7 +17,7 @@ export function AdminPasswordSheet({ act, onClose }: { act: Act; onClose: () => 
   const { t } = useTranslation();
   const blocked = !useIsOnline();
   const account = useAccount().data ?? { email: '' };
-  const form = useSchemaForm(OwnerForm, { password: '' });
+  const form = useSchemaForm(() => OwnerForm, { password: '' });
   const submit = form.submit((shown) => act(shown).then(onClose), { wrong_password: 'password' });
   return (
     <FormSheet

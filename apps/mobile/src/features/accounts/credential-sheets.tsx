@@ -13,14 +13,14 @@ import { useChangeEmail, useChangePassword } from './queries';
 type Props = { account: Output<'accounts.get'>; onClose: () => void };
 
 /** For an account that has nothing to show but its sign-in: its address may be mistyped. */
-const AddressAloneForm = SignInForm.merge({ password: 'string' });
+const addressAloneForm = () => SignInForm.merge({ password: 'string' });
 
 export function EmailSheet({ account, onClose }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const change = useChangeEmail();
   const mustShow = account.hasPassword || account.emailProved;
-  const form = useSchemaForm(mustShow ? SignInForm : AddressAloneForm, { email: '', password: '' });
+  const form = useSchemaForm(mustShow ? () => SignInForm : addressAloneForm, { email: '', password: '' });
   const submit = form.submit(
     async ({ email, password }) => {
       await change.run({ email, ...(password && { password }), language });
@@ -63,7 +63,7 @@ export function EmailSheet({ account, onClose }: Props) {
 export function PasswordSheet({ account, onClose }: Props) {
   const { t } = useTranslation();
   const change = useChangePassword();
-  const form = useSchemaForm(ChangePasswordForm, { password: '', newPassword: '' });
+  const form = useSchemaForm(() => ChangePasswordForm, { password: '', newPassword: '' });
   const submit = form.submit(
     async (values) => {
       await change.run(values);

@@ -90,7 +90,7 @@ type Props = {
 
 function DeletionForm({ email, hasPassword, onDeleted, children }: Props) {
   const { t } = useTranslation();
-  const form = useSchemaForm(SignInForm, { email: email ?? typedEmail.get(), password: '' });
+  const form = useSchemaForm(() => SignInForm, { email: email ?? typedEmail.get(), password: '' });
   const typed = useWatch({ control: form.control, name: 'email' });
   const [leaderless, setLeaderless] = useState<string>();
   const label = t('accounts.deletion.submit');

@@ -18,7 +18,7 @@ export function ForgotPasswordScreen() {
   const language = useLanguage();
   const options = useResetOptions();
   const request = useRequestReset();
-  const form = useSchemaForm(ForgotPasswordForm, { email: typedEmail.get() });
+  const form = useSchemaForm(() => ForgotPasswordForm, { email: typedEmail.get() });
   const [sentTo, setSentTo] = useState<string>();
   const submit = form.submit(async ({ email }) => {
     await request.run({ email, language });

@@ -30,7 +30,7 @@ export function AddMemberSheet({ onClose }: Props) {
   const clubId = useMe().club.id;
   const join = useJoinClub();
   const mailCode = useMailClaimCode();
-  const form = useSchemaForm(HouseholdMemberForm, { federationNo: '', code: '' });
+  const form = useSchemaForm(() => HouseholdMemberForm, { federationNo: '', code: '' });
   const typed = useWatch({ control: form.control, name: 'federationNo' });
   const [checked, setChecked] = useState<{ typed: string; verdict: Verdict }>();
   const verdict = checked?.typed === typed ? checked.verdict : undefined;
@@ -82,14 +82,14 @@ export function AddMemberSheet({ onClose }: Props) {
   );
 }
 
-const OwnAddressWithMail = OwnAddressForm.merge({ newPassword: OptionalPassword });
+const ownAddressWithMail = () => OwnAddressForm.merge({ newPassword: OptionalPassword });
 
 export function OwnAddressSheet({ member, onClose }: Props & { member: AccountMember }) {
   const { t } = useTranslation();
   const move = useMoveMember();
   const name = personName(member);
   const account = useAccount().data ?? { email: '' };
-  const form = useSchemaForm(useCanMail() ? OwnAddressWithMail : OwnAddressForm, {
+  const form = useSchemaForm(useCanMail() ? ownAddressWithMail : () => OwnAddressForm, {
     email: '',
     newPassword: '',
     password: '',

@@ -21,7 +21,7 @@ export function JoinButton({ club: { clubId, clubName, standing, byMail }, feder
   const language = useLanguage();
   const join = useJoinClub();
   const mailCode = useMailClaimCode();
-  const form = useSchemaForm(ClaimCodeForm, { code: '' });
+  const form = useSchemaForm(() => ClaimCodeForm, { code: '' });
   const [asking, setAsking] = useState(false);
   const label = t('accounts.clubs.join');
   const mail = (onSent: () => void) => mailCode.attempt({ federationNo, clubId, language }, onSent);

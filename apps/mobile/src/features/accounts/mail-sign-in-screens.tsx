@@ -25,7 +25,7 @@ export function MailSignInScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
   const request = useRequestSignInMail();
-  const form = useSchemaForm(MailSignInForm, { email: typedEmail.get(), code: '' });
+  const form = useSchemaForm(() => MailSignInForm, { email: typedEmail.get(), code: '' });
   const typed = useWatch({ control: form.control, name: 'email' });
   const [sentTo, setSentTo] = useState<string>();
   const isSent = sentTo === typed;

@@ -41,7 +41,7 @@ function WaitingScreen() {
   const { club } = useMe();
   const guide = useDemoGuide();
   const confirm = useConfirm();
-  const form = useSchemaForm(ClaimCodeForm, { code: '' });
+  const form = useSchemaForm(() => ClaimCodeForm, { code: '' });
   const submit = form.submit(({ code }) => confirm.run(proofIn(code)).then(reloadMe), {
     wrong_claim_code: 'code',
     wrong_invitation: 'code',

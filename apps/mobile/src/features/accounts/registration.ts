@@ -37,13 +37,13 @@ export async function checkNumber(
   return answer.status === 'open';
 }
 
-const FormWithMail = RegisterForm.merge({ password: OptionalPassword });
+const formWithMail = () => RegisterForm.merge({ password: OptionalPassword });
 
 /** One form that grows: the server may ask for a club, and then for a claim code. */
 export function useRegistration(firstNumber: string) {
   const language = useLanguage();
   const mailCode = useMailClaimCode();
-  const form = useSchemaForm(useCanMail() ? FormWithMail : RegisterForm, {
+  const form = useSchemaForm(useCanMail() ? formWithMail : () => RegisterForm, {
     federationNo: firstNumber,
     email: '',
     password: '',

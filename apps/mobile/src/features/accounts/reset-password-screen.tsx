@@ -19,7 +19,7 @@ export function ResetPasswordScreen() {
   const { t } = useTranslation();
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
   const [expired, setExpired] = useState(false);
-  const form = useSchemaForm(NewPasswordForm, { password: '' });
+  const form = useSchemaForm(() => NewPasswordForm, { password: '' });
 
   async function reset(password: string) {
     const { email } = await call('accounts.resetPassword', { token, password });

@@ -9,7 +9,7 @@ import { typedEmail } from './typed-email';
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const form = useSchemaForm(SignInForm, { email: typedEmail.get(), password: '' });
+  const form = useSchemaForm(() => SignInForm, { email: typedEmail.get(), password: '' });
   const submit = form.submit((values) => signInAsMyself(values).catch(showUnreachable(form)), {
     wrong_credentials: 'password',
   });

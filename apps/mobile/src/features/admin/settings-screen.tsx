@@ -40,7 +40,7 @@ const asTyped = ({ zones: _zones, ...settings }: Settings) => ({
 function SettingsForm({ settings }: { settings: Settings }) {
   const { t } = useTranslation();
   const save = useSaveSettings();
-  const form = useSchemaForm(ClubForm, asTyped(settings));
+  const form = useSchemaForm(() => ClubForm, asTyped(settings));
   useLeaveGuard(form.formState.isDirty);
   const submit = form.submit(
     async () => {

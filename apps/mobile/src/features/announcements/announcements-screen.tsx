@@ -75,7 +75,7 @@ function AnnouncementSheet({ onClose }: { onClose: () => void }) {
   const sports = useClubSports();
   const post = usePostAnnouncement();
   const clientId = useClientId();
-  const form = useSchemaForm(AnnouncementForm, {
+  const form = useSchemaForm(() => AnnouncementForm, {
     text: '',
     sport: null,
     pinnedUntil: addDays(today, 2),

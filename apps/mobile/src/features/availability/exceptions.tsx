@@ -106,7 +106,7 @@ function ExceptionSheet({ exception: { id, ...exception }, isNew, onClose }: She
   const [hours, setHours] = useState({ from: exception.from, to: exception.to });
   const sports = useSport().options;
   const save = useSaveException();
-  const form = useSchemaForm(ExceptionForm, exception);
+  const form = useSchemaForm(() => ExceptionForm, exception);
   const submit = form.submit((values) => save.run({ ...values, ...hours, id }).then(onClose), {
     ends_before_start: 'lastDate',
     exception_in_past: 'lastDate',

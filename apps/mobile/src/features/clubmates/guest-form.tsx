@@ -12,7 +12,7 @@ type Props = { name: string; onAdd: (guest: Guest) => void; onBack: () => void }
 
 export function GuestForm({ name, onAdd, onBack }: Props) {
   const { t } = useTranslation();
-  const form = useSchemaForm(Guest, { name, level: 3 });
+  const form = useSchemaForm(() => Guest, { name, level: 3 });
   const submit = form.submit(onAdd);
   const levels = useLevelNames().options;
   return (

@@ -17,7 +17,7 @@ export function InterestScreen() {
   const [id] = useState(newId);
   const [sent, setSent] = useState<typeof InterestForm.infer>();
   const send = useRegisterInterest();
-  const form = useSchemaForm(InterestForm, { clubName: '', city: '', email: '' });
+  const form = useSchemaForm(() => InterestForm, { clubName: '', city: '', email: '' });
   useLeaveGuard(form.formState.isDirty && !sent);
   const submit = form.submit(async (values) => {
     await send.run({ id, ...values });

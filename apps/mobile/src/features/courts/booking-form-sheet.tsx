@@ -35,7 +35,7 @@ export function BookingFormSheet({ date, edited, courts, onBooked, onClose }: Pr
   const book = useBook();
   const edit = useEditBooking();
   const { booking, laterWeeksToo } = edited ?? {};
-  const form = useSchemaForm(BookingForm, {
+  const form = useSchemaForm(() => BookingForm, {
     courtIds: booking?.courtIds ?? [],
     date: booking?.start.slice(0, 10) ?? date,
     from: booking ? format.time(booking.start) : '19:00',

@@ -40,7 +40,7 @@ export function CourtSheet({ court, courts, onClose }: Props) {
     ...DEFAULT_OPENING_HOURS,
     linkedIds: [],
   };
-  const form = useSchemaForm(CourtForm, court ?? (last ? courtAfter(last) : first));
+  const form = useSchemaForm(() => CourtForm, court ?? (last ? courtAfter(last) : first));
   const { isDirty } = form.formState;
   const others = courts.filter((other) => other.id !== id);
 

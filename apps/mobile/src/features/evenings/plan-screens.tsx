@@ -40,7 +40,7 @@ export function NewEveningScreen() {
   const clientId = useClientId();
   const { options, value: usual } = useSport('all');
   const [sport, setSport] = useState(usual);
-  const fields = usePlanForm(EveningPlan, { ...USUAL_PLAN, firstDate: addDays(today, 7) });
+  const fields = usePlanForm(() => EveningPlan, { ...USUAL_PLAN, firstDate: addDays(today, 7) });
   const { form } = fields;
   useLeaveGuard(fields.isDirty);
   const submit = form.submit(async (values) => {
@@ -103,7 +103,7 @@ function EditForm({
 }) {
   const { t } = useTranslation();
   const change = useChangePlan();
-  const fields = usePlanForm(EveningPlan, plan);
+  const fields = usePlanForm(() => EveningPlan, plan);
   const { form } = fields;
   useLeaveGuard(fields.isDirty);
 

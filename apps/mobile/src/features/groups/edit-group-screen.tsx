@@ -35,7 +35,7 @@ function EditForm({ group }: { group: Group }) {
   const { t } = useTranslation();
   const { id, sport, format } = group;
   const change = useChangeGroup();
-  const fields = usePlanForm(GroupPlan, planOf(group, useFormat().today()));
+  const fields = usePlanForm(() => GroupPlan, planOf(group, useFormat().today()));
   const { form, isDirty, merged } = fields;
   useLeaveGuard(isDirty && !form.busy);
 

@@ -65,7 +65,7 @@ function NewGroupForm({ match }: { match: Match | undefined }) {
     ),
     reserve: [],
   });
-  const fields = usePlanForm(GroupPlan, {
+  const fields = usePlanForm(() => GroupPlan, {
     name: '',
     firstDate: firstDateAfter(words.today(), match?.start),
     lastDate: null,

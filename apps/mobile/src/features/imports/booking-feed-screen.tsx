@@ -118,7 +118,7 @@ function Outcome({ feed, courts }: Pick<BookingFeed, 'courts'> & { feed: Feed })
 function Address({ url }: { url: string | undefined }) {
   const { t } = useTranslation();
   const action = useSetFeed();
-  const form = useSchemaForm(FeedForm, { url: url ?? '' });
+  const form = useSchemaForm(() => FeedForm, { url: url ?? '' });
   useLeaveGuard(form.formState.isDirty);
   return (
     <Card gap="md">

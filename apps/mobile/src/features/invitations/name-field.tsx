@@ -16,7 +16,7 @@ type Props = { value: string | undefined; onChange: (name: string | undefined) =
 export function ListedNameField({ value, onChange }: Props) {
   const { t } = useTranslation();
   const search = useNameSearch();
-  const form = useSchemaForm(NameSearch, { name: '' });
+  const form = useSchemaForm(() => NameSearch, { name: '' });
   const [found, setFound] = useState<Output<'invitations.search'>>();
   const submit = form.submit(async (typed) => {
     const reply = await search.run(typed);

@@ -22,7 +22,7 @@ export function EntrySheet({ entry, onClose }: { entry?: Entry; onClose: () => v
   const { t } = useTranslation();
   const format = useFormat();
   const save = useSaveEntry(!entry);
-  const form = useSchemaForm(EntryForm, asTyped(entry));
+  const form = useSchemaForm(() => EntryForm, asTyped(entry));
   const submit = form.submit(
     async ({ fullName }) => {
       const latest = entry && (await call('members.entry', { federationNo: entry.federationNo }));

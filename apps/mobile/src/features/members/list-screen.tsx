@@ -1,4 +1,5 @@
-import { entryFilters, type Entry } from '@clubmatch/contract/members';
+import type { Entry } from '@clubmatch/contract/members';
+import { entryFilters } from '@clubmatch/domain/entry-filters';
 import { MAX_NAME_LENGTH } from '@clubmatch/domain/joining';
 import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';

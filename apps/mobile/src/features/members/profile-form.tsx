@@ -40,7 +40,7 @@ function Form({ levels, submitLabel, onSaved, ...frame }: Props & { levels: Save
     gender: levels.gender,
     sports: me.sports.map(({ sport }) => startOf(sport)),
   });
-  const form = useSchemaForm(ProfileForm, opened);
+  const form = useSchemaForm(() => ProfileForm, opened);
   useLeaveGuard(form.formState.isDirty && !saved);
   // After the guard has been lifted, or it would question the way back.
   useEffect(() => {

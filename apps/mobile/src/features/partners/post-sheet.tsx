@@ -23,7 +23,7 @@ export function PostSheet({ sport, post, ownLevel, onClose }: Props) {
   const save = useSavePost();
   const levels = useLevelNames();
   const level = selfLevels.find((each) => each === (post?.level ?? Math.round(ownLevel ?? NaN)));
-  const form = useSchemaForm(PostForm, {
+  const form = useSchemaForm(() => PostForm, {
     weekdays: post?.weekdays ?? [],
     level,
     body: post?.body ?? '',

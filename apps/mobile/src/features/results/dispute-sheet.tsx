@@ -28,7 +28,7 @@ export function DisputeSheet({ result: { match, report, added }, reportId = '', 
   const words = useResultWords();
   const hasChanged = report?.id !== reportId;
   const dispute = useDispute();
-  const form = useSchemaForm(DisputeReason, { reason: '' });
+  const form = useSchemaForm(() => DisputeReason, { reason: '' });
   const send = form.submit(({ reason }) =>
     dispute.run({ id: match.id, reportId, reason }).then(onClose),
   );

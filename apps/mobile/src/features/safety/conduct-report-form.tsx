@@ -20,7 +20,7 @@ export function useReporting(subject: Subject | undefined) {
   const { send } = useClientId();
   const [alsoBlock, setAlsoBlock] = useState(false);
   const report = useReport();
-  const form = useSchemaForm(ConductReportForm, { note: '' });
+  const form = useSchemaForm(() => ConductReportForm, { note: '' });
   const about = subject
     ? { kind: subject.kind, subjectId: subject.id }
     : { kind: 'member' as const };
