@@ -20,7 +20,10 @@ export function EmailSheet({ account, onClose }: Props) {
   const language = useLanguage();
   const change = useChangeEmail();
   const mustShow = account.hasPassword || account.emailProved;
-  const form = useSchemaForm(mustShow ? () => SignInForm : addressAloneForm, { email: '', password: '' });
+  const form = useSchemaForm(mustShow ? () => SignInForm : addressAloneForm, {
+    email: '',
+    password: '',
+  });
   const submit = form.submit(
     async ({ email, password }) => {
       await change.run({ email, ...(password && { password }), language });

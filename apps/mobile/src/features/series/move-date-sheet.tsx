@@ -19,7 +19,10 @@ type Props = {
 export function MoveDateSheet({ start, action, onMove, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const form = useSchemaForm(() => NewStart, { date: start.slice(0, 10), time: format.time(start) });
+  const form = useSchemaForm(() => NewStart, {
+    date: start.slice(0, 10),
+    time: format.time(start),
+  });
   const submit = form.submit((to) => onMove(to).then(onClose), {
     start_out_of_reach: 'date',
     date_overlaps: 'date',
