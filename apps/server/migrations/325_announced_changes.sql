@@ -27,6 +27,8 @@ call announce_changes('list_entry', 'people', about => 'holders_of_number(club_i
 call announce_changes('list_entry', 'games', columns => 'club_id, federation_no, birth_date',
   only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0',
   events => '{update}');
+call announce_changes('list_entry', 'clubGroups', columns => 'club_id, federation_no, birth_date',
+  only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0', events => '{update}');
 call announce_changes('list_entry', 'results', columns => 'club_id, federation_no, birth_date',
   only_if => 'cardinality(holders_of_number(club_id, federation_no)) > 0', events => '{update}');
 call announce_changes('list_entry', 'profile', 'holders_of_number(club_id, federation_no)',
@@ -45,6 +47,7 @@ call announce_changes('member', 'reach', columns => 'club_id, id, consent, confi
 call announce_changes('member', 'everything', 'with_chat_partners(club_id, array[id])',
   columns => 'club_id, id, consent, confirmed, ended_at');
 call announce_changes('member', 'games', columns => 'club_id, id, consent', only_if => 'consent is not null');
+call announce_changes('member', 'clubGroups', columns => 'club_id, id, consent', events => '{update}');
 call announce_changes('member', 'ratings', columns => 'club_id, id, off_ranking', only_if => 'off_ranking');
 call announce_changes('member', 'results',
   columns => 'club_id, id, off_ranking, consent, confirmed, ended_at', events => '{update}');
@@ -150,7 +153,8 @@ call announce_changes('game', 'groups',
   columns => 'club_id, id, starts_at, ends_at, status, match_id, series_date, places, plays_short');
 call announce_changes('game', 'evenings', only_if => $$series_kind = 'evening'$$);
 call announce_changes('game_seat', 'plans', 'member_id || seated_in(club_id, game_id)');
-call announce_changes('game_seat', 'games', only_if => $$state <> 'told'$$,
+call announce_changes('game_seat', 'games', only_if => $$state <> 'told' and not exists (
+    select from evening where (evening.club_id, evening.game_id) = (game_seat.club_id, game_seat.game_id))$$,
   about => 'array(select sport from game where (game.club_id, id) = (game_seat.club_id, game_id))');
 call announce_changes('game_seat', 'freeTime', about => 'sports_of(club_id, member_id)',
   columns => 'club_id, game_id, member_id, state', only_if => $$state in ('in', 'invited')$$);
@@ -163,21 +167,21 @@ call announce_changes('game_seat', 'evenings', about => 'array[game_id]', only_i
   from evening where (evening.club_id, evening.game_id) = (game_seat.club_id, game_seat.game_id))$$);
 
 -- Series and groups.
-call announce_changes('series', 'games', about => 'array[sport]',
+call announce_changes('series', 'clubGroups', about => 'array[sport]',
   columns => 'club_id, id, name, sport, state, first_date, last_date, every_weeks, start_minute,
     minutes, courts, court_ids, places, lowest_level, highest_level, rated');
 call announce_changes('series', 'groups', 'members_of_group(club_id, id)',
   columns => 'club_id, id, name, state, first_date, last_date, every_weeks, start_minute, minutes,
     courts, court_ids, rated');
 call announce_changes('series', 'evenings', only_if => $$kind = 'evening'$$);
-call announce_changes('series_organiser', 'games',
+call announce_changes('series_organiser', 'clubGroups',
   about => 'array(select sport from series where (series.club_id, id) = (series_organiser.club_id, series_id))');
 call announce_changes('series_organiser', 'groups', 'members_of_group(club_id, series_id)');
 call announce_changes('standing_group', 'groups', 'members_of_group(club_id, series_id)');
-call announce_changes('standing_group', 'games',
+call announce_changes('standing_group', 'clubGroups',
   about => 'array(select sport from series where (series.club_id, id) = (standing_group.club_id, series_id))');
 call announce_changes('group_member', 'groups', 'member_id || members_of_group(club_id, series_id)');
-call announce_changes('group_member', 'games', columns => 'club_id, series_id, member_id, role, state',
+call announce_changes('group_member', 'clubGroups', columns => 'club_id, series_id, member_id, role, state',
   about => 'array(select sport from series where (series.club_id, id) = (group_member.club_id, series_id))');
 call announce_changes('group_date', 'groups', 'group_behind(club_id, game_id)',
   columns => 'club_id, game_id, deadline');
@@ -210,7 +214,7 @@ call announce_changes('result', 'results', only_if => 'confirmed_at is not null'
 call announce_changes('kudos', 'results', about => 'array[match_id]');
 call announce_changes('rating', 'ratings', about => 'array[sport, holder_id::text]');
 -- A group that looks for a regular takes its range from the levels of its active members.
-call announce_changes('rating', 'games', about => 'array[sport]',
+call announce_changes('rating', 'clubGroups', about => 'array[sport]',
   columns => 'club_id, holder_id, sport, level, listed_as', events => '{update}',
   only_if => $$exists (select from group_member mate join standing_group using (club_id, series_id)
     where (mate.club_id, mate.member_id) = (rating.club_id, holder_id) and seeks_regular)$$);

@@ -19,8 +19,10 @@ export const things = [
   'courtList',
   /** How many courts are free, about a date or a sport. */
   'courts',
-  /** Games and their seats, and groups that look for a regular, about a sport. */
+  /** Games and their seats, about a sport. */
   'games',
+  /** Standing groups as those outside them see them, about a sport. */
+  'clubGroups',
   /** Club evenings, with their players and rounds, about a date or a court. */
   'evenings',
   /** The partner board, about a sport. */

@@ -170,11 +170,11 @@ export const groups = {
     '/groups-seeking',
     "Groups that look for a regular, at the member's level and usual times",
   )
-    .meta(madeFrom('groups', 'games', 'profile', 'courtList'))
+    .meta(madeFrom('groups', 'clubGroups', 'profile', 'courtList'))
     .input(Paging.merge({ sport: Sport, format: Format }))
     .output(type({ items: GroupSummary.array(), next: NextCursor })),
   get: memberRoute('GET', '/groups/{id}', 'One group; `key` is that of its link')
-    .meta(madeFrom('groups', 'games', 'ratings', 'reach', 'profile', 'courtList'))
+    .meta(madeFrom('groups', 'clubGroups', 'games', 'ratings', 'reach', 'profile', 'courtList'))
     .input(WithKey)
     .output(Group),
   results: memberRoute('GET', '/groups/{id}/results', 'Its confirmed results, the latest first')
