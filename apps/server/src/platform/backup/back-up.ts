@@ -7,7 +7,7 @@ import { listSequences, listTables, type Table } from './catalog';
 
 // On the embedded database a request waits for one batch. Photos are stored outside their rows'
 // pages, and make those rows a thousand times larger than others.
-const pagesAtOnce = ({ columns }: Table) => (columns.some(({ type }) => type === 'bytea') ? 1 : 8);
+const pagesAtOnce = ({ columns }: Table) => (columns.some(({ type }) => type === 'bytea') ? 1 : 32);
 
 async function describe(client: PoolClient) {
   const migrations = await appliedMigrations(client);
