@@ -14,6 +14,8 @@ import { serverUrl } from './server-address';
 import { usableReply } from './usable-reply';
 
 const TIMEOUT = 10_000;
+/** A busy server makes these wait, which is no reason to call the app offline. */
+const BACKGROUND_TIMEOUT = 30_000;
 const FILE_TIMEOUT = 90_000;
 
 /** What a proxy answers when the server behind it is down. */
@@ -56,7 +58,10 @@ const link = new OpenAPILink<Exchange>(routes, {
 });
 
 /** Imports and photos travel slowly, and the server needs a while to read them. */
-const timeoutOf = (route: Route) => (/^imports\.|photo/i.test(route) ? FILE_TIMEOUT : TIMEOUT);
+function timeoutOf(route: Route, urgency?: Urgency) {
+  if (/^imports\.|photo/i.test(route)) return FILE_TIMEOUT;
+  return urgency === 'background' ? BACKGROUND_TIMEOUT : TIMEOUT;
+}
 
 /** One request, checked against the contract. Features use `call`, which adds the token. */
 export async function send<R extends Route>(
@@ -66,7 +71,7 @@ export async function send<R extends Route>(
   urgency?: Urgency,
 ) {
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), timeoutOf(route));
+  const timer = setTimeout(() => abort.abort(), timeoutOf(route, urgency));
   try {
     const context: Exchange = { token, urgency };
     const reply = await link.call(route.split('.'), input, { signal: abort.signal, context });

@@ -10,7 +10,7 @@ import { type Reader, maskBlocked } from '../mask-blocked';
 import { Refusal, notFound } from '../refusal';
 import type { Services } from '../services';
 import type { AccessTokens } from './access-tokens';
-import { inBackground } from './background';
+import { backgroundOf } from './background';
 import { declaredInputOnly } from './declared-input';
 import { declaredOutputOnly } from './declared-output';
 
@@ -49,7 +49,7 @@ function transactor(
     };
     const run = () => inSession(services, sessionId, mode, ifAllowed, { evenUnconfirmed });
     const mayWait = request.method === 'GET' && BACKGROUND_HEADER in request.headers;
-    return mayWait ? inBackground(services, run) : run();
+    return mayWait ? backgroundOf(services).read(run) : run();
   };
 }
 

@@ -6,12 +6,15 @@ import { groupsReading } from '@clubmatch/contract/staleness';
 /** From the triggers that `announce_changes` makes. Without `memberIds` it is for the whole club. */
 export type Announcement = Change & { memberIds?: string[] };
 
-/** About what an app's reloads after one write cost the embedded database. */
-const SPREAD = { msPerApp: 10, leastMs: 500, mostMs: 60_000 };
+/** When every kind of news comes at once, an app reloads about two replies. */
+const SPREAD = { readsPerApp: 2, leastMs: 500, mostMs: 60_000 };
 
-/** The more apps hear the same news, the longer they take to ask, so that their queue stays short. */
-export const spreadFor = (openApps: number) =>
-  Math.min(Math.max(openApps * SPREAD.msPerApp, SPREAD.leastMs), SPREAD.mostMs);
+/** The apps that hear the same news ask over as long a time as the server needs to answer them all. */
+export const spreadFor = (openApps: number, msPerRead: number) =>
+  Math.min(
+    Math.max(Math.round(openApps * SPREAD.readsPerApp * msPerRead), SPREAD.leastMs),
+    SPREAD.mostMs,
+  );
 
 export function changedFrame(announcements: Announcement[], withinMs: number): ServerFrame {
   const merged = new Map<string, string[] | undefined>();

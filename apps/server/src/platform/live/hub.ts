@@ -1,6 +1,7 @@
 import { fingerprint } from '@clubmatch/contract/outline';
 import { sql } from 'kysely';
 import { inClub, inSession, inSystem } from '../database/scopes';
+import { backgroundOf } from '../http/background';
 import type { Services } from '../services';
 import { LIVE_CHANNEL, type LiveEvent } from './announce';
 import { type Announcement, byMember, changedFrame, spreadFor } from './changes';
@@ -53,7 +54,8 @@ export async function openHub(services: Services, rooms: Rooms) {
     }
   }
 
-  const spreadIn = (club: Club | undefined) => spreadFor(club?.byMember.size ?? 0);
+  const spreadIn = (club: Club | undefined) =>
+    spreadFor(club?.byMember.size ?? 0, backgroundOf(services).msPerRead());
 
   const readyFrame = (clubId: string) =>
     ({ type: 'ready', withinMs: spreadIn(clubs.get(clubId)), contract: fingerprint }) as const;
