@@ -1,5 +1,5 @@
 /** A little over the width of an average letter, as a share of the font's size. */
-const LETTER_WIDTH = 0.62;
+const LETTER_WIDTH = 0.58;
 
 /** A line has spaces and narrow letters to even out the wide ones. */
 const LETTER_WIDTH_IN_LINE = 0.51;
@@ -9,8 +9,9 @@ export const lineWidth = (text: string, fontSize: number) =>
 
 /** The room that the longest word needs to stay in one piece. */
 export function wordWidth(text: string, fontSize: number): number {
-  const letters = Math.max(1, ...text.split(/[\s-]/).map((word) => word.length));
-  return Math.ceil(letters * LETTER_WIDTH * fontSize);
+  const letters = Math.max(...text.split(/[\s-]/).map((word) => word.length));
+  // One letter more makes up for a capital, or an m.
+  return Math.ceil((letters + 1) * LETTER_WIDTH * fontSize);
 }
 
 /** The wanted scale, or the largest below it at which no word is wider than the room. */

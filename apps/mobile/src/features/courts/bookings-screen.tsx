@@ -13,11 +13,15 @@ import { DateField } from '@/ui/date-fields';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
+import { space } from '@/ui/theme';
 import { BookingFormSheet, type Edited } from './booking-form-sheet';
 import { BookingSheet } from './booking-sheet';
 import { BookingSources, Freshness } from './booking-sources';
 import { CourtTimeline } from './court-timeline';
 import { useCourtDay } from './queries';
+
+/** Leaves room for the field's label. */
+const besideInput = { marginTop: space.xl };
 
 export function BookingsScreen() {
   const { t } = useTranslation();
@@ -43,11 +47,12 @@ export function BookingsScreen() {
         />
       }
     >
-      <Row align="flex-end">
+      <Row align="flex-start">
         <IconButton
           icon={ChevronLeft}
           label={t('courts.bookings.previous')}
           onPress={() => setDate(addDays(date, -1))}
+          style={besideInput}
         />
         <Column grow>
           <DateField
@@ -60,6 +65,7 @@ export function BookingsScreen() {
           icon={ChevronRight}
           label={t('courts.bookings.next')}
           onPress={() => setDate(addDays(date, 1))}
+          style={besideInput}
         />
       </Row>
       <Loaded query={query}>
