@@ -8,8 +8,8 @@ import { newId } from '@/client/new-id';
 import { useFormat } from '@/i18n/format';
 import { Button } from '@/ui/button';
 import { DateField, TimeField } from '@/ui/date-fields';
+import { FieldRow } from '@/ui/field';
 import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
-import { Column, Row } from '@/ui/layout';
 import { leaveForm } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Select } from '@/ui/select';
@@ -84,15 +84,13 @@ export function BookingFormSheet({ date, edited, courts, onBooked, onClose }: Pr
       <FormValue form={form} name="date">
         {(field) => <DateField {...field} label={t('courts.bookings.date')} />}
       </FormValue>
-      <Row align="flex-start">
+      <FieldRow>
         {(['from', 'to'] as const).map((name) => (
-          <Column key={name} grow>
-            <FormValue form={form} name={name}>
-              {(field) => <TimeField {...field} label={t(`courts.bookings.${name}`)} />}
-            </FormValue>
-          </Column>
+          <FormValue key={name} form={form} name={name}>
+            {(field) => <TimeField {...field} grow label={t(`courts.bookings.${name}`)} />}
+          </FormValue>
         ))}
-      </Row>
+      </FieldRow>
       {(!booking || laterWeeksToo || booking.weeks === 1) && (
         <FormValue form={form} name="weeks">
           {(field) => <Select {...field} label={t('courts.bookings.repeat')} options={repeats} />}

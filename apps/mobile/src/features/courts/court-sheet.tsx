@@ -8,9 +8,9 @@ import { newId } from '@/client/new-id';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { TimeField } from '@/ui/date-fields';
+import { FieldRow } from '@/ui/field';
 import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { withEdits } from '@/ui/form-edits';
-import { Column, Row } from '@/ui/layout';
 import { leaveForm } from '@/ui/leave-guard';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Segmented } from '@/ui/segmented';
@@ -116,15 +116,13 @@ export function CourtSheet({ court, courts, onClose }: Props) {
           />
         )}
       </FormValue>
-      <Row align="flex-start">
+      <FieldRow>
         {(['opens', 'closes'] as const).map((name) => (
-          <Column key={name} grow>
-            <FormValue form={form} name={name}>
-              {(field) => <TimeField {...field} label={t(`courts.admin.${name}`)} step={30} />}
-            </FormValue>
-          </Column>
+          <FormValue key={name} form={form} name={name}>
+            {(field) => <TimeField {...field} grow label={t(`courts.admin.${name}`)} step={30} />}
+          </FormValue>
         ))}
-      </Row>
+      </FieldRow>
       {others.length > 0 && (
         <FormValue form={form} name="linkedIds">
           {(field) => (
