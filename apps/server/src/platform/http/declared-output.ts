@@ -1,10 +1,6 @@
-import {
-  type AnyContractRouter,
-  type AnySchema,
-  ContractProcedure,
-  isContractProcedure,
-} from '@orpc/contract';
+import type { AnyContractRouter, AnySchema } from '@orpc/contract';
 import { type Type, type } from 'arktype';
+import { mapSchemas } from './map-schemas';
 
 /** The part of JSON Schema that says where a value has keys. */
 interface Shape {
@@ -68,15 +64,5 @@ export function stripping(declared: Type): AnySchema {
 const Nothing = type('unknown').pipe(() => undefined);
 
 /** oRPC would pass on whatever a handler returns. Only what the contract declares may leave. */
-export function declaredOutputOnly<Router extends AnyContractRouter>(router: Router): Router {
-  if (!isContractProcedure(router)) {
-    const entries = Object.entries<AnyContractRouter>(router as Record<string, AnyContractRouter>);
-    return Object.fromEntries(
-      entries.map(([name, child]) => [name, declaredOutputOnly(child)]),
-    ) as Router;
-  }
-  const definition = router['~orpc'];
-  const declared = definition.outputSchema as Type | undefined;
-  const outputSchema = declared ? stripping(declared) : Nothing;
-  return new ContractProcedure({ ...definition, outputSchema }) as Router;
-}
+export const declaredOutputOnly = <Router extends AnyContractRouter>(router: Router): Router =>
+  mapSchemas(router, 'outputSchema', (declared) => (declared ? stripping(declared) : Nothing));
