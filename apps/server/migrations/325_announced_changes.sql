@@ -1,4 +1,4 @@
--- What each table's rows are part of, and whom a change to them concerns, in order of table.
+-- What each table's rows are part of, and whom a change to them concerns.
 
 -- The club and its admins.
 call announce_changes('club', 'club', columns => 'id as club_id, name, contact_email, booking_url');

@@ -10,7 +10,7 @@ import { type } from 'arktype';
 import { ById, ClubTime, Format, Id, NextCursor, Paging, Sport } from './fields';
 import { Score } from './results';
 import { madeFrom, memberRoute } from './route';
-import { NewStart, SeriesPlan } from './series';
+import { NewStart, SeriesPlan, SeriesState } from './series';
 
 export const groupsRefusals = {
   group_full: 409,
@@ -22,6 +22,7 @@ export const groupsRefusals = {
 } as const;
 
 const Role = type.enumerated(...groupRoles);
+const MemberState = type("'invited' | 'asking' | 'joined'");
 const Answer = type.enumerated(...groupAnswers);
 
 /** No `Person`, since a name that turned neutral among friends would give a block away. */
@@ -113,14 +114,12 @@ export const GroupSummary = type({
   time: 'string',
   minutes: 'number',
   everyWeeks: 'number',
-  state: "'running' | 'paused' | 'ended'",
+  state: SeriesState,
   regulars: 'number',
   /** Around the levels of its regulars. */
   lowestLevel: 'number',
   highestLevel: 'number',
-  mine: type({ state: "'invited' | 'asking' | 'joined'", role: Role, inByDefault: 'boolean' }).or(
-    'null',
-  ),
+  mine: type({ state: MemberState, role: Role, inByDefault: 'boolean' }).or('null'),
   actions: GroupAction.array(),
 });
 export type GroupSummary = typeof GroupSummary.infer;
@@ -144,7 +143,7 @@ export const Group = GroupSummary.merge({
   seeksRegular: 'boolean',
   /** Somebody who has not joined gets the joined members whom they may meet, without their turns. */
   members: GroupMate.merge(Turns)
-    .merge({ state: "'invited' | 'asking' | 'joined'", role: Role, organiser: 'boolean' })
+    .merge({ state: MemberState, role: Role, organiser: 'boolean' })
     .array(),
   /** These two only for those who have joined. */
   dates: GroupDate.array(),
@@ -198,7 +197,7 @@ export const groups = {
     GroupPlan.merge(ById),
   ),
   setState: memberRoute('PUT', '/groups/{id}/state', 'Pause, resume or end it').input(
-    ById.merge({ state: "'running' | 'paused' | 'ended'" }),
+    ById.merge({ state: SeriesState }),
   ),
   invite: memberRoute('POST', '/groups/{id}/invitations', 'Invite clubmates').input(
     ById.merge({ memberIds: Invitees.atLeastLength(1), role: Role }),

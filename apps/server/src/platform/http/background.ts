@@ -9,7 +9,10 @@ const AT_ONCE = { postgres: 5, embedded: 1 };
 /** A read's time is a running mean over about so many. One long wait counts for little. */
 const MEAN = { firstMs: 5, reads: 50, mostTimesTheMean: 4 };
 
-/** Such reads queue here and not at the database, so any other request waits for one of them at most. */
+/**
+ * Such reads queue here and not at the database, so any other request waits for one of them at
+ * most.
+ */
 export const backgroundOf = perServer(({ settings }) => {
   let meanMs = MEAN.firstMs;
 

@@ -1,7 +1,7 @@
 import type { ServerFrame } from '@clubmatch/contract/live';
 import { sql } from 'kysely';
 import { type ClubScope, defineBatch } from '../database/scopes';
-import type { Announcement } from './changes';
+import type { AddressedChange } from './changes';
 
 export const LIVE_CHANNEL = 'clubmatch_live';
 
@@ -11,7 +11,7 @@ export type RoomNews =
   | { type: 'message'; room: string; seq: number };
 
 type Happening =
-  | ({ type: 'changed' } & Announcement)
+  | ({ type: 'changed' } & AddressedChange)
   | { type: 'room'; news: RoomNews; memberIds: string[] }
   // From the recheck_access triggers: this sign-in, or anybody in the club, may have lost access.
   | { type: 'recheckAccess'; sessionId?: string };

@@ -4,7 +4,7 @@ import type { ServerFrame } from '@clubmatch/contract/live';
 import { groupsReading } from '@clubmatch/contract/staleness';
 
 /** From the triggers that `announce_changes` makes. Without `memberIds` it is for the whole club. */
-export type Announcement = Change & { memberIds?: string[] };
+export type AddressedChange = Change & { memberIds?: string[] };
 
 /** When every kind of news comes at once, an app reloads about two replies. */
 const SPREAD = { readsPerApp: 2, leastMs: 500, mostMs: 60_000 };
@@ -16,9 +16,9 @@ export const spreadFor = (openApps: number, msPerRead: number) =>
     SPREAD.mostMs,
   );
 
-export function changedFrame(announcements: Announcement[], withinMs: number): ServerFrame {
+export function changedFrame(addressed: AddressedChange[], withinMs: number): ServerFrame {
   const merged = new Map<string, string[] | undefined>();
-  for (const { thing, about } of announcements) {
+  for (const { thing, about } of addressed) {
     const earlier = merged.has(thing) ? merged.get(thing) : [];
     merged.set(thing, earlier && about && [...new Set([...earlier, ...about])]);
   }
@@ -26,10 +26,9 @@ export function changedFrame(announcements: Announcement[], withinMs: number): S
   return { type: 'changed', topics: groupsReading(changes), changes, withinMs };
 }
 
-export function byMember(announcements: Announcement[]): Map<string, Announcement[]> {
-  const own = new Map<string, Announcement[]>();
-  for (const announcement of announcements)
-    for (const id of announcement.memberIds ?? [])
-      own.set(id, [...(own.get(id) ?? []), announcement]);
+export function byMember(addressed: AddressedChange[]): Map<string, AddressedChange[]> {
+  const own = new Map<string, AddressedChange[]>();
+  for (const change of addressed)
+    for (const id of change.memberIds ?? []) own.set(id, [...(own.get(id) ?? []), change]);
   return own;
 }

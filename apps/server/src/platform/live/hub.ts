@@ -4,7 +4,7 @@ import { inClub, inSession, inSystem } from '../database/scopes';
 import { backgroundOf } from '../http/background';
 import type { Services } from '../services';
 import { LIVE_CHANNEL, type LiveEvent } from './announce';
-import { type Announcement, byMember, changedFrame, spreadFor } from './changes';
+import { type AddressedChange, byMember, changedFrame, spreadFor } from './changes';
 import type { Listener, Rooms } from './listener';
 
 const MOST_SOCKETS_A_MEMBER = 20;
@@ -14,7 +14,7 @@ interface Club {
   /** A club's events are handled in commit order, so nothing overtakes the news that access ended. */
   turn: Promise<void>;
   /** Changes that came in together, and wait for their turn as one. */
-  gathering?: Announcement[];
+  gathering?: AddressedChange[];
 }
 
 export type Hub = Awaited<ReturnType<typeof openHub>>;
@@ -60,19 +60,19 @@ export async function openHub(services: Services, rooms: Rooms) {
   const readyFrame = (clubId: string) =>
     ({ type: 'ready', withinMs: spreadIn(clubs.get(clubId)), contract: fingerprint }) as const;
 
-  function tellChanges(club: Club, announcements: Announcement[]) {
-    for (const [memberId, own] of byMember(announcements))
+  function tellChanges(club: Club, addressed: AddressedChange[]) {
+    for (const [memberId, own] of byMember(addressed))
       for (const listener of listenersIn(club, [memberId])) listener.send(changedFrame(own, 0));
 
-    const shared = announcements.filter(({ memberIds }) => !memberIds);
+    const shared = addressed.filter(({ memberIds }) => !memberIds);
     if (shared.length === 0) return;
     const frame = changedFrame(shared, spreadIn(club));
     for (const listener of listenersIn(club)) listener.send(frame);
   }
 
-  function gather(club: Club, announcement: Announcement) {
-    if (club.gathering) return void club.gathering.push(announcement);
-    const gathered = (club.gathering = [announcement]);
+  function gather(club: Club, change: AddressedChange) {
+    if (club.gathering) return void club.gathering.push(change);
+    const gathered = (club.gathering = [change]);
     inTurn(club, () => {
       if (club.gathering === gathered) club.gathering = undefined;
       tellChanges(club, gathered);
