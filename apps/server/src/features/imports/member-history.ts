@@ -40,8 +40,11 @@ function reverted(current: ImportedEntry, before: ImportedEntry, after: Imported
  * instead, since their history points at it. Like an import, an Undo deactivates no admin.
  */
 export async function planMemberUndo(scope: ClubScope, imported: EntryChange[]) {
-  const entries = new Map((await loadEntries(scope)).map((entry) => [entry.number, entry]));
-  const claims = await scope.db.selectFrom('member').select('federationNo').execute();
+  const numbers = imported.map(({ after }) => after.number);
+  const wasImported = sql<boolean>`federation_no = any (${numbers}::text[])`;
+  const listed = await loadEntries(scope, wasImported);
+  const entries = new Map(listed.map((entry) => [entry.number, entry]));
+  const claims = await scope.db.selectFrom('member').select('federationNo').where(wasImported).execute();
   const claimed = new Set(claims.map(({ federationNo }) => federationNo));
   const changes: EntryChange[] = [];
   const removals: string[] = [];

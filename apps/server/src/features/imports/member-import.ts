@@ -1,6 +1,7 @@
 import type { ImportedEntry } from '@clubmatch/contract/member-imports';
 import { leavesRowOut } from '@clubmatch/domain/imports';
 import { LIST_RATINGS, type ListRatings } from '@clubmatch/domain/known-levels';
+import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import type { MemberReading, MemberRow } from './reading/members';
 import { findingsOf, firstOf } from './findings';
@@ -11,11 +12,12 @@ export interface EntryChange {
   after: ImportedEntry;
 }
 
-export const loadEntries = ({ db }: ClubScope) =>
+export const loadEntries = ({ db }: ClubScope, which = sql<boolean>`true`) =>
   db
     .selectFrom('listEntry')
     .select(['federationNo as number', 'fullName as name', 'email', 'birthDate'])
     .select(['active', 'lastDay', 'gender', 'ratings', 'isAdmin'])
+    .where(which)
     .orderBy('federationNo')
     .$narrowType<{ ratings: ListRatings }>()
     .execute();
