@@ -44,7 +44,11 @@ export async function planMemberUndo(scope: ClubScope, imported: EntryChange[]) 
   const wasImported = sql<boolean>`federation_no = any (${numbers}::text[])`;
   const listed = await loadEntries(scope, wasImported);
   const entries = new Map(listed.map((entry) => [entry.number, entry]));
-  const claims = await scope.db.selectFrom('member').select('federationNo').where(wasImported).execute();
+  const claims = await scope.db
+    .selectFrom('member')
+    .select('federationNo')
+    .where(wasImported)
+    .execute();
   const claimed = new Set(claims.map(({ federationNo }) => federationNo));
   const changes: EntryChange[] = [];
   const removals: string[] = [];
