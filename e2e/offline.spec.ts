@@ -70,6 +70,9 @@ test('a link is followed after signing in, and the next member on the device get
   await page.context().setOffline(true);
   await page.getByRole('textbox', { name: 'Message' }).fill('Never sent');
   await tap(page, 'Send');
+  // A chat that a link opened leads back to Chats, and that to the Agenda.
+  await tap(page, 'Back');
+  await expect(page).toHaveURL('/chats');
   await tap(page, 'Back');
   await page.getByRole('tab', { name: 'Profile' }).click();
   await tap(page, 'Sign out');
