@@ -53,6 +53,9 @@ test('journey: block and report, after which an admin removes and suspends', asy
   await field(phone, /What happened/).fill('He said "<stop>" again');
   await phone.getByRole('checkbox', { name: `Also block ${MARKUP_NAME}` }).click();
   await tap(phone, 'Send report');
+  await expect(phone).toHaveURL('/chats');
+  await tap(phone, 'Back');
+  await openTab(phone, 'Find');
   await expect(shown(phone, 'Nobody else has set their times yet')).toBeVisible();
   expect(await foundBy(daan)).toEqual([]);
   expect((await daan.api.matches.get({ id })).status).toBe('cancelled');

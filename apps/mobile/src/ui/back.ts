@@ -1,5 +1,5 @@
-import { router, useIsFocused, type Href } from 'expo-router';
-import { useEffect, useId, useState } from 'react';
+import { router, useIsFocused, useRoute, type Href } from 'expo-router';
+import { useEffect } from 'react';
 import { hasUnsavedForm, leaveForm } from './leave-guard';
 
 /**
@@ -8,16 +8,18 @@ import { hasUnsavedForm, leaveForm } from './leave-guard';
  */
 const seen = new Map<string, Href>();
 
+/** A route stays seen when its loading screen gives way to the real one, behind another screen. */
+const everFocused = new Set<string>();
+
 export function useParentScreen(parent: Href) {
-  const id = useId();
+  const { key } = useRoute();
   const focused = useIsFocused();
-  const [wasSeen, setSeen] = useState(focused);
-  if (focused && !wasSeen) setSeen(true);
   useEffect(() => {
-    if (!wasSeen) return;
-    seen.set(id, parent);
-    return () => void seen.delete(id);
-  }, [id, parent, wasSeen]);
+    if (focused) everFocused.add(key);
+    if (!everFocused.has(key)) return;
+    seen.set(key, parent);
+    return () => void seen.delete(key);
+  }, [key, parent, focused]);
 }
 
 const cameFromScreen = () => seen.size > 1 && router.canGoBack();
