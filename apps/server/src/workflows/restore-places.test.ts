@@ -36,6 +36,36 @@ const MISTAKES = [
   ['juniors', ';12'],
 ];
 
+test.each(MISTAKES)('a group whose members were all made %s comes back whole', async (_, cells) => {
+  const { club, id, regulars, reserves, organiser, date, passTo } = await tuesdayGroup(world, 5, {
+    reserveCount: 1,
+  });
+  await passTo('10T19:30');
+  const seen = async () => {
+    const { members, dates, threadId, actions } = await organiser.api.groups.get({ id });
+    const inChat = await club.act(({ db }) =>
+      db
+        .selectFrom('participant')
+        .select('memberId as id')
+        .where('threadId', '=', threadId)
+        .execute(),
+    );
+    const people = members.map(({ organiser: _promoted, ...member }) => member);
+    return { people, dates, actions, inChat: ids(inChat) };
+  };
+  const before = await seen();
+  expect(having(await date(), 'playing')).toHaveLength(4);
+
+  const admin = await club.member({ admin: true });
+  const undo = await wrongImport(club, admin, [...regulars, ...reserves], cells);
+  expect(await undo()).toEqual([]);
+  expect(await seen()).toEqual(before);
+  const seats = await club.act(({ db }) =>
+    db.selectFrom('gameSeat').selectAll().where('gameId', '=', before.dates[1].id).execute(),
+  );
+  expect(seats.map(({ state }) => state)).toEqual(Array(5).fill('in'));
+});
+
 test('whoever stepped in keeps the place, and the member is first to wait for one', async () => {
   const { club, regulars, date, passTo, titlesOf } = await tuesdayGroup(world, 5);
   await passTo('10T19:30');

@@ -134,7 +134,6 @@ export async function restoreMatch(scope: ClubScope, id: string): Promise<boolea
   const playerIds = playingIn(match);
   const wish = { kind: 'seat', startsAt: match.startsAt, endsAt: match.endsAt } as const;
   const canGoAhead =
-    playerIds.length > 0 &&
     match.status === 'cancelled' &&
     match.startsAt > scope.now &&
     (await canPlayTogether(scope, match.sport, playerIds)) &&
