@@ -99,6 +99,21 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/src/**/*.tsx'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > ' +
+            ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'A phone throws on text outside <Text>, also on a space.',
+        },
+      ],
+    },
+  },
+  {
     files: ['packages/domain/src/**'],
     ignores: TESTS,
     rules: {
