@@ -1,3 +1,4 @@
+import { pathAs } from '@clubmatch/domain/joining';
 import { putOnList } from '../apps/server/src/features/accounts/testing';
 import { makeResetLink } from '../apps/server/src/features/accounts/password-reset';
 import { challenge } from '../apps/server/src/features/challenges/testing';
@@ -88,6 +89,24 @@ test('journey: household, with one address for two members', async ({ server, cl
   await hers.goto(push.path);
   await expect(hers).toHaveURL(`/challenge/${id}`);
   await expect(hers.getByText(/Marijke/).first()).toBeVisible();
+
+  // Once she is an admin, the way to her takes the password, also from a push.
+  const { members } = await api.accounts.clubs();
+  const anna = members.find(({ name }) => name === 'Anna Bakker');
+  await marijke.api.members.setAdmin({ federationNo: anna.federationNo, isAdmin: true });
+  await hers.goto(pathAs({ clubId: club.id, memberId: anna.id }, '/profile'));
+  await field(hers, 'Password of the shared account').fill(PASSWORD);
+  await tap(hers, 'Continue');
+  await expect(hers.getByRole('button', { name: /Club admin/ })).toBeVisible();
+
+  await his.goto('/clubs');
+  await tap(his, 'Switch: Anna Bakker');
+  await field(his, 'Password of the shared account').fill(PASSWORD);
+  await tap(his, 'Continue');
+  await expect(his).toHaveURL('/find');
+  await his.goto('/clubs');
+  await tap(his, 'Switch: Bram Bakker');
+  await expect(his).toHaveURL('/find');
 
   await his.goto('/clubs');
   await tap(his, 'Move to own address: Bram Bakker');
