@@ -60,6 +60,18 @@ test('whoever is replaced from the waiting list at once is told so', async () =>
   expect(await whoHears('Looking for a substitute')).toEqual([]);
 });
 
+test('the others hear who dropped out and who steps in', async () => {
+  const { members } = await clubOf(5);
+  const [, leaver, other, , substitute] = members;
+  const { id, gameId } = await matchOfFour(...members.slice(0, 4));
+  await leaver.api.games.dropOut({ id });
+  await substitute.api.games.join({ id: gameId });
+  expect((await other.api.notifications.inbox({})).items.slice(0, 2)).toMatchObject([
+    { body: expect.stringContaining(`${substitute.name} steps in`) },
+    { body: expect.stringContaining(`${leaver.name} can't play`) },
+  ]);
+});
+
 test('a match that everybody drops out of is off', async () => {
   const { members } = await clubOf(4);
   const { id } = await matchOfFour(...members);

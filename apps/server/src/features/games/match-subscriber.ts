@@ -81,6 +81,8 @@ export const games: MatchSubscriber = {
     const { players, freeSeats } = seatingOf(game, scope.now);
     const notice =
       game.openToClub || game.dateId || freeSeats <= 0 ? 'droppedOut' : 'substituteNeeded';
-    tell(scope, game, notice, idsOf(players), match.id);
+    // The notice names whoever dropped out, also when the organiser took them out.
+    const others = idsOf(players).filter((playerId) => playerId !== scope.memberId);
+    tell({ ...scope, memberId }, game, notice, others, match.id);
   },
 };

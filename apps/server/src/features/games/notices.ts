@@ -6,8 +6,8 @@ const gameNotices = {
   invited: defineNotice('game.invited', {
     kind: 'challenges',
     needsAnswer: true,
-    nl: ({ when }) => ['Speel je mee?', `Er is een plek voor je op ${when}.`],
-    en: ({ when }) => ['Will you play?', `A seat is kept for you on ${when}.`],
+    nl: ({ actor, when }) => ['Speel je mee?', `${actor} nodigt je uit voor ${when}.`],
+    en: ({ actor, when }) => ['Will you play?', `${actor} invites you for ${when}.`],
   }),
   changed: defineNotice('game.changed', {
     kind: 'challenges',
@@ -55,21 +55,21 @@ const gameNotices = {
   }),
   droppedOut: defineNotice('game.droppedOut', {
     kind: 'matches',
-    nl: ({ when }) => ['Invaller gezocht', `Iemand kan niet op ${when}. We zoeken een invaller.`],
-    en: ({ when }) => [
+    nl: ({ actor, when }) => ['Invaller gezocht', `${actor} kan niet op ${when}. We zoeken een invaller.`],
+    en: ({ actor, when }) => [
       'Looking for a substitute',
-      `Somebody can't play on ${when}. We are asking others.`,
+      `${actor} can't play on ${when}. We are asking others.`,
     ],
   }),
   substituteNeeded: defineNotice('game.substituteNeeded', {
     kind: 'matches',
-    nl: ({ when }) => [
+    nl: ({ actor, when }) => [
       'Invaller nodig',
-      `Iemand kan niet op ${when}. Vraag een invaller, of stel de plek open voor de club.`,
+      `${actor} kan niet op ${when}. Vraag een invaller, of stel de plek open voor de club.`,
     ],
-    en: ({ when }) => [
+    en: ({ actor, when }) => [
       'You need a substitute',
-      `Somebody can't play on ${when}. Name a substitute, or open the seat to the club.`,
+      `${actor} can't play on ${when}. Name a substitute, or open the seat to the club.`,
     ],
   }),
   unseated: defineNotice('game.unseated', {
