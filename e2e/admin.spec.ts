@@ -44,7 +44,6 @@ test('journey: admin, from the claim code to a member who finds a game', async (
 
   await tap(laptop, /Say where courts are booked/);
   await tap(laptop.getByRole('dialog'), /^In another system/);
-  await tap(laptop, /Bring in the bookings/);
   await tap(laptop, 'Import a file');
   await chooseFile(laptop, {
     name: 'banen.csv',

@@ -139,7 +139,8 @@ test('an admin of a nearly empty club invites the list, and a reader joins and o
   const page = await openAs(admin, '/find', { locale: 'nl-NL' });
   await expect(page.getByText('Je bent hier de eerste')).toBeVisible();
   await look(page, '1-find');
-  await page.getByRole('button', { name: 'Clubgenoten uitnodigen' }).click();
+  await page.getByRole('button', { name: 'Richt je club in' }).click();
+  await page.getByRole('button', { name: /^Nodig je leden uit/ }).click();
   await page.getByRole('button', { name: /^Uitnodigen per mail/ }).click();
   await page.getByLabel('Je eigen woorden').fill('Tot op de baan!');
   await expect(page.getByText('Overgeslagen: 1 junior.')).toBeVisible();
@@ -168,6 +169,7 @@ test('an admin of a nearly empty club invites the list, and a reader joins and o
   await look(robin, '6-joined');
   await robin.getByRole('link', { name: 'Open Clubmatch' }).click();
   await robin.getByRole('button', { name: 'Inloggen' }).click();
+  await robin.getByRole('button', { name: 'Kijk wie er kan' }).click();
   await expect(robin).toHaveURL(/\/find/);
 
   // Robin has no password, and deletes the account with a mailed code.

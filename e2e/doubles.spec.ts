@@ -150,8 +150,8 @@ test('journey: four, with a drop-out, a substitute and four ratings that move', 
   for (const { api } of stayers) await api.games.join({ id });
   const theirs = await openAs(leaver, '/agenda');
   await button(theirs, 'Join').click();
-  await button(theirs, 'Find a substitute for me').click();
-  await button(theirs.getByRole('dialog'), 'Find a substitute for me').click();
+  await button(theirs, /find a substitute$/).click();
+  await button(theirs.getByRole('dialog'), /find a substitute$/).click();
   await expect(theirs.getByText('Looking for a substitute for you')).toBeVisible();
   await expectAccessible(theirs);
 

@@ -25,9 +25,9 @@ test('a player is replaced at once, and the substitute reports who played with w
   await eva.api.games.join({ id: gameId, orWait: true });
 
   const leaver = await openAs(bram, `/match/${id}`, DUTCH);
-  await button(leaver, 'Zoek een invaller voor mij').click();
+  await button(leaver, 'Ik kan niet, zoek een invaller').click();
   await expect(leaver.getByText('Je plek afstaan?')).toBeVisible();
-  await dialogButton(leaver, 'Zoek een invaller voor mij').click();
+  await dialogButton(leaver, 'Ik kan niet, zoek een invaller').click();
   await expect(leaver.getByRole('button', { name: 'Naar de agenda' })).toBeVisible();
 
   server.clock.set('2027-01-07T21:00:00+01:00');

@@ -13,4 +13,4 @@ export const NAME_SEARCH = { leastLetters: 3, mostNames: 3 } as const;
 
 /** So few have joined that an empty Find says more about the club than about the member's times. */
 export const isNearlyEmpty = ({ registered, listed }: { registered: number; listed: number }) =>
-  registered < 25 && registered * 2 < listed;
+  registered === 1 || (registered < 25 && registered * 2 < listed);

@@ -11,6 +11,7 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { labelAmong } from './household';
 import { AddMemberSheet } from './household-sheets';
 import { JoinButton } from './join-club';
 import { MemberCard } from './member-card';
@@ -64,17 +65,21 @@ function OtherClub({ club, federationNo }: { club: Membership; federationNo: str
   );
 }
 
-/** The way here from Profile. It shows what waits for the account's other members. */
+/** Whether the account has another member to switch to. */
+export const useCanSwitch = () => (useClubs().data?.members.length ?? 0) > 1;
+
+/** The way here from Profile. It names the account's other members, and shows what waits for them. */
 export function ClubsRow() {
   const { t } = useTranslation();
   const me = useMe();
-  const others = useClubs().data?.members.filter(({ id }) => id !== me.id) ?? [];
+  const members = useClubs().data?.members ?? [];
+  const others = members.filter(({ id }) => id !== me.id);
   const count = others.reduce((sum, { waiting }) => sum + waiting, 0);
   return (
     <ListRow
       icon={House}
       title={t('accounts.clubs.title')}
-      subtitle={me.club.name}
+      subtitle={others.map((other) => labelAmong(members, other)).join(', ') || me.club.name}
       trailing={
         count > 0 ? (
           <Badge tone="accent" label={t('accounts.clubs.waiting', { count })} />

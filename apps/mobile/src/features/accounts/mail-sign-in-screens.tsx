@@ -18,7 +18,7 @@ import { toast } from '@/ui/toast';
 import { codeInput } from './code-fields';
 import { showUnreachable, signInByMail, useRequestSignInMail } from './queries';
 import { typedEmail } from './typed-email';
-import { restoreLink } from './wanted-link';
+import { rememberLink, restoreLink } from './wanted-link';
 
 /** Asks for a mail, and then for its code. */
 export function MailSignInScreen() {
@@ -84,11 +84,17 @@ export function MailSignInScreen() {
 /** Where the mail's link leads. Only its button uses the link up, since mail scanners open links. */
 export function SignInLinkScreen() {
   const { t } = useTranslation();
-  const { token = '' } = useLocalSearchParams<{ token?: string }>();
+  const { token = '', first } = useLocalSearchParams<{ token?: string; first?: string }>();
   const { busy, during } = useBusy();
   const [refusal, setRefusal] = useState<unknown>();
+  async function signIn() {
+    // Somebody who has just joined from a mail has yet to say when they can play.
+    if (first) rememberLink('/availability?first=1');
+    else await restoreLink();
+    await signInByMail({ token });
+  }
   const enter = () =>
-    during(() => restoreLink().then(() => signInByMail({ token }))).then(
+    during(signIn).then(
       () => router.replace('/sign-in'),
       (error: unknown) => (isFinal(error) ? setRefusal(error) : unshownFailures.emit(error)),
     );

@@ -1,3 +1,4 @@
+import type { BookingPlace } from '@clubmatch/contract/courts';
 import { router } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -32,6 +33,10 @@ export function Checklist({ progress }: { progress: Output<'clubs.progress'> }) 
     ...(mailing?.canMail ? [byName] : []),
   ] as const;
   const close = () => setAsking(undefined);
+  function goOnFrom(place: BookingPlace) {
+    close();
+    if (place === 'elsewhere') router.push('/admin/bookings');
+  }
   const finished = steps.filter(({ done }) => done).length;
   if (finished === steps.length) return null;
 
@@ -60,7 +65,9 @@ export function Checklist({ progress }: { progress: Output<'clubs.progress'> }) 
           />
         ))}
       </RowGroup>
-      {asking === 'place' && <BookingPlaceSheet value={null} onAnswered={close} onClose={close} />}
+      {asking === 'place' && (
+        <BookingPlaceSheet value={null} onAnswered={goOnFrom} onClose={close} />
+      )}
       {asking === 'byName' && (
         <Sheet title={t('invitations.byName.setting')} onClose={close}>
           <ByNameChoice allowed={allowed} onChosen={close} />

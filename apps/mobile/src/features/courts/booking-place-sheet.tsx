@@ -7,7 +7,11 @@ import { OfflineNote } from '@/ui/offline-banner';
 import { Sheet } from '@/ui/sheet';
 import { useSetBookingPlace } from './queries';
 
-type Props = { value: BookingPlace | null; onAnswered: () => void; onClose: () => void };
+type Props = {
+  value: BookingPlace | null;
+  onAnswered: (place: BookingPlace) => void;
+  onClose: () => void;
+};
 
 /** Asks where courts are booked, which decides whether a court without a booking here is free. */
 export function BookingPlaceSheet({ value, onAnswered, onClose }: Props) {
@@ -27,7 +31,7 @@ export function BookingPlaceSheet({ value, onAnswered, onClose }: Props) {
               ) : undefined
             }
             disabled={action.blocked || action.busy}
-            onPress={() => action.attempt({ bookedAt }, onAnswered)}
+            onPress={() => action.attempt({ bookedAt }, () => onAnswered(bookedAt))}
           />
         ))}
       </RowGroup>

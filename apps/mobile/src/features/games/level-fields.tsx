@@ -1,8 +1,8 @@
 import type { LevelRange } from '@clubmatch/domain/games';
-import { selfLevels } from '@clubmatch/domain/joining';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '@/ui/field';
 import { Select } from '@/ui/select';
+import { useLevelNames } from '../members/level-names';
 
 const halfLevels = [1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5];
 
@@ -11,13 +11,8 @@ type Props = { value: LevelRange; onChange: (range: LevelRange) => void };
 /** Moving one end of the range past the other takes that along. */
 export function LevelFields({ value: { lowestLevel, highestLevel }, onChange }: Props) {
   const { t } = useTranslation();
-  const levels = halfLevels.map((level) => {
-    const whole = selfLevels.find((each) => each === Math.floor(level)) ?? 1;
-    return {
-      value: level,
-      label: t(`members.levelNames.level${whole}`) + (level > whole ? '+' : ''),
-    };
-  });
+  const { nameOf } = useLevelNames();
+  const levels = halfLevels.map((value) => ({ value, label: nameOf(value) }));
   return (
     <FieldRow>
       <Select

@@ -15,6 +15,7 @@ export function NearlyEmptyClub() {
   const { isAdmin, club } = useMe();
   const { nearlyEmptyWith: count, link } = useInviteOptions().data ?? {};
   if (!count) return null;
+  if (isAdmin && count === 1) return <SetUpClub />;
   const message = t('clubs.invite.message', { club: club.name, url: link });
   return (
     <Card gap="md">
@@ -31,6 +32,22 @@ export function NearlyEmptyClub() {
           onPress={() => (isAdmin ? router.push('/admin/invite') : share(message))}
         />
       )}
+    </Card>
+  );
+}
+
+/** The first admin arrives in Find like any member, and their work begins in Club admin. */
+function SetUpClub() {
+  const { t } = useTranslation();
+  return (
+    <Card brand gap="md">
+      <ListRow
+        prominent
+        icon={UserPlus}
+        title={t('invitations.nearlyEmpty.title', { count: 1 })}
+        subtitle={t('invitations.nearlyEmpty.setUpHint')}
+      />
+      <Button label={t('admin.checklist')} onPress={() => router.push('/admin')} />
     </Card>
   );
 }

@@ -54,9 +54,9 @@ test('a drop-out whose seat is taken at once says so', async () => {
     'matches.get': () => (dropOut.mock.calls.length > 0 ? refuse('not_found') : match),
     'games.dropOut': dropOut,
   });
-  await tap('Find a substitute for me');
+  await tap("I can't make it, find a substitute");
   await screen.findByText('Give up your seat?');
-  await tap('Find a substitute for me');
+  await tap("I can't make it, find a substitute");
   expect(await screen.findByText('Substitute found')).toBeOnTheScreen();
 });
 

@@ -8,7 +8,11 @@ export function useLevelNames() {
     value,
     label: t(`members.levelNames.level${value}`),
   }));
-  const nameOf = (level: number) =>
-    options.find(({ value }) => value === Math.round(level))?.label ?? '';
+  /** To the nearest half: 3.5 is "Club player+". */
+  function nameOf(level: number) {
+    const halves = Math.round(level * 2);
+    const whole = options.find(({ value }) => value === Math.floor(halves / 2));
+    return whole ? whole.label + (halves % 2 ? '+' : '') : '';
+  }
   return { options, nameOf };
 }

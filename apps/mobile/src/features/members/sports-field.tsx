@@ -1,5 +1,5 @@
 import type { ProfileForm } from '@clubmatch/contract/members';
-import { selfLevels } from '@clubmatch/domain/joining';
+import { AVERAGE_LEVEL, selfLevels } from '@clubmatch/domain/joining';
 import { listRatingOf, readFederationRating } from '@clubmatch/domain/known-levels';
 import { formatsOf, type Format, type Sport } from '@clubmatch/domain/sports';
 import { useTranslation } from 'react-i18next';
@@ -20,8 +20,6 @@ import { useLevelNames } from './level-names';
 type Chosen = (typeof ProfileForm.inferIn)['sports'][number];
 export type SavedLevels = Output<'members.levels'>;
 
-const AVERAGE = 3;
-
 /** What a sport starts with in the form: the member's own values, or else the list's. */
 export function useStartOf({ items, listed }: SavedLevels) {
   const format = useFormat();
@@ -31,7 +29,7 @@ export function useStartOf({ items, listed }: SavedLevels) {
       const rating = saved ? saved[`${each}Rating`] : listed[listRatingOf(sport, each)];
       return rating && formatsOf(sport).includes(each) ? format.federationRating(rating) : '';
     };
-    const selfLevel = selfLevels.find((level) => level === saved?.selfLevel) ?? AVERAGE;
+    const selfLevel = selfLevels.find((level) => level === saved?.selfLevel) ?? AVERAGE_LEVEL;
     return { sport, selfLevel, singlesRating: typed('singles'), doublesRating: typed('doubles') };
   };
 }

@@ -20,7 +20,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { useSignOut } from '@/ui/sign-out';
 import { Text } from '@/ui/text';
-import { ClubsRow } from '../accounts/clubs-screen';
+import { ClubsRow, useCanSwitch } from '../accounts/clubs-screen';
 import { AdminRow } from '../admin/admin-row';
 import { CalendarRow } from '../calendar/calendar-rows';
 import { ContactRow } from '../clubs/contact';
@@ -36,6 +36,7 @@ import { useSaveLanguage } from '../members/queries';
 export function ProfileScreen() {
   const { t } = useTranslation();
   const me = useMe();
+  const canSwitch = useCanSwitch();
   const share = useShare();
   const signOut = useSignOut();
   const saveLanguage = useSaveLanguage();
@@ -70,6 +71,11 @@ export function ProfileScreen() {
           </Column>
         </Row>
       </Card>
+      {canSwitch && (
+        <RowGroup>
+          <ClubsRow />
+        </RowGroup>
+      )}
       {me.isAdmin && <AdminRow />}
       <OrganiserRow />
       <PlayerRecord memberId={me.id} />
@@ -95,7 +101,7 @@ export function ProfileScreen() {
       </SafetySection>
       <Section title={t('members.clubAndAccount')}>
         <RowGroup>
-          <ClubsRow />
+          {!canSwitch && <ClubsRow />}
           <ContactRow />
           <ListRow
             icon={UserCog}

@@ -55,7 +55,10 @@ const gameNotices = {
   }),
   droppedOut: defineNotice('game.droppedOut', {
     kind: 'matches',
-    nl: ({ actor, when }) => ['Invaller gezocht', `${actor} kan niet op ${when}. We zoeken een invaller.`],
+    nl: ({ actor, when }) => [
+      'Invaller gezocht',
+      `${actor} kan niet op ${when}. We zoeken een invaller.`,
+    ],
     en: ({ actor, when }) => [
       'Looking for a substitute',
       `${actor} can't play on ${when}. We are asking others.`,

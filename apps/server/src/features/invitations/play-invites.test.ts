@@ -178,4 +178,6 @@ test('Find is told when hardly anybody has joined', async () => {
     nearlyEmptyWith: 2,
     link: 'http://localhost:3000/register',
   });
+  const firstAdmin = await (await world.club()).member({ admin: true });
+  expect((await firstAdmin.api.invitations.options()).nearlyEmptyWith).toBe(1);
 });

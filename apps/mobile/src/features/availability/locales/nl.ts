@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 export const nl: typeof en = {
-  title: 'Wanneer kun je spelen?',
+  title: 'Wanneer kun je?',
   saving: 'Opslaan…',
   notSaved: 'Een wijziging van je tijden is niet opgeslagen.',
   discard: 'Vergeet die wijziging',

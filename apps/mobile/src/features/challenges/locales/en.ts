@@ -6,7 +6,7 @@ export const en = {
   count: '{{count}} of {{limit}}',
   limit: 'Up to {{limit}} moments',
   start: 'Start time',
-  noMoments: 'You share no moment of this length. Suggest one.',
+  noMoments: 'We found no moment, so suggest one',
   note: 'Add a note (optional)',
   send: 'Send challenge',
   sent: 'Challenge sent',

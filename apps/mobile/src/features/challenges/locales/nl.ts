@@ -8,7 +8,7 @@ export const nl: typeof en = {
   count: '{{count}} van {{limit}}',
   limit: 'Maximaal {{limit}} momenten',
   start: 'Begintijd',
-  noMoments: 'Zo lang kunnen jullie niet tegelijk. Stel zelf iets voor.',
+  noMoments: 'We vonden geen moment, dus stel er een voor',
   note: 'Berichtje erbij (niet verplicht)',
   send: 'Uitdaging versturen',
   sent: 'Uitdaging verstuurd',

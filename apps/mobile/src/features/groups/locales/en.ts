@@ -51,10 +51,11 @@ export const en = {
   giveUp: 'Give it up',
   keep: 'Keep it',
   short: {
-    undecided: 'There is no substitute yet. Without one it is off, unless you play anyway.',
+    undecided:
+      'We are still looking for a substitute. Without one it is off, unless you play anyway.',
     goesAhead: 'You play with {{players}}, without a score. A substitute is still welcome.',
     play: 'Play with {{players}}',
-    cancel: 'Call it off',
+    cancel: 'Call it off for everybody',
     cancelTitle: 'Call it off for everybody on this court?',
   },
   whoseTurn: 'Whose turn it is',

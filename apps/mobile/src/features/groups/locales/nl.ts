@@ -59,10 +59,10 @@ export const nl: typeof en = {
   keep: 'Laat staan',
   short: {
     undecided:
-      'Er is nog geen invaller. Zonder invaller gaat het niet door, tenzij jullie toch spelen.',
+      'We zoeken nog een invaller. Zonder invaller gaat het niet door, tenzij jullie toch spelen.',
     goesAhead: 'Jullie spelen met {{players}}, zonder uitslag. Een invaller blijft welkom.',
     play: 'Speel met {{players}}',
-    cancel: 'Zeg het af',
+    cancel: 'Voor iedereen afzeggen',
     cancelTitle: 'Voor iedereen op deze baan afzeggen?',
   },
   whoseTurn: 'Wie is er aan de beurt',

@@ -72,6 +72,7 @@ export const en = {
     title_other: 'Only {{count}} members have joined so far',
     hint: 'The more clubmates join, the more games you find.',
     invite: 'Invite clubmates',
+    setUpHint: 'Add your member list and courts, and then invite your members.',
   },
   refusals: {
     own_address_unproved: 'First confirm your own e-mail address, under Profile and Notifications.',

@@ -74,6 +74,7 @@ export const nl: typeof en = {
     title_other: 'Er doen pas {{count}} leden mee',
     hint: 'Hoe meer clubgenoten meedoen, hoe vaker je kunt spelen.',
     invite: 'Clubgenoten uitnodigen',
+    setUpHint: 'Zet je ledenlijst en banen erin, en nodig daarna je leden uit.',
   },
   refusals: {
     own_address_unproved: 'Bevestig eerst je eigen e-mailadres, onder Profiel en Meldingen.',

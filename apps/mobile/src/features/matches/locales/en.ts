@@ -30,10 +30,10 @@ export const en = {
   stands: 'The match stays on {{moment}} until both sides agree',
   keepTime: 'Keep the time',
   agree: 'Move it',
-  dropOut: 'Find a substitute for me',
+  dropOut: "I can't make it, find a substitute",
   dropOutTitle: 'Give up your seat?',
   dropOutMessage:
-    'We ask the waiting list, and then clubmates who fit. In a game for invited players, the others choose somebody. Without a substitute half an hour before the start, the match is off.',
+    'The others are told, and your seat goes to a substitute. Without one half an hour before the start, the match is off.',
   nameSubstitute: 'Name a substitute',
   handOver: 'Give up my seat',
   handOverTitle: 'Give your seat to {{name}}?',

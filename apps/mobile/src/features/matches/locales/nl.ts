@@ -32,10 +32,10 @@ export const nl: typeof en = {
   stands: 'De wedstrijd blijft op {{moment}} tot jullie het eens zijn',
   keepTime: 'Niet verzetten',
   agree: 'Verzetten',
-  dropOut: 'Zoek een invaller voor mij',
+  dropOut: 'Ik kan niet, zoek een invaller',
   dropOutTitle: 'Je plek afstaan?',
   dropOutMessage:
-    'We vragen de wachtlijst en daarna clubgenoten die passen. Is het potje alleen voor genodigden, dan kiezen de anderen iemand. Is er een half uur voor de start geen invaller, dan gaat de wedstrijd niet door.',
+    'De anderen krijgen bericht, en je plek gaat naar een invaller. Is er een half uur voor de start nog niemand, dan gaat de wedstrijd niet door.',
   nameSubstitute: 'Zelf een invaller kiezen',
   handOver: 'Mijn plek afstaan',
   handOverTitle: 'Je plek aan {{name}} geven?',
