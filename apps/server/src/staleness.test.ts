@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { challenge } from './features/challenges/testing';
 import { say } from './features/chat/testing';
 import { hostGame } from './features/games/testing';
+import { formGroup } from './features/groups/testing';
 import { inSystem } from './platform/database/scopes';
 import { heardBy, listenAs } from './platform/live/testing';
 import { evening, fullLife } from './testing/full-life';
@@ -106,6 +107,27 @@ test('a new name reaches the club in one frame, and spoils only replies that sho
   expect(members.map((one) => isStale(showing(one), frame.changes))).toEqual([true, false, false]);
 });
 
+test("a level or a departure spoils the groups that look for a regular only if it is a regular's", async () => {
+  const { club, heard } = await threeListeners();
+  const [regular, other] = [await club.member(), await club.member()];
+  const admin = await club.member({ admin: true });
+  await formGroup([admin, regular], { seeksRegular: true });
+  const seeking = { route: 'groups.seeking', input: { sport: 'padel' }, reply: { items: [] } };
+  async function spoils(write) {
+    await heard();
+    await write();
+    return isStale(seeking, changesIn((await heard())[2]));
+  }
+  const improve = ({ id }) =>
+    club.act(({ db }) => db.updateTable('rating').set({ level: 4 }).where('holderId', '=', id).execute());
+  const leave = ({ federationNo }) => admin.api.members.setActive({ federationNo, active: false });
+
+  expect(await spoils(() => improve(other))).toBe(false);
+  expect(await spoils(() => improve(regular))).toBe(true);
+  expect(await spoils(() => leave(other))).toBe(false);
+  expect(await spoils(() => leave(regular))).toBe(true);
+});
+
 test('news for more members than one NOTIFY holds reaches them, and nobody else', async () => {
   const { club, members, heard } = await threeListeners();
   const many = [...Array.from({ length: 500 }, () => randomUUID()), members[0].id];
@@ -185,6 +207,8 @@ test('after each kind of write, the replies that were not called stale are still
       }),
     hiding: () => partner.api.safety.hide({ hidden: true }),
     duo: () => partner.api.duos.dissolve({ id: ids.duo }),
+    junior: () =>
+      admin.api.members.edit({ federationNo: partner.federationNo, fullName: partner.name, email: '', birthDate: '2015-01-01' }),
     block: () => other.api.safety.block({ id: zoe.id }),
     leaving: () => admin.api.members.setActive({ federationNo: rival.federationNo, active: false }),
   };
