@@ -119,7 +119,9 @@ test("a level or a departure spoils the groups that look for a regular only if i
     return isStale(seeking, changesIn((await heard())[2]));
   }
   const improve = ({ id }) =>
-    club.act(({ db }) => db.updateTable('rating').set({ level: 4 }).where('holderId', '=', id).execute());
+    club.act(({ db }) =>
+      db.updateTable('rating').set({ level: 4 }).where('holderId', '=', id).execute(),
+    );
   const leave = ({ federationNo }) => admin.api.members.setActive({ federationNo, active: false });
 
   expect(await spoils(() => improve(other))).toBe(false);
@@ -208,7 +210,12 @@ test('after each kind of write, the replies that were not called stale are still
     hiding: () => partner.api.safety.hide({ hidden: true }),
     duo: () => partner.api.duos.dissolve({ id: ids.duo }),
     junior: () =>
-      admin.api.members.edit({ federationNo: partner.federationNo, fullName: partner.name, email: '', birthDate: '2015-01-01' }),
+      admin.api.members.edit({
+        federationNo: partner.federationNo,
+        fullName: partner.name,
+        email: '',
+        birthDate: '2015-01-01',
+      }),
     block: () => other.api.safety.block({ id: zoe.id }),
     leaving: () => admin.api.members.setActive({ federationNo: rival.federationNo, active: false }),
   };

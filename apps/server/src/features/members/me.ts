@@ -18,7 +18,8 @@ export async function readMe({
     .selectFrom('sportProfile')
     .select(['sport', 'selfLevel'])
     .where('memberId', '=', memberId)
-    .where('playing', '=', true);
+    .where('playing', '=', true)
+    .orderBy('sport');
   const { displayName, name, contactEmail, bookingUrl, courtSports, ...member } = await db
     .selectFrom(['member', 'club'])
     .select(['displayName', 'photoId', 'language', 'club.name', 'contactEmail', 'bookingUrl'])

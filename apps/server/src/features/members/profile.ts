@@ -19,6 +19,7 @@ const readLevels = ({ db, memberId }: MemberScope) =>
       )`.as('locked'),
     )
     .where('memberId', '=', memberId)
+    .orderBy('sport')
     .execute();
 
 /** What the profile form starts from. `listed` serves for the sports that the member adds. */
