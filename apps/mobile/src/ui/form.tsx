@@ -3,16 +3,17 @@ import type { RefusalCode } from '@clubmatch/contract/refusals';
 import { type } from 'arktype';
 import type { ReactNode } from 'react';
 import {
-  get,
-  set,
-  useController,
-  useForm,
-  useFormState,
   type Control,
   type DefaultValues,
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
+  get,
+  set,
+  useController,
+  useForm,
+  type UseFormReturn,
+  useFormState,
 } from 'react-hook-form';
 import { refusalOf } from '@/client/failure';
 import { describeFailure, describeProblem } from '@/i18n/failures';
@@ -76,11 +77,19 @@ export function useSchemaForm<In extends FieldValues, Out>(
 
 type Bound<In extends FieldValues, Out> = { form: { control: Control<In, unknown, Out> } };
 
+export type FormTextProps<In extends FieldValues, Out> = TextFieldProps & {
+  form: Pick<UseFormReturn<In, unknown, Out>, 'control' | 'setFocus'>;
+  name: FieldPath<In>;
+  /** The field that the keyboard's return key moves on to. */
+  next?: FieldPath<In>;
+};
+
 export function FormText<In extends FieldValues, Out>({
   form,
   name,
+  next,
   ...props
-}: Bound<In, Out> & TextFieldProps & { name: FieldPath<In> }) {
+}: FormTextProps<In, Out>) {
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
@@ -90,6 +99,7 @@ export function FormText<In extends FieldValues, Out>({
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
+      {...(next && { returnKeyType: 'next', onSubmitEditing: () => form.setFocus(next) })}
       {...props}
     />
   );

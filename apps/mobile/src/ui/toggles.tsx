@@ -14,6 +14,10 @@ type Props = {
   disabled?: boolean;
 };
 
+/** The list with this item taken out or, if it was not there, added at the end. */
+export const toggled = <Item,>(items: readonly Item[], item: Item) =>
+  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+
 const asRow = ({ label, hint, value, onChange, disabled }: Props) => ({
   title: label,
   subtitle: hint,

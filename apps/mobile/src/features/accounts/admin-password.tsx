@@ -8,7 +8,7 @@ import { isRefusal } from '@/client/failure';
 import { useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
 import { Text } from '@/ui/text';
-import { OwnerField } from './password-fields';
+import { OwnerField } from './fields';
 import { useAccount } from './queries';
 
 type Act = (shown?: { password: string }) => Promise<unknown>;

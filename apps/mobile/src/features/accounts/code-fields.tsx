@@ -1,8 +1,7 @@
-import type { ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
-import { FormText } from '@/ui/form';
+import { FormText, type FormTextProps } from '@/ui/form';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 
@@ -15,7 +14,7 @@ export const codeInput = {
 } as const;
 
 type Props<In extends FieldValues, Out> = Pick<
-  ComponentProps<typeof FormText<In, Out>>,
+  FormTextProps<In, Out>,
   'form' | 'name' | 'onSubmitEditing'
 > & { byMail: boolean; mailAgain: (onSent: () => void) => unknown };
 

@@ -1,37 +1,48 @@
-import { ChangePasswordForm, SignInForm } from '@clubmatch/contract/accounts';
-import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
+import {
+  ChangePasswordForm,
+  OptionalPassword,
+  OwnAddressForm,
+  SignInForm,
+} from '@clubmatch/contract/accounts';
+import type { AccountMember } from '@clubmatch/contract/memberships';
 import { useTranslation } from 'react-i18next';
 import type { Output } from '@/client/routes';
 import { useLanguage } from '@/i18n/language';
-import { FormText, useSchemaForm } from '@/ui/form';
+import { useSchemaForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { OwnerField } from './password-fields';
-import { useChangeEmail, useChangePassword } from './queries';
+import { EmailField, NewPasswordField, OwnerField } from './fields';
+import { personName } from './household';
+import {
+  useAccount,
+  useCanMail,
+  useChangeEmail,
+  useChangePassword,
+  useMoveMember,
+} from './queries';
 
 type Props = { account: Output<'accounts.get'>; onClose: () => void };
 
-/** For an account that has nothing to show but its sign-in: its address may be mistyped. */
-const addressAloneForm = () => SignInForm.merge({ password: 'string' });
+const NEW_ADDRESS_REFUSALS = { email_in_use: 'email', wrong_password: 'password' } as const;
+
+/** An account without a password or a proved address can prove nothing: its address may be a typo. */
+const formWithoutProof = () => SignInForm.merge({ password: 'string' });
 
 export function EmailSheet({ account, onClose }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const change = useChangeEmail();
-  const mustShow = account.hasPassword || account.emailProved;
-  const form = useSchemaForm(mustShow ? () => SignInForm : addressAloneForm, {
+  const needsProof = account.hasPassword || account.emailProved;
+  const form = useSchemaForm(needsProof ? () => SignInForm : formWithoutProof, {
     email: '',
     password: '',
   });
-  const submit = form.submit(
-    async ({ email, password }) => {
-      await change.run({ email, ...(password && { password }), language });
-      onClose();
-      toast(t('accounts.changeEmail.done', { email }));
-    },
-    { email_in_use: 'email', wrong_password: 'password' },
-  );
+  const submit = form.submit(async ({ email, password }) => {
+    await change.run({ email, ...(password && { password }), language });
+    onClose();
+    toast(t('accounts.changeEmail.done', { email }));
+  }, NEW_ADDRESS_REFUSALS);
   return (
     <FormSheet
       title={t('accounts.changeEmail.title')}
@@ -40,16 +51,14 @@ export function EmailSheet({ account, onClose }: Props) {
       onSubmit={submit}
       onClose={onClose}
     >
-      <FormText
+      <EmailField
         form={form}
         name="email"
-        kind="email"
         label={t('accounts.changeEmail.label')}
         hint={t('accounts.changeEmail.hint')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        next="password"
       />
-      {mustShow && (
+      {needsProof && (
         <OwnerField
           form={form}
           name="password"
@@ -89,15 +98,60 @@ export function PasswordSheet({ account, onClose }: Props) {
         name="password"
         account={account}
         label={t('accounts.currentPassword')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        next="newPassword"
       />
-      <FormText
+      <NewPasswordField
         form={form}
         name="newPassword"
-        kind="newPassword"
-        label={t('accounts.reset.title')}
-        hint={t('accounts.passwordHint', { limit: PASSWORD_LENGTH.min })}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+    </FormSheet>
+  );
+}
+
+const formWithOptionalPassword = () => OwnAddressForm.merge({ newPassword: OptionalPassword });
+
+type OwnAddressProps = { member: AccountMember; onClose: () => void };
+
+/** Moves one member of a household to an account of their own. */
+export function OwnAddressSheet({ member, onClose }: OwnAddressProps) {
+  const { t } = useTranslation();
+  const move = useMoveMember();
+  const name = personName(member);
+  const account = useAccount().data ?? { email: '' };
+  const canMail = useCanMail();
+  const form = useSchemaForm(canMail ? formWithOptionalPassword : () => OwnAddressForm, {
+    email: '',
+    newPassword: '',
+    password: '',
+  });
+  const submit = form.submit(async ({ newPassword, ...values }) => {
+    await move.run({ ...values, ...(newPassword && { newPassword }), id: member.id });
+    onClose();
+    toast(t('accounts.household.moved', { name, email: values.email }));
+  }, NEW_ADDRESS_REFUSALS);
+  return (
+    <FormSheet
+      title={t('accounts.household.move')}
+      form={form}
+      action={move}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <Text color="muted">{t('accounts.household.moveIntro', { name })}</Text>
+      <EmailField
+        form={form}
+        name="email"
+        label={t('accounts.changeEmail.label')}
+        next="newPassword"
+      />
+      <NewPasswordField form={form} name="newPassword" optional={canMail} next="password" />
+      <OwnerField
+        form={form}
+        name="password"
+        account={account}
+        label={t('accounts.household.sharedPassword')}
         returnKeyType="go"
         onSubmitEditing={submit}
       />

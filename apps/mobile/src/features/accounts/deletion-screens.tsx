@@ -13,7 +13,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
-import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
+import { FormFailure, useSchemaForm } from '@/ui/form';
 import { PendingScreen } from '@/ui/pending-screen';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
@@ -21,7 +21,7 @@ import { toast } from '@/ui/toast';
 import { Passage } from '../safety/passage';
 import { DownloadRow } from './download-row';
 import { isHousehold, personName } from './household';
-import { OwnerField } from './password-fields';
+import { EmailField, OwnerField } from './fields';
 import { showUnreachable, useAccount, useClubs } from './queries';
 import { typedEmail } from './typed-email';
 
@@ -92,11 +92,11 @@ function DeletionForm({ email, hasPassword, onDeleted, children }: Props) {
   const { t } = useTranslation();
   const form = useSchemaForm(() => SignInForm, { email: email ?? typedEmail.get(), password: '' });
   const typed = useWatch({ control: form.control, name: 'email' });
-  const [leaderless, setLeaderless] = useState<string>();
+  const [clubWithoutAdmin, setClubWithoutAdmin] = useState<string>();
   const label = t('accounts.deletion.submit');
 
   function startOver() {
-    setLeaderless(undefined);
+    setClubWithoutAdmin(undefined);
     form.clearErrors();
   }
 
@@ -114,7 +114,7 @@ function DeletionForm({ email, hasPassword, onDeleted, children }: Props) {
       await onDeleted();
     } catch (error) {
       const refusal = refusalOf(error);
-      if (refusal?.code === 'successor_needed') setLeaderless(String(refusal.values?.club));
+      if (refusal?.code === 'successor_needed') setClubWithoutAdmin(String(refusal.values?.club));
       // The address is the account's own, so only the password can be wrong.
       if (email && refusal?.code === 'wrong_credentials')
         throw refusalError({ code: 'wrong_password' });
@@ -130,8 +130,8 @@ function DeletionForm({ email, hasPassword, onDeleted, children }: Props) {
       footer={
         <>
           <FormFailure form={form} />
-          {leaderless !== undefined && (
-            <SuccessorButton clubName={leaderless} onLeave={startOver} />
+          {clubWithoutAdmin !== undefined && (
+            <SuccessorButton clubName={clubWithoutAdmin} onLeave={startOver} />
           )}
           <Button variant="danger" label={label} busy={form.busy} onPress={submit} />
         </>
@@ -141,15 +141,7 @@ function DeletionForm({ email, hasPassword, onDeleted, children }: Props) {
         <Passage title={t('accounts.deletion.goes')}>{t('accounts.deletion.goesText')}</Passage>
         <Passage title={t('accounts.deletion.stays')}>{t('accounts.deletion.staysText')}</Passage>
       </RowGroup>
-      {!email && (
-        <FormText
-          form={form}
-          name="email"
-          kind="email"
-          label={t('accounts.email')}
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-      )}
+      {!email && <EmailField form={form} name="email" next="password" />}
       <OwnerField
         form={form}
         name="password"

@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { goBack } from '@/ui/back';
 import { Button } from '@/ui/button';
-import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
+import { FormFailure, useSchemaForm } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { EmailField } from './fields';
 import { useRequestReset, useResetOptions } from './queries';
 import { typedEmail } from './typed-email';
 
@@ -62,14 +63,7 @@ export function ForgotPasswordScreen() {
       }
     >
       <Text color="muted">{t('accounts.forgot.intro')}</Text>
-      <FormText
-        form={form}
-        name="email"
-        kind="email"
-        label={t('accounts.email')}
-        returnKeyType="send"
-        onSubmitEditing={submit}
-      />
+      <EmailField form={form} name="email" returnKeyType="send" onSubmitEditing={submit} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { checkNumber } from './registration';
 
 type Props = { club: Membership; federationNo: string };
 
-/** Passes another club's own check: at once, or with its claim code. */
+/** Joins another club that lists the member's number: at once, or with a claim code if it asks one. */
 export function JoinButton({ club: { clubId, clubName, standing, byMail }, federationNo }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();

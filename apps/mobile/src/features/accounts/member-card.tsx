@@ -13,7 +13,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useAdminPassword } from './admin-password';
 import { isHousehold, labelAmong, useSwitch } from './household';
-import { OwnAddressSheet } from './household-sheets';
+import { OwnAddressSheet } from './credential-sheets';
 import { useRemoveMember } from './queries';
 
 type Props = { member: AccountMember; members: AccountMember[] };

@@ -19,21 +19,21 @@ import { PageLinks } from '../safety/page-links';
 import { codeInput } from './code-fields';
 import { heldInvitation, proofIn } from './invitation';
 import { useConfirm, useDemoGuide } from './queries';
-import { WayOut } from './way-out';
+import { LeaveSetupButton } from './leave-setup-button';
 
-/** An unconfirmed member has no socket, so the app asks. */
-const ASK_EVERY = 5000;
+/** An unconfirmed member has no socket, so the app polls to see whether they have been confirmed. */
+const POLL_MS = 5000;
 
 /** All that a member sees until they have a profile and are confirmed. */
 export function NewcomerScreen() {
   const { sports, confirmed } = useMe();
   const invitation = useStore(heldInvitation);
   useEffect(() => {
-    // A link that is out of date leaves them waiting, with the ways on that the screen names.
+    // If the link is out of date, they stay on the waiting screen, which says what else to do.
     if (!confirmed && invitation) call('accounts.confirm', { invitation }).then(reloadMe, () => {});
   }, [confirmed, invitation]);
 
-  return sports.length > 0 ? <WaitingScreen /> : <SetupScreen wayOut={<WayOut />} />;
+  return sports.length > 0 ? <WaitingScreen /> : <SetupScreen action={<LeaveSetupButton />} />;
 }
 
 function WaitingScreen() {
@@ -49,7 +49,7 @@ function WaitingScreen() {
   useEffect(() => {
     const timer = setInterval(() => {
       if (inForeground.get()) reloadMe().catch(() => {});
-    }, ASK_EVERY);
+    }, POLL_MS);
     return () => clearInterval(timer);
   }, []);
 
@@ -58,7 +58,7 @@ function WaitingScreen() {
       title={t('accounts.waiting.title')}
       overline={club.name}
       back={false}
-      action={<WayOut />}
+      action={<LeaveSetupButton />}
       footer={
         <FormSubmit
           form={form}

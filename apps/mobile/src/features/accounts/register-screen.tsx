@@ -4,7 +4,7 @@ import { match } from 'ts-pattern';
 import { Button } from '@/ui/button';
 import { Card, RowGroup } from '@/ui/card';
 import { ChipChoice } from '@/ui/chip';
-import { FormFailure, FormText, FormValue } from '@/ui/form';
+import { FormFailure, FormValue } from '@/ui/form';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -12,7 +12,7 @@ import { Checkbox } from '@/ui/toggles';
 import { writeTo } from '../clubs/write-to';
 import { PageLinks } from '../safety/page-links';
 import { ClaimCodeField } from './code-fields';
-import { NewPasswordField, OwnerField } from './password-fields';
+import { EmailField, FederationNoField, NewPasswordField, OwnerField } from './fields';
 import { useRegistration } from './registration';
 import { typedEmail } from './typed-email';
 
@@ -22,7 +22,7 @@ export function RegisterScreen() {
   const { t } = useTranslation();
   const { number = '' } = useLocalSearchParams<{ number?: string }>();
   const registration = useRegistration(number);
-  const { form, clubs, clubId, chooseClub, takenEmail, submit } = registration;
+  const { form, canMail, clubs, clubId, chooseClub, takenEmail, submit } = registration;
   const password = {
     form,
     name: 'password',
@@ -52,14 +52,11 @@ export function RegisterScreen() {
       }
     >
       <Text color="muted">{t('accounts.register.intro')}</Text>
-      <FormText
+      <FederationNoField
         form={form}
         name="federationNo"
-        kind="digits"
-        autoComplete="off"
-        label={t('members.federationNo')}
         hint={t('accounts.register.numberHint')}
-        onSubmitEditing={() => form.setFocus('email')}
+        next="email"
       />
       {clubs && (
         <Card>
@@ -73,18 +70,11 @@ export function RegisterScreen() {
         </Card>
       )}
       <NextStep {...registration} />
-      <FormText
-        form={form}
-        name="email"
-        kind="email"
-        label={t('accounts.email')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField form={form} name="email" next="password" />
       {takenEmail ? (
         <OwnerField {...password} account={{ email: takenEmail }} />
       ) : (
-        <NewPasswordField {...password} />
+        <NewPasswordField {...password} optional={canMail} />
       )}
       <FormValue form={form} name="acceptsRules">
         {({ error, ...field }) => (

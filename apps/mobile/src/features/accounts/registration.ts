@@ -22,14 +22,17 @@ export type Clubs = Extract<Verdict, { status: 'several_clubs' }>['clubs'];
 /** What is known about the number as it was `typed`. Typing another starts afresh. */
 type Progress = { typed: string; clubs?: Clubs; clubId?: string; verdict?: Verdict };
 
-/** True if nothing more is needed. It has a claim code mailed, unless one is under way already. */
+/**
+ * Asks the server about a federation number, and resolves with true if it needs no further proof.
+ * Where it needs a claim code, this has one mailed, unless one was mailed already.
+ */
 export async function checkNumber(
   claim: Claim,
   language: Language,
-  note?: (answer: Verdict) => void,
+  onVerdict?: (answer: Verdict) => void,
 ) {
   const answer = await call('accounts.verifyMember', claim);
-  note?.(answer);
+  onVerdict?.(answer);
   if (answer.status === 'not_found') throw refusalError({ code: 'number_not_found' });
   if (answer.status === 'registered') throw refusalError({ code: 'number_registered' });
   if (answer.status === 'needs_code' && answer.byMail && !answer.mailed)
@@ -37,13 +40,14 @@ export async function checkNumber(
   return answer.status === 'open';
 }
 
-const formWithMail = () => RegisterForm.merge({ password: OptionalPassword });
+const formWithOptionalPassword = () => RegisterForm.merge({ password: OptionalPassword });
 
 /** One form that grows: the server may ask for a club, and then for a claim code. */
 export function useRegistration(firstNumber: string) {
   const language = useLanguage();
   const mailCode = useMailClaimCode();
-  const form = useSchemaForm(useCanMail() ? formWithMail : () => RegisterForm, {
+  const canMail = useCanMail();
+  const form = useSchemaForm(canMail ? formWithOptionalPassword : () => RegisterForm, {
     federationNo: firstNumber,
     email: '',
     password: '',
@@ -91,6 +95,7 @@ export function useRegistration(firstNumber: string) {
 
   return {
     form,
+    canMail,
     /** The typed address has an account, to which its owner can add the number. */
     takenEmail: takenEmail === email ? email : undefined,
     verdict,

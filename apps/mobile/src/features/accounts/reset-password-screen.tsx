@@ -1,5 +1,4 @@
 import { NewPasswordForm } from '@clubmatch/contract/accounts';
-import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
 import { router, useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
@@ -7,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { call } from '@/client/api';
 import { isRefusal } from '@/client/failure';
 import { Button } from '@/ui/button';
-import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
+import { FormFailure, useSchemaForm } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { NewPasswordField } from './fields';
 import { showUnreachable, signInAsMyself } from './queries';
 import { typedEmail } from './typed-email';
 
@@ -58,15 +58,7 @@ export function ResetPasswordScreen() {
       }
     >
       <Text color="muted">{t('accounts.reset.intro')}</Text>
-      <FormText
-        form={form}
-        name="password"
-        kind="newPassword"
-        label={t('accounts.reset.title')}
-        hint={t('accounts.passwordHint', { limit: PASSWORD_LENGTH.min })}
-        returnKeyType="go"
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField form={form} name="password" returnKeyType="go" onSubmitEditing={submit} />
     </Screen>
   );
 }

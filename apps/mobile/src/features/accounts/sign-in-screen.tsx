@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { FormFailure, FormText, useSchemaForm } from '@/ui/form';
 import { Screen } from '@/ui/screen';
+import { EmailField } from './fields';
 import { showUnreachable, signInAsMyself, useCanMail } from './queries';
 import { typedEmail } from './typed-email';
 
@@ -30,14 +31,7 @@ export function SignInScreen() {
         </>
       }
     >
-      <FormText
-        form={form}
-        name="email"
-        kind="email"
-        label={t('accounts.email')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField form={form} name="email" next="password" />
       <FormText
         form={form}
         name="password"

@@ -5,7 +5,6 @@ import { refuse, renderScreen, tom } from '@/testing/render-screen';
 import { ChatScreen } from './chat-screen';
 import { ChatsScreen } from './chats-screen';
 import { createMemoryChat } from './memory-transport';
-import { TransportContext } from './queries';
 
 const id = '00000000-0000-4000-8000-0000000000aa';
 const person = (name) => ({ id: name, name, photoId: null });

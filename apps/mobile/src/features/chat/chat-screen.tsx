@@ -9,8 +9,9 @@ import { Text } from '@/ui/text';
 import { SafetyButton, SafetyMenu } from '../safety/safety-menu';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
-import { useConversation, useThread } from './queries';
+import { useConversation } from './queries';
 import { SubjectCard } from './subject-card';
+import { useThread } from './use-thread';
 import { useConversationWords } from './wording';
 
 export function ChatScreen() {

@@ -13,7 +13,7 @@ import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useIsCramped } from '@/ui/theme';
 import { openChat } from './chat-button';
-import { Huddle } from './huddle';
+import { FaceCluster } from './face-cluster';
 import { useConversation, useConversations, useThreadsWithUnsent } from './queries';
 import { useConversationWords } from './wording';
 
@@ -66,7 +66,7 @@ function ConversationCard({ conversation }: { conversation: Conversation }) {
   return (
     <Card onPress={() => openChat(id)}>
       <Row gap="md">
-        {!cramped && <Huddle people={others} />}
+        {!cramped && <FaceCluster people={others} />}
         <Column gap="none" grow>
           <Row>
             <Text variant="heading" numberOfLines={1} grow>

@@ -1,4 +1,4 @@
-/** Half a sentence outlasts a look at another screen, and the phone closing the app. */
+/** Unfinished messages, by member and thread. They are saved, so they outlast closing the app. */
 import { beforeSignOut } from '@/client/sign-in';
 import { createStore, useStore } from '@/client/store';
 import { storage } from '@/platform/storage';

@@ -50,7 +50,7 @@ export function MessageList(props: Props) {
     [messages, unsent, memberId],
   );
 
-  // Writing something brings a member back from further up.
+  // Sending a message scrolls to the end, also when the member had scrolled up.
   const list = useRef<LegendListRef>(null);
   const newest = unsent.at(-1)?.id;
   useEffect(() => {

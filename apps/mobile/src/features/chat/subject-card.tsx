@@ -6,7 +6,7 @@ import { pageOpener } from '@/ui/faces';
 import { ListRow } from '@/ui/list-row';
 import { useSport } from '@/ui/sport-picker';
 import { MatchCourtStatus } from '../courts/court-badge';
-import { Huddle } from './huddle';
+import { FaceCluster } from './face-cluster';
 import { useMatchOf } from './queries';
 import { useConversationWords } from './wording';
 
@@ -27,7 +27,7 @@ export function SubjectCard({ conversation }: { conversation: Conversation }) {
     <Card onPress={open}>
       <ListRow
         prominent
-        leading={<Huddle people={others} />}
+        leading={<FaceCluster people={others} />}
         title={words.names(conversation)}
         subtitle={about.sport ? t(`sport.${about.sport}`) : undefined}
         trailing={match && <MatchCourtStatus match={match} />}

@@ -31,8 +31,8 @@ export function withNews(
   return { ...state, messages, reads: furthest };
 }
 
-/** The last number of the unbroken run of messages that goes on from `seq`. */
-export function endOfRun(messages: readonly Message[], seq: number) {
+/** The highest message number that can be reached from `seq` without a gap. */
+export function lastWithoutGap(messages: readonly Message[], seq: number) {
   return messages.reduce((end, message) => (message.seq === end + 1 ? message.seq : end), seq);
 }
 

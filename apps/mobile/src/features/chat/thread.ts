@@ -2,7 +2,7 @@ import type { Message, MessagePage } from '@clubmatch/contract/chat';
 import { backoff } from '../../client/backoff';
 import { isFinal } from '../../client/failure';
 import { createStore } from '../../client/store';
-import { endOfRun, unknownThread, withNews, type ThreadState } from './thread-state';
+import { lastWithoutGap, unknownThread, withNews, type ThreadState } from './thread-state';
 import type { ChatTransport, RoomEvent } from './transport';
 
 const TYPING_EVERY = 3000;
@@ -32,26 +32,26 @@ export function createThread({ transport, threadId, memberId, saved }: Options) 
   let isOpen = false;
   let isWatched = false;
   let failures = 0;
-  let reported = 0;
+  let markedReadUpTo = 0;
   let typedAt = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   const typists = new Map<string, ReturnType<typeof setTimeout>>();
 
   function learn(news: Partial<MessagePage>) {
     state.set(withNews(state.get(), news));
-    if (cursor !== undefined) cursor = endOfRun(messages(), cursor);
+    if (cursor !== undefined) cursor = lastWithoutGap(messages(), cursor);
     sendReadMark();
   }
 
   function sendReadMark() {
     const upTo = cursor ?? saved?.lastSeq ?? 0;
-    const known = Math.max(reported, state.get().reads[memberId] ?? 0);
+    const known = Math.max(markedReadUpTo, state.get().reads[memberId] ?? 0);
     const isUnread = ({ seq, senderId }: Message) =>
       seq > known && seq <= upTo && senderId !== memberId;
     if (!isWatched || !messages().some(isUnread)) return;
-    reported = upTo;
+    markedReadUpTo = upTo;
     transport.markRead(threadId, upTo).catch((error: unknown) => {
-      reported = 0;
+      markedReadUpTo = 0;
       tryAgainLater(error);
     });
   }
@@ -65,7 +65,7 @@ export function createThread({ transport, threadId, memberId, saved }: Options) 
   async function fetchNext() {
     const page = await transport.page(threadId, cursor === undefined ? {} : { after: cursor });
     if (cursor === undefined) {
-      // What was saved gives way, since a message may have been erased since.
+      // The saved messages are dropped, because one of them may have been erased meanwhile.
       change({ messages: messages().filter(({ seq }) => seq > page.lastSeq) });
       cursor = page.lastSeq;
     }

@@ -3,32 +3,36 @@ import { courtLabel } from '@clubmatch/domain/court-labels';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
+import { toggled } from '@/ui/toggles';
 
 type Props = {
   label: string;
-  hint?: string;
-  error?: string;
-  courts: Court[];
+  courts: Pick<Court, 'id' | 'name' | 'sport'>[];
   value: string[];
   onChange: (courtIds: string[]) => void;
 };
 
 /** Any number of the club's courts. */
-export function CourtChoice({ courts, value, onChange, ...field }: Props) {
-  const toggle = (id: string) =>
-    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
+export function CourtChoice({ hint, error, ...chips }: Props & { hint?: string; error?: string }) {
   return (
-    <Field {...field}>
-      <Row role="group" aria-label={field.label} wrap gap="xs">
-        {courts.map(({ id, ...court }) => (
-          <Chip
-            key={id}
-            label={courtLabel(court, courts)}
-            selected={value.includes(id)}
-            onPress={() => toggle(id)}
-          />
-        ))}
-      </Row>
+    <Field label={chips.label} hint={hint} error={error}>
+      <CourtChips {...chips} />
     </Field>
+  );
+}
+
+/** The same, with a label for screen readers only. */
+export function CourtChips({ label, courts, value, onChange }: Props) {
+  return (
+    <Row role="group" aria-label={label} wrap gap="xs">
+      {courts.map(({ id, ...court }) => (
+        <Chip
+          key={id}
+          label={courtLabel(court, courts)}
+          selected={value.includes(id)}
+          onPress={() => onChange(toggled(value, id))}
+        />
+      ))}
+    </Row>
   );
 }

@@ -20,6 +20,7 @@ import { ListRow } from '@/ui/list-row';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { toggled } from '@/ui/toggles';
 import { useDraw, useRestartClock, useSwap } from './queries';
 import { isThere } from './stages';
 import { useNames } from './words';
@@ -99,9 +100,7 @@ function SwapSheet({ evening, round, onClose }: Props & { onClose: () => void })
 
   function toggle(id: string) {
     entry.renew();
-    setChosen(
-      chosen.includes(id) ? chosen.filter((each) => each !== id) : [...chosen, id].slice(-2),
-    );
+    setChosen(toggled(chosen, id).slice(-2));
   }
   const which = { id: evening.id, roundId: round.id, entryId: entry.id };
   return (

@@ -1,5 +1,4 @@
 import type { BookingImport } from '@clubmatch/contract/imports';
-import { courtLabel } from '@clubmatch/domain/court-labels';
 import { addDays } from '@clubmatch/domain/dates';
 import { BOOKING_FIELDS, FILE_LIMITS } from '@clubmatch/domain/imports';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +8,15 @@ import { goBack } from '@/ui/back';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
 import { DateField } from '@/ui/date-fields';
 import { Row } from '@/ui/layout';
 import { OfflineNote } from '@/ui/offline-banner';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { CourtChips } from '../courts/court-choice';
 import { BookingList } from './booking-list';
-import { CourtMapping, toggled } from './court-mapping';
+import { CourtMapping } from './court-mapping';
 import { FileReading } from './file-reading';
 import { ImportFrame } from './import-frame';
 import { ProblemList } from './problem-list';
@@ -33,19 +32,19 @@ export function BookingImportScreen() {
   const upload = useUpload<Choices, BookingImport>(previewBookings);
   const action = useImportBookings();
   const { input } = upload;
-  const report = upload.query.data;
+  const preview = upload.query.data;
 
   function done({ bookings }: BookingImport) {
     toast(t('imports.bookings.done', { count: bookings.count }));
     goBack();
   }
-  const footer = input && report && !report.refusal && (
+  const footer = input && preview && !preview.refusal && (
     <>
       <OfflineNote action={action} />
       <Button
-        label={t('imports.bookings.save', { count: report.bookings.count })}
+        label={t('imports.bookings.save', { count: preview.bookings.count })}
         busy={action.busy || upload.isBehind}
-        disabled={action.blocked || report.coverage.courtIds.length === 0}
+        disabled={action.blocked || preview.coverage.courtIds.length === 0}
         onPress={() => action.attempt(input, done)}
       />
     </>
@@ -60,9 +59,9 @@ export function BookingImportScreen() {
     >
       {(shown) => (
         <>
-          {!shown.refusal && <Outcome report={shown} />}
+          {!shown.refusal && <Outcome preview={shown} />}
           <FileReading
-            report={shown}
+            preview={shown}
             fields={BOOKING_FIELDS}
             choices={input ?? {}}
             onChoose={upload.choose}
@@ -80,13 +79,13 @@ export function BookingImportScreen() {
           )}
           {!shown.refusal && (
             <Coverage
-              report={shown}
+              preview={shown}
               chosen={input?.coverage}
               onChange={(change) => upload.choose({ coverage: { ...input?.coverage, ...change } })}
             />
           )}
           <ProblemList problems={shown.problems} />
-          <BookingList title={t('imports.bookings.added')} report={shown} list="added" />
+          <BookingList title={t('imports.bookings.added')} changes={shown} list="added" />
         </>
       )}
     </ImportFrame>
@@ -94,10 +93,10 @@ export function BookingImportScreen() {
 }
 
 /** What the import would do, before any detail of how the file was read. */
-function Outcome({ report }: { report: BookingImport }) {
+function Outcome({ preview }: { preview: BookingImport }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { added, removed, bookings, outside, problems, coverage } = report;
+  const { added, removed, bookings, outside, problems, coverage } = preview;
   const besides: [number, string][] = [
     [outside, t('imports.bookings.outside')],
     [problems.rowsLeftOut, t('imports.leftOut')],
@@ -114,38 +113,34 @@ function Outcome({ report }: { report: BookingImport }) {
         ]}
       />
       {coverage.courtIds.length > 0 && <Text>{t('imports.bookings.dates', dates)}</Text>}
-      <BookingList title={t('imports.bookings.toRemove')} report={report} list="removed" />
+      <BookingList title={t('imports.bookings.toRemove')} changes={preview} list="removed" />
     </>
   );
 }
 
 type CoverageProps = {
-  report: BookingImport;
+  preview: BookingImport;
   chosen: Choices['coverage'];
   onChange: (change: Choices['coverage']) => void;
 };
 
-function Coverage({ report, chosen, onChange }: CoverageProps) {
+function Coverage({ preview, chosen, onChange }: CoverageProps) {
   const { t } = useTranslation();
   const today = useFormat().today();
   // What was just chosen shows at once, before the preview has caught up.
-  const { courtIds, from, to } = { ...report.coverage, ...chosen };
+  const { courtIds, from, to } = { ...preview.coverage, ...chosen };
   const lastDay = addDays(today, FILE_LIMITS.daysAhead);
   const setDate = (end: 'from' | 'to') => (date: string) => date && onChange({ [end]: date });
   return (
     <Section title={t('imports.coverage.title')}>
       <Card gap="md">
         <Text color="muted">{t('imports.coverage.explain')}</Text>
-        <Row wrap gap="xs" role="group" aria-label={t('imports.coverage.courts')}>
-          {report.courts.map(({ id, ...court }) => (
-            <Chip
-              key={id}
-              label={courtLabel(court, report.courts)}
-              selected={courtIds.includes(id)}
-              onPress={() => onChange({ courtIds: toggled(courtIds, id) })}
-            />
-          ))}
-        </Row>
+        <CourtChips
+          label={t('imports.coverage.courts')}
+          courts={preview.courts}
+          value={courtIds}
+          onChange={(chosen) => onChange({ courtIds: chosen })}
+        />
         <Row align="flex-start">
           <DateField
             grow
@@ -165,8 +160,8 @@ function Coverage({ report, chosen, onChange }: CoverageProps) {
           />
         </Row>
         {courtIds.length === 0 && <Banner message={t('refusals.import_covers_nothing')} />}
-        {report.unknownDays > 0 && (
-          <Banner message={t('imports.coverage.unknown', { count: report.unknownDays })} />
+        {preview.unknownDays > 0 && (
+          <Banner message={t('imports.coverage.unknown', { count: preview.unknownDays })} />
         )}
       </Card>
     </Section>

@@ -4,15 +4,17 @@ import { useFormat } from '@/i18n/format';
 import { ListRow } from '@/ui/list-row';
 import { ShortList } from './short-list';
 
-type ListProps = { title: string; report: BookingChanges; list: 'added' | 'removed' };
+type ListProps = { title: string; changes: BookingChanges; list: 'added' | 'removed' };
 
-export function BookingList({ title, report, list }: ListProps) {
+export function BookingList({ title, changes, list }: ListProps) {
   const format = useFormat();
-  const names = new Map(report.courts.map((court) => [court.id, courtLabel(court, report.courts)]));
+  const names = new Map(
+    changes.courts.map((court) => [court.id, courtLabel(court, changes.courts)]),
+  );
   return (
     <ShortList
       title={title}
-      list={report[list]}
+      list={changes[list]}
       row={({ courtId, start, end }, key) => (
         <ListRow
           key={key}

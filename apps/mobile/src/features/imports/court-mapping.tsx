@@ -12,7 +12,7 @@ import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { Checkbox } from '@/ui/toggles';
+import { Checkbox, toggled } from '@/ui/toggles';
 import { ShortList } from './short-list';
 
 type Props = {
@@ -20,9 +20,6 @@ type Props = {
   courts: BookingFeed['courts'];
   onMap: (entry: Mapping[number]) => unknown;
 };
-
-export const toggled = (ids: string[], id: string) =>
-  ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
 
 /** The names that a file or feed uses for courts, each with the club's courts that it stands for. */
 export function CourtMapping({ names, courts, onMap }: Props) {
@@ -63,7 +60,7 @@ export function CourtMapping({ names, courts, onMap }: Props) {
         )}
       />
       {editing && (
-        <CourtChoice
+        <MappingSheet
           entry={editing}
           courts={courts}
           onClose={() => setEditing(undefined)}
@@ -77,13 +74,13 @@ export function CourtMapping({ names, courts, onMap }: Props) {
   );
 }
 
-type ChoiceProps = Pick<Props, 'courts'> & {
+type SheetProps = Pick<Props, 'courts'> & {
   entry: CourtName;
   onSave: (courtIds: string[]) => void;
   onClose: () => void;
 };
 
-function CourtChoice({ entry, courts, onSave, onClose }: ChoiceProps) {
+function MappingSheet({ entry, courts, onSave, onClose }: SheetProps) {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(entry.courtIds ?? []);
   const footer = (

@@ -18,7 +18,7 @@ import { Text } from '@/ui/text';
 import { useProblemWords } from './problem-words';
 
 type Props<Field extends string> = {
-  report: FileFindings;
+  preview: FileFindings;
   fields: readonly Field[];
   choices: FileChoices<Field>;
   onChoose: (choices: FileChoices<Field>) => void;
@@ -28,8 +28,8 @@ const NO_COLUMN = -1;
 
 /** How the file was read: what stops it, the reader's questions, and the columns it recognised. */
 export function FileReading<Field extends MemberField | BookingField>(props: Props<Field>) {
-  const { report, choices, onChoose } = props;
-  const { refusal, layout } = report;
+  const { preview, choices, onChoose } = props;
+  const { refusal, layout } = preview;
   const { t } = useTranslation();
   const words = useProblemWords();
   const line = refusal?.line ? `${t('imports.line', { line: refusal.line })}: ` : '';
@@ -61,7 +61,7 @@ export function FileReading<Field extends MemberField | BookingField>(props: Pro
 }
 
 function Columns<Field extends MemberField | BookingField>({
-  report: { refusal },
+  preview: { refusal },
   layout,
   fields,
   choices,

@@ -11,16 +11,16 @@ import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { LatestImport } from './latest-import';
 
-type Props<Report> = {
+type Props<Preview> = {
   kind: 'members' | 'bookings';
   back: Href;
-  upload: { fileName?: string; pick: () => unknown; query: Query<Report> };
+  upload: { fileName?: string; pick: () => unknown; query: Query<Preview> };
   footer: ReactNode;
-  children: (report: Report) => ReactNode;
+  children: (preview: Preview) => ReactNode;
 };
 
 /** What both imports share: choose a file, then see what it would do. */
-export function ImportFrame<Report>({ kind, back, upload, footer, children }: Props<Report>) {
+export function ImportFrame<Preview>({ kind, back, upload, footer, children }: Props<Preview>) {
   const { t } = useTranslation();
   return (
     <Screen title={t(`imports.${kind}.title`)} back={back} footer={footer}>

@@ -33,8 +33,8 @@ export function MemberImportScreen() {
   // The choice is about the people in one preview, so any new preview takes it back.
   const [deactivateIn, setDeactivateIn] = useState<MemberImport>();
   const [losses, setLosses] = useState<Losses>();
-  const report = upload.query.data;
-  const deactivateAbsent = report !== undefined && deactivateIn === report;
+  const preview = upload.query.data;
+  const deactivateAbsent = preview !== undefined && deactivateIn === preview;
   const input = upload.input && { ...upload.input, deactivateAbsent };
 
   const save = () =>
@@ -54,10 +54,10 @@ export function MemberImportScreen() {
       else void save();
     });
 
-  const changes = report
-    ? report.added.count + report.changed.count > 0 || deactivateAbsent
+  const changes = preview
+    ? preview.added.count + preview.changed.count > 0 || deactivateAbsent
     : false;
-  const footer = report && !report.refusal && (
+  const footer = preview && !preview.refusal && (
     <>
       <OfflineNote action={action} />
       <Button
@@ -87,7 +87,7 @@ export function MemberImportScreen() {
             <Banner message={t('imports.members.noAges')} />
           )}
           <FileReading
-            report={shown}
+            preview={shown}
             fields={MEMBER_FIELDS}
             choices={upload.input ?? {}}
             onChoose={upload.choose}

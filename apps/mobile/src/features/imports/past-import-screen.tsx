@@ -85,7 +85,7 @@ export function PastImportScreen() {
                   <BookingList
                     key={list}
                     title={t(`imports.past.${list}`)}
-                    report={past.bookings}
+                    changes={past.bookings}
                     list={list}
                   />
                 ),

@@ -15,12 +15,12 @@ interface Draft<Input> {
 type Content = { content: string };
 
 /** A chosen file, the admin's choices about it, and the server's preview of the two together. */
-export function useUpload<Input extends Content, Report extends FileFindings>(
-  preview: (input: Input | Content) => Promise<Report>,
+export function useUpload<Input extends Content, Preview extends FileFindings>(
+  loadPreview: (input: Input | Content) => Promise<Preview>,
 ) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Draft<Partial<Input> & Content>>();
-  const [answer, setAnswer] = useState<{ to?: object; report?: Report; error?: unknown }>({});
+  const [answer, setAnswer] = useState<{ to?: object; preview?: Preview; error?: unknown }>({});
   // One preview at a time, so that quick choices do not each send the file.
   const underWay = useRef(Promise.resolve());
 
@@ -32,8 +32,8 @@ export function useUpload<Input extends Content, Report extends FileFindings>(
     let wanted = true;
     underWay.current = underWay.current.then(async () => {
       if (!wanted) return;
-      const outcome = await preview(draft.input).then(
-        (report) => ({ report }),
+      const outcome = await loadPreview(draft.input).then(
+        (preview) => ({ preview }),
         (error: unknown) => ({ error }),
       );
       if (wanted) setAnswer({ to: draft, ...outcome });
@@ -41,7 +41,7 @@ export function useUpload<Input extends Content, Report extends FileFindings>(
     return () => {
       wanted = false;
     };
-  }, [draft, focused, preview]);
+  }, [draft, focused, loadPreview]);
 
   async function pick() {
     try {
@@ -69,6 +69,6 @@ export function useUpload<Input extends Content, Report extends FileFindings>(
     choose,
     /** The preview on screen is of earlier choices, so it cannot be imported yet. */
     isBehind: answer.to !== draft,
-    query: { data: answer.report, error: answer.error, refresh: async () => choose({}) },
+    query: { data: answer.preview, error: answer.error, refresh: async () => choose({}) },
   };
 }

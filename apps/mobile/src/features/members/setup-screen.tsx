@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/client/session';
 import { ProfileFormScreen } from './profile-form';
 
-export function SetupScreen({ wayOut }: { wayOut?: ReactNode }) {
+export function SetupScreen({ action }: { action?: ReactNode }) {
   const { t } = useTranslation();
   const { club } = useMe();
   return (
@@ -11,7 +11,7 @@ export function SetupScreen({ wayOut }: { wayOut?: ReactNode }) {
       title={t('members.setup.title')}
       overline={t('members.setup.welcome', { club: club.name })}
       back={false}
-      action={wayOut}
+      action={action}
       submitLabel={t('members.setup.next')}
     />
   );

@@ -8,8 +8,8 @@ import { useSignOut } from '@/ui/sign-out';
 import { labelAmong, useSwitch } from './household';
 import { useClubs } from './queries';
 
-/** Out of a new membership's set-up: back to another member of the account, or else signed out. */
-export function WayOut() {
+/** Goes back to another member of the account or, if there is none, signs out. */
+export function LeaveSetupButton() {
   const { t } = useTranslation();
   const me = useMe();
   const signOut = useSignOut();

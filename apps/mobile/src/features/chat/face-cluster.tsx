@@ -10,7 +10,7 @@ const places = [
 ];
 
 /** Up to four people in the room of one avatar. */
-export function Huddle({ people }: { people: Person[] }) {
+export function FaceCluster({ people }: { people: Person[] }) {
   const size = [44, 44, 28][people.length] ?? 23;
   return (
     <View style={styles.frame}>

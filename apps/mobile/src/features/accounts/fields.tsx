@@ -1,30 +1,52 @@
-/** Where a server can mail, no form needs a password. */
+/** The fields that the forms about an account share. */
 import { PASSWORD_LENGTH } from '@clubmatch/domain/joining';
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
-import { FormText } from '@/ui/form';
+import { FormText, type FormTextProps } from '@/ui/form';
 import { Text } from '@/ui/text';
 import { codeInput } from './code-fields';
 import { useCanMail, useRequestSignInMail } from './queries';
 
-type FieldProps<In extends FieldValues, Out> = ComponentProps<typeof FormText<In, Out>>;
+type Labelled<In extends FieldValues, Out> = Omit<FormTextProps<In, Out>, 'label'> & {
+  label?: string;
+};
 
-/** The password that somebody chooses, or leaves empty. */
-export function NewPasswordField<In extends FieldValues, Out>(props: FieldProps<In, Out>) {
+export function EmailField<In extends FieldValues, Out>(props: Labelled<In, Out>) {
   const { t } = useTranslation();
-  const hint = useCanMail() ? 'accounts.optionalPasswordHint' : 'accounts.passwordHint';
-  return <FormText kind="newPassword" hint={t(hint, { limit: PASSWORD_LENGTH.min })} {...props} />;
+  return <FormText kind="email" label={t('accounts.email')} {...props} />;
 }
 
-type OwnerProps<In extends FieldValues, Out> = FieldProps<In, Out> & {
+export function FederationNoField<In extends FieldValues, Out>(props: Labelled<In, Out>) {
+  const { t } = useTranslation();
+  return <FormText kind="digits" autoComplete="off" label={t('members.federationNo')} {...props} />;
+}
+
+/** A password that somebody chooses. It is `optional` where they can sign in by mail instead. */
+export function NewPasswordField<In extends FieldValues, Out>({
+  optional,
+  ...props
+}: Labelled<In, Out> & { optional?: boolean }) {
+  const { t } = useTranslation();
+  const hint = optional ? 'accounts.optionalPasswordHint' : 'accounts.passwordHint';
+  return (
+    <FormText
+      kind="newPassword"
+      label={t('accounts.reset.title')}
+      hint={t(hint, { limit: PASSWORD_LENGTH.min })}
+      {...props}
+    />
+  );
+}
+
+type OwnerProps<In extends FieldValues, Out> = FormTextProps<In, Out> & {
   /** The account's address. `hasPassword` is unknown while nobody is signed in. */
   account: { email: string; hasPassword?: boolean };
 };
 
-/** Shows that an account is one's own: with its password, or with a code that is mailed to it. */
+/** Proves that an account is one's own: with its password, or with a code that is mailed to it. */
 export function OwnerField<In extends FieldValues, Out>({
   account,
   ...field
