@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { call } from '@/client/api';
 import type { Output } from '@/client/routes';
 import { Avatar } from '@/ui/avatar';
-import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
-import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { withEdits } from '@/ui/form-edits';
+import { FormSubmit } from '@/ui/form-sheet';
 import { useLeaveGuard } from '@/ui/leave-guard';
 import { ListRow } from '@/ui/list-row';
-import { OfflineNote } from '@/ui/offline-banner';
 import { PendingScreen } from '@/ui/pending-screen';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -57,13 +56,7 @@ function SettingsForm({ settings }: { settings: Settings }) {
     <Screen
       title={t('clubs.settings.title')}
       back="/admin"
-      footer={
-        <>
-          <FormFailure form={form} />
-          <OfflineNote action={save} />
-          <Button label={t('app.save')} busy={form.busy} disabled={save.blocked} onPress={submit} />
-        </>
-      }
+      footer={<FormSubmit form={form} action={save} onSubmit={submit} />}
     >
       <FormText form={form} name="name" label={t('clubs.name')} />
       <FormText form={form} name="city" label={t('clubs.city')} />

@@ -5,6 +5,7 @@ import { refuse, renderScreen, tom } from '@/testing/render-screen';
 import { ChatScreen } from './chat-screen';
 import { ChatsScreen } from './chats-screen';
 import { createMemoryChat } from './memory-transport';
+import { TransportContext } from './use-thread';
 
 const id = '00000000-0000-4000-8000-0000000000aa';
 const person = (name) => ({ id: name, name, photoId: null });

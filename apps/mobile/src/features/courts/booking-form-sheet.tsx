@@ -1,19 +1,15 @@
 import { BookingForm, type Court, type DayBooking } from '@clubmatch/contract/courts';
 import { MAX_BOOKING_NOTE, MAX_WEEKLY_REPEATS } from '@clubmatch/domain/court-limits';
 import { addDays, isDate } from '@clubmatch/domain/dates';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { newId } from '@/client/new-id';
+import { useClientId } from '@/client/client-id';
 import { useFormat } from '@/i18n/format';
-import { Button } from '@/ui/button';
 import { DateField, TimeField } from '@/ui/date-fields';
 import { FieldRow } from '@/ui/field';
-import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
-import { leaveForm } from '@/ui/leave-guard';
-import { OfflineNote } from '@/ui/offline-banner';
+import { FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { Select } from '@/ui/select';
-import { Sheet } from '@/ui/sheet';
 import { CourtChoice } from './court-choice';
 import { useBook, useEditBooking } from './queries';
 
@@ -31,7 +27,7 @@ type Props = {
 export function BookingFormSheet({ date, edited, courts, onBooked, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [id] = useState(newId);
+  const clientId = useClientId();
   const book = useBook();
   const edit = useEditBooking();
   const { booking, laterWeeksToo } = edited ?? {};
@@ -43,7 +39,6 @@ export function BookingFormSheet({ date, edited, courts, onBooked, onClose }: Pr
     weeks: booking && laterWeeksToo ? booking.weeks : 1,
     note: booking?.note ?? '',
   });
-  const { isDirty } = form.formState;
 
   const typedDate = useWatch({ control: form.control, name: 'date' });
   const lastDate = (week: number) =>
@@ -61,22 +56,19 @@ export function BookingFormSheet({ date, edited, courts, onBooked, onClose }: Pr
       // A clock has no 24:00, so that is how the end of the day is entered.
       const typed = { ...values, to: to === '00:00' ? '24:00' : to };
       if (booking) await edit.run({ ...typed, id: booking.id, laterWeeksToo });
-      else await book.run({ ...typed, id });
+      else await clientId.send((id) => book.run({ ...typed, id }));
       onBooked(values.date);
     },
     { booking_ends_before_start: 'to' },
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t(booking ? 'courts.bookings.edit' : 'courts.bookings.add')}
-      onClose={() => leaveForm(isDirty, onClose)}
-      footer={
-        <>
-          <OfflineNote action={book} />
-          <Button label={t('app.save')} busy={form.busy} disabled={book.blocked} onPress={submit} />
-        </>
-      }
+      form={form}
+      action={book}
+      onSubmit={submit}
+      onClose={onClose}
     >
       <FormValue form={form} name="courtIds">
         {(field) => <CourtChoice {...field} courts={courts} label={t('courts.bookings.courts')} />}
@@ -102,7 +94,6 @@ export function BookingFormSheet({ date, edited, courts, onBooked, onClose }: Pr
         label={t('courts.bookings.note')}
         maxLength={MAX_BOOKING_NOTE}
       />
-      <FormFailure form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

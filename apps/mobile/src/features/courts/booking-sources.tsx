@@ -12,7 +12,7 @@ import { RowGroup } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { toast } from '@/ui/toast';
 import { BookingPlaceSheet } from './booking-place-sheet';
-import { useVouch } from './queries';
+import { useMarkUpToDate } from './queries';
 
 const isFresh = ({ courts }: CourtDay) => courts.every(({ fresh }) => fresh);
 
@@ -31,7 +31,7 @@ export function Freshness({ day }: { day: CourtDay }) {
 /** Where the club's bookings come from, and the ways to bring them up to date. */
 export function BookingSources({ day }: { day: CourtDay }) {
   const { t } = useTranslation();
-  const vouch = useVouch();
+  const markUpToDate = useMarkUpToDate();
   const [asking, setAsking] = useState(false);
   const elsewhere = day.bookedAt !== 'here';
   const close = () => setAsking(false);
@@ -56,8 +56,10 @@ export function BookingSources({ day }: { day: CourtDay }) {
             title={t('courts.bookings.vouch')}
             subtitle={t('courts.bookings.vouchHint')}
             trailing={null}
-            disabled={vouch.blocked || vouch.busy}
-            onPress={() => vouch.attempt(undefined, () => toast(t('courts.bookings.vouched')))}
+            disabled={markUpToDate.blocked || markUpToDate.busy}
+            onPress={() =>
+              markUpToDate.attempt(undefined, () => toast(t('courts.bookings.vouched')))
+            }
           />
         )}
         <ListRow

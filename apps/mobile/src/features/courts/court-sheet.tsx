@@ -9,10 +9,10 @@ import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { TimeField } from '@/ui/date-fields';
 import { FieldRow } from '@/ui/field';
-import { FormFailure, FormText, FormValue, useSchemaForm } from '@/ui/form';
+import { FormText, FormValue, useSchemaForm } from '@/ui/form';
 import { withEdits } from '@/ui/form-edits';
+import { FormSubmit } from '@/ui/form-sheet';
 import { leaveForm } from '@/ui/leave-guard';
-import { OfflineNote } from '@/ui/offline-banner';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { toast } from '@/ui/toast';
@@ -81,13 +81,7 @@ export function CourtSheet({ court, courts, onClose }: Props) {
       onClose={() => leaveForm(isDirty, onClose)}
       footer={
         <>
-          <OfflineNote action={save} />
-          <Button
-            label={t('app.save')}
-            busy={form.busy}
-            disabled={disabled}
-            onPress={saveThen(onClose)}
-          />
+          <FormSubmit form={form} action={save} onSubmit={saveThen(onClose)} />
           {court ? (
             <Button
               variant="danger"
@@ -135,7 +129,6 @@ export function CourtSheet({ court, courts, onClose }: Props) {
           )}
         </FormValue>
       )}
-      <FormFailure form={form} />
     </Sheet>
   );
 }

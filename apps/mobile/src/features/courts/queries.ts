@@ -10,4 +10,4 @@ export const useBook = () => useAction('courts.book');
 export const useEditBooking = () => useAction('courts.editBooking');
 export const useSetBookingPlace = () => useAction('courts.setBookingPlace');
 export const useUnbook = () => useAction('courts.unbook');
-export const useVouch = () => useAction('courts.vouch');
+export const useMarkUpToDate = () => useAction('courts.vouch');

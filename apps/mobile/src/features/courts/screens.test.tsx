@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { refuse, renderScreen } from '@/testing/render-screen';
+import { tap } from '@/testing/tap';
 import { BookingsScreen } from './bookings-screen';
 import { CourtsScreen } from './courts-screen';
 
@@ -12,25 +13,20 @@ const padel = {
   linkedIds: [],
 };
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 test('a new court continues the row, and a name that is taken is shown at its field', async () => {
   const save = jest.fn().mockImplementationOnce(() => refuse('court_name_taken'));
   await renderScreen(<CourtsScreen />, {
     api: { 'courts.list': () => ({ items: [padel] }), 'courts.save': save },
   });
   await screen.findByText('Padel 1');
-  await press('Add a court');
-  await press('Save');
+  await tap('Add a court');
+  await tap('Save');
   expect(
     await screen.findByText('This sport already has a court with this name'),
   ).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByDisplayValue('Padel 2'), 'Padel 3');
-  await press('Save and add another');
+  await tap('Save and add another');
 
   expect(save).toHaveBeenLastCalledWith(
     expect.objectContaining({ name: 'Padel 3', sport: 'padel', opens: '08:00' }),
@@ -53,7 +49,7 @@ test('a day is unknown until an admin vouches for it', async () => {
   });
   expect(await screen.findByText(/Court status unknown/)).toBeOnTheScreen();
 
-  await press(/Bookings are up to date/);
+  await tap(/Bookings are up to date/);
 
   expect(await screen.findByText('No bookings')).toBeOnTheScreen();
 });
@@ -87,20 +83,26 @@ test('a weekly booking is entered, changed, and removed with its later weeks aft
   });
   await screen.findByText('No bookings');
 
-  await press('Add a booking');
-  await press('Padel 1', 'checkbox');
-  await press('Repeat: Only this once');
+  await tap('Add a booking');
+  await tap('Padel 1', 'checkbox');
+  await tap('Repeat: Only this once');
   await act(async () => fireEvent.press(screen.getByText('Every week up to 20 Jan 2027')));
-  await press('Save');
+  // An earlier try with other values did arrive, so the next one needs a new id.
+  book.mockImplementationOnce(() => refuse('id_already_used'));
+  await tap('Save');
+  const [[refused]] = book.mock.calls;
+  book.mockClear();
+  await tap('Save');
   expect(book).toHaveBeenCalledWith(
     expect.objectContaining({ courtIds: [padel.id], date: '2027-01-06', weeks: 3 }),
   );
+  expect(book.mock.calls[0][0].id).not.toBe(refused.id);
 
-  await press('19:00–20:00 Les');
-  await press('Later weeks too', 'radio');
-  await press('Edit booking');
+  await tap('19:00–20:00 Les');
+  await tap('Later weeks too', 'radio');
+  await tap('Edit booking');
   fireEvent.changeText(screen.getByDisplayValue('Les'), 'Jeugdles');
-  await press('Save');
+  await tap('Save');
   expect(edit).toHaveBeenCalledWith(
     expect.objectContaining({
       id: 'b',
@@ -111,10 +113,10 @@ test('a weekly booking is entered, changed, and removed with its later weeks aft
     }),
   );
 
-  await press('19:00–20:00 Les');
-  await press('Later weeks too', 'radio');
-  await press('Remove this week and later weeks');
+  await tap('19:00–20:00 Les');
+  await tap('Later weeks too', 'radio');
+  await tap('Remove this week and later weeks');
   expect(unbook).not.toHaveBeenCalled();
-  await press('Remove');
+  await tap('Remove');
   expect(unbook).toHaveBeenCalledWith({ id: 'b', laterWeeksToo: true, allCourts: true });
 });
