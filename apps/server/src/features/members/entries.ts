@@ -22,10 +22,10 @@ const filtersOn = (today: string) => ({
     and entry.federation_no not in (select federation_no from member where ended_at is null)`,
   without_code: sql<boolean>`active and confirmed and not claimed_with_code`,
   // Refusals are kept by the address's hash, so one ends when the address is corrected.
-  mail_refused: sql<boolean>`active and sha256(convert_to(lower(entry.email), 'utf8')) in (
-    select refused_address from mail_preference
-    union all select refused_claim_address from list_entry
-    union all select address from club_invitation where state = 'refused')`,
+  mail_refused: sql<boolean>`active and sha256(convert_to(lower(entry.email), 'utf8')) = any (array(
+    select refused_address from mail_preference where refused_address is not null
+    union all select refused_claim_address from list_entry where refused_claim_address is not null
+    union all select address from club_invitation where state = 'refused'))`,
   admins: sql<boolean>`is_admin`,
   inactive: sql<boolean>`not active`,
   suspended: sql<boolean>`suspended`,
