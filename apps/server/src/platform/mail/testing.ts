@@ -49,6 +49,8 @@ export async function openMailbox(port = 0) {
       );
     },
   });
+  // A sender that is killed resets its connection, which is no trouble for a mail server.
+  server.on('error', () => undefined);
   const listener = server.listen(port, '127.0.0.1');
   const sockets = new Set<Socket>();
   listener.on('connection', (socket) => {
