@@ -24,18 +24,6 @@ const aboutDates = {
       `${name} is full on ${when}. If somebody drops out, you may still play.`,
     ],
   }),
-  makingWay: defineNotice<object, Named>('group.makingWay', {
-    ...named,
-    endsPlan: true,
-    nl: ({ name, when }) => [
-      'Je bent afgemeld',
-      `Bij ${name} zou je op ${when} op de baan staan met iemand die je hebt geblokkeerd. De groep ziet alleen dat je niet meedoet.`,
-    ],
-    en: ({ name, when }) => [
-      'You are out this time',
-      `In ${name} you would share a court on ${when} with somebody you have blocked. The group only sees that you are out.`,
-    ],
-  }),
   askingOthers: defineNotice<object, Named>('group.askingOthers', {
     ...named,
     nl: ({ name, when }) => ['Je hebt een plek', `${name} is op ${when} nog niet compleet.`],

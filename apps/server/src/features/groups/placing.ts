@@ -5,7 +5,6 @@ import { rangeAround } from '@clubmatch/domain/games';
 import { givePlaces } from '@clubmatch/domain/group-places';
 import { sides } from '@clubmatch/domain/sports';
 import { playersIn } from '@clubmatch/domain/teams';
-import { sql } from 'kysely';
 import type { ClubScope } from '../../platform/database/scopes';
 import { idsOf, seatingOf, setSeats } from '../games/game';
 import { insertGame } from '../games/hosting';
@@ -17,17 +16,6 @@ import { GROUP, type GroupRow, joinedIn } from './group';
 import { tellOfGroupDate } from './notices';
 import { earlierRounds, readTurns } from './turns';
 
-/** The pairs who may not meet, each with the one who blocks first. */
-async function apartAmong(scope: ClubScope, ids: string[]) {
-  const { rows } = await sql<{ blockerId: string; id: string }>`
-    select blocker_id, id from block join member on federation_no = blocked_no
-    where blocker_id = any (${ids}::uuid[]) and id = any (${ids}::uuid[])`.execute(scope.db);
-  const blocks = rows.map(({ blockerId, id }): [string, string] => [blockerId, id]);
-  const isBlock = (pair: string[]) =>
-    blocks.some((block) => block.every((id) => pair.includes(id)));
-  return [...blocks, ...(await pairsApart(scope, ids)).filter((pair) => !isBlock(pair))];
-}
-
 async function draw(scope: ClubScope, group: GroupRow, date: SeriesDate) {
   const inIds = idsOf(seatingOf(date, scope.now).players);
   const turnsOf = await readTurns(scope, group, date.startsAt);
@@ -37,7 +25,7 @@ async function draw(scope: ClubScope, group: GroupRow, date: SeriesDate) {
       .map(turnsOf),
     format: date.format,
     courts: date.courts,
-    apart: await apartAmong(scope, inIds),
+    apart: await pairsApart(scope, inIds),
     earlier: await earlierRounds(scope, group, date.startsAt),
     seed: Math.floor(+date.startsAt / 1000),
   });
@@ -51,12 +39,11 @@ export async function placeDate(scope: ClubScope, group: GroupRow, id: string): 
   const { db, now } = scope;
   await applyAnswers(scope, ofDates([{ id }]));
   const date = await readDate(scope, GROUP, id);
-  const { courts, sittingOut, makingWay } = await draw(scope, group, date);
+  const { courts, sittingOut } = await draw(scope, group, date);
   const status = courts.length > 0 && date.endsAt > now ? 'full' : 'lapsed';
   await db.updateTable('game').set({ status }).where('id', '=', id).execute();
   if (status === 'lapsed') return;
   await setSeats(scope, id, sittingOut, 'waiting');
-  await setSeats(scope, id, makingWay, 'out');
 
   const { sport, format, startsAt, endsAt, rated } = date;
   const range = rangeAround(...joinedIn(group, 'regular').map(({ level }) => level));
@@ -78,5 +65,4 @@ export async function placeDate(scope: ClubScope, group: GroupRow, id: string): 
   }
   for (const courtId of waitsFor) await setSeats(scope, courtId, sittingOut, 'waiting');
   tellOfGroupDate(scope, date, 'sittingOut', sittingOut);
-  tellOfGroupDate(scope, date, 'makingWay', makingWay);
 }
