@@ -12,7 +12,7 @@ const world = setUpWorld();
 const titlesFor = async ({ api }) =>
   (await api.notifications.inbox({})).items.map(({ title }) => title);
 
-test('what release 0.1.0 left half alive ends, its players are told, and sound plans stay', async () => {
+test('what release 0.1.0 left half alive ends, its players are told, and agreed matches stay', async () => {
   const { club, members } = await padelClub(world, [3, 3, 3, 3, 3]);
   const [sanne, partner, host, busy, newcomer] = members;
   await formDuo(sanne, partner, 'padel');
@@ -28,6 +28,12 @@ test('what release 0.1.0 left half alive ends, its players are told, and sound p
       .where('memberId', '=', sanne.id)
       .where('sport', '=', 'padel')
       .execute();
+    await scope.db
+      .updateTable('sportProfile')
+      .set({ playing: false })
+      .where('memberId', '=', partner.id)
+      .where('sport', '=', 'tennis')
+      .execute();
   });
 
   await repairPlans.run(world.services, { clubId: club.id });
@@ -41,7 +47,9 @@ test('what release 0.1.0 left half alive ends, its players are told, and sound p
     { id: newcomer.id },
   ]);
   expect((await sanne.api.agenda.get()).challenges).toMatchObject([{ sport: 'tennis' }]);
-  expect((await busy.api.agenda.get()).matches).toMatchObject([{ status: 'scheduled' }]);
+  expect((await busy.api.agenda.get()).matches).toMatchObject([
+    { sport: 'tennis', status: 'scheduled' },
+  ]);
 
   await repairPlans.run(world.services, { clubId: club.id });
   expect(await titlesFor(sanne)).toEqual(told);

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { selectGames } from '../features/games/game';
 import { settleSeats } from '../features/games/seating';
 import { markDuos } from '../features/matches/life/duos';
+import { futureMatches } from '../features/matches/own-matches';
 import { asMember } from '../platform/database/as-member';
 import { type ClubScope, inClub } from '../platform/database/scopes';
 import { defineJob } from '../platform/jobs/job';
@@ -21,7 +22,13 @@ async function endPlansInDroppedSports(scope: ClubScope): Promise<void> {
   for (const { memberId, sports } of dropped) {
     // The plans of somebody who is no active member ended when they left.
     const member = await asMember(scope, memberId).catch(nothingIfRefused);
-    if (member) await giveUp(member, sports, scope);
+    if (!member) continue;
+    // An agreed match could still be played, and may have a court. Only its players call it off.
+    const agreed = await futureMatches(scope, sql`member_id = ${memberId}`);
+    const idle = sports.filter(
+      (sport) => !agreed.some((match) => match.sport === sport && match.players.includes(memberId)),
+    );
+    if (idle.length > 0) await giveUp(member, idle, scope);
   }
 }
 
