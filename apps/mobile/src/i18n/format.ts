@@ -24,8 +24,8 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
   const time = (iso: string) => iso.slice(11, 16);
   const weekday = (day: number) => nth(t('time.weekdays'), day);
   const weekdayShort = (day: number) => capitalize(nth(t('time.weekdaysShort'), day));
-  const dayMonth = (iso: string) =>
-    `${Number(iso.slice(8, 10))} ${nth(t('time.months'), Number(iso.slice(5, 7)) - 1)}`;
+  const month = (iso: string) => nth(t('time.months'), Number(iso.slice(5, 7)) - 1);
+  const dayMonth = (iso: string) => `${Number(iso.slice(8, 10))} ${month(iso)}`;
   const day = (iso: string) => `${weekdayShort(weekdayOf(dateOf(iso)))} ${dayMonth(iso)}`;
   const date = (iso: string) => `${dayMonth(iso)} ${iso.slice(0, 4)}`;
   const number = (value: number, digits = 0) =>
@@ -57,6 +57,8 @@ export function createFormat(language: Language, clubTime: (deviceTime?: number)
     time,
     /** Tue 12 Jan */
     day,
+    /** Jan */
+    month,
     /** 12 Jan */
     dayMonth,
     /** 12 Jan 2027 */

@@ -22,7 +22,7 @@ export function Overlays({ root = false }: { root?: boolean }) {
 
   return (
     <>
-      {newest === (root ? undefined : id) && <Toast />}
+      {newest === (root ? undefined : id) && <Toast inSheet={!root} />}
       {root && <ConfirmDialog />}
     </>
   );

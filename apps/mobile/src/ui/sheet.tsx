@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { FormScroll } from './form-scroll';
 import { Column, Row } from './layout';
@@ -32,12 +32,14 @@ export function Sheet({ title, open = true, onClose, footer, children }: Props) 
         <IconButton icon={X} label={t('app.close')} onPress={onClose} />
       </Row>
       <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
+      <View>
+        <Overlays />
+      </View>
       {footer ? (
         <Column gap="sm" style={styles.content}>
           {footer}
         </Column>
       ) : null}
-      <Overlays />
     </ModalSurface>
   );
 }

@@ -17,7 +17,8 @@ export function toast(message: string, tone: 'good' | 'danger' = 'good') {
 
 export const dismissToast = () => shown.set(null);
 
-export function Toast() {
+/** It floats above the tab bar or, in a sheet, above the sheet's buttons. */
+export function Toast({ inSheet }: { inSheet: boolean }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const current = useStore(shown);
@@ -28,8 +29,9 @@ export function Toast() {
   }, [current]);
 
   const fill = current?.tone === 'danger' ? colors.danger : colors.text;
+  const bottom = inSheet ? space.sm : insets.bottom + 88;
   return (
-    <View role="status" style={[styles.place, { bottom: insets.bottom + 88 }]}>
+    <View role="status" style={[styles.place, { bottom }]}>
       {current && (
         <View style={[styles.toast, { backgroundColor: fill }]}>
           <Text variant="label" color="background">

@@ -34,8 +34,10 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
   const toCome = Date.parse(match.start) > useNow();
   const discipline = useDisciplineLine()(match);
   const near = Math.abs(daysBetween(format.today(), match.start.slice(0, 10))) <= 1;
-  const day = near ? capitalize(format.relativeDay(match.start)) : format.dayMonth(match.start);
   const narrow = useIsNarrow();
+  const hours = format.range(match.start, match.minutes);
+  // The leaf shows the date, where there is room for one.
+  const when = narrow ? format.span(match) : hours;
   const maybeOurs = useMay(match)('recordCourt') && toCome && match.court.maybeOurs;
   return (
     <Card brand={match.status === 'scheduled' && toCome}>
@@ -45,11 +47,7 @@ export function MatchCard({ match, linked }: { match: Match; linked?: boolean })
             prominent
             aria-label={`${format.span(match)}, ${discipline}, ${against}`}
             leading={!narrow && <DateLeaf date={match.start.slice(0, 10)} />}
-            title={
-              narrow && !near
-                ? format.span(match)
-                : `${day} · ${format.range(match.start, match.minutes)}`
-            }
+            title={near ? `${capitalize(format.relativeDay(match.start))} · ${hours}` : when}
             subtitle={`${discipline} · ${against}`}
             trailing={null}
             onPress={linked ? () => router.push(`/match/${match.id}`) : undefined}
@@ -99,6 +97,7 @@ function DateLeaf({ date }: { date: string }) {
       <Text variant="display" color="primary">
         {Number(date.slice(8))}
       </Text>
+      <Text variant="caption">{format.month(date)}</Text>
     </Column>
   );
 }
