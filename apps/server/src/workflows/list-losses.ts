@@ -55,9 +55,16 @@ async function plansOf({ db, now }: ClubScope, memberIds: string[]): Promise<Pla
   return rows;
 }
 
+interface Player {
+  id: string;
+  name: string | null;
+  circles: number;
+}
+
 /** The members in these plans, by id. */
 async function playersOf({ db, zone, now }: ClubScope, plans: Plan[]) {
-  const { rows } = await sql<{ id: string; name: string | null; circles: number }>`
+  if (plans.length === 0) return new Map<string, Player>();
+  const { rows } = await sql<Player>`
     select id, display_name as name, circles_of(birth_date, consent, ${wallTime(zone, now).date}) as circles
     from member join list_entry using (federation_no)
     where id = any (${plans.flatMap(({ playerIds }) => playerIds)}::uuid[])`.execute(db);

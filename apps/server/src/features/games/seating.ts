@@ -56,11 +56,15 @@ export async function settleSeats(scope: ClubScope, gameId: string): Promise<Gam
 
   // A date of a series needs no host, and makes no match by itself.
   if (game.seriesId) return game;
-  const { players } = seatingOf(game, scope.now);
+  const { players, waiting } = seatingOf(game, scope.now);
   const members = membersAmong(players);
+  const isFull = players.length === seatsIn(game.format);
+  // Such a game stands as it was last read. A waiting list may have lost somebody since.
+  if (!isFull && members.includes(game.hostId) && waiting.length === 0) return game;
+
   if (members.length === 0) await endGame(scope, game, 'cancelled');
   else await passOnHosting(scope, game, members);
-  if (players.length === seatsIn(game.format)) {
+  if (isFull) {
     await endRequests(scope, game);
     if (!game.matchId) await makeMatch(scope, game, idsOf(players));
   }

@@ -47,10 +47,18 @@ export async function recordImport(
   return id;
 }
 
+// The limit makes the planner look up each import's line, and never read the whole admin log.
 const selectImports = ({ db }: ClubScope) =>
   db
     .selectFrom('importRun as run')
-    .innerJoin('adminAction as logged', 'logged.id', 'run.logId')
+    .crossJoinLateral((query) =>
+      query
+        .selectFrom('adminAction')
+        .select(['adminId', 'createdAt'])
+        .whereRef('adminAction.id', '=', 'run.logId')
+        .limit(1)
+        .as('logged'),
+    )
     .select(['run.id', 'kind', 'summary', 'undone', 'logged.createdAt'])
     .select(personIn('logged.adminId').as('admin'))
     .$narrowType<{ summary: ImportSummary }>();

@@ -22,6 +22,7 @@ const asRows = (entries: WholeEntry[]) => sql`
  * clubmates out of their reach. `circles` are those that they would keep, as in `circles_of`.
  */
 export async function whoLosesReach({ db, zone, now }: ClubScope, entries: WholeEntry[]) {
+  if (entries.length === 0) return [];
   const today = wallTime(zone, now).date;
   const { rows } = await sql<{ id: string; federationNo: string; circles: number }>`
     select member.id, federation_no, kept as circles
