@@ -110,7 +110,7 @@ const asHtml = ({ language, subject, clubName, greeting, cards, reason, unsubscr
         >
           <tr>
             <td style="${styles.head}">
-              <b style="font-size:18px"><span style="color:${ACCENT}">●</span> Clubmatch</b>
+              <b style="font-size:18px"><span style="color:${ACCENT}">&#9679;</span> Clubmatch</b>
               ${clubName && html`<br /><span style="font-size:14px">${clubName}</span>`}
             </td>
           </tr>
