@@ -9,10 +9,9 @@ import { send } from './transport';
 /** For a route that is only known while the app runs, and for a request in the background. */
 export async function callAny(
   route: Route,
-  given: unknown,
+  input: unknown,
   ...urgency: [Urgency?]
 ): Promise<unknown> {
-  const input = given as Input<Route>;
   if (accessOf(route) === 'anyone') {
     // A new sign-in would replace the token that is needed to end the previous one.
     await finishSignOut();
