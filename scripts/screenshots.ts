@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { languages } from '@clubmatch/domain/languages';
 import { Command, Option } from '@commander-js/extra-typings';
+import type { Page } from '@playwright/test';
 import { photograph, tourDemo } from '../e2e/support/demo-tour';
 import { type Stop, arriveAt } from '../e2e/support/screens';
 
@@ -30,8 +31,13 @@ await new Command('npm run screenshots --')
         return { as, path, taps };
       });
       for (const language of looks.language) {
+        let page: Page | undefined;
         for (const [index, stop] of (asked.length > 0 ? asked : everyScreen).entries()) {
-          const page = await open(stop.as, language);
+          // On the whole tour a member keeps their browser. A screen that was asked for starts afresh.
+          if (!page || asked.length > 0 || stop.as !== everyScreen[index - 1]?.as) {
+            await page?.context().close();
+            page = await open(stop.as, language);
+          }
           await arriveAt(page, stop);
           const name = `${String(index).padStart(2, '0')}-${slug([stop.path.split('?')[0], ...(stop.taps ?? [])].join(' '))}`;
           for (const width of looks.width) {
@@ -44,8 +50,8 @@ await new Command('npm run screenshots --')
               );
             }
           }
-          await page.context().close();
         }
+        await page?.context().close();
       }
     }),
   )

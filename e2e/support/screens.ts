@@ -75,7 +75,9 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/find',
       ['/find', 'Padel'],
       ['/find', 'Padel', 'With a partner|Met een partner'],
+      ['/find', 'Padel', 'Swap a player|Speler wisselen'],
       ['/find', 'Tennis', 'Doubles|Dubbel'],
+      ['/find', 'Period|Periode'],
       ['/find', 'Search for a clubmate|Zoek een clubgenoot'],
       `/challenge/new?sport=tennis&format=singles&opponent=${clubmate?.id}`,
       [
@@ -87,6 +89,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       `/challenge/${challenges[0]?.id}`,
       `/match/${matches.at(-1)?.id}`,
       `/match/${result?.match.id}`,
+      [`/match/${result?.match.id}`, 'Dispute$|Betwisten$'],
       `/match/${result?.match.id}/report`,
       `/game/${game?.id}`,
       '/game/new?sport=padel&format=doubles',
@@ -109,6 +112,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       [`/chat/${thread?.id}`, MENU],
       '/result/new',
       '/ranking',
+      ['/ranking', 'How rating and level|Zo werken rating'],
       '/feed',
       `/member/${clubmate?.id}`,
       [`/member/${clubmate?.id}`, 'Play$|Spelen$'],
@@ -120,6 +124,8 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       '/calendar',
       '/blocked',
       '/account',
+      ['/account', 'Change e-mail|E-mailadres wijzigen'],
+      ['/account', 'Change password|Wachtwoord wijzigen'],
       '/account/delete',
     ),
     ...stopsOf(
@@ -129,6 +135,7 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
       ['/partners', 'Padel'],
       ['/partners', 'Look for a partner|Zoek een partner'],
       '/clubs',
+      ['/clubs', 'Add a family member|Gezinslid toevoegen'],
     ),
     // He is not confirmed, so every path shows the waiting screen.
     ...stopsOf('wim', '/find'),
@@ -155,27 +162,59 @@ export async function everyScreen({ services, tokens }: Server, url: string): Pr
         '/log',
         '/evenings',
       ].map((path) => `/admin${path}`),
+      ['/admin/members', 'Add member|Lid toevoegen'],
+      ['/admin/courts', 'Add a court|Baan toevoegen'],
+      ['/admin/bookings', 'Add a booking|Reservering toevoegen'],
+      ['/admin/announcements', 'New announcement|Nieuwe mededeling'],
       '/evening/new',
       `${underWay}`,
       [`${underWay}`, 'Baan 1'],
       [`${underWay}`, 'Swap two players|Twee spelers wisselen'],
+      [`${underWay}`, 'Change the courts|Banen van deze datum'],
       [`${underWay}`, 'Players|Spelers', 'Lotte Jansen'],
       `${coming}`.replace('/evening/', '/evening/edit?id='),
     ),
   ];
 }
 
+/**
+ * Starting the app costs more than any screen, so an app that runs is sent there as the browser's
+ * Back would. It then builds its screens anew from the address.
+ */
+async function visit(page: Page, path: string) {
+  if (page.url() === 'about:blank') return void (await page.goto(path));
+  if (await page.getByRole('dialog').count()) await closeSheet(page);
+  // The router leaves a screen as it is if the address stays the same.
+  if (page.url() === new URL(path, page.url()).href) await visit(page, '/elsewhere');
+  const before = await page.getByRole('main').first().elementHandle();
+  await page.evaluate((to) => {
+    history.replaceState(null, '', to);
+    // Code that runs in this call may use eval, and arktype would conclude that it always may.
+    setTimeout(() => dispatchEvent(new PopStateEvent('popstate')));
+  }, path);
+  await before?.waitForElementState('hidden');
+}
+
+export async function closeSheet(page: Page): Promise<void> {
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
 /** Resolves once the screen has its heading and nothing on it is loading. */
 export async function arriveAt(page: Page, { path, taps = [] }: Omit<Stop, 'as'>): Promise<void> {
   const settled = async () => {
+    const loading = page.getByRole('progressbar', { name: /^(Loading|Laden)/ });
     await page.getByRole('heading').first().waitFor();
-    await page
-      .getByRole('progressbar', { name: /^(Loading|Laden)/ })
-      .first()
-      .waitFor({ state: 'detached' });
+    do {
+      await loading.first().waitFor({ state: 'detached' });
+      // What has just arrived may ask for more, and a list draws its rows a frame late.
+      await page.evaluate(
+        () => new Promise((done) => requestAnimationFrame(() => setTimeout(done))),
+      );
+    } while (await loading.count());
     await sheetsFadedIn(page);
   };
-  await page.goto(path);
+  await visit(page, path);
   await settled();
   for (const text of taps) {
     const name = new RegExp(`^(${text})`);
