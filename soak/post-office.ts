@@ -1,8 +1,6 @@
 // The mail server of a season, and what it has delivered to each member.
 import { openMailbox } from '../apps/server/src/platform/mail/testing';
 
-export type PostOffice = Awaited<ReturnType<typeof openPostOffice>>;
-
 export async function openPostOffice() {
   const mailbox = await openMailbox();
   const delivered = new Map<string, string[]>();

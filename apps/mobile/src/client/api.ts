@@ -1,7 +1,7 @@
 import { isRefusal, refusalOf, Unreachable } from './failure';
 import { finishSignOut } from './leaving';
 import type { Urgency } from './reloader';
-import { accessOf, type Input, type InputArgs, type Output, type Route } from './routes';
+import { accessOf, type InputArgs, type Output, type Route } from './routes';
 import { accessToken, endSession, memberIdOf, session } from './session';
 import { finishSwitchBack } from './switch-back';
 import { send } from './transport';
