@@ -88,6 +88,18 @@ test('adults who have not joined get one mail for each address, and one reminder
   expect(accounts).toEqual([accounts[0], accounts[0]]);
 });
 
+test('a link keeps working while its reader is being registered', async () => {
+  const { link } = await invited('kim@example.org');
+  const statuses = new Set();
+  let hasJoined = false;
+  const reloading = [1, 2, 3].map(async () => {
+    while (!hasJoined) statuses.add((await openPage(world, link)).status);
+  });
+  await joinAt(world, link).finally(() => (hasJoined = true));
+  await Promise.all(reloading);
+  expect([...statuses]).toEqual([200]);
+});
+
 test('joining is one page, which keeps what was chosen and ends signed in', async () => {
   const { link } = await invited('robin@example.org');
   const unticked = await fetch(world.url + link, {

@@ -1,6 +1,10 @@
 import type { ListRatings } from '@clubmatch/domain/known-levels';
 import { sql } from 'kysely';
-import { confirmsEntry, openPersonalLink } from '../../features/accounts/personal-links';
+import {
+  type PersonalLink,
+  confirmsEntry,
+  openPersonalLink,
+} from '../../features/accounts/personal-links';
 import { readSetting, selectListed } from '../../features/invitations/listed';
 import { readPlayInvite } from '../../features/invitations/play-invite-view';
 import { withinReach } from '../../features/members/reach';
@@ -11,8 +15,7 @@ import { notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 
 /** The link's reader is somebody on the list, or the member that they have become. */
-export async function openJoinLink(services: Services, token: string) {
-  const link = await inSystem(services, (scope) => openPersonalLink(scope, 'join', token));
+async function withReader(services: Services, token: string, link: PersonalLink) {
   const { clubId, memberId, federationNo, playInviteId } = link;
   const member = memberId ? await findRecipient(services, { clubId, memberId }) : undefined;
   return inClub(services, clubId, 'read', async (scope) => {
@@ -36,6 +39,17 @@ export async function openJoinLink(services: Services, token: string) {
     const sports = courts.map(({ sport }) => sport);
     const ratings = listed?.ratings ?? {};
     return { ...reader, sports, ratings, token, link, member, invite, clubName, zone: scope.zone };
+  });
+}
+
+export async function openJoinLink(services: Services, token: string) {
+  const readLink = () => inSystem(services, (scope) => openPersonalLink(scope, 'join', token));
+  const link = await readLink();
+  return withReader(services, token, link).catch(async (error: unknown) => {
+    // An earlier tap may have registered the reader since the link was read.
+    const latest = await readLink();
+    if (latest.memberId === link.memberId) throw error;
+    return withReader(services, token, latest);
   });
 }
 
