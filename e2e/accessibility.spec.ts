@@ -99,7 +99,7 @@ test('accessibility: with the keyboard alone, a member enters times and sends a 
   await use('button', /Enter times/);
   await use('checkbox', /^Mon$/, 'Space');
   await use('button', /^Add$/);
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
   await use('button', 'Back');
   await use('button', /Daan/);
   await use('radio', '60 min', 'Space');

@@ -1,6 +1,7 @@
 import { addCourt } from '../apps/server/src/features/courts/testing';
 import { expectAccessible } from './support/accessibility';
 import { button, shown, tap } from './support/controls';
+import { closeSheet } from './support/screens';
 import { expect, test } from './support/test';
 
 const PHONE = { viewport: { width: 390, height: 844 } };
@@ -27,7 +28,7 @@ test('journey: clubmate, from a search by name to a favourite, a message and a d
   await expect
     .poll(async () => (await zoe.api.duos.mine()).invites)
     .toMatchObject([{ sport: 'padel' }]);
-  await hers.keyboard.press('Escape');
+  await closeSheet(hers);
 
   await tap(hers, 'Message');
   await hers.getByRole('textbox').fill('Padel on Friday?');

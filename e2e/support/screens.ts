@@ -195,7 +195,9 @@ async function visit(page: Page, path: string) {
   await before?.waitForElementState('hidden');
 }
 
+/** A sheet ignores Escape while it fades in. */
 export async function closeSheet(page: Page): Promise<void> {
+  await sheetsFadedIn(page);
   await page.keyboard.press('Escape');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
